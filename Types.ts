@@ -1,0 +1,249 @@
+/** Prose in which `$…$` holds LaTeX and a line break starts a new paragraph or step. */
+export type RichText = string;
+
+/**
+ * Maths as placed glyphs. Lengths are thousandths of an em, measured from the start of the baseline,
+ * with y pointing down.
+ */
+export interface Typeset {
+  box: [width: number, ascent: number, descent: number];
+  /** Four numbers a glyph: the index of its outline, x, y, and its size in percent. */
+  glyphs: number[];
+  /** Path data for what is not a glyph, such as fraction bars and table rules. */
+  rules?: string;
+}
+
+/** Path data by glyph index, in relative commands alone, so that one leading move places a glyph. */
+export type Outlines = Record<number, string>;
+
+/** All that is needed to draw the maths of some items. */
+export interface Typesetting {
+  /** By the LaTeX between the dollar signs; a line may break between the pieces. */
+  inline: Record<string, Typeset[]>;
+  outlines: Outlines;
+}
+
+export interface FigureShape {
+  path: string;
+  style: 'line' | 'thin' | 'dashed' | 'accent' | 'mark' | 'dot' | 'hollow' | 'shade';
+}
+
+/** A drawing in points, with y pointing down. */
+export interface Figure {
+  width: number;
+  height: number;
+  description: string;
+  shapes: FigureShape[];
+  /** Every label, placed as one piece of maths whose origin is the top left corner. */
+  labels: Typeset;
+  /** The length of an em of `labels`, in points. */
+  labelSize: number;
+}
+
+export interface Grade {
+  id: number;
+  name: string;
+}
+
+export interface Section {
+  number: string;
+  title: string;
+}
+
+export interface Chapter {
+  id: string;
+  gradeId: number;
+  term: 1 | 2;
+  /** The chapter's number in the textbook. */
+  order: number;
+  title: string;
+  englishTitle: string;
+  sections: Section[];
+}
+
+export type SyllabusTag = 'optional' | 'extension';
+
+/** A function family with its parameters in exact text, such as `-1/3` or `2π/3`. */
+export interface CurveSpec {
+  presetId: string;
+  paramValues: Record<string, string>;
+}
+
+export interface KnowledgePoint {
+  id: string;
+  chapterId: string;
+  section: string;
+  order: number;
+  title: string;
+  englishTitle: string;
+  aliases: string[];
+  tag?: SyllabusTag;
+  definition: RichText;
+  figure?: Figure;
+  keyPoints: RichText[];
+  example: RichText;
+  exampleFigure?: Figure;
+  formulaIds: string[];
+  graph?: CurveSpec;
+}
+
+export type FormulaCategory = 'algebra' | 'geometry' | 'function' | 'trig' | 'statistics';
+
+export interface Formula {
+  id: string;
+  category: FormulaCategory;
+  name: string;
+  englishName: string;
+  aliases: string[];
+  tag?: SyllabusTag;
+  /** The formula or theorem in words. */
+  statement?: RichText;
+  latex: string;
+  typeset: Typeset;
+  renderedSvg: string;
+  figure?: Figure;
+  conditions: RichText;
+  /** `symbol` is LaTeX without dollar signs. */
+  variables: { symbol: string; meaning: RichText }[];
+  relatedPointIds: string[];
+}
+
+export interface MistakeCategory {
+  id: string;
+  order: number;
+  title: string;
+  englishTitle: string;
+}
+
+export interface MistakeItem {
+  id: string;
+  categoryId: string;
+  order: number;
+  title: string;
+  aliases: string[];
+  problem: RichText;
+  figure?: Figure;
+  wrongWork: RichText;
+  wrongAnswer: RichText;
+  errorAnalysis: RichText;
+  correctSolution: RichText;
+  solutionFigure?: Figure;
+  answer: RichText;
+  relatedPointIds: string[];
+}
+
+export interface Viewport {
+  xMin: number;
+  xMax: number;
+  yMin: number;
+  yMax: number;
+}
+
+export type FamilyId =
+  'linear' | 'direct' | 'quadratic-general' | 'quadratic-vertex' | 'inverse' | 'sine' | 'cosine' | 'tangent';
+
+export interface PresetParam {
+  key: string;
+  label: string;
+  min: number;
+  max: number;
+  step: number;
+  default: number;
+  /** The slider skips 0, and a typed 0 is refused. */
+  nonZero?: boolean;
+  /** A typed value must stay between `min` and `max` too. */
+  bounded?: boolean;
+  /** The slider's steps are fractions of π, and a typed value may contain π. */
+  takesPi?: boolean;
+}
+
+export interface FunctionPreset {
+  id: string;
+  family: FamilyId;
+  expressionTemplate: string;
+  params: PresetParam[];
+  defaultViewport: Viewport;
+  tag?: SyllabusTag;
+  /** The knowledge point that explains this family. */
+  pointId: string;
+}
+
+export type ContentType = 'point' | 'formula' | 'mistake';
+
+export interface RetiredId {
+  type: ContentType;
+  id: string;
+  successor?: string;
+}
+
+/** `assets/content-summary.json`: what start-up and the graphs need, without the large bundle. */
+export interface ContentSummary {
+  contentVersion: string;
+  edition: string;
+  presets: FunctionPreset[];
+}
+
+/** `assets/content.json`. Its lists are in textbook order. */
+export interface ContentBundle extends ContentSummary {
+  grades: Grade[];
+  chapters: Chapter[];
+  points: KnowledgePoint[];
+  formulas: Formula[];
+  mistakeCategories: MistakeCategory[];
+  mistakes: MistakeItem[];
+  retired: RetiredId[];
+  typesetting: Typesetting;
+}
+
+export type PointEntry = Pick<
+  KnowledgePoint,
+  'id' | 'chapterId' | 'section' | 'title' | 'englishTitle' | 'tag'
+>;
+export type FormulaEntry = Pick<Formula, 'id' | 'category' | 'name' | 'englishName'>;
+export type MistakeEntry = Pick<MistakeItem, 'id' | 'categoryId' | 'title'>;
+
+/** The names and order of all content, small enough to keep in memory. */
+export interface Catalogue {
+  contentVersion: string;
+  edition: string;
+  grades: Grade[];
+  chapters: Chapter[];
+  points: PointEntry[];
+  formulas: FormulaEntry[];
+  mistakeCategories: MistakeCategory[];
+  mistakes: MistakeEntry[];
+}
+
+/** Everything on the canvas that is stored with a graph. */
+export interface GraphSetup extends CurveSpec {
+  viewport: Viewport;
+  second: CurveSpec | null;
+  /** The pinned curve's parameters. Without them the ghost is the family's default curve. */
+  pinned: Record<string, string> | null;
+  overlay: boolean;
+}
+
+export type FavouriteType = ContentType | 'graph';
+
+export type RouteParams = {
+  Home: undefined;
+  Graphs: undefined;
+  /** Other keys are parameter values as typed, `width`, or `favourite` with a starred graph's id. */
+  Graph: { presetId: string } & Record<string, string | undefined>;
+  Grades: undefined;
+  Term: { gradeId: number; term: number };
+  Chapter: { id: string };
+  Point: { id: string };
+  Formulas: undefined;
+  Formula: { id: string };
+  MistakeCategories: undefined;
+  MistakeCategory: { id: string };
+  Mistake: { id: string };
+  /** `all`, `favourites`, or a mistake category's id. */
+  Review: { scope: string };
+  Search: undefined;
+  Favourites: undefined;
+  Progress: undefined;
+  Settings: undefined;
+  NotFound: undefined;
+};
