@@ -1,0 +1,60 @@
+import { type LinkingOptions, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { RouteParams } from '../Types';
+import { commonStrings } from '../utils/strings/common';
+import { colours } from '../utils/theme';
+import ErrorBoundary from './ErrorBoundary';
+import NotFoundScreen from './NotFoundScreen';
+
+const Stack = createStackNavigator<RouteParams>();
+
+const ADDRESSES: LinkingOptions<RouteParams> = {
+  prefixes: [],
+  config: {
+    initialRouteName: 'Home',
+    screens: {
+      Home: '',
+      Graphs: 'graphs',
+      Graph: 'graph/:presetId',
+      Grades: 'chapters',
+      Term: { path: 'grade/:gradeId/term/:term', parse: { gradeId: Number, term: Number } },
+      Chapter: 'chapter/:id',
+      Point: 'point/:id',
+      Formulas: 'formulas',
+      Formula: 'formula/:id',
+      MistakeCategories: 'mistakes',
+      MistakeCategory: 'mistakes/:id',
+      Mistake: 'mistake/:id',
+      Review: 'review/:scope',
+      Search: 'search',
+      Favourites: 'favourites',
+      Progress: 'progress',
+      Settings: 'settings',
+      NotFound: '*',
+    },
+  },
+};
+
+export default function Routes(): ReactElement {
+  return (
+    <NavigationContainer linking={ADDRESSES} documentTitle={{ formatter: () => commonStrings.appName }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, cardStyle: styles.card }}
+        screenLayout={({ navigation, children }) => (
+          <ErrorBoundary onGoHome={() => navigation.popTo('Home')}>{children}</ErrorBoundary>
+        )}
+      >
+        <Stack.Screen name="Home" component={NotFoundScreen} />
+
+        <Stack.Screen name="NotFound" component={NotFoundScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, backgroundColor: colours.ground },
+});

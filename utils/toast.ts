@@ -1,0 +1,18 @@
+import Toast from 'react-native-toast-message';
+
+export interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
+const READING_MS = 3000;
+const DECIDING_MS = 7000;
+
+export function showToast(message: string, action?: ToastAction): void {
+  Toast.show({
+    type: 'message',
+    text1: message,
+    props: { action },
+    visibilityTime: action ? DECIDING_MS : READING_MS,
+  });
+}
