@@ -1,0 +1,4 @@
+import type { ContentSummary } from '../Types';
+
+declare const summary: ContentSummary;
+export default summary;
