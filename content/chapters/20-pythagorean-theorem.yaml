@@ -1,0 +1,335 @@
+id: pythagoras
+number: 20
+grade: 8
+term: 2
+title: 勾股定理
+english: The Pythagorean theorem
+sections:
+  '20.1': 勾股定理及其应用
+  '20.2': 勾股定理的逆定理及其应用
+points:
+  - id: pythagorean-theorem
+    section: '20.1'
+    title: 勾股定理
+    english: The Pythagorean theorem
+    aliases: [毕达哥拉斯定理, 商高定理, 勾三股四弦五, a²+b²=c², 沟股定理]
+    definition: 直角三角形两条直角边的平方和等于斜边的平方。设两条直角边长为 $a$、$b$，斜边长为 $c$，则 $a^2+b^2=c^2$。
+    figure: &right-triangle
+      about: 直角三角形 ABC，角 C 是直角，两条直角边为 a、b，斜边为 c
+      points: { A: [0, 0], C: [4, 0], B: [4, 3] }
+      draw: [polygon A B C, right A C B, length B C "a", length A C "b", length A B "c"]
+    keyPoints:
+      - 我国古代把较短的直角边称为勾，较长的直角边称为股，斜边称为弦，“勾三股四弦五”就是 $3^2+4^2=5^2$。
+      - 知道任意两边就能求第三边：求斜边用平方和，求直角边用平方差，最后开平方。
+      - 求斜边上的高，可以先求出三边，再用两种方法表示同一个三角形的面积。
+      - 定理只适用于直角三角形。斜边是直角所对的边，不一定用字母 $c$ 表示。
+      - 只给出两边而没有说明哪条是斜边时，较长的一条可能是直角边，也可能是斜边。
+    example: |-
+      直角三角形的斜边长为 $17$，一条直角边长为 $8$，求它的面积。
+      另一条直角边长为 $\sqrt{17^2-8^2}=15$。
+      面积为 $\frac{1}{2}\times8\times15=60$。
+    formulas: [pythagorean-formula, pythagorean-side-lengths, altitude-to-hypotenuse]
+  - id: proving-pythagoras-by-area
+    section: '20.1'
+    title: 勾股定理的证明与赵爽弦图
+    english: Proving the theorem by areas
+    aliases: [弦图, 面积法, 出入相补, 勾股树, 总统证法]
+    definition: 用四个全等的直角三角形围成一个以斜边为边的大正方形，中间空出一个小正方形，这个图形叫作赵爽弦图。用两种方法计算它的面积，就能证明勾股定理。
+    figure:
+      about: 赵爽弦图，四个全等的直角三角形围成边长为 c 的正方形，中间是一个小正方形
+      points: { _A: [0, 0], _B: [5, 0], _C: [5, 5], _D: [0, 5], _E: [4, 2], _F: [3, 4], _G: [1, 3], _H: [2, 1] }
+      draw: [polygon _E _F _G _H shaded, polygon _A _B _C _D, segment _A _E, segment _B _F, segment _C _G, segment _D _H, right _A _E _B, length _A _B "c", 'label (4.15,0.9) "a"', 'label (2.3,0.75) "b"']
+    keyPoints:
+      - 设直角边 $a<b$，斜边为 $c$。大正方形的面积是 $c^2$，小正方形的边长是 $b-a$。
+      - 大正方形等于四个三角形加小正方形：$c^2=2ab+(b-a)^2$，化简得 $c^2=a^2+b^2$。
+      - 以直角三角形的三边为边向外作正方形，两个小正方形的面积之和等于大正方形的面积。
+      - 题目给出正方形的面积时，这个数已经是边长的平方，不要再平方一次。
+    example: |-
+      赵爽弦图中，大正方形的面积是 $25$，小正方形的面积是 $1$，求两条直角边的和 $a+b$。
+      $a^2+b^2=25$，四个三角形的面积之和 $2ab=25-1=24$。
+      $(a+b)^2=25+24=49$，所以 $a+b=7$。
+    formulas: [squares-on-right-triangle]
+  - id: special-right-triangle-sides
+    section: '20.1'
+    title: 特殊直角三角形的三边关系
+    english: Sides of special right triangles
+    aliases: [三角板三边比, 一比一比根号二, 一比根号三比二, 等边三角形面积]
+    definition: 由勾股定理可得，等腰直角三角形的三边之比为 $1:1:\sqrt{2}$；含 $30^\circ$ 角的直角三角形的三边之比（从短到长）为 $1:\sqrt{3}:2$。
+    keyPoints:
+      - 这两种三角形形状固定，知道任意一边就能求出另外两边。
+      - 含 $30^\circ$ 角时，先求 $30^\circ$ 角所对的短直角边，它的 $2$ 倍是斜边，$\sqrt{3}$ 倍是长直角边。
+      - 等边三角形被一条高分成两个含 $30^\circ$ 角的直角三角形，所以高是边长的 $\frac{\sqrt{3}}{2}$ 倍。
+      - 比中的 $2$ 对应斜边，$\sqrt{3}$ 对应 $60^\circ$ 角所对的直角边，不要对错位置。
+    example: |-
+      求边长为 $6$ 的等边三角形的面积。
+      高平分底边，所以高为 $\sqrt{6^2-3^2}=3\sqrt{3}$。
+      面积为 $\frac{1}{2}\times6\times3\sqrt{3}=9\sqrt{3}$。
+    formulas: [isosceles-right-triangle-sides, half-equilateral-sides, equilateral-height-and-area]
+  - id: pythagoras-with-equations
+    section: '20.1'
+    title: 用勾股定理列方程
+    english: Applying the theorem with equations
+    aliases: [勾股定理的应用, 梯子问题, 折竹抵地, 引葭赴岸, 芦苇问题, 勾股方程]
+    definition: 直角三角形中只知道一条边，但知道另外两边的和、差或倍数关系时，可以设一个未知数表示这两边，用勾股定理列方程。
+    keyPoints:
+      - 先从情境中找出直角，如竖直的墙、旗杆与水平地面所成的角。
+      - 抓住不变的长度：梯子滑动时梯长不变，绳子拉直时绳长不变，折叠前后对应线段相等。
+      - 已知两边的和或差时，方程两边的 $x^2$ 会抵消，剩下一元一次方程。
+      - 斜边的平方单独写在等号一边；展开 $(x+1)^2$ 这样的式子时不要漏掉中间项。
+    example: |-
+      旗杆顶端垂下的绳子比旗杆长 $1\,\text{m}$。把绳子拉直，末端恰好落在离旗杆底部 $5\,\text{m}$ 的地面上。求旗杆的高。
+      设旗杆高 $x\,\text{m}$，则 $x^2+5^2=(x+1)^2$。
+      化简得 $2x=24$，$x=12$。旗杆高 $12\,\text{m}$。
+    formulas: [pythagorean-formula]
+  - id: square-roots-on-number-line
+    section: '20.1'
+    title: 在数轴上画出表示无理数的点
+    english: Constructing square roots on the number line
+    aliases: [作根号n, 数轴上表示根号, 海螺图]
+    definition: 作一个斜边长为 $\sqrt{n}$ 的直角三角形，再以原点为圆心、斜边长为半径画弧，弧与数轴正半轴的交点就表示 $\sqrt{n}$。
+    keyPoints:
+      - 先把 $n$ 写成两个数的平方和，如 $10=3^2+1^2$，这两个数就是直角边的长。
+      - 以 $\sqrt{2}$ 和 $1$ 为直角边可得 $\sqrt{3}$，照此继续，可以作出任何正整数的算术平方根。
+      - 同一个圆与负半轴的交点表示 $-\sqrt{n}$。
+      - 圆心不在原点时，交点表示的数是圆心表示的数加上或减去半径。
+    example: |-
+      在数轴上画出表示 $\sqrt{5}$ 的点。
+      如图，点 $A$ 表示 $2$，过点 $A$ 作数轴的垂线，截取 $AB=1$，则 $OB=\sqrt{2^2+1^2}=\sqrt{5}$。
+      以原点 $O$ 为圆心、$OB$ 为半径画弧，交正半轴于点 $C$，点 $C$ 即为所求。
+    exampleFigure:
+      about: 数轴上 OA 长为 2，AB 垂直于数轴且长为 1，以 OB 为半径的弧交数轴于 C
+      points: { O: [0, 0], A: [2, 0], B: [2, 1], C: '[sqrt(5), 0]' }
+      draw: [numberline 0 3, segment O B A, right O A B, arc O C B accent, dot C]
+    formulas: [pythagorean-side-lengths]
+  - id: distance-by-pythagoras
+    section: '20.1'
+    title: 网格与坐标系中两点的距离
+    english: Distance between points on a grid
+    aliases: [两点间距离公式, 格点线段]
+    definition: 在网格或平面直角坐标系中，一条斜放的线段可以看作直角三角形的斜边，两条直角边分别是两个端点的水平距离和竖直距离。
+    keyPoints:
+      - 水平距离是横坐标之差的绝对值，竖直距离是纵坐标之差的绝对值。
+      - 点 $(x,y)$ 到原点的距离是 $\sqrt{x^2+y^2}$。
+      - 只需比较长短时，比较距离的平方即可，不必开方。
+      - 坐标是负数时，作差要加括号，如 $4-(-2)=6$。
+    example: |-
+      求点 $(-2,1)$ 与点 $(4,9)$ 之间的距离。
+      水平距离是 $4-(-2)=6$，竖直距离是 $9-1=8$。
+      所求距离是 $\sqrt{6^2+8^2}=10$。
+    formulas: [coordinate-distance-formula]
+  - id: shortest-path-on-solids
+    section: '20.1'
+    title: 立体图形表面上的最短路径
+    english: Shortest paths on the surface of a solid
+    aliases: [蚂蚁爬行, 蚂蚁吃食, 化曲为直]
+    definition: 求沿立体图形表面的最短路径，先把经过的面展开成平面图形，根据“两点之间，线段最短”连接两点，再用勾股定理求长度。
+    keyPoints:
+      - 圆柱的侧面展开是长方形，两条邻边分别等于底面周长和圆柱的高。
+      - 沿侧面爬到正对面，水平方向只走半个底面周长；绕一整圈才是整个周长。
+      - 沿长方体表面爬到相对的顶点有三种展开方法，要分别计算，取最小的。
+      - 路径必须在表面上，不能直接连接两点穿过立体图形的内部。
+    example: |-
+      圆柱高 $5\,\text{cm}$，底面周长 $24\,\text{cm}$。蚂蚁从下底面边缘的点 $A$ 沿侧面爬到正对面的上底面边缘的点 $B$，最短要爬多远？
+      如图，展开侧面，$AC=12$，$BC=5$。
+      $AB=\sqrt{12^2+5^2}=13$，最短要爬 $13\,\text{cm}$。
+    exampleFigure:
+      about: 圆柱侧面展开成的长方形，A 是左下角，B 是上边的中点，C 是下边的中点
+      points: { A: [0, 0], C: [12, 0], B: [12, 5], _D: [24, 0], _E: [24, 5], _F: [0, 5] }
+      draw: [polygon A _D _E _F, segment A B accent, segment B C dashed, right A C B, length A C "12", length _D _E "5"]
+    formulas: [pythagorean-side-lengths]
+  - id: converse-of-pythagoras
+    section: '20.2'
+    title: 勾股定理的逆定理
+    english: Converse of the Pythagorean theorem
+    aliases: [勾股逆定理, 判断直角三角形]
+    definition: 如果三角形的三边长 $a$、$b$、$c$ 满足 $a^2+b^2=c^2$，那么这个三角形是直角三角形，长为 $c$ 的边所对的角是直角。
+    keyPoints:
+      - 勾股定理由直角得到三边的关系，逆定理由三边的关系得到直角，可以用来证明垂直。
+      - 先找出最长边，再分别计算它的平方和另外两边的平方和，比较是否相等。
+      - 求不规则四边形的面积，常连一条对角线，先用勾股定理求出它，再用逆定理判断另一个三角形。
+      - 得出结论之前，不能把边称为“斜边”“直角边”，也不能先写出等式再去验算。
+    example: |-
+      三角形的三边长为 $2$、$3$、$\sqrt{5}$，它是直角三角形吗？
+      最长边是 $3$，$3^2=9$。
+      $2^2+(\sqrt{5})^2=9$，与最长边的平方相等。
+      所以它是直角三角形，长为 $3$ 的边所对的角是直角。
+    formulas: [pythagorean-converse-formula]
+  - id: pythagorean-triples
+    section: '20.2'
+    title: 勾股数
+    english: Pythagorean triples
+    aliases: [勾股数组, 常见勾股数]
+    definition: 能够成为直角三角形三条边长的三个正整数，叫作勾股数。
+    keyPoints:
+      - 常见的勾股数有 $(3,4,5)$、$(5,12,13)$、$(8,15,17)$、$(7,24,25)$、$(9,40,41)$。
+      - 一组勾股数同乘一个正整数，得到的仍是勾股数，如 $(6,8,10)$。
+      - 任取正整数 $m>n$，则 $m^2-n^2$、$2mn$、$m^2+n^2$ 是一组勾股数。
+      - $0.3$、$0.4$、$0.5$ 能作为直角三角形的三边长，但不是正整数，所以不是勾股数。
+    example: |-
+      $20$、$21$、$29$ 是勾股数吗？
+      三个数都是正整数，且 $20^2+21^2=841=29^2$。
+      所以它们是勾股数。
+    formulas: [pythagorean-triple-generator]
+formulas:
+  - id: pythagorean-formula
+    category: geometry
+    name: 勾股定理
+    english: Pythagorean theorem
+    aliases: [a²+b²=c², 勾三股四弦五, 毕达哥拉斯定理, 商高定理]
+    statement: 直角三角形两条直角边的平方和等于斜边的平方。
+    latex: a^2+b^2=c^2
+    conditions: 在 $\text{Rt}\triangle ABC$ 中，$\angle C=90^\circ$。
+    variables: &sides
+      a: 直角边 $BC$ 的长
+      b: 直角边 $AC$ 的长
+      c: 斜边 $AB$ 的长
+    figure: *right-triangle
+    check: &random-right-triangle
+      let: { A B P: triangle(), C: 'foot(B, A, P)', a: 'dist(B, C)', b: 'dist(A, C)', c: 'dist(A, B)', h: 'dist(C, foot(C, A, B))' }
+      where: b > 0.1
+  - id: pythagorean-side-lengths
+    category: geometry
+    name: 由两边求直角三角形的第三边
+    english: Third side of a right triangle
+    aliases: [勾股定理的变形, 求斜边, 求直角边]
+    statement: 斜边等于两条直角边的平方和的算术平方根；直角边等于斜边与另一条直角边的平方差的算术平方根。
+    latex: \begin{gathered}c=\sqrt{a^2+b^2}\\a=\sqrt{c^2-b^2}\\b=\sqrt{c^2-a^2}\end{gathered}
+    conditions: $\angle C=90^\circ$；使用前先确定哪条边是斜边。
+    variables: *sides
+    figure: *right-triangle
+    check: *random-right-triangle
+  - id: altitude-to-hypotenuse
+    category: geometry
+    name: 直角三角形斜边上的高
+    english: Altitude to the hypotenuse
+    aliases: [等面积法, 等积法]
+    statement: 斜边上的高等于两条直角边的积除以斜边。
+    latex: h=\frac{ab}{c}
+    conditions: $\angle ACB=90^\circ$，$CD\perp AB$ 于点 $D$。
+    variables:
+      h: 斜边上的高 $CD$
+      a: 直角边 $BC$ 的长
+      b: 直角边 $AC$ 的长
+      c: 斜边 $AB$ 的长
+    figure:
+      about: 直角三角形 ABC，CD 是斜边 AB 上的高
+      points: { A: [0, 0], B: [5, 0], C: 'apex(A, B, 4, 3)', D: 'foot(C, A, B)' }
+      draw: [polygon A B C, segment C D accent, right A C B, right C D B, length B C "a", length A C "b", length A B "c", length C D "h"]
+    check: *random-right-triangle
+  - id: squares-on-right-triangle
+    category: geometry
+    name: 直角三角形三边上正方形的面积
+    english: Squares on the sides of a right triangle
+    aliases: [勾股树]
+    statement: 以两条直角边为边的正方形的面积之和，等于以斜边为边的正方形的面积。
+    latex: S_1+S_2=S_3
+    conditions: 三角形是直角三角形。把三个正方形都换成以各边为直径的半圆，或都换成等边三角形，结论仍成立。
+    variables:
+      S_1: 一条直角边上的正方形的面积
+      S_2: 另一条直角边上的正方形的面积
+      S_3: 斜边上的正方形的面积
+    figure:
+      about: 直角三角形的三边上各向外作一个正方形
+      points: { _C: [0, 0], _A: [4, 0], _B: [0, 3] }
+      draw:
+        - polygon _A _B _C shaded
+        - segment _B (-3,3) (-3,0) _C (0,-4) (4,-4) _A (7,4) (3,7) _B
+        - right _A _C _B
+        - label (-1.5,1.5) "S_1"
+        - label (2,-2) "S_2"
+        - label (3.5,3.5) "S_3"
+    check:
+      let: { A B P: triangle(), C: 'foot(B, A, P)', S1: '2*area(B, C, rotate(B, C, 90))', S2: '2*area(A, C, rotate(A, C, 90))', S3: '2*area(A, B, rotate(A, B, 90))' }
+  - id: isosceles-right-triangle-sides
+    category: geometry
+    name: 等腰直角三角形的三边关系
+    english: Sides of an isosceles right triangle
+    aliases: [45°直角三角形, 一比一比根号二]
+    statement: 等腰直角三角形的斜边是直角边的 $\sqrt{2}$ 倍。
+    latex: c=\sqrt{2}a
+    conditions: $\angle C=90^\circ$，$AC=BC$。
+    variables:
+      a: 直角边的长
+      c: 斜边的长
+    figure:
+      about: 等腰直角三角形 ABC，直角边为 a，斜边为 c
+      points: { A: [0, 0], C: [3, 0], B: [3, 3] }
+      draw: [polygon A B C, right A C B, angle C A B "45^\circ", length B C "a", length A C "a", length A B "c"]
+    check:
+      let: { A C P: triangle(), B: 'rotate(A, C, 90)', a: 'dist(A, C)', c: 'dist(A, B)' }
+  - id: half-equilateral-sides
+    category: geometry
+    name: 含 30° 角的直角三角形的三边关系
+    english: Sides of a 30–60–90 triangle
+    aliases: [一比根号三比二]
+    statement: 斜边是短直角边的 $2$ 倍，长直角边是短直角边的 $\sqrt{3}$ 倍。
+    latex: c=2a,\quad b=\sqrt{3}a
+    conditions: $\angle C=90^\circ$，$\angle A=30^\circ$。
+    variables:
+      a: $30^\circ$ 角所对的直角边
+      b: $60^\circ$ 角所对的直角边
+      c: 斜边
+    figure:
+      about: 直角三角形 ABC，角 A 为 30 度
+      points: { A: [0, 0], C: '[2*sqrt(3), 0]', B: '[2*sqrt(3), 2]' }
+      draw: [polygon A B C, right A C B, angle C A B "30^\circ", length B C "a", length A C "b", length A B "c"]
+    check:
+      let: { A B P: triangle(), C: 'foot(B, A, rotate(B, A, 30))', a: 'dist(B, C)', b: 'dist(A, C)', c: 'dist(A, B)' }
+  - id: equilateral-height-and-area
+    category: geometry
+    name: 等边三角形的高与面积
+    english: Height and area of an equilateral triangle
+    aliases: [正三角形面积, 四分之根号三]
+    statement: 等边三角形的高和面积都由边长唯一确定。
+    latex: h=\frac{\sqrt{3}}{2}a,\quad S=\frac{\sqrt{3}}{4}a^2
+    conditions: 三角形的三边都相等。
+    variables: { a: 边长, h: 高, S: 面积 }
+    figure:
+      about: 边长为 a 的等边三角形 ABC，高 AD 为 h
+      points: { B: [0, 0], C: [4, 0], A: 'apex(B, C, 4, 4)', D: [2, 0] }
+      draw: [polygon A B C, segment A D dashed, right A D C, length A B "a", length A D "h"]
+    check:
+      let: { B C P: triangle(), A: 'rotate(C, B, 60)', a: 'dist(B, C)', h: 'dist(A, foot(A, B, C))', S: 'area(A, B, C)' }
+  - id: coordinate-distance-formula
+    category: geometry
+    name: 坐标平面内两点间的距离
+    english: Distance between two points in the plane
+    aliases: [两点间距离公式]
+    statement: 两点间的距离等于横坐标之差与纵坐标之差的平方和的算术平方根。
+    latex: AB=\sqrt{(x_2-x_1)^2+(y_2-y_1)^2}
+    conditions: $A(x_1,y_1)$、$B(x_2,y_2)$ 是平面直角坐标系中的任意两点，两轴的单位长度相同。
+    variables:
+      x_1,y_1: 点 $A$ 的横坐标和纵坐标
+      x_2,y_2: 点 $B$ 的横坐标和纵坐标
+    figure:
+      about: 坐标系中的线段 AB 是直角三角形 ABC 的斜边，AC 水平，BC 竖直
+      points: { A: [1, 1], B: [5, 4], C: [5, 1] }
+      draw: [axes -1 6 -1 5, segment A B accent, segment A C B dashed, right A C B, dot A B]
+    check:
+      let: { A: point(), B: point(), x1 y1: A, x2 y2: B }
+  - id: pythagorean-converse-formula
+    category: geometry
+    name: 勾股定理的逆定理
+    english: Converse of the Pythagorean theorem
+    aliases: [勾股逆定理]
+    statement: 如果三角形两边的平方和等于第三边的平方，那么第三边所对的角是直角。
+    latex: a^2+b^2=c^2\Rightarrow\angle ACB=90^\circ
+    conditions: $a$、$b$、$c$ 是 $\triangle ABC$ 的三边长，其中 $c$ 最长。
+    variables:
+      a: 边 $BC$ 的长
+      b: 边 $AC$ 的长
+      c: 最长边 $AB$ 的长
+    figure: *right-triangle
+    check:
+      let: { a: 'real(1, 9)', b: 'real(1, 9)', c: 'sqrt(a*a + b*b)', A: '[0, 0]', B: '[c, 0]', C: 'apex(A, B, b, a)' }
+  - id: pythagorean-triple-generator
+    category: algebra
+    name: 勾股数的构造公式
+    english: Generating Pythagorean triples
+    aliases: [勾股数公式]
+    statement: 两个不相等的正整数的平方差、积的 $2$ 倍、平方和组成一组勾股数。
+    latex: (m^2-n^2)^2+(2mn)^2=(m^2+n^2)^2
+    conditions: $m$、$n$ 是正整数，且 $m>n$。
+    variables: { m: 较大的正整数, n: 较小的正整数 }
+    check:
+      let: { n: 'int(1, 12)', m: 'n + int(1, 12)' }
