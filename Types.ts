@@ -225,6 +225,63 @@ export interface GraphSetup extends CurveSpec {
 
 export type FavouriteType = ContentType | 'graph';
 
+/** A row's place in time. It only ever grows, across all tables, whatever the clock is set to. */
+interface Sequenced {
+  sequence: number;
+}
+
+export interface Favourite extends Sequenced {
+  itemType: FavouriteType;
+  itemId: string;
+  createdAt: string;
+  name: string;
+  note: string;
+  graph?: GraphSetup;
+}
+
+export interface ReadMark extends Sequenced {
+  pointId: string;
+  firstReadAt: string;
+  /** The sequence number of the latest opening, for "Continue reading". */
+  lastVisit: number;
+}
+
+export interface Mastery extends Sequenced {
+  mistakeId: string;
+  mastered: boolean;
+  updatedAt: string;
+}
+
+export interface GraphState {
+  presetId: string;
+  setup: GraphSetup;
+  updatedAt: string;
+}
+
+export interface RecentQuery extends Sequenced {
+  query: string;
+  usedAt: string;
+}
+
+export interface ContentItems {
+  point: KnowledgePoint;
+  formula: Formula;
+  mistake: MistakeItem;
+}
+
+/** An item with all that its page draws. */
+export interface LoadedItem<Type extends ContentType> {
+  item: ContentItems[Type];
+  /** The formulas that a point embeds; none for the other types. */
+  formulas: Formula[];
+  typesetting: Typesetting;
+}
+
+export interface LoadedFormulas {
+  formulas: Formula[];
+  typesetting: Typesetting;
+}
+
 export type RouteParams = {
   Home: undefined;
   Graphs: undefined;

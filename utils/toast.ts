@@ -6,7 +6,7 @@ export interface ToastAction {
 }
 
 const READING_MS = 3000;
-const DECIDING_MS = 7000;
+export const DECIDING_MS = 7000;
 
 export function showToast(message: string, action?: ToastAction): void {
   Toast.show({

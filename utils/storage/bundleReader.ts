@@ -1,0 +1,48 @@
+import type { Catalogue, ContentBundle, ContentItems, ContentType } from '../../Types';
+import { contentReader } from './contentReader';
+import type { ContentReader } from './repository';
+
+export function itemsByType(bundle: ContentBundle): { [Type in ContentType]: ContentItems[Type][] } {
+  return { point: bundle.points, formula: bundle.formulas, mistake: bundle.mistakes };
+}
+
+export function catalogueOf(bundle: ContentBundle): Catalogue {
+  const { contentVersion, edition, grades, chapters, mistakeCategories } = bundle;
+  return {
+    contentVersion,
+    edition,
+    grades,
+    chapters,
+    mistakeCategories,
+    points: bundle.points.map(({ id, chapterId, section, title, englishTitle, tag }) => ({
+      id,
+      chapterId,
+      section,
+      title,
+      englishTitle,
+      tag,
+    })),
+    formulas: bundle.formulas.map(({ id, category, name, englishName }) => ({
+      id,
+      category,
+      name,
+      englishName,
+    })),
+    mistakes: bundle.mistakes.map(({ id, categoryId, title }) => ({ id, categoryId, title })),
+  };
+}
+
+function pick<Key extends string | number, Value>(all: Record<Key, Value>, keys: Key[]): Record<Key, Value> {
+  const present = keys.filter((key) => Object.hasOwn(all, key));
+  return Object.fromEntries(present.map((key) => [key, all[key]])) as Record<Key, Value>;
+}
+
+export function bundleReader(bundle: ContentBundle): ContentReader {
+  return contentReader({
+    catalogue: async () => catalogueOf(bundle),
+    items: async (type, ids) => itemsByType(bundle)[type].filter(({ id }) => ids.includes(id)),
+    formulasIn: async (category) => bundle.formulas.filter((formula) => formula.category === category),
+    maths: async (latex) => pick(bundle.typesetting.inline, latex),
+    outlines: async (glyphs) => pick(bundle.typesetting.outlines, glyphs),
+  });
+}

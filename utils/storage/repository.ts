@@ -1,0 +1,26 @@
+import type {
+  Catalogue,
+  ContentBundle,
+  ContentType,
+  FormulaCategory,
+  LoadedFormulas,
+  LoadedItem,
+} from '../../Types';
+import type { Change, UserRow, UserTable } from './userRows';
+
+/** Where pages get their content: the database, or the bundle while the database has none. */
+export interface ContentReader {
+  /** Null when no content has been imported. */
+  readCatalogue(): Promise<Catalogue | null>;
+  readItem<Type extends ContentType>(type: Type, id: string): Promise<LoadedItem<Type> | null>;
+  readFormulasIn(category: FormulaCategory): Promise<LoadedFormulas>;
+}
+
+/** Everything that is stored. A write has reached the disk when it resolves, and has done nothing if it rejects. */
+export interface Repository extends ContentReader {
+  /** In no particular order. A row that cannot be understood is left out, and left where it is. */
+  readRows<Table extends UserTable>(table: Table): Promise<UserRow[Table][]>;
+  write(change: Change): Promise<void>;
+  /** Replaces the content and moves the user's rows along with it, in one transaction. Gives those moves. */
+  importContent(bundle: ContentBundle): Promise<Change>;
+}

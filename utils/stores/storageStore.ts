@@ -1,0 +1,17 @@
+import { create } from 'zustand';
+
+import type { Trouble } from '../storage/trouble';
+
+interface StorageState {
+  /** The user's rows are loaded, so pages may mount. */
+  ready: boolean;
+  trouble: Trouble | null;
+  /** A newer version of the content could not be imported, and the previous one is shown. */
+  updateFailed: boolean;
+}
+
+export const useStorage = create<StorageState>(() => ({ ready: false, trouble: null, updateFailed: false }));
+
+export function dismissUpdateFailure(): void {
+  useStorage.setState({ updateFailed: false });
+}
