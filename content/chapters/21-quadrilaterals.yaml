@@ -1,0 +1,573 @@
+id: quadrilaterals
+number: 21
+grade: 8
+term: 2
+title: 四边形
+english: Quadrilaterals
+sections:
+  '21.1': 四边形及多边形
+  '21.2': 平行四边形
+  '21.3': 特殊的平行四边形
+points:
+  - id: quadrilateral-and-its-angles
+    section: '21.1'
+    title: 四边形及其内角和
+    english: Quadrilaterals and their angles
+    aliases: [四边形的内角和, 四边形的外角和, 四边形的不稳定性, 凸四边形]
+    definition: 在平面内，由四条线段首尾顺次相接组成的图形叫作四边形（任意三个顶点不共线，不相邻的边不相交）。四边形的内角和等于 $360^\circ$，外角和也等于 $360^\circ$。
+    figure:
+      about: 对角线 AC 把四边形 ABCD 分成两个三角形
+      points: { B: [0, 0], C: [6, 0], A: 'polar(B, 3.6, 70)', D: 'meet(A, polar(A, 1, 10), C, polar(C, 1, 100))' }
+      draw: [polygon A B C D, segment A C dashed accent]
+    keyPoints:
+      - 连接不相邻两个顶点的线段叫作对角线。一条对角线把四边形分成两个三角形，内角和就是两个 $180^\circ$。
+      - 画出任何一条边所在的直线，整个图形都在这条直线的同一侧，这样的四边形叫作凸四边形；没有特别说明时都指凸四边形。
+      - 四条边的长度确定后，四边形的形状仍能改变，这叫作四边形的不稳定性，伸缩门就利用了它。
+      - 表示四边形时，顶点字母要沿着边依次书写，不能跳着写。
+    example: |-
+      如图，$\angle B=70^\circ$，$\angle BCD=80^\circ$，$\angle D=90^\circ$，求 $\angle BAD$。
+      三个已知角的和是 $70^\circ+80^\circ+90^\circ=240^\circ$。
+      所以 $\angle BAD=360^\circ-240^\circ=120^\circ$。
+    formulas: [polygon-interior-sum-formula]
+  - id: polygons-and-diagonals
+    section: '21.1'
+    title: 多边形与对角线
+    english: Polygons and their diagonals
+    aliases: [n边形, 凸多边形, 正多边形, 对角线条数]
+    definition: 在平面内，由 $n$ 条（$n\ge3$）线段首尾顺次相接组成的封闭图形叫作 $n$ 边形，统称多边形。连接多边形不相邻两个顶点的线段叫作它的对角线。
+    figure: &hexagon-fan
+      about: 从六边形的一个顶点引出三条对角线，把它分成四个三角形
+      points: { _A: [0, 2], _B: [1.2, 0], _C: [4.4, 0], _D: [6, 1.8], _E: [4.8, 4], _F: [1.8, 4.2] }
+      draw: [polygon _A _B _C _D _E _F, segment _A _C dashed accent, segment _A _D dashed accent, segment _A _E dashed accent]
+    keyPoints:
+      - 相邻两边组成的角叫作内角，一边与邻边的延长线组成的角叫作外角。初中只研究凸多边形。
+      - 从一个顶点能引 $n-3$ 条对角线，它们把 $n$ 边形分成 $n-2$ 个三角形。
+      - 每条对角线在两个端点各被数了一次，所以总数是 $\frac{n(n-3)}{2}$。
+      - 各边都相等、各角也都相等的多边形叫作正多边形。边数大于 $3$ 时，两个条件缺一不可。
+    example: |-
+      从一个多边形的一个顶点能引 $5$ 条对角线，它共有多少条对角线？
+      由 $n-3=5$，得 $n=8$。
+      共有 $\frac{8\times5}{2}=20$ 条对角线。
+    formulas: [polygon-diagonal-count]
+  - id: polygon-interior-angles
+    section: '21.1'
+    title: 多边形的内角和
+    english: Interior angles of a polygon
+    aliases: [n边形内角和, 正多边形的内角, 平面镶嵌, 密铺]
+    definition: $n$ 边形的内角和等于 $(n-2)\times180^\circ$。
+    figure: *hexagon-fan
+    keyPoints:
+      - 从一个顶点引对角线，得到 $n-2$ 个三角形，它们的内角合起来正好是多边形的全部内角。
+      - 边数每增加 $1$，内角和增加 $180^\circ$；已知内角和，可以列方程求边数。
+      - 正 $n$ 边形的每个内角等于内角和除以 $n$。用多边形铺满地面时，拼在同一点的各角之和要等于 $360^\circ$。
+      - 内角和一定是 $180^\circ$ 的整数倍，求出的边数必须是不小于 $3$ 的整数。
+    example: |-
+      一个多边形的内角和是 $1260^\circ$，求它的边数。
+      由 $(n-2)\times180=1260$，得 $n-2=7$。
+      所以 $n=9$。
+    formulas: [polygon-interior-sum-formula, regular-polygon-angles]
+  - id: polygon-exterior-angles
+    section: '21.1'
+    title: 多边形的外角和
+    english: Exterior angles of a polygon
+    aliases: [外角和360度, 正多边形的外角]
+    definition: 在多边形的每个顶点处各取一个外角，这些外角的和叫作多边形的外角和。多边形的外角和等于 $360^\circ$。
+    figure: &exterior-angles
+      about: 五边形的每个顶点处各取一个外角
+      points: { _A: [0, 0], _B: [4, 0], _C: [5.2, 2.8], _D: [2.2, 4.8], _E: [-1, 2.8], _a: 'along(_E, _A, 1.5)', _b: 'along(_A, _B, 1.4)', _c: 'along(_B, _C, 1.5)', _d: 'along(_C, _D, 1.4)', _e: 'along(_D, _E, 1.4)' }
+      draw: [polygon _A _B _C _D _E, segment _A _a thin, segment _B _b thin, segment _C _c thin, segment _D _d thin, segment _E _e thin, angle _a _A _B accent, angle _b _B _C accent, angle _c _C _D accent, angle _d _D _E accent, angle _e _E _A accent]
+    keyPoints:
+      - 沿多边形走一圈回到出发时的方向，转过的角合起来正好是一个周角。
+      - 正 $n$ 边形的每个外角都是 $\frac{360^\circ}{n}$，已知内角求边数时，先求外角更快。
+      - 外角和与边数无关，不会随边数增加而变大。
+    example: |-
+      正多边形的一个内角是 $150^\circ$，求它的边数。
+      每个外角是 $180^\circ-150^\circ=30^\circ$。
+      边数为 $360\div30=12$。
+    formulas: [polygon-exterior-sum-formula, regular-polygon-angles]
+  - id: parallelogram-properties
+    section: '21.2'
+    title: 平行四边形的性质
+    english: Properties of a parallelogram
+    aliases: [平行四边形的定义, 对边相等, 对角相等, 对角线互相平分]
+    definition: 两组对边分别平行的四边形叫作平行四边形，记作 $\parallelogram ABCD$。它的对边相等，对角相等，对角线互相平分。
+    figure: &parallelogram-diagonals
+      about: 平行四边形 ABCD 的对角线交于点 O
+      points: { B: [0, 0], C: [7, 0], O: 'apex(B, C, 5, 3)', A: 'rotate(C, O, 180)', D: 'rotate(B, O, 180)' }
+      draw: [polygon A B C D, segment A C accent, segment B D accent, ticks A O 1, ticks O C 1, ticks B O 2, ticks O D 2]
+    keyPoints:
+      - 一条对角线把平行四边形分成两个全等三角形，对边相等、对角相等都由此得到。
+      - 邻角互补，所以知道一个角就能求出其余三个角；周长是两邻边之和的 $2$ 倍。
+      - 两条对角线把它分成四个面积相等的三角形，过对角线交点的直线平分它的面积。
+      - 对角线只是互相平分，不一定相等，不一定垂直，也不一定平分内角。
+    example: |-
+      如图，在 $\parallelogram ABCD$ 中，$AC=6$，$BD=10$，$AD=7$，求 $\triangle BOC$ 的周长。
+      对角线互相平分，所以 $OC=3$，$OB=5$。
+      对边相等，所以 $BC=7$，周长为 $3+5+7=15$。
+    formulas: [parallelogram-sides-and-angles, parallelogram-diagonals-bisect]
+  - id: distance-between-parallels
+    section: '21.2'
+    title: 平行线之间的距离
+    english: Distance between parallel lines
+    aliases: [两条平行线间的距离, 同底等高, 等积变形, 平行四边形的面积]
+    definition: 两条平行线中，一条直线上任意一点到另一条直线的距离，叫作这两条平行线之间的距离。
+    figure:
+      about: 直线 AD 平行于 BC，三角形 ABC 和 DBC 同底等高
+      points: { B: [0, 0], C: [5, 0], A: [1.2, 3], D: [6.6, 3], _H: [1.2, 0], _K: [6.6, 0] }
+      draw: ['segment (-1,0) (7.8,0)', 'segment (-1,3) (7.8,3)', segment B A C, segment B D C accent, segment A _H dashed, segment D _K dashed, right A _H C, right D _K C]
+    keyPoints:
+      - 夹在两条平行线之间的平行线段相等，所以平行线之间的距离处处相等。
+      - 底边在一条平行线上，顶点沿另一条平行线移动，三角形的面积不变。
+      - 平行四边形的高就是一组对边所在直线之间的距离，面积等于底乘这条底上的高。
+      - 距离是垂线段的长度，不是斜着连接的线段的长度。
+    example: |-
+      如图，$AD\parallel BC$，$BC=5$，$\triangle ABC$ 的面积是 $7.5$，求点 $D$ 到 $BC$ 的距离。
+      点 $A$ 到 $BC$ 的距离是 $2\times7.5\div5=3$。
+      平行线之间的距离处处相等，所以点 $D$ 到 $BC$ 的距离也是 $3$。
+    formulas: [parallelogram-area]
+  - id: parallelogram-tests
+    section: '21.2'
+    title: 平行四边形的判定
+    english: Recognising a parallelogram
+    aliases: [证明平行四边形, 一组对边平行且相等]
+    definition: 除了用定义，还可以这样判定平行四边形：两组对边分别相等；一组对边平行且相等；两组对角分别相等；对角线互相平分。四边形满足其中一条即可。
+    figure:
+      about: 平行四边形 ABCD 中，E、F 分别是 AD、BC 的中点
+      points: { B: [0, 0], C: [6, 0], A: [1.4, 3.2], D: [7.4, 3.2], E: 'mid(A, D)', F: 'mid(B, C)' }
+      draw: [polygon A B C D, polygon E B F D shaded, ticks A E 1, ticks E D 1, ticks B F 1, ticks F C 1]
+    keyPoints:
+      - 已知一组对边平行，就再证这组对边相等，或另一组对边平行。
+      - 条件集中在对角线上时，优先证对角线互相平分。
+      - 判定出平行四边形后，又可以用它的性质证线段平行或相等。
+      - “平行且相等”必须是同一组对边。一组对边平行、另一组对边相等的四边形可能是等腰梯形。
+    example: |-
+      如图，$E$，$F$ 是 $\parallelogram ABCD$ 的边 $AD$，$BC$ 的中点。求证：四边形 $EBFD$ 是平行四边形。
+      因为 $AD\parallel BC$，$AD=BC$，所以 $ED\parallel BF$，$ED=BF$。
+      一组对边平行且相等，所以四边形 $EBFD$ 是平行四边形。
+    formulas: [parallelogram-test-one-pair, parallelogram-test-two-pairs, parallelogram-test-diagonals]
+  - id: triangle-midsegment
+    section: '21.2'
+    title: 三角形的中位线
+    english: Midsegment of a triangle
+    aliases: [中位线定理, 两边中点的连线]
+    definition: 连接三角形两边中点的线段叫作三角形的中位线。中位线平行于第三边，并且等于第三边的一半。
+    figure: &midsegment
+      about: D、E 分别是 AB、AC 的中点，DE 是三角形 ABC 的中位线
+      points: { B: [0, 0], C: [8, 0], A: 'apex(B, C, 6, 7)', D: 'mid(A, B)', E: 'mid(A, C)' }
+      draw: [polygon A B C, segment D E accent, ticks A D 1, ticks D B 1, ticks A E 2, ticks E C 2]
+    keyPoints:
+      - 把中位线延长一倍，可以构造平行四边形来证明这个定理。
+      - 定理同时给出位置关系和数量关系；图中有两个中点时，就考虑中位线。
+      - 三条中位线围成的三角形，周长是原来的 $\frac12$，面积是原来的 $\frac14$。
+      - 中位线连接两个中点，中线连接顶点和对边中点，两者不同。
+    example: |-
+      如图，$D$，$E$ 是中点，$AB=6$，$AC=7$，$BC=8$，求四边形 $DBCE$ 的周长。
+      $DE=\frac12BC=4$，$DB=3$，$EC=3.5$。
+      周长为 $4+3+8+3.5=18.5$。
+    formulas: [triangle-midsegment-theorem]
+  - id: trapezoid
+    section: '21.2'
+    title: 梯形
+    english: Trapezoids
+    aliases: [等腰梯形, 直角梯形, 梯形的面积, 上底, 下底]
+    definition: 一组对边平行而另一组对边不平行的四边形叫作梯形。平行的两边叫作底，不平行的两边叫作腰，两底之间的距离叫作高。
+    figure:
+      about: 等腰梯形 ABCD，AE 和 DF 是两条高
+      points: { B: [0, 0], C: [10, 0], A: [3, 4], D: [7, 4], E: [3, 0], F: [7, 0] }
+      draw: [polygon A B C D, segment A E dashed accent, segment D F dashed accent, right A E B, right D F C, ticks A B 1, ticks D C 1]
+    keyPoints:
+      - 两腰相等的梯形叫作等腰梯形，有一个角是直角的梯形叫作直角梯形。
+      - 等腰梯形是轴对称图形，同一底上的两个角相等，两条对角线相等。
+      - 常用的辅助线是作两条高或平移一腰，把梯形化为三角形和平行四边形。
+      - 梯形只有一组对边平行，平行四边形不是梯形；腰一般不是高。
+    example: |-
+      如图，$AD\parallel BC$，$AD=4$，$BC=10$，$AB=DC=5$，求梯形的面积。
+      作高 $AE$，$DF$，则 $BE=\frac{10-4}{2}=3$。
+      $AE=\sqrt{5^2-3^2}=4$。
+      面积为 $\frac12\times(4+10)\times4=28$。
+    formulas: [trapezoid-area]
+  - id: rectangle-properties
+    section: '21.3'
+    title: 矩形的性质
+    english: Properties of a rectangle
+    aliases: [长方形, 矩形的定义, 矩形的对角线]
+    definition: 有一个角是直角的平行四边形叫作矩形，也就是长方形。矩形的四个角都是直角，对角线相等。
+    figure: &rectangle
+      about: 矩形 ABCD 的对角线交于点 O
+      points: { B: [0, 0], C: [3 * sqrt(3), 0], A: [0, 3], D: [3 * sqrt(3), 3], O: 'mid(A, C)' }
+      draw: [polygon A B C D, segment A C accent, segment B D accent, right A B C]
+    keyPoints:
+      - 矩形具有平行四边形的所有性质，两条对角线把它分成四个等腰三角形。
+      - 矩形是轴对称图形，过每组对边中点的直线都是对称轴。
+      - 对角线的夹角是 $60^\circ$ 时，图中有等边三角形；矩形的折叠问题常用勾股定理列方程。
+      - 矩形的对角线不一定垂直，也不一定平分内角。
+    example: |-
+      如图，在矩形 $ABCD$ 中，$\angle AOB=60^\circ$，$AB=3$，求 $BC$。
+      因为 $OA=OB$，所以 $\triangle AOB$ 是等边三角形，$AC=2OA=6$。
+      $BC=\sqrt{6^2-3^2}=3\sqrt3$。
+    formulas: [rectangle-diagonals-equal]
+  - id: hypotenuse-median
+    section: '21.3'
+    title: 直角三角形斜边上的中线
+    english: Median to the hypotenuse
+    aliases: [斜边中线定理, 斜中半, 斜边中线]
+    definition: 直角三角形斜边上的中线等于斜边的一半。
+    figure: &hypotenuse-median
+      about: 直角三角形 ABC 中，CD 是斜边 AB 上的中线
+      points: { C: [0, 0], A: [0, 6], B: [8, 0], D: 'mid(A, B)' }
+      draw: [polygon A B C, segment C D accent, right A C B, ticks A D 1, ticks D B 1, ticks C D 1]
+    keyPoints:
+      - 把直角三角形补成矩形，斜边上的中线就是另一条对角线的一半。
+      - 这条中线把直角三角形分成两个等腰三角形，可以用来转换角。
+      - 反过来，三角形一边上的中线等于这边的一半，这边所对的角就是直角。
+      - 只有斜边上的中线有这个性质，直角边上的中线和斜边上的高一般都不是斜边的一半。
+    example: |-
+      如图，$\angle ACB=90^\circ$，$D$ 是 $AB$ 的中点，$CD=5$，$AC=6$，求 $BC$。
+      $AB=2CD=10$。
+      $BC=\sqrt{10^2-6^2}=8$。
+    formulas: [hypotenuse-median-theorem]
+  - id: rectangle-tests
+    section: '21.3'
+    title: 矩形的判定
+    english: Recognising a rectangle
+    aliases: [证明矩形, 长方形的判定]
+    definition: 有一个角是直角的平行四边形是矩形；对角线相等的平行四边形是矩形；有三个角是直角的四边形是矩形。
+    figure: *rectangle
+    keyPoints:
+      - 已知是平行四边形，再找一个直角，或证对角线相等。
+      - 只知道是四边形，就找三个直角，或证对角线相等且互相平分。
+      - 检查门框时，先量两组对边是否分别相等，再量两条对角线是否相等。
+      - 对角线相等的四边形不一定是矩形，等腰梯形就是反例。
+    example: |-
+      如图，在 $\parallelogram ABCD$ 中，$\angle OBC=\angle OCB$。求证：它是矩形。
+      由等角对等边，$OB=OC$。
+      又 $BD=2OB$，$AC=2OC$，所以 $AC=BD$。
+      对角线相等的平行四边形是矩形，结论成立。
+    formulas: [rectangle-test-diagonals]
+  - id: rhombus-properties
+    section: '21.3'
+    title: 菱形的性质
+    english: Properties of a rhombus
+    aliases: [棱形, 菱形的定义, 菱形的面积, 菱形的对角线]
+    definition: 有一组邻边相等的平行四边形叫作菱形。菱形的四条边都相等，两条对角线互相垂直，并且每条对角线平分一组对角。
+    figure: &rhombus
+      about: 菱形 ABCD 的对角线互相垂直，交于点 O
+      points: { A: [0, 3], B: [-4, 0], C: [0, -3], D: [4, 0], O: [0, 0] }
+      draw: [polygon A B C D, segment A C accent, segment B D accent, right A O D, ticks A B 1, ticks B C 1, ticks C D 1, ticks D A 1]
+    keyPoints:
+      - 菱形是轴对称图形，两条对角线所在的直线都是对称轴。
+      - 对角线把菱形分成四个全等的直角三角形，直角边是对角线的一半。
+      - 面积既等于底乘高，又等于两条对角线乘积的一半，两种算法结合可以求高。
+      - 有一个内角是 $60^\circ$ 时，较短的对角线等于边长。
+      - 菱形的对角线不一定相等。
+    example: |-
+      如图，菱形 $ABCD$ 中，$AC=6$，$BD=8$，求边长和面积。
+      $OA=3$，$OB=4$，所以 $AB=\sqrt{3^2+4^2}=5$。
+      面积为 $\frac12\times6\times8=24$。
+    formulas: [rhombus-diagonals-theorem, rhombus-area]
+  - id: rhombus-tests
+    section: '21.3'
+    title: 菱形的判定
+    english: Recognising a rhombus
+    aliases: [证明菱形, 棱形的判定]
+    definition: 有一组邻边相等的平行四边形是菱形；对角线互相垂直的平行四边形是菱形；四条边都相等的四边形是菱形。
+    figure: *rhombus
+    keyPoints:
+      - 已知是平行四边形，再证一组邻边相等，或对角线互相垂直。
+      - 只知道是四边形，就证四边相等，或对角线互相垂直且平分。
+      - 平行四边形的一条对角线平分一个内角时，可以由等角对等边得到邻边相等。
+      - 对角线互相垂直的四边形不一定是菱形，还要看是否互相平分。
+    example: |-
+      如图，在 $\parallelogram ABCD$ 中，$BD$ 平分 $\angle ABC$。求证：它是菱形。
+      因为 $AD\parallel BC$，所以 $\angle ADB=\angle DBC$。
+      又 $\angle ABD=\angle DBC$，所以 $\angle ABD=\angle ADB$，$AB=AD$。
+      一组邻边相等的平行四边形是菱形，结论成立。
+    formulas: [rhombus-test-diagonals]
+  - id: square-properties-and-tests
+    section: '21.3'
+    title: 正方形的性质与判定
+    english: Squares
+    aliases: [正方形的对角线, 证明正方形, 特殊平行四边形的关系]
+    definition: 有一组邻边相等并且有一个角是直角的平行四边形叫作正方形。正方形既是矩形，又是菱形。
+    figure: &square
+      about: 边长为 a 的正方形 ABCD，对角线交于点 O
+      points: { A: [0, 4], B: [0, 0], C: [4, 0], D: [4, 4], O: [2, 2] }
+      draw: [polygon A B C D, segment A C accent, segment B D accent, right A O D, length B C "a"]
+    keyPoints:
+      - 四条边相等，四个角都是直角；对角线相等且互相垂直平分，与边的夹角是 $45^\circ$。
+      - 正方形有 $4$ 条对称轴，两条对角线把它分成四个全等的等腰直角三角形。
+      - 从矩形出发，再证一组邻边相等或对角线垂直，就是正方形。
+      - 从菱形出发，再证一个角是直角或对角线相等，就是正方形。
+      - 对角线垂直且相等的四边形不一定是正方形，“互相平分”不能少。
+    example: |-
+      如图，正方形 $ABCD$ 的对角线 $AC=6$，求面积和边长。
+      正方形也是菱形，面积为 $\frac12\times6\times6=18$。
+      边长为 $\sqrt{18}=3\sqrt2$。
+    formulas: [square-diagonal-and-area]
+  - id: midpoint-quadrilateral
+    section: '21.3'
+    title: 中点四边形
+    english: The midpoint quadrilateral
+    aliases: [顺次连接各边中点, 瓦里尼翁平行四边形]
+    tag: extension
+    definition: 顺次连接一个四边形各边的中点，所得的四边形叫作它的中点四边形。中点四边形一定是平行四边形。
+    figure:
+      about: E、F、G、H 是四边形 ABCD 各边的中点，它们围成平行四边形
+      points: { B: [0, 0], C: [7.2, 0], A: 'polar(C, 8, 143)', D: 'polar(B, 10, 38)', E: 'mid(A, B)', F: 'mid(B, C)', G: 'mid(C, D)', H: 'mid(D, A)' }
+      draw: [polygon A B C D, polygon E F G H shaded, segment A C dashed, segment B D dashed]
+    keyPoints:
+      - 它的每条边都是一个三角形的中位线，平行于原四边形的一条对角线，并且等于它的一半。
+      - 原四边形的对角线相等，中点四边形是菱形；对角线垂直，它是矩形；既相等又垂直，它是正方形。
+      - 它的形状只由原四边形的对角线决定。中点四边形是菱形，原四边形不一定是矩形。
+    example: |-
+      如图，$E$，$F$，$G$，$H$ 是各边中点，$AC=8$，$BD=10$，求四边形 $EFGH$ 的周长。
+      $EF=HG=\frac12AC=4$。
+      $EH=FG=\frac12BD=5$。
+      周长为 $2\times(4+5)=18$。
+    formulas: [triangle-midsegment-theorem]
+formulas:
+  - id: polygon-diagonal-count
+    category: geometry
+    name: 多边形对角线的条数
+    english: Number of diagonals of a polygon
+    aliases: [对角线公式]
+    latex: m=\frac{n(n-3)}{2}
+    conditions: $n$ 是不小于 $3$ 的整数。
+    variables: { m: 对角线的总条数, n: 多边形的边数 }
+    figure:
+      about: 五边形和它的五条对角线
+      points: { _O: [0, 0], _A: 'polar(_O, 3, 90)', _B: 'polar(_O, 3, 162)', _C: 'polar(_O, 3, 234)', _D: 'polar(_O, 3, 306)', _E: 'polar(_O, 3, 18)' }
+      draw: [polygon _A _B _C _D _E, polygon _A _C _E _B _D accent thin]
+    check:
+      let: { n: 'int(3, 15)', m: 'pairs(range(1, n), range(1, n)).filter(([i, j]) => j - i > 1 && j - i < n - 1).length' }
+  - id: polygon-interior-sum-formula
+    category: geometry
+    name: 多边形内角和公式
+    english: Sum of the interior angles of a polygon
+    aliases: [n边形内角和, 内角和定理]
+    statement: $n$ 边形能分成 $n-2$ 个三角形，内角和是这些三角形的内角之和。
+    latex: \text{内角和}=(n-2)\times180^\circ
+    conditions: $n$ 是不小于 $3$ 的整数。
+    variables: { n: 多边形的边数 }
+    figure: *hexagon-fan
+    check:
+      let: { n: 'int(3, 12)', corners: 'range(1, n).map(i => polar([0, 0], 5, (i + real(0, 0.4)) * 360 / n))' }
+      means: { '\text{内角和}': 'sum(corners.map((p, i) => angle(corners[(i + n - 1) % n], p, corners[(i + 1) % n])))' }
+  - id: polygon-exterior-sum-formula
+    category: geometry
+    name: 多边形的外角和
+    english: Sum of the exterior angles of a polygon
+    aliases: [外角和定理]
+    statement: 多边形的外角和等于 $360^\circ$，与边数无关。
+    latex: \alpha_1+\alpha_2+\cdots+\alpha_n=360^\circ
+    conditions: 多边形是凸多边形，每个顶点处只取一个外角。
+    variables: { '\alpha_1,\dots,\alpha_n': 各顶点处的外角, n: 多边形的边数 }
+    figure: *exterior-angles
+    check:
+      let: { n: 'int(3, 12)', corners: 'range(1, n).map(i => polar([0, 0], 5, (i + real(0, 0.4)) * 360 / n))' }
+      means: { '\alpha_1+\alpha_2+\cdots+\alpha_n': 'sum(corners.map((p, i) => angle(along(corners[(i + n - 1) % n], p, 2), p, corners[(i + 1) % n])))' }
+  - id: regular-polygon-angles
+    category: geometry
+    name: 正多边形的内角与外角
+    english: Angles of a regular polygon
+    aliases: [正n边形每个内角, 正n边形每个外角]
+    latex: \begin{gathered}\alpha=\frac{(n-2)\times180^\circ}{n}\\\beta=\frac{360^\circ}{n}\end{gathered}
+    conditions: 多边形是正 $n$ 边形，$n\ge3$。
+    variables: { '\alpha': 每个内角, '\beta': 每个外角, n: 边数 }
+    figure:
+      about: 正五边形的一个内角 α 和与它相邻的外角 β
+      points: { _O: [0, 0], _A: 'polar(_O, 3, 90)', _B: 'polar(_O, 3, 162)', _C: 'polar(_O, 3, 234)', _D: 'polar(_O, 3, 306)', _E: 'polar(_O, 3, 18)', _F: 'along(_C, _D, 1.7)' }
+      draw: [polygon _A _B _C _D _E, segment _D _F thin, angle _C _D _E "\alpha", angle _E _D _F "\beta" accent]
+    check:
+      let: { n: 'int(3, 20)', A: '[5, 0]', B: 'rotate(A, [0, 0], 360 / n)', C: 'rotate(B, [0, 0], 360 / n)' }
+      means: { '\alpha': 'angle(A, B, C)', '\beta': 'angle(along(A, B, 2), B, C)' }
+  - id: parallelogram-sides-and-angles
+    category: geometry
+    name: 平行四边形的对边与对角
+    english: Sides and angles of a parallelogram
+    aliases: [平行四边形的性质, 对边相等, 对角相等]
+    statement: 平行四边形的对边相等，对角相等。
+    latex: \begin{gathered}AB=CD,\quad AD=BC\\\angle BAD=\angle BCD\\\angle ABC=\angle ADC\end{gathered}
+    conditions: 四边形 $ABCD$ 是平行四边形。
+    variables: { 'AB,CD': 一组对边, 'AD,BC': 另一组对边 }
+    figure: &parallelogram
+      about: 平行四边形 ABCD 的两组对边分别相等
+      points: { B: [0, 0], C: [6, 0], A: [1.6, 3.2], D: [7.6, 3.2] }
+      draw: [polygon A B C D, ticks A B 1, ticks D C 1, ticks A D 2, ticks B C 2]
+    check:
+      let: { A B C: triangle(), D: 'meet(A, shift(A, B, C), C, shift(C, B, A))' }
+  - id: parallelogram-diagonals-bisect
+    category: geometry
+    name: 平行四边形的对角线
+    english: Diagonals of a parallelogram
+    aliases: [对角线互相平分]
+    statement: 平行四边形的对角线互相平分。
+    latex: OA=OC,\quad OB=OD
+    conditions: 四边形 $ABCD$ 是平行四边形。
+    variables: { O: 对角线 $AC$ 与 $BD$ 的交点 }
+    figure: *parallelogram-diagonals
+    check:
+      let: { A B C: triangle(), D: 'shift(A, B, C)', O: 'meet(A, C, B, D)' }
+  - id: parallelogram-area
+    category: geometry
+    name: 平行四边形的面积
+    english: Area of a parallelogram
+    aliases: [底乘高]
+    latex: S=ah
+    conditions: 高必须与所选的底对应，是这条底与它的对边之间的距离。
+    variables: { S: 面积, a: 底边的长, h: 这条底上的高 }
+    figure:
+      about: 底为 a、高为 h 的平行四边形
+      points: { _B: [0, 0], _C: [6, 0], _A: [1.8, 3.2], _D: [7.8, 3.2], _H: [1.8, 0] }
+      draw: [polygon _A _B _C _D, segment _A _H dashed accent, right _A _H _C, length _B _C "a", 'label (2.2,1.6) "h"']
+    check:
+      let: { A B C: triangle(), D: 'shift(A, B, C)', S: 'area(A, B, C, D)', a: 'dist(B, C)', h: 'dist(A, foot(A, B, C))' }
+  - id: parallelogram-test-one-pair
+    category: geometry
+    name: 平行四边形的判定（一组对边）
+    english: One pair of equal parallel sides
+    aliases: [一组对边平行且相等]
+    statement: 一组对边平行且相等的四边形是平行四边形。
+    latex: \begin{gathered}AD\parallel BC,\quad AD=BC\\\Rightarrow\parallelogram ABCD\end{gathered}
+    conditions: 平行和相等的必须是四边形 $ABCD$ 的同一组对边。
+    variables: { 'AD,BC': 四边形的一组对边 }
+    figure: *parallelogram
+    check:
+      let: { A B C: triangle(), D: 'shift(A, B, C)' }
+      means: { '\parallelogram ABCD': 'parallel(A, B, C, D) && parallel(A, D, B, C)' }
+  - id: parallelogram-test-two-pairs
+    category: geometry
+    name: 平行四边形的判定（两组对边）
+    english: Two pairs of equal opposite sides
+    aliases: [两组对边分别相等]
+    statement: 两组对边分别相等的四边形是平行四边形。
+    latex: \begin{gathered}AB=CD,\quad AD=BC\\\Rightarrow\parallelogram ABCD\end{gathered}
+    conditions: 相等的是四边形 $ABCD$ 的对边；两组邻边分别相等不能判定。
+    variables: { 'AB,CD': 一组对边, 'AD,BC': 另一组对边 }
+    figure: *parallelogram
+    check:
+      let: { B: '[0, 0]', C: '[real(1, 9), 0]', A: 'polar(B, real(1, 9), real(15, 165))', D: 'apex(A, C, dist(B, C), dist(A, B))' }
+      means: { '\parallelogram ABCD': 'parallel(A, B, C, D) && parallel(A, D, B, C)' }
+  - id: parallelogram-test-diagonals
+    category: geometry
+    name: 平行四边形的判定（对角线）
+    english: Diagonals that bisect each other
+    aliases: [对角线互相平分的四边形]
+    statement: 对角线互相平分的四边形是平行四边形。
+    latex: \begin{gathered}OA=OC,\quad OB=OD\\\Rightarrow\parallelogram ABCD\end{gathered}
+    conditions: 两条对角线都被交点平分，只平分一条不够。
+    variables: { O: 对角线 $AC$ 与 $BD$ 的交点 }
+    figure: *parallelogram-diagonals
+    check:
+      let: { A B O: triangle(), C: 'along(A, O, 2)', D: 'along(B, O, 2)' }
+      means: { '\parallelogram ABCD': 'parallel(A, B, C, D) && parallel(A, D, B, C)' }
+  - id: triangle-midsegment-theorem
+    category: geometry
+    name: 三角形中位线定理
+    english: Midsegment theorem
+    aliases: [中位线]
+    statement: 三角形的中位线平行于第三边，并且等于第三边的一半。
+    latex: DE\parallel BC,\quad DE=\frac{1}{2}BC
+    conditions: $D$，$E$ 分别是 $\triangle ABC$ 的边 $AB$，$AC$ 的中点。
+    variables: { DE: 中位线, BC: 第三边 }
+    figure: *midsegment
+    check:
+      let: { A B C: triangle(), D: 'mid(A, B)', E: 'mid(A, C)' }
+  - id: trapezoid-area
+    category: geometry
+    name: 梯形的面积
+    english: Area of a trapezoid
+    aliases: [上底加下底乘高除以2]
+    latex: S=\frac{1}{2}(a+b)h
+    conditions: $a$，$b$ 是互相平行的两边，$h$ 是它们之间的距离。
+    variables: { S: 面积, 'a,b': 上底和下底的长, h: 高 }
+    figure:
+      about: 上底为 a、下底为 b、高为 h 的梯形
+      points: { _B: [0, 0], _C: [7.5, 0], _A: [1.6, 3.4], _D: [5, 3.4], _H: [1.6, 0] }
+      draw: [polygon _A _B _C _D, segment _A _H dashed accent, right _A _H _C, length _B _C "b", length _A _D "a", 'label (2,1.7) "h"']
+    check:
+      let: { a: 'real(1, 4)', b: 'real(5, 9)', h: 'real(1, 9)', t: 'real(-3, 6)', S: 'area([0, 0], [b, 0], [t + a, h], [t, h])' }
+  - id: rectangle-diagonals-equal
+    category: geometry
+    name: 矩形的性质
+    english: Diagonals of a rectangle
+    aliases: [矩形对角线相等, 长方形的对角线]
+    statement: 矩形的四个角都是直角，对角线相等且互相平分。
+    latex: \begin{gathered}AC=BD\\OA=OB=OC=OD\end{gathered}
+    conditions: 四边形 $ABCD$ 是矩形。
+    variables: { 'AC,BD': 对角线, O: 对角线的交点 }
+    figure: *rectangle
+    check:
+      let: { B: '[0, 0]', A: '[0, real(1, 9)]', C: '[real(1, 9), 0]', D: 'shift(A, B, C)', O: 'meet(A, C, B, D)' }
+  - id: hypotenuse-median-theorem
+    category: geometry
+    name: 直角三角形斜边中线定理
+    english: Median to the hypotenuse
+    aliases: [斜中半, 斜边上的中线]
+    statement: 直角三角形斜边上的中线等于斜边的一半。
+    latex: \angle ACB=90^\circ\Rightarrow CD=\frac{1}{2}AB
+    conditions: $D$ 是斜边 $AB$ 的中点。
+    variables: { CD: 斜边上的中线, AB: 斜边 }
+    figure: *hypotenuse-median
+    check:
+      let: { C: '[0, 0]', A: '[0, real(1, 9)]', B: '[real(1, 9), 0]', D: 'mid(A, B)' }
+  - id: rectangle-test-diagonals
+    category: geometry
+    name: 矩形的判定
+    english: Recognising a rectangle
+    aliases: [对角线相等的平行四边形]
+    statement: 对角线相等的平行四边形有一个角是直角，因而是矩形。
+    latex: AC=BD\Rightarrow\angle ABC=90^\circ
+    conditions: 必须先知道四边形 $ABCD$ 是平行四边形。
+    variables: { 'AC,BD': 平行四边形的对角线 }
+    figure: *rectangle
+    check:
+      let: { O: point(), A: 'polar(O, real(1, 9), real(0, 360))', B: 'rotate(A, O, real(10, 170))', C: 'along(A, O, 2)', D: 'along(B, O, 2)' }
+  - id: rhombus-diagonals-theorem
+    category: geometry
+    name: 菱形的性质
+    english: Diagonals of a rhombus
+    aliases: [菱形对角线互相垂直, 棱形的性质]
+    statement: 菱形的四条边都相等，两条对角线互相垂直，每条对角线平分一组对角。
+    latex: \begin{gathered}AB=BC=CD=DA\\AC\perp BD,\quad\angle ABD=\angle CBD\end{gathered}
+    conditions: 四边形 $ABCD$ 是菱形。
+    variables: { 'AC,BD': 对角线 }
+    figure: *rhombus
+    check:
+      let: { B: point(), C: 'polar(B, real(1, 9), real(0, 360))', A: 'rotate(C, B, real(10, 170))', D: 'shift(A, B, C)' }
+  - id: rhombus-area
+    category: geometry
+    name: 菱形的面积
+    english: Area of a rhombus
+    aliases: [对角线乘积的一半, 棱形面积]
+    statement: 菱形的面积等于两条对角线乘积的一半。
+    latex: S=\frac{1}{2}AC\cdot BD
+    conditions: 对角线互相垂直的四边形都适用，包括菱形和正方形。
+    variables: { S: 面积, 'AC,BD': 两条对角线的长 }
+    figure: *rhombus
+    check:
+      let: { B: point(), C: 'polar(B, real(1, 9), real(0, 360))', A: 'rotate(C, B, real(10, 170))', D: 'shift(A, B, C)', S: 'area(A, B, C, D)' }
+  - id: rhombus-test-diagonals
+    category: geometry
+    name: 菱形的判定
+    english: Recognising a rhombus
+    aliases: [对角线互相垂直的平行四边形]
+    statement: 对角线互相垂直的平行四边形四条边都相等，因而是菱形。
+    latex: \begin{gathered}AC\perp BD\\\Rightarrow AB=BC=CD=DA\end{gathered}
+    conditions: 必须先知道四边形 $ABCD$ 是平行四边形。
+    variables: { 'AC,BD': 平行四边形的对角线 }
+    figure: *rhombus
+    check:
+      let: { O: point(), t: 'real(0, 360)', A: 'polar(O, real(1, 9), t)', B: 'polar(O, real(1, 9), t + 90)', C: 'along(A, O, 2)', D: 'along(B, O, 2)' }
+  - id: square-diagonal-and-area
+    category: geometry
+    name: 正方形的对角线与面积
+    english: Diagonal and area of a square
+    aliases: [正方形对角线公式, 根号2倍边长]
+    statement: 正方形的对角线长是边长的 $\sqrt2$ 倍，面积等于对角线平方的一半。
+    latex: d=\sqrt{2}a,\quad S=a^2=\frac{1}{2}d^2
+    conditions: 四边形是正方形，$a>0$。
+    variables: { a: 边长, d: 对角线的长, S: 面积 }
+    figure: *square
+    check:
+      let: { a: 'real(1, 9)', d: 'dist([0, 0], [a, a])', S: 'area([0, 0], [a, 0], [a, a], [0, a])' }
