@@ -1,0 +1,180 @@
+id: factorisation
+number: 17
+grade: 8
+term: 1
+title: 因式分解
+english: Factorisation
+sections:
+  '17.1': 用提公因式法分解因式
+  '17.2': 用公式法分解因式
+points:
+  - id: factorisation-concept
+    section: '17.1'
+    title: 因式分解的概念
+    english: What factorisation is
+    aliases: [分解因式, 因式, factoring]
+    definition: 把一个多项式化成几个整式的乘积的形式，叫作这个多项式的因式分解，也叫作把这个多项式分解因式。
+    keyPoints:
+      - 因式分解与整式乘法是方向相反的变形：一个把和化成积，一个把积化成和。
+      - 分解前后的式子相等，把结果乘开就能检验。
+      - 结果必须整体是乘积。$x^2+2x+3=x(x+2)+3$ 的右边仍是和，不是因式分解。
+      - 每个因式都必须是整式，分母中不能出现字母。
+    example: |-
+      已知 $x^2+mx-10$ 可以分解为 $(x+5)(x-2)$，求 $m$。
+      把结果乘开，$(x+5)(x-2)=x^2+3x-10$。
+      比较一次项系数，得 $m=3$。
+  - id: common-factor
+    section: '17.1'
+    title: 公因式
+    english: Common factors
+    aliases: [找公因式]
+    definition: 多项式的各项都含有的因式，叫作这个多项式各项的公因式。
+    keyPoints:
+      - 系数都是整数时，公因式的系数取各项系数的绝对值的最大公因数。
+      - 字母取各项都含有的，指数取这个字母在各项中最小的。
+      - 公因式也可以是多项式，如 $a(x+y)-b(x+y)$ 中的 $x+y$。
+      - 只在一部分项中出现的字母，不能放进公因式。
+    example: |-
+      找出 $12x^3y^2-18x^2y^3z$ 各项的公因式。
+      $12$ 与 $18$ 的最大公因数是 $6$；共有的字母是 $x$，$y$，最小指数都是 $2$。
+      公因式是 $6x^2y^2$。
+    formulas: [common-factor-rule]
+  - id: taking-out-a-common-factor
+    section: '17.1'
+    title: 提公因式法
+    english: Taking out a common factor
+    aliases: [提取公因式, 提公因数]
+    definition: 把多项式各项的公因式提到括号外，将多项式写成公因式与另一个因式的乘积，这种分解因式的方法叫作提公因式法。
+    keyPoints:
+      - 括号里的因式，就是原多项式除以公因式所得的商。
+      - 首项系数是负数时，通常连负号一起提出，括号内各项都要变号。
+      - 遇到 $a-b$ 与 $b-a$，先用 $b-a=-(a-b)$ 化成相同的因式；它们的偶次幂相等，不用变号。
+      - 某一项被整个提出后，括号里要留下 $1$ 或 $-1$，项数不能减少。
+    example: |-
+      分解因式：$4a(x-y)-2(y-x)$。
+      原式 $=4a(x-y)+2(x-y)$
+      $=2(x-y)(2a+1)$。
+    formulas: [common-factor-rule]
+  - id: factoring-a-difference-of-squares
+    section: '17.2'
+    title: 用平方差公式分解因式
+    english: Factoring a difference of squares
+    aliases: [公式法因式分解, 平方差分解]
+    definition: 两个数的平方差，等于这两个数的和与这两个数的差的积。像这样把乘法公式反过来用以分解因式的方法，叫作公式法。
+    keyPoints:
+      - 适用的式子可以看成两项，两项符号相反，去掉符号后都能写成平方。
+      - 先写成 $a^2-b^2$ 的样子，认清 $a$，$b$ 各是什么；它们也可以是多项式。
+      - 可以简化计算：$51^2-49^2=100\times2=200$。
+      - 系数也要写进平方里，$4x^2$ 是 $(2x)^2$；$x^2+y^2$ 不能用这个公式分解。
+    example: |-
+      分解因式：$9x^2-(x+1)^2$。
+      原式 $=[3x+(x+1)][3x-(x+1)]$
+      $=(4x+1)(2x-1)$。
+    formulas: [factored-difference-of-squares]
+  - id: factoring-a-perfect-square
+    section: '17.2'
+    title: 用完全平方公式分解因式
+    english: Factoring a perfect square
+    aliases: [完全平方式, 公式法因式分解]
+    definition: 形如 $a^2+2ab+b^2$ 或 $a^2-2ab+b^2$ 的式子叫作完全平方式，它们分别可以分解为 $(a+b)^2$ 和 $(a-b)^2$。
+    keyPoints:
+      - 先找两个平方项确定 $a$，$b$，再核对第三项是不是 $2ab$ 或 $-2ab$。
+      - 两个平方项都带负号时，先提出负号。
+      - 已知一个式子是完全平方式，求中间项的系数时，有正、负两种可能。
+      - 首尾是平方还不够：$x^2+2x+4$ 的中间项不是 $\pm4x$，它不是完全平方式。
+    example: |-
+      分解因式：$4x^2-20xy+25y^2$。
+      原式 $=(2x)^2-2\cdot2x\cdot5y+(5y)^2$
+      $=(2x-5y)^2$。
+    formulas: [factored-perfect-square]
+  - id: factoring-completely
+    section: '17.2'
+    title: 因式分解的一般步骤
+    english: Factoring completely
+    aliases: [一提二套三查, 分解彻底, 综合运用分解因式]
+    definition: 分解因式时，先提公因式，再考虑用公式，一直进行到每个多项式因式都不能再分解为止。
+    keyPoints:
+      - 提完公因式后看项数：两项试平方差公式，三项试完全平方公式。
+      - 重复出现的多项式看成一个整体；看不出结构时，可以先展开、合并再分解。
+      - 结果中单项式写在前面，相同的因式写成幂。没有特别说明时，在有理数范围内分解。
+      - 用过一次公式后，要逐个检查新的因式是否还能分解。
+    example: |-
+      分解因式：$2x^5-32x$。
+      原式 $=2x(x^4-16)$
+      $=2x(x^2+4)(x^2-4)$
+      $=2x(x^2+4)(x+2)(x-2)$。
+    formulas: [common-factor-rule, factored-difference-of-squares, factored-perfect-square]
+  - id: cross-multiplication-factoring
+    section: '17.2'
+    title: 十字相乘法
+    english: Factoring by the cross method
+    aliases: [十字交叉法, 拆两头凑中间, 二次三项式的因式分解]
+    tag: extension
+    definition: 把二次三项式的二次项和常数项各拆成两个因式，使交叉相乘的积之和等于一次项，从而分解因式，这种方法叫作十字相乘法。
+    keyPoints:
+      - 二次项系数是 $1$ 时，只需找两个数 $p$，$q$，使积等于常数项、和等于一次项系数，结果是 $(x+p)(x+q)$。
+      - 常数项为正，$p$，$q$ 同号；常数项为负，$p$，$q$ 异号，绝对值大的与一次项系数同号。
+      - 二次项系数不是 $1$ 时，两头都要拆，逐一试验。
+      - 检验时交叉相乘，写因式时要横着写。不是每个二次三项式都能这样分解。
+    exampleFigure:
+      about: 左列是 x 和 2x，右列是负 3 和 1，交叉相乘得到负 6x 和 x
+      points: { _A: [0.5, 1.3], _B: [2.5, 0.2], _C: [0.5, 0.2], _D: [2.5, 1.3] }
+      draw:
+        - segment _A _B accent
+        - segment _C _D accent
+        - label (0,1.5) "x"
+        - label (0,0) "2x"
+        - label (3,1.5) "-3"
+        - label (3,0) "1"
+        - label (1.5,-0.7) "x-6x=-5x"
+    example: |-
+      分解因式：$2x^2-5x-3$。
+      如图，把 $2x^2$ 拆成 $x$ 与 $2x$，把 $-3$ 拆成 $-3$ 与 $1$。
+      交叉相乘再相加得 $-5x$，正好是一次项。
+      所以原式 $=(x-3)(2x+1)$。
+    formulas: [cross-method-rule]
+formulas:
+  - id: common-factor-rule
+    category: algebra
+    name: 提公因式
+    english: Common factor rule
+    aliases: [提取公因式, 因式分解]
+    statement: 各项的公因式可以提到括号外，括号内是各项除以公因式所得的商的和。
+    latex: pa+pb+pc=p(a+b+c)
+    conditions: 每一项都含有因式 $p$；$p$ 可以是单项式，也可以是多项式。
+    variables: { p: 公因式, 'a,b,c': 各项提出公因式后剩下的因式 }
+    check:
+      let: { p: 'real(-9, 9)', a: 'real(-9, 9)', b: 'real(-9, 9)', c: 'real(-9, 9)' }
+  - id: factored-difference-of-squares
+    category: algebra
+    name: 因式分解的平方差公式
+    english: Factored difference of squares
+    aliases: [公式法分解因式]
+    statement: 两个数的平方差，等于这两个数的和与差的积。
+    latex: a^2-b^2=(a+b)(a-b)
+    conditions: 多项式能写成两个整式的平方的差。
+    variables: { a: 被减的平方项的底数, b: 减去的平方项的底数 }
+    check:
+      let: { a: 'real(-9, 9)', b: 'real(-9, 9)' }
+  - id: factored-perfect-square
+    category: algebra
+    name: 因式分解的完全平方公式
+    english: Factored perfect square
+    aliases: [完全平方式, 公式法分解因式]
+    statement: 两个数的平方和加上（或减去）它们乘积的 $2$ 倍，等于这两个数的和（或差）的平方。
+    latex: \begin{gathered}a^2+2ab+b^2=(a+b)^2\\a^2-2ab+b^2=(a-b)^2\end{gathered}
+    conditions: 有两项是平方，第三项恰好是两个底数乘积的 $2$ 倍或它的相反数。
+    variables: { 'a,b': 两个平方项的底数 }
+    check:
+      let: { a: 'real(-9, 9)', b: 'real(-9, 9)' }
+  - id: cross-method-rule
+    category: algebra
+    name: 十字相乘公式
+    english: The cross method
+    aliases: [十字相乘法, 十字交叉法]
+    statement: 常数项是两个数的积、一次项系数是这两个数的和时，二次三项式可以分解成两个一次因式。
+    latex: x^2+(p+q)x+pq=(x+p)(x+q)
+    conditions: 二次项系数是 $1$。这是拓展内容。
+    variables: { x: 多项式中的字母, 'p,q': 积为常数项、和为一次项系数的两个数 }
+    check:
+      let: { x: 'real(-9, 9)', p: 'int(-9, 9)', q: 'int(-9, 9)' }
