@@ -199,7 +199,7 @@ export type PointEntry = Pick<
   KnowledgePoint,
   'id' | 'chapterId' | 'section' | 'title' | 'englishTitle' | 'tag'
 >;
-export type FormulaEntry = Pick<Formula, 'id' | 'category' | 'name' | 'englishName'>;
+export type FormulaEntry = Pick<Formula, 'id' | 'category' | 'name' | 'englishName' | 'latex'>;
 export type MistakeEntry = Pick<MistakeItem, 'id' | 'categoryId' | 'title'>;
 
 /** The names and order of all content, small enough to keep in memory. */

@@ -4,7 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewProps, type ViewStyle } from
 import { colours, radius, shadows, space } from '../utils/theme';
 import Tappable from './Tappable';
 
-interface Props extends Pick<ViewProps, 'testID' | 'aria-label'> {
+interface Props extends Pick<ViewProps, 'testID' | 'aria-label' | 'accessibilityHint'> {
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;

@@ -9,6 +9,7 @@ import PillButton from './PillButton';
 interface Props {
   title: string;
   confirmLabel: string;
+  cancelLabel?: string;
   destructive?: boolean;
   onConfirm: () => void;
   /** Also called by Android's back button and the Escape key. */
@@ -18,7 +19,15 @@ interface Props {
 
 /** Shown for as long as it is mounted. */
 export default function Dialog(props: Props): ReactElement {
-  const { title, confirmLabel, destructive, onConfirm, onCancel, children } = props;
+  const {
+    title,
+    confirmLabel,
+    cancelLabel = commonStrings.cancel,
+    destructive,
+    onConfirm,
+    onCancel,
+    children,
+  } = props;
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -38,7 +47,7 @@ export default function Dialog(props: Props): ReactElement {
             </Text>
             {children}
             <View style={styles.buttons}>
-              <PillButton label={commonStrings.cancel} tone="pale" style={styles.button} onPress={onCancel} />
+              <PillButton label={cancelLabel} tone="pale" style={styles.button} onPress={onCancel} />
               <PillButton
                 label={confirmLabel}
                 tone={destructive ? 'danger' : 'primary'}

@@ -3,6 +3,13 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import ChapterPage from '../pages/ChapterPage';
+import GradesPage from '../pages/GradesPage';
+import HomePage from '../pages/homePage/HomePage';
+import MistakeCategoriesPage from '../pages/MistakeCategoriesPage';
+import MistakeCategoryPage from '../pages/MistakeCategoryPage';
+import ProgressPage from '../pages/progressPage/ProgressPage';
+import TermPage from '../pages/TermPage';
 import type { RouteParams } from '../Types';
 import { commonStrings } from '../utils/strings/common';
 import { colours } from '../utils/theme';
@@ -47,8 +54,13 @@ export default function Routes(): ReactElement {
           <ErrorBoundary onGoHome={() => navigation.popTo('Home')}>{children}</ErrorBoundary>
         )}
       >
-        <Stack.Screen name="Home" component={NotFoundScreen} />
-
+        <Stack.Screen name="Home" component={HomePage} />
+        <Stack.Screen name="Grades" component={GradesPage} />
+        <Stack.Screen name="Term" component={TermPage} />
+        <Stack.Screen name="Chapter" component={ChapterPage} />
+        <Stack.Screen name="MistakeCategories" component={MistakeCategoriesPage} />
+        <Stack.Screen name="MistakeCategory" component={MistakeCategoryPage} />
+        <Stack.Screen name="Progress" component={ProgressPage} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -8,3 +8,5 @@ export type PageProps<Name extends keyof RouteParams> = StackScreenProps<RoutePa
 export function useStack(): StackNavigationProp<RouteParams> {
   return useNavigation();
 }
+
+export const ITEM_ROUTES = { point: 'Point', formula: 'Formula', mistake: 'Mistake' } as const;

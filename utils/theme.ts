@@ -47,6 +47,14 @@ export const radius = { chip: 10, row: 15, sheet: 20, pill: 999 } as const;
 export const TOUCH_SIZE = 44;
 /** On a tablet, pages keep to a column that is easy to read. */
 export const COLUMN_WIDTH = 680;
+/** On a phone narrower than this, pictures shrink to leave room for the words beside them. */
+export const NARROW_WIDTH = 360;
+
+export const pagePadding = {
+  paddingHorizontal: space.l,
+  paddingTop: space.xs,
+  paddingBottom: space.l,
+} as const;
 
 export const typography = {
   display: { fontSize: 26, fontWeight: '700', color: colours.ink },

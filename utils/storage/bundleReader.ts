@@ -22,11 +22,12 @@ export function catalogueOf(bundle: ContentBundle): Catalogue {
       englishTitle,
       tag,
     })),
-    formulas: bundle.formulas.map(({ id, category, name, englishName }) => ({
+    formulas: bundle.formulas.map(({ id, category, name, englishName, latex }) => ({
       id,
       category,
       name,
       englishName,
+      latex,
     })),
     mistakes: bundle.mistakes.map(({ id, categoryId, title }) => ({ id, categoryId, title })),
   };

@@ -1,0 +1,20 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { pagePadding, space } from '../utils/theme';
+
+interface Props {
+  children: ReactNode;
+}
+
+export default function PageScroll({ children }: Props): ReactElement {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...pagePadding, flexGrow: 1, gap: space.s },
+});

@@ -1,0 +1,53 @@
+import { Fragment, type ReactElement } from 'react';
+
+import LinkCard from '../components/LinkCard';
+import LoadingPage from '../components/LoadingPage';
+import NotFoundScreen from '../components/NotFoundScreen';
+import PageFrame from '../components/PageFrame';
+import PageScroll from '../components/PageScroll';
+import SectionHeading from '../components/SectionHeading';
+import TallySummary from '../components/TallySummary';
+import TickMark from '../components/TickMark';
+import { chapterHeading } from '../utils/contents';
+import type { PageProps } from '../utils/navigation';
+import { useContents, useIsRead } from '../utils/stores/studyHooks';
+import { progressStrings } from '../utils/strings/progress';
+import { readingStrings } from '../utils/strings/reading';
+import { tally } from '../utils/tally';
+
+export default function ChapterPage({ navigation, route }: PageProps<'Chapter'>): ReactElement {
+  const contents = useContents();
+  const isRead = useIsRead();
+  if (!contents) return <LoadingPage title={readingStrings.chapters} />;
+  const chapter = contents.chapters.get(route.params.id);
+  if (!chapter) return <NotFoundScreen />;
+  return (
+    <PageFrame title={chapterHeading(chapter)}>
+      <PageScroll>
+        <TallySummary
+          englishTitle={chapter.englishTitle}
+          tally={tally(chapter.points, isRead)}
+          describe={progressStrings.read}
+        />
+        {chapter.sections.map(({ number, title }) => (
+          <Fragment key={number}>
+            <SectionHeading title={`${number} ${title}`} />
+            {chapter.points
+              .filter(({ section }) => section === number)
+              .map((point) => (
+                <LinkCard
+                  key={point.id}
+                  testID="point-row"
+                  title={point.title}
+                  caption={point.englishTitle}
+                  tag={point.tag}
+                  leading={<TickMark ticked={isRead(point.id)} label={readingStrings.read} />}
+                  onPress={() => navigation.navigate('Point', { id: point.id })}
+                />
+              ))}
+          </Fragment>
+        ))}
+      </PageScroll>
+    </PageFrame>
+  );
+}

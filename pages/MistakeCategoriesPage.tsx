@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import LoadingPage from '../components/LoadingPage';
+import PageFrame from '../components/PageFrame';
+import PageScroll from '../components/PageScroll';
+import TallyCard from '../components/TallyCard';
+import type { PageProps } from '../utils/navigation';
+import { useContents, useIsMastered } from '../utils/stores/studyHooks';
+import { mistakeStrings } from '../utils/strings/mistakes';
+import { tally } from '../utils/tally';
+
+export default function MistakeCategoriesPage({ navigation }: PageProps<'MistakeCategories'>): ReactElement {
+  const contents = useContents();
+  const isMastered = useIsMastered();
+  if (!contents) return <LoadingPage title={mistakeStrings.mistakes} />;
+  return (
+    <PageFrame title={mistakeStrings.mistakes}>
+      <PageScroll>
+        {[...contents.categories.values()].map(({ id, title, englishTitle, mistakes }) => (
+          <TallyCard
+            key={id}
+            title={title}
+            subtitle={englishTitle}
+            tally={tally(mistakes, isMastered)}
+            onPress={() => navigation.navigate('MistakeCategory', { id })}
+          />
+        ))}
+      </PageScroll>
+    </PageFrame>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import LoadingPage from '../components/LoadingPage';
+import NotFoundScreen from '../components/NotFoundScreen';
+import PageFrame from '../components/PageFrame';
+import PageScroll from '../components/PageScroll';
+import TallyCard from '../components/TallyCard';
+import { chapterHeading } from '../utils/contents';
+import type { PageProps } from '../utils/navigation';
+import { useContents, useIsRead } from '../utils/stores/studyHooks';
+import { readingStrings } from '../utils/strings/reading';
+import { tally } from '../utils/tally';
+
+export default function TermPage({ navigation, route: { params } }: PageProps<'Term'>): ReactElement {
+  const contents = useContents();
+  const isRead = useIsRead();
+  if (!contents) return <LoadingPage title={readingStrings.chapters} />;
+  const shown = contents.terms.find(
+    ({ gradeId, term }) => gradeId === params.gradeId && term === params.term,
+  );
+  if (!shown) return <NotFoundScreen />;
+  return (
+    <PageFrame title={shown.title}>
+      <PageScroll>
+        {shown.chapters.map((chapter) => (
+          <TallyCard
+            key={chapter.id}
+            title={chapterHeading(chapter)}
+            subtitle={chapter.englishTitle}
+            tally={tally(chapter.points, isRead)}
+            onPress={() => navigation.navigate('Chapter', { id: chapter.id })}
+          />
+        ))}
+      </PageScroll>
+    </PageFrame>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import Card from '../../components/Card';
+import Icon from '../../components/Icon';
+import { useStack } from '../../utils/navigation';
+import { useProgress } from '../../utils/stores/progressStore';
+import { useContents } from '../../utils/stores/studyHooks';
+import { homeStrings } from '../../utils/strings/home';
+import { colours, typography } from '../../utils/theme';
+import { useWhileShown } from '../../utils/useWhileShown';
+
+export default function ContinueReading(): ReactElement | null {
+  const stack = useStack();
+  const contents = useContents();
+  const lastPointId = useWhileShown(useProgress, (state) => state.lastPointId);
+  const point = lastPointId && contents?.points.get(lastPointId);
+  if (!point) return null;
+  return (
+    <Card style={styles.card} onPress={() => stack.navigate('Point', { id: point.id })}>
+      <View style={styles.words}>
+        <Text style={typography.caption}>{homeStrings.continueReading}</Text>
+        <Text style={typography.body}>{point.title}</Text>
+      </View>
+      <Icon name="chevron-right" size={20} colour={colours.muted} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, gap: 2 },
+});

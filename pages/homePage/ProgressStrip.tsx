@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import Card from '../../components/Card';
+import Icon from '../../components/Icon';
+import { useStack } from '../../utils/navigation';
+import { useFavourites } from '../../utils/stores/favouritesStore';
+import { useContents, useIsMastered, useIsRead } from '../../utils/stores/studyHooks';
+import { favouriteStrings } from '../../utils/strings/favourites';
+import { homeStrings } from '../../utils/strings/home';
+import { readingStrings } from '../../utils/strings/reading';
+import { tally } from '../../utils/tally';
+import { colours, space } from '../../utils/theme';
+import { useWhileShown } from '../../utils/useWhileShown';
+import StripFigure from './StripFigure';
+
+export default function ProgressStrip(): ReactElement {
+  const stack = useStack();
+  const contents = useContents();
+  const read = tally(contents?.points.values() ?? [], useIsRead());
+  const mastered = tally(contents?.mistakes.values() ?? [], useIsMastered());
+  const starred = useWhileShown(useFavourites, (state) => state.favourites.length);
+  const [readText, masteredText] = [read, mastered].map(({ done, total }) =>
+    readingStrings.outOf(done, total),
+  );
+  return (
+    <Card
+      testID="progress-strip"
+      aria-label={homeStrings.stripLabel(readText, masteredText, starred)}
+      style={styles.strip}
+      onPress={() => stack.navigate('Progress')}
+    >
+      <View style={styles.figures}>
+        <StripFigure label={homeStrings.pointsRead} {...read} />
+        <StripFigure label={homeStrings.mastered} {...mastered} />
+        <StripFigure label={favouriteStrings.favourites} done={starred} />
+      </View>
+      <Icon name="chevron-right" size={20} colour={colours.muted} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.m },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import Card from '../../components/Card';
+import ReviewButton from '../../components/ReviewButton';
+import type { Contents } from '../../utils/contents';
+import { useStack } from '../../utils/navigation';
+import { useIsMastered } from '../../utils/stores/studyHooks';
+import { tally } from '../../utils/tally';
+import { space } from '../../utils/theme';
+import TallyRow from './TallyRow';
+
+interface Props {
+  contents: Contents;
+}
+
+export default function MasteryByCategory({ contents }: Props): ReactElement {
+  const stack = useStack();
+  const isMastered = useIsMastered();
+  return (
+    <View style={styles.parts}>
+      <Card>
+        {[...contents.categories.values()].map(({ id, title, mistakes }) => (
+          <TallyRow
+            key={id}
+            title={title}
+            tally={tally(mistakes, isMastered)}
+            onPress={() => stack.navigate('MistakeCategory', { id })}
+          />
+        ))}
+      </Card>
+      <ReviewButton scope="all" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  parts: { gap: space.m, marginTop: space.xs },
+});

@@ -1,0 +1,49 @@
+import { type ReactElement, useMemo, useState } from 'react';
+
+import LoadingPage from '../../components/LoadingPage';
+import PageFrame from '../../components/PageFrame';
+import PageScroll from '../../components/PageScroll';
+import UnderlineTabs from '../../components/UnderlineTabs';
+import { groupByDay } from '../../utils/days';
+import { useProgress } from '../../utils/stores/progressStore';
+import { useContents } from '../../utils/stores/studyHooks';
+import { progressStrings } from '../../utils/strings/progress';
+import { studyEvents } from '../../utils/studyHistory';
+import { useWhileShown } from '../../utils/useWhileShown';
+import MasteryByCategory from './MasteryByCategory';
+import ReadingByTerm from './ReadingByTerm';
+import StudyLog from './StudyLog';
+import WeekChart from './WeekChart';
+
+const TABS = (['reading', 'mistakes', 'history'] as const).map((key) => ({
+  key,
+  label: progressStrings.tabs[key],
+}));
+
+export default function ProgressPage(): ReactElement {
+  const [tab, setTab] = useState(TABS[0].key);
+  const contents = useContents();
+  const { reads, mastery, lastPointId } = useWhileShown(useProgress, (state) => state);
+  const history = useMemo(
+    () => groupByDay(studyEvents(reads.values(), mastery.values()), ({ at }) => at),
+    [reads, mastery],
+  );
+  if (!contents) return <LoadingPage title={progressStrings.progress} />;
+  return (
+    <PageFrame title={progressStrings.progress}>
+      <UnderlineTabs tabs={TABS} current={tab} onSelect={setTab} />
+      {tab === 'history' ? (
+        <StudyLog history={history} contents={contents} />
+      ) : (
+        <PageScroll key={tab}>
+          <WeekChart history={history} />
+          {tab === 'reading' ? (
+            <ReadingByTerm contents={contents} lastPointId={lastPointId} />
+          ) : (
+            <MasteryByCategory contents={contents} />
+          )}
+        </PageScroll>
+      )}
+    </PageFrame>
+  );
+}

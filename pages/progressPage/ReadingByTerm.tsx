@@ -1,0 +1,50 @@
+import { Fragment, type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import Card from '../../components/Card';
+import FoldHeading from '../../components/FoldHeading';
+import { chapterHeading, type Contents, termsFrom } from '../../utils/contents';
+import { useStack } from '../../utils/navigation';
+import { useIsRead } from '../../utils/stores/studyHooks';
+import { tally, tallyText } from '../../utils/tally';
+import TallyRow from './TallyRow';
+
+interface Props {
+  contents: Contents;
+  lastPointId: string | null;
+}
+
+export default function ReadingByTerm({ contents, lastPointId }: Props): ReactElement {
+  const stack = useStack();
+  const isRead = useIsRead();
+  // Fixed at the opening, so that the terms do not change places behind the pupil's back.
+  const [startId] = useState(lastPointId);
+  const terms = termsFrom(contents, startId);
+  const [open, setOpen] = useState({ [terms[0].title]: true });
+  return (
+    <View>
+      {terms.map(({ title, chapters, points }) => (
+        <Fragment key={title}>
+          <FoldHeading
+            title={title}
+            count={tallyText(tally(points, isRead))}
+            open={open[title] ?? false}
+            onPress={() => setOpen({ ...open, [title]: !open[title] })}
+          />
+          {open[title] && (
+            <Card>
+              {chapters.map((chapter) => (
+                <TallyRow
+                  key={chapter.id}
+                  title={chapterHeading(chapter)}
+                  tally={tally(chapter.points, isRead)}
+                  onPress={() => stack.navigate('Chapter', { id: chapter.id })}
+                />
+              ))}
+            </Card>
+          )}
+        </Fragment>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import { useMemo } from 'react';
+
+import { type Contents, contentsOf } from '../contents';
+import { useWhileShown } from '../useWhileShown';
+import { useCatalogue } from './contentStore';
+import { useProgress } from './progressStore';
+
+/** Null until the catalogue has loaded. */
+export function useContents(): Contents | null {
+  const catalogue = useCatalogue();
+  return catalogue && contentsOf(catalogue);
+}
+
+export function useIsRead(): (pointId: string) => boolean {
+  const reads = useWhileShown(useProgress, (state) => state.reads);
+  return useMemo(() => (pointId) => reads.has(pointId), [reads]);
+}
+
+export function useIsMastered(): (mistakeId: string) => boolean {
+  const mastery = useWhileShown(useProgress, (state) => state.mastery);
+  return useMemo(() => (mistakeId) => mastery.get(mistakeId)?.mastered ?? false, [mastery]);
+}

@@ -1,0 +1,71 @@
+import { translated } from './translated';
+
+const chineseGrade = (grade: number): string => `${'七八九'[grade - 7]}年级`;
+const chineseTerm = (term: number): string => (term === 1 ? '上册' : '下册');
+
+export const readingStrings = translated(
+  {
+    chapters: 'Chapters',
+    grade: (grade: number) => `Grade ${grade}`,
+    chapterRange: (first: number, last: number) => `Chapters ${first}–${last}`,
+    gradeAndTerm: (grade: number, term: number) => `Grade ${grade}, term ${term}`,
+    outOf: (done: number, total: number) => `${done} of ${total}`,
+    read: 'Read',
+    keyPoints: 'Key points',
+    example: 'Worked example',
+    tryOnGraph: 'Try it on the graph',
+    previous: 'Previous',
+    next: 'Next',
+    formulas: 'Formulas',
+    formulaCategories: {
+      algebra: 'Algebra',
+      geometry: 'Geometry',
+      function: 'Functions',
+      trig: 'Trig',
+      statistics: 'Statistics',
+    },
+    formulaCategoryNames: {
+      algebra: 'Algebra formulas',
+      geometry: 'Geometry theorems',
+      function: 'Function formulas',
+      trig: 'Trigonometric formulas',
+      statistics: 'Statistics and probability',
+    },
+    conditions: 'Conditions',
+    beforeConditions: 'Conditions: ',
+    variables: 'Variables',
+    relatedPoints: 'Related points',
+  },
+  {
+    chapters: '章节知识',
+    grade: chineseGrade,
+    chapterRange: (first, last) => `第 ${first}～${last} 章`,
+    gradeAndTerm: (grade, term) => chineseGrade(grade) + chineseTerm(term),
+    outOf: (done, total) => `${total} 个中的 ${done} 个`,
+    read: '已读',
+    keyPoints: '要点',
+    example: '例题',
+    tryOnGraph: '在图象上试一试',
+    previous: '上一个',
+    next: '下一个',
+    formulas: '公式定理',
+    formulaCategories: {
+      algebra: '代数',
+      geometry: '几何',
+      function: '函数',
+      trig: '三角',
+      statistics: '统计概率',
+    },
+    formulaCategoryNames: {
+      algebra: '代数公式',
+      geometry: '几何定理',
+      function: '函数公式',
+      trig: '三角公式',
+      statistics: '统计与概率公式',
+    },
+    conditions: '适用条件',
+    beforeConditions: '适用条件：',
+    variables: '字母的含义',
+    relatedPoints: '相关知识点',
+  },
+);
