@@ -1,0 +1,144 @@
+id: introduction-to-functions
+number: 22
+grade: 8
+term: 2
+title: 函数
+english: Functions
+sections:
+  '22.1': 函数的概念
+  '22.2': 函数的表示
+points:
+  - id: constants-and-variables
+    section: '22.1'
+    title: 常量与变量
+    english: Constants and variables
+    aliases: [变量, 常量, 变量之间的关系]
+    definition: 在一个变化过程中，数值发生变化的量叫作变量，数值始终不变的量叫作常量。
+    keyPoints:
+      - 先弄清研究的是哪个变化过程，再看每个量的数值变不变。
+      - 常量和变量是相对的：在 $s=vt$ 中，匀速行驶时 $v$ 是常量；比较跑完同一段路的快慢时，$s$ 是常量。
+      - 用字母表示的量不一定是变量，圆周率 $\pi$ 就是常量。
+    example: |-
+      水面上的圆形波纹不断扩大，周长 $C=2\pi r$。指出其中的常量和变量。
+      半径 $r$ 和周长 $C$ 都在变，是变量。
+      $2\pi$ 始终不变，是常量。
+
+  - id: function-concept
+    section: '22.1'
+    title: 函数与自变量
+    english: Function and independent variable
+    aliases: [函数的定义, 函数的概念, 因变量, 唯一对应, 竖线检验]
+    definition: 在一个变化过程中有两个变量 $x$ 和 $y$，如果对于 $x$ 的每一个确定的值，$y$ 都有唯一确定的值与它对应，就说 $x$ 是自变量，$y$ 是 $x$ 的函数。
+    keyPoints:
+      - 关键是“唯一确定”：给定一个 $x$，只能得到一个 $y$。
+      - 不同的 $x$ 可以对应同一个 $y$，例如 $y=x^2$ 中，$x=2$ 和 $x=-2$ 都对应 $4$。
+      - 函数不一定能用式子表示，某地一天中的气温也是时间的函数。
+      - $y$ 是 $x$ 的函数时，$x$ 不一定是 $y$ 的函数。
+    example: |-
+      在 $y=|x|$ 和 $|y|=x$ 中，$y$ 是 $x$ 的函数吗？
+      $y=|x|$ 中，每个 $x$ 只有一个绝对值，所以是。
+      $|y|=x$ 中，$x=1$ 时 $y=\pm1$，不唯一，所以不是。
+
+  - id: function-value-and-expression
+    section: '22.1'
+    title: 函数的解析式与函数值
+    english: Expression and value of a function
+    aliases: [函数关系式, 函数表达式, 求函数值]
+    definition: 用关于自变量的式子表示函数与自变量之间的关系，这样的式子叫作函数的解析式。如果 $x=a$ 时 $y=b$，那么 $b$ 叫作自变量的值为 $a$ 时的函数值。
+    keyPoints:
+      - 列解析式时先找等量关系，再把函数单独写在等号左边。
+      - 已知自变量求函数值，是代入求值；已知函数值求自变量，是解方程。
+      - 一个自变量的值只对应一个函数值，但一个函数值可能对应几个自变量的值。
+      - 代入负数或分数时要加括号。
+    example: |-
+      已知 $y=3-2x$，求 $x=-1$ 时的函数值，以及 $y=0$ 时 $x$ 的值。
+      $x=-1$ 时，$y=3-2\times(-1)=5$。
+      $y=0$ 时，$3-2x=0$，$x=\frac{3}{2}$。
+    graph: { preset: linear, params: { k: '-2', b: '3' } }
+
+  - id: range-of-independent-variable
+    section: '22.1'
+    title: 自变量的取值范围
+    english: Allowed values of the independent variable
+    aliases: [定义域, x的取值范围, 函数有意义]
+    definition: 使函数有意义的自变量的所有值，组成自变量的取值范围。它既要使解析式有意义，又要符合问题的实际意义。
+    keyPoints:
+      - 解析式是整式时，自变量可取全体实数；含分式时，分母不能为 $0$。
+      - 含二次根式时，被开方数不能是负数；含零指数幂或负整数指数幂时，底数不能为 $0$。
+      - 有几个限制就列几个条件，再取公共部分。二次根式单独作分母时，被开方数必须大于 $0$。
+      - 实际问题还有隐含的限制，如人数是整数、剩余量不为负、三角形两边之和大于第三边。
+      - 要按原来的解析式求范围，不能先约分。
+    example: |-
+      求 $y=\frac{\sqrt{3-x}}{x}$ 中自变量的取值范围。
+      由 $3-x\ge0$，得 $x\le3$；由分母不为 $0$，得 $x\ne0$。
+      所以 $x\le3$ 且 $x\ne0$。
+
+  - id: graph-of-function
+    section: '22.2'
+    title: 函数的图象与描点法
+    english: Graph of a function
+    aliases: [函数图像, 描点法, 列表描点连线, 点在图象上]
+    definition: 把自变量与函数的每一对对应值分别作为点的横、纵坐标，坐标平面内由所有这些点组成的图形，就是这个函数的图象。
+    keyPoints:
+      - 描点法分三步：列表，描点，再按横坐标从小到大的顺序用平滑的线连接。
+      - 点在图象上，它的坐标就满足解析式；坐标满足解析式（且横坐标在取值范围内），点就在图象上。
+      - 垂直于 $x$ 轴的直线与函数的图象最多有一个公共点。
+      - 只画自变量取值范围内的部分，不包含的端点画成空心圆圈。
+    figure:
+      about: 描出五个点并连线，得到 y 等于 x 加 1 的图象
+      draw:
+        - axes -3 3 -2 4 numbered
+        - plot "x+1" -2.6 2.6 accent
+        - dot (-2,-1) (-1,0) (0,1) (1,2) (2,3)
+    example: |-
+      点 $(2,3)$ 和 $(-3,2)$ 在函数 $y=x+1$ 的图象上吗？
+      $x=2$ 时 $y=3$，所以 $(2,3)$ 在图象上。
+      $x=-3$ 时 $y=-2$，不等于 $2$，所以 $(-3,2)$ 不在图象上。
+    graph: { preset: linear, params: { k: '1', b: '1' } }
+
+  - id: reading-function-graphs
+    section: '22.2'
+    title: 从函数图象中获取信息
+    english: Reading a graph
+    aliases: [看图象, 行程图象, s-t图, 函数图像分析]
+    definition: 图象上每个点表示自变量与函数的一对对应值，图象的升降表示函数随自变量怎样变化。
+    keyPoints:
+      - 先看横轴、纵轴各表示什么量、用什么单位，再看起点、转折点和终点。
+      - 从左向右，上升表示函数值增大，下降表示减小，水平表示不变；同一幅图中越陡变化越快。
+      - 两个图象的交点，表示自变量取这个值时两个函数值相等。
+      - 图象不是运动的路线。沿直路行走时，距离图象中的水平线段表示停留；速度图象中的水平线段却表示速度不变。
+    example: |-
+      如图是小雨沿直路去书店再回家时，离家的距离 $y$（米）与时间 $x$（分）的关系。她停留了多久？回家的速度是多少？
+      水平的一段表示停留，共 $30-10=20$（分）。
+      回家的速度是 $900\div(45-30)=60$（米/分）。
+    exampleFigure:
+      about: 折线从原点上升到 (10, 900)，水平延伸到 (30, 900)，再下降到 (45, 0)
+      stretch: true
+      draw:
+        - axes -7 53 -150 1150
+        - segment (0,0) (10,900) (30,900) (45,0) accent
+        - segment (0,900) (10,900) (10,0) dashed thin
+        - segment (30,900) (30,0) dashed thin
+        - label (10,-90) "10"
+        - label (30,-90) "30"
+        - label (45,-90) "45"
+        - label (-4.8,900) "900"
+
+  - id: representations-of-functions
+    section: '22.2'
+    title: 函数的三种表示方法
+    english: Three ways to represent a function
+    aliases: [解析式法, 解析法, 列表法, 图象法]
+    definition: 用解析式、表格或图象表示函数关系的方法，分别叫作解析式法、列表法和图象法。
+    keyPoints:
+      - 解析式便于准确计算，表格能直接查到对应值，图象能直观地显示变化趋势。
+      - 三种表示可以配合使用：由解析式列表、画图，或由表格中的规律写出解析式。
+      - 由表格归纳出解析式后，要用表中的每一组数据检验。
+      - 表格只列出了部分对应值，图象的读数常是近似的；向范围之外推测，要假定规律不变。
+    example: |-
+      蜡烛匀速燃烧，剩余长度 $h$（厘米）与时间 $t$（时）如下表，写出解析式。
+      $\begin{array}{c|cccc}t&0&1&2&3\\\hline h&20&16&12&8\end{array}$
+      原长 $20$ 厘米，每小时缩短 $4$ 厘米。
+      所以 $h=20-4t$，其中 $0\le t\le5$。
+    graph: { preset: linear, params: { k: '-4', b: '20' } }
+formulas: []

@@ -1,0 +1,667 @@
+id: functions
+order: 3
+title: 函数
+english: Functions
+items:
+  - id: swapping-distances-to-axes
+    title: 由点到坐标轴的距离写坐标
+    aliases: [横纵坐标写反, 到x轴的距离]
+    problem: 点 $P$ 在第二象限，到 $x$ 轴的距离是 $3$，到 $y$ 轴的距离是 $4$。求点 $P$ 的坐标。
+    wrongWork: |-
+      到 $x$ 轴的距离是 $3$，所以 $|x|=3$；同理 $|y|=4$。
+      点在第二象限，所以坐标是 $(-3,4)$。
+    wrongAnswer: $(-3,4)$
+    errorAnalysis: 看到“$x$ 轴”就想到横坐标。其实到 $x$ 轴的距离是竖着量的，等于纵坐标的绝对值。画出两条垂线段就不会弄反。
+    correctSolution: |-
+      到 $x$ 轴的距离是 $3$，所以 $|y|=3$。
+      到 $y$ 轴的距离是 $4$，所以 $|x|=4$。
+      第二象限内 $x<0$，$y>0$，所以坐标是 $(-4,3)$。
+    answer: $(-4,3)$
+    solutionFigure:
+      about: 第二象限的点 P，到 x 轴的垂线段长 3，到 y 轴的垂线段长 4
+      points: { P: [-4, 3], _M: [-4, 0], _N: [0, 3] }
+      draw:
+        - axes -5.5 2 -1 4.5
+        - segment _M P _N dashed accent
+        - dot P
+        - length P _M "3"
+        - length P _N "4"
+    points: [distance-to-axes, quadrants]
+    check:
+      value: pairs(range(-9, -1), range(1, 9)).filter(P => near(dist(P, foot(P, [0, 0], [1, 0])), 3) && near(dist(P, foot(P, [0, 0], [0, 1])), 4))
+
+  - id: point-on-axis-wrong-zero
+    title: 坐标轴上的点，哪个坐标是 0
+    aliases: [点在y轴上, 点在x轴上]
+    problem: 点 $P(m-2,2m+6)$ 在 $y$ 轴上，求点 $P$ 的坐标。
+    wrongWork: |-
+      点在 $y$ 轴上，所以 $2m+6=0$，$m=-3$。
+      点 $P$ 的坐标是 $(-5,0)$。
+    wrongAnswer: $(-5,0)$
+    errorAnalysis: 把“在 $y$ 轴上”当成了 $y=0$。$y$ 轴上的点没有向左或向右偏离原点，等于 $0$ 的是横坐标。把求得的点描出来，就会发现它落在 $x$ 轴上。
+    correctSolution: |-
+      $y$ 轴上的点横坐标为 $0$，所以 $m-2=0$，$m=2$。
+      纵坐标为 $2\times2+6=10$。
+      点 $P$ 的坐标是 $(0,10)$。
+    answer: $(0,10)$
+    points: [quadrants]
+    check:
+      value: range(-20, 20).map(m => [m - 2, 2*m + 6]).filter(P => P[0] === 0)
+
+  - id: parallel-segment-one-side-only
+    title: 平行于坐标轴的线段，求另一个端点
+    aliases: [坐标漏解, 平行于x轴]
+    problem: 已知点 $A(1,2)$，线段 $AB$ 平行于 $x$ 轴，且 $AB=3$。求点 $B$ 的坐标。
+    wrongWork: 纵坐标不变，横坐标为 $1+3=4$，所以点 $B$ 的坐标是 $(4,2)$。
+    wrongAnswer: $(4,2)$
+    errorAnalysis: 习惯从左往右画线段，默认点 $B$ 在右边。长度只说明两点相距多远，没有说明方向。
+    correctSolution: |-
+      $AB$ 平行于 $x$ 轴，所以点 $B$ 的纵坐标是 $2$。
+      点 $B$ 在点 $A$ 右边时，横坐标为 $1+3=4$。
+      点 $B$ 在点 $A$ 左边时，横坐标为 $1-3=-2$。
+    answer: $(4,2)$ 或 $(-2,2)$
+    solutionFigure:
+      about: 点 A 左右两侧各有一个与它相距 3 的点
+      points: { A: [1, 2], B1: [4, 2], B2: [-2, 2] }
+      draw:
+        - axes -3 5 -1 3.5 numbered
+        - segment B2 A B1 accent
+        - dot A B1 B2
+    points: [lines-parallel-to-axes]
+    check:
+      value: pairs(range(-9, 9), range(-9, 9)).filter(B => B[1] === 2 && near(dist([1, 2], B), 3))
+
+  - id: translating-from-the-image
+    title: 已知平移后的点，求原来的点
+    aliases: [逆向平移, 坐标平移方向]
+    problem: 把点 $P$ 向右平移 $3$ 个单位长度，再向下平移 $2$ 个单位长度，得到点 $(1,4)$。求点 $P$ 的坐标。
+    wrongWork: 向右加，向下减：$1+3=4$，$4-2=2$，所以坐标是 $(4,2)$。
+    wrongAnswer: $(4,2)$
+    errorAnalysis: 没有分清起点和终点，把已经平移过的点又平移了一次。由终点找起点，要沿相反的方向移回去。
+    correctSolution: |-
+      设点 $P$ 的坐标为 $(x,y)$，平移后为 $(x+3,y-2)$。
+      所以 $x+3=1$，$y-2=4$。
+      解得 $x=-2$，$y=6$。
+    answer: $(-2,6)$
+    points: [translating-points]
+    check:
+      value: pairs(range(-9, 9), range(-9, 9)).filter(P => near(dist(shift(P, [0, 0], [3, -2]), [1, 4]), 0))
+
+  - id: domain-ignores-denominator
+    title: 根号和分母同时出现时的自变量范围
+    aliases: [自变量取值范围, 定义域]
+    problem: 求函数 $y=\frac{\sqrt{x+1}}{x-2}$ 中自变量 $x$ 的取值范围。
+    wrongWork: 被开方数不能是负数，由 $x+1\ge0$，得 $x\ge-1$。
+    wrongAnswer: $x\ge-1$
+    errorAnalysis: 只顾了根号，忘了分母。解析式有几处限制，自变量就要同时满足几个条件；$x=2$ 在所写的范围内，却使分母为 $0$。
+    correctSolution: |-
+      由被开方数非负，得 $x+1\ge0$，即 $x\ge-1$。
+      由分母不为 $0$，得 $x\ne2$。
+      两个条件要同时满足。
+    answer: $x\ge-1$ 且 $x\ne2$
+    points: [range-of-independent-variable]
+    check: { solves: 'abs(sqrt(x + 1) / (x - 2)) < 1e15', for: x }
+
+  - id: domain-ignores-triangle-inequality
+    title: 等腰三角形问题中自变量的范围
+    aliases: [实际问题的取值范围, 腰长范围]
+    problem: 等腰三角形的周长是 $20$，底边长 $y$ 是腰长 $x$ 的函数。求自变量 $x$ 的取值范围。
+    wrongWork: |-
+      $y=20-2x$。
+      由 $x>0$ 和 $20-2x>0$，得 $0<x<10$。
+    wrongAnswer: $0<x<10$
+    errorAnalysis: 边长都是正数，还不一定能围成三角形。例如 $x=3$ 时三边是 $3$，$3$，$14$，两腰之和小于底边。
+    correctSolution: |-
+      由周长得 $y=20-2x$。
+      底边长是正数：$20-2x>0$，得 $x<10$。
+      两腰之和大于底边：$2x>20-2x$，得 $x>5$。
+      所以 $5<x<10$。
+    answer: $5<x<10$
+    points: [range-of-independent-variable]
+    check: { solves: 'x + x > 20 - 2*x && x + (20 - 2*x) > x', for: x }
+
+  - id: speed-from-graph-endpoint
+    title: 从路程图象中求某一段的速度
+    aliases: [行程图象, s-t图象, 看图求速度]
+    problem: 如图，小林从家沿直路去图书馆，途中停留了一会儿。图象表示他离家的距离 $s$（米）与时间 $t$（分）的关系。求他停留之后的速度。
+    figure:
+      about: 折线从原点到 (10, 600)，水平延伸到 (15, 600)，再上升到 (20, 1000)
+      stretch: true
+      draw:
+        - arrow (0,0) (24,0) thin
+        - arrow (0,0) (0,1200) thin
+        - segment (0,0) (10,600) (15,600) (20,1000) accent
+        - segment (0,600) (10,600) (10,0) dashed thin
+        - segment (15,600) (15,0) dashed thin
+        - segment (0,1000) (20,1000) (20,0) dashed thin
+        - label (-1,-80) "O"
+        - label (10,-90) "10"
+        - label (15,-90) "15"
+        - label (20,-90) "20"
+        - label (24,-90) "t"
+        - label (-2.2,600) "600"
+        - label (-2.6,1000) "1000"
+        - label (1.2,1200) "s"
+    wrongWork: 最后一段的终点是 $(20,1000)$，速度为 $1000\div20=50$（米/分）。
+    wrongAnswer: $50$ 米/分
+    errorAnalysis: 点的坐标是从出发算起的总时间和总距离，两者相除得到的是全程的平均速度。求某一段的速度，要用这一段两端坐标的差。
+    correctSolution: |-
+      停留之后的一段从 $(15,600)$ 到 $(20,1000)$。
+      走了 $1000-600=400$（米），用了 $20-15=5$（分）。
+      速度为 $400\div5=80$（米/分）。
+    answer: $80$ 米/分
+    points: [reading-function-graphs]
+    check:
+      value: roots(v => 600 + v*(20 - 15) - 1000, 0, 500)
+
+  - id: linear-coefficient-vanishes
+    title: 由一次函数的定义求字母的值
+    aliases: [k不等于0, 一次函数含参]
+    problem: 已知 $y=(m-2)x^{|m|-1}+3$ 是关于 $x$ 的一次函数，求 $m$ 的值。
+    wrongWork: 由 $|m|-1=1$，得 $|m|=2$，所以 $m=\pm2$。
+    wrongAnswer: $m=\pm2$
+    errorAnalysis: 定义有两个要求：次数是 $1$，一次项系数不是 $0$。$m=2$ 时含 $x$ 的项消失，只剩 $y=3$。
+    correctSolution: |-
+      由次数是 $1$，得 $|m|-1=1$，$m=\pm2$。
+      由系数不为 $0$，得 $m\ne2$。
+      所以 $m=-2$。
+    answer: $m=-2$
+    points: [linear-function-concept]
+    check:
+      value: range(-9, 9).filter(m => abs(m) - 1 === 1 && m - 2 !== 0)
+
+  - id: proportional-to-an-expression
+    title: y 与一个式子成正比例
+    aliases: [成正比例, 整体设k]
+    problem: 已知 $y$ 与 $x-1$ 成正比例，且 $x=3$ 时 $y=6$。求 $x=5$ 时 $y$ 的值。
+    wrongWork: |-
+      设 $y=kx$，代入得 $3k=6$，$k=2$。
+      $x=5$ 时，$y=10$。
+    wrongAnswer: $y=10$
+    errorAnalysis: 一见“成正比例”就设 $y=kx$，没看清是哪两个量。比值不变的是 $y$ 与 $x-1$，要把 $x-1$ 看成一个整体。
+    correctSolution: |-
+      设 $y=k(x-1)$，$k\ne0$。
+      代入 $x=3$，$y=6$，得 $2k=6$，$k=3$。
+      $x=5$ 时，$y=3\times(5-1)=12$。
+    answer: $y=12$
+    points: [direct-proportion-function]
+    check:
+      value: roots(y => y / (5 - 1) - 6 / (3 - 1), -50, 50)
+
+  - id: line-avoiding-a-quadrant
+    title: 直线“不经过”某个象限
+    aliases: [不经过第二象限, 一次函数象限]
+    problem: 一次函数 $y=2x+m-3$ 的图象不经过第二象限，求 $m$ 的取值范围。
+    wrongWork: 图象经过第一、三、四象限，所以 $m-3<0$，$m<3$。
+    wrongAnswer: $m<3$
+    errorAnalysis: “不经过第二象限”不等于“经过其余三个象限”。过原点的直线 $y=2x$ 只经过第一、三象限，也符合要求，而正比例函数也是一次函数。
+    correctSolution: |-
+      $k=2>0$，直线一定经过第一、三象限。
+      不经过第二象限，它与 $y$ 轴的交点就在负半轴上或是原点。
+      所以 $m-3\le0$，即 $m\le3$。
+    answer: $m\le3$
+    points: [linear-function-quadrants]
+    check: { solves: '![-10, -1, -1e-3, -1e-12].some(t => 2*t + (m - 3) > 0)', for: m }
+
+  - id: shifting-line-without-brackets
+    title: 直线的左右平移
+    aliases: [一次函数平移, 左加右减忘加括号]
+    problem: 把直线 $y=2x+1$ 向右平移 $3$ 个单位长度，求所得直线的解析式。
+    wrongWork: 左加右减，得 $y=2x-3+1$，即 $y=2x-2$。
+    wrongAnswer: $y=2x-2$
+    errorAnalysis: 要减 $3$ 的是 $x$ 本身，不是 $2x$。不加括号，实际上是把直线向下平移了 $3$ 个单位长度。可以用一个点检验：$(0,1)$ 应移到 $(3,1)$。
+    correctSolution: |-
+      把 $x$ 换成 $x-3$，得 $y=2(x-3)+1$。
+      化简，得 $y=2x-5$。
+      检验：$x=3$ 时 $y=1$，直线经过 $(3,1)$。
+    answer: $y=2x-5$
+    points: [translating-lines]
+    check:
+      let: { t: 'real(-9, 9)', x y: 'shift([t, 2*t + 1], [0, 0], [3, 0])' }
+      value: y
+
+  - id: substituting-coordinates-backwards
+    title: 待定系数法中代入点的坐标
+    aliases: [x和y代反, 求一次函数解析式]
+    problem: 一次函数的图象经过点 $(1,3)$ 和 $(2,5)$，求它的解析式。
+    wrongWork: |-
+      设 $y=kx+b$，则 $1=3k+b$，$2=5k+b$。
+      解得 $k=\frac{1}{2}$，$b=-\frac{1}{2}$。
+    wrongAnswer: $y=\frac{1}{2}x-\frac{1}{2}$
+    errorAnalysis: 坐标是先 $x$ 后 $y$，解析式却是 $y$ 写在前面，照书写顺序填数就代反了。求完把一个已知点代回去，马上能发现。
+    correctSolution: |-
+      设 $y=kx+b$，横坐标代给 $x$，纵坐标代给 $y$。
+      得 $k+b=3$，$2k+b=5$。
+      解得 $k=2$，$b=1$。
+    answer: $y=2x+1$
+    points: [finding-linear-expression]
+    check:
+      let: { x y: 'along([1, 3], [2, 5], real(-9, 9))' }
+      value: y
+
+  - id: assuming-line-increases
+    title: 由 x 和 y 的范围求一次函数
+    aliases: [k的正负分类讨论, 一次函数增减性]
+    problem: 对于一次函数 $y=kx+b$，当 $0\le x\le2$ 时，$y$ 的取值范围恰好是 $-2\le y\le4$。求 $k$ 的值。
+    wrongWork: |-
+      $x=0$ 时 $y=-2$，$x=2$ 时 $y=4$。
+      所以 $b=-2$，$k=3$。
+    wrongAnswer: $k=3$
+    errorAnalysis: 默认了小的 $x$ 对应小的 $y$。题目没有给出 $k$ 的符号，$y$ 也可能随 $x$ 的增大而减小。
+    correctSolution: |-
+      $k>0$ 时，图象经过 $(0,-2)$ 和 $(2,4)$，得 $k=3$。
+      $k<0$ 时，图象经过 $(0,4)$ 和 $(2,-2)$，得 $k=-3$。
+      两种情形都符合题意。
+    answer: $k=3$ 或 $k=-3$
+    points: [linear-function-graph, finding-linear-expression]
+    check:
+      value: pairs(range(-9, 9), range(-9, 9)).filter(p => min(p[1], 2*p[0] + p[1]) === -2 && max(p[1], 2*p[0] + p[1]) === 4).map(p => p[0])
+
+  - id: intercept-used-as-length
+    title: 直线与坐标轴围成的三角形面积
+    aliases: [坐标当长度, 面积漏绝对值]
+    problem: 直线 $y=kx+4$ 与两条坐标轴围成的三角形的面积是 $4$，求 $k$ 的值。
+    wrongWork: |-
+      直线与坐标轴交于 $(0,4)$ 和 $\left(-\frac{4}{k},0\right)$。
+      由 $\frac{1}{2}\times4\times\left(-\frac{4}{k}\right)=4$，得 $k=-2$。
+    wrongAnswer: $k=-2$
+    errorAnalysis: 把交点的横坐标直接当成了边长，等于默认交点在 $x$ 轴的正半轴上。坐标化为长度要取绝对值。
+    correctSolution: |-
+      两条直角边的长分别是 $4$ 和 $\frac{4}{|k|}$。
+      由 $\frac{1}{2}\times4\times\frac{4}{|k|}=4$，得 $|k|=2$。
+      所以 $k=\pm2$。
+    answer: $k=\pm2$
+    solutionFigure:
+      about: 过点 (0, 4) 的两条直线，分别与 x 轴交于 -2 和 2，与坐标轴围成面积相等的三角形
+      draw:
+        - axes -4 4 -1.5 5.5
+        - polygon (-2,0) (2,0) (0,4) shaded thin
+        - line (-2,0) (0,4) accent
+        - line (2,0) (0,4) accent
+        - label (-2.8,0.4) "-2"
+        - label (2.5,0.4) "2"
+        - label (0.6,4) "4"
+    points: [linear-function-intercepts]
+    check:
+      value: range(-9, 9).filter(k => k !== 0 && near(area([0, 0], [0, 4], meet([0, 4], [1, k + 4], [0, 0], [1, 0])), 4))
+
+  - id: inequality-read-on-wrong-side
+    title: 看一次函数的图象解不等式
+    aliases: [kx+b大于0, 图象法解不等式]
+    problem: 如图，直线 $y=kx+b$ 经过点 $A(2,0)$ 和 $B(0,3)$。求不等式 $kx+b>0$ 的解集。
+    figure:
+      about: 从左到右下降的直线，与 y 轴交于 B，与 x 轴交于 A
+      points: { A: [2, 0], B: [0, 3] }
+      draw:
+        - axes -2 4.5 -1.5 4.5
+        - line A B accent
+        - dot A B
+    wrongWork: 直线与 $x$ 轴交于 $(2,0)$，不等号是“大于”，所以 $x>2$。
+    wrongAnswer: $x>2$
+    errorAnalysis: “大于 $0$”说的是函数值，对应图象在 $x$ 轴上方，而不是在交点右边。这条直线是下降的，上方的部分在交点左边。
+    correctSolution: |-
+      $kx+b>0$ 即 $y>0$，找图象在 $x$ 轴上方的部分。
+      这部分在点 $A$ 的左侧。
+      所以解集是 $x<2$。
+    answer: $x<2$
+    points: [linear-function-and-inequality]
+    check: { solves: 'B[1] + (A[1] - B[1]) / (A[0] - B[0]) * x > 0', for: x }
+
+  - id: piecewise-rate-applied-to-all
+    title: 分段计费的函数解析式
+    aliases: [分段函数, 阶梯水价]
+    problem: 某地每月用水不超过 $10$ 吨的部分每吨 $3$ 元，超过 $10$ 吨的部分每吨 $5$ 元。写出 $x>10$ 时，水费 $y$（元）关于用水量 $x$（吨）的解析式。
+    wrongWork: 前 $10$ 吨收 $30$ 元，以后每吨 $5$ 元，所以 $y=30+5x$。
+    wrongAnswer: $y=5x+30$
+    errorAnalysis: $x$ 是总用水量，超过的部分只有 $(x-10)$ 吨。写成 $5x$，前 $10$ 吨就被收了两次钱。
+    correctSolution: |-
+      前 $10$ 吨的水费是 $3\times10=30$（元）。
+      超过部分的水费是 $5(x-10)$ 元。
+      所以 $y=30+5(x-10)=5x-20$。
+    answer: $y=5x-20$
+    points: [piecewise-linear-functions]
+    check:
+      let: { x: 'int(11, 40)' }
+      value: 'sum(range(1, x).map(ton => ton <= 10 ? 3 : 5))'
+
+  - id: vertex-sign-in-brackets
+    title: 从顶点式读顶点坐标
+    aliases: [顶点符号, h的符号]
+    problem: 写出抛物线 $y=2(x+3)^2-5$ 的顶点坐标。
+    wrongWork: 括号里是 $3$，括号外是 $-5$，所以顶点是 $(3,-5)$。
+    wrongAnswer: $(3,-5)$
+    errorAnalysis: 顶点式的括号里是 $x-h$，不能照抄看到的数。顶点的横坐标是使括号等于 $0$ 的那个 $x$。
+    correctSolution: |-
+      令 $x+3=0$，得 $x=-3$。
+      这时 $y$ 取得最小值 $-5$。
+      顶点是 $(-3,-5)$。
+    answer: $(-3,-5)$
+    points: [vertex-form]
+    check:
+      let: { f: 't => 2*(t + 3)**2 - 5' }
+      value: roots(t => f(t + 1) - f(t - 1), -20, 20).map(t => [t, f(t)])
+
+  - id: parabola-shifted-like-a-point
+    title: 抛物线平移的方向与符号
+    aliases: [左加右减用反, 二次函数平移]
+    problem: 把抛物线 $y=(x-1)^2+2$ 向左平移 $3$ 个单位长度，求所得抛物线的解析式。
+    wrongWork: 向左是减，所以 $y=(x-1-3)^2+2$。
+    wrongAnswer: $y=(x-4)^2+2$
+    errorAnalysis: 把点的平移规律用到了解析式上。向左平移时减小的是顶点的横坐标 $h$，而括号里是 $x-h$，所以括号里反而要加。
+    correctSolution: |-
+      原来的顶点是 $(1,2)$。
+      向左平移 $3$ 个单位长度后，顶点是 $(-2,2)$。
+      二次项系数不变，所以 $y=(x+2)^2+2$。
+    answer: $y=(x+2)^2+2$
+    points: [translating-parabolas]
+    check:
+      let: { t: 'real(-9, 9)', x y: 'shift([t, (t - 1)**2 + 2], [0, 0], [-3, 0])' }
+      value: y
+
+  - id: completing-square-forgets-factor
+    title: 二次项系数不是 1 时化顶点式
+    aliases: [二次函数配方, 配方漏乘]
+    problem: 把 $y=2x^2-8x+3$ 化成顶点式。
+    wrongWork: |-
+      $y=2(x^2-4x+4)-4+3$，
+      所以 $y=2(x-2)^2-1$。
+    wrongAnswer: $y=2(x-2)^2-1$
+    errorAnalysis: 括号里加上的 $4$ 还要乘括号外的 $2$，整个式子实际增加了 $8$，只减去 $4$ 就不相等了。令 $x=0$ 比较两式可以验算。
+    correctSolution: |-
+      提出二次项系数：$y=2(x^2-4x)+3$。
+      在括号里加 $4$ 再减 $4$：$y=2[(x-2)^2-4]+3$。
+      去中括号：$y=2(x-2)^2-8+3$。
+      所以 $y=2(x-2)^2-5$。
+    answer: $y=2(x-2)^2-5$
+    points: [quadratic-general-graph]
+    check:
+      let: { x: 'real(-9, 9)' }
+      value: 2*x*x - 8*x + 3
+
+  - id: axis-formula-with-negative-a
+    title: 开口向下的抛物线的对称轴
+    aliases: [对称轴公式符号, 负2a分之b]
+    problem: 求抛物线 $y=-2x^2+8x-1$ 的对称轴。
+    wrongWork: $x=-\frac{8}{2\times2}=-2$。
+    wrongAnswer: 直线 $x=-2$
+    errorAnalysis: 公式自带一个负号，$a$ 又有一个负号，代入时把两个当成了一个。先写出 $a$，$b$ 的值，负数加上括号再代入。
+    correctSolution: |-
+      $a=-2$，$b=8$。
+      $-\frac{b}{2a}=-\frac{8}{2\times(-2)}=2$。
+      对称轴是直线 $x=2$。
+    answer: 直线 $x=2$
+    points: [quadratic-general-graph]
+    check:
+      let: { f: 't => -2*t*t + 8*t - 1' }
+      value: roots(t => f(t + 1) - f(t - 1), -20, 20)
+
+  - id: monotonic-range-forces-axis
+    title: 由增减性确定对称轴的位置
+    aliases: [二次函数增减性求参数]
+    problem: 对于二次函数 $y=(x-m)^2+1$，当 $x>2$ 时，$y$ 随 $x$ 的增大而增大。求 $m$ 满足的条件。
+    wrongWork: 增减性在对称轴处改变，所以对称轴是直线 $x=2$，$m=2$。
+    wrongAnswer: $m=2$
+    errorAnalysis: 题目只说 $x>2$ 这一段是上升的，并没有说图象恰好从这里开始上升。对称轴再往左移，这一段仍然上升。
+    correctSolution: |-
+      抛物线开口向上，在对称轴 $x=m$ 的右侧上升。
+      $x>2$ 的部分必须全在对称轴的右侧。
+      所以对称轴是直线 $x=2$ 或在它的左边，即 $m\le2$。
+    answer: $m\le2$
+    points: [vertex-form]
+    check: { solves: '[2, 3, 10].every(t => (t + 1e-7 - m)**2 > (t - m)**2)', for: m }
+
+  - id: comparing-across-the-axis
+    title: 比较抛物线上三个点的函数值
+    aliases: [二次函数比大小]
+    problem: 点 $(-1,y_1)$，$(1,y_2)$，$(4,y_3)$ 在抛物线 $y=(x-2)^2+c$ 上。把 $y_1$，$y_2$，$y_3$ 从小到大排列。
+    wrongWork: $a>0$，$y$ 随 $x$ 的增大而增大。因为 $-1<1<4$，所以 $y_1<y_2<y_3$。
+    wrongAnswer: $y_1<y_2<y_3$
+    errorAnalysis: 照搬了一次函数的性质。开口向上的抛物线先降后升，三个点又不在对称轴的同一侧，应该比较它们到对称轴的距离。
+    correctSolution: |-
+      对称轴是直线 $x=2$，三点到它的距离依次是 $3$，$1$，$2$。
+      开口向上，离对称轴越远，函数值越大。
+      所以 $y_2<y_3<y_1$。
+    answer: $y_2<y_3<y_1$
+    points: [parabola-symmetry]
+    check:
+      let: { c: 'real(-9, 9)', y1 y2 y3: '[-1, 1, 4].map(t => (t - 2)**2 + c)' }
+      value: 'true'
+
+  - id: intercept-form-without-a
+    title: 用交点式求抛物线的解析式
+    aliases: [交点式漏a, 两根式]
+    problem: 抛物线与 $x$ 轴交于 $(-1,0)$ 和 $(3,0)$，与 $y$ 轴交于 $(0,6)$。求它的解析式。
+    wrongWork: 由两个交点，得 $y=(x+1)(x-3)$，即 $y=x^2-2x-3$。
+    wrongAnswer: $y=x^2-2x-3$
+    errorAnalysis: 经过这两个交点的抛物线有无数条，开口各不相同。漏写 $a$ 就是默认 $a=1$；有一个已知条件没用上，正是出错的信号。
+    correctSolution: |-
+      设 $y=a(x+1)(x-3)$。
+      代入 $(0,6)$，得 $-3a=6$，$a=-2$。
+      所以 $y=-2(x+1)(x-3)$，展开得 $y=-2x^2+4x+6$。
+    answer: $y=-2x^2+4x+6$
+    points: [finding-quadratic-expression]
+    check:
+      let:
+        a b: pairs(range(-9, 9), range(-9, 9)).find(p => [-1, 3].every(t => p[0]*t*t + p[1]*t + 6 === 0))
+        x: real(-9, 9)
+      value: a*x*x + b*x + 6
+
+  - id: function-assumed-quadratic
+    title: 含参函数的图象与 x 轴只有一个公共点
+    aliases: [函数不一定是二次函数, 一个交点]
+    problem: 函数 $y=mx^2+2x+1$ 的图象与 $x$ 轴只有一个公共点，求 $m$ 的值。
+    wrongWork: 由 $\Delta=4-4m=0$，得 $m=1$。
+    wrongAnswer: $m=1$
+    errorAnalysis: 题目说的是“函数”，没有说“二次函数”或“抛物线”。$m=0$ 时它是一次函数，不能用判别式，要单独讨论。
+    correctSolution: |-
+      $m=0$ 时，直线 $y=2x+1$ 与 $x$ 轴只有一个公共点，符合题意。
+      $m\ne0$ 时，由 $\Delta=4-4m=0$，得 $m=1$。
+      所以 $m=0$ 或 $m=1$。
+    answer: $m=0$ 或 $m=1$
+    points: [parabola-and-x-axis]
+    check:
+      value: range(-5, 5).filter(m => roots(t => m*t*t + 2*t + 1, -20, 20).length === 1)
+
+  - id: parabola-through-origin-missed
+    title: 抛物线与坐标轴的公共点个数
+    aliases: [与坐标轴有两个交点, 过原点]
+    problem: 抛物线 $y=x^2-4x+c$ 与坐标轴恰好有两个公共点，求 $c$ 的值。
+    wrongWork: 与 $y$ 轴有一个公共点，所以与 $x$ 轴只有一个。由 $16-4c=0$，得 $c=4$。
+    wrongAnswer: $c=4$
+    errorAnalysis: 把两条轴上的公共点个数直接相加，忽略了原点同时在两条轴上。抛物线过原点时，与 $y$ 轴的公共点和与 $x$ 轴的一个公共点重合。
+    correctSolution: |-
+      若与 $x$ 轴只有一个公共点，则 $16-4c=0$，$c=4$，公共点是 $(2,0)$ 和 $(0,4)$。
+      若抛物线经过原点，则 $c=0$，公共点是 $(0,0)$ 和 $(4,0)$。
+      所以 $c=4$ 或 $c=0$。
+    answer: $c=4$ 或 $c=0$
+    points: [parabola-and-x-axis]
+    check:
+      value: range(-9, 9).filter(c => roots(t => t*t - 4*t + c, -20, 20).filter(t => abs(t) > 1e-6).length + 1 === 2)
+
+  - id: range-from-endpoints-only
+    title: 给定 x 的范围，求二次函数值的范围
+    aliases: [区间最值, 只代端点]
+    problem: 已知 $y=x^2-2x-3$，当 $-1\le x\le4$ 时，求 $y$ 的取值范围。
+    wrongWork: $x=-1$ 时 $y=0$，$x=4$ 时 $y=5$，所以 $0\le y\le5$。
+    wrongAnswer: $0\le y\le5$
+    errorAnalysis: 只有函数在这一段上只增或只减时，才能只代两个端点。这里对称轴在范围内，图象先降后升，最低点是顶点。
+    correctSolution: |-
+      配方，得 $y=(x-1)^2-4$。
+      $x=1$ 在范围内，所以最小值是 $-4$。
+      端点 $x=4$ 离对称轴较远，这时取得最大值 $5$。
+      所以 $-4\le y\le5$。
+    answer: $-4\le y\le5$
+    solutionFigure:
+      about: 抛物线上从 (-1, 0) 到 (4, 5) 的一段，最低点是顶点 (1, -4)
+      draw:
+        - axes -3 6.5 -5.5 6
+        - plot "x*x-2*x-3" -1 4 accent
+        - dot (-1,0) (1,-4) (4,5)
+        - label (5.4,5) "(4,5)"
+        - label (2,-4.8) "(1,-4)"
+        - label (-1.7,0.6) "-1"
+    points: [quadratic-extreme-values]
+    check:
+      let: { ys: 'range(-10, 40).map(i => (i/10)**2 - 2*(i/10) - 3)' }
+      solves: y >= min(...ys) && y <= max(...ys)
+      for: y
+
+  - id: vertex-beyond-the-wall
+    title: 靠墙围矩形的最大面积
+    aliases: [墙长限制, 篱笆问题, 顶点不在范围内]
+    problem: 用 $40$ 米长的篱笆，靠一面长 $16$ 米的墙围成矩形菜园，靠墙的一边不用篱笆，且不能超过墙长。求菜园的最大面积。
+    wrongWork: |-
+      设垂直于墙的边长为 $x$ 米。
+      $S=x(40-2x)=-2(x-10)^2+200$，最大面积是 $200$ 平方米。
+    wrongAnswer: $200$ 平方米
+    errorAnalysis: 没有求自变量的范围就用了顶点。$x=10$ 时靠墙的一边长 $20$ 米，比墙还长，这个菜园围不出来。
+    correctSolution: |-
+      设垂直于墙的边长为 $x$ 米，则 $S=-2(x-10)^2+200$。
+      由 $0<40-2x\le16$，得 $12\le x<20$。
+      这一段在对称轴右侧，$S$ 随 $x$ 的增大而减小。
+      $x=12$ 时面积最大，$S=12\times16=192$。
+    answer: $192$ 平方米
+    points: [quadratic-extreme-values]
+    check:
+      value: max(...range(1, 160).map(i => i/10).map(side => side * (40 - side) / 2))
+
+  - id: profit-answers-the-increase
+    title: 最大利润问题中的定价
+    aliases: [涨价当售价, 答非所问]
+    problem: 某商品每件进价 $20$ 元，售价 $30$ 元时每天卖 $200$ 件；每涨价 $1$ 元，每天少卖 $10$ 件。售价定为多少时，每天的利润最大？
+    wrongWork: |-
+      $w=(10+x)(200-10x)$，配方得 $w=-10(x-5)^2+2250$。
+      所以售价定为 $5$ 元。
+    wrongAnswer: $5$ 元
+    errorAnalysis: 没有写清 $x$ 的含义，算到最后把涨的钱数当成了售价。售价 $5$ 元比进价还低，对照题意就知道不对。
+    correctSolution: |-
+      设每件涨价 $x$ 元，每天的利润为 $w$ 元，$0\le x\le20$。
+      $w=(30+x-20)(200-10x)$。
+      配方得 $w=-10(x-5)^2+2250$，$x=5$ 时利润最大。
+      售价为 $30+5=35$（元）。
+    answer: $35$ 元
+    points: [maximum-profit]
+    check:
+      value: argmax(p => (p - 20) * (200 - 10*(p - 30)), 20, 50)
+      within: 0.001
+
+  - id: arch-half-width
+    title: 拱桥下水面的宽度
+    aliases: [拱桥问题, 水面宽]
+    problem: 如图，桥洞是抛物线 $y=-\frac{1}{3}x^2$ 的一部分（单位：米）。水面 $AB$ 在拱顶下方 $3$ 米处，求水面的宽度。
+    figure:
+      about: 顶点在原点、开口向下的抛物线，水面 AB 平行于 x 轴
+      points: { A: [-3, -3], B: [3, -3] }
+      draw:
+        - axes -4.5 4.5 -4.2 1.5
+        - plot "-x*x/3" -3 3 accent
+        - segment A B
+    wrongWork: 令 $y=-3$，得 $x^2=9$，负值舍去，$x=3$。水面宽 $3$ 米。
+    wrongAnswer: $3$ 米
+    errorAnalysis: 解出的 $x$ 是端点的横坐标，不是宽度。负值对应左端点，不该舍去；$3$ 米只是端点到对称轴的距离。
+    correctSolution: |-
+      令 $y=-3$，得 $x^2=9$，$x=\pm3$。
+      两个端点是 $A(-3,-3)$ 和 $B(3,-3)$。
+      $AB=3-(-3)=6$（米）。
+    answer: $6$ 米
+    points: [parabolic-shapes-and-paths]
+    check:
+      let: { left right: 'roots(t => -t*t/3 + 3, -20, 20)' }
+      value: right - left
+
+  - id: inverse-k-misses-denominator
+    title: 反比例函数的比例系数
+    aliases: [反比例函数的k, 分母有系数]
+    problem: 把反比例函数 $y=-\frac{3}{2x}$ 写成 $y=\frac{k}{x}$ 的形式，求 $k$。
+    wrongWork: $k$ 就是分子连同前面的符号，所以 $k=-3$。
+    wrongAnswer: $k=-3$
+    errorAnalysis: 只有分母恰好是 $x$ 时，分子才是 $k$。分母中的 $2$ 也是系数的一部分；用 $k=xy$ 来求就不会漏。
+    correctSolution: |-
+      两边乘 $x$，得 $xy=-\frac{3}{2}$。
+      所以 $k=-\frac{3}{2}$。
+    answer: $k=-\frac{3}{2}$
+    points: [inverse-proportion-function]
+    check:
+      value: roots(k => k/7 + 3/(2*7), -9, 9)
+
+  - id: comparing-across-branches
+    title: 比较双曲线上三个点的函数值
+    aliases: [反比例函数比大小, 在每个象限内]
+    problem: 点 $(-2,y_1)$，$(1,y_2)$，$(3,y_3)$ 在 $y=\frac{6}{x}$ 的图象上。把 $y_1$，$y_2$，$y_3$ 从小到大排列。
+    wrongWork: $k>0$，$y$ 随 $x$ 的增大而减小。因为 $-2<1<3$，所以 $y_3<y_2<y_1$。
+    wrongAnswer: $y_3<y_2<y_1$
+    errorAnalysis: 丢了“在每一个象限内”这个前提。双曲线的两支是断开的，不在同一支上的点要按函数值的正负来比较。
+    correctSolution: |-
+      第一个点在第三象限，$y_1<0$。
+      后两个点都在第一象限，且 $1<3$，所以 $y_2>y_3>0$。
+      所以 $y_1<y_3<y_2$。
+    answer: $y_1<y_3<y_2$
+    points: [comparing-inverse-values]
+    check:
+      let: { y1 y2 y3: '[-2, 1, 3].map(t => 6 / t)' }
+      value: 'true'
+
+  - id: inverse-range-loses-bound
+    title: 由 x 的范围求反比例函数值的范围
+    aliases: [反比例函数取值范围, 漏掉大于0]
+    problem: 已知 $y=\frac{6}{x}$，当 $x>2$ 时，求 $y$ 的取值范围。
+    wrongWork: $x=2$ 时 $y=3$，$x$ 越大 $y$ 越小，所以 $y<3$。
+    wrongAnswer: $y<3$
+    errorAnalysis: 以为函数值会像直线那样一直减小到负数。双曲线只是越来越靠近 $x$ 轴，不会到达或穿过它。
+    correctSolution: |-
+      $x>2$ 时，图象在第一象限，所以 $y>0$。
+      在这一支上 $y$ 随 $x$ 的增大而减小，所以 $y<3$。
+      合起来是 $0<y<3$。
+    answer: $0<y<3$
+    points: [inverse-proportion-graph, comparing-inverse-values]
+    check: { solves: 'y !== 0 && 6 / y > 2', for: y }
+
+  - id: k-from-area-sign
+    title: 由三角形的面积求反比例函数的 k
+    aliases: [k的几何意义, k的符号]
+    problem: 如图，点 $A$ 在 $y=\frac{k}{x}$ 位于第二象限的图象上，$AB\perp x$ 轴于点 $B$，$\triangle AOB$ 的面积是 $3$。求 $k$。
+    figure:
+      about: 第二象限的一支双曲线上有点 A，AB 垂直于 x 轴，三角形 AOB 涂有阴影
+      points: { A: [-2, 3], B: [-2, 0], _O: [0, 0] }
+      draw:
+        - polygon A B _O shaded
+        - axes -6 1.5 -1 5.5
+        - plot "-6/x" -5.5 -1.2 accent
+        - right A B _O
+    wrongWork: 由 $\frac{1}{2}k=3$，得 $k=6$。
+    wrongAnswer: $k=6$
+    errorAnalysis: 面积只能确定 $|k|$，$k$ 的符号要看图象所在的象限。第二象限的点横、纵坐标异号，乘积是负数。
+    correctSolution: |-
+      由 $\frac{1}{2}|k|=3$，得 $|k|=6$。
+      图象在第二象限，所以 $k<0$。
+      所以 $k=-6$。
+    answer: $k=-6$
+    points: [geometric-meaning-of-k]
+    check:
+      value: range(-20, 20).filter(k => k / -2 > 0 && near(area([0, 0], [-2, 0], [-2, k / -2]), 3))
+
+  - id: line-above-hyperbola-one-branch
+    title: 直线与双曲线比高低
+    aliases: [一次函数与反比例函数, y1大于y2]
+    problem: 如图，直线 $y=x+1$ 与双曲线 $y=\frac{2}{x}$ 交于 $A(1,2)$，$B(-2,-1)$。求不等式 $x+1>\frac{2}{x}$ 的解集。
+    figure:
+      about: 直线与双曲线交于第一象限的点 A 和第三象限的点 B
+      points: { _A: [1, 2], _B: [-2, -1] }
+      draw:
+        - axes -4.5 4.5 -4 4.5
+        - plot "2/x" 0.5 4 accent
+        - plot "2/x" -4 -0.55 accent
+        - plot "x+1" -4 3
+        - dot _A _B
+        - label (1.7,1.95) "A"
+        - label (-2.1,-1.75) "B"
+    wrongWork: 由两个交点的横坐标，“大于取两边”，得 $x<-2$ 或 $x>1$。
+    wrongAnswer: $x<-2$ 或 $x>1$
+    errorAnalysis: 套用口诀而没有看图。双曲线在 $x=0$ 处断开，高低关系在这里也会改变，所以要用 $-2$，$0$，$1$ 三个数分成四段来看。
+    correctSolution: |-
+      $x<-2$ 时，直线在双曲线下方；$-2<x<0$ 时，在上方。
+      $0<x<1$ 时，直线在双曲线下方；$x>1$ 时，在上方。
+      取直线在上方的两段。
+    answer: $-2<x<0$ 或 $x>1$
+    points: [hyperbola-and-line]
+    check: { solves: 'x !== 0 && x + 1 > 2 / x', for: x }
