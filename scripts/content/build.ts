@@ -1,22 +1,45 @@
-import { writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
 
-import { describeProblem } from './problems';
-import { readSources } from './readSources';
+import type { ContentBundle, ContentSummary } from '../../Types';
+import { compileAndReport, CONTENT, runCommand } from './commandLine';
+import type { Compiled } from './compile';
+import { releaseOf } from './release';
 
-const { sources, problems } = readSources('content');
-const summary = { contentVersion: sources.edition.version, edition: sources.edition.edition, presets: sources.presets };
-const bundle = {
-  ...summary,
-  grades: sources.edition.grades,
-  chapters: sources.chapters.map((c) => ({ id: c.id, gradeId: c.grade, term: c.term, order: c.number, title: c.title, englishTitle: c.english, sections: Object.entries(c.sections).map(([number, title]) => ({ number, title })) })),
-  points: sources.points.map((p, i) => ({ ...p, order: i + 1, englishTitle: p.english, formulaIds: p.formulas, figure: undefined, exampleFigure: undefined, graph: undefined })),
-  formulas: sources.formulas.map((f) => ({ ...f, englishName: f.english, typeset: { box: [0, 0, 0], glyphs: [] }, renderedSvg: '', figure: undefined, variables: [], relatedPointIds: [] })),
-  mistakeCategories: sources.categories.map((c) => ({ id: c.id, order: c.order, title: c.title, englishTitle: c.english })),
-  mistakes: sources.mistakes.map((m, i) => ({ ...m, order: i + 1, figure: undefined, solutionFigure: undefined, relatedPointIds: m.points })),
-  retired: [],
-  typesetting: { inline: {}, outlines: {} },
-};
-writeFileSync('assets/content.json', JSON.stringify(bundle));
-writeFileSync('assets/content-summary.json', JSON.stringify(summary));
-problems.forEach((problem) => console.error(describeProblem(problem)));
-process.exitCode = problems.length ? 1 : 0;
+function writeAssets(bundle: ContentBundle): void {
+  const { contentVersion, edition, presets } = bundle;
+  const summary: ContentSummary = { contentVersion, edition, presets };
+  mkdirSync('assets', { recursive: true });
+  writeFileSync('assets/content.json', JSON.stringify(bundle));
+  writeFileSync('assets/content-summary.json', JSON.stringify(summary));
+}
+
+function tally({ sources: { points, formulas, mistakes }, bundle, problems }: Compiled): string {
+  const checked = (items: { check?: unknown }[]): number => items.filter(({ check }) => check).length;
+  const megabytes = (Buffer.byteLength(JSON.stringify(bundle)) / 1e6).toFixed(2);
+  return (
+    `${points.length} points, ${formulas.length} formulas (${checked(formulas)} machine-checked), ` +
+    `${mistakes.length} mistakes (${checked(mistakes)} machine-checked), ${megabytes} MB. ` +
+    `Errors: ${problems.length}.`
+  );
+}
+
+runCommand(() => {
+  const { values, positionals } = parseArgs({
+    options: { only: { type: 'boolean', default: false }, record: { type: 'boolean', default: false } },
+    allowPositionals: true,
+  });
+  if (values.only !== positionals.length > 0 || (values.only && values.record)) {
+    throw new Error('Usage: npm run content -- [--only FILE… | --record]');
+  }
+  const compiled = compileAndReport(positionals);
+  const { sources, bundle, problems } = compiled;
+  console.log(tally(compiled));
+  // After a release, a bundle that lacked an item would cost pupils its star and progress.
+  if (values.only || (problems.length > 0 && sources.release)) return;
+  writeAssets(bundle);
+  if (values.record && problems.length === 0) {
+    writeFileSync(join(CONTENT, 'released.json'), `${JSON.stringify(releaseOf(bundle), null, 2)}\n`);
+  }
+});

@@ -1,0 +1,128 @@
+import type { Chapter, ContentBundle, Formula, KnowledgePoint, MistakeItem, Typesetting } from '../../Types';
+import { mathsIn } from '../../utils/richText';
+import type { Press } from './press';
+import type { Place } from './problems';
+import { allProse } from './prose';
+import type { ChapterSource, Sources } from './readSources';
+import { renderedSvg } from './typesetting/renderedSvg';
+
+function firstOfEachId<Item extends Place>(items: Item[]): Item[] {
+  return items.filter((item) => items.find(({ id }) => id === item.id) === item);
+}
+
+function existing(ids: string[], targets: Place[]): string[] {
+  return [...new Set(ids)].filter((id) => targets.some((target) => target.id === id));
+}
+
+function chapterOf(source: ChapterSource): Chapter {
+  return {
+    id: source.id,
+    gradeId: source.grade,
+    term: source.term,
+    order: source.number,
+    title: source.title,
+    englishTitle: source.english,
+    sections: Object.entries(source.sections).map(([number, title]) => ({ number, title })),
+  };
+}
+
+function pointsOf({ points, formulas }: Sources, press: Press): KnowledgePoint[] {
+  return firstOfEachId(points).map((source, _, all) => ({
+    id: source.id,
+    chapterId: source.chapterId,
+    section: source.section,
+    order: all.filter(({ chapterId }) => chapterId === source.chapterId).indexOf(source) + 1,
+    title: source.title,
+    englishTitle: source.english,
+    aliases: source.aliases,
+    tag: source.tag,
+    definition: source.definition,
+    figure: press.figure(source, 'figure', source.figure),
+    keyPoints: source.keyPoints,
+    example: source.example,
+    exampleFigure: press.figure(source, 'exampleFigure', source.exampleFigure),
+    formulaIds: existing(source.formulas, formulas),
+    graph: source.graph && { presetId: source.graph.preset, paramValues: source.graph.params },
+  }));
+}
+
+function formulasOf({ formulas, points }: Sources, press: Press): Omit<Formula, 'renderedSvg'>[] {
+  return firstOfEachId(formulas).map((source) => ({
+    id: source.id,
+    category: source.category,
+    name: source.name,
+    englishName: source.english,
+    aliases: source.aliases,
+    tag: source.tag,
+    statement: source.statement,
+    latex: source.latex,
+    typeset: press.formula(source, source.latex) ?? { box: [0, 0, 0], glyphs: [] },
+    figure: press.figure(source, 'figure', source.figure),
+    conditions: source.conditions,
+    variables: Object.entries(source.variables).map(([symbol, meaning]) => ({ symbol, meaning })),
+    relatedPointIds: points.filter((point) => point.formulas.includes(source.id)).map(({ id }) => id),
+  }));
+}
+
+function mistakesOf({ mistakes, points }: Sources, press: Press): MistakeItem[] {
+  return firstOfEachId(mistakes).map((source, _, all) => ({
+    id: source.id,
+    categoryId: source.categoryId,
+    order: all.filter(({ categoryId }) => categoryId === source.categoryId).indexOf(source) + 1,
+    title: source.title,
+    aliases: source.aliases,
+    problem: source.problem,
+    figure: press.figure(source, 'figure', source.figure),
+    wrongWork: source.wrongWork,
+    wrongAnswer: source.wrongAnswer,
+    errorAnalysis: source.errorAnalysis,
+    correctSolution: source.correctSolution,
+    solutionFigure: press.figure(source, 'solutionFigure', source.solutionFigure),
+    answer: source.answer,
+    relatedPointIds: existing(source.points, points),
+  }));
+}
+
+function inlineMathsOf(sources: Sources, press: Press): Typesetting['inline'] {
+  const templates = sources.presets.map((place) => ({
+    place,
+    prose: { expressionTemplate: `$${place.expressionTemplate}$` },
+  }));
+  const inline: Typesetting['inline'] = {};
+  for (const { place, prose } of [...allProse(sources), ...templates]) {
+    for (const [field, text] of Object.entries(prose)) {
+      for (const latex of mathsIn(text)) {
+        const pieces = inline[latex] ?? press.inline(place, field, latex);
+        if (pieces) inline[latex] = pieces;
+      }
+    }
+  }
+  return inline;
+}
+
+/** Whatever the sources' problems, the bundle's ids are unique and its items' links resolve. */
+export function assemble(sources: Sources, press: Press): ContentBundle {
+  const points = pointsOf(sources, press);
+  const formulas = formulasOf(sources, press);
+  const mistakes = mistakesOf(sources, press);
+  const inline = inlineMathsOf(sources, press);
+  const outlines = press.finish();
+  return {
+    contentVersion: sources.edition.version,
+    edition: sources.edition.edition,
+    presets: sources.presets.map(({ file, ...preset }) => preset),
+    grades: sources.edition.grades,
+    chapters: firstOfEachId(sources.chapters).map(chapterOf),
+    points,
+    formulas: formulas.map((formula) => ({ ...formula, renderedSvg: renderedSvg(formula.typeset, outlines) })),
+    mistakeCategories: firstOfEachId(sources.categories).map(({ id, order, title, english }) => ({
+      id,
+      order,
+      title,
+      englishTitle: english,
+    })),
+    mistakes,
+    retired: sources.retired.map(({ file, ...entry }) => entry),
+    typesetting: { inline, outlines },
+  };
+}

@@ -1,0 +1,44 @@
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+
+/** The results of typesetting, drawing and checking, by their input. */
+export interface Cache {
+  /** The glyph table that the cached typesets point into. */
+  outlines: string[];
+  results: Record<string, string>;
+}
+
+export function digestOf(text: string): string {
+  return createHash('sha256').update(text).digest('base64url').slice(0, 22);
+}
+
+function codeDigest(): string {
+  const code = readdirSync(__dirname, { recursive: true, encoding: 'utf8' })
+    .filter((name) => /(?<!\.test)\.ts$/.test(name))
+    .sort();
+  const files = [...code, '../../utils/richText.ts', '../../package-lock.json'];
+  return digestOf(files.map((name) => readFileSync(join(__dirname, name), 'utf8')).join(''));
+}
+
+export function emptyCache(): Cache {
+  return { outlines: [], results: {} };
+}
+
+/** Empty if the pipeline's code or libraries changed since it was saved. */
+export function loadCache(file: string): Cache {
+  const [digest, saved] = existsSync(file) ? readFileSync(file, 'utf8').split('\n') : [];
+  return digest === codeDigest() ? JSON.parse(saved) : emptyCache();
+}
+
+export function saveCache(file: string, cache: Cache): void {
+  mkdirSync(dirname(file), { recursive: true });
+  const draft = `${file}.${process.pid}`;
+  writeFileSync(draft, `${codeDigest()}\n${JSON.stringify(cache)}`);
+  renameSync(draft, file);
+}
+
+/** Each call gives a fresh copy. A computation that throws is not remembered. */
+export function cached<Result>(cache: Cache, input: unknown[], compute: () => Result): Result {
+  return JSON.parse((cache.results[digestOf(JSON.stringify(input))] ??= JSON.stringify(compute())));
+}

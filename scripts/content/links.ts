@@ -1,0 +1,64 @@
+import { type Place, type Problem, problemAt } from './problems';
+import type { PointSource, Sources } from './readSources';
+
+function repeats<Item extends Place>(items: Item[], field: keyof Item & string): Problem[] {
+  return items.flatMap((item) => {
+    const first = items.find((other) => other[field] === item[field])!;
+    return first === item ? [] : [problemAt(item, `${field} ${item[field]} is already used in ${first.file}`)];
+  });
+}
+
+function unknownLinks(place: Place, field: string, ids: string[], targets: Place[]): Problem[] {
+  return ids.flatMap((id, index) => {
+    if (ids.indexOf(id) < index) return [problemAt(place, `${field}: ${id} is listed twice`)];
+    return targets.some((target) => target.id === id) ? [] : [problemAt(place, `${field}: ${id} does not exist`)];
+  });
+}
+
+function graphProblems(point: PointSource, { presets }: Sources): Problem[] {
+  if (!point.graph) return [];
+  const { preset: presetId, params } = point.graph;
+  const preset = presets.find(({ id }) => id === presetId);
+  if (!preset) return unknownLinks(point, 'graph.preset', [presetId], presets);
+  return Object.keys(params).flatMap((key) => {
+    const param = preset.params.find((candidate) => candidate.key === key);
+    return param ? [] : [problemAt(point, `graph.params: ${presetId} has no parameter ${key}`)];
+  });
+}
+
+function chapterProblems({ chapters, points, edition }: Sources): Problem[] {
+  return chapters.flatMap((chapter) => {
+    const own = points.filter((point) => point.file === chapter.file);
+    const sections = Object.keys(chapter.sections);
+    const indexOf = (point: PointSource): number => sections.indexOf(point.section);
+    const isGraded = edition.grades.some(({ id }) => id === chapter.grade);
+    return [
+      ...(isGraded ? [] : [problemAt(chapter, `grade ${chapter.grade} is not in edition.yaml`)]),
+      ...sections
+        .filter((section) => !own.some((point) => point.section === section))
+        .map((section) => problemAt(chapter, `section ${section} has no point`)),
+      ...own.flatMap((point, index) => {
+        if (indexOf(point) < 0) return [problemAt(point, `section ${point.section} is not in this chapter`)];
+        const isInOrder = index === 0 || indexOf(own[index - 1]) <= indexOf(point);
+        return isInOrder ? [] : [problemAt(point, `section ${point.section} comes after a later section`)];
+      }),
+    ];
+  });
+}
+
+/** Repeated ids, and everything that names another thing. */
+export function linkProblems(sources: Sources): Problem[] {
+  const { chapters, categories, points, formulas, mistakes, presets } = sources;
+  const listed = new Set(points.flatMap((point) => point.formulas));
+  return [
+    ...[chapters, categories, points, formulas, mistakes, presets].flatMap((items) => repeats<Place>(items, 'id')),
+    ...repeats(chapters, 'number'),
+    ...repeats(categories, 'order'),
+    ...chapterProblems(sources),
+    ...points.flatMap((point) => unknownLinks(point, 'formulas', point.formulas, formulas)),
+    ...points.flatMap((point) => graphProblems(point, sources)),
+    ...formulas.filter(({ id }) => !listed.has(id)).map((formula) => problemAt(formula, 'no point lists it')),
+    ...mistakes.flatMap((mistake) => unknownLinks(mistake, 'points', mistake.points, points)),
+    ...presets.flatMap((preset) => unknownLinks(preset, 'pointId', [preset.pointId], points)),
+  ];
+}

@@ -1,0 +1,58 @@
+import type { Figure, Outlines, Typeset } from '../../Types';
+import { type Cache, cached } from './cache';
+import { type Place, type Problem, problemAt } from './problems';
+import type { PointSource } from './readSources';
+import { renumberGlyphs } from './typesetting/renumberGlyphs';
+import { typesetPieces, typesetWhole } from './typesetting/typeset';
+
+const drawFigure = (_source: unknown, _typeset: (latex: string) => Typeset): Figure => {
+  throw new Error('figures are not drawn yet');
+};
+
+/** Typesets and draws through the cache. What fails gives undefined, and a problem. */
+export interface Press {
+  problems: Problem[];
+  formula(place: Place, latex: string): Typeset | undefined;
+  inline(place: Place, field: string, latex: string): Typeset[] | undefined;
+  figure(place: Place, field: string, source: PointSource['figure']): Figure | undefined;
+  /** Gives everything that was printed its final glyph numbers. */
+  finish(): Outlines;
+}
+
+export function createPress(cache: Cache): Press {
+  const problems: Problem[] = [];
+  const printed: Typeset[] = [];
+  const whole = (latex: string): Typeset => cached(cache, ['whole', latex], () => typesetWhole(latex, cache.outlines));
+
+  function attempt<Result>(place: Place, what: string, work: () => Result): Result | undefined {
+    try {
+      return work();
+    } catch (error) {
+      problems.push(problemAt(place, `${what}: ${(error as Error).message}`));
+      return undefined;
+    }
+  }
+
+  return {
+    problems,
+    formula(place, latex) {
+      const typeset = attempt(place, 'latex', () => whole(latex));
+      if (typeset) printed.push(typeset);
+      return typeset;
+    },
+    inline(place, field, latex) {
+      const pieces = attempt(place, `${field}: $${latex}$`, () =>
+        cached(cache, ['pieces', latex], () => typesetPieces(latex, cache.outlines)),
+      );
+      printed.push(...(pieces ?? []));
+      return pieces;
+    },
+    figure(place, field, source) {
+      if (!source) return undefined;
+      const figure = attempt(place, field, () => cached(cache, ['figure', source], () => drawFigure(source, whole)));
+      if (figure) printed.push(figure.labels);
+      return figure;
+    },
+    finish: () => renumberGlyphs(printed, cache.outlines),
+  };
+}
