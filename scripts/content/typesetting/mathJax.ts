@@ -14,6 +14,7 @@ import { mathjax } from '@mathjax/src/js/mathjax.js';
 import { SVG } from '@mathjax/src/js/output/svg.js';
 
 import { SCHOOL_GLYPHS, SCHOOL_MACROS } from './schoolSigns';
+import { applySchoolStyle } from './schoolStyle';
 import { textGlyph } from './textFont';
 
 const adaptor = liteAdaptor();
@@ -27,19 +28,10 @@ const input = new TeX({
   },
 });
 
-/** TeX shrinks the fractions of systems and tables, which a phone's screen cannot afford. */
-function enlargeTables({ data }: { data: { root: MmlNode } }): void {
-  data.root.walkTree((node) => {
-    const table = node as MmlNode;
-    if (!table.isKind('mtable')) return;
-    table.attributes.set('displaystyle', true);
-    if (table.findNodes('mfrac').length === 0) return;
-    table.attributes.set('rowspacing', '0.5em');
-    table.attributes.set('framespacing', String(table.attributes.get('framespacing')).replace(/\S+$/, '0.25em'));
-  });
-}
 const BEFORE_INHERITING = -10;
-input.postFilters.add(enlargeTables, BEFORE_INHERITING);
+input.postFilters.add(({ data }: { data: { root: MmlNode } }) => {
+  data.root.walkTree((node) => applySchoolStyle(node as MmlNode));
+}, BEFORE_INHERITING);
 
 const output = new SVG({ fontCache: 'none', linebreaks: { inline: false } });
 output.font.defineChars('normal', SCHOOL_GLYPHS);

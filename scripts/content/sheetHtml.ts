@@ -1,0 +1,54 @@
+import type { ContentBundle, Figure, Outlines } from '../../Types';
+import { figureStyles } from '../../utils/figureStyles';
+import { typesetLayers } from '../../utils/typesetLayers';
+
+export const SHEET_SIZE = 1400;
+/** A phone shows about this many thousandths of an em without scrolling. */
+const PHONE_WIDTH = 18_000;
+
+function figureSvg({ width, height, shapes, labels, labelSize }: Figure, outlines: Outlines): string {
+  const drawn = shapes.map(({ path, style }) => {
+    const look = Object.entries(figureStyles[style]).map(
+      ([name, value]) => `${name.replace(/[A-Z]/g, '-$&').toLowerCase()}="${value}"`,
+    );
+    return `<path d="${path}" ${look.join(' ')}/>`;
+  });
+  const lettering = typesetLayers(labels, outlines).map(
+    ({ scale, path }) => `<path d="${path}" transform="scale(${(scale * labelSize) / 1000})"/>`,
+  );
+  const size = `width="${width}" height="${height}"`;
+  return `<svg ${size} stroke-linecap="round" stroke-linejoin="round">${[...drawn, ...lettering].join('')}</svg>`;
+}
+
+/** One captioned cell for each formula, and for each other figure. */
+export function sheetCells({ points, formulas, mistakes, typesetting }: ContentBundle): string[] {
+  const draw = (figure?: Figure): string => (figure ? figureSvg(figure, typesetting.outlines) : '');
+  const cell = (caption: string, body: string): string[] =>
+    body ? [`<figure><figcaption>${caption}</figcaption>${body}</figure>`] : [];
+  return [
+    ...formulas.flatMap(({ id, typeset, renderedSvg, figure }) =>
+      cell(
+        `formula ${id}${typeset.box[0] > PHONE_WIDTH ? ' <b>scrolls on a phone</b>' : ''}`,
+        // An image of its own, since the glyph ids of one SVG would clash with the next.
+        `<img src="data:image/svg+xml,${encodeURIComponent(renderedSvg)}">${draw(figure)}`,
+      ),
+    ),
+    ...points.flatMap(({ id, figure, exampleFigure }) => [
+      ...cell(`point ${id}`, draw(figure)),
+      ...cell(`point ${id}: example`, draw(exampleFigure)),
+    ]),
+    ...mistakes.flatMap(({ id, figure, solutionFigure }) => [
+      ...cell(`mistake ${id}`, draw(figure)),
+      ...cell(`mistake ${id}: solution`, draw(solutionFigure)),
+    ]),
+  ];
+}
+
+export function sheetHtml(cells: string[]): string {
+  return `<!doctype html><style>
+    body { margin: 0; display: flex; flex-wrap: wrap; font: 13px sans-serif; }
+    figure { margin: 0; padding: 8px; flex: auto; display: grid; gap: 6px; place-content: start center;
+      justify-items: center; outline: 1px solid #ddd; }
+    figcaption { color: #176ac4; } b { color: #db2339; }
+  </style>${cells.join('')}`;
+}
