@@ -29,8 +29,8 @@ const input = new TeX({
 });
 
 const BEFORE_INHERITING = -10;
-input.postFilters.add(({ data }: { data: { root: MmlNode } }) => {
-  data.root.walkTree((node) => applySchoolStyle(node as MmlNode));
+input.postFilters.add((parsed) => {
+  (parsed as { data: { root: MmlNode } }).data.root.walkTree((node) => applySchoolStyle(node as MmlNode));
 }, BEFORE_INHERITING);
 
 const output = new SVG({ fontCache: 'none', linebreaks: { inline: false } });
