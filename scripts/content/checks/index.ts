@@ -1,0 +1,29 @@
+import { messageOf } from '../expressions';
+import { arithmeticProblems } from './arithmetic';
+import { type FormulaCheck, formulaProblems } from './formula';
+import { type CheckedMistake, mistakeProblems } from './mistake';
+
+export { formulaCheckSchema } from './formula';
+export { mistakeCheckSchema } from './mistake';
+
+/** What cannot be evaluated is a problem, never a pass. */
+function problemsOf(run: () => string[]): string[] {
+  try {
+    return run();
+  } catch (error) {
+    return [messageOf(error)];
+  }
+}
+
+export function checkFormula({ latex, check }: { latex: string; check?: FormulaCheck }): string[] {
+  return check ? problemsOf(() => formulaProblems(latex, check)) : [];
+}
+
+export function checkMistake(mistake: CheckedMistake): string[] {
+  const { check } = mistake;
+  return check ? problemsOf(() => mistakeProblems(mistake, check)) : [];
+}
+
+export function checkArithmetic(texts: string[], untrue: string[]): string[] {
+  return problemsOf(() => arithmeticProblems(texts, untrue));
+}
