@@ -9,6 +9,7 @@ import HomePage from '../pages/homePage/HomePage';
 import MistakeCategoriesPage from '../pages/MistakeCategoriesPage';
 import MistakeCategoryPage from '../pages/MistakeCategoryPage';
 import ProgressPage from '../pages/progressPage/ProgressPage';
+import SettingsPage from '../pages/settingsPage/SettingsPage';
 import TermPage from '../pages/TermPage';
 import type { RouteParams } from '../Types';
 import { commonStrings } from '../utils/strings/common';
@@ -61,6 +62,7 @@ export default function Routes(): ReactElement {
         <Stack.Screen name="MistakeCategories" component={MistakeCategoriesPage} />
         <Stack.Screen name="MistakeCategory" component={MistakeCategoryPage} />
         <Stack.Screen name="Progress" component={ProgressPage} />
+        <Stack.Screen name="Settings" component={SettingsPage} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -6,7 +6,7 @@ import type {
   LoadedFormulas,
   LoadedItem,
 } from '../../Types';
-import type { Change, UserRow, UserTable } from './userRows';
+import type { Change, UserRow, UserRows, UserTable } from './userRows';
 
 /** Where pages get their content: the database, or the bundle while the database has none. */
 export interface ContentReader {
@@ -23,4 +23,10 @@ export interface Repository extends ContentReader {
   write(change: Change): Promise<void>;
   /** Replaces the content and moves the user's rows along with it, in one transaction. Gives those moves. */
   importContent(bundle: ContentBundle): Promise<Change>;
+}
+
+export interface Database {
+  open(): Promise<Repository>;
+  /** Leaves the current file as it is, and begins a new one, holding `rows`, that later launches will use. */
+  openAfresh(rows: UserRows): Promise<Repository>;
 }

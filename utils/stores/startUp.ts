@@ -1,20 +1,14 @@
 import { createMemoryRepository } from '../storage/memoryRepository';
-import type { Repository } from '../storage/repository';
+import type { Database, Repository } from '../storage/repository';
 import { troubleFrom } from '../storage/trouble';
 import { listRows, USER_TABLES, type UserRows } from '../storage/userRows';
-import { storageStrings } from '../strings/storage';
-import { showToast } from '../toast';
 import { withdrawContent } from './contentStore';
 import { forgetRemovals } from './removedFavourites';
 import { type Shipped, startContent } from './startContent';
 import { useStorage } from './storageStore';
 import { adoptRepository, inTurn, useUserRows } from './userData';
 
-export interface Device extends Shipped {
-  open: () => Promise<Repository>;
-  /** Leaves the current database as it is, and opens a new one, holding `rows`, that later launches will use. */
-  openAfresh: (rows: UserRows) => Promise<Repository>;
-}
+type Device = Database & Shipped;
 
 let device: Device;
 
@@ -52,20 +46,20 @@ export async function startStores(on: Device): Promise<void> {
   await startContent(repository, on);
 }
 
-/** Sets a damaged database aside. The rows that the screens show are carried into the new one. */
-export async function startAfresh(): Promise<void> {
-  const repository = await inTurn(async () => {
-    if (useStorage.getState().trouble !== 'damaged') return null;
-    try {
+/** Sets a damaged database aside, and carries the rows that the screens show into a new one. */
+export async function startAfresh(): Promise<boolean> {
+  try {
+    const fresh = await inTurn(async () => {
+      if (useStorage.getState().trouble !== 'damaged') return null;
       const rows = listRows(useUserRows.getState());
-      const fresh = await device.openAfresh(rows);
-      adoptRepository(fresh, rows);
+      const repository = await device.openAfresh(rows);
+      adoptRepository(repository, rows);
       useStorage.setState({ trouble: null, updateFailed: false });
-      return fresh;
-    } catch {
-      showToast(storageStrings.writeFailed);
-      return null;
-    }
-  });
-  if (repository) await startContent(repository, device);
+      return repository;
+    });
+    if (fresh) await startContent(fresh, device);
+    return true;
+  } catch {
+    return false;
+  }
 }

@@ -1,0 +1,25 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import type { Connection, SqlValue } from './connection';
+
+/** The connection is never closed by the app. */
+export async function connectWithExpo(fileName: string): Promise<Connection> {
+  // By default a close, as on a reload, finalizes FTS5's own statements too, which is a use after free.
+  const db = await openDatabaseAsync(fileName, { finalizeUnusedStatementsBeforeClosing: false });
+
+  async function all<Row>(sql: string, values: SqlValue[] = []): Promise<Row[]> {
+    const statement = await db.prepareAsync(sql);
+    try {
+      return await (await statement.executeAsync<Row>(values)).getAllAsync();
+    } finally {
+      // Finalizing a failed statement fails again, on the web in words that would hide the cause.
+      await statement.finalizeAsync().catch(() => undefined);
+    }
+  }
+
+  return {
+    exec: (script) => db.execAsync(script),
+    run: async (sql, values) => void (await all(sql, values)),
+    all,
+  };
+}

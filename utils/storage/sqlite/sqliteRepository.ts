@@ -1,0 +1,61 @@
+import type { ContentBundle } from '../../../Types';
+import { createQueue } from '../../queue';
+import { contentReader } from '../contentReader';
+import { followContent } from '../followContent';
+import type { Repository } from '../repository';
+import type { Change, UserRows } from '../userRows';
+import { type Connection, inTransaction } from './connection';
+import { contentTables, replaceContent } from './contentTables';
+import { MIGRATIONS, pendingMigration } from './schema';
+import { changeUserTables, readUserTable } from './userTables';
+
+/** A commit reaches the disk before it is acknowledged; iOS needs `fullfsync` for that. */
+const SETTINGS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA fullfsync = ON;
+  PRAGMA journal_size_limit = 1000000;
+  PRAGMA temp_store = MEMORY;
+`;
+
+async function importContent(db: Connection, bundle: ContentBundle): Promise<Change> {
+  await replaceContent(db, bundle);
+  const rows = {
+    favourites: await readUserTable(db, 'favourites'),
+    reads: await readUserTable(db, 'reads'),
+    mastery: await readUserTable(db, 'mastery'),
+    graphStates: await readUserTable(db, 'graphStates'),
+  };
+  const moves = followContent(rows, bundle);
+  await changeUserTables(db, moves);
+  return moves;
+}
+
+interface Options {
+  /** What a new file holds from its first commit on. */
+  firstRows?: UserRows;
+  migrations?: string[];
+}
+
+export async function openSqliteRepository(db: Connection, options: Options = {}): Promise<Repository> {
+  const migration = await pendingMigration(db, options.migrations ?? MIGRATIONS);
+  await db.exec(SETTINGS);
+  if (migration) {
+    await inTransaction(db, async () => {
+      await db.exec(migration);
+      await changeUserTables(db, { put: options.firstRows });
+    });
+  }
+
+  // Reads queue too: on one connection they would see an unfinished transaction.
+  const queue = createQueue();
+  const content = contentReader(contentTables(db));
+  return {
+    readRows: (table) => queue(() => readUserTable(db, table)),
+    write: (change) => queue(() => inTransaction(db, () => changeUserTables(db, change))),
+    importContent: (bundle) => queue(() => inTransaction(db, () => importContent(db, bundle))),
+    readCatalogue: () => queue(() => content.readCatalogue()),
+    readItem: (type, id) => queue(() => content.readItem(type, id)),
+    readFormulasIn: (category) => queue(() => content.readFormulasIn(category)),
+  };
+}
