@@ -55,7 +55,7 @@ export function roots(f: Curve, lo: number, hi: number): number[] {
     if (y === 0 && ys[i - 1] * f(xs[i] - 1e-6) < 0) crossing(xs[i - 1], xs[i] - 1e-6);
     if (y * ys[i + 1] < 0) crossing(xs[i], xs[i + 1]);
     const side = Math.sign(y);
-    if (side * ys[i - 1] > side * y * (1 + ZERO) && side * ys[i + 1] >= side * y) {
+    if (side * ys[i - 1] > side * y * (1 + ZERO) && side * ys[i + 1] >= side * y * (1 - ZERO)) {
       const turn = summit((x) => -side * f(x), xs[i - 1], xs[i + 1]);
       if (Math.abs(f(turn)) < ZERO) found.push(turn);
       else if (side * f(turn) < 0) {
