@@ -2,6 +2,7 @@ import type { ContentBundle } from '../../Types';
 import { assemble } from './assemble';
 import type { Cache } from './cache';
 import { linkProblems } from './links';
+import { mathsProblems } from './mathsProblems';
 import { createPress } from './press';
 import type { Place, Problem } from './problems';
 import { missingFigures, proseProblems } from './prose';
@@ -40,6 +41,7 @@ export function compile(folder: string, cache: Cache, only?: string[]): Compiled
     ...idProblems(all),
     ...proseProblems(sources),
     ...missingFigures(sources),
+    ...mathsProblems(sources, cache),
     ...press.problems,
     ...(only ? [] : [...versionProblems(bundle, all.release), ...sizeProblems(bundle)]),
   ];

@@ -1,13 +1,10 @@
 import type { Figure, Outlines, Typeset } from '../../Types';
 import { type Cache, cached } from './cache';
+import { drawFigure } from './figures';
 import { type Place, type Problem, problemAt } from './problems';
 import type { PointSource } from './readSources';
 import { renumberGlyphs } from './typesetting/renumberGlyphs';
 import { typesetPieces, typesetWhole } from './typesetting/typeset';
-
-const drawFigure = (_source: unknown, _typeset: (latex: string) => Typeset): Figure => {
-  throw new Error('figures are not drawn yet');
-};
 
 /** Typesets and draws through the cache. What fails gives undefined, and a problem. */
 export interface Press {

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
-const figureSchema = z.unknown();
-const formulaCheckSchema = z.unknown();
-const mistakeCheckSchema = z.unknown();
+import { formulaCheckSchema, mistakeCheckSchema } from './checks';
+import { figureSchema } from './figures';
 
 const id = z.string().regex(/^[a-z][a-z0-9]*(-[a-z0-9]+)*$/, 'an id is lower-case words joined by hyphens');
 const text = z
