@@ -9,6 +9,7 @@ import type {
   Typeset,
   Typesetting,
 } from '../../Types';
+import { mathsIn } from '../richText';
 import type { ContentReader } from './repository';
 
 /** The look-ups that reading needs. Each leaves out what it does not have. */
@@ -28,7 +29,7 @@ interface Needs {
 /** Walks every field, so that a field added to the content needs no change here. */
 function collectNeeds(value: unknown, needs: Needs): void {
   if (typeof value === 'string') {
-    for (const [, latex] of value.matchAll(/\$([^$]+)\$/g)) needs.latex.add(latex);
+    for (const latex of mathsIn(value)) needs.latex.add(latex);
   } else if (typeof value === 'object' && value !== null) {
     const { glyphs, symbol } = value as Partial<Typeset & Formula['variables'][number]>;
     if (symbol) needs.latex.add(symbol);

@@ -9,7 +9,7 @@ export const useRecentQueries = viewOfRows(['queries'], (rows) => ({
 }));
 
 function spelling(query: string): string {
-  return query.toLowerCase();
+  return query.normalize('NFKC').toLowerCase();
 }
 
 /** Another spelling of a query, such as `SIN` for `sin`, takes its place. */

@@ -4,7 +4,7 @@ import { bundleReader, catalogueOf } from '../storage/bundleReader';
 import type { ContentReader, Repository } from '../storage/repository';
 import { serveContent } from './contentStore';
 import { useStorage } from './storageStore';
-import { inTurn, noteDamage, showChange } from './userData';
+import { importThrough, noteDamage } from './userData';
 
 /** The content that ships with the app. */
 export interface Shipped {
@@ -29,7 +29,7 @@ function backedByBundle(repository: Repository, shipped: Shipped): ContentReader
 /** Serves the stored content, or imports the shipped content if that is later and serves it meanwhile. */
 export async function startContent(repository: Repository, shipped: Shipped): Promise<void> {
   const stored = backedByBundle(repository, shipped);
-  const previous = await repository.readCatalogue().catch(() => null);
+  const previous = await repository.readCatalogue().catch(noteDamage);
   if (previous && !isLaterVersion(shipped.contentVersion, previous.contentVersion)) {
     return serveContent(stored, previous);
   }
@@ -39,8 +39,7 @@ export async function startContent(repository: Repository, shipped: Shipped): Pr
     serveContent(bundleReader(bundle), catalogue);
     // Home is drawn before the import takes the thread.
     await new Promise((resume) => setTimeout(resume));
-    await inTurn(async () => showChange(await repository.importContent(bundle)));
-    serveContent(stored, catalogue);
+    serveContent(backedByBundle(await importThrough(bundle), shipped), catalogue);
   } catch (error) {
     noteDamage(error);
     if (!previous) return;

@@ -1,5 +1,6 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
+import type { ContentBundle } from '../../Types';
 import { createQueue } from '../queue';
 import { createMemoryRepository } from '../storage/memoryRepository';
 import type { Repository } from '../storage/repository';
@@ -8,6 +9,7 @@ import {
   applyChange,
   type Change,
   type KeyedRows,
+  listRows,
   NO_ROWS,
   type UserRows,
   type UserTable,
@@ -32,20 +34,29 @@ export function nextSequence(): number {
 /** Makes `next`, which holds `rows`, the repository that the stores show and write to. */
 export function adoptRepository(next: Repository, rows: Partial<UserRows>): void {
   const { favourites = [], reads = [], mastery = [], queries = [] } = rows;
-  for (const { sequence } of [...favourites, ...mastery, ...queries])
-    lastSequence = Math.max(lastSequence, sequence);
-  for (const { lastVisit } of reads) lastSequence = Math.max(lastSequence, lastVisit);
+  const sequences = [...favourites, ...mastery, ...queries].map((row) => row.sequence);
+  lastSequence = [...sequences, ...reads.map((row) => row.lastVisit)].reduce((a, b) => Math.max(a, b), 0);
   repository = next;
   useUserRows.setState(applyChange(NO_ROWS, { put: rows }));
 }
 
+/** Once a file shows damage nothing more is written to it, and the app goes on in memory. */
 export function noteDamage(error: unknown): void {
-  if (troubleFrom(error) === 'damaged') useStorage.setState({ trouble: 'damaged' });
+  if (troubleFrom(error) !== 'damaged') return;
+  repository = createMemoryRepository(listRows(useUserRows.getState()));
+  useStorage.setState({ trouble: 'damaged' });
 }
 
-/** For a change that the repository has already made. */
-export function showChange(change: Change): void {
+function showChange(change: Change): void {
   useUserRows.setState((rows) => applyChange(rows, change));
+}
+
+/** Gives the repository that now holds the content. */
+export function importThrough(bundle: ContentBundle): Promise<Repository> {
+  return inTurn(async () => {
+    showChange(await repository.importContent(bundle));
+    return repository;
+  });
 }
 
 /** Writes, and only then shows the change. For use inside `inTurn`. */

@@ -1,0 +1,22 @@
+// Writes a small database of the current format, for later formats to migrate from.
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { fixtureContent } from '../../testing/fixtureContent';
+import { MIGRATIONS } from '../sqlite/schema';
+import { openSqliteRepository } from '../sqlite/sqliteRepository';
+import { SOME_ROWS } from './fixtureRows';
+import { nodeConnection } from './nodeConnection';
+
+async function makeFixture(path) {
+  if (existsSync(path)) throw new Error(`${path} exists, and a released format never changes.`);
+  const db = nodeConnection(path);
+  db.raw.pragma('page_size = 1024');
+  const repository = await openSqliteRepository(db);
+  await repository.importContent(fixtureContent());
+  await repository.write({ put: SOME_ROWS });
+  db.raw.close();
+  console.log(`Wrote ${path}`);
+}
+
+makeFixture(join(__dirname, `format-${MIGRATIONS.length}.db`));

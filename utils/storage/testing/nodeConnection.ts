@@ -1,0 +1,45 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import Sqlite from 'better-sqlite3';
+
+import { databaseFiles } from '../sqlite/databaseFiles';
+
+/** Real SQLite, with FTS5, behind the app's `Connection`. `raw` is for a test to look or meddle. */
+export function nodeConnection(path = ':memory:') {
+  const raw = new Sqlite(path, { timeout: 0 });
+  return {
+    raw,
+    exec: async (script) => void raw.exec(script),
+    run: async (sql, values) => void raw.prepare(sql).run(values),
+    // Copied, since Jest tells the driver's objects from its own.
+    all: async (sql, values = []) => Array.from(raw.prepare(sql).all(values), (row) => ({ ...row })),
+  };
+}
+
+/** A folder that stands for a phone's storage. Each `launch` closes what the last one opened. */
+export function temporaryDevice() {
+  const folder = mkdtempSync(join(tmpdir(), 'study-'));
+  const open = new Map();
+  const quit = () => {
+    for (const { raw } of open.values()) raw.close();
+    open.clear();
+  };
+  return {
+    folder,
+    quit,
+    path: (fileName = 'study-1.db') => join(folder, fileName),
+    raw: (fileName = 'study-1.db') => open.get(fileName).raw,
+    launch() {
+      quit();
+      return databaseFiles(async (fileName) =>
+        open.set(fileName, nodeConnection(join(folder, fileName))).get(fileName),
+      );
+    },
+    discard() {
+      quit();
+      rmSync(folder, { recursive: true });
+    },
+  };
+}
