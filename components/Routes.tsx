@@ -4,11 +4,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import ChapterPage from '../pages/ChapterPage';
+import FormulaPage from '../pages/FormulaPage';
+import FormulasPage from '../pages/formulasPage/FormulasPage';
 import GradesPage from '../pages/GradesPage';
 import HomePage from '../pages/homePage/HomePage';
 import MistakeCategoriesPage from '../pages/MistakeCategoriesPage';
 import MistakeCategoryPage from '../pages/MistakeCategoryPage';
+import MistakePage from '../pages/MistakePage';
+import PointPage from '../pages/pointPage/PointPage';
 import ProgressPage from '../pages/progressPage/ProgressPage';
+import ReviewPage from '../pages/reviewPage/ReviewPage';
 import SettingsPage from '../pages/settingsPage/SettingsPage';
 import TermPage from '../pages/TermPage';
 import type { RouteParams } from '../Types';
@@ -59,8 +64,13 @@ export default function Routes(): ReactElement {
         <Stack.Screen name="Grades" component={GradesPage} />
         <Stack.Screen name="Term" component={TermPage} />
         <Stack.Screen name="Chapter" component={ChapterPage} />
+        <Stack.Screen name="Point" component={PointPage} />
+        <Stack.Screen name="Formulas" component={FormulasPage} />
+        <Stack.Screen name="Formula" component={FormulaPage} />
         <Stack.Screen name="MistakeCategories" component={MistakeCategoriesPage} />
         <Stack.Screen name="MistakeCategory" component={MistakeCategoryPage} />
+        <Stack.Screen name="Mistake" component={MistakePage} />
+        <Stack.Screen name="Review" component={ReviewPage} />
         <Stack.Screen name="Progress" component={ProgressPage} />
         <Stack.Screen name="Settings" component={SettingsPage} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} />

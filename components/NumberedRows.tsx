@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import type { RichText, Typesetting } from '../Types';
+import RichTextView from './RichTextView';
+import TwoToneRow from './TwoToneRow';
+
+interface Props {
+  rows: RichText[];
+  typesetting: Typesetting;
+}
+
+export default function NumberedRows({ rows, typesetting }: Props): ReactElement {
+  return (
+    <>
+      {rows.map((text, index) => (
+        <TwoToneRow key={index} heading={String(index + 1)}>
+          <RichTextView text={text} typesetting={typesetting} />
+        </TwoToneRow>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { type ReactElement, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import FormulaCard from '../../components/FormulaCard';
+import PageFrame from '../../components/PageFrame';
+import Spinner from '../../components/Spinner';
+import type { FormulaCategory } from '../../Types';
+import { useFormulasIn } from '../../utils/stores/contentStore';
+import { readingStrings } from '../../utils/strings/reading';
+import { pagePadding, space } from '../../utils/theme';
+import SegmentedControl from './SegmentedControl';
+
+export default function FormulasPage(): ReactElement {
+  const [category, setCategory] = useState<FormulaCategory>('algebra');
+  const loaded = useFormulasIn(category);
+  return (
+    <PageFrame title={readingStrings.formulas}>
+      <SegmentedControl labels={readingStrings.formulaCategories} current={category} onSelect={setCategory} />
+      {loaded ? (
+        <FlatList
+          key={category}
+          data={loaded.formulas}
+          renderItem={({ item }) => <FormulaCard formula={item} typesetting={loaded.typesetting} />}
+          ItemSeparatorComponent={Gap}
+          initialNumToRender={5}
+          maxToRenderPerBatch={4}
+          windowSize={5}
+          contentContainerStyle={pagePadding}
+        />
+      ) : (
+        <Spinner />
+      )}
+    </PageFrame>
+  );
+}
+
+function Gap(): ReactElement {
+  return <View style={styles.gap} />;
+}
+
+const styles = StyleSheet.create({
+  gap: { height: space.s },
+});

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+
+import FavouriteNote from '../../components/FavouriteNote';
+import FormulaCard from '../../components/FormulaCard';
+import Icon from '../../components/Icon';
+import ItemHeading from '../../components/ItemHeading';
+import LinkCard from '../../components/LinkCard';
+import NumberedRows from '../../components/NumberedRows';
+import PageScroll from '../../components/PageScroll';
+import ProseCard from '../../components/ProseCard';
+import SectionHeading from '../../components/SectionHeading';
+import type { PointEntry } from '../../Types';
+import { useStack } from '../../utils/navigation';
+import { useContentItem } from '../../utils/stores/contentStore';
+import { readingStrings } from '../../utils/strings/reading';
+import WorkedExample from './WorkedExample';
+
+interface Props {
+  entry: PointEntry;
+}
+
+export default function PointBody({ entry }: Props): ReactElement {
+  const stack = useStack();
+  const loaded = useContentItem('point', entry.id);
+  const heading = <ItemHeading title={entry.title} subtitle={entry.englishTitle} tag={entry.tag} />;
+  if (!loaded) return <PageScroll>{heading}</PageScroll>;
+  const { item: point, formulas, typesetting } = loaded;
+  const { graph } = point;
+  return (
+    <PageScroll>
+      {heading}
+      <FavouriteNote itemType="point" itemId={point.id} />
+      <ProseCard text={point.definition} figure={point.figure} typesetting={typesetting} />
+      <SectionHeading title={readingStrings.keyPoints} />
+      <NumberedRows rows={point.keyPoints} typesetting={typesetting} />
+      {formulas.length > 0 && <SectionHeading title={readingStrings.formulas} />}
+      {formulas.map((formula) => (
+        <FormulaCard key={formula.id} formula={formula} typesetting={typesetting} />
+      ))}
+      <SectionHeading title={readingStrings.example} />
+      <WorkedExample point={point} typesetting={typesetting} />
+      {graph && (
+        <LinkCard
+          title={readingStrings.tryOnGraph}
+          leading={<Icon name="chart-bell-curve" />}
+          onPress={() => stack.navigate('Graph', { presetId: graph.presetId, ...graph.paramValues })}
+        />
+      )}
+    </PageScroll>
+  );
+}

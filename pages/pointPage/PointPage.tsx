@@ -1,0 +1,57 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback } from 'react';
+
+import LoadingPage from '../../components/LoadingPage';
+import NotFoundScreen from '../../components/NotFoundScreen';
+import PageFooter, { footerStyles } from '../../components/PageFooter';
+import PageFrame from '../../components/PageFrame';
+import PillButton from '../../components/PillButton';
+import StarButton from '../../components/StarButton';
+import { chapterHeading } from '../../utils/contents';
+import type { PageProps } from '../../utils/navigation';
+import { markRead } from '../../utils/stores/progressStore';
+import { useContents } from '../../utils/stores/studyHooks';
+import { readingStrings } from '../../utils/strings/reading';
+import PointBody from './PointBody';
+
+export default function PointPage({ navigation, route }: PageProps<'Point'>): ReactElement {
+  const { id } = route.params;
+  const contents = useContents();
+  const point = contents?.points.get(id);
+  const known = point !== undefined;
+  // On focus too: coming back to a point makes it the one to continue from.
+  useFocusEffect(
+    useCallback(() => {
+      if (known) void markRead(id);
+    }, [known, id]),
+  );
+  if (!contents) return <LoadingPage title={readingStrings.chapters} />;
+  if (!point) return <NotFoundScreen />;
+
+  const chapter = contents.chapters.get(point.chapterId)!;
+  const place = chapter.points.indexOf(point);
+  const turns = [
+    { label: readingStrings.previous, tone: 'pale', to: chapter.points[place - 1] },
+    { label: readingStrings.next, tone: 'primary', to: chapter.points[place + 1] },
+  ] as const;
+  return (
+    <PageFrame
+      title={chapterHeading(chapter)}
+      action={<StarButton itemType="point" itemId={id} title={point.title} />}
+    >
+      <PointBody key={id} entry={point} />
+      <PageFooter>
+        {turns.map(({ label, tone, to }) => (
+          <PillButton
+            key={label}
+            label={label}
+            tone={tone}
+            disabled={!to}
+            style={footerStyles.button}
+            onPress={() => navigation.setParams({ id: to.id })}
+          />
+        ))}
+      </PageFooter>
+    </PageFrame>
+  );
+}

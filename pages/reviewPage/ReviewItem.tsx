@@ -1,0 +1,61 @@
+import { memo, type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import CorrectSolution from '../../components/CorrectSolution';
+import FavouriteNote from '../../components/FavouriteNote';
+import ItemHeading from '../../components/ItemHeading';
+import PageScroll from '../../components/PageScroll';
+import PillButton from '../../components/PillButton';
+import ProseCard from '../../components/ProseCard';
+import RelatedPoints from '../../components/RelatedPoints';
+import SectionHeading from '../../components/SectionHeading';
+import WrongWorking from '../../components/WrongWorking';
+import type { MistakeEntry } from '../../Types';
+import type { Contents } from '../../utils/contents';
+import { useContentItem } from '../../utils/stores/contentStore';
+import { mistakeStrings } from '../../utils/strings/mistakes';
+import { colours, space } from '../../utils/theme';
+
+interface Props {
+  entry: MistakeEntry;
+  contents: Contents;
+}
+
+function ReviewItem({ entry, contents }: Props): ReactElement {
+  const loaded = useContentItem('mistake', entry.id);
+  const [revealed, setRevealed] = useState(false);
+  const heading = (
+    <ItemHeading title={entry.title} subtitle={contents.categories.get(entry.categoryId)!.title} />
+  );
+  if (!loaded) return <PageScroll>{heading}</PageScroll>;
+  const { item: mistake, typesetting } = loaded;
+  return (
+    <PageScroll>
+      {heading}
+      <ProseCard text={mistake.problem} figure={mistake.figure} typesetting={typesetting} />
+      {revealed ? (
+        <>
+          <CorrectSolution mistake={mistake} typesetting={typesetting} />
+          <FavouriteNote itemType="mistake" itemId={mistake.id} />
+          <SectionHeading title={mistakeStrings.trap} />
+          <WrongWorking mistake={mistake} typesetting={typesetting} />
+          <RelatedPoints ids={mistake.relatedPointIds} contents={contents} />
+        </>
+      ) : (
+        <PillButton
+          icon="eye-outline"
+          label={mistakeStrings.showSolution}
+          tone="white"
+          style={styles.reveal}
+          onPress={() => setRevealed(true)}
+        />
+      )}
+    </PageScroll>
+  );
+}
+
+export default memo(ReviewItem);
+
+const styles = StyleSheet.create({
+  reveal: { marginTop: space.s, borderWidth: 1, borderColor: colours.primary },
+});

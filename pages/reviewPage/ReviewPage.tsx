@@ -1,0 +1,67 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { useStore } from 'zustand';
+
+import LoadingPage from '../../components/LoadingPage';
+import NotFoundScreen from '../../components/NotFoundScreen';
+import PageFooter, { footerStyles } from '../../components/PageFooter';
+import PageFrame from '../../components/PageFrame';
+import PillButton from '../../components/PillButton';
+import type { PageProps } from '../../utils/navigation';
+import { idsInScope, reviewQueue } from '../../utils/reviewQueue';
+import { useFavourites } from '../../utils/stores/favouritesStore';
+import { createReview } from '../../utils/stores/reviewStore';
+import { useContents, useIsMastered } from '../../utils/stores/studyHooks';
+import { mistakeStrings } from '../../utils/strings/mistakes';
+import { colours, space, typography } from '../../utils/theme';
+import { useWhileShown } from '../../utils/useWhileShown';
+import ReviewEnd from './ReviewEnd';
+import ReviewItem from './ReviewItem';
+
+export default function ReviewPage({ route }: PageProps<'Review'>): ReactElement {
+  const contents = useContents();
+  const isMastered = useIsMastered();
+  const favourites = useWhileShown(useFavourites, (state) => state.favourites);
+  const [review] = useState(createReview);
+  const { postponed, repeats, settling, master, again, restart } = useStore(review);
+  if (!contents) return <LoadingPage title={mistakeStrings.review} />;
+
+  const starredIds = favourites.filter(({ itemType }) => itemType === 'mistake').map(({ itemId }) => itemId);
+  const ids = idsInScope(contents, route.params.scope, new Set(starredIds));
+  if (!ids) return <NotFoundScreen />;
+  const queue = reviewQueue(ids, isMastered, postponed);
+  if (queue.length === 0) return <ReviewEnd count={ids.length} onReset={() => restart(ids)} />;
+
+  const [id] = queue;
+  return (
+    <PageFrame
+      title={mistakeStrings.review}
+      action={
+        <Text aria-live="polite" style={styles.counter} maxFontSizeMultiplier={1.5}>
+          {mistakeStrings.left(queue.length)}
+        </Text>
+      }
+    >
+      <ReviewItem key={`${id}/${repeats}`} entry={contents.mistakes.get(id)!} contents={contents} />
+      <PageFooter>
+        <PillButton
+          label={mistakeStrings.again}
+          tone="pale"
+          disabled={settling}
+          style={footerStyles.button}
+          onPress={() => again(id)}
+        />
+        <PillButton
+          label={mistakeStrings.mastered}
+          disabled={settling}
+          style={footerStyles.button}
+          onPress={() => master(id)}
+        />
+      </PageFooter>
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  counter: { ...typography.small, paddingRight: space.s, fontWeight: '700', color: colours.primary },
+});
