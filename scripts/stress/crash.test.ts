@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
 import { buildSync } from 'esbuild';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createMemoryRepository } from '../../utils/storage/memoryRepository';
 import { allRows } from '../../utils/storage/testing/fixtureRows';

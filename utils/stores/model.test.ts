@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createMemoryRepository } from '../storage/memoryRepository';
 import { allRows } from '../storage/testing/fixtureRows';
