@@ -1,0 +1,55 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import EmptyNotice from '../../components/EmptyNotice';
+import PageFrame from '../../components/PageFrame';
+import Spinner from '../../components/Spinner';
+import { isTooLong, MAX_QUERY_LENGTH } from '../../utils/search/query';
+import { rememberQuery } from '../../utils/stores/recentQueriesStore';
+import { useSearchResults } from '../../utils/stores/searchResults';
+import { useContents } from '../../utils/stores/studyHooks';
+import { searchStrings } from '../../utils/strings/search';
+import { pagePadding, space } from '../../utils/theme';
+import RecentQueries from './RecentQueries';
+import ResultGroups from './ResultGroups';
+import SearchField from './SearchField';
+
+export default function SearchPage(): ReactElement {
+  const [typed, setTyped] = useState('');
+  const [recalled, setRecalled] = useState({ text: '', times: 0 });
+  const results = useSearchResults(typed);
+  const contents = useContents();
+  const list = useRef<ScrollView>(null);
+  useEffect(() => list.current?.scrollTo({ y: 0, animated: false }), [results?.typed]);
+
+  function recall(text: string): void {
+    setRecalled({ text, times: recalled.times + 1 });
+    setTyped(text);
+  }
+
+  function body(): ReactElement {
+    if (isTooLong(typed)) return <EmptyNotice icon="text-long" message={searchStrings.tooLong(MAX_QUERY_LENGTH)} />;
+    if (!typed.trim()) return <RecentQueries onChoose={recall} />;
+    if (!results || !contents) return <Spinner />;
+    if (results.hits.length > 0) return <ResultGroups results={results} contents={contents} />;
+    const wasAsked = results.typed.trim() !== '' && !isTooLong(results.typed);
+    return wasAsked ? <EmptyNotice icon="magnify-close" message={searchStrings.noMatches} /> : <></>;
+  }
+
+  return (
+    <PageFrame title={searchStrings.search}>
+      <SearchField
+        key={recalled.times}
+        initialText={recalled.text}
+        canClear={typed !== ''}
+        onChange={setTyped}
+        onSubmit={() => !isTooLong(typed) && rememberQuery(typed)}
+      />
+      <ScrollView ref={list} keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets contentContainerStyle={styles.list}>{body()}</ScrollView>
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { ...pagePadding, gap: space.s },
+});

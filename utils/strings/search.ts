@@ -1,0 +1,26 @@
+import { translated } from './translated';
+
+export const searchStrings = translated(
+  {
+    search: 'Search',
+    placeholder: 'A name, a word or a formula',
+    clear: 'Clear',
+    groups: { point: 'Knowledge Points', formula: 'Formulas', mistake: 'Mistakes' },
+    showMore: (count: number) => `Show ${count} more`,
+    recent: 'Recent searches',
+    hint: 'Search every chapter, formula and mistake. Try 勾股定理, b²-4ac or sin30.',
+    noMatches: 'No matches — try fewer characters.',
+    tooLong: (limit: number) => `A search can have up to ${limit} characters.`,
+  },
+  {
+    search: '搜索',
+    placeholder: '输入名称、关键词或公式',
+    clear: '清空',
+    groups: { point: '知识点', formula: '公式定理', mistake: '易错题' },
+    showMore: (count) => `显示其余 ${count} 条`,
+    recent: '最近搜索',
+    hint: '可以搜索全部知识点、公式和易错题。试试“勾股定理”“b²-4ac”或“sin30”。',
+    noMatches: '没有找到，试试少输入几个字。',
+    tooLong: (limit) => `最多只能搜索 ${limit} 个字。`,
+  },
+);
