@@ -15,6 +15,7 @@ import PointPage from '../pages/pointPage/PointPage';
 import ProgressPage from '../pages/progressPage/ProgressPage';
 import ReviewPage from '../pages/reviewPage/ReviewPage';
 import SettingsPage from '../pages/settingsPage/SettingsPage';
+import SearchPage from '../pages/searchPage/SearchPage';
 import TermPage from '../pages/TermPage';
 import type { RouteParams } from '../Types';
 import { commonStrings } from '../utils/strings/common';
@@ -73,6 +74,7 @@ export default function Routes(): ReactElement {
         <Stack.Screen name="Review" component={ReviewPage} />
         <Stack.Screen name="Progress" component={ProgressPage} />
         <Stack.Screen name="Settings" component={SettingsPage} />
+        <Stack.Screen name="Search" component={SearchPage} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} />
       </Stack.Navigator>
     </NavigationContainer>

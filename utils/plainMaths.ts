@@ -15,7 +15,7 @@ function bracketed(text: string): string {
 
 /** After a slash or a root sign, even a product needs brackets: b/(2a). */
 function factor(text: string): string {
-  return /^(√?[\d.]+°?|√?[^\d][⁰-₉²³]*|[A-Z′]+|[\u4e00-\u9fff]+|\([^()]*\)[²³]?)$/.test(text)
+  return /^(|√?[\d.]+°?|√?[^\d][⁰-₉²³]*|[A-Z′]+|[\u4e00-\u9fff]+|\([^()]*\)[²³]?)$/.test(text)
     ? text
     : `(${text})`;
 }

@@ -1,4 +1,5 @@
 import type { ContentBundle, ContentType } from '../../Types';
+import { isLaterVersion } from '../../utils/contentVersion';
 import { digestOf } from './cache';
 import { type Problem, problemAt } from './problems';
 import type { Sources } from './readSources';
@@ -43,9 +44,8 @@ export function idProblems(sources: Sources): Problem[] {
 
 export function versionProblems(bundle: ContentBundle, release: Release | undefined): Problem[] {
   if (!release) return [];
-  const order = bundle.contentVersion.localeCompare(release.version, 'en', { numeric: true });
   const place = { file: 'edition.yaml' };
-  if (order < 0) return [problemAt(place, `the version is lower than the released ${release.version}`)];
-  const isStale = order === 0 && releaseOf(bundle).digest !== release.digest;
+  if (isLaterVersion(release.version, bundle.contentVersion)) return [problemAt(place, `the version is lower than the released ${release.version}`)];
+  const isStale = !isLaterVersion(bundle.contentVersion, release.version) && releaseOf(bundle).digest !== release.digest;
   return isStale ? [problemAt(place, `the content changed since ${release.version}: raise the version`)] : [];
 }

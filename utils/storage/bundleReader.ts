@@ -1,4 +1,7 @@
 import type { Catalogue, ContentBundle, ContentItems, ContentType } from '../../Types';
+import { computeOnce } from '../computeOnce';
+import { searchDocuments } from '../search/documents';
+import { scan } from '../search/scan';
 import { contentReader } from './contentReader';
 import type { ContentReader } from './repository';
 
@@ -38,12 +41,15 @@ function pick<Key extends string | number, Value>(all: Record<Key, Value>, keys:
   return Object.fromEntries(present.map((key) => [key, all[key]])) as Record<Key, Value>;
 }
 
+const documentsOf = computeOnce(searchDocuments);
+
 export function bundleReader(bundle: ContentBundle): ContentReader {
-  return contentReader({
+  const reader = contentReader({
     catalogue: async () => catalogueOf(bundle),
     items: async (type, ids) => itemsByType(bundle)[type].filter(({ id }) => ids.includes(id)),
     formulasIn: async (category) => bundle.formulas.filter((formula) => formula.category === category),
     maths: async (latex) => pick(bundle.typesetting.inline, latex),
     outlines: async (glyphs) => pick(bundle.typesetting.outlines, glyphs),
   });
+  return { ...reader, search: async (query) => scan(documentsOf(bundle), query) };
 }

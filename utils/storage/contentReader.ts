@@ -46,7 +46,7 @@ async function typesettingFor(items: unknown[], tables: ContentTables): Promise<
   return { inline, outlines: await tables.outlines([...needs.glyphs]) };
 }
 
-export function contentReader(tables: ContentTables): ContentReader {
+export function contentReader(tables: ContentTables): Omit<ContentReader, 'search'> {
   return {
     readCatalogue: tables.catalogue,
     async readItem<Type extends ContentType>(type: Type, id: string): Promise<LoadedItem<Type> | null> {

@@ -20,6 +20,7 @@ export function createMemoryRepository(initial: Partial<UserRows> = {}): Reposit
     },
     readCatalogue: async () => content?.readCatalogue() ?? null,
     readItem: async (type, id) => content?.readItem(type, id) ?? null,
+    search: async (query) => content?.search(query) ?? [],
     readFormulasIn: async (category) =>
       content?.readFormulasIn(category) ?? { formulas: [], typesetting: { inline: {}, outlines: {} } },
   };

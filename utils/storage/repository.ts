@@ -6,6 +6,8 @@ import type {
   LoadedFormulas,
   LoadedItem,
 } from '../../Types';
+import type { SearchHit } from '../search/documents';
+import type { Query } from '../search/query';
 import type { Change, UserRow, UserRows, UserTable } from './userRows';
 
 /** Where pages get their content: the database, or the bundle while the database has none. */
@@ -14,6 +16,8 @@ export interface ContentReader {
   readCatalogue(): Promise<Catalogue | null>;
   readItem<Type extends ContentType>(type: Type, id: string): Promise<LoadedItem<Type> | null>;
   readFormulasIn(category: FormulaCategory): Promise<LoadedFormulas>;
+  /** Best first, and at most 50 of each type. */
+  search(query: Query): Promise<SearchHit[]>;
 }
 
 /** Everything that is stored. A write has reached the disk when it resolves, and has done nothing if it rejects. */

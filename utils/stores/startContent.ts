@@ -22,6 +22,7 @@ function backedByBundle(repository: Repository, shipped: Shipped): ContentReader
   return {
     readCatalogue: () => read((reader) => reader.readCatalogue()),
     readItem: (type, id) => read((reader) => reader.readItem(type, id)),
+    search: (query) => read((reader) => reader.search(query)),
     readFormulasIn: (category) => read((reader) => reader.readFormulasIn(category)),
   };
 }

@@ -23,6 +23,10 @@ const FORMAT_1 = `
   ) STRICT;
   CREATE TABLE inline_maths (latex TEXT PRIMARY KEY, pieces TEXT NOT NULL) STRICT;
   CREATE TABLE outline (glyph INTEGER PRIMARY KEY, path TEXT NOT NULL) STRICT;
+  CREATE TABLE search_document (
+    position INTEGER PRIMARY KEY, type TEXT NOT NULL, id TEXT NOT NULL,
+    title TEXT NOT NULL, names TEXT NOT NULL, lead TEXT NOT NULL, text TEXT NOT NULL, prose TEXT NOT NULL
+  ) STRICT;
 `;
 
 /** Entry n takes a file from format n to format n + 1. Once released, an entry never changes. */

@@ -7,6 +7,7 @@ import type { Change, UserRows } from '../userRows';
 import { type Connection, inTransaction } from './connection';
 import { contentTables, replaceContent } from './contentTables';
 import { MIGRATIONS, pendingMigration } from './schema';
+import { createSearch, replaceSearchTables } from './searchTables';
 import { changeUserTables, readUserTable } from './userTables';
 
 /** A commit reaches the disk before it is acknowledged; iOS needs `fullfsync` for that. */
@@ -20,6 +21,7 @@ const SETTINGS = `
 
 async function importContent(db: Connection, bundle: ContentBundle): Promise<Change> {
   await replaceContent(db, bundle);
+  await replaceSearchTables(db, bundle);
   const rows = {
     favourites: await readUserTable(db, 'favourites'),
     reads: await readUserTable(db, 'reads'),
@@ -50,12 +52,18 @@ export async function openSqliteRepository(db: Connection, options: Options = {}
   // Reads queue too: on one connection they would see an unfinished transaction.
   const queue = createQueue();
   const content = contentReader(contentTables(db));
+  let search = createSearch(db);
   return {
     readRows: (table) => queue(() => readUserTable(db, table)),
     write: (change) => queue(() => inTransaction(db, () => changeUserTables(db, change))),
-    importContent: (bundle) => queue(() => inTransaction(db, () => importContent(db, bundle))),
+    importContent: (bundle) =>
+      queue(() => {
+        search = createSearch(db);
+        return inTransaction(db, () => importContent(db, bundle));
+      }),
     readCatalogue: () => queue(() => content.readCatalogue()),
     readItem: (type, id) => queue(() => content.readItem(type, id)),
+    search: (query) => queue(() => search(query)),
     readFormulasIn: (category) => queue(() => content.readFormulasIn(category)),
   };
 }
