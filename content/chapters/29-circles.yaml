@@ -475,7 +475,7 @@ formulas:
     variables: { AB: 圆的弦, '\angle ACB': 这条弦所对的圆周角 }
     figure: *semicircle-angle
     check:
-      let: { O: '[0, 0]', r: 'real(1, 9)', t: 'pick(180, real(20, 300))', A: 'polar(O, r, 0)', B: 'rotate(A, O, t)', C: 'rotate(A, O, real(t + 5, 355))' }
+      let: { O: '[0, 0]', r: 'real(1, 9)', t: 'pick(180, 180, real(20, 179), real(181, 300))', A: 'polar(O, r, 0)', B: 'rotate(A, O, t)', C: 'rotate(A, O, real(t + 5, 355))' }
       means: { 'AB\text{是直径}': 'near(dist(A, B), 2 * r)' }
   - id: cyclic-quadrilateral-opposite-angles
     category: geometry

@@ -14,7 +14,7 @@ points:
     english: Projection and parallel projection
     aliases: [太阳光下的影子, 影长, 投影线, 投影面, 日晷]
     definition: 光线照射物体，在某个平面上得到的影子叫作物体的投影，照射光线叫作投影线，投影所在的平面叫作投影面。由平行光线形成的投影叫作平行投影。
-    figure: &sun-shadows
+    figure:
       about: 平行的阳光下，竖直的 AB 和 DE 的影子分别是 BC 和 EF
       points: { A: [0, 4.5], B: [0, 0], C: [3.6, 0], D: [5.4, 2], E: [5.4, 0], F: [7, 0] }
       draw: ['segment (-0.6,0) (7.8,0) thin', segment A B, segment D E, segment B C accent, segment E F accent, segment A C dashed, segment D F dashed, right A B C, right D E F]
@@ -144,18 +144,6 @@ points:
       表面积为 $28\pi$。
     formulas: [cylinder-area-and-volume]
 formulas:
-  - id: height-shadow-proportion
-    category: geometry
-    name: 物高与影长的关系
-    english: Heights and shadows in sunlight
-    aliases: [同一时刻物高与影长成正比, 影子测高]
-    statement: 同一时刻、同一地点的阳光下，竖直物体的高度与影长成正比例。
-    latex: \frac{AB}{BC}=\frac{DE}{EF}
-    conditions: 光线平行，物体竖直，影子全部落在水平地面上且长度不为 $0$；不适用于灯光。
-    variables: { 'AB,DE': 两个物体的高, 'BC,EF': 它们的影长 }
-    figure: *sun-shadows
-    check:
-      let: { t: 'real(-80, -10)', B: '[0, 0]', E: '[9, 0]', A: '[0, real(1, 9)]', D: '[9, real(1, 9)]', C: 'meet(A, polar(A, 1, t), B, E)', F: 'meet(D, polar(D, 1, t), B, E)' }
   - id: segment-projection-length
     category: geometry
     name: 线段正投影的长
