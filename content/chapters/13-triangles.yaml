@@ -1,0 +1,359 @@
+id: triangle-basics
+number: 13
+grade: 8
+term: 1
+title: 三角形
+english: Triangles
+sections:
+  '13.1': 三角形的概念
+  '13.2': 与三角形有关的线段
+  '13.3': 三角形的内角与外角
+points:
+  - id: concept-of-triangle
+    section: '13.1'
+    title: 三角形及其边、角、顶点
+    english: Triangles and their parts
+    aliases: [三角形的定义, 对边, 对角, 内角, △]
+    definition: 由不在同一条直线上的三条线段首尾顺次相接所组成的图形叫作三角形。这三条线段是它的边，相邻两边的公共端点是顶点，相邻两边组成的角是内角。
+    figure: &triangle
+      about: 三角形 ABC，顶点 A、B、C 所对的边分别是 a、b、c
+      points: { A: [1.8, 3], B: [0, 0], C: [5.5, 0] }
+      draw: [polygon A B C, length B C "a", length A C "b", length A B "c"]
+    keyPoints:
+      - 顶点是 $A$、$B$、$C$ 的三角形记作 $\triangle ABC$，它有三条边和三个内角。
+      - 顶点 $A$ 所对的边 $BC$ 常用 $a$ 表示，同样，$AC$ 用 $b$ 表示，$AB$ 用 $c$ 表示。
+      - $\angle A$ 是边 $BC$ 的对角，也是边 $AB$ 与 $AC$ 的夹角。
+      - 数三角形时要按顺序，不要漏掉由几个小三角形拼成的大三角形。
+    example: |-
+      如图，点 $D$ 在边 $BC$ 上。图中有几个三角形？$\angle B$ 的对边是哪一条？
+      有 $\triangle ABD$、$\triangle ADC$、$\triangle ABC$，共 $3$ 个。
+      $\angle B$ 的对边在 $\triangle ABD$ 中是 $AD$，在 $\triangle ABC$ 中是 $AC$。
+    exampleFigure:
+      about: 三角形 ABC，点 D 在 BC 上，连接 AD
+      points: { A: [1.8, 3], B: [0, 0], C: [5.5, 0], D: [3.2, 0] }
+      draw: [polygon A B C, segment A D]
+  - id: classifying-triangles
+    section: '13.1'
+    title: 三角形的分类
+    english: Classifying triangles
+    aliases: [锐角三角形, 钝角三角形, 不等边三角形, 腰, 底边, 顶角, 底角]
+    definition: 按角分，三角形有锐角三角形、直角三角形和钝角三角形；按边分，有三边都不相等的三角形和等腰三角形。有两边相等的三角形叫作等腰三角形，三边都相等的叫作等边三角形。
+    figure:
+      about: 等腰三角形，两条相等的边是腰，另一条边是底边
+      points: { A: [2, 3.4], B: [0, 0], C: [4, 0] }
+      draw: [polygon A B C, ticks A B 1, ticks A C 1, 'length A B "\text{腰}"', 'length A C "\text{腰}"', 'length B C "\text{底边}"']
+    keyPoints:
+      - 按角分类只需看最大的内角是锐角、直角还是钝角。
+      - 等腰三角形中，相等的两边叫作腰，另一边叫作底边；两腰的夹角叫作顶角，腰与底边的夹角叫作底角。
+      - 两种分类互相独立，一个三角形可以既是等腰三角形又是直角三角形。
+      - 等边三角形是底边和腰相等的等腰三角形，不能与等腰三角形并列为两类。
+    example: |-
+      三角形的三边长满足 $(a-b)(b-c)=0$，它一定是等边三角形吗？
+      积为 $0$，只能得到 $a=b$ 或 $b=c$。
+      所以它一定是等腰三角形，但不一定是等边三角形。
+  - id: triangle-side-relations
+    section: '13.2'
+    title: 三角形的三边关系
+    english: The triangle inequality
+    aliases: [两边之和大于第三边, 两边之差小于第三边, 第三边的取值范围, 能否组成三角形]
+    definition: 三角形两边的和大于第三边，两边的差小于第三边。
+    figure: *triangle
+    keyPoints:
+      - 依据是“两点之间，线段最短”：从 $B$ 经过 $A$ 到 $C$，比直接走 $BC$ 远。
+      - 判断三条线段能否组成三角形，只需看较短两条的和是否大于最长的一条。
+      - 已知两边 $a$、$b$，第三边 $c$ 的范围是 $|a-b|<c<a+b$。
+      - 两条的和恰好等于第三条时，不能组成三角形。求出等腰三角形的边长后，要用三边关系检验。
+    example: |-
+      三角形两边长为 $3$ 和 $8$，第三边的长 $x$ 是偶数，求 $x$。
+      $8-3<x<8+3$，即 $5<x<11$。
+      所以 $x$ 是 $6$、$8$ 或 $10$。
+    formulas: [triangle-inequality]
+  - id: triangle-rigidity
+    section: '13.2'
+    title: 三角形的稳定性
+    english: Rigidity of triangles
+    aliases: [四边形的不稳定性, 钉木条]
+    definition: 三角形三边的长度确定后，它的形状和大小就不会改变，这个性质叫作三角形的稳定性。
+    figure:
+      about: 四边形木架上斜钉一根木条，分成两个三角形
+      points: { _A: [0, 0], _B: [4, 0], _C: [4.6, 2.4], _D: [0.6, 2.4] }
+      draw: [polygon _A _B _C _D, segment _A _C accent, dot _A _B _C _D]
+    keyPoints:
+      - 屋顶钢架、自行车车架、起重机吊臂做成三角形，是为了不变形。
+      - 四边形的四条边长确定后，角还可以改变，所以没有稳定性；伸缩门利用的正是这一点。
+      - 在四边形木架的一对相对顶点间钉一根木条，把它分成两个三角形，木架就固定了。
+      - 这里的“稳定”指形状不变，不是指物体放得稳、不会倒。
+    example: |-
+      要使五边形木架不变形，至少要在顶点之间再钉几根木条？
+      从一个顶点向与它不相邻的两个顶点各钉一根，五边形被分成三个三角形。
+      只钉一根还会留下一个四边形，所以至少要钉 $2$ 根。
+  - id: triangle-median
+    section: '13.2'
+    title: 三角形的中线
+    english: Medians of a triangle
+    aliases: [中线平分面积, 等底同高]
+    definition: 连接三角形的一个顶点和它所对的边的中点，所得的线段叫作三角形这条边上的中线。
+    figure: &median
+      about: 三角形 ABC，AD 是 BC 边上的中线
+      points: { A: [1.6, 3], B: [0, 0], C: [6, 0], D: 'mid(B, C)' }
+      draw: [polygon A B C, segment A D accent, ticks B D 1, ticks D C 1]
+    keyPoints:
+      - 每个三角形有三条中线，都在三角形的内部。
+      - 中线分成的两个三角形等底同高，所以面积相等。
+      - 这两个三角形有一条公共边和一组相等的边，周长之差就等于原三角形另外两边之差。
+      - 中线平分对边，但一般不垂直于对边，也不平分内角。
+    example: |-
+      $AD$ 是 $\triangle ABC$ 的中线，$AB=5$，$\triangle ACD$ 的周长比 $\triangle ABD$ 的周长大 $3$，求 $AC$。
+      因为 $BD=CD$，$AD$ 是公共边，所以 $AC-AB=3$。
+      $AC=5+3=8$。
+    formulas: [median-halves-area]
+  - id: triangle-centroid
+    section: '13.2'
+    title: 三角形的重心
+    english: Centroid of a triangle
+    aliases: [三条中线的交点, 悬挂法, 匀质薄板的重心]
+    definition: 三角形的三条中线相交于一点，这个交点叫作三角形的重心。
+    figure: &centroid
+      about: 三角形 ABC 的三条中线 AD、BE、CF 相交于重心 G
+      points: { A: [2, 4], B: [0, 0], C: [6, 0], D: 'mid(B, C)', E: 'mid(A, C)', F: 'mid(A, B)', G: 'meet(A, D, B, E)' }
+      draw: [polygon A B C, segment A D accent, segment B E thin, segment C F thin, dot G]
+    keyPoints:
+      - 画出两条中线就能找到重心，它总在三角形的内部。
+      - 质地均匀、厚薄一致的三角形薄板，顶住它的重心就能保持平衡。
+      - 三条中线把三角形分成六个面积相等的小三角形。
+      - 比较面积可知，重心到顶点的距离是它到对边中点距离的 $2$ 倍；重心不是中线的中点。
+    example: |-
+      上图中，$G$ 是重心，$\triangle ABC$ 的面积是 $24$，求 $\triangle BGC$ 的面积。
+      六个小三角形的面积都是 $24\div6=4$。
+      $\triangle BGC$ 由其中两个组成，面积是 $8$。
+    formulas: [centroid-divides-median]
+  - id: triangle-angle-bisector
+    section: '13.2'
+    title: 三角形的角平分线
+    english: Angle bisectors of a triangle
+    aliases: [内角平分线]
+    definition: 三角形一个内角的平分线与它的对边相交，这个角的顶点与交点之间的线段叫作三角形的角平分线。
+    figure:
+      about: 三角形 ABC，AD 是角平分线，角 1 等于角 2
+      points: { A: [1.4, 3.4], B: [0, 0], C: [6, 0], D: 'meet(A, incentre(A, B, C), B, C)' }
+      draw: [polygon A B C, segment A D accent, angle B A D "1", angle D A C "2"]
+    keyPoints:
+      - $AD$ 是 $\triangle ABC$ 的角平分线，则 $\angle1=\angle2=\frac{1}{2}\angle BAC$。
+      - 三角形有三条角平分线，它们相交于三角形内部的一点。
+      - 角平分线与平行线同时出现时，常能通过内错角得到第三个相等的角。
+      - 三角形的角平分线是线段，角的平分线是射线；它一般不经过对边的中点。
+    example: |-
+      如图，$AD$ 是 $\triangle ABC$ 的角平分线，$DE\parallel AB$ 交 $AC$ 于点 $E$，$\angle BAC=76^\circ$，求 $\angle ADE$。
+      $\angle BAD=\frac{1}{2}\times76^\circ=38^\circ$。
+      因为 $DE\parallel AB$，所以 $\angle ADE=\angle BAD=38^\circ$。
+    exampleFigure:
+      about: 三角形 ABC，AD 是角平分线，DE 平行于 AB
+      points: { B: [0, 0], C: [6, 0], A: 'meet(B, polar(B, 1, 64), C, polar(C, 1, 140))', D: 'meet(A, incentre(A, B, C), B, C)', E: 'meet(D, shift(D, B, A), A, C)' }
+      draw: [polygon A B C, segment A D E]
+      facts: [DE \parallel AB, \angle BAC=76^\circ]
+  - id: triangle-altitude
+    section: '13.2'
+    title: 三角形的高
+    english: Altitudes of a triangle
+    aliases: [高线, 垂心, 钝角三角形的高, 等面积法]
+    definition: 从三角形的一个顶点向它所对的边所在的直线画垂线，顶点与垂足之间的线段叫作三角形这条边上的高。
+    figure:
+      about: 钝角三角形 ABC，BC 边上的高 AD 在三角形外，垂足 D 在 CB 的延长线上
+      points: { A: [-1.6, 3], B: [0, 0], C: [4, 0], D: 'foot(A, B, C)' }
+      draw: [polygon A B C, segment A D accent, segment D B dashed, right A D B]
+    keyPoints:
+      - 锐角三角形的三条高都在内部；直角三角形有两条高就是直角边；钝角三角形有两条高在外部。
+      - 三条高所在的直线交于一点，上述三类三角形的这个点依次在内部、直角顶点和外部。
+      - 任何一边与这边上的高的积都等于面积的 $2$ 倍，由此可以从一条高求另一条高。
+      - 题目只说“高”而没有图时，要考虑垂足落在边的延长线上的情形。
+    example: |-
+      三角形的两边长为 $6$ 和 $8$，长为 $6$ 的边上的高是 $4$，求长为 $8$ 的边上的高 $h$。
+      $\frac{1}{2}\times8h=\frac{1}{2}\times6\times4$。
+      解得 $h=3$。
+    formulas: [triangle-area-base-height]
+  - id: triangle-interior-angle-sum
+    section: '13.3'
+    title: 三角形的内角和定理
+    english: Angle sum of a triangle
+    aliases: [内角和180度, 三角形内角和, 8字模型]
+    definition: 三角形三个内角的和等于 $180^\circ$。
+    figure:
+      about: 过三角形 ABC 的顶点 A 作 BC 的平行线，角 1 等于角 B，角 2 等于角 C
+      points: { A: [2, 3], B: [0, 0], C: [5.5, 0], _L: [-0.3, 3], _R: [5, 3] }
+      draw: [polygon A B C, segment _L _R dashed, angle _L A B "1" accent, angle C A _R "2", angle C B A accent, angle A C B]
+    keyPoints:
+      - 过点 $A$ 作 $BC$ 的平行线，则 $\angle1=\angle B$，$\angle2=\angle C$，三个内角恰好拼成一个平角。
+      - 已知两个角可以求第三个角；已知三个角的比或倍数关系，可以设未知数列方程。
+      - 有时不必求出每个角，把两个角的和作为整体代入即可。
+      - 一个三角形至多有一个直角或钝角，至少有两个锐角；内角和不随三角形的大小改变。
+    example: |-
+      三角形三个内角的度数之比是 $2:3:7$，它是哪一类三角形？
+      设一份为 $x^\circ$，则 $2x+3x+7x=180$，$x=15$。
+      最大的角是 $7\times15^\circ=105^\circ$，所以它是钝角三角形。
+    formulas: [triangle-angle-sum-theorem, angle-between-two-bisectors]
+  - id: right-triangle-acute-angles
+    section: '13.3'
+    title: 直角三角形的两个锐角互余
+    english: Acute angles of a right triangle
+    aliases: [Rt△, 直角三角形的判定, 直角三角形的性质, 斜边, 直角边]
+    definition: 直角三角形的两个锐角互余；反过来，有两个角互余的三角形是直角三角形。直角三角形 $ABC$ 记作 $\text{Rt}\triangle ABC$。
+    figure:
+      about: 直角三角形 ABC，角 ACB 是直角，CD 是斜边上的高
+      points: { A: [0, 0], B: [6, 0], C: 'foot(B, A, polar(A, 1, 35))', D: 'foot(C, A, B)' }
+      draw: [polygon A B C, segment C D, right A C B, right C D A]
+    keyPoints:
+      - 夹直角的两条边叫作直角边，直角所对的边叫作斜边。内角和减去直角，剩下的两个角的和就是 $90^\circ$。
+      - 图中有几个直角时，常用“同角的余角相等”找出相等的角。
+      - 如果一个内角等于另外两个内角的和，那么这个内角是直角。
+      - 互余的两个角必须是同一个三角形的内角，才能用来判定直角三角形。
+    example: |-
+      上图中，$\angle ACB=90^\circ$，$CD\perp AB$，$\angle A=35^\circ$，求 $\angle BCD$。
+      在 $\text{Rt}\triangle ABC$ 中，$\angle B=90^\circ-35^\circ=55^\circ$。
+      在 $\text{Rt}\triangle BCD$ 中，$\angle BCD=90^\circ-55^\circ=35^\circ$。
+    formulas: [right-triangle-complementary-angles]
+  - id: triangle-exterior-angle
+    section: '13.3'
+    title: 三角形的外角
+    english: Exterior angles of a triangle
+    aliases: [外角定理, 外角的性质, 三角形的外角和, 推论, 飞镖模型]
+    definition: 三角形的一边与另一边的延长线组成的角，叫作三角形的外角。三角形的外角等于与它不相邻的两个内角的和。
+    figure: &exterior
+      about: 三角形 ABC，延长 BC 到 D，角 ACD 是一个外角
+      points: { B: [0, 0], C: [4, 0], A: 'meet(B, polar(B, 1, 50), C, polar(C, 1, 115))', D: [6.2, 0] }
+      draw: [polygon A B C, segment C D, angle D C A accent, angle B A C, angle C B A 2]
+    keyPoints:
+      - 这个性质由内角和定理直接推出。由定理直接推出的结论叫作推论，它也可以作为推理的依据。
+      - 外角与相邻的内角互补，并且大于任何一个与它不相邻的内角。
+      - 每个顶点处有两个相等的外角；每个顶点各取一个，三个外角的和是 $360^\circ$。
+      - “不相邻”不能漏掉：钝角的邻补角是锐角，这个外角就比相邻的内角小。
+    example: |-
+      上图中，$\angle ACD=115^\circ$，$\angle B=50^\circ$，求 $\angle A$。
+      $\angle ACD=\angle A+\angle B$。
+      $\angle A=115^\circ-50^\circ=65^\circ$。
+    formulas: [triangle-exterior-angle-theorem, triangle-exterior-angle-sum]
+formulas:
+  - id: triangle-inequality
+    category: geometry
+    name: 三角形的三边关系
+    english: Triangle inequality
+    aliases: [两边之和大于第三边, 两边之差小于第三边]
+    statement: 三角形的任意一边大于另外两边的差，小于另外两边的和。
+    latex: '|a-b|<c<a+b'
+    conditions: $a$、$b$、$c$ 是同一个三角形的三边长；两端都不能取等号。
+    variables: { 'a,b': 任意两边的长, c: 第三边的长 }
+    figure: *triangle
+    check:
+      let: { A B C: triangle(), a: 'dist(B, C)', b: 'dist(A, C)', c: 'dist(A, B)' }
+  - id: triangle-area-base-height
+    category: geometry
+    name: 三角形的面积
+    english: Area of a triangle
+    aliases: [底乘高除以二]
+    statement: 三角形的面积等于一边与这边上的高的积的一半。
+    latex: S=\frac{1}{2}ah
+    conditions: 底和高必须对应；高在三角形外部时公式同样成立。
+    variables: { S: 面积, a: 一边的长, h: 这条边上的高 }
+    figure:
+      about: 三角形 ABC，底边 BC 长为 a，高 AD 为 h
+      points: { A: [1.8, 3], B: [0, 0], C: [5.5, 0], D: 'foot(A, B, C)' }
+      draw: [polygon A B C, segment A D dashed, right A D C, length B C "a", length A D "h"]
+    check:
+      let: { A B C: triangle(), S: 'area(A, B, C)', a: 'dist(B, C)', h: 'dist(A, foot(A, B, C))' }
+  - id: median-halves-area
+    category: geometry
+    name: 中线平分三角形的面积
+    english: A median halves the area
+    statement: 三角形的一条中线把它分成面积相等的两个三角形。
+    latex: S_{\triangle ABD}=S_{\triangle ACD}=\frac{1}{2}S_{\triangle ABC}
+    conditions: $AD$ 是 $\triangle ABC$ 的中线。
+    variables: { D: 边 $BC$ 的中点, S: 三角形的面积 }
+    figure: *median
+    check:
+      let: { A B C: triangle(), D: 'mid(B, C)' }
+  - id: centroid-divides-median
+    category: geometry
+    name: 重心的性质
+    english: The centroid divides a median
+    aliases: [重心定理, 重心二比一]
+    statement: 三角形的重心到一个顶点的距离，等于它到对边中点距离的 $2$ 倍。
+    latex: AG=2GD=\frac{2}{3}AD
+    conditions: $AD$ 是 $\triangle ABC$ 的中线，$G$ 是重心；对另两条中线也有同样的结论。
+    variables: { G: 三条中线的交点, D: 边 $BC$ 的中点 }
+    figure: *centroid
+    check:
+      let: { A B C: triangle(), D: 'mid(B, C)', G: 'meet(B, mid(A, C), C, mid(A, B))' }
+  - id: triangle-angle-sum-theorem
+    category: geometry
+    name: 三角形内角和定理
+    english: Triangle angle sum theorem
+    aliases: [内角和180度]
+    statement: 三角形三个内角的和等于 $180^\circ$。
+    latex: \angle A+\angle B+\angle C=180^\circ
+    conditions: 对任意三角形都成立。
+    variables: { '\angle A,\angle B,\angle C': $\triangle ABC$ 的三个内角 }
+    figure:
+      about: 三角形 ABC 和它的三个内角
+      points: { A: [2, 3], B: [0, 0], C: [5.5, 0] }
+      draw: [polygon A B C, angle B A C accent, angle C B A, angle A C B 2]
+    check:
+      let: { P Q R: triangle() }
+      means: { \angle A: 'angle(Q, P, R)', \angle B: 'angle(P, Q, R)', \angle C: 'angle(P, R, Q)' }
+  - id: angle-between-two-bisectors
+    category: geometry
+    name: 两条内角平分线的夹角
+    english: Angle between two angle bisectors
+    aliases: [双角平分线模型]
+    statement: 三角形两个内角的平分线相交所成的钝角，等于 $90^\circ$ 加上第三个内角的一半。
+    latex: \angle BIC=90^\circ+\frac{1}{2}\angle BAC
+    conditions: $BI$、$CI$ 分别平分内角 $\angle ABC$、$\angle ACB$；换成外角的平分线时结论不同。
+    variables: { I: 两条内角平分线的交点 }
+    figure:
+      about: 三角形 ABC，角 B 和角 C 的平分线相交于点 I
+      points: { A: [2, 4], B: [0, 0], C: [6, 0], I: 'incentre(A, B, C)' }
+      draw: [polygon A B C, segment B I C accent, angle B I C accent, angle B A C]
+    check:
+      let: { A B C: triangle(), I: 'incentre(A, B, C)' }
+  - id: right-triangle-complementary-angles
+    category: geometry
+    name: 直角三角形的两个锐角互余
+    english: Acute angles of a right triangle are complementary
+    statement: 直角三角形的两个锐角互余；有两个角互余的三角形是直角三角形。
+    latex: \angle C=90^\circ\Leftrightarrow\angle A+\angle B=90^\circ
+    conditions: 三个角是同一个三角形的内角。
+    variables: { \angle C: 直角, '\angle A,\angle B': 两个锐角 }
+    figure:
+      about: 直角三角形 ABC，角 C 是直角
+      points: { A: [0, 0], C: [4, 0], B: [4, 2.6] }
+      draw: [polygon A B C, right A C B, angle C A B, angle A B C 2]
+    check:
+      let: { P Q T: triangle(), R: 'pick(T, foot(Q, P, T))' }
+      where: dist(P, R) > 0.1
+      means: { \angle A: 'angle(Q, P, R)', \angle B: 'angle(P, Q, R)', \angle C: 'angle(P, R, Q)' }
+  - id: triangle-exterior-angle-theorem
+    category: geometry
+    name: 三角形外角的性质
+    english: Exterior angle theorem
+    aliases: [外角定理]
+    statement: 三角形的外角等于与它不相邻的两个内角的和。
+    latex: \angle ACD=\angle A+\angle B
+    conditions: 点 $D$ 在 $\triangle ABC$ 的边 $BC$ 的延长线上。
+    variables: { \angle ACD: 顶点 $C$ 处的外角, '\angle A,\angle B': 与它不相邻的两个内角 }
+    figure: *exterior
+    check:
+      let: { P Q R: triangle(), T: 'along(Q, R, 2)' }
+      means: { \angle ACD: 'angle(P, R, T)', \angle A: 'angle(Q, P, R)', \angle B: 'angle(P, Q, R)' }
+  - id: triangle-exterior-angle-sum
+    category: geometry
+    name: 三角形的外角和
+    english: Sum of the exterior angles of a triangle
+    statement: 三角形的外角和等于 $360^\circ$。
+    latex: \angle1+\angle2+\angle3=360^\circ
+    conditions: 每个顶点处只取一个外角。
+    variables: { '\angle1,\angle2,\angle3': 三个顶点处的外角 }
+    figure:
+      about: 依次延长三角形 ABC 的三边，得到外角 1、2、3
+      points: { A: [1.6, 2.8], B: [0, 0], C: [4, 0], _D: 'along(B, C, 1.45)', _E: 'along(C, A, 1.4)', _F: 'along(A, B, 1.45)' }
+      draw: [segment B _D, segment C _E, segment A _F, angle _E A B "1", angle _F B C "2", angle _D C A "3"]
+    check:
+      let: { A B C: triangle() }
+      means: { \angle1: 'angle(along(C, A, 2), A, B)', \angle2: 'angle(along(A, B, 2), B, C)', \angle3: 'angle(along(B, C, 2), C, A)' }
