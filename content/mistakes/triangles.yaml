@@ -1,0 +1,713 @@
+id: triangles
+order: 4
+title: 三角形
+english: Triangles
+items:
+  - id: collinear-point-two-positions
+    title: 直线上的点与线段中点
+    aliases: [线段分类讨论, 双中点]
+    problem: 线段 $AB=10$，点 $C$ 在直线 $AB$ 上，$BC=4$，$M$ 是 $AC$ 的中点。求 $AM$。
+    wrongWork: $AC=10-4=6$，所以 $AM=3$。
+    wrongAnswer: $3$
+    errorAnalysis: 顺手把点 $C$ 画在了 $A$、$B$ 之间。题目说的是“在直线 $AB$ 上”，从点 $B$ 向左、向右都能量出长为 $4$ 的线段。
+    correctSolution: |-
+      点 $C$ 在线段 $AB$ 上时（图中 $C_1$），$AC=10-4=6$，$AM=3$。
+      点 $C$ 在 $AB$ 的延长线上时（图中 $C_2$），$AC=10+4=14$，$AM=7$。
+    answer: $3$ 或 $7$
+    solutionFigure:
+      about: 点 C 的两个位置分别在点 B 的左侧和右侧
+      points: { A: [0, 0], B: [10, 0], C1: [6, 0], C2: [14, 0] }
+      draw: [line A C2, dot A B C1 C2, ticks C1 B 1, ticks B C2 1]
+    points: [midpoint-of-segment, copying-and-comparing-segments]
+    check: { value: 'cut([0, 0], [10, 0], [10, 0], 4).map(P => mid([0, 0], P)[0])' }
+  - id: minutes-read-as-decimals
+    title: 把度、分化成度
+    aliases: [度分秒换算]
+    problem: 把 $42^\circ36'$ 化成以度为单位的角。
+    wrongWork: $36'$ 就是 $0.36^\circ$，所以结果是 $42.36^\circ$。
+    wrongAnswer: $42.36^\circ$
+    errorAnalysis: 把度与分的进率当成了 $100$。它们和时、分一样是六十进制，分化成度要除以 $60$。
+    correctSolution: |-
+      $36\div60=0.6$，所以 $36'$ 是 $0.6^\circ$。
+      $42^\circ+0.6^\circ=42.6^\circ$。
+    answer: $42.6^\circ$
+    points: [degrees-minutes-seconds]
+    check: { value: (42*60 + 36)/60 }
+  - id: hour-hand-also-moves
+    title: 钟面上时针与分针的夹角
+    aliases: [钟面角]
+    problem: 求 $2$ 时 $30$ 分时，钟面上时针与分针所成的角（小于平角）。
+    wrongWork: 时针指向 $2$，分针指向 $6$，相隔 $4$ 大格，$4\times30^\circ=120^\circ$。
+    wrongAnswer: $120^\circ$
+    errorAnalysis: 分针走动时，时针也在走。过了半小时，时针已经在 $2$ 和 $3$ 的正中间。
+    correctSolution: |-
+      从 $12$ 的位置算起，分针转过 $30\times6^\circ=180^\circ$。
+      时针转过 $2.5\times30^\circ=75^\circ$。
+      夹角是 $180^\circ-75^\circ=105^\circ$。
+    answer: $105^\circ$
+    points: [degrees-minutes-seconds]
+    check: { value: 'angle(polar([0, 0], 1, 360*150/720), [0, 0], polar([0, 0], 1, 360*30/60))' }
+  - id: bearing-measured-from-east
+    title: 由两个方位角求夹角
+    aliases: [方向角]
+    problem: 从点 $O$ 看，点 $A$ 在北偏东 $65^\circ$ 方向，点 $B$ 在南偏东 $20^\circ$ 方向。求 $\angle AOB$。
+    wrongWork: 两点分别在正东方向的两侧，所以 $\angle AOB=65^\circ+20^\circ=85^\circ$。
+    wrongAnswer: $85^\circ$
+    errorAnalysis: 把两个角都从正东方向量起了。“北偏东”从正北量起，“南偏东”从正南量起，先说的方向才是基准。
+    correctSolution: |-
+      $OA$ 与正北方向成 $65^\circ$ 角，$OB$ 与正南方向成 $20^\circ$ 角。
+      这两个角与 $\angle AOB$ 拼成一个平角。
+      $\angle AOB=180^\circ-65^\circ-20^\circ=95^\circ$。
+    answer: $95^\circ$
+    solutionFigure:
+      about: OA 与正北方向成 65 度角，OB 与正南方向成 20 度角
+      points: { O: [0, 0], A: 'polar(O, 3.4, 25)', B: 'polar(O, 3.4, -70)', _N: [0, 2.2], _S: [0, -3.4] }
+      draw: [arrow _S _N thin, segment A O B accent, angle A O _N "65^\circ", angle _S O B "20^\circ", 'label (0,2.6) "\text{北}"']
+    points: [bearings]
+    check: { value: 'angle(rotate([0, 1], [0, 0], -65), [0, 0], rotate([0, -1], [0, 0], 20))' }
+  - id: complement-taken-as-the-angle
+    title: 已知余角求补角
+    aliases: [互余互补混淆]
+    problem: 一个角的余角是 $35^\circ$，求这个角的补角。
+    wrongWork: 补角是 $180^\circ-35^\circ=145^\circ$。
+    wrongAnswer: $145^\circ$
+    errorAnalysis: 把 $35^\circ$ 当成了这个角本身，求出的是“余角的补角”。余角、补角都是相对于某个角说的，要先把这个角求出来。
+    correctSolution: |-
+      这个角是 $90^\circ-35^\circ=55^\circ$。
+      它的补角是 $180^\circ-55^\circ=125^\circ$。
+    answer: $125^\circ$
+    points: [complementary-and-supplementary]
+    check: { value: 'roots(x => 90 - x - shown(1), 0, 90).map(x => 180 - x)' }
+  - id: point-line-distance-wrong-segment
+    title: 哪条线段的长是点到直线的距离
+    aliases: [垂线段]
+    problem: 如图，$AC\perp BC$，$CD\perp AB$ 于点 $D$，$AC=20$，$BC=15$，$CD=12$，$AD=16$。求点 $A$ 到直线 $CD$ 的距离。
+    figure:
+      about: 三角形 ABC，AC 垂直于 BC，CD 垂直于 AB
+      points: { A: [0, 0], B: [25, 0], C: 'apex(A, B, 20, 15)', D: 'foot(C, A, B)' }
+      draw: [polygon A B C, segment C D, right A C B, right C D A]
+      facts: [CD=12, AD=16]
+    wrongWork: 点 $C$ 在直线 $CD$ 上，那里又有直角，所以距离是 $AC=20$。
+    wrongAnswer: $20$
+    errorAnalysis: $AC$ 垂直的是 $BC$，不是 $CD$，它的长是点 $A$ 到直线 $BC$ 的距离。要找的线段必须从点 $A$ 出发，并且垂直于指定的那条直线。
+    correctSolution: |-
+      因为 $CD\perp AB$，所以 $AD$ 是点 $A$ 到直线 $CD$ 的垂线段。
+      所求距离是 $AD$ 的长 $16$。
+    answer: $16$
+    points: [distance-from-point-to-line]
+    check: { value: 'dist(A, foot(A, C, D))' }
+  - id: alternate-angles-wrong-pair-of-lines
+    title: 内错角相等，平行的是哪两条直线
+    aliases: [三线八角, 找截线]
+    problem: 如图，在四边形 $ABCD$ 中，$\angle1=\angle2$。由此能判定哪两条边平行？
+    figure:
+      about: 四边形 ABCD 的对角线 AC，角 1 是角 DAC，角 2 是角 ACB
+      points: { A: [1, 3], B: [0, 0], C: [5, 0], D: [5.6, 3] }
+      draw: [polygon A B C D, segment A C, angle C A D "1", angle A C B "2"]
+    wrongWork: $\angle1$ 和 $\angle2$ 是内错角，所以 $AB\parallel CD$。
+    wrongAnswer: $AB\parallel CD$
+    errorAnalysis: 没有看这两个角是由哪些直线组成的。$AB$、$CD$ 根本不是它们的边，这两个角相等与 $AB$、$CD$ 的方向无关。
+    correctSolution: |-
+      $\angle1$ 的两边是 $AD$、$AC$，$\angle2$ 的两边是 $CB$、$CA$。
+      公共的直线 $AC$ 是截线，被截的是 $AD$ 和 $BC$。
+      内错角相等，所以 $AD\parallel BC$。
+    answer: $AD\parallel BC$
+    points: [tests-for-parallel-lines, angles-on-a-transversal]
+  - id: co-interior-angles-taken-equal
+    title: 平行线被截得的两个角
+    aliases: [同旁内角]
+    problem: 如图，$AB\parallel CD$，$\angle BAC=(3x+20)^\circ$，$\angle ACD=(5x-40)^\circ$。求 $x$。
+    figure:
+      about: 平行线 AB、CD 被 AC 所截，角 BAC 和角 ACD 在截线的同侧
+      points: { C: [0, 0], D: [5, 0], A: 'polar(C, 2.6, 85)', B: 'shift(A, C, D)' }
+      draw: [segment B A C D, angle C A B, angle D C A 2]
+    wrongWork: 两直线平行，所以 $3x+20=5x-40$，$x=30$。
+    wrongAnswer: $x=30$
+    errorAnalysis: 一见平行就写角相等。这两个角都在两条平行线之间，又在截线 $AC$ 的同侧，是同旁内角，它们的关系是互补。
+    correctSolution: |-
+      两直线平行，同旁内角互补。
+      $(3x+20)+(5x-40)=180$。
+      $8x=200$，$x=25$。
+    answer: $x=25$
+    points: [properties-of-parallel-lines]
+    check: { value: 'roots(x => angle(polar([1, 0], 1, 5*x - 40), polar([0, 0], 1, 5*x - 40), [0, 0]) - (3*x + 20), 9, 43)' }
+  - id: angles-with-parallel-arms
+    title: 两边分别平行的两个角
+    problem: 一个角是 $50^\circ$，另一个角的两边与它的两边分别平行。求另一个角。
+    wrongWork: 两次用同位角相等，得另一个角也是 $50^\circ$。
+    wrongAnswer: $50^\circ$
+    errorAnalysis: 只画了两组边方向都相同的图。平行并没有规定射线的方向，把其中一条边反向，仍然满足条件，得到的却是邻补角。
+    correctSolution: |-
+      过另一个角的顶点画两条直线，分别平行于已知角的两边。
+      这两条直线相交成的四个角都满足条件。
+      其中两个等于 $50^\circ$，另两个等于 $180^\circ-50^\circ=130^\circ$。
+    answer: $50^\circ$ 或 $130^\circ$
+    solutionFigure:
+      about: 左边是 50 度的角，右边两条与它的边平行的直线相交成 50 度和 130 度的角
+      points: { _O: [0, 0], _A: [2.5, 0], _B: 'polar(_O, 3, 50)', _P: [5.5, 0.8], _Q: [8, 0.8], _R: 'polar(_P, 2.4, 50)', _S: [3.3, 0.8], _T: 'polar(_P, 1.2, 230)' }
+      draw: [segment _A _O _B, segment _S _Q accent, segment _T _R accent, angle _A _O _B "50^\circ", angle _Q _P _R "50^\circ", angle _R _P _S "130^\circ"]
+    points: [properties-of-parallel-lines, adjacent-supplementary-angles]
+    check: { value: '[1, -1].map(s => angle([s, 0], [0, 0], polar([0, 0], 1, shown(1))))' }
+  - id: outward-bend-wrong-model
+    title: 平行线之间的拐角
+    aliases: [铅笔模型, 猪蹄模型]
+    problem: 如图，$AB\parallel CD$，$\angle B=130^\circ$，$\angle D=150^\circ$。求 $\angle BED$。
+    figure:
+      about: AB 平行于 CD，折线 BED 向外凸
+      points: { E: [0, 0], B: 'polar(E, 2.2, 130)', D: 'polar(E, 2.6, 210)', A: '[-5.5, B[1]]', C: '[-5.5, D[1]]' }
+      draw: [segment A B E D C, angle A B E "130^\circ", angle E D C "150^\circ"]
+    wrongWork: 拐角等于两侧的角的和，$\angle BED=130^\circ+150^\circ=280^\circ$。
+    wrongAnswer: $280^\circ$
+    errorAnalysis: 套用了拐点向内凹时的结论。这里拐点向外凸，过拐点作平行线后出现的是同旁内角。算出的角比平角还大，就该回头检查。
+    correctSolution: |-
+      过点 $E$ 向左作 $AB$ 的平行线，它也平行于 $CD$，并把 $\angle BED$ 分成两部分。
+      上面一部分是 $180^\circ-130^\circ=50^\circ$。
+      下面一部分是 $180^\circ-150^\circ=30^\circ$。
+      $\angle BED=50^\circ+30^\circ=80^\circ$。
+    answer: $80^\circ$
+    points: [bend-between-parallels]
+    check: { value: 'angle(B, E, D)' }
+  - id: third-side-includes-endpoints
+    title: 第三边能取几个整数值
+    aliases: [三边关系]
+    problem: 三角形的两边长为 $4$ 和 $7$，第三边的长是整数。第三边的长有几种可能？
+    wrongWork: 第三边最小是 $7-4=3$，最大是 $7+4=11$，从 $3$ 到 $11$ 共 $9$ 种。
+    wrongAnswer: $9$ 种
+    errorAnalysis: 三边关系是“大于”和“小于”，不含等于。第三边是 $3$ 或 $11$ 时，三条线段叠在一条直线上，围不成三角形。
+    correctSolution: |-
+      设第三边长为 $x$，则 $3<x<11$。
+      整数 $x$ 可以是 $4$、$5$、$6$、$7$、$8$、$9$、$10$，共 $7$ 种。
+    answer: $7$ 种
+    points: [triangle-side-relations]
+    check: { value: 'range(1, 30).filter(x => 2*max(x, shown(1), shown(2)) < x + shown(1) + shown(2)).length' }
+  - id: altitude-outside-triangle-angle
+    title: 由高与两边的夹角求内角
+    aliases: [高在三角形外]
+    problem: $AD$ 是 $\triangle ABC$ 的高，$\angle BAD=60^\circ$，$\angle CAD=20^\circ$。求 $\angle BAC$。
+    wrongWork: $\angle BAC=60^\circ+20^\circ=80^\circ$。
+    wrongAnswer: $80^\circ$
+    errorAnalysis: 默认高在三角形的内部。$\angle ACB$ 是钝角时，垂足落在 $BC$ 的延长线上，所求的角是两个已知角的差。
+    correctSolution: |-
+      $B$、$C$ 在高的两侧时（图中 $C_1$），$\angle BAC=60^\circ+20^\circ=80^\circ$。
+      $B$、$C$ 在高的同侧时（图中 $C_2$），$\angle BAC=60^\circ-20^\circ=40^\circ$。
+    answer: $80^\circ$ 或 $40^\circ$
+    solutionFigure:
+      about: 点 C 可以在高 AD 的右侧，也可以与 B 同在左侧
+      points: { D: [0, 0], A: [0, 3], B: '[-3*tan(60), 0]', C1: '[3*tan(20), 0]', C2: '[-3*tan(20), 0]' }
+      draw: [polygon A B C1, segment A C2 accent, segment A D dashed, right A D C1]
+    points: [triangle-altitude]
+    check: { value: '[20, -20].map(t => angle([-tan(60), 0], [0, 1], [tan(t), 0]))' }
+  - id: centroid-taken-as-midpoint
+    title: 重心在中线上的位置
+    problem: 如图，$\triangle ABC$ 的中线 $AD$、$BE$ 相交于点 $G$，$AD=12$。求 $AG$。
+    figure:
+      about: 三角形 ABC 的中线 AD、BE 相交于点 G
+      points: { B: [-9, 0], C: [9, 0], D: 'mid(B, C)', A: 'polar(D, 12, 105)', E: 'mid(A, C)', G: 'meet(A, D, B, E)' }
+      draw: [polygon A B C, segment A D, segment B E, ticks B D 1, ticks D C 1, ticks A E 2, ticks E C 2]
+    wrongWork: 两条中线互相平分，所以 $AG=\frac{1}{2}AD=6$。
+    wrongAnswer: $6$
+    errorAnalysis: 中线平分的是三角形的边，并不平分另一条中线。两条中线的交点是重心，它离顶点较远，离对边中点较近。
+    correctSolution: |-
+      点 $G$ 是重心，三条中线把三角形分成面积相等的六份。
+      $\triangle ABG$ 占两份，$\triangle BDG$ 占一份，它们同高，所以 $AG=2GD$。
+      $AG=\frac{2}{3}\times12=8$。
+    answer: $8$
+    points: [triangle-centroid, triangle-median]
+    check: { value: 'dist(A, G)' }
+  - id: angle-multiples-read-as-ratio
+    title: 由内角的倍数关系求最大角
+    aliases: [三角形内角和]
+    problem: 三角形的三个内角 $\alpha$、$\beta$、$\gamma$ 满足 $\alpha=2\beta=6\gamma$。求最大的内角。
+    wrongWork: 三个角的比是 $1:2:6$，最大角是 $180^\circ\times\frac{6}{9}=120^\circ$。
+    wrongAnswer: $120^\circ$
+    errorAnalysis: 把连等式中的系数当成了角的比。$\gamma$ 要乘 $6$ 才等于 $\alpha$，说明系数越大的角反而越小。
+    correctSolution: |-
+      设 $\gamma=x$，则 $\alpha=6x$，$\beta=3x$。
+      $6x+3x+x=180^\circ$，得 $x=18^\circ$。
+      最大角 $\alpha=6\times18^\circ=108^\circ$。
+    answer: $108^\circ$
+    points: [triangle-interior-angle-sum]
+    check: { value: 'roots(a => a + a/2 + a/6 - 180, 1, 179)' }
+  - id: exterior-angle-with-adjacent-interior
+    title: 外角等于哪两个内角的和
+    aliases: [外角定理]
+    problem: 如图，点 $D$ 在 $BC$ 的延长线上，$\angle A=45^\circ$，$\angle ACB=75^\circ$。求 $\angle ACD$。
+    figure:
+      about: 三角形 ABC，延长 BC 到 D
+      points: { B: [0, 0], C: [3.4, 0], A: 'meet(B, polar(B, 1, 60), C, polar(C, 1, 105))', D: [6, 0] }
+      draw: [polygon A B C, segment C D, angle B A C "45^\circ", angle A C B "75^\circ"]
+    wrongWork: 外角等于两个内角的和，$\angle ACD=45^\circ+75^\circ=120^\circ$。
+    wrongAnswer: $120^\circ$
+    errorAnalysis: 漏掉了“不相邻”三个字。$\angle ACB$ 与 $\angle ACD$ 相邻，它们互补；应该相加的是 $\angle A$ 和 $\angle B$。
+    correctSolution: |-
+      $\angle B=180^\circ-45^\circ-75^\circ=60^\circ$。
+      $\angle ACD=\angle A+\angle B=105^\circ$。
+      用邻补角检验：$105^\circ+75^\circ=180^\circ$。
+    answer: $105^\circ$
+    points: [triangle-exterior-angle]
+    check: { value: 'angle(A, C, D)' }
+  - id: congruence-letters-out-of-order
+    title: 全等式中的对应边
+    aliases: [对应顶点]
+    problem: 如图，$\triangle ABC\cong\triangle EFD$，$AB=5$，$BC=7$，$AC=4$。求 $DE$。
+    figure:
+      about: 两个全等的三角形 ABC 和 EFD，摆放的方向不同
+      points: { B: [0, 0], C: [7, 0], A: 'apex(B, C, 5, 4)', D: [9, 0], F: [16, 0], E: 'apex(D, F, 4, 5)' }
+      draw: [polygon A B C, polygon D E F]
+      facts: [\triangle ABC\cong\triangle EFD]
+    wrongWork: 全等三角形的对应边相等，所以 $DE=AB=5$。
+    wrongAnswer: $5$
+    errorAnalysis: 习惯性地按字母表的顺序让 $A$、$B$ 对应 $D$、$E$。对应关系要看字母在全等式中的位置，也不能只看图上的左右。
+    correctSolution: |-
+      由全等式，$A$、$B$、$C$ 依次对应 $E$、$F$、$D$。
+      所以 $DE$ 的对应边是 $CA$，$DE=CA=4$。
+    answer: $4$
+    points: [congruent-figures, properties-of-congruent-triangles]
+    check: { value: 'dist(D, E)' }
+  - id: side-side-angle-used-as-sas
+    title: 两边一角相等就全等吗
+    aliases: [SSA, 边边角]
+    problem: 在 $\triangle ABC$ 和 $\triangle ABD$ 中，$AB$ 是公共边，$AC=AD$，$\angle ABC=\angle ABD$。这两个三角形一定全等吗？
+    wrongWork: 有两组边和一组角分别相等，由 SAS 知两个三角形全等。
+    wrongAnswer: 一定全等
+    errorAnalysis: 只数了条件的个数，没有看位置。$AB$ 与 $AC$ 的夹角是 $\angle BAC$，而已知的 $\angle ABC$ 是 $AC$ 的对角，这是“边边角”。
+    correctSolution: |-
+      已知的角不是两边的夹角，不能用 SAS。
+      如图，以 $A$ 为圆心画弧，与 $\angle B$ 的另一边交于 $C$、$D$ 两点。
+      这时三个条件都满足，但 $BC\ne BD$，两个三角形不全等。
+    answer: 不一定全等
+    solutionFigure:
+      about: 点 C、D 在同一条射线上，AC 等于 AD，三角形 ABC 与 ABD 不全等
+      points: { B: [0, 0], A: [4.5, 3], C: [3, 0], D: [6, 0] }
+      draw: [polygon A B D, segment A C accent, ticks A C 1, ticks A D 1, angle D B A, arc A C D dashed thin]
+    points: [congruence-by-sas, choosing-a-congruence-test]
+  - id: part-of-side-used-in-congruence
+    title: 证明全等时列出的是不是三角形的边
+    aliases: [SSS, 等量加等量]
+    problem: 如图，点 $B$、$E$、$C$、$F$ 在同一条直线上，$AB=DE$，$AC=DF$，$BE=CF$。求证：$\triangle ABC\cong\triangle DEF$。
+    figure:
+      about: 三角形 ABC 和 DEF 的底边在同一条直线上，并且部分重叠
+      points: { B: [0, 0], E: [2, 0], C: [4.5, 0], F: [6.5, 0], A: [1.3, 3], D: [3.3, 3] }
+      draw: [polygon A B C, polygon D E F, ticks B E 1, ticks C F 1]
+    wrongWork: 因为 $AB=DE$，$AC=DF$，$BE=CF$，所以两个三角形全等（SSS）。
+    wrongAnswer: 直接用 $BE=CF$ 作为第三组边
+    errorAnalysis: 题目恰好给了三个等式，就照抄成了三个条件。$BE$、$CF$ 只是边的一部分，两个三角形的第三组边是 $BC$ 和 $EF$。
+    correctSolution: |-
+      因为 $BE=CF$，所以 $BE+EC=CF+EC$，即 $BC=EF$。
+      在 $\triangle ABC$ 和 $\triangle DEF$ 中，$AB=DE$，$AC=DF$，$BC=EF$。
+      所以 $\triangle ABC\cong\triangle DEF$（SSS）。
+    answer: 先证 $BC=EF$，再用 SSS
+    points: [congruence-by-sss]
+  - id: doubled-median-not-halved
+    title: 中线长的取值范围
+    aliases: [倍长中线]
+    problem: 在 $\triangle ABC$ 中，$AB=8$，$AC=6$，中线 $AD$ 的长为 $x$。求 $x$ 的取值范围。
+    wrongWork: 由三边关系，$8-6<x<8+6$，即 $2<x<14$。
+    wrongAnswer: $2<x<14$
+    errorAnalysis: $AB$、$AC$、$AD$ 不是同一个三角形的三条边，不能直接用三边关系。与长为 $8$、$6$ 的线段围成三角形的，是中线的 $2$ 倍。
+    correctSolution: |-
+      延长 $AD$ 到点 $E$，使 $DE=AD$，连接 $BE$。
+      由 SAS 得 $\triangle EDB\cong\triangle ADC$，所以 $BE=AC=6$。
+      在 $\triangle ABE$ 中，$8-6<2x<8+6$。
+      所以 $1<x<7$。
+    answer: $1<x<7$
+    solutionFigure:
+      about: 中线 AD 延长一倍到 E，连接 BE
+      points: { B: [0, 0], C: [11.5, 0], A: 'apex(B, C, 8, 6)', D: 'mid(B, C)', E: 'along(A, D, 2)' }
+      draw: [polygon A B C, segment A D, segment D E B dashed, length A B "8", length A C "6"]
+    points: [choosing-a-congruence-test, triangle-side-relations]
+    check: { solves: 'x > dist([0, 0], mid([8, 0], [-6, 0])) && x < dist([0, 0], mid([8, 0], [6, 0]))', for: x }
+  - id: slant-segment-taken-as-distance
+    title: 角平分线上的点到边的距离
+    aliases: [角平分线的性质]
+    problem: 如图，$\angle C=90^\circ$，$AD$ 平分 $\angle BAC$，$BC=16$，$BD=10$。求点 $D$ 到 $AB$ 的距离。
+    figure:
+      about: 直角三角形 ABC，角平分线 AD 交 BC 于 D
+      points: { C: [0, 0], B: [16, 0], A: [0, 12], D: 'meet(A, incentre(A, B, C), B, C)' }
+      draw: [polygon A B C, segment A D, right A C B, length D B "10"]
+      facts: [BD=10]
+    wrongWork: 角的平分线上的点到两边的距离相等，所以点 $D$ 到 $AB$ 的距离是 $DB=10$。
+    wrongAnswer: $10$
+    errorAnalysis: 把连到边上的斜线段当成了距离。$DB$ 不垂直于 $AB$；与所求距离相等的，是点 $D$ 到另一边 $AC$ 的垂线段 $DC$。
+    correctSolution: |-
+      $DC=16-10=6$，且 $DC\perp AC$。
+      点 $D$ 在 $\angle BAC$ 的平分线上，它到 $AB$ 的距离等于 $DC$，是 $6$。
+    answer: $6$
+    points: [angle-bisector-property]
+    check: { value: 'dist(D, foot(D, A, B))' }
+  - id: equidistant-from-three-lines
+    title: 到三条公路距离相等的地点
+    aliases: [加油站选址, 旁心]
+    problem: 三条笔直的公路两两相交，围成一个三角形。要建一个到三条公路距离都相等的加油站，可选的地点有几处？
+    wrongWork: 三角形的三条角平分线只有一个交点，所以只有 $1$ 处。
+    wrongAnswer: $1$ 处
+    errorAnalysis: 公路是直线，题目也没有要求建在三角形内。到两条相交直线距离相等的点，既可以在内角的平分线上，也可以在外角的平分线上。
+    correctSolution: |-
+      在三角形内部，三条角平分线的交点符合要求，有 $1$ 处。
+      在每条边的外侧，两个外角的平分线的交点也到三条直线等距，有 $3$ 处。
+      共有 $1+3=4$（处）。
+    answer: $4$ 处
+    solutionFigure:
+      about: 三条直线围成三角形，内部一个点和外部三个点到三条直线的距离相等
+      points: { _A: [0, 3], _B: [0, 0], _C: [4, 0], P1: [1, 1], P2: [6, 6], P3: [-2, 2], P4: [3, -3] }
+      draw: ['segment (-3.5,0) (7.5,0)', 'segment (0,-4) (0,7)', 'segment (-3.2,5.4) (7.2,-2.4)', polygon P2 P3 P4 dashed thin, dot P1 P2 P3 P4 accent]
+    points: [angle-bisector-converse]
+    check: { value: 'pairs(range(-20, 20), range(-20, 20)).filter(P => abs(P[0]) === abs(P[1]) && near(abs(P[0]), dist(P, foot(P, [0, 3], [4, 0])))).length' }
+  - id: isosceles-sides-not-tested
+    title: 已知两边求等腰三角形的周长
+    aliases: [腰和底, 等腰三角形分类讨论]
+    problem: 等腰三角形的两边长为 $4$ 和 $9$，求它的周长。
+    wrongWork: 腰为 $4$ 时，周长是 $4+4+9=17$；腰为 $9$ 时，周长是 $9+9+4=22$。
+    wrongAnswer: $17$ 或 $22$
+    errorAnalysis: 记得分类，却忘了检验。每种情况的三条线段都要满足三边关系，才真的是一个三角形。
+    correctSolution: |-
+      腰为 $4$ 时，$4+4<9$，不能组成三角形，舍去。
+      腰为 $9$ 时，$4+9>9$，能组成三角形。
+      周长是 $9+9+4=22$。
+    answer: $22$
+    points: [isosceles-triangle-properties, triangle-side-relations]
+    check: { value: '[shown(1), shown(2)].map(x => [x, shown(1), shown(2)]).filter(s => 2*max(...s) < sum(s)).map(s => sum(s))' }
+  - id: isosceles-angle-role-unknown
+    title: 已知一个内角求等腰三角形的顶角
+    aliases: [顶角和底角]
+    problem: 等腰三角形的一个内角是 $70^\circ$，求它的顶角。
+    wrongWork: 两个底角都是 $70^\circ$，顶角是 $180^\circ-2\times70^\circ=40^\circ$。
+    wrongAnswer: $40^\circ$
+    errorAnalysis: 以为“求顶角”就意味着给出的是底角。已知的角是锐角时，它既可以是底角，也可以就是顶角。
+    correctSolution: |-
+      若 $70^\circ$ 的角是底角，顶角是 $180^\circ-2\times70^\circ=40^\circ$。
+      若 $70^\circ$ 的角是顶角，两个底角都是 $55^\circ$，也符合题意。
+    answer: $40^\circ$ 或 $70^\circ$
+    points: [isosceles-triangle-properties]
+    check: { value: 'range(1, 179).filter(t => [t, (180 - t)/2].some(a => near(a, shown(1))))' }
+  - id: three-lines-on-a-leg
+    title: 腰上的高能用“三线合一”吗
+    aliases: [三线合一]
+    problem: 如图，$AB=AC$，$\angle A=40^\circ$，$BD\perp AC$ 于点 $D$。求 $\angle DBC$。
+    figure:
+      about: 等腰三角形 ABC，BD 是腰 AC 上的高
+      points: { A: [0, 0], B: 'polar(A, 5, 250)', C: 'polar(A, 5, 290)', D: 'foot(B, A, C)' }
+      draw: [polygon A B C, segment B D, right B D A, angle B A C "40^\circ"]
+    wrongWork: $\angle ABC=70^\circ$。由三线合一，$BD$ 平分 $\angle ABC$，所以 $\angle DBC=35^\circ$。
+    wrongAnswer: $35^\circ$
+    errorAnalysis: 互相重合的是顶角的平分线、底边上的中线和底边上的高。$BD$ 是腰上的高，除非三角形是等边三角形，否则它不平分底角。
+    correctSolution: |-
+      由 $AB=AC$，得 $\angle C=(180^\circ-40^\circ)\div2=70^\circ$。
+      在 $\text{Rt}\triangle BDC$ 中，$\angle DBC=90^\circ-70^\circ=20^\circ$。
+    answer: $20^\circ$
+    points: [isosceles-triangle-properties, right-triangle-acute-angles]
+    check: { value: 'angle(D, B, C)' }
+  - id: thirty-degree-wrong-leg
+    title: 哪条直角边是斜边的一半
+    aliases: [30度角所对的直角边]
+    problem: 如图，$\angle ACB=90^\circ$，$\angle A=30^\circ$，$CD\perp AB$ 于点 $D$，$AB=12$。求 $AD$。
+    figure:
+      about: 直角三角形 ABC，角 A 为 30 度，CD 是斜边上的高
+      points: { A: [0, 0], B: [12, 0], C: 'foot(B, A, polar(A, 1, 30))', D: 'foot(C, A, B)' }
+      draw: [polygon A B C, segment C D, right A C B, right C D A, angle B A C "30^\circ"]
+    wrongWork: 因为 $\angle A=30^\circ$，所以 $AC=\frac{1}{2}AB=6$，$AD=\frac{1}{2}AC=3$。
+    wrongAnswer: $3$
+    errorAnalysis: 等于斜边一半的，是 $30^\circ$ 角所对的直角边，不是挨着它的直角边。$\angle A$ 在两个直角三角形中所对的分别是 $BC$ 和 $CD$。
+    correctSolution: |-
+      在 $\text{Rt}\triangle ABC$ 中，$BC=\frac{1}{2}AB=6$，$\angle B=60^\circ$。
+      在 $\text{Rt}\triangle BCD$ 中，$\angle BCD=30^\circ$，所以 $BD=\frac{1}{2}BC=3$。
+      $AD=12-3=9$。
+    answer: $9$
+    points: [thirty-degree-right-triangle]
+    check: { value: 'dist(A, D)' }
+  - id: third-side-assumed-hypotenuse
+    title: 已知两边求直角三角形的第三边
+    aliases: [勾股定理分类讨论, 勾三股四]
+    problem: 直角三角形的两边长为 $3$ 和 $4$，求第三边的长。
+    wrongWork: 由勾股定理，第三边是 $\sqrt{3^2+4^2}=5$。
+    wrongAnswer: $5$
+    errorAnalysis: 受“勾三股四弦五”的影响，默认已知的两边都是直角边。较长的已知边也可能是斜边。
+    correctSolution: |-
+      $4$ 是直角边时，第三边是 $\sqrt{3^2+4^2}=5$。
+      $4$ 是斜边时，第三边是 $\sqrt{4^2-3^2}=\sqrt{7}$。
+      斜边最长，所以 $3$ 不可能是斜边。
+    answer: $5$ 或 $\sqrt{7}$
+    points: [pythagorean-theorem]
+    check: { value: 'roots(x => { const P = [0, 0], Q = [x, 0], R = apex(P, Q, shown(1), shown(2)); return max(angle(P, R, Q), angle(R, P, Q), angle(P, Q, R)) - 90; }, 1.1, 6.9)' }
+  - id: ladder-slides-equal-distances
+    title: 梯子下滑时底端滑动多远
+    aliases: [梯子问题]
+    problem: 长 $25\,\text{dm}$ 的梯子斜靠在竖直的墙上，底端在水平地面上，离墙 $7\,\text{dm}$。顶端下滑 $4\,\text{dm}$ 时，底端向外滑动多远？
+    wrongWork: 梯子的长度不变，顶端下滑多少，底端就滑出多少，所以是 $4\,\text{dm}$。
+    wrongAnswer: $4$ dm
+    errorAnalysis: 梯长不变，保持不变的是两条直角边的平方和，不是它们的和。滑动前后是两个不同的直角三角形，要分别计算。
+    correctSolution: |-
+      原来顶端的高是 $\sqrt{25^2-7^2}=24$（dm）。
+      下滑后顶端的高是 $24-4=20$（dm）。
+      这时底端离墙 $\sqrt{25^2-20^2}=15$（dm）。
+      底端滑动了 $15-7=8$（dm）。
+    answer: $8$ dm
+    points: [pythagoras-with-equations]
+    check: { value: 'roots(d => dist([7 + d, 0], [0, cut([0, 0], [0, 1], [7, 0], 25)[1][1] - 4]) - 25, 0, 18)' }
+  - id: number-line-arc-centre-ignored
+    title: 数轴上画弧得到的点表示什么数
+    aliases: [数轴上的无理数]
+    problem: 如图，数轴上点 $A$ 表示 $-1$，点 $B$ 表示 $2$，$BC\perp AB$，$BC=1$。以 $A$ 为圆心、$AC$ 为半径画弧，交正半轴于点 $P$。求点 $P$ 表示的数。
+    figure:
+      about: 以数轴上的点 A 为圆心、AC 为半径的弧交正半轴于 P
+      points: { A: [-1, 0], B: [2, 0], C: [2, 1], P: 'cut(A, B, A, dist(A, C))[1]' }
+      draw: [numberline -1 3, segment A C B, right A B C, arc A P C accent, dot P]
+    wrongWork: $AP=AC=\sqrt{3^2+1^2}=\sqrt{10}$，所以点 $P$ 表示 $\sqrt{10}$。
+    wrongAnswer: $\sqrt{10}$
+    errorAnalysis: 把线段的长当成了点表示的数。$\sqrt{10}$ 是点 $P$ 到点 $A$ 的距离，而点 $A$ 不是原点。
+    correctSolution: |-
+      $AB=2-(-1)=3$，$AP=AC=\sqrt{10}$。
+      点 $P$ 在点 $A$ 右边 $\sqrt{10}$ 个单位长度处，表示 $-1+\sqrt{10}$。
+    answer: $\sqrt{10}-1$
+    points: [square-roots-on-number-line]
+    check: { value: 'P[0]' }
+  - id: cuboid-path-one-unfolding
+    title: 蚂蚁沿长方体表面爬行的最短路程
+    aliases: [蚂蚁爬行]
+    problem: 悬空的长方体长 $4$、宽 $2$、高 $1$。蚂蚁沿表面从一个顶点爬到与它相对的顶点（两点不在同一个面上），求最短路程。
+    wrongWork: 把前面和右面展开，最短路程是 $\sqrt{(4+2)^2+1^2}=\sqrt{37}$。
+    wrongAnswer: $\sqrt{37}$
+    errorAnalysis: 只算了一种展开方法。跨过不同的棱，展开后得到的长方形不同，三条对角线要比较以后才知道哪条最短。
+    correctSolution: |-
+      长与宽接在一起：$\sqrt{6^2+1^2}=\sqrt{37}$。
+      长与高接在一起：$\sqrt{5^2+2^2}=\sqrt{29}$。
+      宽与高接在一起：$\sqrt{3^2+4^2}=5$。
+      $5<\sqrt{29}<\sqrt{37}$，最短路程是 $5$。
+    answer: $5$
+    points: [shortest-path-on-solids]
+    check: { value: 'min(...[[4, 2, 1], [2, 1, 4], [1, 4, 2]].map(([a, b, c]) => { const f = t => dist([0, 0], [t, b]) + dist([t, 0], [a, c]); return f(argmin(f, 0, a)); }))' }
+  - id: converse-without-longest-side
+    title: 用逆定理判断三角形的形状
+    aliases: [勾股定理的逆定理]
+    problem: 三角形的三边长为 $a=2$，$b=\sqrt{13}$，$c=3$。它是直角三角形吗？如果是，指出哪条边是斜边。
+    wrongWork: $a^2+b^2=17$，$c^2=9$，两者不相等，所以不是直角三角形。
+    wrongAnswer: 不是直角三角形
+    errorAnalysis: 死记 $a^2+b^2=c^2$ 中的字母。单独放在等号一边的应该是最长边的平方，这里最长的是 $b$。
+    correctSolution: |-
+      三边的平方是 $4$、$13$、$9$，最长边是 $b$。
+      $a^2+c^2=4+9=13=b^2$。
+      所以它是直角三角形，$b$ 所对的角是直角。
+    answer: 是直角三角形，斜边是 $b$
+    points: [converse-of-pythagoras]
+  - id: equal-ratios-zero-sum
+    title: 用等比性质求比值
+    aliases: [等比性质]
+    problem: 非零实数 $a$、$b$、$c$ 满足 $\frac{b+c}{a}=\frac{a+c}{b}=\frac{a+b}{c}=k$。求 $k$。
+    wrongWork: 把分子、分母分别相加，$k=\frac{2(a+b+c)}{a+b+c}=2$。
+    wrongAnswer: $2$
+    errorAnalysis: 等比性质要求分母的和不为 $0$。这里的字母是实数，不是线段的长，它们的和可能等于 $0$。
+    correctSolution: |-
+      $b+c=ka$，$a+c=kb$，$a+b=kc$。
+      三式相加，得 $2(a+b+c)=k(a+b+c)$。
+      当 $a+b+c\ne0$ 时，$k=2$。
+      当 $a+b+c=0$ 时，$b+c=-a$，$k=-1$。
+    answer: $2$ 或 $-1$
+    points: [proportional-segments]
+    check: { value: 'range(-6, 6).filter(k => pairs(range(-4, 4), range(-4, 4)).some(([a, b]) => a*b !== 0 && k*a - b !== 0 && a + (k*a - b) === k*b && a + b === k*(k*a - b)))' }
+  - id: golden-section-shorter-part
+    title: 黄金比是哪两条线段的比
+    aliases: [黄金分割]
+    problem: 一条长为 $2$ 的线段被黄金分割，求较短一段的长。
+    wrongWork: 较短一段是 $2\times\frac{\sqrt{5}-1}{2}=\sqrt{5}-1$。
+    wrongAnswer: $\sqrt{5}-1$
+    errorAnalysis: 黄金比是“较长比全长”或“较短比较长”，不是“较短比全长”。它约为 $0.618$，超过一半，用全长去乘得到的是较长的一段。
+    correctSolution: |-
+      较长一段是 $2\times\frac{\sqrt{5}-1}{2}=\sqrt{5}-1$。
+      较短一段是 $2-(\sqrt{5}-1)=3-\sqrt{5}$。
+    answer: $3-\sqrt{5}$
+    points: [golden-section]
+    check: { value: 'roots(x => x*shown(1) - (shown(1) - x)**2, 0, 1)' }
+  - id: parallel-segment-part-to-part
+    title: 平行线截三角形时的比例式
+    aliases: [A字型]
+    problem: 如图，$DE\parallel BC$，$AD=4$，$DB=6$，$DE=6$。求 $BC$。
+    figure:
+      about: 三角形 ABC，DE 平行于 BC
+      points: { D: [0, 0], E: [6, 0], A: 'polar(D, 4, 60)', B: 'polar(D, 6, 240)', C: 'meet(A, E, B, shift(B, D, E))' }
+      draw: [polygon A B C, segment D E, length A D "4", length D B "6", length D E "6"]
+    wrongWork: $\frac{DE}{BC}=\frac{AD}{DB}$，即 $\frac{6}{BC}=\frac{4}{6}$，所以 $BC=9$。
+    wrongAnswer: $9$
+    errorAnalysis: “上比下”只适用于被截的两条边。$DE$、$BC$ 是两个相似三角形的对应边，它们的比等于 $AD$ 与整条 $AB$ 的比。
+    correctSolution: |-
+      由 $DE\parallel BC$ 得 $\triangle ADE\backsim\triangle ABC$。
+      $AB=4+6=10$，所以 $\frac{6}{BC}=\frac{4}{10}$。
+      $BC=15$。
+    answer: $15$
+    points: [similarity-by-parallel-line, parallels-cut-proportionally]
+    check: { value: 'dist(B, C)' }
+  - id: similarity-correspondence-unspecified
+    title: 没有指明对应顶点的相似
+    aliases: [相似分类讨论, 反A型]
+    problem: 在 $\triangle ABC$ 中，$AB=12$，$AC=9$，点 $D$ 在 $AB$ 上，$AD=4$。点 $E$ 在 $AC$ 上，以 $A$、$D$、$E$ 为顶点的三角形与 $\triangle ABC$ 相似。求 $AE$。
+    wrongWork: $\frac{AE}{AC}=\frac{AD}{AB}$，即 $\frac{AE}{9}=\frac{4}{12}$，所以 $AE=3$。
+    wrongAnswer: $3$
+    errorAnalysis: 只想到了 $DE\parallel BC$。题目没有用“∽”规定对应顶点，公共角的两边还可以交叉对应。
+    correctSolution: |-
+      $\angle A$ 是公共角，只需夹它的两边成比例。
+      $D$ 与 $B$ 对应时，$\frac{AE}{9}=\frac{4}{12}$，$AE=3$（图中 $E_1$）。
+      $D$ 与 $C$ 对应时，$\frac{AE}{12}=\frac{4}{9}$，$AE=\frac{16}{3}$（图中 $E_2$）。
+      两个值都小于 $9$，点 $E$ 都在边 $AC$ 上。
+    answer: $3$ 或 $\frac{16}{3}$
+    solutionFigure:
+      about: 点 E 在 AC 上有两个位置，DE₁ 平行于 BC，DE₂ 不平行于 BC
+      points: { B: [0, 0], C: [12, 0], A: 'apex(B, C, 12, 9)', D: 'along(A, B, 1/3)', E1: 'along(A, C, 1/3)', E2: 'along(A, C, 16/27)' }
+      draw: [polygon A B C, segment E1 D E2 accent]
+    points: [similarity-by-two-sides-and-angle, similar-triangles-concept]
+    check: { value: '[angle([0, 0], [12, 0], polar([0, 0], 9, 50)), angle([0, 0], polar([0, 0], 9, 50), [12, 0])].map(t => roots(x => angle([0, 0], [4, 0], polar([0, 0], x, 50)) - t, 0.1, 9)[0])' }
+  - id: area-ratio-not-squared
+    title: 由相似比求面积
+    aliases: [面积比]
+    problem: 两个相似三角形的一组对应边长为 $2$ 和 $6$，较小三角形的面积是 $5$。求较大三角形的面积。
+    wrongWork: 相似比是 $1:3$，所以较大三角形的面积是 $5\times3=15$。
+    wrongAnswer: $15$
+    errorAnalysis: 把长度的比直接用到了面积上。底变为 $3$ 倍时，高也同时变为 $3$ 倍。
+    correctSolution: |-
+      相似比是 $1:3$，面积比是它的平方 $1:9$。
+      较大三角形的面积是 $5\times9=45$。
+    answer: $45$
+    points: [similar-triangle-area-ratios]
+    check: { value: 'area([0, 0], [6, 0], meet([0, 0], [0, 5], [6, 0], shift([6, 0], [2, 0], [0, 5])))' }
+  - id: equal-height-areas-squared
+    title: 梯形的对角线分出的三角形的面积
+    aliases: [蝴蝶模型, 等高三角形]
+    problem: 如图，$AD\parallel BC$，$AC$、$BD$ 相交于点 $O$，$AD=3$，$BC=6$，$\triangle AOD$ 的面积是 $2$。求 $\triangle AOB$ 的面积。
+    figure:
+      about: 梯形 ABCD 的对角线相交于点 O
+      points: { A: [1, 4], D: [4, 4], B: [0, 0], C: [6, 0], O: 'meet(A, C, B, D)' }
+      draw: [polygon A O D shaded, polygon A B C D, segment A C, segment B D, length A D "3", length B C "6"]
+      facts: ['S_{\triangle AOD}=2']
+    wrongWork: $OD:OB=1:2$，面积比是 $1:4$，所以 $\triangle AOB$ 的面积是 $8$。
+    wrongAnswer: $8$
+    errorAnalysis: “面积比等于相似比的平方”的前提是相似。与 $\triangle AOD$ 相似的是 $\triangle COB$；$\triangle AOB$ 与它只是同高，面积比等于底的比。
+    correctSolution: |-
+      由 $\triangle AOD\backsim\triangle COB$，得 $\frac{OD}{OB}=\frac{AD}{BC}=\frac{1}{2}$。
+      $\triangle AOD$ 与 $\triangle AOB$ 从点 $A$ 到 $BD$ 的高相同，面积比是 $1:2$。
+      $\triangle AOB$ 的面积是 $2\times2=4$。
+    answer: $4$
+    points: [similar-triangle-area-ratios, similarity-by-parallel-line]
+    check: { value: 'area(A, O, B)' }
+  - id: shadow-on-wall-added-to-ground
+    title: 影子有一部分落在墙上
+    aliases: [影子测高]
+    problem: 阳光下，高 $1\,\text{m}$ 的竖直竹竿影长 $2\,\text{m}$。同一时刻，一棵树的影子在水平地面上的部分长 $8\,\text{m}$，落在竖直墙上的部分高 $1\,\text{m}$。求树高。
+    wrongWork: 影子共长 $8+1=9$（m），树高是 $9\div2=4.5$（m）。
+    wrongAnswer: $4.5$ m
+    errorAnalysis: 竹竿给出的是物高与地面影长的比，不适用于墙上的影子。墙与树平行，墙上的影子有多高，对应的那段树就有多高。
+    correctSolution: |-
+      如图，过墙上影子的顶端作水平线，把树分成两段。
+      下面一段与墙上的影子等高，是 $1\,\text{m}$。
+      上面一段对应 $8\,\text{m}$ 的水平影长，高 $8\div2=4$（m）。
+      树高 $4+1=5$（m）。
+    answer: $5$ m
+    solutionFigure:
+      about: 光线从树顶照到墙上 1 米高处，墙离树 8 米
+      points: { _A: [0, 5], _B: [0, 0], _C: [8, 0], _D: [8, 1], _E: [0, 1] }
+      draw: [segment _A _B, segment _B _C _D accent, segment _A _D thin, segment _D _E dashed, right _A _E _D, length _B _C "8", length _C _D "1"]
+    points: [measuring-height-by-similarity]
+    check: { value: 'meet([8, 1], shift([8, 1], [2, 0], [0, 1]), [0, 0], [0, 1])[1]' }
+  - id: sine-scaled-with-sides
+    title: 三角形放大后的正弦值
+    problem: 直角三角形的一个锐角的正弦值是 $\frac{1}{3}$。把各边都扩大到原来的 $2$ 倍，求这个锐角的正弦值。
+    wrongWork: 对边扩大到 $2$ 倍，正弦值变为 $2\times\frac{1}{3}=\frac{2}{3}$。
+    wrongAnswer: $\frac{2}{3}$
+    errorAnalysis: 把正弦当成了一条边的长。它是对边与斜边的比，斜边也扩大了同样的倍数。
+    correctSolution: |-
+      设原来的对边为 $k$，斜边为 $3k$。
+      扩大后正弦值是 $\frac{2k}{6k}=\frac{1}{3}$。
+      新三角形与原三角形相似，角不变，三角函数值就不变。
+    answer: $\frac{1}{3}$
+    points: [sine-of-acute-angle]
+    check: { value: 'sin(angle([1, 0], [0, 0], along([0, 0], polar([0, 0], 3, asin(shown(1))), shown(2))))' }
+  - id: cosine-with-wrong-right-angle
+    title: 直角顶点不是 C 时的余弦
+    aliases: [邻边斜边]
+    problem: 如图，在 $\triangle ABC$ 中，$\angle B=90^\circ$，$AB=12$，$BC=5$。求 $\cos A$。
+    figure:
+      about: 直角三角形 ABC，角 B 是直角
+      points: { A: [0, 0], B: [12, 0], C: [12, 5] }
+      draw: [polygon A B C, right A B C, length A B "12", length B C "5"]
+    wrongWork: $AC=13$，$\cos A=\frac{b}{c}=\frac{AC}{AB}=\frac{13}{12}$。
+    wrongAnswer: $\frac{13}{12}$
+    errorAnalysis: 照搬了 $\angle C=90^\circ$ 时的字母公式。应当记“邻边比斜边”，先找直角再定斜边；锐角的余弦不可能大于 $1$。
+    correctSolution: |-
+      $\angle B$ 是直角，斜边 $AC=\sqrt{12^2+5^2}=13$。
+      $\angle A$ 的邻边是 $AB$，所以 $\cos A=\frac{AB}{AC}=\frac{12}{13}$。
+    answer: $\frac{12}{13}$
+    points: [cosine-of-acute-angle]
+    check: { value: 'cos(angle(B, A, C))' }
+  - id: sine-in-non-right-triangle
+    title: 等腰三角形底角的正弦
+    aliases: [作高, 非直角三角形]
+    problem: 如图，$AB=AC=5$，$BC=6$。求 $\sin B$。
+    figure:
+      about: 等腰三角形 ABC，腰长 5，底边长 6
+      points: { B: [0, 0], C: [6, 0], A: 'apex(B, C, 5, 5)' }
+      draw: [polygon A B C, length A B "5", length A C "5", length B C "6"]
+    wrongWork: $\angle B$ 的对边是 $AC$，最长边是 $BC$，所以 $\sin B=\frac{5}{6}$。
+    wrongAnswer: $\frac{5}{6}$
+    errorAnalysis: “对边比斜边”只能在直角三角形中使用。这个三角形没有直角，最长边也就不是斜边。
+    correctSolution: |-
+      作底边 $BC$ 上的高，它把 $BC$ 分成长为 $3$ 的两段。
+      高是 $\sqrt{5^2-3^2}=4$。
+      在以 $AB$ 为斜边的直角三角形中，$\sin B=\frac{4}{5}$。
+    answer: $\frac{4}{5}$
+    points: [sine-of-acute-angle, solving-triangles-by-altitude]
+    check: { value: 'sin(angle(A, B, C))' }
+  - id: special-angle-values-swapped
+    title: 含特殊角三角函数的计算
+    aliases: [特殊角的三角函数值]
+    problem: 计算 $2\cos30^\circ+\tan60^\circ$。
+    wrongWork: 原式 $=2\times\frac{1}{2}+\sqrt{3}=1+\sqrt{3}$。
+    wrongAnswer: $1+\sqrt{3}$
+    errorAnalysis: 把 $\cos30^\circ$ 记成了 $\sin30^\circ$ 的值。画出三边为 $1$、$\sqrt{3}$、$2$ 的三角形就能看到，$30^\circ$ 角的邻边是较长的直角边。
+    correctSolution: |-
+      $\cos30^\circ=\frac{\sqrt{3}}{2}$，$\tan60^\circ=\sqrt{3}$。
+      原式 $=\sqrt{3}+\sqrt{3}=2\sqrt{3}$。
+    answer: $2\sqrt{3}$
+    points: [trig-of-special-angles]
+    check: { value: shown(1) }
+  - id: depression-angle-from-vertical
+    title: 俯角是视线与哪条线的夹角
+    aliases: [仰角俯角]
+    problem: 从高出海面 $60\,\text{m}$ 的灯塔顶端看一条小船，俯角是 $30^\circ$。求小船到灯塔的水平距离。
+    wrongWork: 视线与灯塔的夹角是 $30^\circ$，距离是 $60\tan30^\circ=20\sqrt{3}$（m）。
+    wrongAnswer: $20\sqrt{3}$ m
+    errorAnalysis: 把俯角标在了视线与竖直的灯塔之间。俯角从水平线量起，画图时它在这个直角三角形的外面。
+    correctSolution: |-
+      过塔顶画水平线，由内错角相等，视线与海面的夹角是 $30^\circ$。
+      设水平距离为 $d\,\text{m}$，则 $\tan30^\circ=\frac{60}{d}$。
+      $d=60\div\frac{\sqrt{3}}{3}=60\sqrt{3}$。
+    answer: $60\sqrt{3}$ m
+    solutionFigure:
+      about: 塔顶的水平线与视线成 30 度角，视线与海面也成 30 度角
+      points: { _T: [0, 60], _B: [0, 0], _S: '[60/tan(30), 0]', _H: [80, 60] }
+      draw: [polygon _T _B _S, segment _T _H dashed, right _T _B _S, angle _S _T _H "30^\circ", angle _T _S _B "30^\circ", length _B _T "60", length _B _S "d"]
+    points: [elevation-and-depression]
+    check: { value: 'meet([0, 60], polar([0, 60], 1, -30), [0, 0], [1, 0])[0]' }
+  - id: instrument-height-left-out
+    title: 用测角仪测旗杆的高
+    aliases: [仰角测高]
+    problem: 在离旗杆底部 $12\,\text{m}$ 的平地上，用高 $1.5\,\text{m}$ 的测角仪测得旗杆顶端的仰角为 $37^\circ$。求旗杆的高（取 $\tan37^\circ\approx0.75$）。
+    wrongWork: 旗杆的高是 $12\tan37^\circ\approx9$（m）。
+    wrongAnswer: 约 $9$ m
+    errorAnalysis: 仰角的顶点在测角仪上，不在地面上。直角三角形的竖直边只是旗杆高出测角仪的那一段。
+    correctSolution: |-
+      旗杆高出测角仪约 $12\times0.75=9$（m）。
+      加上测角仪的高，旗杆高约 $9+1.5=10.5$（m）。
+    answer: 约 $10.5$ m
+    points: [elevation-and-depression]
+    check: { value: 'meet([0, 1.5], polar([0, 1.5], 1, 37), [12, 0], [12, 1])[1]', within: 0.05 }
+  - id: gradient-taken-as-sine
+    title: 沿斜坡前进时上升的高度
+    aliases: [坡度, 坡比]
+    problem: 沿坡度为 $1:2$ 的斜坡向上走了 $10\,\text{m}$，求上升的高度。
+    wrongWork: 高度与路程的比是 $1:2$，所以上升了 $5\,\text{m}$。
+    wrongAnswer: $5$ m
+    errorAnalysis: 坡度是铅直高度与水平宽度的比，即坡角的正切。沿坡面走的 $10\,\text{m}$ 是斜边，不是水平宽度。
+    correctSolution: |-
+      设上升 $h\,\text{m}$，则水平前进 $2h\,\text{m}$。
+      $h^2+(2h)^2=10^2$，即 $h^2=20$。
+      $h=2\sqrt{5}$。
+    answer: $2\sqrt{5}$ m
+    points: [gradient-of-a-slope]
+    check: { value: 'cut([0, 0], [2, 1], [0, 0], 10)[1][1]' }
