@@ -84,9 +84,9 @@ points:
       - 只要有一个乘数是 $0$，积就是 $0$。一个数乘 $-1$，得到它的相反数。
       - “负负得正”不能用于加法：$(-2)\times(-3)=6$，但 $(-2)+(-3)=-5$。
     example: |-
-      计算 $(-4)\times(-\frac{3}{2})\times(-5)$。
+      计算 $(-4)\times\left(-\frac{3}{2}\right)\times(-5)$。
       有三个负的乘数，积为负。
-      原式 $=-(4\times\frac{3}{2}\times5)=-30$。
+      原式 $=-\left(4\times\frac{3}{2}\times5\right)=-30$。
   - id: reciprocal
     section: '2.2'
     title: 倒数
@@ -100,7 +100,7 @@ points:
       - 互为倒数的两个数同号、积为 $1$；互为相反数的两个数和为 $0$，不要混淆。
     example: |-
       求 $-1.5$ 的倒数。
-      $-1.5=-\frac{3}{2}$，而 $(-\frac{3}{2})\times(-\frac{2}{3})=1$。
+      $-1.5=-\frac{3}{2}$，而 $\left(-\frac{3}{2}\right)\times\left(-\frac{2}{3}\right)=1$。
       所以 $-1.5$ 的倒数是 $-\frac{2}{3}$。
     formulas: [division-as-multiplication]
   - id: laws-of-multiplication
@@ -115,8 +115,8 @@ points:
       - 几个积有相同的乘数时，把分配律反过来用：$7\times13-7\times3=7\times10$。
       - 用分配律时每一项都要乘到，并且要连同符号一起乘。
     example: |-
-      计算 $(\frac{1}{3}-\frac{3}{4})\times(-12)$。
-      原式 $=\frac{1}{3}\times(-12)+(-\frac{3}{4})\times(-12)$
+      计算 $\left(\frac{1}{3}-\frac{3}{4}\right)\times(-12)$。
+      原式 $=\frac{1}{3}\times(-12)+\left(-\frac{3}{4}\right)\times(-12)$
       $=-4+9=5$。
     formulas: [multiplication-commutative-associative, distributive-law]
   - id: dividing-rational-numbers
@@ -131,8 +131,8 @@ points:
       - 分数可以看作分子除以分母，所以 $\frac{-3}{4}=\frac{3}{-4}=-\frac{3}{4}$。
       - 乘除混合时从左到右算，或者先全部化成乘法。除法没有交换律和结合律，除数是一个和时也不能拆开分别除。
     example: |-
-      计算 $-6\div\frac{3}{4}\times(-\frac{1}{2})$。
-      原式 $=-6\times\frac{4}{3}\times(-\frac{1}{2})$
+      计算 $-6\div\frac{3}{4}\times\left(-\frac{1}{2}\right)$。
+      原式 $=-6\times\frac{4}{3}\times\left(-\frac{1}{2}\right)$
       $=6\times\frac{4}{3}\times\frac{1}{2}=4$。
     formulas: [division-as-multiplication]
   - id: powers-of-rational-numbers
@@ -148,8 +148,8 @@ points:
       - 底数是负数或分数时必须加括号：$(-3)^2=9$，而 $-3^2=-9$。
       - 乘方不是底数乘指数：$2^3=2\times2\times2=8$。
     example: |-
-      计算 $(-\frac{2}{3})^3$ 和 $-2^4$。
-      底数是 $-\frac{2}{3}$，指数是奇数，$(-\frac{2}{3})^3=-\frac{8}{27}$。
+      计算 $\left(-\frac{2}{3}\right)^3$ 和 $-2^4$。
+      底数是 $-\frac{2}{3}$，指数是奇数，$\left(-\frac{2}{3}\right)^3=-\frac{8}{27}$。
       $-2^4$ 是 $2^4$ 的相反数，$-2^4=-16$。
     formulas: [sign-of-a-power]
   - id: order-of-operations

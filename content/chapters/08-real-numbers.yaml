@@ -87,7 +87,7 @@ points:
       - 根指数 $3$ 不能省略；立方根前面也不加“$\pm$”。
     example: |-
       求 $-\frac{27}{64}$ 的立方根。
-      因为 $(-\frac{3}{4})^3=-\frac{27}{64}$，
+      因为 $\left(-\frac{3}{4}\right)^3=-\frac{27}{64}$，
       所以 $\sqrt[3]{-\frac{27}{64}}=-\frac{3}{4}$。
     formulas: [cube-root-properties]
   - id: irrational-numbers

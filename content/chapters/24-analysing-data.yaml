@@ -235,10 +235,10 @@ formulas:
     conditions: 各数据同等重要；重复的数据出现几次就加几次。
     variables: { '\bar{x}': 平均数, 'x_1,\cdots,x_n': 各个数据, n: 数据的个数 }
     check:
-      let: { x: 'ints(int(3, 9), -20, 50)', n: x.length }
+      let: { x: 'ints(int(3, 9), -20, 50)', n: x.length, x1: 'x[0]', x2: 'x[1]', xn: 'x[n - 1]' }
       means:
         '\bar{x}': argmin(t => sum(x.map(v => (v - t) ** 2)), -30, 60)
-        'x_1+x_2+\cdots+x_n': sum(x)
+        \cdots: sum(x.slice(2, -1))
   - id: weighted-mean-formula
     category: statistics
     name: 加权平均数公式
@@ -249,11 +249,9 @@ formulas:
     conditions: 权都是正数，可以是比、百分比或频数。
     variables: { '\bar{x}': 加权平均数, 'x_1,\cdots,x_n': 各个数据, 'w_1,\cdots,w_n': 各数据对应的权 }
     check:
-      let: { n: 'int(3, 6)', x: 'ints(n, 40, 100)', w: 'ints(n, 1, 6)' }
+      let: { x: 'ints(3, 40, 100)', w: 'ints(3, 1, 6)', x1 x2 xn: x, w1 w2 wn: w }
       means:
         '\bar{x}': mean(x.flatMap((v, i) => range(1, w[i]).map(() => v)))
-        'x_1w_1+x_2w_2+\cdots+x_nw_n': sum(x.map((v, i) => v * w[i]))
-        'w_1+w_2+\cdots+w_n': sum(w)
   - id: combined-mean
     category: statistics
     name: 两组数据合并后的平均数
@@ -320,8 +318,8 @@ formulas:
     conditions: 对任何一组数据都成立，可以用来检查平均数和离差是否算对。
     variables: { 'x_1,\cdots,x_n': 各个数据, '\bar{x}': 平均数 }
     check:
-      let: { x: 'ints(int(3, 9), -20, 50)', n: x.length }
-      means: { '(x_1-\bar{x})+\cdots+(x_n-\bar{x})': 'sum(x.map(v => v - mean(x)))' }
+      let: { x: 'ints(int(3, 9), -20, 50)', n: x.length, x1: 'x[0]', x2: 'x[1]', xn: 'x[n - 1]' }
+      means: { '\bar{x}': mean(x), \cdots: 'sum(x.slice(1, -1).map(v => v - mean(x)))' }
   - id: squared-deviations-formula
     category: statistics
     name: 离差平方和公式
@@ -332,8 +330,8 @@ formulas:
     conditions: 用它比较两组数据的离散程度时，两组的个数要相同。
     variables: { d^2: 离差平方和, 'x_1,\cdots,x_n': 各个数据, '\bar{x}': 平均数 }
     check:
-      let: { x: 'ints(int(3, 9), -20, 50)', n: x.length, d: 'sqrt(sum(pairs(x, x).map(([p, q]) => (p - q) ** 2)) / (2 * n))' }
-      means: { '(x_1-\bar{x})^2+\cdots+(x_n-\bar{x})^2': 'sum(x.map(v => (v - mean(x)) ** 2))' }
+      let: { x: 'ints(int(3, 9), -20, 50)', n: x.length, x1: 'x[0]', x2: 'x[1]', xn: 'x[n - 1]', d: 'sqrt(sum(pairs(x, x).map(([p, q]) => (p - q) ** 2)) / (2 * n))' }
+      means: { '\bar{x}': mean(x), \cdots: 'sum(x.slice(1, -1).map(v => (v - mean(x)) ** 2))' }
   - id: variance-formula
     category: statistics
     name: 方差公式
@@ -344,8 +342,8 @@ formulas:
     conditions: 先求平均数；分母是数据的个数 $n$。方差的单位是原数据单位的平方。
     variables: { s^2: 方差, 'x_1,\cdots,x_n': 各个数据, '\bar{x}': 平均数, n: 数据的个数 }
     check:
-      let: { x: 'ints(int(3, 9), -20, 50)', n: x.length, s: 'sqrt(mean(pairs(x, x).map(([p, q]) => (p - q) ** 2)) / 2)' }
-      means: { '(x_1-\bar{x})^2+\cdots+(x_n-\bar{x})^2': 'sum(x.map(v => (v - mean(x)) ** 2))' }
+      let: { x: 'ints(int(3, 9), -20, 50)', n: x.length, x1: 'x[0]', x2: 'x[1]', xn: 'x[n - 1]', s: 'sqrt(mean(pairs(x, x).map(([p, q]) => (p - q) ** 2)) / 2)' }
+      means: { '\bar{x}': mean(x), \cdots: 'sum(x.slice(1, -1).map(v => (v - mean(x)) ** 2))' }
   - id: variance-shortcut
     category: statistics
     name: 方差的简化计算公式
@@ -356,8 +354,8 @@ formulas:
     conditions: 对任何一组数据都成立，在数据较小而平均数不是整数时较方便。这是拓展内容。
     variables: { s^2: 方差, 'x_1,\cdots,x_n': 各个数据, '\bar{x}': 平均数, n: 数据的个数 }
     check:
-      let: { x: 'ints(int(3, 9), -20, 50)', n: x.length, s: 'sqrt(mean(x.map(v => (v - mean(x)) ** 2)))' }
-      means: { '\bar{x}': mean(x), 'x_1^2+x_2^2+\cdots+x_n^2': 'sum(x.map(v => v * v))' }
+      let: { x: 'ints(int(3, 9), -20, 50)', n: x.length, x1: 'x[0]', x2: 'x[1]', xn: 'x[n - 1]', s: 'sqrt(mean(x.map(v => (v - mean(x)) ** 2)))' }
+      means: { '\bar{x}': mean(x), \cdots: 'sum(x.slice(2, -1).map(v => v * v))' }
   - id: transformed-data-statistics
     category: statistics
     name: 数据变化后的平均数与方差
@@ -399,8 +397,8 @@ formulas:
     conditions: 标准差是非负数，单位与原数据相同。这是拓展内容。
     variables: { s: 标准差, 'x_1,\cdots,x_n': 各个数据, '\bar{x}': 平均数, n: 数据的个数 }
     check:
-      let: { x: 'ints(int(3, 9), -20, 50)', n: x.length, s: 'sqrt(mean(pairs(x, x).map(([p, q]) => (p - q) ** 2)) / 2)' }
-      means: { '(x_1-\bar{x})^2+\cdots+(x_n-\bar{x})^2': 'sum(x.map(v => (v - mean(x)) ** 2))' }
+      let: { x: 'ints(int(3, 9), -20, 50)', n: x.length, x1: 'x[0]', x2: 'x[1]', xn: 'x[n - 1]', s: 'sqrt(mean(pairs(x, x).map(([p, q]) => (p - q) ** 2)) / 2)' }
+      means: { '\bar{x}': mean(x), \cdots: 'sum(x.slice(1, -1).map(v => (v - mean(x)) ** 2))' }
   - id: interquartile-range
     category: statistics
     name: 四分位距

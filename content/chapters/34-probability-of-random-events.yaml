@@ -63,23 +63,23 @@ points:
     aliases: [几何概率, 几何概型, 转盘问题, 飞镖问题]
     definition: 一个点随机落在某个区域内，并且落在面积相等的各部分的可能性相同，那么它落在某一部分的概率，等于这部分的面积与整个区域的面积之比。
     figure:
-      about: 一个转盘，红色扇形的圆心角是 120 度，其余部分是白色
+      about: 一个转盘，扇形甲的圆心角是 120 度，其余部分是扇形乙
       points: { _O: [0, 0], _A: 'polar(_O, 3, 0)', _B: 'polar(_O, 3, 120)' }
       draw:
         - sector _O _A _B shaded
         - circle _O 3
         - angle _A _O _B "120^\circ"
         - arrow _O (0.9,-1.7) accent
-        - label (1.15,2.05) "\text{红}"
-        - label (-1.4,-0.9) "\text{白}"
+        - label (1.15,2.05) "\text{甲}"
+        - label (-1.4,-0.9) "\text{乙}"
     keyPoints:
       - 把区域分成面积相等的小块，就转化成了数等可能的结果。
       - 转盘指针落在某个扇形内的概率，等于它的圆心角与 $360^\circ$ 的比。
       - 概率只与所占面积的比例有关，与这部分的形状和位置无关。
       - 各块大小不同时，不能直接数块数。
     example: |-
-      如图，自由转动转盘一次，求指针落在白色区域的概率。
-      白色扇形的圆心角是 $360^\circ-120^\circ=240^\circ$。
+      如图，自由转动转盘一次，求指针落在扇形乙内的概率。
+      扇形乙的圆心角是 $360^\circ-120^\circ=240^\circ$。
       所求概率是 $\frac{240}{360}=\frac{2}{3}$。
     formulas: [spinner-probability]
   - id: listing-outcomes-in-a-table
@@ -93,9 +93,44 @@ points:
       - 列表时每个格子对应一种结果，可以做到不重复、不遗漏。
       - 同时掷两枚骰子，与把一枚骰子掷两次一样，都有 $36$ 种等可能的结果。
       - $(1,2)$ 与 $(2,1)$ 是两种结果；格子里的和即使相同，也要分别计数。
+    exampleFigure:
+      about: 两数之和的表格，行和列都是 1、2、3，九个格子中有三个的和是 4
+      points: { _A: [0, -1], _B: [6, -1] }
+      draw:
+        - polygon (4.5,-1) (6,-1) (6,-2) (4.5,-2) shaded thin
+        - polygon (3,-2) (4.5,-2) (4.5,-3) (3,-3) shaded thin
+        - polygon (1.5,-3) (3,-3) (3,-4) (1.5,-4) shaded thin
+        - segment (0,0) (6,0) thin
+        - segment (0,0) (0,-4) thin
+        - segment (0,-1) (6,-1) thin
+        - segment (1.5,0) (1.5,-4) thin
+        - segment (0,-2) (6,-2) thin
+        - segment (3,0) (3,-4) thin
+        - segment (0,-3) (6,-3) thin
+        - segment (4.5,0) (4.5,-4) thin
+        - segment (0,-4) (6,-4) thin
+        - segment (6,0) (6,-4) thin
+        - segment _A _B
+        - segment (1.5,0) (1.5,-4)
+        - label (0.75,-0.5) "\text{和}"
+        - label (2.25,-0.5) "1"
+        - label (3.75,-0.5) "2"
+        - label (5.25,-0.5) "3"
+        - label (0.75,-1.5) "1"
+        - label (2.25,-1.5) "2"
+        - label (3.75,-1.5) "3"
+        - label (5.25,-1.5) "4"
+        - label (0.75,-2.5) "2"
+        - label (2.25,-2.5) "3"
+        - label (3.75,-2.5) "4"
+        - label (5.25,-2.5) "5"
+        - label (0.75,-3.5) "3"
+        - label (2.25,-3.5) "4"
+        - label (3.75,-3.5) "5"
+        - label (5.25,-3.5) "6"
     example: |-
       两个袋中各有标着 $1$，$2$，$3$ 的三个球，各随机摸出一个，求两数之和为 $4$ 的概率。
-      $\begin{array}{c|ccc}+&1&2&3\\\hline1&2&3&4\\2&3&4&5\\3&4&5&6\end{array}$
+      如图列表，最左一列和最上一行分别是从两个袋中摸出的数。
       共有 $9$ 种等可能的结果，和为 $4$ 的有 $3$ 种，概率是 $\frac{3}{9}=\frac{1}{3}$。
     formulas: [classical-probability, two-step-outcome-count]
   - id: tree-diagram

@@ -56,7 +56,7 @@ items:
     errorAnalysis: 只把负号给了整数部分。带分数前的负号管的是整个数，拆开后整数部分和分数部分都是负的。
     correctSolution: |-
       $-3\frac{1}{4}=-3-\frac{1}{4}$。
-      原式 $=(-3+1)+(-\frac{1}{4}+\frac{1}{2})$
+      原式 $=(-3+1)+\left(-\frac{1}{4}+\frac{1}{2}\right)$
       $=-2+\frac{1}{4}=-\frac{7}{4}$。
     answer: $-\frac{7}{4}$
     points: [mixed-addition-and-subtraction]
@@ -77,7 +77,7 @@ items:
   - id: distributing-over-a-divisor
     title: 除数是一个算式时的简算
     aliases: [除法分配律]
-    problem: 计算 $12\div(\frac{1}{3}-\frac{1}{4})$。
+    problem: 计算 $12\div\left(\frac{1}{3}-\frac{1}{4}\right)$。
     wrongWork: |-
       原式 $=12\div\frac{1}{3}-12\div\frac{1}{4}$
       $=36-48=-12$。
@@ -488,12 +488,12 @@ items:
   - id: negative-exponent-as-negative-number
     title: 负指数幂的意义
     aliases: [负整数指数幂, 负次方]
-    problem: 计算 $(\frac{1}{2})^{-2}+(\pi-3)^0$。
+    problem: 计算 $\left(\frac{1}{2}\right)^{-2}+(\pi-3)^0$。
     wrongWork: 原式 $=-\frac{1}{4}+1=\frac{3}{4}$。
     wrongAnswer: $\frac{3}{4}$
     errorAnalysis: 把指数的负号挪到了结果前面。负指数表示取倒数，正数的任何整数次幂都是正数。
     correctSolution: |-
-      $(\frac{1}{2})^{-2}=1\div(\frac{1}{2})^2=4$。
+      $\left(\frac{1}{2}\right)^{-2}=1\div\left(\frac{1}{2}\right)^2=4$。
       因为 $\pi-3\ne0$，所以 $(\pi-3)^0=1$。
       原式 $=4+1=5$。
     answer: $5$
@@ -545,13 +545,13 @@ items:
     title: 把根号外的字母移入根号
     aliases: [因式内移, 隐含条件]
     problem: 化简 $a\sqrt{-\frac{1}{a}}$。
-    wrongWork: 原式 $=\sqrt{a^2\cdot(-\frac{1}{a})}=\sqrt{-a}$。
+    wrongWork: 原式 $=\sqrt{a^2\cdot\left(-\frac{1}{a}\right)}=\sqrt{-a}$。
     wrongAnswer: $\sqrt{-a}$
     errorAnalysis: 没有发现根式有意义就隐含着 $a<0$，原式是负数。只有非负的因式才能平方后移入根号，负号要留在外面。
     correctSolution: |-
       由 $-\frac{1}{a}>0$，得 $a<0$。
       把 $a$ 写成 $-(-a)$，只把正数 $-a$ 移入根号。
-      原式 $=-\sqrt{(-a)^2\cdot(-\frac{1}{a})}=-\sqrt{-a}$。
+      原式 $=-\sqrt{(-a)^2\cdot\left(-\frac{1}{a}\right)}=-\sqrt{-a}$。
     answer: $-\sqrt{-a}$
     points: [multiplying-radicals, quadratic-radical-concept]
     check: { let: { a: 'real(-9, -0.2)' }, value: shown(1) }

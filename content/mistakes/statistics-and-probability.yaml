@@ -348,9 +348,9 @@ items:
   - id: counting-unequal-sectors
     title: 扇形大小不同的转盘
     aliases: [转盘概率, 几何概率]
-    problem: 如图，转盘分成红、黄、蓝三个扇形，黄色和蓝色扇形的圆心角都是 $90^\circ$。自由转动一次，求指针落在红色区域的概率。
+    problem: 如图，转盘分成甲、乙、丙三个扇形，乙和丙的圆心角都是 $90^\circ$。自由转动一次，求指针落在扇形甲内的概率。
     figure:
-      about: 转盘的上半部分是红色，下半部分平分成黄色和蓝色
+      about: 转盘的上半部分是扇形甲，下半部分平分成扇形乙和扇形丙
       points: { _O: [0, 0], _A: [3, 0], _B: [-3, 0], _C: [0, -3] }
       draw:
         - sector _O _A _B shaded
@@ -358,14 +358,14 @@ items:
         - segment _O _C
         - right _A _O _C
         - arrow _O (1.5,1.3) accent
-        - label (-0.3,1.7) "\text{红}"
-        - label (-1.3,-1.3) "\text{黄}"
-        - label (1.3,-1.3) "\text{蓝}"
-    wrongWork: 一共有三种颜色，红色是其中一种，概率是 $\frac{1}{3}$。
+        - label (-0.3,1.7) "\text{甲}"
+        - label (-1.3,-1.3) "\text{乙}"
+        - label (1.3,-1.3) "\text{丙}"
+    wrongWork: 一共有三个扇形，甲是其中一个，概率是 $\frac{1}{3}$。
     wrongAnswer: $\frac{1}{3}$
     errorAnalysis: 三个扇形大小不同，指针落在各区域的可能性不相等，不能数块数，要看圆心角占周角的几分之几。
     correctSolution: |-
-      红色扇形的圆心角是 $360^\circ-2\times90^\circ=180^\circ$。
+      扇形甲的圆心角是 $360^\circ-2\times90^\circ=180^\circ$。
       所求概率是 $\frac{180}{360}=\frac{1}{2}$。
     answer: $\frac{1}{2}$
     points: [spinner-and-area-probability]
