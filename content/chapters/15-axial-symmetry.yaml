@@ -18,7 +18,7 @@ points:
     figure:
       about: 等腰三角形有一条对称轴，长方形有两条对称轴
       points: { _A: [1.5, 3.4], _B: [0, 0], _C: [3, 0], _D: [4.6, 0.4], _E: [9, 0.4], _F: [9, 3], _G: [4.6, 3] }
-      draw: [polygon _A _B _C shaded, polygon _D _E _F _G shaded, 'segment (1.5,-0.5) (1.5,4) dashed accent', 'segment (6.8,-0.2) (6.8,3.6) dashed accent', 'segment (4,1.7) (9.6,1.7) dashed accent']
+      draw: [polygon _A _B _C shaded, polygon _D _E _F _G shaded, 'segment (1.5,-0.5) (1.5,4) dashed', 'segment (6.8,-0.2) (6.8,3.6) dashed', 'segment (4,1.7) (9.6,1.7) dashed']
     keyPoints:
       - 一个图形沿一条直线折叠后能与另一个图形重合，就说这两个图形关于这条直线成轴对称，折叠后重合的点叫作对称点。
       - 轴对称图形说的是一个图形的特征，成轴对称说的是两个图形的位置关系。
@@ -152,7 +152,7 @@ points:
     figure: &axis-reflections
       about: 点 P 关于 x 轴的对称点 P₁ 和关于 y 轴的对称点 P₂
       points: { P: [3, 2], P1: [3, -2], P2: [-3, 2] }
-      draw: [axes -4 4 -3 3, segment P1 P P2 dashed accent, dot P P1 P2]
+      draw: [axes -4 4 -3 3, segment P1 P P2 dashed, dot P P1 P2]
     keyPoints:
       - 关于 $x$ 轴对称是上下翻折，横坐标不变，纵坐标变为相反数。
       - 关于 $y$ 轴对称是左右翻折，纵坐标不变，横坐标变为相反数。

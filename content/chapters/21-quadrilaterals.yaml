@@ -18,7 +18,7 @@ points:
     figure:
       about: 对角线 AC 把四边形 ABCD 分成两个三角形
       points: { B: [0, 0], C: [6, 0], A: 'polar(B, 3.6, 70)', D: 'meet(A, polar(A, 1, 10), C, polar(C, 1, 100))' }
-      draw: [polygon A B C D, segment A C dashed accent]
+      draw: [polygon A B C D, segment A C dashed]
     keyPoints:
       - 连接不相邻两个顶点的线段叫作对角线。一条对角线把四边形分成两个三角形，内角和就是两个 $180^\circ$。
       - 画出任何一条边所在的直线，整个图形都在这条直线的同一侧，这样的四边形叫作凸四边形；没有特别说明时都指凸四边形。
@@ -38,7 +38,7 @@ points:
     figure: &hexagon-fan
       about: 从六边形的一个顶点引出三条对角线，把它分成四个三角形
       points: { _A: [0, 2], _B: [1.2, 0], _C: [4.4, 0], _D: [6, 1.8], _E: [4.8, 4], _F: [1.8, 4.2] }
-      draw: [polygon _A _B _C _D _E _F, segment _A _C dashed accent, segment _A _D dashed accent, segment _A _E dashed accent]
+      draw: [polygon _A _B _C _D _E _F, segment _A _C dashed, segment _A _D dashed, segment _A _E dashed]
     keyPoints:
       - 相邻两边组成的角叫作内角，一边与邻边的延长线组成的角叫作外角。初中只研究凸多边形。
       - 从一个顶点能引 $n-3$ 条对角线，它们把 $n$ 边形分成 $n-2$ 个三角形。
@@ -174,7 +174,7 @@ points:
     figure:
       about: 等腰梯形 ABCD，AE 和 DF 是两条高
       points: { B: [0, 0], C: [10, 0], A: [3, 4], D: [7, 4], E: [3, 0], F: [7, 0] }
-      draw: [polygon A B C D, segment A E dashed accent, segment D F dashed accent, right A E B, right D F C, ticks A B 1, ticks D C 1]
+      draw: [polygon A B C D, segment A E dashed, segment D F dashed, right A E B, right D F C, ticks A B 1, ticks D C 1]
     keyPoints:
       - 两腰相等的梯形叫作等腰梯形，有一个角是直角的梯形叫作直角梯形。
       - 等腰梯形是轴对称图形，同一底上的两个角相等，两条对角线相等。
@@ -419,7 +419,7 @@ formulas:
     figure:
       about: 底为 a、高为 h 的平行四边形
       points: { _B: [0, 0], _C: [6, 0], _A: [1.8, 3.2], _D: [7.8, 3.2], _H: [1.8, 0] }
-      draw: [polygon _A _B _C _D, segment _A _H dashed accent, right _A _H _C, length _B _C "a", 'label (2.2,1.6) "h"']
+      draw: [polygon _A _B _C _D, segment _A _H dashed, right _A _H _C, length _B _C "a", 'label (2.2,1.6) "h"']
     check:
       let: { A B C: triangle(), D: 'shift(A, B, C)', S: 'area(A, B, C, D)', a: 'dist(B, C)', h: 'dist(A, foot(A, B, C))' }
   - id: parallelogram-test-one-pair
@@ -484,7 +484,7 @@ formulas:
     figure:
       about: 上底为 a、下底为 b、高为 h 的梯形
       points: { _B: [0, 0], _C: [7.5, 0], _A: [1.6, 3.4], _D: [5, 3.4], _H: [1.6, 0] }
-      draw: [polygon _A _B _C _D, segment _A _H dashed accent, right _A _H _C, length _B _C "b", length _A _D "a", 'label (2,1.7) "h"']
+      draw: [polygon _A _B _C _D, segment _A _H dashed, right _A _H _C, length _B _C "b", length _A _D "a", 'label (2,1.7) "h"']
     check:
       let: { a: 'real(1, 4)', b: 'real(5, 9)', h: 'real(1, 9)', t: 'real(-3, 6)', S: 'area([0, 0], [b, 0], [t + a, h], [t, h])' }
   - id: rectangle-diagonals-equal
@@ -517,12 +517,13 @@ formulas:
     english: Recognising a rectangle
     aliases: [对角线相等的平行四边形]
     statement: 对角线相等的平行四边形有一个角是直角，因而是矩形。
-    latex: AC=BD\Rightarrow\angle ABC=90^\circ
+    latex: \begin{gathered}\parallelogram ABCD,\quad AC=BD\\\Rightarrow\angle ABC=90^\circ\end{gathered}
     conditions: 必须先知道四边形 $ABCD$ 是平行四边形。
     variables: { 'AC,BD': 平行四边形的对角线 }
     figure: *rectangle
     check:
       let: { O: point(), A: 'polar(O, real(1, 9), real(0, 360))', B: 'rotate(A, O, real(10, 170))', C: 'along(A, O, 2)', D: 'along(B, O, 2)' }
+      means: { '\parallelogram ABCD': 'parallel(A, B, C, D) && parallel(A, D, B, C)' }
   - id: rhombus-diagonals-theorem
     category: geometry
     name: 菱形的性质
@@ -553,12 +554,13 @@ formulas:
     english: Recognising a rhombus
     aliases: [对角线互相垂直的平行四边形]
     statement: 对角线互相垂直的平行四边形四条边都相等，因而是菱形。
-    latex: \begin{gathered}AC\perp BD\\\Rightarrow AB=BC=CD=DA\end{gathered}
+    latex: \begin{gathered}\parallelogram ABCD,\quad AC\perp BD\\\Rightarrow AB=BC=CD=DA\end{gathered}
     conditions: 必须先知道四边形 $ABCD$ 是平行四边形。
     variables: { 'AC,BD': 平行四边形的对角线 }
     figure: *rhombus
     check:
       let: { O: point(), t: 'real(0, 360)', A: 'polar(O, real(1, 9), t)', B: 'polar(O, real(1, 9), t + 90)', C: 'along(A, O, 2)', D: 'along(B, O, 2)' }
+      means: { '\parallelogram ABCD': 'parallel(A, B, C, D) && parallel(A, D, B, C)' }
   - id: square-diagonal-and-area
     category: geometry
     name: 正方形的对角线与面积

@@ -17,7 +17,7 @@ points:
     figure:
       about: 点 P 绕点 O 逆时针旋转 60 度到达 P′
       points: { O: [0, 0], P: [4, 0], Pp: 'rotate(P, O, 60)' }
-      draw: [segment P O Pp, arc O P Pp dashed accent, angle P O Pp "60^\circ", dot O P Pp]
+      draw: [segment P O Pp, arc O P Pp dashed, angle P O Pp "60^\circ", dot O P Pp]
     keyPoints:
       - 旋转由旋转中心、旋转方向和旋转角三个要素确定，方向分顺时针和逆时针。
       - 旋转中心不动，它可以在图形的内部、边上或外部；其余各点都沿圆弧运动。
@@ -36,7 +36,7 @@ points:
     figure: &rotated-segment
       about: 三角形 OAB 绕点 O 逆时针旋转 70 度得到三角形 OA′B′
       points: { O: [0, 0], A: [5, 0], B: 'polar(O, 3.6, 30)', Ap: 'rotate(A, O, 70)', Bp: 'rotate(B, O, 70)' }
-      draw: [polygon O A B, polygon O Ap Bp accent, arc O A Ap dashed thin]
+      draw: [polygon O A B, polygon O Ap Bp accent, arc O A Ap dashed]
     keyPoints:
       - 旋转不改变形状和大小，对应线段相等，对应角相等。
       - 连接一对对应点，它们与旋转中心组成等腰三角形（三点共线时除外）。
@@ -77,7 +77,7 @@ points:
     figure: &half-turn
       about: 三角形 ABC 与三角形 A′B′C′ 关于点 O 成中心对称
       points: { O: [0, 0], A: [-2.4, 2.6], B: [-5, 0.6], C: [-2, -1.2], Ap: 'rotate(A, O, 180)', Bp: 'rotate(B, O, 180)', Cp: 'rotate(C, O, 180)' }
-      draw: [polygon A B C, polygon Ap Bp Cp accent, segment A Ap dashed thin, segment B Bp dashed thin, segment C Cp dashed thin, dot O]
+      draw: [polygon A B C, polygon Ap Bp Cp accent, segment A Ap dashed, segment B Bp dashed, segment C Cp dashed, dot O]
     keyPoints:
       - 对称点所连的线段都经过对称中心，并且被对称中心平分。
       - 成中心对称的两个图形全等，对应线段相等，并且平行或在同一条直线上。
@@ -116,7 +116,7 @@ points:
     figure: &origin-symmetry
       about: 点 P 与点 P′ 关于原点对称
       points: { P: [-3, 2], Pp: [3, -2] }
-      draw: [axes -4 4 -3 3, segment P Pp dashed accent, dot P Pp]
+      draw: [axes -4 4 -3 3, segment P Pp dashed, dot P Pp]
     keyPoints:
       - 关于原点对称，相当于先关于 $x$ 轴对称，再关于 $y$ 轴对称。
       - 画一个图形关于原点对称的图形，先把各顶点的两个坐标都变号，再描点连线。
@@ -133,9 +133,9 @@ points:
     aliases: [平移旋转轴对称的区别, 全等变换, 基本图案]
     definition: 从一个基本图形出发，经过平移、轴对称、旋转或它们的组合，可以得到各种图案。这三种变化都不改变图形的形状和大小。
     figure:
-      about: 一个三角形绕点 O 连续旋转 90 度，组成四叶风车
-      points: { O: [0, 0], _A: [3, 0], _B: [1.5, 1.5], _C: [0, 3], _D: [-1.5, 1.5], _E: [-3, 0], _F: [-1.5, -1.5], _G: [0, -3], _H: [1.5, -1.5] }
-      draw: [polygon O _A _B shaded, polygon O _C _D, polygon O _E _F, polygon O _G _H]
+      about: 一个三角形绕一个顶点连续旋转 90 度，组成四叶风车
+      points: { _O: [0, 0], _A: [3, 0], _B: [1.5, 1.5], _C: [0, 3], _D: [-1.5, 1.5], _E: [-3, 0], _F: [-1.5, -1.5], _G: [0, -3], _H: [1.5, -1.5] }
+      draw: [polygon _O _A _B shaded, polygon _O _C _D, polygon _O _E _F, polygon _O _G _H]
     keyPoints:
       - 分析图案时，先找出重复出现的基本图形，再看它怎样变到其他位置。
       - 平移要说清方向和距离，轴对称要说清对称轴，旋转要说清中心、方向和角度。
@@ -143,7 +143,7 @@ points:
       - 同一个图案可能有几种形成方式，答案不一定唯一。
     example: |-
       如图，风车怎样由涂色的叶片得到？它有哪种对称性？
-      把叶片绕点 $O$ 分别旋转 $90^\circ$，$180^\circ$，$270^\circ$，得到其余三片。
+      把叶片绕风车的中心分别旋转 $90^\circ$，$180^\circ$，$270^\circ$，得到其余三片。
       风车旋转 $180^\circ$ 后与自身重合，是中心对称图形；它没有对称轴。
 formulas:
   - id: rotation-invariants

@@ -32,7 +32,7 @@ points:
     exampleFigure:
       about: 矩形 ABCD 的四个顶点都在以对角线交点 O 为圆心的圆上
       points: { O: [0, 0], A: [-4, 2.4], B: [-4, -2.4], C: [4, -2.4], D: [4, 2.4] }
-      draw: [polygon A B C D, segment A C, segment B D, circle O A dashed accent]
+      draw: [polygon A B C D, segment A C, segment B D, circle O A dashed]
   - id: chords-and-arcs
     section: '29.1'
     title: 弦、直径与弧
@@ -83,7 +83,7 @@ points:
     figure: &circumcircle
       about: 三角形 ABC 的外接圆，外心 O 到三个顶点的距离相等
       points: { O: [0, 0], A: 'polar(O, 3, 105)', B: 'polar(O, 3, 210)', C: 'polar(O, 3, 330)' }
-      draw: [circle O A, polygon A B C, segment A O B dashed accent, segment O C dashed accent, ticks O A 1, ticks O B 1, ticks O C 1]
+      draw: [circle O A, polygon A B C, segment A O B dashed, segment O C dashed, ticks O A 1, ticks O B 1, ticks O C 1]
     keyPoints:
       - 过一个点或两个点都能作无数个圆；过两点的圆，圆心都在这两点连线的垂直平分线上。
       - 外心到三个顶点的距离相等，这个距离就是外接圆的半径。
@@ -329,8 +329,8 @@ points:
     definition: 连接圆锥顶点和底面圆周上任意一点的线段叫作圆锥的母线。沿一条母线剪开并展平，圆锥的侧面是一个扇形，它的半径等于母线长，弧长等于底面圆的周长。
     figure: &cone-net
       about: 底面半径为 r、母线长为 l 的圆锥，和它的侧面展开所得的扇形，弧长为 2πr
-      points: { _O: [0, 0], _A: [-1.5, 0], _B: [1.5, 0], _P: 'apex(_A, _B, 4.5, 4.5)', _Q: [6.6, 4.2], _M: 'polar(_Q, 4.5, 210)', _N: 'polar(_Q, 4.5, 330)', _L: [6.6, -0.9] }
-      draw: [segment _A _P _B, ellipse _O 1.5 0.5 180 360 accent, ellipse _O 1.5 0.5 0 180 dashed accent, segment _O _B dashed, 'label (0.6,-1) "r"', dot _O, length _P _A "l", sector _Q _M _N shaded, arc _Q _M _N accent, length _Q _N "l", angle _M _Q _N "n^\circ", label _L "2\pi r"]
+      points: { _O: [0, 0], _A: [-2, 0], _B: [2, 0], _P: 'apex(_A, _B, 4.8, 4.8)', _Q: [7, 4.4], _M: 'polar(_Q, 4.8, 195)', _N: 'polar(_Q, 4.8, 345)', _L: [7, -1] }
+      draw: [segment _A _P _B, ellipse _O 2 0.9 180 360 accent, ellipse _O 2 0.9 0 180 dashed, segment _O _B dashed, 'label (0.8,-0.4) "r"', dot _O, length _P _A "l", sector _Q _M _N shaded, arc _Q _M _N accent, length _Q _N "l", angle _M _Q _N "n^\circ", label _L "2\pi r"]
     keyPoints:
       - 设底面半径为 $r$，高为 $h$，母线长为 $l$，则 $r^2+h^2=l^2$。
       - 侧面积就是扇形的面积 $\frac12\times2\pi r\times l=\pi rl$；全面积还要加上底面积 $\pi r^2$。

@@ -101,7 +101,7 @@ points:
     figure:
       about: 以 OP 为直径的圆交圆 O 于 A、B，PA、PB 是切线
       points: { O: [0, 0], P: [7, 0], M: [3.5, 0], A: 'apex(O, M, 2.4, 3.5)', B: 'reflect(A, O, P)' }
-      draw: [circle O A, circle M O dashed thin, segment O P, ray P A accent, ray P B accent, segment O A dashed, right O A P, dot O M]
+      draw: [circle O A, circle M O dashed, segment O P, ray P A accent, ray P B accent, segment O A dashed, right O A P, dot O M]
     keyPoints:
       - 关键是在圆上找到使 $\angle OAP$ 为直角的点，而直径所对的圆周角正是直角。
       - 中点 $M$ 用作 $OP$ 的垂直平分线的方法得到。
@@ -140,7 +140,7 @@ points:
     figure:
       about: 两条角平分线交于 I，ID 垂直于 BC，以 ID 为半径的圆内切于三角形 ABC
       points: { B: [0, 0], C: [7, 0], A: [2.4, 4.6], I: 'incentre(A, B, C)', D: 'foot(I, B, C)', _E: 'meet(B, I, A, C)', _F: 'meet(C, I, A, B)' }
-      draw: [polygon A B C, circle I D accent, segment B _E dashed thin, segment C _F dashed thin, segment I D, right I D C]
+      draw: [polygon A B C, circle I D accent, segment B _E dashed, segment C _F dashed, segment I D, right I D C]
     keyPoints:
       - 依据是角平分线上的点到角两边的距离相等，所以交点到三边的距离都相等。
       - 作两条角平分线就能确定圆心，再作一条垂线确定半径。
@@ -158,7 +158,7 @@ points:
     figure: &inradius
       about: 内心 I 与三个顶点的连线把三角形分成三个高都是 r 的小三角形
       points: { B: [0, 0], C: [6, 0], A: [3, 4], I: 'incentre(A, B, C)', _D: 'foot(I, B, C)' }
-      draw: [polygon A B C, circle I _D accent, segment B I C dashed thin, segment I A dashed thin, segment I _D, right I _D C, length B C "a", length C A "b", length A B "c", 'label (2.75,0.7) "r"']
+      draw: [polygon A B C, circle I _D accent, segment B I C dashed, segment I A dashed, segment I _D, right I _D C, length B C "a", length C A "b", length A B "c", 'label (2.75,0.7) "r"']
     keyPoints:
       - 连接内心和三个顶点，得到三个高都是 $r$ 的三角形，它们的面积之和就是 $S$。
       - 直角三角形的直角边为 $a$，$b$，斜边为 $c$ 时，还有 $r=\frac{a+b-c}{2}$。

@@ -57,7 +57,7 @@ points:
     figure: &segment-projection
       about: 倾斜的线段 AB 的正投影是 A′B′，AB 与投影面的夹角是 α
       points: { A: [0, 1.6], B: 'polar(A, 6, 30)', Ap: [0, 0], Bp: 'foot(B, Ap, [1, 0])', _H: 'foot(A, B, Bp)' }
-      draw: ['segment (-1,0) (6.2,0) thin', segment A B, segment Ap Bp accent, segment A Ap dashed, segment B Bp dashed, segment A _H dashed thin, angle B A _H "\alpha", right A Ap Bp, right B Bp Ap]
+      draw: ['segment (-1,0) (6.2,0) thin', segment A B, segment Ap Bp accent, segment A Ap dashed, segment B Bp dashed, segment A _H dashed, angle B A _H "\alpha", right A Ap Bp, right B Bp Ap]
     keyPoints:
       - 线段平行于投影面时，正投影与它等长；倾斜时变短；垂直时成为一个点。
       - 平面图形平行于投影面时，正投影与它全等；倾斜时形状、大小改变；垂直时成为线段。
@@ -97,7 +97,7 @@ points:
     figure:
       about: 长 5、宽 2、高 3 的长方体的三视图，长对正，高平齐，宽相等
       points: { _A: [0, 0], _B: [5, 0], _C: [5, 3], _D: [0, 3] }
-      draw: [polygon _A _B _C _D, 'polygon (6.4,0) (8.4,0) (8.4,3) (6.4,3)', 'polygon (0,-1.4) (5,-1.4) (5,-3.4) (0,-3.4)', 'segment _A (0,-1.4) thin accent', 'segment _B (5,-1.4) thin accent', 'segment _B (6.4,0) thin accent', 'segment _C (6.4,3) thin accent', 'label (2.5,3.6) "\text{长}"', 'label (-0.7,1.5) "\text{高}"', 'label (7.4,3.6) "\text{宽}"', 'label (-0.7,-2.4) "\text{宽}"']
+      draw: [polygon _A _B _C _D shaded, 'polygon (6.4,0) (8.4,0) (8.4,3) (6.4,3) shaded', 'polygon (0,-1.4) (5,-1.4) (5,-3.4) (0,-3.4) shaded', 'label (2.5,1.5) "\text{主视图}"', 'label (7.4,1.5) "\text{左视图}"', 'label (2.5,-2.4) "\text{俯视图}"', 'segment _A (0,-1.4) dashed', 'segment _B (5,-1.4) dashed', 'segment _B (6.4,0) dashed', 'segment _C (6.4,3) dashed', 'label (2.5,3.6) "\text{长}"', 'label (-0.7,1.5) "\text{高}"', 'label (7.4,3.6) "\text{宽}"', 'label (-0.7,-2.4) "\text{宽}"']
     keyPoints:
       - 先确定正面并画出主视图，再对齐画出俯视图和左视图。
       - 看得见的轮廓线画实线，被挡住的轮廓线画虚线，虚线与实线重合时只画实线。

@@ -156,7 +156,7 @@ items:
     problem: 如图，$AB$ 是 $\odot O$ 的直径，点 $C$，$D$ 在圆上，$\angle CAB=35^\circ$，求 $\angle ADC$。
     figure:
       about: AB 是圆 O 的直径，C、D 在 AB 两侧，角 CAB 等于 35 度
-      points: { O: [0, 0], A: [-3, 0], B: [3, 0], C: 'polar(O, 3, 70)', D: 'polar(O, 3, 290)' }
+      points: { O: [0, 0], A: [-3, 0], B: [3, 0], C: 'polar(O, 3, 70)', D: 'polar(O, 3, 275)' }
       draw: [circle O A, segment C A B, segment A D C accent, angle C A B "35^\circ", dot O]
     wrongWork: 同弧所对的圆周角相等，所以 $\angle ADC=\angle CAB=35^\circ$。
     wrongAnswer: $35^\circ$
@@ -185,7 +185,7 @@ items:
     solutionFigure:
       about: 在优弧上取点 D，得到圆内接四边形 ABCD
       points: { O: [0, 0], A: 'polar(O, 3, 220)', C: 'polar(O, 3, 320)', B: 'polar(O, 3, 278)', D: 'polar(O, 3, 95)' }
-      draw: [circle O A, polygon O A B C, segment A D C dashed accent, angle A D C "50^\circ"]
+      draw: [circle O A, polygon O A B C, segment A D C dashed, angle A D C "50^\circ"]
     answer: $130^\circ$
     points: [cyclic-quadrilateral, inscribed-angle]
     check: { value: 'angle(A, B, C)' }

@@ -228,20 +228,23 @@ items:
     answer: $5$
     points: [rectangle-properties, reflection-properties]
     check: { value: 'dist(D, E)' }
-  - id: hypotenuse-median-unknown-hypotenuse
-    title: 斜边没有指明时求斜边上的中线
+  - id: median-to-a-leg
+    title: 直角三角形的哪条中线是斜边的一半
     aliases: [斜边中线, 斜中半]
-    problem: 直角三角形有两条边长为 $6$ 和 $8$，求斜边上的中线长。
-    wrongWork: 斜边为 $\sqrt{6^2+8^2}=10$，中线长为 $5$。
+    problem: 如图，$\angle C=90^\circ$，$AC=6$，$BC=8$，$AD$ 是 $\triangle ABC$ 的中线，求 $AD$。
+    figure:
+      about: 直角三角形 ABC 中，角 C 是直角，D 是 BC 的中点
+      points: { C: [0, 0], A: [0, 6], B: [8, 0], D: 'mid(B, C)' }
+      draw: [polygon A B C, segment A D accent, right A C B, ticks C D 1, ticks D B 1]
+    wrongWork: 斜边 $AB=10$，直角三角形的中线等于斜边的一半，所以 $AD=5$。
     wrongAnswer: $5$
-    errorAnalysis: 看到 $6$ 和 $8$ 就想到了熟悉的勾股数，但题目没有说它们都是直角边，较长的一条也可以是斜边。
+    errorAnalysis: 背定理时丢了“斜边上的”四个字。只有从直角顶点引出的中线才等于斜边的一半，$AD$ 是直角边上的中线，它比 $AC$ 还长。
     correctSolution: |-
-      $8$ 是直角边时，斜边为 $10$，中线长为 $5$。
-      $8$ 是斜边时，中线长为 $4$。
-      斜边是最长的边，所以 $6$ 不可能是斜边。
-    answer: $4$ 或 $5$
+      $D$ 是 $BC$ 的中点，所以 $CD=4$。
+      在直角三角形 $ACD$ 中，$AD=\sqrt{6^2+4^2}=2\sqrt{13}$。
+    answer: $2\sqrt{13}$
     points: [hypotenuse-median]
-    check: { value: '[shown(2), ...roots(x => dist([x, 0], [0, shown(1)]) - shown(2), 0, 9)].map(x => dist([0, 0], mid([x, 0], [0, shown(1)])))' }
+    check: { value: 'dist(A, D)' }
   - id: equal-diagonals-not-rectangle
     title: 对角线相等能判定矩形吗
     aliases: [矩形的判定, 检验门框]
@@ -327,7 +330,7 @@ items:
     solutionFigure:
       about: 等边三角形的顶点 E₁ 在正方形外，E₂ 在正方形内
       points: { A: [0, 4], B: [0, 0], C: [4, 0], D: [4, 4], E1: 'apex(A, D, 4, 4)', E2: 'apex(D, A, 4, 4)' }
-      draw: [polygon A B C D, segment A E1 D accent, segment A E2 D accent, segment E1 B E2 dashed thin]
+      draw: [polygon A B C D, segment A E1 D accent, segment A E2 D accent, segment E1 B E2 dashed]
     answer: $15^\circ$ 或 $75^\circ$
     points: [square-properties-and-tests, equilateral-triangle]
     check: { value: '[60, -60].map(t => angle(A, rotate(D, A, t), B))' }

@@ -35,19 +35,6 @@ items:
     answer: $180$ 平方米
     points: [translation-of-figures]
     check: { value: 'pairs(range(1, shown(1)), range(1, shown(2))).filter(([x, y]) => ![7, 8].includes(x) && ![4, 5].includes(y)).length' }
-  - id: translation-undone-in-wrong-direction
-    title: 已知平移后的点求原来的点
-    aliases: [用坐标表示平移, 逆向平移]
-    problem: 一个点先向左平移 $3$ 个单位长度，再向上平移 $2$ 个单位长度，到达 $(1,-1)$。求它原来的坐标。
-    wrongWork: 向左减，向上加，$1-3=-2$，$-1+2=1$，得 $(-2,1)$。
-    wrongAnswer: $(-2,1)$
-    errorAnalysis: 已知的是终点，错解却把它当作起点又平移了一次。由终点找起点，每一步都要反方向。
-    correctSolution: |-
-      设原来的坐标是 $(x,y)$，则 $x-3=1$，$y+2=-1$。
-      解得 $x=4$，$y=-3$。
-    answer: $(4,-3)$
-    points: [translating-points]
-    check: { value: '[shift([1, -1], [-shown(1), shown(2)], [0, 0])]' }
   - id: rectangle-diagonal-not-axis
     title: 长方形有几条对称轴
     aliases: [对称轴的条数, 轴对称图形]
@@ -245,7 +232,7 @@ items:
     figure:
       about: 三角形 ABC 与三角形 DEF 关于点 O 位似
       points: { O: [0, 0], A: [6, 2.6], B: [6, -1.4], C: [8, 0.6], D: 'along(O, A, (2 + 3) / 2)', E: 'along(O, B, (2 + 3) / 2)', F: 'along(O, C, (2 + 3) / 2)' }
-      draw: [polygon A B C, polygon D E F accent, segment D O E dashed thin, segment O F dashed thin]
+      draw: [polygon A B C, polygon D E F accent, segment D O E dashed, segment O F dashed]
       facts: [AB=4, 3OA=2AD]
     wrongWork: 相似比是 $2:3$，所以 $DE=4\times\frac32=6$。
     wrongAnswer: $6$
@@ -270,24 +257,6 @@ items:
     answer: $(5,3)$
     points: [homothety-in-coordinates]
     check: { value: '[along([1, 1], [3, 2], shown(2))]' }
-  - id: shadow-partly-on-wall
-    title: 影子有一部分落在墙上
-    aliases: [平行投影, 测树高]
-    problem: 阳光下，$1$ 米高的竖直竹竿影长 $0.8$ 米。同一时刻，一棵树落在水平地面上的影子长 $4$ 米，其余落在竖直的墙上，高 $1.2$ 米。求树高。
-    wrongWork: 影子共长 $4+1.2=5.2$ 米，树高为 $5.2\div0.8=6.5$ 米。
-    wrongAnswer: $6.5$ 米
-    errorAnalysis: 已知的比例只适用于水平地面上的影子。墙与树平行，墙上的影子与它对应的那段树一样高，不能再按比例换算。
-    correctSolution: |-
-      地面上的影子对应的高度是 $4\div0.8=5$ 米。
-      墙上的影子对应的高度就是 $1.2$ 米。
-      树高为 $5+1.2=6.2$ 米。
-    solutionFigure:
-      about: 过墙上影子的顶端作水平线，把树分成上下两段
-      points: { _A: [0, 6.2], _B: [0, 0], _C: [4, 0], _D: [4, 1.2], _E: [0, 1.2] }
-      draw: [segment _A _B, segment _B _C _D accent, 'segment _D (4,3.4) thin', segment _A _D dashed, segment _E _D dashed thin, right _A _E _D, length _B _C "4", length _C _D "1.2", length _A _E "5"]
-    answer: $6.2$ 米
-    points: [parallel-projection]
-    check: { value: 'meet([shown(3), shown(4)], shift([shown(3), shown(4)], [shown(2), 0], [0, shown(1)]), [0, 0], [0, 1])[1]' }
   - id: lamp-shadow-base
     title: 求路灯下的影长
     aliases: [中心投影, 路灯问题]
@@ -319,7 +288,7 @@ items:
     solutionFigure:
       about: 圆管的主视图是带两条竖直虚线的矩形，俯视图是两个同心圆
       points: { _O: [6.5, 1.7] }
-      draw: ['polygon (0,0) (3,0) (3,3.4) (0,3.4)', 'segment (0.7,0) (0.7,3.4) dashed accent', 'segment (2.3,0) (2.3,3.4) dashed accent', circle _O 1.5, circle _O 0.8, 'label (1.5,-0.6) "\text{主视图}"', 'label (6.5,-0.6) "\text{俯视图}"']
+      draw: ['polygon (0,0) (3,0) (3,3.4) (0,3.4)', 'segment (0.7,0) (0.7,3.4) dashed', 'segment (2.3,0) (2.3,3.4) dashed', circle _O 1.5, circle _O 0.8, 'label (1.5,-0.6) "\text{主视图}"', 'label (6.5,-0.6) "\text{俯视图}"']
     answer: 一个矩形，里面有两条竖直的虚线
     points: [drawing-three-views]
   - id: prism-left-view-width
