@@ -6,7 +6,7 @@ import { AND, hasRelation, OR, RELATIONS, split, splitAt, splitUnit, statementRo
 import { parseTerm } from './latex/terms';
 import { bindingOf, isName, spell, tokenise, type Tokens } from './latex/tokens';
 import { UnboundName } from './latex/values';
-import { mathsIn } from './prose';
+import { piecesOf } from './prose';
 import { withoutPointName } from './shown';
 
 const NEVER = /无解|无实数?[根解]|没有(实数)?[根解]|不存在|无意义|没有意义|没有(算术)?平方根/;
@@ -21,7 +21,7 @@ function isLabel(tokens: Tokens, names: Bindings): boolean {
 
 /** The statements of an answer, in groups that 或 separates. */
 function alternativesOf(answer: string, names: Bindings): Tokens[][] {
-  const pieces = mathsIn(answer).map(({ latex, before }) => ({ tokens: tokenise(latex), before }));
+  const pieces = piecesOf(answer).map(({ latex, before }) => ({ tokens: tokenise(latex), before }));
   const stated = pieces.filter(({ tokens }) => !isLabel(tokens, names));
   const tokens = (stated.length ? stated : pieces).flatMap(({ tokens: piece, before }) => [
     before.includes('或') ? OR : ',',
@@ -70,7 +70,7 @@ export function conditionOf(answer: string, unknown: string, names: Bindings): C
   if (NEVER.test(answer)) return { objection: () => 'it says never', chains: [], cases: [] };
   const [variable] = tokenise(unknown.length > 1 && /^[a-z]+$/.test(unknown) ? `\\${unknown}` : unknown);
   const isRoot = (token: string): boolean => token.replace(/_[\d ,]+$/, '') === variable;
-  if (ALWAYS.test(answer) && !mathsIn(answer).some(({ latex }) => hasRelation(tokenise(latex)))) {
+  if (ALWAYS.test(answer) && !piecesOf(answer).some(({ latex }) => hasRelation(tokenise(latex)))) {
     return { objection: () => undefined, chains: [], cases: [] };
   }
   const groups = alternativesOf(answer, names).map((group) => {

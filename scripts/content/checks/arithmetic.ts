@@ -3,7 +3,7 @@ import { AND, ARROWS, OR, RELATIONS, split, splitAt, splitUnit, statementRows } 
 import { parseTerm } from './latex/terms';
 import { spell, tokenise, type Tokens } from './latex/tokens';
 import { show } from './latex/values';
-import { mathsIn } from './prose';
+import { piecesOf } from './prose';
 
 /** The values of plain numbers under each choice of ±, or undefined for anything else. */
 function plainValues(tokens: Tokens): unknown[] | undefined {
@@ -43,7 +43,7 @@ function falsehoods(tokens: Tokens): string[] {
 /** Each `$…$`, where one that starts with = carries on the one just before it. */
 function calculations(text: string): string[] {
   const found: string[] = [];
-  for (const { latex, before } of mathsIn(text)) {
+  for (const { latex, before } of piecesOf(text)) {
     if (found.length && !before.trim() && /^\s*(=|\\approx)/.test(latex)) found[found.length - 1] += ` ${latex}`;
     else found.push(latex);
   }

@@ -1,4 +1,8 @@
-/** The LaTeX of each `$…$`, with the text that comes before it. */
-export function mathsIn(text: string): { latex: string; before: string }[] {
-  return [...text.matchAll(/([^$]*)\$([^$]*)\$/g)].map(([, before, latex]) => ({ latex, before }));
+import { spansOf } from '../../../utils/richText';
+
+/** The LaTeX of each `$…$`, with the text between it and the one before. */
+export function piecesOf(text: string): { latex: string; before: string }[] {
+  return spansOf(text).flatMap((span, i, spans) =>
+    span.isMaths ? [{ latex: span.text, before: spans[i - 1]?.isMaths === false ? spans[i - 1].text : '' }] : [],
+  );
 }

@@ -4,7 +4,7 @@ import { RELATIONS, splitUnit } from './latex/structure';
 import { parseTerm } from './latex/terms';
 import { bindingOf, isCapital, isName, tokenise, type Tokens } from './latex/tokens';
 import { isShape, Ratio, toNumber } from './latex/values';
-import { mathsIn } from './prose';
+import { piecesOf } from './prose';
 
 type Reading = (names: Bindings) => unknown;
 
@@ -29,7 +29,7 @@ function readValue(tokens: Tokens): Reading {
 }
 
 export function readProblem(problem: string): Problem {
-  const pieces = mathsIn(problem);
+  const pieces = piecesOf(problem);
   const readings = new Map<number, Reading>();
   const claims: Claim[] = [];
 

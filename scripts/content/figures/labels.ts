@@ -19,7 +19,7 @@ export interface PlacedLabel extends Box {
 /** Spots all round a point, of which those straight above, below or beside it look tidiest. */
 export const around = (from: Point, cost: number = 0): Spot[] =>
   range(0, 23).flatMap((i) =>
-    [3.5, 7, 11].map((gap) => ({ from, heading: i * 15, gap, cost: cost + (gap - 3.5) * 1.2 + (i % 6 ? 0.4 : 0) })),
+    [4.5, 8, 12].map((gap) => ({ from, heading: i * 15, gap, cost: cost + (gap - 4.5) * 1.2 + (i % 6 ? 0.4 : 0) })),
   );
 
 function distanceToBox([x, y]: Point, { centre, half }: Box): number {
