@@ -12,6 +12,13 @@ module.exports = defineConfig([
   { ignores: ['dist', '.cache', '.expo', 'android', 'ios', 'test-results'] },
   expo,
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  // fast-check is written as fc.assert(fc.property(…)).
+  { files: TESTS, rules: { 'import/no-named-as-default-member': 'off' } },
+  // These files exist once `npm run content` has run.
+  {
+    files: SOURCE,
+    rules: { 'import/no-unresolved': ['error', { ignore: ['/assets/content[\\w-]*\\.json$'] }] },
+  },
   {
     files: SOURCE,
     ignores: TESTS,

@@ -20,7 +20,7 @@ const USUAL_DRAWS = 40;
 const MOST_DRAWS = 500;
 
 /** Takes out what `skip` lists, and turns each piece that `means` lists into one token. */
-export function markPieces(latex: string, check: FormulaCheck): { tokens: Tokens; meanings: [string, Expression][] } {
+function markPieces(latex: string, check: FormulaCheck): { tokens: Tokens; meanings: [string, Expression][] } {
   const written = tokenise(latex);
   const pieces = [
     ...[check.skip ?? []].flat().map((text) => ({ text, meaning: undefined })),

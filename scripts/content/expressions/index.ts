@@ -14,14 +14,12 @@ export const expressionSchema: z.ZodType<Expression> = z.lazy(() =>
 export const definitionsSchema = z.record(z.string(), expressionSchema);
 
 const { abs, sqrt, cbrt, floor, ceil, round, sign, pow, hypot, PI } = Math;
-const HELPERS = new Map<string, unknown>(
-  Object.entries({
-    ...{ abs, sqrt, cbrt, floor, ceil, round, sign, pow, hypot, PI },
-    ...numbers,
-    ...geometry,
-    ...solving,
-  }),
-);
+const HELPERS = new Map<string, unknown>([
+  ...Object.entries({ abs, sqrt, cbrt, floor, ceil, round, sign, pow, hypot, PI }),
+  ...Object.entries(numbers),
+  ...Object.entries(geometry),
+  ...Object.entries(solving),
+]);
 
 export const sourceOf = (expression: Expression): string =>
   Array.isArray(expression) ? `[${expression.map(sourceOf).join(', ')}]` : String(expression);

@@ -1,7 +1,7 @@
 import { dist, foot, type Point, polar } from '../expressions/geometry';
 import { range } from '../expressions/numbers';
 
-export const tenth = (value: number): number => Math.round(value * 10) / 10 + 0;
+const tenth = (value: number): number => Math.round(value * 10) / 10 + 0;
 const pair = ([x, y]: Point): string => `${tenth(x)} ${tenth(y)}`;
 
 export const chainPath = (points: Point[]): string => `M${points.map(pair).join(' ')}`;

@@ -7,8 +7,8 @@ export const OR = '"或';
 export const AND = '"且';
 const JOINERS: Tokens = [...RELATIONS, ...ARROWS, '+', '-', '\\times', '\\div', OR, AND];
 
-export const opens = (token: string): boolean => /^([({[]$|\\begin)/.test(token);
-export const closes = (token: string): boolean => /^([)}\]]$|\\end)/.test(token);
+const opens = (token: string): boolean => /^([({[]$|\\begin)/.test(token);
+const closes = (token: string): boolean => /^([)}\]]$|\\end)/.test(token);
 
 /** The parts between separators that are outside all brackets, and those separators. */
 export function splitAt(tokens: Tokens, separators: Tokens): { parts: Tokens[]; between: Tokens } {

@@ -26,7 +26,7 @@ const SLIPS: Record<string, string> = {
 };
 
 /** The LaTeX with one sign or one digit changed, in every possible place but a subscript. */
-export function slipsOf(latex: string): string[] {
+function slipsOf(latex: string): string[] {
   return [...latex.matchAll(/_\{[^}]*\}|_\d|\\text\{[^}]*\}|\\[a-zA-Z]+|[-+<>\d]/g)].flatMap(({ 0: found, index }) => {
     const slip = /^\d$/.test(found) ? String((Number(found) + 1) % 10) : SLIPS[found];
     return slip ? [latex.slice(0, index) + slip + latex.slice(index + found.length)] : [];
