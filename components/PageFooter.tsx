@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { space } from '../utils/theme';
+import { colours, space } from '../utils/theme';
 
 interface Props {
   /** Buttons, which stay in reach below the scrolling part of a page. */
@@ -23,5 +23,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     paddingTop: space.s,
     paddingBottom: space.m,
+    borderTopWidth: 1,
+    borderTopColor: colours.divider,
   },
 });

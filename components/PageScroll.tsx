@@ -9,7 +9,8 @@ interface Props {
 
 export default function PageScroll({ children }: Props): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    // Focusable, so that a keyboard can scroll a page that has no control on it.
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {children}
     </ScrollView>
   );
