@@ -137,8 +137,8 @@ points:
       - 表格只列出了部分对应值，图象的读数常是近似的；向范围之外推测，要假定规律不变。
     example: |-
       蜡烛匀速燃烧，剩余长度 $h$（厘米）与时间 $t$（时）如下表，写出解析式。
-      $\begin{array}{c|cccc}t&0&1&2&3\\\hline h&20&16&12&8\end{array}$
-      原长 $20$ 厘米，每小时缩短 $4$ 厘米。
-      所以 $h=20-4t$，其中 $0\le t\le5$。
-    graph: { preset: linear, params: { k: '-4', b: '20' } }
+      $\begin{array}{c|cccc}t&0&1&2&3\\\hline h&5&4&3&2\end{array}$
+      原长 $5$ 厘米，每小时缩短 $1$ 厘米。
+      所以 $h=5-t$，其中 $0\le t\le5$。
+    graph: { preset: linear, params: { k: '-1', b: '5' } }
 formulas: []

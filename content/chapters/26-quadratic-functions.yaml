@@ -47,7 +47,7 @@ points:
         - plot "x*x" -2 2 accent
         - plot "-x*x/2" -2.5 2.5
         - label (3.2,3.4) "y=x^2"
-        - label (4,-1.8) "y=-\frac{1}{2}x^2"
+        - label (4.4,-1.9) "y=-\frac{1}{2}x^2"
     example: |-
       抛物线 $y=ax^2$ 经过点 $(2,-2)$，求 $a$，并说出开口方向。
       代入得 $4a=-2$，所以 $a=-\frac{1}{2}$。
@@ -340,21 +340,21 @@ points:
       - 顶点的横坐标不在范围内，函数在这一段上只增或只减，最值到端点处找。
       - 墙长等条件常把顶点排除在范围之外，不能见到最值就套顶点公式。
     example: |-
-      用 $24\,\text{m}$ 长的篱笆靠一面足够长的墙围成矩形菜地（靠墙一边不用篱笆），求最大面积。
-      设垂直于墙的边长为 $x\,\text{m}$，$0<x<12$。
-      $S=x(24-2x)=-2(x-6)^2+72$。
-      $x=6$ 在范围内，所以最大面积是 $72\,\text{m}^2$。
+      用 $6\,\text{m}$ 长的篱笆靠一面足够长的墙围成矩形花圃（靠墙一边不用篱笆），求最大面积。
+      设垂直于墙的边长为 $x\,\text{m}$，$0<x<3$。
+      $S=x(6-2x)=-2(x-1.5)^2+4.5$。
+      $x=1.5$ 在范围内，所以最大面积是 $4.5\,\text{m}^2$。
     exampleFigure:
-      about: 靠墙的矩形菜地，垂直于墙的两边长为 x，平行于墙的一边长为 24 减 2x
+      about: 靠墙的矩形花圃，垂直于墙的两边长为 x，平行于墙的一边长为 6 减 2x
       points: { _A: [0, 6], _B: [0, 0], _C: [12, 0], _D: [12, 6] }
       draw:
         - polygon (-2,6) (14,6) (14,6.6) (-2,6.6) shaded thin
         - segment _A _B _C _D accent
         - length _A _B "x"
-        - length _B _C "24-2x"
+        - length _B _C "6-2x"
         - length _C _D "x"
     formulas: [quadratic-extreme-value-formula]
-    graph: { preset: quadratic-vertex, params: { a: '-1', h: '2', k: '4' } }
+    graph: { preset: quadratic-vertex, params: { a: '-2', h: '3/2', k: '9/2' } }
 
   - id: maximum-profit
     section: '26.4'
@@ -368,12 +368,12 @@ points:
       - $x$ 只能取整数而顶点的横坐标不是整数时，取范围内离对称轴最近的整数。
       - 看清问的是涨价多少、定价多少，还是最大利润是多少。
     example: |-
-      一种笔袋每个成本 $10$ 元，售价为 $x$ 元（$10\le x\le30$）时每天卖出 $(60-2x)$ 个。怎样定价，每天的利润 $w$ 最大？
-      $w=(x-10)(60-2x)$。
-      配方，得 $w=-2(x-20)^2+200$。
-      定价 $20$ 元时利润最大，是 $200$ 元。
+      一种书签每枚成本 $1$ 元，售价为 $x$ 元（$1\le x\le5$）时每月卖出 $(5-x)$ 万枚。怎样定价，每月的利润 $y$（万元）最大？
+      $y=(x-1)(5-x)=-x^2+6x-5$。
+      配方，得 $y=-(x-3)^2+4$。
+      $x=3$ 在范围内，所以定价 $3$ 元时利润最大，是 $4$ 万元。
     formulas: [quadratic-extreme-value-formula]
-    graph: { preset: quadratic-general, params: { a: '-2', b: '80', c: '-600' } }
+    graph: { preset: quadratic-general, params: { a: '-1', b: '6', c: '-5' } }
 
   - id: parabolic-shapes-and-paths
     section: '26.4'
@@ -467,7 +467,7 @@ formulas:
     name: 抛物线的平移规律
     english: Translation rule for parabolas
     aliases: [左加右减, 上加下减]
-    statement: 把抛物线 $y=a(x-h)^2+k$ 向左平移 $m$ 个单位长度，再向上平移 $n$ 个单位长度，得到下面的抛物线。平移把不同位置的二次函数的图象和性质联系起来。
+    statement: 把抛物线 $y=a(x-h)^2+k$ 向左平移 $m$ 个单位长度，再向上平移 $n$ 个单位长度，得到下面的抛物线。
     latex: y=a(x+m-h)^2+k+n
     conditions: $a\ne0$，$m>0$，$n>0$。向右平移时把 $+m$ 改为 $-m$，向下平移时把 $+n$ 改为 $-n$。
     variables:

@@ -183,12 +183,12 @@ points:
       - 遇到“至少”“不超过”，先算恰好相等时的值，再用增减性确定范围。
       - 这些量通常都是正数，图象只取第一象限的一支或其中一段。
     example: |-
-      一批货物每天运 $20$ 吨，$6$ 天运完。要在 $4$ 天内运完，每天至少运多少吨？
-      总量是 $120$ 吨，每天运量 $v$ 与天数 $t$ 满足 $v=\frac{120}{t}$。
-      $t=4$ 时 $v=30$；$t$ 越小，$v$ 越大。
-      所以每天至少运 $30$ 吨。
+      一批货物每天运 $2$ 吨，$6$ 天运完。要在 $4$ 天内运完，每天至少运多少吨？
+      总量是 $12$ 吨，每天运量 $v$ 与天数 $t$ 满足 $v=\frac{12}{t}$。
+      $t=4$ 时 $v=3$；$t$ 越小，$v$ 越大。
+      所以每天至少运 $3$ 吨。
     formulas: [inverse-constant-product]
-    graph: { preset: inverse, params: { k: '120' } }
+    graph: { preset: inverse, params: { k: '12' } }
 
   - id: inverse-proportion-in-physics
     section: '27.3'

@@ -576,19 +576,19 @@ items:
   - id: growth-rate-simply-halved
     title: 两年的平均增长率
     aliases: [增长率除以2, 增长率问题]
-    problem: 某校图书馆的藏书两年内从 $10000$ 册增加到 $14400$ 册。设年平均增长率为 $p\%$，求 $p$。
-    wrongWork: 两年共增长 $44\%$，平均每年增长 $22\%$，所以 $p=22$。
-    wrongAnswer: $p=22$
+    problem: 某校图书馆的藏书两年内从 $10000$ 册增加到 $14400$ 册。求年平均增长率。
+    wrongWork: 两年共增长 $44\%$，平均每年增长 $22\%$。
+    wrongAnswer: $22\%$
     errorAnalysis: 第二年是在第一年增长后的基础上再增长，两年的基数不同，不能把总增长率平分。每年增长 $22\%$ 会得到 $14884$ 册。
     correctSolution: |-
       设年平均增长率为 $x$，则 $10000(1+x)^2=14400$。
       开平方，得 $1+x=\pm1.2$。
       $x_1=0.2$，$x_2=-2.2$（舍去）。
-      增长率是 $20\%$，即 $p=20$。
-    answer: $p=20$
+      年平均增长率是 $20\%$。
+    answer: $20\%$
     points: [average-growth-rate]
     check:
-      value: roots(p => [1, 2].reduce(books => books + books*p/100, 10000) - 14400, 0, 100)
+      value: roots(p => [1, 2].reduce(books => books + books*p, 10000) - 14400, 0, 1)
 
   - id: border-counted-on-one-side
     title: 四角剪去正方形做无盖盒子

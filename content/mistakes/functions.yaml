@@ -499,7 +499,7 @@ items:
         - dot (-1,0) (1,-4) (4,5)
         - label (5.4,5) "(4,5)"
         - label (2,-4.8) "(1,-4)"
-        - label (-1.7,0.6) "-1"
+        - label (-2,-0.7) "-1"
     points: [quadratic-extreme-values]
     check:
       let: { ys: 'range(-10, 40).map(i => (i/10)**2 - 2*(i/10) - 3)' }
