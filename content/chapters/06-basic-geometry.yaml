@@ -111,7 +111,7 @@ points:
     figure:
       about: 直线 l 经过点 A 和点 B，点 P 在直线外
       points: { A: [0, 0], B: [4, 0], P: [2.5, 1.2] }
-      draw: [line A B, dot A B P, 'label (4.9,0.3) "l"']
+      draw: [line A B, dot A B P, 'label (4.55,0) "l"']
     keyPoints:
       - 直线可以用它上面的两个点表示，如直线 $AB$；也可以用一个小写字母表示，如直线 $l$。
       - 点与直线有两种位置关系：点在直线上（直线经过这个点），点在直线外。
@@ -213,7 +213,7 @@ points:
     definition: 有公共端点的两条射线组成的图形叫作角，公共端点是角的顶点，两条射线是角的边。角也可以看作一条射线绕它的端点旋转而成的图形。
     figure: &three-rays
       about: 从点 O 出发的三条射线 OA、OB、OC，OB 在角 AOC 内部
-      points: { O: [0, 0], A: [4, 0], B: 'polar(O, 4, 28)', C: 'polar(O, 3.5, 75)' }
+      points: { O: [0, 0], A: [4, 0], B: 'polar(O, 4, 28)', C: 'polar(O, 3.5, 85)' }
       draw: [segment A O C, segment O B, angle A O B "1", angle B O C "2"]
     keyPoints:
       - 旋转开始时的射线叫始边，结束时的叫终边。两边第一次成一条直线时是平角，第一次重合时是周角。
@@ -222,9 +222,10 @@ points:
       - 一个顶点处只有一个角时，才能只用顶点的字母表示。图中的角都不能记作 $\angle O$。
       - 角的大小只看两边张开的程度，与边画得多长无关。
     example: |-
-      写出上图中所有小于平角的角。
+      写出图中所有小于平角的角。
       以 $OA$ 为一边的有 $\angle AOB$、$\angle AOC$。
       再加上 $\angle BOC$，共 $3$ 个。
+    exampleFigure: *three-rays
   - id: degrees-minutes-seconds
     section: '6.3'
     title: 角的度量与度、分、秒
@@ -282,9 +283,9 @@ points:
       - 用一副三角尺的角相加减，可以画出 $15^\circ$、$75^\circ$、$105^\circ$ 等 $15^\circ$ 的整数倍的角。
       - 没有图时，第三条射线可能在已知角的内部，也可能在外部，两种情况都要考虑。
     example: |-
-      射线 $OB$ 在 $\angle AOC$ 内部，$\angle AOC=75^\circ$，$\angle AOB=28^\circ20'$，求 $\angle BOC$。
-      把 $75^\circ$ 写成 $74^\circ60'$，再减去 $28^\circ20'$。
-      得 $\angle BOC=46^\circ40'$。
+      射线 $OB$ 在 $\angle AOC$ 内部，$\angle AOC=85^\circ$，$\angle AOB=28^\circ20'$，求 $\angle BOC$。
+      把 $85^\circ$ 写成 $84^\circ60'$，再减去 $28^\circ20'$。
+      得 $\angle BOC=56^\circ40'$。
     formulas: [angle-addition]
   - id: angle-bisector-definition
     section: '6.3'

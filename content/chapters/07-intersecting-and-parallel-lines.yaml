@@ -18,8 +18,8 @@ points:
     definition: 两个角有一条公共边，并且它们的另一边互为反向延长线，这样的两个角互为邻补角。
     figure: &crossing
       about: 直线 AB 与 CD 相交于点 O，形成角 1、角 2、角 3、角 4
-      points: { O: [0, 0], A: [-3, 0], B: [3, 0], C: 'polar(O, 3, 50)', D: 'polar(O, 3, 230)' }
-      draw: [segment A B, segment C D, angle B O C "1" accent, angle C O A "2", angle A O D "3" accent, angle D O B "4"]
+      points: { _O: [0, 0], A: [-3, 0], B: [3, 0], C: 'polar(_O, 3, 50)', D: 'polar(_O, 3, 230)' }
+      draw: [segment A B, segment C D, angle B _O C "1" accent, angle A _O D "3" accent, 'label (-0.25,0.45) "2"', 'label (0.25,-0.85) "4"', 'label (0.12,-0.3) "O"']
     keyPoints:
       - 一对邻补角拼成一个平角，所以邻补角互补。
       - 两条直线相交形成 $4$ 对邻补角；每个角有两个邻补角，如 $\angle1$ 的邻补角是 $\angle2$ 和 $\angle4$。
@@ -43,9 +43,10 @@ points:
       - 找对顶角先找两条相交的直线；只有公共顶点，两边不分别共线的角不是对顶角。
       - 对顶角一定相等，相等的角却不一定是对顶角。
     example: |-
-      上图中，$\angle1+\angle3=100^\circ$，求 $\angle2$。
+      如图，$\angle1+\angle3=100^\circ$，求 $\angle2$。
       由对顶角相等，$\angle1=\angle3=50^\circ$。
       $\angle2=180^\circ-50^\circ=130^\circ$。
+    exampleFigure: *crossing
     formulas: [vertical-angles-equal]
   - id: perpendicular-lines
     section: '7.1'
@@ -53,7 +54,7 @@ points:
     english: Perpendicular lines
     aliases: [垂足, 互相垂直, ⊥, 画垂线]
     definition: 两条直线相交所成的四个角中有一个是直角，就说这两条直线互相垂直，记作 $AB\perp CD$。其中一条叫作另一条的垂线，交点叫作垂足。
-    figure:
+    figure: &perpendicular-lines
       about: 直线 AB 与 CD 互相垂直，垂足为 O，射线 OE 在角 BOC 内部
       points: { O: [0, 0], A: [-3, 0], B: [3, 0], C: [0, 2.6], D: [0, -1.6], E: 'polar(O, 3, 35)' }
       draw: [segment A B, segment C D, segment O E, right A O C]
@@ -63,9 +64,10 @@ points:
       - 用三角尺画垂线：一条直角边贴住已知直线，移动三角尺使另一条直角边经过已知点，再沿它画线。
       - 画线段或射线的垂线，是画它所在直线的垂线，垂足可能落在延长线上。
     example: |-
-      上图中，$AB\perp CD$，$\angle BOE=35^\circ$，求 $\angle DOE$。
+      如图，$AB\perp CD$，$\angle BOE=35^\circ$，求 $\angle DOE$。
       由 $AB\perp CD$ 得 $\angle BOD=90^\circ$。
       $\angle DOE=90^\circ+35^\circ=125^\circ$。
+    exampleFigure: *perpendicular-lines
   - id: distance-from-point-to-line
     section: '7.1'
     title: 垂线段与点到直线的距离
@@ -75,7 +77,7 @@ points:
     figure: &shortest
       about: 点 P 在直线 l 外，PO 垂直于 l，PA、PB 是斜的线段
       points: { P: [0, 3], O: [0, 0], A: [-3, 0], B: [1.8, 0] }
-      draw: [line A B, segment A P B, segment P O accent, right P O A, 'label (2.7,0.35) "l"']
+      draw: [line A B, segment A P B, segment P O accent, right P O A, 'label (2.45,0) "l"']
     keyPoints:
       - 连接直线外一点与直线上各点的所有线段中，垂线段最短。
       - 从村庄向笔直的河道修最短的水渠、测量跳远成绩，依据都是垂线段最短。
@@ -92,7 +94,7 @@ points:
     english: Angles made by a transversal
     aliases: [三线八角, 截线, F型, Z型, U型]
     definition: 两条直线被第三条直线（截线）所截。在两条直线的同一方、截线同侧的两个角是同位角；在两条直线之间、截线两侧且不共顶点的两个角是内错角；在两条直线之间、截线同侧的两个角是同旁内角。
-    figure:
+    figure: &angles-on-a-transversal
       about: 直线 a、b 被直线 c 所截，上方交点处是角 1 到角 4，下方交点处是角 5 到角 8
       points: { _P: [1, 3], _Q: [0, 0] }
       draw:
@@ -116,9 +118,10 @@ points:
       - 在复杂的图中，描出两个角的边：两角都有一边落在其上的那条直线是截线，另两边所在的是被截的直线。
       - 这些名称只说明位置。两条直线不平行时，同位角、内错角不相等，同旁内角也不互补。
     example: |-
-      写出上图中 $\angle6$ 的同位角、内错角和同旁内角。
+      写出图中 $\angle6$ 的同位角、内错角和同旁内角。
       $\angle6$ 在直线 $b$ 的上方、截线的左侧，同位角是 $\angle2$。
       在 $a$、$b$ 之间，截线另一侧的 $\angle4$ 是它的内错角，同侧的 $\angle3$ 是它的同旁内角。
+    exampleFigure: *angles-on-a-transversal
   - id: parallel-lines-concept
     section: '7.2'
     title: 平行线及其基本事实
@@ -152,9 +155,10 @@ points:
       - 在同一平面内，垂直于同一条直线的两条直线平行，因为同位角都是直角。
       - 平行的是两条被截的直线，不是截线；同旁内角的条件是互补，不是相等。
     example: |-
-      上图中，$\angle1=58^\circ$，$\angle2=58^\circ$。说明 $AB\parallel CD$。
+      如图，$\angle1=58^\circ$，$\angle2=58^\circ$。说明 $AB\parallel CD$。
       $\angle1$ 与 $\angle2$ 是直线 $AB$、$CD$ 被 $EF$ 所截得的同位角，且 $\angle1=\angle2$。
       所以 $AB\parallel CD$（同位角相等，两直线平行）。
+    exampleFigure: *transversal
     formulas: [parallel-by-corresponding-angles, parallel-by-alternate-angles, parallel-by-co-interior-angles, parallel-by-common-perpendicular]
   - id: properties-of-parallel-lines
     section: '7.2'
@@ -169,9 +173,10 @@ points:
       - 综合题常先用判定得到平行，再用性质得到另一组角的关系，每一步的依据要分清。
       - 没有“两直线平行”这个前提，就不能说同位角相等；图上看着平行不能当作条件。
     example: |-
-      上图中，$AB\parallel CD$，$\angle2=58^\circ$，求 $\angle3$ 和 $\angle4$。
+      如图，$AB\parallel CD$，$\angle2=58^\circ$，求 $\angle3$ 和 $\angle4$。
       $\angle3=\angle2=58^\circ$（两直线平行，内错角相等）。
       $\angle4=180^\circ-\angle2=122^\circ$（两直线平行，同旁内角互补）。
+    exampleFigure: *transversal
     formulas: [corresponding-angles-equal, alternate-angles-equal, co-interior-angles-supplementary]
   - id: bend-between-parallels
     section: '7.2'
@@ -179,7 +184,7 @@ points:
     english: A bend between parallel lines
     aliases: [猪蹄模型, 铅笔模型, M型, 过拐点作平行线, 辅助线]
     definition: 两条平行线之间由折线相连时，过折线的拐点作已知直线的平行线，可以把拐角分成两个角，再分别使用平行线的性质。为解题而添画的线叫作辅助线。
-    figure:
+    figure: &bend-between-parallels
       about: AB 平行于 CD，折线 BED 向内凹，过点 E 作 EF 平行于 AB
       points: { A: [0, 3], B: [5, 3], C: [0, 0], E: '[5 - 1.4/tan(30), 1.6]', D: '[E[0] + 1.6/tan(40), 0]', F: [5.6, 1.6] }
       draw: [segment A B E D C, segment E F dashed, angle A B E "30^\circ", angle E D C "40^\circ"]
@@ -189,10 +194,11 @@ points:
       - 拐点向外凸时，用两次同旁内角互补，得到三个角的和是 $360^\circ$。
       - 只能作“与一条直线平行”的线，与另一条平行要说明理由；有几个拐点就作几条。
     example: |-
-      上图中，$AB\parallel CD$，$\angle B=30^\circ$，$\angle D=40^\circ$，求 $\angle BED$。
+      如图，$AB\parallel CD$，$\angle B=30^\circ$，$\angle D=40^\circ$，求 $\angle BED$。
       过点 $E$ 作 $EF\parallel AB$，则 $EF\parallel CD$。
       $\angle BEF=\angle B=30^\circ$，$\angle DEF=\angle D=40^\circ$。
       $\angle BED=30^\circ+40^\circ=70^\circ$。
+    exampleFigure: *bend-between-parallels
     formulas: [inward-bend-angles]
   - id: definitions-and-propositions
     section: '7.3'
@@ -252,7 +258,7 @@ points:
     definition: 在平面内，把一个图形按某一方向移动一定的距离，这样的图形运动叫作平移。原图形上的点与它移动后得到的点是对应点。
     figure: &translated
       about: 三角形 ABC 平移得到三角形 DEF，对应点的连线 AD、BE、CF 平行且相等
-      points: { A: [0.8, 2.4], B: [0, 0], C: [2.6, -0.4], D: [5.3, 3.4], E: 'shift(B, A, D)', F: 'shift(C, A, D)' }
+      points: { A: [0.8, 2.4], B: [0, 0], C: 'polar(B, 3, -9)', D: [5.6, 3.8], E: 'shift(B, A, D)', F: 'shift(C, A, D)' }
       draw: [polygon A B C, polygon D E F accent, segment A D dashed, segment B E dashed, segment C F dashed]
     keyPoints:
       - 平移由方向和距离决定，方向不限于水平或竖直。
@@ -260,9 +266,10 @@ points:
       - 连接各组对应点的线段平行（或在同一条直线上）且相等，它们的长度就是平移的距离。
       - 平移的距离要在对应点之间量，不是两个图形之间空隙的宽度。
     example: |-
-      上图中，三角形 $ABC$ 平移得到三角形 $DEF$。若 $AD=5$，$BC=3$，求 $CF$ 和 $EF$。
+      如图，三角形 $ABC$ 平移得到三角形 $DEF$。若 $AD=5$，$BC=3$，求 $CF$ 和 $EF$。
       $CF$ 和 $AD$ 都是对应点的连线，所以 $CF=5$。
       $EF$ 和 $BC$ 是对应线段，所以 $EF=3$。
+    exampleFigure: *translated
     formulas: [translation-connecting-segments]
   - id: drawing-and-using-translations
     section: '7.4'

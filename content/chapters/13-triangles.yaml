@@ -40,8 +40,8 @@ points:
     definition: 按角分，三角形有锐角三角形、直角三角形和钝角三角形；按边分，有三边都不相等的三角形和等腰三角形。有两边相等的三角形叫作等腰三角形，三边都相等的叫作等边三角形。
     figure:
       about: 等腰三角形，两条相等的边是腰，另一条边是底边
-      points: { A: [2, 3.4], B: [0, 0], C: [4, 0] }
-      draw: [polygon A B C, ticks A B 1, ticks A C 1, 'length A B "\text{腰}"', 'length A C "\text{腰}"', 'length B C "\text{底边}"']
+      points: { A: [1.5, 4], B: [0, 0], C: [3, 0] }
+      draw: [polygon A B C, 'length A B "\text{腰}"', 'length A C "\text{腰}"', 'length B C "\text{底边}"']
     keyPoints:
       - 按角分类只需看最大的内角是锐角、直角还是钝角。
       - 等腰三角形中，相等的两边叫作腰，另一边叫作底边；两腰的夹角叫作顶角，腰与底边的夹角叫作底角。
@@ -123,9 +123,10 @@ points:
       - 三条中线把三角形分成六个面积相等的小三角形。
       - 比较面积可知，重心到顶点的距离是它到对边中点距离的 $2$ 倍；重心不是中线的中点。
     example: |-
-      上图中，$G$ 是重心，$\triangle ABC$ 的面积是 $24$，求 $\triangle BGC$ 的面积。
+      如图，$G$ 是重心，$\triangle ABC$ 的面积是 $24$，求 $\triangle BGC$ 的面积。
       六个小三角形的面积都是 $24\div6=4$。
       $\triangle BGC$ 由其中两个组成，面积是 $8$。
+    exampleFigure: *centroid
     formulas: [centroid-divides-median]
   - id: triangle-angle-bisector
     section: '13.2'
@@ -197,7 +198,7 @@ points:
     english: Acute angles of a right triangle
     aliases: [Rt△, 直角三角形的判定, 直角三角形的性质, 斜边, 直角边]
     definition: 直角三角形的两个锐角互余；反过来，有两个角互余的三角形是直角三角形。直角三角形 $ABC$ 记作 $\text{Rt}\triangle ABC$。
-    figure:
+    figure: &right-triangle-acute-angles
       about: 直角三角形 ABC，角 ACB 是直角，CD 是斜边上的高
       points: { A: [0, 0], B: [6, 0], C: 'foot(B, A, polar(A, 1, 35))', D: 'foot(C, A, B)' }
       draw: [polygon A B C, segment C D, right A C B, right C D A]
@@ -207,9 +208,10 @@ points:
       - 如果一个内角等于另外两个内角的和，那么这个内角是直角。
       - 互余的两个角必须是同一个三角形的内角，才能用来判定直角三角形。
     example: |-
-      上图中，$\angle ACB=90^\circ$，$CD\perp AB$，$\angle A=35^\circ$，求 $\angle BCD$。
+      如图，$\angle ACB=90^\circ$，$CD\perp AB$，$\angle A=35^\circ$，求 $\angle BCD$。
       在 $\text{Rt}\triangle ABC$ 中，$\angle B=90^\circ-35^\circ=55^\circ$。
       在 $\text{Rt}\triangle BCD$ 中，$\angle BCD=90^\circ-55^\circ=35^\circ$。
+    exampleFigure: *right-triangle-acute-angles
     formulas: [right-triangle-complementary-angles]
   - id: triangle-exterior-angle
     section: '13.3'
@@ -227,9 +229,10 @@ points:
       - 每个顶点处有两个相等的外角；每个顶点各取一个，三个外角的和是 $360^\circ$。
       - “不相邻”不能漏掉：钝角的邻补角是锐角，这个外角就比相邻的内角小。
     example: |-
-      上图中，$\angle ACD=115^\circ$，$\angle B=50^\circ$，求 $\angle A$。
+      如图，$\angle ACD=115^\circ$，$\angle B=50^\circ$，求 $\angle A$。
       $\angle ACD=\angle A+\angle B$。
       $\angle A=115^\circ-50^\circ=65^\circ$。
+    exampleFigure: *exterior
     formulas: [triangle-exterior-angle-theorem, triangle-exterior-angle-sum]
 formulas:
   - id: triangle-inequality

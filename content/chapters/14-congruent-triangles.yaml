@@ -41,9 +41,9 @@ points:
       - 对应边有重叠部分时，同时减去重叠部分，还能得到新的相等线段。
       - 相等的是对应的边和角。题目只用文字说“全等”而没有指明对应关系时，要分情况讨论。
     example: |-
-      $\triangle ABC\cong\triangle DEF$，$\angle A=75^\circ$，$\angle E=69^\circ$，求 $\angle F$。
-      由对应角相等，$\angle D=\angle A=75^\circ$。
-      $\angle F=180^\circ-75^\circ-69^\circ=36^\circ$。
+      $\triangle ABC\cong\triangle DEF$，$\angle A=66^\circ$，$\angle E=69^\circ$，求 $\angle F$。
+      由对应角相等，$\angle D=\angle A=66^\circ$。
+      $\angle F=180^\circ-66^\circ-69^\circ=45^\circ$。
     formulas: [congruent-corresponding-parts]
   - id: congruence-by-sas
     section: '14.2'
@@ -149,7 +149,7 @@ points:
     english: Copying an angle and constructing a parallel
     aliases: [作一个角等于已知角, 过直线外一点作平行线, 尺规作角]
     definition: 用圆规在已知角上截出一个三角形，再在新的位置作出三边与它分别相等的三角形，就得到一个等于已知角的角。
-    figure:
+    figure: &constructing-an-equal-angle
       about: 用尺规作角 C′O′D′ 等于已知角 COD，保留了作图的弧
       points:
         O: [0, 0]
@@ -177,6 +177,7 @@ points:
       说明上面作出的角为什么等于已知角。
       由作法，$O'C'=OC$，$O'D'=OD$，$C'D'=CD$。
       所以 $\triangle C'O'D'\cong\triangle COD$（SSS），对应角相等。
+    exampleFigure: *constructing-an-equal-angle
     formulas: [sss-criterion]
   - id: constructing-triangles
     section: '14.2'
@@ -186,7 +187,7 @@ points:
     definition: 已知三边、两边及其夹角或两角及其夹边，都可以用“作等线段”和“作等角”两种基本作图作出三角形，并且作出的三角形彼此全等。
     figure:
       about: 以 B、C 为圆心的两条弧相交于点 A，得到三角形 ABC
-      points: { B: [0, 0], C: [5, 0], A: 'apex(B, C, 3, 4)', _P: 'rotate(A, B, -15)', _Q: 'rotate(A, B, 15)', _R: 'rotate(A, C, -12)', _S: 'rotate(A, C, 12)' }
+      points: { B: [0, 0], C: [5, 0], A: 'apex(B, C, 4, 5.4)', _P: 'rotate(A, B, -15)', _Q: 'rotate(A, B, 15)', _R: 'rotate(A, C, -12)', _S: 'rotate(A, C, 12)' }
       draw: [polygon A B C, arc B _P _Q accent thin, arc C _R _S accent thin, length B C "a", length A C "b", length A B "c"]
     keyPoints:
       - 已知三边：作 $BC=a$，分别以 $B$、$C$ 为圆心，$c$、$b$ 为半径画弧，交点就是 $A$。
@@ -249,7 +250,7 @@ points:
     english: Constructing an angle bisector
     aliases: [作角平分线, 平分已知角]
     definition: 在角的两边上截取到顶点距离相等的两点，再在角的内部作一个到这两点距离相等的点（不同于顶点），从顶点出发经过它的射线就是角的平分线。
-    figure:
+    figure: &constructing-an-angle-bisector
       about: 以 O 为圆心的弧交角的两边于 M、N，以 M、N 为圆心的两条弧交于 C，射线 OC 平分角 AOB
       points:
         O: [0, 0]
@@ -274,6 +275,7 @@ points:
       证明上面作出的射线 $OC$ 平分 $\angle AOB$。
       连接 $MC$、$NC$。由作法，$OM=ON$，$MC=NC$，又 $OC=OC$。
       所以 $\triangle OMC\cong\triangle ONC$（SSS），$\angle MOC=\angle NOC$。
+    exampleFigure: *constructing-an-angle-bisector
     formulas: [sss-criterion]
   - id: angle-bisector-property
     section: '14.3'
@@ -314,9 +316,10 @@ points:
       - 三角形的三条角平分线交于一点，这一点到三边的距离相等。
       - “角的内部”不能省略。到三角形三边所在直线距离相等的点，内部有 $1$ 个，外部还有 $3$ 个。
     example: |-
-      上图中，$PD\perp OA$，$PE\perp OB$，$PD=PE$，$\angle OPD=62^\circ$，求 $\angle AOB$。
+      如图，$PD\perp OA$，$PE\perp OB$，$PD=PE$，$\angle OPD=62^\circ$，求 $\angle AOB$。
       $\angle POD=90^\circ-62^\circ=28^\circ$。
       点 $P$ 在 $\angle AOB$ 的平分线上，所以 $\angle AOB=2\times28^\circ=56^\circ$。
+    exampleFigure: *bisector
     formulas: [equal-distances-give-bisector]
 formulas:
   - id: congruent-corresponding-parts

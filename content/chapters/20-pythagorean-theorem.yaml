@@ -98,8 +98,8 @@ points:
       以原点 $O$ 为圆心、$OB$ 为半径画弧，交正半轴于点 $C$，点 $C$ 即为所求。
     exampleFigure:
       about: 数轴上 OA 长为 2，AB 垂直于数轴且长为 1，以 OB 为半径的弧交数轴于 C
-      points: { O: [0, 0], A: [2, 0], B: [2, 1], C: '[sqrt(5), 0]' }
-      draw: [numberline 0 3, segment O B A, right O A B, arc O C B accent, dot C]
+      points: { O: [0, 0], _A: [2, 0], B: [2, 1], C: '[sqrt(5), 0]' }
+      draw: [numberline 0 3, segment O B _A, right O _A B, arc O C B accent, dot C, 'label (1.76,0.12) "A"']
     formulas: [pythagorean-side-lengths]
   - id: distance-by-pythagoras
     section: '20.1'

@@ -81,9 +81,10 @@ points:
       - 已知一条线段上的比而要求另一条上的比时，常过分点作平行线，把比转移过去。
       - 成比例的是被截的两条直线上的线段，不包括平行线上的 $AD$、$BE$、$CF$。
     example: |-
-      上图中，$AD\parallel BE\parallel CF$，$AB:BC=2:3$，$DF=15$，求 $DE$。
+      如图，$AD\parallel BE\parallel CF$，$AB:BC=2:3$，$DF=15$，求 $DE$。
       $\frac{DE}{DF}=\frac{AB}{AC}=\frac{2}{5}$。
       $DE=15\times\frac{2}{5}=6$。
+    exampleFigure: *three-parallels
     formulas: [intercept-theorem, triangle-side-splitter]
   - id: similar-triangles-concept
     section: '31.2'
@@ -101,9 +102,9 @@ points:
       - 与同一个三角形相似的两个三角形也相似。
       - 题目只说“两个三角形相似”而没有用“∽”时，对应关系不确定，要分类讨论。
     example: |-
-      $\triangle ABC\backsim\triangle DEF$，$AB=6$，$DE=4$，$BC=9$，求相似比和 $EF$。
+      $\triangle ABC\backsim\triangle DEF$，$AB=30$，$DE=20$，$BC=39$，求相似比和 $EF$。
       相似比 $k=\frac{AB}{DE}=\frac{3}{2}$。
-      由 $\frac{BC}{EF}=\frac{3}{2}$ 得 $EF=6$。
+      由 $\frac{BC}{EF}=\frac{3}{2}$ 得 $EF=26$。
   - id: similarity-by-parallel-line
     section: '31.2'
     title: 相似三角形的判定：平行线法
@@ -120,9 +121,10 @@ points:
       - 平行四边形和梯形中有现成的平行线，常藏着这两种图形。
       - $\frac{DE}{BC}$ 等于 $\frac{AD}{AB}$，不等于 $\frac{AD}{DB}$，因为 $DB$ 不是这两个三角形的边。
     example: |-
-      上图中，$DE\parallel BC$，$AD=2$，$DB=3$，$BC=7$，求 $DE$。
+      如图，$DE\parallel BC$，$AD=2$，$DB=3$，$BC=6$，求 $DE$。
       $\triangle ADE\backsim\triangle ABC$，所以 $\frac{DE}{BC}=\frac{AD}{AB}=\frac{2}{5}$。
-      $DE=7\times\frac{2}{5}=2.8$。
+      $DE=6\times\frac{2}{5}=2.4$。
+    exampleFigure: *a-shape
     formulas: [parallel-gives-similar-triangle]
   - id: similarity-by-three-sides
     section: '31.2'
@@ -214,9 +216,10 @@ points:
       - 每个等积式中的三条线段有同一个端点，如 $AC^2=AD\cdot AB$ 中都有点 $A$。
       - 必须同时有直角和斜边上的高。解答题中应先证相似，再写出等积式。
     example: |-
-      上图中，$\angle ACB=90^\circ$，$CD\perp AB$，$AD=9$，$BD=4$，求 $CD$。
+      如图，$\angle ACB=90^\circ$，$CD\perp AB$，$AD=9$，$BD=4$，求 $CD$。
       $\angle A=\angle BCD$，所以 $\text{Rt}\triangle ACD\backsim\text{Rt}\triangle CBD$。
       $CD^2=AD\cdot BD=36$，$CD=6$。
+    exampleFigure: *altitude
     formulas: [geometric-mean-relations]
   - id: similar-triangle-length-ratios
     section: '31.2'
@@ -310,9 +313,10 @@ points:
       - 给定位似中心和相似比，一般可以画出两个图形，对应点分别在位似中心的同侧和异侧。
       - 位似图形一定相似，相似图形却不一定位似，位似还要求特殊的位置。
     example: |-
-      上图中，两个三角形位似，$OA=AD$，$\triangle ABC$ 的面积是 $3$，求 $\triangle DEF$ 的面积。
+      如图，两个三角形位似，$OA=AD$，$\triangle ABC$ 的面积是 $3$，求 $\triangle DEF$ 的面积。
       $OD=2OA$，所以 $\triangle DEF$ 与 $\triangle ABC$ 的相似比是 $2$。
       面积是 $3\times2^2=12$。
+    exampleFigure: *homothety
     formulas: [homothety-distance-ratio]
   - id: homothety-in-coordinates
     section: '31.4'

@@ -104,12 +104,12 @@ points:
         - right _D _F _E
         - angle _C _A _B "30^\circ"
         - angle _F _D _E "45^\circ"
-        - length _B _C "1"
+        - label (1.85,0.5) "1"
         - length _A _C "\sqrt{3}"
         - length _A _B "2"
         - length _D _F "1"
         - length _E _F "1"
-        - length _D _E "\sqrt{2}"
+        - label (2.64,0.64) "\sqrt{2}"
     keyPoints:
       - $\sin30^\circ=\frac{1}{2}$，$\sin45^\circ=\frac{\sqrt{2}}{2}$，$\sin60^\circ=\frac{\sqrt{3}}{2}$：分母都是 $2$，分子的被开方数依次是 $1$、$2$、$3$。
       - $\cos30^\circ=\frac{\sqrt{3}}{2}$，$\cos45^\circ=\frac{\sqrt{2}}{2}$，$\cos60^\circ=\frac{1}{2}$：顺序与正弦相反。

@@ -450,8 +450,8 @@ items:
     problem: 如图，数轴上点 $A$ 表示 $-1$，点 $B$ 表示 $2$，$BC\perp AB$，$BC=1$。以 $A$ 为圆心、$AC$ 为半径画弧，交正半轴于点 $P$。求点 $P$ 表示的数。
     figure:
       about: 以数轴上的点 A 为圆心、AC 为半径的弧交正半轴于 P
-      points: { A: [-1, 0], B: [2, 0], C: [2, 1], P: 'cut(A, B, A, dist(A, C))[1]' }
-      draw: [numberline -1 3, segment A C B, right A B C, arc A P C accent, dot P]
+      points: { A: [-1, 0], _B: [2, 0], C: [2, 1], P: 'cut(A, _B, A, dist(A, C))[1]' }
+      draw: [numberline -1 3, segment A C _B, right A _B C, arc A P C accent, dot P, 'label (1.7,0.15) "B"']
     wrongWork: $AP=AC=\sqrt{3^2+1^2}=\sqrt{10}$，所以点 $P$ 表示 $\sqrt{10}$。
     wrongAnswer: $\sqrt{10}$
     errorAnalysis: 把线段的长当成了点表示的数。$\sqrt{10}$ 是点 $P$ 到点 $A$ 的距离，而点 $A$ 不是原点。
