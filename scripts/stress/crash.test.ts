@@ -6,12 +6,13 @@ import { setTimeout } from 'node:timers/promises';
 import { buildSync } from 'esbuild';
 import * as fc from 'fast-check';
 
+import { parseQuery } from '../../utils/search/query';
 import { createMemoryRepository } from '../../utils/storage/memoryRepository';
 import { allRows } from '../../utils/storage/testing/fixtureRows';
 import { temporaryDevice } from '../../utils/storage/testing/nodeConnection';
 import { doStep, kindOfStep } from './testing/crashSteps';
 
-const KILLS = process.env.STRESS ? 200 : 10;
+const KILLS = process.env.STRESS ? 200 : 30;
 const KILLS_PER_DEVICE = 10;
 const CHILD = join(__dirname, '../../.cache/crashChild.js');
 
@@ -41,7 +42,8 @@ async function everythingIn(repository) {
   const points = await Promise.all(
     (catalogue?.points ?? []).map(({ id }) => repository.readItem('point', id)),
   );
-  return { catalogue, points, rows: await allRows(repository) };
+  const hits = catalogue && (await repository.search(parseQuery('知识点')));
+  return { catalogue, points, hits, rows: await allRows(repository) };
 }
 
 test(`A process killed at ${KILLS} random moments leaves each acknowledged step, and none half done`, async () => {

@@ -36,7 +36,15 @@ function documentOf(type: ContentType, id: string, parts: Parts): SearchDocument
   const names = extend(title, parts.names);
   const lead = extend(names, [...parts.lead, ...parts.place]);
   const lines = [parts.title, ...parts.lead, ...parts.rest, parts.names.join('，'), ...parts.place];
-  return { type, id, prose: lines.filter(Boolean).join('\n'), title, names, lead, text: extend(lead, parts.rest) };
+  return {
+    type,
+    id,
+    prose: lines.filter(Boolean).join('\n'),
+    title,
+    names,
+    lead,
+    text: extend(lead, parts.rest),
+  };
 }
 
 function pointParts(point: KnowledgePoint, { chapters }: ContentBundle): Parts {
@@ -77,11 +85,17 @@ function mistakeParts(mistake: MistakeItem, { mistakeCategories }: ContentBundle
 /** Starts each line of wrong working, so that a snippet never passes it off as right. */
 export const WRONG_MARK = '错解：';
 
-/** In textbook order, which is the order of equally good results. */
-export function searchDocuments(bundle: ContentBundle): SearchDocument[] {
+/** In textbook order, which is the order of equally good results. The import makes a few at a time. */
+export function documentMakers(bundle: ContentBundle): (() => SearchDocument)[] {
   return [
-    ...bundle.points.map((point) => documentOf('point', point.id, pointParts(point, bundle))),
-    ...bundle.formulas.map((formula) => documentOf('formula', formula.id, formulaParts(formula))),
-    ...bundle.mistakes.map((mistake) => documentOf('mistake', mistake.id, mistakeParts(mistake, bundle))),
+    ...bundle.points.map((point) => () => documentOf('point', point.id, pointParts(point, bundle))),
+    ...bundle.formulas.map((formula) => () => documentOf('formula', formula.id, formulaParts(formula))),
+    ...bundle.mistakes.map(
+      (mistake) => () => documentOf('mistake', mistake.id, mistakeParts(mistake, bundle)),
+    ),
   ];
+}
+
+export function searchDocuments(bundle: ContentBundle): SearchDocument[] {
+  return documentMakers(bundle).map((make) => make());
 }

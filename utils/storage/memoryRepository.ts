@@ -12,11 +12,13 @@ export function createMemoryRepository(initial: Partial<UserRows> = {}): Reposit
     async write(change) {
       rows = applyChange(rows, change);
     },
-    async importContent(bundle) {
-      const moves = followContent(listRows(rows), bundle);
-      rows = applyChange(rows, moves);
-      content = bundleReader(bundle);
-      return moves;
+    async importContent(bundle, takeTurn = (transact) => transact()) {
+      await takeTurn(async () => {
+        const moves = followContent(listRows(rows), bundle);
+        rows = applyChange(rows, moves);
+        content = bundleReader(bundle);
+        return moves;
+      });
     },
     readCatalogue: async () => content?.readCatalogue() ?? null,
     readItem: async (type, id) => content?.readItem(type, id) ?? null,

@@ -25,8 +25,14 @@ export interface Repository extends ContentReader {
   /** In no particular order. A row that cannot be understood is left out, and left where it is. */
   readRows<Table extends UserTable>(table: Table): Promise<UserRow[Table][]>;
   write(change: Change): Promise<void>;
-  /** Replaces the content and moves the user's rows along with it, in one transaction. Gives those moves. */
-  importContent(bundle: ContentBundle): Promise<Change>;
+  /**
+   * Replaces the content and moves the user's rows along with it, in one transaction. Writes go on during the
+   * slow preparation. Then `takeTurn` is called to run the transaction, which gives those moves.
+   */
+  importContent(
+    bundle: ContentBundle,
+    takeTurn?: (transact: () => Promise<Change>) => Promise<unknown>,
+  ): Promise<void>;
 }
 
 export interface Database {

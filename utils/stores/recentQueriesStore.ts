@@ -1,3 +1,4 @@
+import { normalise } from '../search/normalise';
 import { storableLine } from '../storableText';
 import { newestFirst } from '../storage/userRows';
 import { commit, nextSequence, viewOfRows } from './userData';
@@ -8,17 +9,15 @@ export const useRecentQueries = viewOfRows(['queries'], (rows) => ({
   queries: newestFirst(rows.queries.values()).map(({ query }) => query),
 }));
 
-function spelling(query: string): string {
-  return query.normalize('NFKC').toLowerCase();
-}
-
 /** Another spelling of a query, such as `SIN` for `sin`, takes its place. */
 export function rememberQuery(typed: string): Promise<boolean> {
   const query = storableLine(typed);
   return commit(({ queries }) => {
     if (query === '') return null;
     const earlier = newestFirst(queries.values());
-    const kept = earlier.filter((row) => spelling(row.query) !== spelling(query)).slice(0, KEPT_QUERIES - 1);
+    const kept = earlier
+      .filter((row) => normalise(row.query) !== normalise(query))
+      .slice(0, KEPT_QUERIES - 1);
     return {
       remove: { queries: earlier.filter((row) => !kept.includes(row)) },
       put: { queries: [{ query, usedAt: new Date().toISOString(), sequence: nextSequence() }] },

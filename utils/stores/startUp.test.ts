@@ -73,17 +73,29 @@ describe('Content', () => {
     expect(useProgress.getState().lastPointId).toBe('p9');
   });
 
-  it('can be read and starred while it is being imported', async () => {
-    let during, starring;
-    await launch(undefined, (repository) => {
+  it('can be read and starred before its import is written, and the star joins the row that moves there', async () => {
+    let during;
+    await launchWithRows();
+    await launch(UPDATE, (repository) => {
       const { importContent } = repository;
-      repository.importContent = async (bundle) => {
-        during = [useStorage.getState().ready, await titleOf('p1')];
-        starring = addFavourite('point', 'p1');
-        return importContent(bundle);
+      repository.importContent = async (...args) => {
+        during = [useStorage.getState().ready, await titleOf('p9'), await addFavourite('point', 'p9')];
+        return importContent(...args);
       };
     });
-    expect([...during, await starring]).toEqual([true, '知识点 p1', true]);
+    expect(during).toEqual([true, '知识点 p9', true]);
+    expect(useFavourites.getState().favourites[0]).toMatchObject({
+      itemId: 'p9',
+      note: SOME_ROWS.favourites[3].note,
+    });
+  });
+
+  it('of an earlier version never replaces it, even when the catalogue is unreadable', async () => {
+    await launchWithRows();
+    device.raw().exec("UPDATE app_meta SET catalogue = '{'");
+    await launch(fixtureContent({ contentVersion: '1.2', points: [fixturePoint('p0')] }));
+    expect(await titleOf('p0')).toBe('知识点 p0');
+    expect(await allRows(await device.launch().open())).toEqual(SOME_ROWS);
   });
 
   it('that does not fit on the disk leaves the previous version and every row, until the next launch', async () => {

@@ -52,11 +52,15 @@ function showChange(change: Change): void {
 }
 
 /** Gives the repository that now holds the content. */
-export function importThrough(bundle: ContentBundle): Promise<Repository> {
-  return inTurn(async () => {
-    showChange(await repository.importContent(bundle));
-    return repository;
-  });
+export async function importThrough(bundle: ContentBundle): Promise<Repository> {
+  const target = repository;
+  await target.importContent(bundle, (transact) =>
+    inTurn(async () => {
+      if (target !== repository) throw new Error('the database was given up during the import');
+      showChange(await transact());
+    }),
+  );
+  return target;
 }
 
 /** Writes, and only then shows the change. For use inside `inTurn`. */

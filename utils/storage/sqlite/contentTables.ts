@@ -1,27 +1,33 @@
 import type { ContentBundle } from '../../../Types';
+import { mapInSlices } from '../../mapInSlices';
 import { catalogueOf, itemsByType } from '../bundleReader';
 import type { ContentTables } from '../contentReader';
 import { batches, type Connection, placeholders, putRows, type SqlValue } from './connection';
 
-/** For use inside the import's transaction. */
-export async function replaceContent(db: Connection, bundle: ContentBundle): Promise<void> {
+/** Gives the statements that replace the content, to run inside the import's transaction. */
+export async function prepareContentTables(
+  db: Connection,
+  bundle: ContentBundle,
+): Promise<() => Promise<void>> {
   const { inline, outlines } = bundle.typesetting;
-  await db.exec(
-    'DELETE FROM app_meta; DELETE FROM content_item; DELETE FROM inline_maths; DELETE FROM outline',
+  const typed = Object.entries(itemsByType(bundle)).flatMap(([type, items]) =>
+    items.map((item) => ({ type, item })),
   );
-  for (const [type, items] of Object.entries(itemsByType(bundle))) {
-    const rows = items.map((item, position) => {
-      return [type, item.id, 'category' in item ? item.category : null, position, JSON.stringify(item)];
-    });
-    await putRows(db, 'content_item (type, id, category, position, body)', rows);
-  }
-  const maths = Object.entries(inline).map(([latex, pieces]) => [latex, JSON.stringify(pieces)]);
-  await putRows(db, 'inline_maths (latex, pieces)', maths);
+  const items = await mapInSlices(typed, ({ type, item }, position) => {
+    return [type, item.id, 'category' in item ? item.category : null, position, JSON.stringify(item)];
+  });
+  const maths = await mapInSlices(Object.keys(inline), (latex) => [latex, JSON.stringify(inline[latex])]);
   const paths = Object.entries(outlines).map(([glyph, path]) => [Number(glyph), path]);
-  await putRows(db, 'outline (glyph, path)', paths);
-  await putRows(db, 'app_meta (contentVersion, lastImportAt, catalogue)', [
-    [bundle.contentVersion, new Date().toISOString(), JSON.stringify(catalogueOf(bundle))],
-  ]);
+  const meta = [bundle.contentVersion, new Date().toISOString(), JSON.stringify(catalogueOf(bundle))];
+  return async () => {
+    await db.exec(
+      'DELETE FROM app_meta; DELETE FROM content_item; DELETE FROM inline_maths; DELETE FROM outline',
+    );
+    await putRows(db, 'content_item (type, id, category, position, body)', items);
+    await putRows(db, 'inline_maths (latex, pieces)', maths);
+    await putRows(db, 'outline (glyph, path)', paths);
+    await putRows(db, 'app_meta (contentVersion, lastImportAt, catalogue)', [meta]);
+  };
 }
 
 export function contentTables(db: Connection): ContentTables {

@@ -1,5 +1,6 @@
 import type { ContentBundle } from '../../../Types';
-import { type SearchDocument, searchDocuments, type SearchHit } from '../../search/documents';
+import { mapInSlices } from '../../mapInSlices';
+import { documentMakers, type SearchDocument, type SearchHit } from '../../search/documents';
 import type { Query } from '../../search/query';
 import { type Condition, MAX_HITS_PER_TYPE, rankConditions } from '../../search/ranks';
 import { scan } from '../../search/scan';
@@ -22,24 +23,26 @@ async function hasFts5(db: Connection): Promise<boolean> {
   return used === 1;
 }
 
-/** For use inside the import's transaction. */
-export async function replaceSearchTables(db: Connection, bundle: ContentBundle): Promise<void> {
-  const documents = searchDocuments(bundle);
-  await db.exec('DELETE FROM search_document');
-  await putRows(
-    db,
-    'search_document (position, type, id, title, names, lead, text, prose)',
-    documents.map(({ type, id, title, names, lead, text, prose }, position) => {
-      return [position, type, id, title, names, lead, text, prose];
-    }),
-  );
-  if (!(await hasFts5(db))) return;
-  await db.exec(`
-    CREATE VIRTUAL TABLE IF NOT EXISTS search_index USING fts5 (tokens, content = '', detail = none);
-    INSERT INTO search_index (search_index) VALUES ('delete-all');
-  `);
-  const rows = documents.map(({ text }, position) => [position, tokensOf(text)]);
-  await putRows(db, 'search_index (rowid, tokens)', rows);
+/** Gives the statements that replace the index, to run inside the import's transaction. */
+export async function prepareSearchTables(
+  db: Connection,
+  bundle: ContentBundle,
+): Promise<() => Promise<void>> {
+  const documents = await mapInSlices(documentMakers(bundle), (make) => make());
+  const rows = documents.map(({ type, id, title, names, lead, text, prose }, position) => {
+    return [position, type, id, title, names, lead, text, prose];
+  });
+  const tokens = await mapInSlices(documents, ({ text }, position) => [position, tokensOf(text)]);
+  return async () => {
+    await db.exec('DELETE FROM search_document');
+    await putRows(db, 'search_document (position, type, id, title, names, lead, text, prose)', rows);
+    if (!(await hasFts5(db))) return;
+    await db.exec(`
+      CREATE VIRTUAL TABLE IF NOT EXISTS search_index USING fts5 (tokens, content = '', detail = none);
+      INSERT INTO search_index (search_index) VALUES ('delete-all');
+    `);
+    await putRows(db, 'search_index (rowid, tokens)', tokens);
+  };
 }
 
 function searchIndex(db: Connection, query: Query): Promise<SearchHit[]> {

@@ -67,10 +67,10 @@ test.each([
 
 test('A read that is asked for during an import sees the whole of the new content', async () => {
   const { repository } = await faultyDatabase();
-  const [, loaded] = await Promise.all([
-    repository.importContent(UPDATE),
-    repository.readItem('point', 'p9'),
-  ]);
+  let loaded;
+  await repository.importContent(UPDATE, async (transact) => {
+    [, loaded] = await Promise.all([transact(), repository.readItem('point', 'p9')]);
+  });
   expect(loaded.item.title).toBe('新内容');
   expect(Object.keys(loaded.typesetting.outlines)).toEqual(['0']);
 });

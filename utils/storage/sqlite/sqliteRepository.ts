@@ -1,13 +1,12 @@
-import type { ContentBundle } from '../../../Types';
 import { createQueue } from '../../queue';
 import { contentReader } from '../contentReader';
-import { followContent } from '../followContent';
 import type { Repository } from '../repository';
-import type { Change, UserRows } from '../userRows';
+import type { UserRows } from '../userRows';
 import { type Connection, inTransaction } from './connection';
-import { contentTables, replaceContent } from './contentTables';
+import { contentTables } from './contentTables';
+import { prepareImport } from './importContent';
 import { MIGRATIONS, pendingMigration } from './schema';
-import { createSearch, replaceSearchTables } from './searchTables';
+import { createSearch } from './searchTables';
 import { changeUserTables, readUserTable } from './userTables';
 
 /** A commit reaches the disk before it is acknowledged; iOS needs `fullfsync` for that. */
@@ -18,20 +17,6 @@ const SETTINGS = `
   PRAGMA journal_size_limit = 1000000;
   PRAGMA temp_store = MEMORY;
 `;
-
-async function importContent(db: Connection, bundle: ContentBundle): Promise<Change> {
-  await replaceContent(db, bundle);
-  await replaceSearchTables(db, bundle);
-  const rows = {
-    favourites: await readUserTable(db, 'favourites'),
-    reads: await readUserTable(db, 'reads'),
-    mastery: await readUserTable(db, 'mastery'),
-    graphStates: await readUserTable(db, 'graphStates'),
-  };
-  const moves = followContent(rows, bundle);
-  await changeUserTables(db, moves);
-  return moves;
-}
 
 interface Options {
   /** What a new file holds from its first commit on. */
@@ -56,11 +41,15 @@ export async function openSqliteRepository(db: Connection, options: Options = {}
   return {
     readRows: (table) => queue(() => readUserTable(db, table)),
     write: (change) => queue(() => inTransaction(db, () => changeUserTables(db, change))),
-    importContent: (bundle) =>
-      queue(() => {
-        search = createSearch(db);
-        return inTransaction(db, () => importContent(db, bundle));
-      }),
+    async importContent(bundle, takeTurn = (transact) => transact()) {
+      const transact = await prepareImport(db, bundle);
+      await takeTurn(() =>
+        queue(() => {
+          search = createSearch(db);
+          return transact();
+        }),
+      );
+    },
     readCatalogue: () => queue(() => content.readCatalogue()),
     readItem: (type, id) => queue(() => content.readItem(type, id)),
     search: (query) => queue(() => search(query)),
