@@ -16,11 +16,13 @@ const KILLS = process.env.STRESS ? 200 : 30;
 const KILLS_PER_DEVICE = 10;
 const CHILD = join(__dirname, '../../.cache/crashChild.js');
 
-/** Kills the child `delay` ms after its `lines`th line, and gives the first step that it did not acknowledge. */
-async function runAndKill(folder, firstStep, { lines, delay }) {
-  const child = spawn(process.execPath, [CHILD, folder, `${firstStep}`], {
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
+/**
+ * Kills the child `delay` ms after its `lines`th line, which may be inside a statement, unless it has died
+ * between two statements by then. Gives the first step that it did not acknowledge.
+ */
+async function runAndKill(folder, firstStep, { lines, delay, statements }) {
+  const args = [CHILD, folder, `${firstStep}`, `${statements}`];
+  const child = spawn(process.execPath, args, { stdio: ['ignore', 'pipe', 'inherit'] });
   const closed = once(child, 'close');
   let output = '';
   const printed = () => output.split('\n').length - 1;
@@ -54,7 +56,11 @@ test(`A process killed at ${KILLS} random moments leaves each acknowledged step,
     platform: 'node',
     packages: 'external',
   });
-  const moment = fc.record({ lines: fc.integer({ min: 1, max: 40 }), delay: fc.nat(8) });
+  const moment = fc.record({
+    lines: fc.integer({ min: 1, max: 40 }),
+    delay: fc.nat(8),
+    statements: fc.nat(200),
+  });
   const moments = fc.sample(moment, { numRuns: KILLS, unbiased: true });
   const interrupted = { write: 0, import: 0, reset: 0 };
 
@@ -64,7 +70,7 @@ test(`A process killed at ${KILLS} random moments leaves each acknowledged step,
     let step = 0;
     try {
       // A device's first kill comes while its database is being made.
-      for (const [index, { lines, delay }] of moments.splice(0, KILLS_PER_DEVICE).entries()) {
+      for (const [index, moment] of moments.splice(0, KILLS_PER_DEVICE).entries()) {
         const unacknowledged = await runAndKill(device.folder, step, {
           lines: index === 0 ? 1 : lines,
           delay,

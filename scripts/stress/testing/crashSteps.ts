@@ -3,7 +3,7 @@ import { USER_TABLES } from '../../../utils/storage/userRows';
 import { fixtureContent, fixturePoint } from '../../../utils/testing/fixtureContent';
 
 const POINTS = 60;
-const CYCLE = 20;
+const CYCLE = 8;
 const pointId = (version, n) => `v${version}-${n % POINTS}`;
 
 /** Each version renames every point, so an import that was half done could not pass for a whole one. */
@@ -22,7 +22,7 @@ function contentOf(version) {
 
 export function kindOfStep(step) {
   if (step % CYCLE === 0) return 'import';
-  return step % 7 === 0 && step % CYCLE > 10 ? 'reset' : 'write';
+  return step % (2 * CYCLE) === 5 ? 'reset' : 'write';
 }
 
 /** An endless, fixed run of work. Every step leaves a state unlike the one before it. */
