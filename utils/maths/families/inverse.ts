@@ -1,0 +1,59 @@
+'worklet';
+
+import { fraction, maths, MINUS, toned } from '../notation';
+import { ratioQuantity } from '../numberText';
+import { type Params, paramText, usesDecimals } from '../params';
+import { absolute, endsWithinTwoPlaces, ratio, signOf, ZERO } from '../ratio';
+import { exactColumn } from './algebraic';
+import type { Algebraic, Family } from './types';
+
+function inverseForm({ k }: Params): Algebraic {
+  return { a: ZERO, b: ZERO, c: ZERO, overX: k };
+}
+
+/** The distances from the y-axis at which a branch with y = size/distance lies between two heights. */
+function reach(size: number, low: number, high: number): number[] {
+  return high <= 0 ? [] : [size / high, low > 0 ? size / low : Infinity];
+}
+
+export const inverse: Family = {
+  template: fraction('k', 'x'),
+  algebraic: inverseForm,
+  shape: ({ k }) => ({
+    at: (x) => k / x,
+    branches: (_xMin, _xMax, low, high) => {
+      const above = reach(Math.abs(k), low, high);
+      const below = reach(Math.abs(k), -high, -low);
+      const left = (k > 0 ? below : above).map((distance) => -distance).reverse();
+      return left.concat(k > 0 ? above : below);
+    },
+  }),
+  expression: ({ k }) => {
+    const size = absolute(k);
+    // A fraction is never stacked on a fraction: 1/3 gives 1/(3x).
+    const body = endsWithinTwoPlaces(k)
+      ? fraction(toned(paramText(size), 1), 'x')
+      : fraction(toned(`${size.n}`, 1), `${toned(`${size.d}`, 1)}x`);
+    return toned(signOf(k) < 0 ? MINUS : '', 1) + body;
+  },
+  marks: () => {
+    const at = ratioQuantity(ZERO, false);
+    return {
+      xIntercepts: [],
+      guides: [
+        { axis: 'x', at },
+        { axis: 'y', at },
+      ],
+    };
+  },
+  table: (params) =>
+    [-6, -4, -3, -2, -1, 0, 1, 2, 3, 4, 6].map((x) =>
+      exactColumn(inverseForm(params), ratio(x), usesDecimals(params)),
+    ),
+  features: ({ k }, words) => [
+    { heading: words.headings.quadrants, lines: [words.quadrants(signOf(k) > 0 ? [1, 3] : [2, 4])] },
+    { heading: words.headings.trend, lines: [words.trendInEachQuadrant(signOf(k) < 0)] },
+    { heading: words.headings.asymptotes, lines: [maths('x = 0') + words.comma + maths('y = 0')] },
+    { heading: words.headings.area, lines: [words.rectangleArea(maths(`|k| = ${paramText(absolute(k))}`))] },
+  ],
+};

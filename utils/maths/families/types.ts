@@ -1,0 +1,84 @@
+import type { Notation, Sentence } from '../notation';
+import type { Quantity } from '../numberText';
+import type { Numbers, Params } from '../params';
+import type { ExactPoint } from '../points';
+import type { Ratio } from '../ratio';
+import type { Polynomial } from '../surd';
+import type { FeatureWords } from './featureWords';
+
+/** The values first + n·spacing for every whole n. */
+export interface Lattice {
+  first: number;
+  spacing: number;
+}
+
+/** A curve in floating point, for drawing. */
+export interface Shape {
+  at: (x: number) => number;
+  /** For a curve with poles: the ends in x of each branch's part between two heights, in pairs, left to right. */
+  branches?: (xMin: number, xMax: number, low: number, high: number) => number[];
+  vertexX?: number;
+  /** Crests and troughs. */
+  turns?: Lattice;
+  /** Asymptotes that repeat. */
+  poles?: Lattice;
+}
+
+export interface Guide {
+  axis: 'x' | 'y';
+  at: Quantity;
+  /** One of `Shape.poles`, which are all drawn already: it only needs its label. */
+  repeats?: boolean;
+}
+
+/** The key features, derived once for the canvas, the Features tab and the screen reader. */
+export interface Marks {
+  vertex?: ExactPoint;
+  xIntercepts: ExactPoint[];
+  yIntercept?: ExactPoint;
+  guides: Guide[];
+  /** One period, to be bracketed from `from` at height `y`. */
+  period?: { from: number; y: number; length: Quantity };
+}
+
+/** y = ax² + bx + c + overX/x */
+export interface Algebraic extends Polynomial {
+  overX: Ratio;
+}
+
+export interface Feature {
+  heading: string;
+  lines: Sentence[];
+}
+
+export interface TableColumn {
+  x: Quantity;
+  /** Null at a pole. */
+  y: Quantity | null;
+}
+
+/** A point that can be dragged on the canvas. */
+export interface Handle {
+  at: (values: Numbers) => { x: number; y: number };
+  /** The parameters that bring it to a place. `snap` gives the value that a parameter will really take. */
+  moveTo: (x: number, y: number, values: Numbers, snap: (key: string, value: number) => number) => Numbers;
+}
+
+export interface Family {
+  /** The right-hand side in letters. */
+  template: Notation;
+  /** Measured in radians: ticks in multiples of π, and a limit on how flat zooming out makes it. */
+  angular?: boolean;
+  shape: (values: Numbers) => Shape;
+  /** The right-hand side, with each coefficient in its slider's tone. */
+  expression: (params: Params) => Notation;
+  /** Null when the curve is not of that form. */
+  algebraic: (params: Params) => Algebraic | null;
+  marks: (params: Params) => Marks;
+  /** The table of values. A periodic family gives the period that holds `nearX`, or else its first. */
+  table: (params: Params, nearX?: number) => TableColumn[];
+  features: (params: Params, words: FeatureWords) => Feature[];
+  /** The one fact that stays on the canvas, if there is one. */
+  caption?: (params: Params, words: FeatureWords) => Sentence | null;
+  handle?: Handle;
+}
