@@ -7,6 +7,7 @@ import ChapterPage from '../pages/ChapterPage';
 import FormulaPage from '../pages/FormulaPage';
 import FormulasPage from '../pages/formulasPage/FormulasPage';
 import GradesPage from '../pages/GradesPage';
+import GraphsPage from '../pages/GraphsPage';
 import HomePage from '../pages/homePage/HomePage';
 import MistakeCategoriesPage from '../pages/MistakeCategoriesPage';
 import MistakeCategoryPage from '../pages/MistakeCategoryPage';
@@ -62,6 +63,7 @@ export default function Routes(): ReactElement {
         )}
       >
         <Stack.Screen name="Home" component={HomePage} />
+        <Stack.Screen name="Graphs" component={GraphsPage} />
         <Stack.Screen name="Grades" component={GradesPage} />
         <Stack.Screen name="Term" component={TermPage} />
         <Stack.Screen name="Chapter" component={ChapterPage} />

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import Card from '../components/Card';
+import GraphThumbnail from '../components/GraphThumbnail';
+import Icon from '../components/Icon';
+import PageFrame from '../components/PageFrame';
+import PageScroll from '../components/PageScroll';
+import SentenceView from '../components/SentenceView';
+import TagBadge from '../components/TagBadge';
+import { contentSummary } from '../utils/bundledContent';
+import { familyOf } from '../utils/maths/families';
+import { maths } from '../utils/maths/notation';
+import type { PageProps } from '../utils/navigation';
+import { graphStrings } from '../utils/strings/graph';
+import { colours, space, typography } from '../utils/theme';
+
+const THUMBNAIL_VIEW = { xMin: -4.5, xMax: 4.5, yMin: -4.5, yMax: 4.5 };
+
+export default function GraphsPage({ navigation }: PageProps<'Graphs'>): ReactElement {
+  return (
+    <PageFrame title={graphStrings.title}>
+      <PageScroll>
+        {contentSummary.presets.map((preset) => (
+          <Card
+            key={preset.id}
+            style={styles.card}
+            onPress={() => navigation.navigate('Graph', { presetId: preset.id })}
+          >
+            <GraphThumbnail
+              curve={{ presetId: preset.id, paramValues: {} }}
+              viewport={THUMBNAIL_VIEW}
+              size={68}
+            />
+            <View style={styles.words}>
+              <View style={styles.name}>
+                <Text style={typography.heading}>{graphStrings.families[preset.family]}</Text>
+                {preset.tag && <TagBadge tag={preset.tag} />}
+              </View>
+              <SentenceView sentence={maths(`y = ${familyOf(preset).template}`)} size={16} />
+            </View>
+            <Icon name="chevron-right" size={20} colour={colours.muted} />
+          </Card>
+        ))}
+      </PageScroll>
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.m, padding: space.s },
+  words: { flex: 1, gap: 2 },
+  name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+});

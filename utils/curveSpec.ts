@@ -1,0 +1,30 @@
+import type { CurveSpec, FunctionPreset } from '../Types';
+import { contentSummary } from './bundledContent';
+import { type Curve, defaultCurve, type Params } from './maths/params';
+import { readValue, storedText } from './maths/typedValue';
+
+export function presetById(id: string): FunctionPreset | undefined {
+  return contentSummary.presets.find((preset) => preset.id === id);
+}
+
+/** Null unless the family exists and every value is one that could be typed. A missing value is the default. */
+export function curveOf(spec: CurveSpec): Curve | null {
+  const preset = presetById(spec.presetId);
+  if (!preset) return null;
+  const { params } = defaultCurve(preset);
+  for (const param of preset.params) {
+    if (spec.paramValues[param.key] === undefined) continue;
+    const entry = readValue(param, String(spec.paramValues[param.key]));
+    if ('fault' in entry) return null;
+    params[param.key] = entry.value;
+  }
+  return { preset, params };
+}
+
+export function paramValuesOf(params: Params): CurveSpec['paramValues'] {
+  return Object.fromEntries(Object.entries(params).map(([key, value]) => [key, storedText(value)]));
+}
+
+export function specOf({ preset, params }: Curve): CurveSpec {
+  return { presetId: preset.id, paramValues: paramValuesOf(params) };
+}
