@@ -56,12 +56,12 @@ test(`A process killed at ${KILLS} random moments leaves each acknowledged step,
     platform: 'node',
     packages: 'external',
   });
-  const moment = fc.record({
+  const anyMoment = fc.record({
     lines: fc.integer({ min: 1, max: 40 }),
     delay: fc.nat(8),
     statements: fc.nat(200),
   });
-  const moments = fc.sample(moment, { numRuns: KILLS, unbiased: true });
+  const moments = fc.sample(anyMoment, { numRuns: KILLS, unbiased: true });
   const interrupted = { write: 0, import: 0, reset: 0 };
 
   while (moments.length > 0) {
@@ -71,10 +71,11 @@ test(`A process killed at ${KILLS} random moments leaves each acknowledged step,
     try {
       // A device's first kill comes while its database is being made.
       for (const [index, moment] of moments.splice(0, KILLS_PER_DEVICE).entries()) {
-        const unacknowledged = await runAndKill(device.folder, step, {
-          lines: index === 0 ? 1 : lines,
-          delay,
-        });
+        const unacknowledged = await runAndKill(
+          device.folder,
+          step,
+          index === 0 ? { ...moment, lines: 1 } : moment,
+        );
         interrupted[kindOfStep(unacknowledged)]++;
         while (step < unacknowledged) await doStep(twin, step++);
 
