@@ -17,10 +17,10 @@ interface Props {
   gap?: number;
 }
 
-/** In ems: the least room above and below the baseline, and the room for italic letters to overhang. */
+/** In ems: the least room above and below the baseline, and the room around the ink. */
 const ASCENT = 0.95;
 const DESCENT = 0.3;
-const OVERHANG = 0.12;
+const MARGIN = 0.12;
 
 /**
  * The view ends at the baseline and the rest hangs into its margin: both Yoga and CSS take the foot of a view
@@ -28,9 +28,9 @@ const OVERHANG = 0.12;
  */
 function MathsPiece({ typeset, outlines, size, colour, latex, gap = 0 }: Props): ReactElement {
   const [width, ascent, descent] = typeset.box.map((length) => (length * size) / 1000);
-  const above = Math.ceil(Math.max(ascent + 1, ASCENT * size));
+  const above = Math.ceil(Math.max(ascent + MARGIN * size, ASCENT * size));
   const below = Math.ceil(Math.max(descent + 1, DESCENT * size));
-  const beside = Math.ceil(OVERHANG * size);
+  const beside = Math.ceil(MARGIN * size);
   const frame = [-beside, -above, Math.ceil(width) + 2 * beside, above + below];
   const spoken = latex
     ? ({ accessible: true, role: 'img', 'aria-label': plainMaths(latex) } as const)

@@ -19,7 +19,7 @@ const WORD = /\s*(?:[a-zA-Z\d.]+|\S)/gu;
 const CLOSING = /^[，。、；：？！）》”’】…—,.;:?!)\]%°℃]/;
 const OPENING = /[（《“‘【([]$/;
 /** These have room enough in their own square. */
-const ROOMY = /[，。、；：？！（）《》【】]/;
+const ROOMY = /[，。、；：？！（）《》【】“‘(]/;
 
 /** Chinese characters are square in every font. Latin ones are taken at their widest. */
 function widthOf(text: string): number {

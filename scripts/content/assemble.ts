@@ -1,4 +1,4 @@
-import type { Chapter, ContentBundle, Formula, KnowledgePoint, MistakeItem, Typesetting } from '../../Types';
+import type { Chapter, ContentBundle, Formula, KnowledgePoint, MistakeItem, Typeset, Typesetting } from '../../Types';
 import { mathsIn } from '../../utils/richText';
 import type { Press } from './press';
 import type { Place } from './problems';
@@ -88,16 +88,16 @@ function inlineMathsOf(sources: Sources, press: Press): Typesetting['inline'] {
     place,
     prose: { expressionTemplate: `$${place.expressionTemplate}$` },
   }));
-  const inline: Typesetting['inline'] = {};
+  const inline = new Map<string, Typeset[]>();
   for (const { place, prose } of [...allProse(sources), ...templates]) {
     for (const [field, text] of Object.entries(prose)) {
       for (const latex of mathsIn(text)) {
-        const pieces = inline[latex] ?? press.inline(place, field, latex);
-        if (pieces) inline[latex] = pieces;
+        const pieces = inline.get(latex) ?? press.inline(place, field, latex);
+        if (pieces) inline.set(latex, pieces);
       }
     }
   }
-  return inline;
+  return Object.fromEntries(inline);
 }
 
 /** Whatever the sources' problems, the bundle's ids are unique and its items' links resolve. */

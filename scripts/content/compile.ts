@@ -9,7 +9,7 @@ import { missingFigures, proseProblems } from './prose';
 import { readSources, type Sources } from './readSources';
 import { idProblems, versionProblems } from './release';
 
-export const MAX_BUNDLE_BYTES = 5_000_000;
+const MAX_BUNDLE_BYTES = 5_000_000;
 
 export interface Compiled {
   sources: Sources;

@@ -1,4 +1,5 @@
 import type { Figure, Outlines, Typeset } from '../../Types';
+import { unreadableCommands } from '../../utils/plainMaths';
 import { type Cache, cached } from './cache';
 import { drawFigure } from './figures';
 import { type Place, type Problem, problemAt } from './problems';
@@ -30,20 +31,23 @@ export function createPress(cache: Cache): Press {
     }
   }
 
+  function print(place: Place, what: string, latex: string, work: () => Typeset[]): Typeset[] | undefined {
+    const pieces = attempt(place, what, work);
+    if (!pieces) return undefined;
+    printed.push(...pieces);
+    for (const command of unreadableCommands(latex)) {
+      problems.push(problemAt(place, `${what}: search cannot read ${command}: add it to utils/latexSigns.ts`));
+    }
+    return pieces;
+  }
+
   return {
     problems,
-    formula(place, latex) {
-      const typeset = attempt(place, 'latex', () => whole(latex));
-      if (typeset) printed.push(typeset);
-      return typeset;
-    },
-    inline(place, field, latex) {
-      const pieces = attempt(place, `${field}: $${latex}$`, () =>
+    formula: (place, latex) => print(place, 'latex', latex, () => [whole(latex)])?.[0],
+    inline: (place, field, latex) =>
+      print(place, `${field}: $${latex}$`, latex, () =>
         cached(cache, ['pieces', latex], () => typesetPieces(latex, cache.outlines)),
-      );
-      printed.push(...(pieces ?? []));
-      return pieces;
-    },
+      ),
     figure(place, field, source) {
       if (!source) return undefined;
       const figure = attempt(place, field, () => cached(cache, ['figure', source], () => drawFigure(source, whole)));

@@ -44,6 +44,7 @@ function convert(latex: string): LiteElement {
 /** MathJax's `<svg>` for some LaTeX, with every character as an outline. Throws if it cannot be typeset. */
 export function drawLatex(latex: string): LiteElement {
   if (/%/.test(latex.replace(/\\./g, ''))) throw new Error('write \\% for per cent: % hides the rest');
+  if (latex.includes('$')) throw new Error('this is LaTeX already, and takes no $');
   const svg = convert(latex);
   const unknown = adaptor.tags(svg, 'text');
   if (unknown.length === 0) return svg;
