@@ -41,10 +41,12 @@ function paint(commands: Command[], names: Bindings, scale: Point): Sheet {
       throw new Error(`cannot draw '${command.text}': ${messageOf(error)}`);
     }
   }
+  // Below a number line are its numbers.
+  const usualSide = commands.some(({ name }) => name === 'numberline') ? 270 : 90;
   for (const [name, point] of Object.entries(names)) {
     if (name.startsWith('_') || !isPoint(point)) continue;
     if (!point.every(Number.isFinite)) throw new Error(`the point ${name} does not exist`);
-    sheet.labels.push({ latex: latexOfName(name), spots: around(sheet.place(point)), rank: 3 });
+    sheet.labels.push({ latex: latexOfName(name), spots: around(sheet.place(point), 0, usualSide), rank: 3 });
   }
   return sheet;
 }

@@ -16,10 +16,15 @@ export interface PlacedLabel extends Box {
   size: number;
 }
 
-/** Spots all round a point, of which those straight above, below or beside it look tidiest. */
-export const around = (from: Point, cost: number = 0): Spot[] =>
+/** Spots all round a point. Square-on ones look tidiest, and `usual` keeps the names along a line to one side. */
+export const around = (from: Point, cost: number = 0, usual: number = 90): Spot[] =>
   range(0, 23).flatMap((i) =>
-    [4.5, 8, 12].map((gap) => ({ from, heading: i * 15, gap, cost: cost + (gap - 4.5) * 1.2 + (i % 6 ? 0.4 : 0) })),
+    [0, 3.5, 7, 11, 15].map((further) => ({
+      from,
+      heading: i * 15,
+      gap: 4.5 + further,
+      cost: cost + further * 1.2 + (i % 6 ? 0.4 : 0) + 0.4 * (1 - cos(i * 15 - usual)),
+    })),
   );
 
 function distanceToBox([x, y]: Point, { centre, half }: Box): number {
