@@ -43,6 +43,6 @@ test.each(['$-4$ 或 $5$', '$y=1-6=-4$'])('the answer %s fails, though its last 
   expect(checkMistake(mistake)[0]).toMatch(/fails its check/);
 });
 
-test.each([{}, { value: 1, satisfies: 'x > 1' }, { solves: 'x > 1' }])('the check %j is malformed', (check) => {
+test.each([{}, { value: [3, 5] }, { value: 'x', satisfies: 'x > 1' }, { solves: 'x > 1' }])('the check %j is malformed', (check) => {
   expect(mistakeCheckSchema.safeParse(check).success).toBe(false);
 });

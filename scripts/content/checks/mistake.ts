@@ -23,6 +23,10 @@ export const mistakeCheckSchema = z
     'needs exactly one of "value", "solves" and "satisfies"',
   )
   .refine((check) => (check.solves === undefined) === (check.for === undefined), '"solves" and "for" go together')
+  .refine(
+    ({ value }) => value === undefined || [value].flat(2).some((part) => typeof part === 'string'),
+    '"value" must be computed from the problem, not repeat the answer',
+  )
   .refine((check) => check.within === undefined || check.value !== undefined, '"within" goes with "value"');
 
 type MistakeCheck = z.infer<typeof mistakeCheckSchema>;
