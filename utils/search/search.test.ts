@@ -1,0 +1,127 @@
+import { fixtureContent, fixtureFormula, fixtureMistake, fixturePoint } from '../testing/fixtureContent';
+import { searchDocuments } from './documents';
+import { excerptOf } from './excerpt';
+import { normalise } from './normalise';
+import { isTooLong, parseQuery } from './query';
+import { scan } from './scan';
+
+const hitsIn = (content, typed) =>
+  scan(
+    searchDocuments(fixtureContent({ points: [], formulas: [], mistakes: [], ...content })),
+    parseQuery(typed),
+  );
+const finds = (typed, definition) =>
+  hitsIn({ points: [fixturePoint('p', { definition })] }, typed).length === 1;
+
+test.each([
+  ['ＳＩＮ３０°', 'sin30°'],
+  ['10²', '10^2'],
+  ['a⁻¹²', 'a^-12'],
+  ['Δ△δ', 'δδδ'],
+  ['x₁−x₂⩽3＊2', 'x1-x2≤3×2'],
+  [' x 轴　 Vertex   form 2 1/3 ', 'x轴vertex form2 1/3'],
+  ['二\u200b次', '二次'],
+])('%s is normalised to %s', (text, normalised) => expect(normalise(text)).toBe(normalised));
+
+test.each([
+  ['次', '一元二次方程'],
+  ['方程　二次', '一元二次方程'],
+  ['b²-4ac', '$b^2-4ac$'],
+  ['b^2 - 4ac', '$b^{2}-4ac$'],
+  ['y=k/x', '$y=\\frac{k}{x}$'],
+  ['\\frac{k}{x}', '$y=\\dfrac kx$'],
+  ['sin30度', '$\\sin 30^\\circ$'],
+  ['sqrt', '$\\sqrt3$'],
+  ['sqrt(3)', '$\\sqrt{3}$'],
+  ['根号3', '$\\sqrt{3}$'],
+  ['2pi', '$2\\pi r$'],
+  ['△>=0', '$\\Delta\\ge0$'],
+  ['a!=0', '$a\\ne0$'],
+  ['AB//CD', '$AB\\parallel CD$'],
+  ['x_1', '$x_1$'],
+  ['x轴', '$x$ 轴'],
+  ['50%', '$50\\%$'],
+  ['quadratic functions', '这一点在该章里'],
+])('%s finds %s', (typed, definition) => expect(finds(typed, definition)).toBe(true));
+
+test.each([
+  ['dfrac', '$\\dfrac12$'],
+  ['left', '$\\left(1\\right)$'],
+  ['cases', '$\\begin{cases}1\\end{cases}$'],
+  ['102', '$10^2$'],
+  ['方程 圆', '方程'],
+  ['方程 OR 圆', '方程'],
+  ['方%程', '方的程'],
+  ['方_程', '方的程'],
+  ['方*', '方程'],
+  ['甲乙', '甲\n乙'],
+  ['\\', '$\\pi$'],
+  [' ', '方程'],
+])('%s does not find %s', (typed, definition) => expect(finds(typed, definition)).toBe(false));
+
+test('Hits go from the exact title down to scattered words, and otherwise keep the textbook’s order', () => {
+  const points = [
+    fixturePoint('scattered', { definition: '先甲后乙' }),
+    fixturePoint('example', { example: '甲乙' }),
+    fixturePoint('definition', { definition: '甲乙' }),
+    fixturePoint('later-definition', { definition: '甲乙' }),
+    fixturePoint('in-alias', { aliases: ['甲乙丙'] }),
+    fixturePoint('alias', { aliases: ['甲乙'] }),
+    fixturePoint('in-title', { title: '甲乙丙' }),
+    fixturePoint('title', { title: '甲乙' }),
+  ];
+  expect(
+    hitsIn({ points }, '甲 乙')
+      .map(({ id }) => id)
+      .join(' '),
+  ).toBe('title in-title alias in-alias definition later-definition example scattered');
+});
+
+test('Each type has its own limit of 50, and a late title hit is among them', () => {
+  const many = (make, fields) => Array.from({ length: 60 }, (_, i) => make(`i${i}`, fields));
+  const points = [...many(fixturePoint, { definition: '甲' }), fixturePoint('last', { title: '甲' })];
+  const hits = hitsIn({ points, formulas: many(fixtureFormula, { conditions: '甲' }) }, '甲');
+  expect(hits.map(({ type }) => type)).toEqual([...Array(50).fill('point'), ...Array(50).fill('formula')]);
+  expect(hits[0].id).toBe('last');
+});
+
+test('The limit of 100 counts characters, and not the spaces around them', () => {
+  expect([` ${'😀'.repeat(100)} `, '甲'.repeat(101)].map(isTooLong)).toEqual([false, true]);
+  expect(finds('甲'.repeat(101), '甲'.repeat(200))).toBe(false);
+});
+
+describe('An excerpt', () => {
+  const excerpt = (content, typed) =>
+    Object.values(excerptOf(hitsIn(content, typed)[0].prose, parseQuery(typed))).map((stretches) =>
+      stretches.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join(''),
+    );
+  const ofPoint = (fields, typed) =>
+    excerpt({ points: [fixturePoint('p', { title: '题目', ...fields })] }, typed);
+
+  test('marks the match in the content’s own spelling', () => {
+    expect(ofPoint({ definition: '… 取 $10^{12}$ 和 $b^2-4ac$' }, 'Ｂ^2-4')[1]).toBe('… 取 10¹² 和 [b²−4]ac');
+    expect(ofPoint({ definition: '在 $x$ 轴上，$x=\\pi$' }, 'x轴 pi')[1]).toBe('在 [x 轴]上，x=[π]');
+  });
+
+  test('marks a spaced formula as a whole', () => {
+    expect(ofPoint({ definition: '$y=x$ 中的 $x$' }, 'y = x')[1]).toBe('[y=x] 中的 x');
+  });
+
+  test('shows the definition when the title matches, and else the line that does', () => {
+    expect(ofPoint({ definition: '定义', example: '题目' }, '题')).toEqual(['[题]目', '定义']);
+    expect(ofPoint({ aliases: ['韦达定理'], englishTitle: 'Vieta' }, '韦达')).toEqual([
+      '题目',
+      '[韦达]定理，Vieta',
+    ]);
+  });
+
+  test('starts shortly before a late match', () => {
+    const [, snippet] = ofPoint({ definition: `${'很'.repeat(80)}靶子` }, '靶子');
+    expect(snippet).toMatch(/^…很{5,15}\[靶子\]$/);
+  });
+
+  test('says so when it quotes wrong working', () => {
+    const mistakes = [fixtureMistake('m', { wrongWork: `第一步\n${'很'.repeat(40)}得 $-3^2=9$` })];
+    expect(excerpt({ mistakes }, '-3²=9')[1]).toMatch(/^错解：…很+得 \[−3²=9\]$/);
+  });
+});
