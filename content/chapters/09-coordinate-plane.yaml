@@ -105,7 +105,7 @@ points:
       - 水平线段的长等于右端点的横坐标减去左端点的横坐标。
       - 竖直线段的长等于上端点的纵坐标减去下端点的纵坐标。
       - 不知道哪个点在右（上）时，坐标的差要加绝对值。
-      - 已知一个端点和线段的长，另一个端点有两个可能的位置。
+      - 已知水平（或竖直）线段的长和一个端点，另一个端点有两个可能的位置。
     example: |-
       已知 $A(-2,3)$，$B(4,m+1)$，且 $AB$ 平行于 $x$ 轴，求 $m$ 和 $AB$ 的长。
       纵坐标相同，$m+1=3$，所以 $m=2$。
@@ -128,7 +128,7 @@ points:
     title: 用坐标描述简单几何图形
     english: Describing figures with coordinates
     aliases: [建立坐标系, 建系, 顶点的坐标]
-    definition: 建立平面直角坐标系后，写出多边形各顶点的坐标，就确定了它的形状、大小和位置。
+    definition: 建立平面直角坐标系后，按顺序写出多边形各顶点的坐标，就确定了它的形状、大小和位置。
     keyPoints:
       - 建系时尽量让顶点落在原点或坐标轴上，让边与坐标轴重合或平行。
       - 已知各顶点的坐标，描点后按顺序连接，就能画出图形。
@@ -222,7 +222,7 @@ points:
     title: 用坐标表示点的平移
     english: Translating a point
     aliases: [右加左减, 点的平移规律, 坐标平移]
-    definition: 把点 $(x,y)$ 向右或向左平移 $a$ 个单位长度，得到 $(x+a,y)$ 或 $(x-a,y)$；向上或向下平移 $b$ 个单位长度，得到 $(x,y+b)$ 或 $(x,y-b)$。
+    definition: 把点 $(x,y)$ 向右或向左平移 $a$ 个单位长度，得到 $(x+a,y)$ 或 $(x-a,y)$；向上或向下平移 $b$ 个单位长度，得到 $(x,y+b)$ 或 $(x,y-b)$。这里 $a$，$b$ 都是正数。
     keyPoints:
       - 左右平移只改变横坐标，上下平移只改变纵坐标；朝正方向移就加，朝负方向移就减。
       - 斜向的平移可以分成一次左右平移和一次上下平移，先后顺序不影响结果。
@@ -259,6 +259,33 @@ points:
         - arrow A Ap dashed thin
         - arrow B Bp dashed thin
     formulas: [point-translation-rule]
+
+  - id: midpoint-in-coordinates
+    section: '9.2'
+    title: 线段中点的坐标
+    english: Coordinates of a midpoint
+    aliases: [中点坐标, 中点公式]
+    tag: extension
+    definition: 线段中点的横坐标等于两个端点横坐标的平均数，纵坐标等于两个端点纵坐标的平均数。
+    keyPoints:
+      - 从一个端点到中点，再从中点到另一个端点，是两次相同的平移，所以每次坐标的变化都是全程的一半。
+      - 不论线段是水平的、竖直的还是倾斜的，这个结论都成立。
+      - 已知中点和一个端点，用中点坐标的 $2$ 倍减去这个端点的相应坐标，就得到另一个端点。
+      - 求中点是把坐标相加再除以 $2$，不是相减；负的坐标要带着符号相加。
+    example: |-
+      如图，已知 $A(-2,1)$，$B(4,3)$，求线段 $AB$ 的中点 $M$ 的坐标。
+      横坐标是 $\frac{-2+4}{2}=1$，纵坐标是 $\frac{1+3}{2}=2$。
+      所以点 $M$ 的坐标是 $(1,2)$。
+    exampleFigure: &midpoint
+      about: 坐标系中的线段 AB 和它的中点 M
+      points: { A: [-2, 1], B: [4, 3], M: 'mid(A, B)' }
+      draw:
+        - axes -3 5 -1 4
+        - segment A B accent
+        - dot A M B
+        - ticks A M 1
+        - ticks M B 1
+    formulas: [midpoint-coordinates-formula]
 
 formulas:
   - id: point-to-axis-distance
@@ -336,3 +363,22 @@ formulas:
         a: real(0.1, 9)
         b: real(0.1, 9)
         x2 y2: polar(polar([x1, y1], a, 0), b, 90)
+
+  - id: midpoint-coordinates-formula
+    category: function
+    name: 中点坐标公式
+    english: Midpoint formula
+    aliases: [中点公式, 线段中点的坐标]
+    statement: 线段中点的横、纵坐标，分别是两个端点横、纵坐标的平均数。
+    latex: x_0=\frac{x_1+x_2}{2},\quad y_0=\frac{y_1+y_2}{2}
+    conditions: $M(x_0,y_0)$ 是以 $A(x_1,y_1)$，$B(x_2,y_2)$ 为端点的线段的中点。
+    variables:
+      x_0, y_0: 中点 $M$ 的横、纵坐标
+      x_1, y_1: 端点 $A$ 的横、纵坐标
+      x_2, y_2: 端点 $B$ 的横、纵坐标
+    figure: *midpoint
+    check:
+      let:
+        x0 y0: point()
+        x1 y1: point()
+        x2 y2: rotate([x1, y1], [x0, y0], 180)

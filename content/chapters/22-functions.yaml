@@ -27,7 +27,7 @@ points:
     section: '22.1'
     title: 函数与自变量
     english: Function and independent variable
-    aliases: [函数的定义, 函数的概念, 因变量, 唯一对应, 竖线检验]
+    aliases: [函数的定义, 函数的概念, 因变量, 唯一对应]
     definition: 在一个变化过程中有两个变量 $x$ 和 $y$，如果对于 $x$ 的每一个确定的值，$y$ 都有唯一确定的值与它对应，就说 $x$ 是自变量，$y$ 是 $x$ 的函数。
     keyPoints:
       - 关键是“唯一确定”：给定一个 $x$，只能得到一个 $y$。
@@ -77,7 +77,7 @@ points:
     section: '22.2'
     title: 函数的图象与描点法
     english: Graph of a function
-    aliases: [函数图像, 描点法, 列表描点连线, 点在图象上]
+    aliases: [函数图像, 描点法, 列表描点连线, 点在图象上, 竖线检验]
     definition: 把自变量与函数的每一对对应值分别作为点的横、纵坐标，坐标平面内由所有这些点组成的图形，就是这个函数的图象。
     keyPoints:
       - 描点法分三步：列表，描点，再按横坐标从小到大的顺序用平滑的线连接。
@@ -129,15 +129,14 @@ points:
     title: 函数的三种表示方法
     english: Three ways to represent a function
     aliases: [解析式法, 解析法, 列表法, 图象法]
-    definition: 用解析式、表格或图象表示函数关系的方法，分别叫作解析式法、列表法和图象法。
+    definition: 用解析式、表格或图象表示函数关系的方法，分别叫作解析法（也叫解析式法）、列表法和图象法。
     keyPoints:
       - 解析式便于准确计算，表格能直接查到对应值，图象能直观地显示变化趋势。
       - 三种表示可以配合使用：由解析式列表、画图，或由表格中的规律写出解析式。
       - 由表格归纳出解析式后，要用表中的每一组数据检验。
       - 表格只列出了部分对应值，图象的读数常是近似的；向范围之外推测，要假定规律不变。
     example: |-
-      蜡烛匀速燃烧，剩余长度 $h$（厘米）与时间 $t$（时）如下表，写出解析式。
-      $\begin{array}{c|cccc}t&0&1&2&3\\\hline h&5&4&3&2\end{array}$
+      蜡烛匀速燃烧，剩余长度 $h$（厘米）与时间 $t$（时）如下表，写出解析式。$\begin{array}{c|cccc}t&0&1&2&3\\\hline h&5&4&3&2\end{array}$
       原长 $5$ 厘米，每小时缩短 $1$ 厘米。
       所以 $h=5-t$，其中 $0\le t\le5$。
     graph: { preset: linear, params: { k: '-1', b: '5' } }

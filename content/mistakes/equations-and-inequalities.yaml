@@ -234,7 +234,7 @@ items:
       两边除以 $a-1$，不等号改变方向，得 $x<2$。
     answer: $x<2$
     points: [properties-of-inequalities]
-    check: { solves: '[-5, 0, 0.5].every(a => (a - 1)*x > 2*a - 2)', for: x }
+    check: { solves: '[-5, 0, 0.5].every(a => shown(3, { a }))', for: x }
 
   - id: rounding-out-of-the-solution-set
     title: “至少”问题的整数答案
@@ -292,7 +292,7 @@ items:
     answer: $4$ 个
     points: [integer-solutions-of-inequalities]
     check:
-      value: range(0, 99).filter(n => 3*n - 2 <= n + 4).length
+      value: range(0, 99).filter(x => shown(1, { x })).length
 
   - id: empty-system-boundary
     title: 不等式组无解时字母的范围
@@ -308,7 +308,7 @@ items:
       所以 $a\ge2$。
     answer: $a\ge2$
     points: [inequalities-with-parameters]
-    check: { solves: '!range(-40, 40).some(i => i/4 > a && i/4 <= 2)', for: a }
+    check: { solves: '!range(-40, 40).some(i => shown(2, { x: i/4 }))', for: a }
 
   - id: integer-count-copies-equals-sign
     title: 由整数解的个数求字母的范围
@@ -324,7 +324,7 @@ items:
       合起来是 $0<a\le1$。
     answer: $0<a\le1$
     points: [inequalities-with-parameters]
-    check: { solves: 'range(-50, 50).filter(n => n >= a && n < 4).length === 3', for: a }
+    check: { solves: 'range(-50, 50).filter(x => shown(2, { x })).length === shown(3)', for: a }
 
   - id: extraneous-root-kept
     title: 解分式方程的完整过程
@@ -371,6 +371,7 @@ items:
       去分母，得 $2x-m=x-1$，$x=m-1$。
       解是正数：$m-1>0$，得 $m>1$。
       分母不为 $0$：$m-1\ne1$，得 $m\ne2$。
+      所以 $m>1$ 且 $m\ne2$。
     answer: $m>1$ 且 $m\ne2$
     points: [extraneous-roots-of-fractional-equations]
     check: { solves: '[meet([0, -m], [1, 2 - m], [0, -1], [1, 0])[0]].some(t => t > 1e-12 && abs(t - 1) > 1e-12)', for: m }
@@ -425,7 +426,7 @@ items:
     answer: $m=-1$
     points: [root-of-quadratic-equation, quadratic-equation-concept]
     check:
-      value: range(-9, 9).filter(m => m - 1 !== 0 && m*m - 1 === 0)
+      value: 'range(-9, 9).filter(m => m - 1 !== 0 && shown(2, { m, x: shown(3) }))'
 
   - id: square-root-method-one-sign
     title: 用直接开平方法解方程
@@ -454,6 +455,7 @@ items:
       移项，得 $x^2+4x=1$。
       两边加 $4$，得 $x^2+4x+4=5$。
       即 $(x+2)^2=5$，$x+2=\pm\sqrt5$。
+      所以 $x_1=-2+\sqrt5$，$x_2=-2-\sqrt5$。
     answer: $x_1=-2+\sqrt5$，$x_2=-2-\sqrt5$
     points: [solving-by-completing-square]
     check: { solves: shown(1), for: x }
@@ -485,7 +487,7 @@ items:
     correctSolution: |-
       移项，得 $x(x-1)-3(x-1)=0$。
       提公因式，得 $(x-1)(x-3)=0$。
-      所以 $x-1=0$ 或 $x-3=0$。
+      所以 $x-1=0$ 或 $x-3=0$，即 $x_1=1$，$x_2=3$。
     answer: $x_1=1$，$x_2=3$
     points: [solving-by-factoring]
     check: { solves: shown(1), for: x }
@@ -493,15 +495,15 @@ items:
   - id: splitting-a-nonzero-product
     title: 左边已是乘积的方程
     aliases: [右边不为0, 因式分解法误用]
-    problem: 解方程 $(x-1)(x+2)=4$。
-    wrongWork: 由 $x-1=4$ 或 $x+2=4$，得 $x_1=5$，$x_2=2$。
-    wrongAnswer: $x_1=5$，$x_2=2$
-    errorAnalysis: 只有积为 $0$ 时，才能断定某个因式等于右边。积为 $4$ 的两个数有无数对，其中不一定有 $4$。
+    problem: 解方程 $(x-1)(x+2)=10$。
+    wrongWork: 由 $x-1=10$ 或 $x+2=10$，得 $x_1=11$，$x_2=8$。
+    wrongAnswer: $x_1=11$，$x_2=8$
+    errorAnalysis: 只有积为 $0$ 时，才能断定至少有一个因式是 $0$。积为 $10$ 的两个数有无数对，如 $2$ 和 $5$，其中不一定有 $10$。
     correctSolution: |-
-      展开并移项，得 $x^2+x-6=0$。
-      分解因式，得 $(x+3)(x-2)=0$。
-      所以 $x_1=-3$，$x_2=2$。
-    answer: $x_1=-3$，$x_2=2$
+      展开并移项，得 $x^2+x-12=0$。
+      分解因式，得 $(x+4)(x-3)=0$。
+      所以 $x_1=-4$，$x_2=3$。
+    answer: $x_1=-4$，$x_2=3$
     points: [solving-by-factoring]
     check: { solves: shown(1), for: x }
 

@@ -46,7 +46,7 @@ items:
     answer: $(0,10)$
     points: [quadrants]
     check:
-      value: range(-20, 20).map(m => [m - 2, 2*m + 6]).filter(P => P[0] === 0)
+      value: range(-20, 20).map(m => shown(1, { m })).filter(P => P[0] === 0)
 
   - id: parallel-segment-one-side-only
     title: 平行于坐标轴的线段，求另一个端点
@@ -59,6 +59,7 @@ items:
       $AB$ 平行于 $x$ 轴，所以点 $B$ 的纵坐标是 $2$。
       点 $B$ 在点 $A$ 右边时，横坐标为 $1+3=4$。
       点 $B$ 在点 $A$ 左边时，横坐标为 $1-3=-2$。
+      所以点 $B$ 的坐标是 $(4,2)$ 或 $(-2,2)$。
     answer: $(4,2)$ 或 $(-2,2)$
     solutionFigure:
       about: 点 A 左右两侧各有一个与它相距 3 的点
@@ -81,7 +82,7 @@ items:
     correctSolution: |-
       设点 $P$ 的坐标为 $(x,y)$，平移后为 $(x+3,y-2)$。
       所以 $x+3=1$，$y-2=4$。
-      解得 $x=-2$，$y=6$。
+      解得 $x=-2$，$y=6$，点 $P$ 的坐标是 $(-2,6)$。
     answer: $(-2,6)$
     points: [translating-points]
     check:
@@ -97,7 +98,7 @@ items:
     correctSolution: |-
       由被开方数非负，得 $x+1\ge0$，即 $x\ge-1$。
       由分母不为 $0$，得 $x\ne2$。
-      两个条件要同时满足。
+      两个条件要同时满足，所以 $x\ge-1$ 且 $x\ne2$。
     answer: $x\ge-1$ 且 $x\ne2$
     points: [range-of-independent-variable]
     check: { solves: 'abs(sqrt(x + 1) / (x - 2)) < 1e15', for: x }
@@ -217,7 +218,7 @@ items:
     answer: $y=2x-5$
     points: [translating-lines]
     check:
-      let: { t: 'real(-9, 9)', x y: 'shift([t, 2*t + 1], [0, 0], [3, 0])' }
+      let: { t: 'real(-9, 9)', x y: 'shift([t, shown(1, { x: t })], [0, 0], [shown(2), 0])' }
       value: y
 
   - id: substituting-coordinates-backwards
@@ -232,11 +233,11 @@ items:
     correctSolution: |-
       设 $y=kx+b$，横坐标代给 $x$，纵坐标代给 $y$。
       得 $k+b=3$，$2k+b=5$。
-      解得 $k=2$，$b=1$。
+      解得 $k=2$，$b=1$，所以 $y=2x+1$。
     answer: $y=2x+1$
     points: [finding-linear-expression]
     check:
-      let: { x y: 'along([1, 3], [2, 5], real(-9, 9))' }
+      let: { x y: 'along(shown(1), shown(2), real(-9, 9))' }
       value: y
 
   - id: assuming-line-increases
@@ -338,7 +339,7 @@ items:
     answer: $(-3,-5)$
     points: [vertex-form]
     check:
-      let: { f: 't => 2*(t + 3)**2 - 5' }
+      let: { f: 'x => shown(1, { x })' }
       value: roots(t => f(t + 1) - f(t - 1), -20, 20).map(t => [t, f(t)])
 
   - id: parabola-shifted-like-a-point
@@ -355,7 +356,7 @@ items:
     answer: $y=(x+2)^2+2$
     points: [translating-parabolas]
     check:
-      let: { t: 'real(-9, 9)', x y: 'shift([t, (t - 1)**2 + 2], [0, 0], [-3, 0])' }
+      let: { t: 'real(-9, 9)', x y: 'shift([t, shown(1, { x: t })], [0, 0], [-shown(2), 0])' }
       value: y
 
   - id: completing-square-forgets-factor
@@ -376,7 +377,7 @@ items:
     points: [quadratic-general-graph]
     check:
       let: { x: 'real(-9, 9)' }
-      value: 2*x*x - 8*x + 3
+      value: shown(1)
 
   - id: axis-formula-with-negative-a
     title: 开口向下的抛物线的对称轴
@@ -392,7 +393,7 @@ items:
     answer: 直线 $x=2$
     points: [quadratic-general-graph]
     check:
-      let: { f: 't => -2*t*t + 8*t - 1' }
+      let: { f: 'x => shown(1, { x })' }
       value: roots(t => f(t + 1) - f(t - 1), -20, 20)
 
   - id: monotonic-range-forces-axis
@@ -424,7 +425,7 @@ items:
     answer: $y_2<y_3<y_1$
     points: [parabola-symmetry]
     check:
-      let: { c: 'real(-9, 9)', y1 y2 y3: '[-1, 1, 4].map(t => (t - 2)**2 + c)' }
+      let: { c: 'real(-9, 9)', y1 y2 y3: '[-1, 1, 4].map(x => shown(4, { x, c }))' }
       value: 'true'
 
   - id: intercept-form-without-a
@@ -460,7 +461,7 @@ items:
     answer: $m=0$ 或 $m=1$
     points: [parabola-and-x-axis]
     check:
-      value: range(-5, 5).filter(m => roots(t => m*t*t + 2*t + 1, -20, 20).length === 1)
+      value: range(-5, 5).filter(m => roots(x => shown(1, { m, x }), -20, 20).length === 1)
 
   - id: parabola-through-origin-missed
     title: 抛物线与坐标轴的公共点个数
@@ -476,7 +477,7 @@ items:
     answer: $c=4$ 或 $c=0$
     points: [parabola-and-x-axis]
     check:
-      value: range(-9, 9).filter(c => roots(t => t*t - 4*t + c, -20, 20).filter(t => abs(t) > 1e-6).length + 1 === 2)
+      value: range(-9, 9).filter(c => roots(x => shown(1, { c, x }), -20, 20).filter(t => abs(t) > 1e-6).length + 1 === 2)
 
   - id: range-from-endpoints-only
     title: 给定 x 的范围，求二次函数值的范围
@@ -566,7 +567,7 @@ items:
     answer: $6$ 米
     points: [parabolic-shapes-and-paths]
     check:
-      let: { left right: 'roots(t => -t*t/3 + 3, -20, 20)' }
+      let: { left right: 'roots(x => shown(1, { x }) + shown(3), -20, 20)' }
       value: right - left
 
   - id: inverse-k-misses-denominator
@@ -582,7 +583,7 @@ items:
     answer: $k=-\frac{3}{2}$
     points: [inverse-proportion-function]
     check:
-      value: roots(k => k/7 + 3/(2*7), -9, 9)
+      value: 'roots(k => shown(2, { k, x: 7 }) - shown(1, { x: 7 }), -9, 9)'
 
   - id: comparing-across-branches
     title: 比较双曲线上三个点的函数值
@@ -598,7 +599,7 @@ items:
     answer: $y_1<y_3<y_2$
     points: [comparing-inverse-values]
     check:
-      let: { y1 y2 y3: '[-2, 1, 3].map(t => 6 / t)' }
+      let: { y1 y2 y3: '[-2, 1, 3].map(x => shown(4, { x }))' }
       value: 'true'
 
   - id: inverse-range-loses-bound
@@ -661,7 +662,7 @@ items:
     correctSolution: |-
       $x<-2$ 时，直线在双曲线下方；$-2<x<0$ 时，在上方。
       $0<x<1$ 时，直线在双曲线下方；$x>1$ 时，在上方。
-      取直线在上方的两段。
+      取直线在上方的两段，得 $-2<x<0$ 或 $x>1$。
     answer: $-2<x<0$ 或 $x>1$
     points: [hyperbola-and-line]
-    check: { solves: 'x !== 0 && x + 1 > 2 / x', for: x }
+    check: { solves: 'x !== 0 && shown(5)', for: x }
