@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import ChapterPage from '../pages/ChapterPage';
+import FavouritesPage from '../pages/favouritesPage/FavouritesPage';
 import FormulaPage from '../pages/FormulaPage';
 import FormulasPage from '../pages/formulasPage/FormulasPage';
 import GradesPage from '../pages/GradesPage';
@@ -15,8 +16,8 @@ import MistakePage from '../pages/MistakePage';
 import PointPage from '../pages/pointPage/PointPage';
 import ProgressPage from '../pages/progressPage/ProgressPage';
 import ReviewPage from '../pages/reviewPage/ReviewPage';
-import SettingsPage from '../pages/settingsPage/SettingsPage';
 import SearchPage from '../pages/searchPage/SearchPage';
+import SettingsPage from '../pages/settingsPage/SettingsPage';
 import TermPage from '../pages/TermPage';
 import type { RouteParams } from '../Types';
 import { commonStrings } from '../utils/strings/common';
@@ -74,9 +75,10 @@ export default function Routes(): ReactElement {
         <Stack.Screen name="MistakeCategory" component={MistakeCategoryPage} />
         <Stack.Screen name="Mistake" component={MistakePage} />
         <Stack.Screen name="Review" component={ReviewPage} />
+        <Stack.Screen name="Search" component={SearchPage} />
+        <Stack.Screen name="Favourites" component={FavouritesPage} />
         <Stack.Screen name="Progress" component={ProgressPage} />
         <Stack.Screen name="Settings" component={SettingsPage} />
-        <Stack.Screen name="Search" component={SearchPage} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} />
       </Stack.Navigator>
     </NavigationContainer>

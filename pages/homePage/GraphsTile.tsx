@@ -1,14 +1,19 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
+import GraphThumbnail from '../../components/GraphThumbnail';
 import Tappable from '../../components/Tappable';
+import type { CurveSpec } from '../../Types';
 import { useStack } from '../../utils/navigation';
 import { homeStrings } from '../../utils/strings/home';
-import { colours, gradients, radius, space, typography } from '../../utils/theme';
+import { colours, gradients, NARROW_WIDTH, radius, space, typography } from '../../utils/theme';
+
+const PARABOLA: CurveSpec = { presetId: 'quadratic-vertex', paramValues: { a: '1', h: '1', k: '-2' } };
 
 export default function GraphsTile(): ReactElement {
   const stack = useStack();
+  const { width } = useWindowDimensions();
   return (
     <Tappable
       aria-label={homeStrings.graphs}
@@ -22,6 +27,7 @@ export default function GraphsTile(): ReactElement {
           </Text>
           <Text style={styles.hint}>{homeStrings.graphsHint}</Text>
         </View>
+        <GraphThumbnail curve={PARABOLA} size={width < NARROW_WIDTH ? 72 : 104} />
       </LinearGradient>
     </Tappable>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import FavouriteNote from '../../components/FavouriteNote';
 import FormulaCard from '../../components/FormulaCard';
-import Icon from '../../components/Icon';
+import GraphThumbnail from '../../components/GraphThumbnail';
 import ItemHeading from '../../components/ItemHeading';
 import LinkCard from '../../components/LinkCard';
 import NumberedRows from '../../components/NumberedRows';
@@ -42,7 +42,7 @@ export default function PointBody({ entry }: Props): ReactElement {
       {graph && (
         <LinkCard
           title={readingStrings.tryOnGraph}
-          leading={<Icon name="chart-bell-curve" />}
+          leading={<GraphThumbnail curve={graph} size={54} />}
           onPress={() => stack.navigate('Graph', { presetId: graph.presetId, ...graph.paramValues })}
         />
       )}
