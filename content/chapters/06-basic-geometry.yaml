@@ -60,6 +60,17 @@ points:
       一个常见的立体图形，从前面和左面看都是三角形，从上面看是带圆心的圆。它是什么图形？
       从前面和左面看是三角形，说明它是锥体。
       从上面看是圆，说明底面是圆，所以它是圆锥。
+    exampleFigure:
+      about: 从前面和左面看到的两个三角形，以及从上面看到的带圆心的圆
+      points: { _O: [8.2, 1.2] }
+      draw:
+        - polygon (0,0) (2.4,0) (1.2,2.6)
+        - polygon (3.5,0) (5.9,0) (4.7,2.6)
+        - circle _O 1.2
+        - dot _O
+        - label (1.2,-0.7) "\text{从前面看}"
+        - label (4.7,-0.7) "\text{从左面看}"
+        - label (8.2,-0.7) "\text{从上面看}"
   - id: nets-of-solids
     section: '6.1'
     title: 立体图形的展开图
@@ -69,7 +80,7 @@ points:
     keyPoints:
       - 圆柱的展开图是一个长方形和两个圆，圆锥的是一个扇形和一个圆；球面不能展开成平面图形。
       - 剪法不同，展开图可以不同。正方体的展开图共 $11$ 种：“一四一”型 $6$ 种，“一三二”型 $3$ 种，“二二二”型和“三三”型各 $1$ 种。
-      - 在正方体的展开图中，同一行或同一列中间隔一个正方形的两个面是相对的面。
+      - 在正方体的展开图中，同一行或同一列中间隔一个正方形的两个面是相对的面；有公共边或公共顶点的两个面一定不相对。
       - 六个正方形中出现“田”字形、“凹”字形，或有五个排成一行，就折不成正方体。
     example: |-
       如图是正方体的展开图，找出三对相对的面。
@@ -130,8 +141,8 @@ points:
     definition: 直线上一点和它一旁的部分叫作射线，这个点是射线的端点；直线上两点和它们之间的部分叫作线段，这两个点是线段的端点。
     figure: &four-on-a-line
       about: 一条直线上依次有 A、B、C、D 四个点
-      points: { A: [0, 0], B: [1.6, 0], C: [4, 0], D: [6, 0] }
-      draw: [line A D, dot A B C D]
+      points: { _A: [0, 0], _B: [1.6, 0], _C: [4, 0], _D: [6, 0] }
+      draw: [line _A _D, dot _A _B _C _D, 'label (0,-0.35) "A"', 'label (1.6,-0.35) "B"', 'label (4,-0.35) "C"', 'label (6,-0.35) "D"']
     keyPoints:
       - 线段有两个端点，可以度量；射线有一个端点，直线没有端点，它们都没有长度可言。
       - 线段 $AB$ 与线段 $BA$ 是同一条线段；表示射线时，端点的字母必须写在前面。
@@ -153,14 +164,33 @@ points:
       points: { A: [0, 0], B: [3, 0], M: [5.5, 0], _P: [0, 1.5], _Q: [3, 1.5], _S: 'polar(A, 3, -12)', _T: 'polar(A, 3, 12)' }
       draw: [segment A M, segment _P _Q, dot A B _P _Q, length _P _Q "a", arc A _S _T accent]
     keyPoints:
-      - 作一条线段等于已知线段 $a$：先画射线 $AM$，再以 $A$ 为圆心、$a$ 为半径画弧，交射线于点 $B$，则 $AB=a$。
+      - 作一条线段等于已知线段 $a$：先画射线 $AM$，再以 $A$ 为圆心、$a$ 为半径画弧，交射线于点 $B$，则 $AB=a$，也说成“截取 $AB=a$”。
       - 比较长短可以量出长度，也可以让一个端点重合、另一个端点落在同侧，看谁更远。
       - 在 $AB$ 的延长线上截取 $BC=b$，得 $AC=a+b$；当 $a>b$ 时，在线段 $AB$ 上截取 $BD=b$，得 $AD=a-b$。
       - 作图的弧要保留。“点在直线 $AB$ 上”不等于“点在线段 $AB$ 上”，没有图时要分情况。
     example: |-
-      三点在同一条直线上，第一点到第二点 $7\,\text{cm}$，第二点到第三点 $3\,\text{cm}$。第一点到第三点有多远？
-      第三点在前两点之间时，是 $7-3=4$（cm）。
-      第三点不在前两点之间时，是 $7+3=10$（cm）。
+      已知线段 $a$、$b$（$a>b$），用尺规作一条线段，使它等于 $2a-b$。
+      如图，画射线 $AM$，在它上面顺次截取 $AB=BC=a$，则 $AC=2a$。
+      在线段 $AC$ 上截取 $CD=b$，线段 $AD$ 就是所求作的线段。
+    exampleFigure:
+      about: 在射线 AM 上顺次截取 AB、BC 等于 a，再从 C 往回截取 CD 等于 b
+      points: { _A: [0, 0], _B: [3, 0], _C: [6, 0], _D: [4.8, 0], _P: [0, 1.3], _Q: [3, 1.3], _R: [4, 1.3], _S: [5.2, 1.3], _B1: 'polar(_A, 3, -5)', _B2: 'polar(_A, 3, 9)', _C1: 'polar(_B, 3, -5)', _C2: 'polar(_B, 3, 9)', _D1: 'polar(_C, 1.2, 158)', _D2: 'polar(_C, 1.2, 192)' }
+      draw:
+        - segment _A (7.4,0)
+        - segment _A _D accent
+        - segment _P _Q
+        - segment _R _S
+        - dot _A _B _C _D _P _Q _R _S
+        - arc _A _B1 _B2 thin
+        - arc _B _C1 _C2 thin
+        - arc _C _D1 _D2 thin
+        - label (1.5,1.6) "a"
+        - label (4.6,1.6) "b"
+        - label (0,-0.6) "A"
+        - label (3,-0.6) "B"
+        - label (4.8,-0.6) "D"
+        - label (6,-0.6) "C"
+        - label (7.2,-0.6) "M"
     formulas: [segment-addition]
   - id: distance-between-two-points
     section: '6.2'
@@ -314,6 +344,10 @@ points:
     english: Complementary and supplementary angles
     aliases: [互余, 互补, 同角的余角相等, 等角的补角相等]
     definition: 两个角的和等于 $90^\circ$，就说它们互为余角，简称互余；两个角的和等于 $180^\circ$，就说它们互为补角，简称互补。
+    figure: &complement-and-supplement
+      about: 左图中 α 与 β 拼成直角，右图中 α 与 γ 拼成平角
+      points: { _O: [0, 0], _A: [3, 0], _B: 'polar(_O, 3, 40)', _C: [0, 3], _P: [6, 0], _Q: [9, 0], _R: 'polar(_P, 3, 40)', _S: [4, 0] }
+      draw: [segment _A _O _C, segment _O _B, angle _A _O _B "\alpha" accent, angle _B _O _C "\beta", segment _S _Q, segment _P _R, angle _Q _P _R "\alpha" accent, angle _R _P _S "\gamma"]
     keyPoints:
       - 互余、互补只与度数有关，与两个角的位置无关。
       - 同角（等角）的余角相等；同角（等角）的补角相等。这是说明两个角相等的常用依据。
@@ -412,7 +446,7 @@ formulas:
     name: 时针与分针的夹角
     english: Angle between the hands of a clock
     aliases: [钟面角, 钟表问题]
-    statement: 从 $12$ 点的位置算起，时针转过 $(30h+0.5m)$ 度，分针转过 $6m$ 度，两者之差就是夹角的度数。
+    statement: 从 $12$ 点的位置算起，时针转过 $(30h+0.5m)$ 度，分针转过 $6m$ 度，两者之差的绝对值不超过 $180$ 时，就是夹角的度数。
     latex: n=|30h-5.5m|
     conditions: $h$ 取 $0$ 到 $11$ 的整数，$0\le m<60$。算出的 $n$ 大于 $180$ 时，夹角的度数取 $360-n$。
     variables: { n: 夹角的度数, h: 时刻中的“时”, m: 时刻中的“分” }
@@ -454,10 +488,7 @@ formulas:
     latex: \beta=90^\circ-\alpha,\quad\gamma=180^\circ-\alpha
     conditions: 求余角时 $0^\circ<\alpha<90^\circ$；求补角时 $0^\circ<\alpha<180^\circ$。
     variables: { \alpha: 已知的角, \beta: 它的余角, \gamma: 它的补角 }
-    figure:
-      about: 左图中 α 与 β 拼成直角，右图中 α 与 γ 拼成平角
-      points: { _O: [0, 0], _A: [3, 0], _B: 'polar(_O, 3, 40)', _C: [0, 3], _P: [6, 0], _Q: [9, 0], _R: 'polar(_P, 3, 40)', _S: [4, 0] }
-      draw: [segment _A _O _C, segment _O _B, angle _A _O _B "\alpha" accent, angle _B _O _C "\beta", segment _S _Q, segment _P _R, angle _Q _P _R "\alpha" accent, angle _R _P _S "\gamma"]
+    figure: *complement-and-supplement
     check:
       let: { O: '[0, 0]', P: '[real(0.2, 9), real(0.2, 9)]' }
       means: { \alpha: 'angle([1, 0], O, P)', \beta: 'angle([0, 1], O, P)', \gamma: 'angle([-1, 0], O, P)' }

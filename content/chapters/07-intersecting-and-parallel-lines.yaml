@@ -17,9 +17,9 @@ points:
     aliases: [邻补角互补, 领补角, 两条直线相交]
     definition: 两个角有一条公共边，并且它们的另一边互为反向延长线，这样的两个角互为邻补角。
     figure: &crossing
-      about: 直线 AB 与 CD 相交于点 O，形成角 1、角 2、角 3、角 4
+      about: 直线 AB 与 CD 相交，形成角 1、角 2、角 3、角 4
       points: { _O: [0, 0], A: [-3, 0], B: [3, 0], C: 'polar(_O, 3, 50)', D: 'polar(_O, 3, 230)' }
-      draw: [segment A B, segment C D, angle B _O C "1" accent, angle A _O D "3" accent, 'label (-0.25,0.45) "2"', 'label (0.25,-0.85) "4"', 'label (0.12,-0.3) "O"']
+      draw: [segment A B, segment C D, angle B _O C "1" accent, angle A _O D "3" accent, 'label (-0.22,0.45) "2"', 'label (0.22,-0.45) "4"']
     keyPoints:
       - 一对邻补角拼成一个平角，所以邻补角互补。
       - 两条直线相交形成 $4$ 对邻补角；每个角有两个邻补角，如 $\angle1$ 的邻补角是 $\angle2$ 和 $\angle4$。
@@ -53,7 +53,7 @@ points:
     title: 垂直与垂线
     english: Perpendicular lines
     aliases: [垂足, 互相垂直, ⊥, 画垂线]
-    definition: 两条直线相交所成的四个角中有一个是直角，就说这两条直线互相垂直，记作 $AB\perp CD$。其中一条叫作另一条的垂线，交点叫作垂足。
+    definition: 直线 $AB$、$CD$ 相交所成的四个角中有一个是直角，就说这两条直线互相垂直，记作 $AB\perp CD$。其中一条叫作另一条的垂线，交点叫作垂足。
     figure: &perpendicular-lines
       about: 直线 AB 与 CD 互相垂直，垂足为 O，射线 OE 在角 BOC 内部
       points: { O: [0, 0], A: [-3, 0], B: [3, 0], C: [0, 2.6], D: [0, -1.6], E: 'polar(O, 3, 35)' }
@@ -138,6 +138,10 @@ points:
       同一平面内，$a\parallel b$，另一条直线 $c$ 与 $a$ 相交。$c$ 与 $b$ 会平行吗？
       过 $c$ 与 $a$ 的交点只有一条直线与 $b$ 平行，这条直线就是 $a$。
       所以 $c$ 不与 $b$ 平行，它与 $b$ 相交。
+    exampleFigure:
+      about: 直线 a 与 b 平行，直线 c 与 a 相交，延长后也与 b 相交
+      points: { _P: [3, 1.6], _Q: [1, 0] }
+      draw: ['segment (-0.5,1.6) (5.5,1.6)', 'segment (-0.5,0) (5.5,0)', 'segment (4.25,2.6) (2.25,1) accent', 'segment (2.25,1) (0.25,-0.6) dashed', dot _P _Q, 'label (5.8,1.6) "a"', 'label (5.8,0) "b"', 'label (4.5,2.75) "c"']
     formulas: [parallel-transitivity]
   - id: tests-for-parallel-lines
     section: '7.2'
@@ -190,8 +194,8 @@ points:
       draw: [segment A B E D C, segment E F dashed, angle A B E "30^\circ", angle E D C "40^\circ"]
     keyPoints:
       - 辅助线画成虚线。它与一条已知直线平行，也就与另一条平行。
-      - 拐点向内凹时，用两次内错角相等，得到拐角等于两侧的角之和。
-      - 拐点向外凸时，用两次同旁内角互补，得到三个角的和是 $360^\circ$。
+      - 拐点向内凹时，用两次内错角相等，得到拐角等于两侧的角之和（“猪蹄模型”）。
+      - 拐点向外凸时，用两次同旁内角互补，得到三个角的和是 $360^\circ$（“铅笔模型”）。
       - 只能作“与一条直线平行”的线，与另一条平行要说明理由；有几个拐点就作几条。
     example: |-
       如图，$AB\parallel CD$，$\angle B=30^\circ$，$\angle D=40^\circ$，求 $\angle BED$。
@@ -283,7 +287,7 @@ points:
       - 把台阶的各段平移到一起，可以求总长；把被小路隔开的几块地平移到一起，可以求总面积。
       - 横、竖两条小路有重叠部分，直接减去两条路的面积会多减一次。
     example: |-
-      如图，长 $20\,\text{m}$、宽 $12\,\text{m}$ 的长方形草地上，有两条与边平行、宽 $2\,\text{m}$ 的小路，求草地剩下的面积。
+      如图，长 $20\,\text{m}$、宽 $12\,\text{m}$ 的长方形草地上，有一横一竖两条与边平行、宽 $2\,\text{m}$ 的小路，求草地剩下的面积。
       把四块草地平移到一起，拼成长 $18\,\text{m}$、宽 $10\,\text{m}$ 的长方形。
       面积是 $18\times10=180$（平方米）。
     exampleFigure:
@@ -316,7 +320,7 @@ formulas:
     english: Vertical angles are equal
     statement: 两条直线相交，所成的对顶角相等。
     latex: \angle1=\angle3,\quad\angle2=\angle4
-    conditions: $AB$、$CD$ 都是直线，且相交于点 $O$。
+    conditions: 四个角由直线 $AB$、$CD$ 相交而成。
     variables: { '\angle1,\angle3': 一对对顶角, '\angle2,\angle4': 另一对对顶角 }
     figure: *crossing
     check:

@@ -21,7 +21,7 @@ points:
       draw: [polygon A B C, polygon D E F]
     keyPoints:
       - 全等形的形状和大小都相同。一个图形平移、翻折、旋转后，与原来的图形全等。
-      - 记作 $\triangle ABC\cong\triangle DEF$ 时，对应顶点的字母写在对应的位置上。
+      - 符号“≌”读作“全等于”。记作 $\triangle ABC\cong\triangle DEF$ 时，对应顶点的字母写在对应的位置上。
       - 对应角所对的边是对应边；最长边与最长边对应，最大角与最大角对应。
       - 周长相等或面积相等的两个三角形不一定全等。
     example: |-
@@ -62,7 +62,7 @@ points:
       - 角必须是两边的夹角。两边和其中一边的对角分别相等（SSA），两个三角形不一定全等。
     example: |-
       如图，$AC$、$BD$ 相交于点 $O$，$OA=OC$，$OB=OD$。求证：$AB=CD$。
-      在 $\triangle AOB$ 和 $\triangle COD$ 中，$OA=OC$，$\angle AOB=\angle COD$，$OB=OD$。
+      在 $\triangle AOB$ 和 $\triangle COD$ 中，$OA=OC$，$\angle AOB=\angle COD$（对顶角相等），$OB=OD$。
       所以 $\triangle AOB\cong\triangle COD$（SAS），$AB=CD$。
     exampleFigure:
       about: 线段 AC、BD 相交于点 O，并且都被 O 平分
@@ -232,13 +232,13 @@ points:
     keyPoints:
       - 已知两边，找夹角或第三边，是直角三角形的还可以考虑 HL；已知两角，找任意一组对应边。
       - 已知一边一角，可以再找一个角；若这条边是角的一边，也可以找角的另一边。
-      - 遇到中线，可以把它延长一倍，用 SAS 把一条边移到新的位置。
-      - 要证一条线段等于另两条的和，可以在长线段上截取一段，或把短线段延长。
+      - 遇到中线，可以把它延长一倍，用 SAS 把一条边移到新的位置（“倍长中线”）。
+      - 要证一条线段等于另两条的和，可以在长线段上截取一段，或把短线段延长（“截长补短”）。
       - 添加条件时，要排除凑成 SSA 或三个角的情形。
     example: |-
       如图，$AD$ 是 $\triangle ABC$ 的中线，$AB=5$，$AC=3$，求 $AD$ 的取值范围。
       延长 $AD$ 到点 $E$，使 $DE=AD$，连接 $BE$。
-      $\triangle EDB\cong\triangle ADC$（SAS），所以 $BE=AC=3$。
+      又 $\angle EDB=\angle ADC$，$DB=DC$，所以 $\triangle EDB\cong\triangle ADC$（SAS），$BE=AC=3$。
       在 $\triangle ABE$ 中，$5-3<2AD<5+3$，所以 $1<AD<4$。
     exampleFigure:
       about: 三角形 ABC 的中线 AD 延长到 E，使 DE 等于 AD，连接 BE
@@ -295,7 +295,8 @@ points:
       - 距离指垂线段的长。从点 $P$ 随意连到两边的线段不一定相等。
     example: |-
       如图，$\angle C=90^\circ$，$AD$ 平分 $\angle BAC$，$CD=3$，$AB=10$，求 $\triangle ABD$ 的面积。
-      作 $DE\perp AB$ 于点 $E$，则 $DE=DC=3$。
+      作 $DE\perp AB$ 于点 $E$。
+      因为 $AD$ 平分 $\angle BAC$，$DC\perp AC$，所以 $DE=DC=3$。
       面积为 $\frac{1}{2}\times10\times3=15$。
     exampleFigure:
       about: 直角三角形 ABC，AD 平分角 BAC，DE 垂直于 AB
@@ -318,7 +319,8 @@ points:
     example: |-
       如图，$PD\perp OA$，$PE\perp OB$，$PD=PE$，$\angle OPD=62^\circ$，求 $\angle AOB$。
       $\angle POD=90^\circ-62^\circ=28^\circ$。
-      点 $P$ 在 $\angle AOB$ 的平分线上，所以 $\angle AOB=2\times28^\circ=56^\circ$。
+      点 $P$ 在角的内部，到两边的距离相等，所以 $OP$ 平分 $\angle AOB$。
+      $\angle AOB=2\times28^\circ=56^\circ$。
     exampleFigure: *bisector
     formulas: [equal-distances-give-bisector]
 formulas:
@@ -406,7 +408,7 @@ formulas:
     english: Points on a bisector are equidistant from the sides
     aliases: [角平分线的性质]
     statement: 角的平分线上的点到角的两边的距离相等。
-    latex: \angle AOP=\angle BOP\Rightarrow PD=PE
+    latex: \begin{gathered}PD\perp OA,\quad PE\perp OB\\\angle AOP=\angle BOP\\\Rightarrow PD=PE\end{gathered}
     conditions: 点 $P$ 在 $\angle AOB$ 的内部，$PD\perp OA$ 于点 $D$，$PE\perp OB$ 于点 $E$。
     variables: &distances { PD: 点 $P$ 到 $OA$ 的距离, PE: 点 $P$ 到 $OB$ 的距离 }
     figure: *bisector
@@ -418,7 +420,7 @@ formulas:
     english: Equidistant points lie on the bisector
     aliases: [角平分线的判定]
     statement: 角的内部到角的两边距离相等的点在角的平分线上。
-    latex: PD=PE\Rightarrow\angle AOP=\angle BOP
+    latex: \begin{gathered}PD\perp OA,\quad PE\perp OB\\PD=PE\\\Rightarrow\angle AOP=\angle BOP\end{gathered}
     conditions: 点 $P$ 在 $\angle AOB$ 的内部，$PD\perp OA$ 于点 $D$，$PE\perp OB$ 于点 $E$。
     variables: *distances
     figure: *bisector

@@ -33,7 +33,7 @@ points:
     section: '20.1'
     title: 勾股定理的证明与赵爽弦图
     english: Proving the theorem by areas
-    aliases: [弦图, 面积法, 出入相补, 勾股树, 总统证法]
+    aliases: [弦图, 面积法, 出入相补, 勾股树]
     definition: 用四个全等的直角三角形围成一个以斜边为边的大正方形，中间空出一个小正方形，这个图形叫作赵爽弦图。用两种方法计算它的面积，就能证明勾股定理。
     figure:
       about: 赵爽弦图，四个全等的直角三角形围成边长为 c 的正方形，中间是一个小正方形
@@ -55,6 +55,22 @@ points:
     english: Sides of special right triangles
     aliases: [三角板三边比, 一比一比根号二, 一比根号三比二, 等边三角形面积]
     definition: 由勾股定理可得，等腰直角三角形的三边之比为 $1:1:\sqrt{2}$；含 $30^\circ$ 角的直角三角形的三边之比（从短到长）为 $1:\sqrt{3}:2$。
+    figure:
+      about: 等腰直角三角形的三边为 1、1、根号 2，含 30 度角的直角三角形的三边为 1、根号 3、2
+      points: { _A: [0, 0], _C: [1, 0], _B: [1, 1], _D: [1.5, 0], _F: '[1.5 + sqrt(3), 0]', _E: '[1.5 + sqrt(3), 1]' }
+      draw:
+        - polygon _A _B _C
+        - polygon _D _E _F
+        - right _A _C _B
+        - right _D _F _E
+        - angle _C _A _B "45^\circ"
+        - angle _F _D _E "30^\circ"
+        - length _A _C "1"
+        - label (1.12,0.5) "1"
+        - length _A _B "\sqrt{2}"
+        - length _D _F "\sqrt{3}"
+        - length _E _F "1"
+        - label (2.3,0.63) "2"
     keyPoints:
       - 这两种三角形形状固定，知道任意一边就能求出另外两边。
       - 含 $30^\circ$ 角时，先求 $30^\circ$ 角所对的短直角边，它的 $2$ 倍是斜边，$\sqrt{3}$ 倍是长直角边。
@@ -74,7 +90,7 @@ points:
     keyPoints:
       - 先从情境中找出直角，如竖直的墙、旗杆与水平地面所成的角。
       - 抓住不变的长度：梯子滑动时梯长不变，绳子拉直时绳长不变，折叠前后对应线段相等。
-      - 已知两边的和或差时，方程两边的 $x^2$ 会抵消，剩下一元一次方程。
+      - 已知一条直角边，以及斜边与另一条直角边的和或差时，方程两边的 $x^2$ 会抵消，剩下一元一次方程。
       - 斜边的平方单独写在等号一边；展开 $(x+1)^2$ 这样的式子时不要漏掉中间项。
     example: |-
       旗杆顶端垂下的绳子比旗杆长 $1\,\text{m}$。把绳子拉直，末端恰好落在离旗杆底部 $5\,\text{m}$ 的地面上。求旗杆的高。
@@ -88,7 +104,7 @@ points:
     aliases: [作根号n, 数轴上表示根号, 海螺图]
     definition: 作一个斜边长为 $\sqrt{n}$ 的直角三角形，再以原点为圆心、斜边长为半径画弧，弧与数轴正半轴的交点就表示 $\sqrt{n}$。
     keyPoints:
-      - 先把 $n$ 写成两个数的平方和，如 $10=3^2+1^2$，这两个数就是直角边的长。
+      - $n$ 能写成两个正整数的平方和时，如 $10=3^2+1^2$，就取这两个数作为直角边的长。
       - 以 $\sqrt{2}$ 和 $1$ 为直角边可得 $\sqrt{3}$，照此继续，可以作出任何正整数的算术平方根。
       - 同一个圆与负半轴的交点表示 $-\sqrt{n}$。
       - 圆心不在原点时，交点表示的数是圆心表示的数加上或减去半径。
@@ -107,6 +123,10 @@ points:
     english: Distance between points on a grid
     aliases: [两点间距离公式, 格点线段]
     definition: 在网格或平面直角坐标系中，一条斜放的线段可以看作直角三角形的斜边，两条直角边分别是两个端点的水平距离和竖直距离。
+    figure: &coordinate-distance
+      about: 坐标系中的线段 AB 是直角三角形 ABC 的斜边，AC 水平，BC 竖直
+      points: { A: [1, 1], B: [5, 4], C: [5, 1] }
+      draw: [axes -1 6 -1 5, segment A B accent, segment A C B dashed, right A C B, dot A B]
     keyPoints:
       - 水平距离是横坐标之差的绝对值，竖直距离是纵坐标之差的绝对值。
       - 点 $(x,y)$ 到原点的距离是 $\sqrt{x^2+y^2}$。
@@ -143,6 +163,7 @@ points:
     english: Converse of the Pythagorean theorem
     aliases: [勾股逆定理, 判断直角三角形]
     definition: 如果三角形的三边长 $a$、$b$、$c$ 满足 $a^2+b^2=c^2$，那么这个三角形是直角三角形，长为 $c$ 的边所对的角是直角。
+    figure: *right-triangle
     keyPoints:
       - 勾股定理由直角得到三边的关系，逆定理由三边的关系得到直角，可以用来证明垂直。
       - 先找出最长边，再分别计算它的平方和另外两边的平方和，比较是否相等。
@@ -214,7 +235,7 @@ formulas:
     figure:
       about: 直角三角形 ABC，CD 是斜边 AB 上的高
       points: { A: [0, 0], B: [5, 0], C: 'apex(A, B, 4, 3)', D: 'foot(C, A, B)' }
-      draw: [polygon A B C, segment C D accent, right A C B, right C D B, length B C "a", length A C "b", length A B "c", length C D "h"]
+      draw: [polygon A B C, segment C D accent, right A C B, right C D B, length B C "a", length A C "b", length C D "h", 'arrow (2.25,-0.65) (0,-0.65) thin', 'arrow (2.75,-0.65) (5,-0.65) thin', 'label (2.5,-0.65) "c"']
     check: *random-right-triangle
   - id: squares-on-right-triangle
     category: geometry
@@ -280,7 +301,7 @@ formulas:
     name: 等边三角形的高与面积
     english: Height and area of an equilateral triangle
     aliases: [正三角形面积, 四分之根号三]
-    statement: 等边三角形的高和面积都由边长唯一确定。
+    statement: 等边三角形的高是边长的 $\frac{\sqrt{3}}{2}$ 倍，面积是边长的平方的 $\frac{\sqrt{3}}{4}$ 倍。
     latex: h=\frac{\sqrt{3}}{2}a,\quad S=\frac{\sqrt{3}}{4}a^2
     conditions: 三角形的三边都相等。
     variables: { a: 边长, h: 高, S: 面积 }
@@ -301,10 +322,7 @@ formulas:
     variables:
       x_1,y_1: 点 $A$ 的横坐标和纵坐标
       x_2,y_2: 点 $B$ 的横坐标和纵坐标
-    figure:
-      about: 坐标系中的线段 AB 是直角三角形 ABC 的斜边，AC 水平，BC 竖直
-      points: { A: [1, 1], B: [5, 4], C: [5, 1] }
-      draw: [axes -1 6 -1 5, segment A B accent, segment A C B dashed, right A C B, dot A B]
+    figure: *coordinate-distance
     check:
       let: { A: point(), B: point(), x1 y1: A, x2 y2: B }
   - id: pythagorean-converse-formula

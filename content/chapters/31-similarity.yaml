@@ -111,10 +111,22 @@ points:
     english: Similarity from a parallel line
     aliases: [A字型, 8字型, X型, 预备定理]
     definition: 平行于三角形一边的直线和其他两边相交，所构成的三角形与原三角形相似。
-    figure: &a-shape
-      about: 三角形 ABC，点 D、E 分别在 AB、AC 上，DE 平行于 BC
-      points: { A: [2, 4], B: [0, 0], C: [5.5, 0], D: 'along(A, B, 0.4)', E: 'along(A, C, 0.4)' }
-      draw: [polygon A B C, segment D E accent]
+    figure:
+      about: 左图是 A 字型，D、E 在边 AB、AC 上；右图是 8 字型，D、E 在两边的反向延长线上；DE 都平行于 BC
+      points: { A: [1.4, 3.6], B: [0, 0], C: [3.6, 0], D: 'along(A, B, 0.5)', E: 'along(A, C, 0.5)', _A: [7, 2.4], _B: [5.6, 0], _C: [9, 0], _D: 'along(_A, _B, -0.5)', _E: 'along(_A, _C, -0.5)' }
+      draw:
+        - polygon A B C
+        - segment D E accent
+        - segment _D _B _C _E
+        - segment _D _E accent
+        - label (7.55,2.45) "A"
+        - label (5.25,-0.1) "B"
+        - label (9.35,-0.1) "C"
+        - label (8.05,3.8) "D"
+        - label (5.65,3.8) "E"
+        - label (1.8,-0.8) "\text{A 字型}"
+        - label (7.3,-0.8) "\text{8 字型}"
+      facts: [DE \parallel BC]
     keyPoints:
       - 由 $DE\parallel BC$ 可以直接得到 $\triangle ADE\backsim\triangle ABC$，这种图形称为“A 字型”。
       - 平行线与两边的反向延长线相交时结论也成立，图形称为“8 字型”。
@@ -124,7 +136,10 @@ points:
       如图，$DE\parallel BC$，$AD=2$，$DB=3$，$BC=6$，求 $DE$。
       $\triangle ADE\backsim\triangle ABC$，所以 $\frac{DE}{BC}=\frac{AD}{AB}=\frac{2}{5}$。
       $DE=6\times\frac{2}{5}=2.4$。
-    exampleFigure: *a-shape
+    exampleFigure: &a-shape
+      about: 三角形 ABC，点 D、E 分别在 AB、AC 上，DE 平行于 BC
+      points: { A: [2, 4], B: [0, 0], C: [5.5, 0], D: 'along(A, B, 0.4)', E: 'along(A, C, 0.4)' }
+      draw: [polygon A B C, segment D E accent]
     formulas: [parallel-gives-similar-triangle]
   - id: similarity-by-three-sides
     section: '31.2'
@@ -132,6 +147,7 @@ points:
     english: Similarity from three sides
     aliases: [三边对应成比例, 网格中的相似]
     definition: 三边成比例的两个三角形相似。
+    figure: *similar-pair
     keyPoints:
       - 它与全等的“边边边”类似，只是把三边相等换成了三边的比相等。
       - 把两个三角形的边各自从小到大排列，再依次求比。
@@ -148,6 +164,10 @@ points:
     english: Similarity from two sides and the included angle
     aliases: [两边夹角证相似, 反A型, 斜A型]
     definition: 两边成比例且夹角相等的两个三角形相似。
+    figure: &included-angle
+      about: 相似的三角形 ABC 和 DEF，角 B 等于角 E
+      points: *pair
+      draw: [polygon A B C, polygon D E F, segment A B C accent, segment D E F accent, angle C B A, angle F E D]
     keyPoints:
       - 夹角常常是公共角或对顶角，找到它以后，只需比较夹这个角的两组边。
       - 条件是等积式时，先化成比例式，再看四条线段属于哪两个三角形。
@@ -168,14 +188,19 @@ points:
     english: Similarity from two angles
     aliases: [AA, 母子相似, 子母型, 一线三等角]
     definition: 两角分别相等的两个三角形相似。
+    figure: &two-angles
+      about: 三角形 ABC 和 DEF，角 B 等于角 E，角 C 等于角 F
+      points: *pair
+      draw: [polygon A B C, polygon D E F, angle C B A accent, angle F E D accent, angle A C B 2, angle D F E 2]
     keyPoints:
       - 两角相等则第三个角也相等，三角形的形状就确定了，不需要边的条件。
       - 相等的角常来自公共角、对顶角、平行线、同角的余角和同弧所对的圆周角。
       - 要证等积式，先化成比例式，找出四条线段所在的两个三角形，再证它们相似。
+      - 三个相等的角的顶点在同一条直线上（“一线三等角”）时，常用外角的性质找到第二组相等的角。
       - 写相似时让相等的角的顶点对齐；公共边在两个三角形中往往对应不同的边。
     example: |-
       如图，点 $D$ 在 $AB$ 上，$\angle ACD=\angle B$，$AD=4$，$AB=9$，求 $AC$。
-      又 $\angle A$ 是公共角，所以 $\triangle ACD\backsim\triangle ABC$。
+      因为 $\angle ACD=\angle B$，$\angle A$ 是公共角，所以 $\triangle ACD\backsim\triangle ABC$。
       $\frac{AC}{AB}=\frac{AD}{AC}$，即 $AC^2=4\times9=36$，$AC=6$。
     exampleFigure:
       about: 三角形 ABC，点 D 在 AB 上，角 ACD 等于角 B
@@ -189,6 +214,10 @@ points:
     english: Similar right triangles
     aliases: [斜边直角边成比例]
     definition: 两个直角三角形，如果有一个锐角相等，或两组直角边成比例，或斜边和一条直角边成比例，那么它们相似。
+    figure: &right-pair
+      about: 相似的直角三角形 ABC 和 DEF，角 C 和角 F 是直角
+      points: { A: [4.2, 3], B: [0, 0], C: [4.2, 0], D: [8.4, 2], E: [5.6, 0], F: [8.4, 0] }
+      draw: [polygon A B C, polygon D E F, right A C B, right D F E]
     keyPoints:
       - 直角已经是一组相等的角，所以前两种方法就是一般判定的特例。
       - 斜边和一条直角边成比例时，由勾股定理可知另一条直角边也成同样的比例。
@@ -217,7 +246,7 @@ points:
       - 必须同时有直角和斜边上的高。解答题中应先证相似，再写出等积式。
     example: |-
       如图，$\angle ACB=90^\circ$，$CD\perp AB$，$AD=9$，$BD=4$，求 $CD$。
-      $\angle A=\angle BCD$，所以 $\text{Rt}\triangle ACD\backsim\text{Rt}\triangle CBD$。
+      $\angle A$ 和 $\angle BCD$ 都与 $\angle B$ 互余，它们相等，所以 $\text{Rt}\triangle ACD\backsim\text{Rt}\triangle CBD$。
       $CD^2=AD\cdot BD=36$，$CD=6$。
     exampleFigure: *altitude
     formulas: [geometric-mean-relations]
@@ -227,6 +256,10 @@ points:
     english: Lengths and perimeters of similar triangles
     aliases: [对应高的比, 周长比, 内接正方形]
     definition: 相似三角形对应高的比、对应中线的比、对应角平分线的比都等于相似比；周长的比也等于相似比。
+    figure: &corresponding-altitudes
+      about: 相似的三角形 ABC 和 DEF，AG 和 DH 是对应边上的高
+      points: { A: [1.2, 3], B: [0, 0], C: [4.2, 0], D: [6.4, 2], E: [5.6, 0], F: [8.4, 0], G: [1.2, 0], H: [6.4, 0] }
+      draw: [polygon A B C, polygon D E F, segment A G accent, segment D H accent, right A G C, right D H F]
     keyPoints:
       - 一般地，相似三角形中任何一组对应线段的比都等于相似比。
       - 每条边都变为原来的 $k$ 倍，三边的和也变为 $k$ 倍，而角的大小不变。
@@ -234,7 +267,7 @@ points:
       - 必须是对应边上的高或中线；小三角形的高要从它自己的底量起。
     example: |-
       如图，$BC=12$，$BC$ 边上的高为 $6$，正方形 $DEFG$ 的边 $GF$ 在 $BC$ 上，$D$、$E$ 在另两边上。求正方形的边长 $x$。
-      $\triangle ADE\backsim\triangle ABC$，$DE$ 边上的高是 $6-x$。
+      由 $DE\parallel BC$ 得 $\triangle ADE\backsim\triangle ABC$，$DE$ 边上的高是 $6-x$。
       $\frac{x}{12}=\frac{6-x}{6}$，解得 $x=4$。
     exampleFigure:
       about: 三角形 ABC 中有内接正方形 DEFG，边 GF 在 BC 上
@@ -308,7 +341,7 @@ points:
       points: { O: [0, 0], A: [2.4, 1.8], B: [2.2, -0.4], C: [3.6, 0.5], D: 'along(O, A, 2)', E: 'along(O, B, 2)', F: 'along(O, C, 2)' }
       draw: [polygon A B C, polygon D E F accent, segment D O E dashed thin, segment O F dashed thin]
     keyPoints:
-      - 一组对应点到位似中心的距离之比等于相似比。连接两组对应点，所得直线的交点就是位似中心。
+      - 一组对应点到位似中心的距离之比等于相似比。过两组对应点画出两条不同的直线，交点就是位似中心。
       - 画位似图形：过位似中心和各顶点画直线，按相似比截取对应点，再顺次连接。
       - 给定位似中心和相似比，一般可以画出两个图形，对应点分别在位似中心的同侧和异侧。
       - 位似图形一定相似，相似图形却不一定位似，位似还要求特殊的位置。
@@ -330,13 +363,14 @@ points:
       draw: [axes -7 7 -5 5, segment A B, segment A1 B1 accent, segment A2 B2 accent, segment A1 A2 dashed thin, segment B1 B2 dashed thin]
     keyPoints:
       - $k>1$ 时图形被放大，$0<k<1$ 时图形被缩小；这里的 $k$ 是新图形与原图形的比。
-      - 坐标同乘 $k$，两个图形在原点的同侧；同乘 $-k$，在原点的异侧。
+      - 坐标同乘 $k$，每组对应点在原点的同侧；同乘 $-k$，在原点的异侧。
       - 题目没有限定象限或位置时，两种结果都要写出。
       - 位似中心不是原点时，不能直接把坐标乘 $k$，要从位似中心量起。
     example: |-
       以原点为位似中心，把一个图形缩小到原来的 $\frac{1}{3}$，求点 $(6,-3)$ 的对应点。
       坐标同乘 $\frac{1}{3}$，得 $(2,-1)$。
-      坐标同乘 $-\frac{1}{3}$，得 $(-2,1)$。对应点是其中之一。
+      坐标同乘 $-\frac{1}{3}$，得 $(-2,1)$。
+      所以对应点是 $(2,-1)$ 或 $(-2,1)$。
     formulas: [homothety-coordinates]
 formulas:
   - id: proportion-cross-products
@@ -364,7 +398,7 @@ formulas:
     category: algebra
     name: 等比性质
     english: Sum of equal ratios
-    statement: 几个比相等时，前项的和与后项的和的比仍等于原来的比。
+    statement: 几个比相等，且后项的和不为 $0$ 时，前项的和与后项的和的比仍等于原来的比。
     latex: \frac{a}{b}=\frac{c}{d}\Rightarrow\frac{a+c}{b+d}=\frac{a}{b}
     conditions: $b\ne0$，$d\ne0$，且 $b+d\ne0$。
     variables: { 'a,c': 两个比的前项, 'b,d': 两个比的后项 }
@@ -437,10 +471,7 @@ formulas:
     latex: \begin{gathered}\frac{AB}{DE}=\frac{BC}{EF},\quad\angle B=\angle E\\\Rightarrow\triangle ABC\backsim\triangle DEF\end{gathered}
     conditions: 相等的角必须是成比例的两边的夹角。
     variables: { \angle B: 边 $AB$ 与 $BC$ 的夹角, \angle E: 边 $DE$ 与 $EF$ 的夹角 }
-    figure:
-      about: 相似的三角形 ABC 和 DEF，角 B 等于角 E
-      points: *pair
-      draw: [polygon A B C, polygon D E F, segment A B C accent, segment D E F accent, angle C B A, angle F E D]
+    figure: *included-angle
     check:
       let: { A B C: triangle(), k: 'real(0.3, 3)', E: point(), F: 'polar(E, k*dist(B, C), 0)', D: 'polar(E, k*dist(A, B), angle(A, B, C))' }
       means: { \angle B: 'angle(A, B, C)', \angle E: 'angle(D, E, F)' }
@@ -453,10 +484,7 @@ formulas:
     latex: \begin{gathered}\angle B=\angle E,\quad\angle C=\angle F\\\Rightarrow\triangle ABC\backsim\triangle DEF\end{gathered}
     conditions: 任意两组内角分别相等即可，不需要边的条件。
     variables: { '\angle B,\angle E': 一组对应角, '\angle C,\angle F': 另一组对应角 }
-    figure:
-      about: 三角形 ABC 和 DEF，角 B 等于角 E，角 C 等于角 F
-      points: *pair
-      draw: [polygon A B C, polygon D E F, angle C B A accent, angle F E D accent, angle A C B 2, angle D F E 2]
+    figure: *two-angles
     check:
       let: { A B C: triangle(), E: point(), F: 'polar(E, real(1, 9), 0)', D: 'meet(E, polar(E, 1, angle(A, B, C)), F, polar(F, 1, 180 - angle(A, C, B)))' }
       means: { \angle B: 'angle(A, B, C)', \angle C: 'angle(A, C, B)', \angle E: 'angle(D, E, F)', \angle F: 'angle(D, F, E)' }
@@ -465,16 +493,14 @@ formulas:
     name: 斜边和一条直角边成比例的两个直角三角形相似
     english: Hypotenuse–leg similarity
     statement: 两个直角三角形的斜边之比等于一组直角边之比，则它们相似。
-    latex: \begin{gathered}\frac{AB}{DE}=\frac{AC}{DF}\\\Rightarrow\triangle ABC\backsim\triangle DEF\end{gathered}
-    conditions: $\angle C=\angle F=90^\circ$。
+    latex: \begin{gathered}\angle C=\angle F=90^\circ,\quad\frac{AB}{DE}=\frac{AC}{DF}\\\Rightarrow\triangle ABC\backsim\triangle DEF\end{gathered}
+    conditions: 两个三角形都是直角三角形，且斜边与斜边对应。
     variables: { 'AB,DE': 两条斜边, 'AC,DF': 一组直角边 }
-    figure:
-      about: 相似的直角三角形 ABC 和 DEF，角 C 和角 F 是直角
-      points: { A: [4.2, 3], B: [0, 0], C: [4.2, 0], D: [8.4, 2], E: [5.6, 0], F: [8.4, 0] }
-      draw: [polygon A B C, polygon D E F, right A C B, right D F E]
+    figure: *right-pair
     check:
       let: { A B P: triangle(), C: 'foot(B, A, P)', k: 'real(0.3, 3)', F: '[0, 0]', D: '[0, k*dist(A, C)]', E: 'cut(F, [1, 0], D, k*dist(A, B))[0]' }
       where: dist(A, C) > 0.1
+      means: { \angle C: 'angle(A, C, B)', \angle F: 'angle(D, F, E)' }
   - id: geometric-mean-relations
     category: geometry
     name: 射影定理
@@ -496,10 +522,7 @@ formulas:
     latex: \frac{AG}{DH}=\frac{AB}{DE}=k
     conditions: $\triangle ABC\backsim\triangle DEF$，$AG$、$DH$ 是对应边上的高。
     variables: { 'AG,DH': 一组对应高, k: $\triangle ABC$ 与 $\triangle DEF$ 的相似比 }
-    figure:
-      about: 相似的三角形 ABC 和 DEF，AG 和 DH 是对应边上的高
-      points: { A: [1.2, 3], B: [0, 0], C: [4.2, 0], D: [6.4, 2], E: [5.6, 0], F: [8.4, 0], G: [1.2, 0], H: [6.4, 0] }
-      draw: [polygon A B C, polygon D E F, segment A G accent, segment D H accent, right A G C, right D H F]
+    figure: *corresponding-altitudes
     check: &random-similar-pair
       let: { D E F: triangle(), k: 'real(0.3, 3)', B: point(), C: 'polar(B, k*dist(E, F), real(0, 360))', A: 'apex(B, C, k*dist(D, E), k*dist(D, F))', G: 'foot(A, B, C)', H: 'foot(D, E, F)' }
   - id: similar-perimeter-ratio

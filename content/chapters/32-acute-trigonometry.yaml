@@ -146,10 +146,10 @@ points:
     figure: *right-triangle
     keyPoints:
       - 把 $a^2+b^2=c^2$ 两边同除以 $c^2$，就得到 $\sin^2A+\cos^2A=1$。
-      - $\angle A$ 的对边是 $\angle B$ 的邻边，所以 $\sin A=\cos B$，$\tan A\cdot\tan B=1$。
+      - $\angle C=90^\circ$ 时，$\angle A$ 与 $\angle B$ 互余，$\angle A$ 的对边是 $\angle B$ 的邻边，所以 $\sin A=\cos B$，$\tan A\cdot\tan B=1$。
       - 知道一个锐角的一个三角函数值，就能求出另外两个；开平方时只取正值。
       - 比较正弦值与余弦值的大小，先利用余角化成同名的函数，如 $\cos50^\circ=\sin40^\circ$。
-      - 平方关系中必须是同一个角，两个不同锐角的正弦、余弦的平方和不等于 $1$。
+      - 平方关系中必须是同一个角：锐角 $\alpha\ne\beta$ 时，$\sin^2\alpha+\cos^2\beta\ne1$。
     example: |-
       锐角 $A$ 满足 $\sin A=\frac{1}{3}$，求 $\cos A$ 和 $\tan A$。
       $\cos A=\sqrt{1-\frac{1}{9}}=\frac{2\sqrt{2}}{3}$。
@@ -254,7 +254,7 @@ points:
     definition: 航行问题用方位角给出目标的方向。从目标向航线作垂线，就能把方位角转化为直角三角形的内角，进而求出距离。
     keyPoints:
       - 在每个观测点都画出南北方向线，这些线互相平行。
-      - 目标到航线的垂线段的长，就是航行中离目标的最近距离。
+      - 从目标向航线作垂线，只要船会经过垂足，垂线段的长就是航行中离目标的最近距离。
       - 判断会不会触礁，要比较最近距离与暗礁区的半径，最近距离大于半径才安全。
       - 方位角从正北或正南量起。向正东航行时，“北偏东 $60^\circ$”的方向与航线的夹角是 $30^\circ$。
     example: |-
@@ -349,8 +349,8 @@ formulas:
     english: How the ratios change with the angle
     aliases: [三角函数比大小]
     statement: 锐角越大，正弦值越大，余弦值越小，正切值越大。
-    latex: \begin{gathered}\sin A<\sin B\\\cos A>\cos B\\\tan A<\tan B\end{gathered}
-    conditions: $0^\circ<\angle A<\angle B<90^\circ$。
+    latex: \begin{gathered}0^\circ<A<B<90^\circ\Rightarrow\\\sin A<\sin B\\\cos A>\cos B\\\tan A<\tan B\end{gathered}
+    conditions: 两个角都是锐角，比较的是同名的三角函数。
     variables:
       A: 较小的锐角
       B: 较大的锐角
@@ -421,7 +421,7 @@ formulas:
     name: 已知直角边和锐角求其余两边
     english: Sides from one leg and an angle
     aliases: [无斜用切]
-    statement: 已知邻边时用第一行，已知对边时用第二行。
+    statement: 对边等于邻边乘正切，斜边等于邻边除以余弦；邻边等于对边除以正切，斜边等于对边除以正弦。
     latex: \begin{gathered}a=b\tan A,\quad c=\frac{b}{\cos A}\\b=\frac{a}{\tan A},\quad c=\frac{a}{\sin A}\end{gathered}
     conditions: 在 $\text{Rt}\triangle ABC$ 中，$\angle C=90^\circ$。
     variables:
@@ -447,7 +447,7 @@ formulas:
     figure:
       about: 三角形 ABC，BC 长为 a，AC 长为 b，BC 边上的高为 h
       points: { C: [0, 0], B: [6, 0], A: [3.8, 3], _D: [3.8, 0] }
-      draw: [polygon A B C, segment A _D dashed, right A _D B, angle B C A accent, length C B "a", length C A "b", length A _D "h"]
+      draw: [polygon A B C, segment A _D dashed, right A _D B, angle B C A accent, length C A "b", length A _D "h", 'arrow (2.7,-0.55) (0,-0.55) thin', 'arrow (3.3,-0.55) (6,-0.55) thin', 'label (3,-0.55) "a"']
     check:
       let: { P Q R: triangle(), a: 'dist(Q, R)', b: 'dist(P, R)', C: 'angle(P, R, Q)', S: 'area(P, Q, R)' }
       where: C < 90
@@ -467,7 +467,7 @@ formulas:
     figure:
       about: 高为 h 的测角仪离物体的水平距离为 d，测得顶端的仰角为 α，物体高为 H
       points: { _A: [0, 0], _E: [0, 1], _B: [5, 0], _F: [5, 1], _T: [5, 4] }
-      draw: [segment _A _B _T _E _A, segment _E _F dashed, right _E _F _T, angle _F _E _T "\alpha", length _A _B "d", length _A _E "h", length _B _T "H"]
+      draw: [segment _A _B _T _E _A, segment _E _F dashed, right _E _F _T, angle _F _E _T "\alpha", length _A _B "d", length _A _E "h", 'arrow (5.5,2.35) (5.5,4) thin', 'arrow (5.5,1.65) (5.5,0) thin', 'label (5.5,2) "H"']
     check:
       let: { h: 'real(1, 2)', H: 'real(3, 80)', d: 'real(5, 80)' }
       means: { \alpha: 'angle([d, h], [0, h], [d, H])' }

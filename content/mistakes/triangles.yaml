@@ -32,7 +32,7 @@ items:
       $42^\circ+0.6^\circ=42.6^\circ$。
     answer: $42.6^\circ$
     points: [degrees-minutes-seconds]
-    check: { value: (42*60 + 36)/60 }
+    check: { value: shown(1) }
   - id: hour-hand-also-moves
     title: 钟面上时针与分针的夹角
     aliases: [钟面角]
@@ -160,11 +160,15 @@ items:
     wrongAnswer: $280^\circ$
     errorAnalysis: 套用了拐点向内凹时的结论。这里拐点向外凸，过拐点作平行线后出现的是同旁内角。算出的角比平角还大，就该回头检查。
     correctSolution: |-
-      过点 $E$ 向左作 $AB$ 的平行线，它也平行于 $CD$，并把 $\angle BED$ 分成两部分。
-      上面一部分是 $180^\circ-130^\circ=50^\circ$。
-      下面一部分是 $180^\circ-150^\circ=30^\circ$。
+      过点 $E$ 作 $EF\parallel AB$，因为 $AB\parallel CD$，所以 $EF\parallel CD$。
+      由同旁内角互补，$\angle BEF=180^\circ-130^\circ=50^\circ$。
+      同理，$\angle DEF=180^\circ-150^\circ=30^\circ$。
       $\angle BED=50^\circ+30^\circ=80^\circ$。
     answer: $80^\circ$
+    solutionFigure:
+      about: 过拐点 E 作 EF 平行于 AB，把角 BED 分成两部分
+      points: { E: [0, 0], B: 'polar(E, 2.2, 130)', D: 'polar(E, 2.6, 210)', A: '[-5.5, B[1]]', C: '[-5.5, D[1]]', F: [-4.5, 0] }
+      draw: [segment A B E D C, segment E F dashed, angle A B E "130^\circ", angle E D C "150^\circ"]
     points: [bend-between-parallels]
     check: { value: 'angle(B, E, D)' }
   - id: third-side-includes-endpoints
@@ -175,7 +179,7 @@ items:
     wrongAnswer: $9$ 种
     errorAnalysis: 三边关系是“大于”和“小于”，不含等于。第三边是 $3$ 或 $11$ 时，三条线段叠在一条直线上，围不成三角形。
     correctSolution: |-
-      设第三边长为 $x$，则 $3<x<11$。
+      设第三边长为 $x$，则 $7-4<x<7+4$，即 $3<x<11$。
       整数 $x$ 可以是 $4$、$5$、$6$、$7$、$8$、$9$、$10$，共 $7$ 种。
     answer: $7$ 种
     points: [triangle-side-relations]
@@ -282,7 +286,7 @@ items:
       draw: [polygon A B D, segment A C accent, ticks A C 1, ticks A D 1, angle D B A, arc A C D dashed thin]
     points: [congruence-by-sas, choosing-a-congruence-test]
   - id: part-of-side-used-in-congruence
-    title: 证明全等时列出的是不是三角形的边
+    title: 底边部分重叠的两个三角形全等
     aliases: [SSS, 等量加等量]
     problem: 如图，点 $B$、$E$、$C$、$F$ 在同一条直线上，$AB=DE$，$AC=DF$，$BE=CF$。求证：$\triangle ABC\cong\triangle DEF$。
     figure:
@@ -307,7 +311,7 @@ items:
     errorAnalysis: $AB$、$AC$、$AD$ 不是同一个三角形的三条边，不能直接用三边关系。与长为 $8$、$6$ 的线段围成三角形的，是中线的 $2$ 倍。
     correctSolution: |-
       延长 $AD$ 到点 $E$，使 $DE=AD$，连接 $BE$。
-      由 SAS 得 $\triangle EDB\cong\triangle ADC$，所以 $BE=AC=6$。
+      又 $\angle EDB=\angle ADC$，$DB=DC$，所以 $\triangle EDB\cong\triangle ADC$（SAS），$BE=AC=6$。
       在 $\triangle ABE$ 中，$8-6<2x<8+6$。
       所以 $1<x<7$。
     answer: $1<x<7$
@@ -381,7 +385,7 @@ items:
     points: [isosceles-triangle-properties]
     check: { value: 'range(1, 179).filter(t => [t, (180 - t)/2].some(a => near(a, shown(1))))' }
   - id: three-lines-on-a-leg
-    title: 腰上的高能用“三线合一”吗
+    title: 等腰三角形腰上的高与底边的夹角
     aliases: [三线合一]
     problem: 如图，$AB=AC$，$\angle A=40^\circ$，$BD\perp AC$ 于点 $D$。求 $\angle DBC$。
     figure:
@@ -474,6 +478,10 @@ items:
       宽与高接在一起：$\sqrt{3^2+4^2}=5$。
       $5<\sqrt{29}<\sqrt{37}$，最短路程是 $5$。
     answer: $5$
+    solutionFigure:
+      about: 把长 4 宽 2 的面与长 4 高 1 的面展开，拼成长 4、宽 3 的长方形，对角线长 5
+      points: { _A: [0, 0], _B: [4, 0], _C: [4, 1], _D: [4, 3], _E: [0, 3], _F: [0, 1] }
+      draw: [polygon _A _B _D _E, segment _F _C thin, segment _A _D accent, dot _A _D, length _A _B "4", length _B _C "1", length _C _D "2"]
     points: [shortest-path-on-solids]
     check: { value: 'min(...[[4, 2, 1], [2, 1, 4], [1, 4, 2]].map(([a, b, c]) => { const f = t => dist([0, 0], [t, b]) + dist([t, 0], [a, c]); return f(argmin(f, 0, a)); }))' }
   - id: converse-without-longest-side
@@ -536,7 +544,7 @@ items:
     points: [similarity-by-parallel-line, parallels-cut-proportionally]
     check: { value: 'dist(B, C)' }
   - id: similarity-correspondence-unspecified
-    title: 没有指明对应顶点的相似
+    title: 在边上找点使两个三角形相似
     aliases: [相似分类讨论, 反A型]
     problem: 在 $\triangle ABC$ 中，$AB=12$，$AC=9$，点 $D$ 在 $AB$ 上，$AD=4$。点 $E$ 在 $AC$ 上，以 $A$、$D$、$E$ 为顶点的三角形与 $\triangle ABC$ 相似。求 $AE$。
     wrongWork: $\frac{AE}{AC}=\frac{AD}{AB}$，即 $\frac{AE}{9}=\frac{4}{12}$，所以 $AE=3$。
@@ -647,10 +655,14 @@ items:
     wrongAnswer: $\frac{5}{6}$
     errorAnalysis: “对边比斜边”只能在直角三角形中使用。这个三角形没有直角，最长边也就不是斜边。
     correctSolution: |-
-      作底边 $BC$ 上的高，它把 $BC$ 分成长为 $3$ 的两段。
-      高是 $\sqrt{5^2-3^2}=4$。
-      在以 $AB$ 为斜边的直角三角形中，$\sin B=\frac{4}{5}$。
+      作 $AD\perp BC$ 于点 $D$，由“三线合一”得 $BD=3$。
+      $AD=\sqrt{5^2-3^2}=4$。
+      在 $\text{Rt}\triangle ABD$ 中，$\sin B=\frac{AD}{AB}=\frac{4}{5}$。
     answer: $\frac{4}{5}$
+    solutionFigure:
+      about: 等腰三角形 ABC 的高 AD 平分底边
+      points: { B: [0, 0], C: [6, 0], A: 'apex(B, C, 5, 5)', D: 'foot(A, B, C)' }
+      draw: [polygon A B C, segment A D dashed, right A D B, length A B "5", length B D "3"]
     points: [sine-of-acute-angle, solving-triangles-by-altitude]
     check: { value: 'sin(angle(A, B, C))' }
   - id: special-angle-values-swapped
