@@ -61,7 +61,7 @@ points:
     english: Expressing patterns
     aliases: [找规律, 规律探究, 第n个, 火柴棒问题]
     definition: 观察一列数或图形中不变的部分和随序号变化的部分，把第 $n$ 个的数量写成含 $n$ 的代数式，就表示出了它们的规律。
-    figure:
+    figure: &expressing-patterns
       about: 用火柴棒摆成一排的 1 个、2 个和 3 个正方形
       points: { _A: [0, 0] }
       draw:
@@ -79,6 +79,7 @@ points:
       - 第一个是 $a$，以后每次增加 $d$，到第 $n$ 个共增加 $(n-1)$ 次，所以第 $n$ 个是 $a+(n-1)d$。
       - $n$ 是整数时，偶数可以写成 $2n$，奇数可以写成 $2n-1$；正负交替可以借助 $(-1)^n$（$n$ 为正整数）表示。
       - 写出式子后，用前三个逐一核对，防止序号错开一位。
+    exampleFigure: *expressing-patterns
     example: |-
       如图，用火柴棒摆一排正方形，摆 $n$ 个需要多少根？
       先放最左边的 $1$ 根，以后每添 $3$ 根就多一个正方形。

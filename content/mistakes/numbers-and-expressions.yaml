@@ -157,7 +157,7 @@ items:
       $=9+6=15$。
     answer: $15$
     points: [value-of-an-expression]
-    check: { let: { x: -3 }, value: shown(2) }
+    check: { let: { x: 'int(-5, 5)' }, where: shown(1), value: shown(2) }
   - id: degree-of-a-monomial-with-pi
     title: 含 π 的单项式的次数
     aliases: [单项式的系数和次数]
@@ -232,7 +232,8 @@ items:
     answer: $9$
     points: [square-root]
     check:
-      let: { a: 'range(-20, 20).find(t => (2 * t - 1) ** 2 === (t - 5) ** 2 && 2 * t - 1 !== t - 5)' }
+      let: { a: 'int(-5, 5)' }
+      where: shown(1) ** 2 === shown(2) ** 2 && shown(1) !== shown(2)
       value: shown(1) ** 2
   - id: cube-root-treated-like-square-root
     title: 立方根有几个
@@ -317,6 +318,7 @@ items:
     points: [using-power-laws-backwards, dividing-powers-with-same-base]
     check:
       let: { a: 'real(2, 5)', m: 'roots(t => a ** t - 6, 0, 5)[0]', n: 'roots(t => a ** t - 2, 0, 5)[0]' }
+      where: shown(1) && shown(2)
       value: shown(3)
   - id: lost-term-in-polynomial-division
     title: 多项式除以单项式的项数
@@ -483,7 +485,8 @@ items:
     answer: $5$
     points: [simplifying-and-evaluating-fractions]
     check:
-      let: { x: '[0, 1, 3].find(t => t !== 0 && t * t - t !== 0 && t - 1 !== 0)' }
+      let: { x: 'pick(shown(2), shown(3), shown(4))' }
+      where: abs(shown(1)) < 1e300
       value: shown(1)
   - id: negative-exponent-as-negative-number
     title: 负指数幂的意义
@@ -540,7 +543,7 @@ items:
       原式 $=3-a+a=3$。
     answer: $3$
     points: [properties-of-radicals]
-    check: { let: { a: 'real(1.01, 2.9)' }, value: shown(2) }
+    check: { let: { a: 'real(-2, 6)' }, where: shown(1), value: shown(2) }
   - id: moving-a-negative-factor-under-a-root
     title: 把根号外的字母移入根号
     aliases: [因式内移, 隐含条件]
@@ -551,7 +554,7 @@ items:
     correctSolution: |-
       由 $-\frac{1}{a}>0$，得 $a<0$。
       把 $a$ 写成 $-(-a)$，只把正数 $-a$ 移入根号。
-      原式 $=-\sqrt{(-a)^2\cdot\left(-\frac{1}{a}\right)}=-\sqrt{-a}$。
+      原式 $=-\sqrt{(-a)^2\cdot\left(-\frac{1}{a}\right)}$，即 $-\sqrt{-a}$。
     answer: $-\sqrt{-a}$
     points: [multiplying-radicals, quadratic-radical-concept]
     check: { let: { a: 'real(-9, -0.2)' }, value: shown(1) }

@@ -114,15 +114,15 @@ items:
   - id: rounding-the-number-of-classes
     title: 由组距确定组数
     aliases: [频数分布直方图, 分几组]
-    problem: 一组数据的最小值是 $41$，最大值是 $93$。取组距为 $10$，至少要分成几组？
-    wrongWork: $(93-41)\div10=5.2$，四舍五入，分成 $5$ 组。
-    wrongAnswer: $5$ 组
-    errorAnalysis: $5$ 组只能覆盖长度为 $50$ 的范围，总有数据放不进去。每个数据都要有所属的组，有余数就必须再加一组。
+    problem: 一组数据的最小值是 $41$，最大值是 $92$。取组距为 $8$，至少要分成几组？
+    wrongWork: $(92-41)\div8=6.375$，四舍五入，分成 $6$ 组。
+    wrongAnswer: $6$ 组
+    errorAnalysis: $6$ 组只能覆盖长度为 $48$ 的范围，总有数据放不进去。每个数据都要有所属的组，有余数就必须再加一组。
     correctSolution: |-
-      最大值与最小值的差是 $93-41=52$。
-      $52\div10=5.2$，$5$ 组不够。
-      所以至少分成 $6$ 组。
-    answer: $6$ 组
+      最大值与最小值的差是 $92-41=51$。
+      $51\div8=6.375$，$6$ 组不够。
+      所以至少分成 $7$ 组。
+    answer: $7$ 组
     points: [frequency-table, histogram]
     check: { value: 'range(1, 20).find(k => shown(1) + k * shown(3) > shown(2))' }
   - id: averaging-two-averages
@@ -204,6 +204,7 @@ items:
       $x\le2$ 时，中位数是 $3$，解得 $x=0$，符合。
       $2<x<6$ 时，中位数是 $\frac{4+x}{2}$，解得 $x=4$，符合。
       $x\ge6$ 时，中位数是 $5$，解得 $x=8$，符合。
+      所以 $x$ 的值是 $0$，$4$ 或 $8$。
     answer: $x=0$ 或 $x=4$ 或 $x=8$
     points: [median-of-data, mean-of-data]
     check: { solves: 'near(mean([shown(1), shown(2), shown(3), x]), median([shown(1), shown(2), shown(3), x]))', for: x }
