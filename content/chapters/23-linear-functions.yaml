@@ -279,8 +279,8 @@ points:
       - 从图上读出的坐标可能只是近似值，需要准确值时要计算。
     example: |-
       如图，求直线 $y=2x-1$ 与 $y=-x+5$ 的交点 $P$ 的坐标。
-      联立两个解析式，消去 $y$，得 $2x-1=-x+5$，$x=2$。
-      代入得 $y=3$，所以交点是 $P(2,3)$。
+      联立，得 $2x-1=-x+5$。
+      解得 $x=2$，代入得 $y=3$，所以交点是 $P(2,3)$。
     exampleFigure:
       about: 上升的直线 y 等于 2x 减 1 与下降的直线 y 等于负 x 加 5 交于第一象限的点 P
       points: { P: [2, 3] }
@@ -416,7 +416,7 @@ formulas:
     aliases: [一次函数平移公式, 上加下减]
     statement: 把直线 $y=kx+b$ 向左平移 $m$ 个单位长度，再向上平移 $n$ 个单位长度，得到下面的直线。
     latex: y=k(x+m)+b+n
-    conditions: $k\ne0$，$m>0$，$n>0$。向右平移时把 $+m$ 改为 $-m$，向下平移时把 $+n$ 改为 $-n$。
+    conditions: 直线 $y=kx+b$（$k\ne0$）向左平移 $m$ 个、向上平移 $n$ 个单位长度（$m>0$，$n>0$）。向右平移时把 $+m$ 改为 $-m$，向下平移时把 $+n$ 改为 $-n$。
     variables:
       m: 向左平移的距离
       n: 向上平移的距离
@@ -436,7 +436,7 @@ formulas:
     aliases: [平行k相等, 斜率相等]
     statement: 两条不重合的直线，一次项系数相等时互相平行；反过来，互相平行时一次项系数相等。
     latex: l_1\parallel l_2\Leftrightarrow k_1=k_2
-    conditions: $k_1$，$k_2$ 都不为 $0$，且 $b_1\ne b_2$。若 $k$，$b$ 都分别相等，两条直线重合。
+    conditions: 两条直线是 $y=k_1x+b_1$ 和 $y=k_2x+b_2$，$k_1$，$k_2$ 都不为 $0$，且 $b_1\ne b_2$。若 $k$，$b$ 都分别相等，两条直线重合。
     variables:
       l_1: 直线 $y=k_1x+b_1$
       l_2: 直线 $y=k_2x+b_2$
@@ -476,7 +476,7 @@ formulas:
     aliases: [横截距, 纵截距]
     statement: 直线 $y=kx+b$ 与 $x$ 轴交于 $(x_0,0)$，与 $y$ 轴交于 $(0,y_0)$。
     latex: x_0=-\frac{b}{k},\quad y_0=b
-    conditions: $k\ne0$。$b=0$ 时两个交点都是原点。
+    conditions: 直线是 $y=kx+b$，$k\ne0$。$b=0$ 时两个交点都是原点。
     variables:
       x_0: 与 $x$ 轴交点的横坐标，也是方程 $kx+b=0$ 的解
       y_0: 与 $y$ 轴交点的纵坐标

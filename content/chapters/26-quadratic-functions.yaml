@@ -470,7 +470,7 @@ formulas:
     aliases: [左加右减, 上加下减]
     statement: 把抛物线 $y=a(x-h)^2+k$ 向左平移 $m$ 个单位长度，再向上平移 $n$ 个单位长度，得到下面的抛物线。
     latex: y=a(x+m-h)^2+k+n
-    conditions: $a\ne0$，$m>0$，$n>0$。向右平移时把 $+m$ 改为 $-m$，向下平移时把 $+n$ 改为 $-n$。
+    conditions: 抛物线 $y=a(x-h)^2+k$（$a\ne0$）向左平移 $m$ 个、向上平移 $n$ 个单位长度（$m>0$，$n>0$）。向右平移时把 $+m$ 改为 $-m$，向下平移时把 $+n$ 改为 $-n$。
     variables:
       h, k: 原抛物线顶点的横、纵坐标
       m: 向左平移的距离
@@ -524,7 +524,7 @@ formulas:
     aliases: [顶点公式, 4a分之4ac减b方]
     statement: 抛物线 $y=ax^2+bx+c$ 的顶点 $(h,k)$ 由三个系数确定。
     latex: h=-\frac{b}{2a},\quad k=\frac{4ac-b^2}{4a}
-    conditions: $a\ne0$。纵坐标的分子是 $4ac-b^2$，与判别式互为相反数。
+    conditions: 抛物线是 $y=ax^2+bx+c$，$a\ne0$。纵坐标的分子是 $4ac-b^2$，与判别式互为相反数。
     variables:
       h, k: 顶点的横、纵坐标
       a, b, c: 二次项系数、一次项系数和常数项
@@ -585,7 +585,7 @@ formulas:
     aliases: [a+b+c的符号, a-b+c, 4a+2b+c, 赋值法]
     statement: 判断这些含 $a$，$b$，$c$ 的式子的符号，只要看抛物线上对应的点在 $x$ 轴的上方还是下方。
     latex: \begin{aligned}y_1&=a+b+c\\y_2&=a-b+c\\y_3&=4a+2b+c\\y_4&=4a-2b+c\end{aligned}
-    conditions: 函数是 $y=ax^2+bx+c$，$a\ne0$。
+    conditions: 函数是 $y=ax^2+bx+c$（$a\ne0$），$x$ 依次取 $1$，$-1$，$2$，$-2$。
     variables:
       y_1, y_2: $x=1$ 和 $x=-1$ 时的函数值
       y_3, y_4: $x=2$ 和 $x=-2$ 时的函数值
@@ -603,7 +603,7 @@ formulas:
     aliases: [交点个数, 判别式与交点]
     statement: 抛物线 $y=ax^2+bx+c$ 与 $x$ 轴公共点的个数，由判别式的符号决定。
     latex: \begin{gathered}b^2-4ac>0\Leftrightarrow n=2\\b^2-4ac=0\Leftrightarrow n=1\\b^2-4ac<0\Leftrightarrow n=0\end{gathered}
-    conditions: $a\ne0$。题目只说“函数”且二次项系数含字母时，还要讨论它等于 $0$ 的情形。
+    conditions: $n$ 是抛物线 $y=ax^2+bx+c$（$a\ne0$）与 $x$ 轴公共点的个数。题目只说“函数”且二次项系数含字母时，还要讨论它等于 $0$ 的情形。
     variables:
       n: 抛物线与 $x$ 轴公共点的个数
       a, b, c: 二次项系数、一次项系数和常数项
