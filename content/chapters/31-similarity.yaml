@@ -134,7 +134,8 @@ points:
       - $\frac{DE}{BC}$ 等于 $\frac{AD}{AB}$，不等于 $\frac{AD}{DB}$，因为 $DB$ 不是这两个三角形的边。
     example: |-
       如图，$DE\parallel BC$，$AD=2$，$DB=3$，$BC=6$，求 $DE$。
-      $\triangle ADE\backsim\triangle ABC$，所以 $\frac{DE}{BC}=\frac{AD}{AB}=\frac{2}{5}$。
+      由 $DE\parallel BC$ 得 $\triangle ADE\backsim\triangle ABC$。
+      所以 $\frac{DE}{BC}=\frac{AD}{AB}=\frac{2}{5}$。
       $DE=6\times\frac{2}{5}=2.4$。
     exampleFigure: &a-shape
       about: 三角形 ABC，点 D、E 分别在 AB、AC 上，DE 平行于 BC
