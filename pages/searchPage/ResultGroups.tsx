@@ -22,7 +22,7 @@ const ROUTES = { point: 'Point', formula: 'Formula', mistake: 'Mistake' } as con
 const TYPES = Object.keys(ROUTES) as ContentType[];
 
 /** Few enough to draw at every keystroke, and to keep all three groups within reach. */
-const FIRST_ROWS = 5;
+const FIRST_ROWS = 4;
 
 function ResultGroups({ results: { typed, query, hits }, contents }: Props): ReactElement {
   const stack = useStack();
@@ -36,14 +36,21 @@ function ResultGroups({ results: { typed, query, hits }, contents }: Props): Rea
 
   function group(type: ContentType): ReactElement | null {
     const all = hits.filter((hit) => hit.type === type);
-    const shown = unfoldedFor[type] === typed || all.length === FIRST_ROWS + 1 ? all : all.slice(0, FIRST_ROWS);
+    const shown =
+      unfoldedFor[type] === typed || all.length === FIRST_ROWS + 1 ? all : all.slice(0, FIRST_ROWS);
     if (all.length === 0) return null;
     return (
       <Fragment key={type}>
         <SectionHeading title={searchStrings.groups[type]} />
         {shown.map((hit, index) => (
           // Keyed by position, so that a keystroke changes the text of rows and mounts none.
-          <ResultRow key={index} hit={hit} query={query} place={describeItem(contents, type, hit.id).place} onPress={() => open(hit)} />
+          <ResultRow
+            key={index}
+            hit={hit}
+            query={query}
+            place={describeItem(contents, type, hit.id).place}
+            onPress={() => open(hit)}
+          />
         ))}
         {shown.length < all.length && (
           <PillButton

@@ -62,15 +62,15 @@ test('No match and too long a query each get their message', async () => {
   expect(screen.getByText('A search can have up to 100 characters.')).toBeTruthy();
 });
 
-test('A long group shows five rows, unfolds to 50, and folds for the next query', async () => {
+test('A long group shows four rows, unfolds to 50, and folds for the next query', async () => {
   const points = Array.from({ length: 55 }, (_, i) => fixturePoint(`p${i}`));
   await open({ content: fixtureContent({ points }) });
   await type('知识');
-  expect(rows()).toHaveLength(5);
-  await press(screen.getByRole('button', { name: 'Show 45 more' }));
+  expect(rows()).toHaveLength(4);
+  await press(screen.getByRole('button', { name: 'Show 46 more' }));
   expect(rows()).toHaveLength(50);
   await type('知识点');
-  expect(rows()).toHaveLength(5);
+  expect(rows()).toHaveLength(4);
 });
 
 test('When the index fails, the bundled content is scanned', async () => {

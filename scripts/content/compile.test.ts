@@ -69,6 +69,8 @@ test.each([
   ['a link to no point', ({ mistake }) => (mistake.points = ['gone']), MISTAKE, 'gone does not exist'],
   ['a graph of no preset', ({ point }) => (point.graph.preset = 'cubic'), POINT, 'cubic does not exist'],
   ['a graph with an unknown parameter', ({ point }) => (point.graph.params.b = '1'), POINT, 'no parameter b'],
+  ['a graph with a forbidden value', ({ point }) => (point.graph.params.k = 0), POINT, 'k cannot be 0'],
+  ['a graph with a value out of range', ({ point }) => (point.graph.params.k = '11/2'), POINT, 'k cannot be 11/2'],
   ['a preset without its point', ({ presets }) => (presets[0].pointId = 'gone'), 'content/presets.yaml: direct', 'gone does not exist'],
   ['a default out of range', ({ presets }) => (presets[0].params[0].default = 6), 'content/presets.yaml: direct', 'out of range'],
   ['a forbidden default', ({ presets }) => (presets[0].params[0].default = 0), 'content/presets.yaml: direct', 'cannot be 0'],

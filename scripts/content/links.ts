@@ -1,3 +1,4 @@
+import { readValue } from '../../utils/maths/typedValue';
 import { type Place, type Problem, problemAt } from './problems';
 import type { PointSource, Sources } from './readSources';
 
@@ -20,9 +21,11 @@ function graphProblems(point: PointSource, { presets }: Sources): Problem[] {
   const { preset: presetId, params } = point.graph;
   const preset = presets.find(({ id }) => id === presetId);
   if (!preset) return unknownLinks(point, 'graph.preset', [presetId], presets);
-  return Object.keys(params).flatMap((key) => {
+  return Object.entries(params).flatMap(([key, text]) => {
     const param = preset.params.find((candidate) => candidate.key === key);
-    return param ? [] : [problemAt(point, `graph.params: ${presetId} has no parameter ${key}`)];
+    if (!param) return [problemAt(point, `graph.params: ${presetId} has no parameter ${key}`)];
+    const entry = readValue(param, text);
+    return 'fault' in entry ? [problemAt(point, `graph.params: ${key} cannot be ${text} (${entry.fault})`)] : [];
   });
 }
 

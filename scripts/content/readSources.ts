@@ -7,7 +7,8 @@ import { parse } from 'yaml';
 import { type Problem, problemAt } from './problems';
 import * as schemas from './schemas';
 
-type Filed<Schema extends z.ZodType> = z.output<Schema> & { file: string };
+type InFile<Shape> = Shape & { file: string };
+type Filed<Schema extends z.ZodType> = InFile<z.output<Schema>>;
 
 export type ChapterSource = Filed<typeof schemas.chapterSchema>;
 export type CategorySource = Filed<typeof schemas.categorySchema>;
@@ -49,14 +50,14 @@ export function readSources(folder: string): { sources: Sources; problems: Probl
     }
   }
 
-  function itemsOf<Shape>(schema: z.ZodType<Shape>, list: unknown[], file: string) {
+  function itemsOf<Shape>(schema: z.ZodType<Shape>, list: unknown[], file: string): InFile<Shape>[] {
     return list.flatMap((value, index) => {
       const id = z.object({ id: z.string() }).safeParse(value).data?.id ?? `item ${index + 1}`;
       return shaped(schema, value, file, id).map((item) => ({ ...item, file }));
     });
   }
 
-  function readAll<Shape>(schema: z.ZodType<Shape>, subfolder: string) {
+  function readAll<Shape>(schema: z.ZodType<Shape>, subfolder: string): InFile<Shape>[] {
     const names = existsSync(join(folder, subfolder)) ? readdirSync(join(folder, subfolder)) : [];
     return names
       .filter((name) => !name.startsWith('.'))
@@ -64,7 +65,7 @@ export function readSources(folder: string): { sources: Sources; problems: Probl
       .flatMap((file) => read(schema, file).map((value) => ({ ...value, file })));
   }
 
-  function readList<Shape>(schema: z.ZodType<Shape>, file: string) {
+  function readList<Shape>(schema: z.ZodType<Shape>, file: string): InFile<Shape>[] {
     return itemsOf(schema, read(z.array(z.unknown()), file).flat(), file);
   }
 

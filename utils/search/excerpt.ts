@@ -9,9 +9,10 @@ export interface Stretch {
 
 /** In characters: how much a snippet shows before its match, and in all. */
 const LEAD_IN = 12;
-const SNIPPET_LENGTH = 70;
+const SNIPPET_LENGTH = 64;
 
-const has = (normalised: string, term: Term): boolean => term.some((spelling) => normalised.includes(spelling));
+const has = (normalised: string, term: Term): boolean =>
+  term.some((spelling) => normalised.includes(spelling));
 
 /** The whole phrase where a line has it, so that `y = x` does not light up every x. */
 function spellingsIn(normalised: string, { phrase, terms }: Query): string[] {
@@ -58,16 +59,26 @@ function bestLine(title: string, lines: string[], { phrase, terms }: Query): str
 function leadIn(before: string): string {
   const mark = before.startsWith(WRONG_MARK) ? WRONG_MARK : '';
   if (before.length <= mark.length + LEAD_IN) return before;
-  const lastWord = before.slice(0, -LEAD_IN + 1).search(/[\u4e00-\u9fff，。；：、][^\u4e00-\u9fff，。；：、]*$/);
+  const lastWord = before
+    .slice(0, -LEAD_IN + 1)
+    .search(/[\u4e00-\u9fff，。；：、][^\u4e00-\u9fff，。；：、]*$/);
   const start = before.length - lastWord > 2 * LEAD_IN ? before.length - 2 * LEAD_IN : lastWord;
   return start <= mark.length ? before : `${mark}…${before.slice(start).replace(/^[，。；：、]/, '')}`;
+}
+
+function shortened(stretches: Stretch[]): Stretch[] {
+  let room = SNIPPET_LENGTH;
+  return stretches.flatMap(({ text, isMatch }) => {
+    if (room < 0) return [];
+    const kept = text.length > room ? `${text.slice(0, room)}…` : text;
+    room -= text.length;
+    return [{ text: kept, isMatch }];
+  });
 }
 
 export function excerptOf(prose: string, query: Query): { title: Stretch[]; snippet: Stretch[] } {
   const [title, ...lines] = prose.split('\n');
   const stretches = highlight(bestLine(title, lines, query), query);
   if (stretches.length > 1 && !stretches[0].isMatch) stretches[0].text = leadIn(stretches[0].text);
-  let length = 0;
-  const snippet = stretches.filter(({ text }) => (length += text.length) - text.length < SNIPPET_LENGTH);
-  return { title: highlight(title, query), snippet };
+  return { title: highlight(title, query), snippet: shortened(stretches) };
 }

@@ -115,9 +115,9 @@ describe('An excerpt', () => {
     ]);
   });
 
-  test('starts shortly before a late match', () => {
-    const [, snippet] = ofPoint({ definition: `${'很'.repeat(80)}靶子` }, '靶子');
-    expect(snippet).toMatch(/^…很{5,15}\[靶子\]$/);
+  test('starts shortly before a late match, and marks both cuts', () => {
+    const [, snippet] = ofPoint({ definition: `${'很'.repeat(80)}靶子${'长'.repeat(80)}` }, '靶子');
+    expect(snippet).toMatch(/^…很{5,15}\[靶子\]长{40,60}…$/);
   });
 
   test('says so when it quotes wrong working', () => {

@@ -50,7 +50,7 @@ const substring = fc
 test('FTS5 and the scans agree on any piece of the content, and find its item unless the group is full', async () => {
   await fc.assert(
     fc.asyncProperty(substring, async ({ id, text }) => {
-      // Half of a power or of a line of names is no word of the item.
+      // Half a power is no word, and neither are two names with the comma that a row puts between them.
       fc.pre(/[\u4e00-\u9fff]|[a-z]/i.test(text) && !/[，⁰-ⁿ¹²³ᵐ]/.test(text));
       const hits = await agreedHits(text);
       expect(hits.length >= 50 || hits.some((hit) => hit.id === id)).toBe(true);
@@ -114,11 +114,11 @@ const TOPICS = {
 };
 
 test.each(Object.entries(TOPICS).flatMap(([topic, queries]) => queries.map((typed) => [typed, topic])))(
-  'Typing %s puts %s in the first five rows of a group',
+  'Typing %s puts %s in the first four rows of a group',
   async (typed, topic) => {
     const hits = await agreedHits(typed);
     const first = ['point', 'formula', 'mistake'].flatMap((type) =>
-      hits.filter((hit) => hit.type === type).slice(0, 5),
+      hits.filter((hit) => hit.type === type).slice(0, 4),
     );
     expect(first.some(({ prose }) => prose.includes(topic))).toBe(true);
   },
