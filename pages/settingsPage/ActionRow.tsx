@@ -9,13 +9,14 @@ interface Props {
   icon: IconName;
   label: string;
   destructive?: boolean;
+  disabled: boolean;
   onPress: () => void;
 }
 
-export default function ActionRow({ icon, label, destructive, onPress }: Props): ReactElement {
+export default function ActionRow({ icon, label, destructive, ...rest }: Props): ReactElement {
   const colour = destructive ? colours.redInk : colours.primary;
   return (
-    <Tappable style={styles.row} onPress={onPress}>
+    <Tappable style={styles.row} {...rest}>
       <Icon name={icon} colour={colour} />
       <Text style={[styles.label, { color: colour }]}>{label}</Text>
     </Tappable>

@@ -67,3 +67,10 @@ test('Clearing the search history leaves the rest', async () => {
   expect(await allRows(repository)).toEqual({ ...SOME_ROWS, queries: [] });
   expect(toasts.messages()).toEqual(['Search history cleared']);
 });
+
+test('Nothing can be cleared while the database is out of reach', async () => {
+  jest.spyOn(repository, 'write').mockRejectedValueOnce(new Error('database disk image is malformed'));
+  await press('Clear search history');
+  expect(screen.getByRole('button', { name: 'Clear search history' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Reset all progress' })).toBeDisabled();
+});

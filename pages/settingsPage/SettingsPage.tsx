@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, Text } from 'react-native';
 import PageFrame from '../../components/PageFrame';
 import { useCatalogue } from '../../utils/stores/contentStore';
 import { forgetQueries } from '../../utils/stores/recentQueriesStore';
+import { useStorage } from '../../utils/stores/storageStore';
 import { settingsStrings } from '../../utils/strings/settings';
 import { space, typography } from '../../utils/theme';
 import { showToast } from '../../utils/toast';
@@ -18,14 +19,22 @@ async function forgetAndConfirm(): Promise<void> {
 
 export default function SettingsPage(): ReactElement {
   const catalogue = useCatalogue();
+  // Clearing only what is in memory would pass for clearing the file.
+  const outOfReach = useStorage((state) => state.trouble !== null);
   const [asking, setAsking] = useState(false);
   return (
     <PageFrame title={settingsStrings.title}>
       <ScrollView contentContainerStyle={styles.page}>
         <SettingsGroup title={settingsStrings.yourData}>
-          <ActionRow icon="history" label={settingsStrings.forgetQueries} onPress={forgetAndConfirm} />
+          <ActionRow
+            disabled={outOfReach}
+            icon="history"
+            label={settingsStrings.forgetQueries}
+            onPress={forgetAndConfirm}
+          />
           <ActionRow
             destructive
+            disabled={outOfReach}
             icon="delete-outline"
             label={settingsStrings.reset}
             onPress={() => setAsking(true)}
