@@ -40,6 +40,7 @@ points:
       points: { A: [-2, 4], B: 'polar(A, 4, 225)', C: 'polar(B, 3.7, -15)', P: [0, 4], _T: [0, 5.2], _U: [0, -0.8], Ap: 'reflect(A, _T, _U)', Bp: 'reflect(B, _T, _U)', Cp: 'reflect(C, _T, _U)' }
       draw: [polygon A B C, polygon Ap Bp Cp accent, segment _T _U, segment A Ap dashed, right A P _U, ticks A P 1, ticks P Ap 1, 'label (0.4,5.2) "l"']
     keyPoints:
+      - “垂直平分”是说对称轴既垂直于这条线段，又经过它的中点，如图中 $AA'\perp l$，$PA=PA'$。
       - 轴对称只改变位置，不改变形状和大小，对应线段相等，对应角相等。
       - 轴对称图形也有同样的性质；对称轴上的点，对称点就是它本身。
       - 折叠就是轴对称，折痕所在的直线是对称轴。解折叠题先标出重合的边和角。
@@ -123,7 +124,7 @@ points:
       - 过三角形的顶点作对边所在直线的垂线，就得到三角形的高。
       - 点在直线外时，第一段弧的半径要大于点到直线的距离，才能得到两个交点。
     example: |-
-      如图，说明为什么 $PQ\perp l$。
+      如图，按上面的作法得到直线 $PQ$，说明为什么 $PQ\perp l$。
       由作图知 $PA=PB$，$QA=QB$。
       所以 $P$，$Q$ 都在 $AB$ 的垂直平分线上，$PQ\perp l$。
   - id: drawing-reflections
@@ -175,8 +176,8 @@ points:
       draw: [polygon A B C, segment A D accent, right A D C, ticks A B 1, ticks A C 1, ticks B D 2, ticks D C 2]
     keyPoints:
       - 等腰三角形是轴对称图形，底边上的中线所在的直线是它的对称轴。
-      - 知道“三线”中的一个身份，就得到另外两个，常用来证垂直、线段相等或角相等。
-      - 没有说明已知角是顶角还是底角时要分类；底角一定是锐角。
+      - 一条线段只要是“三线”之一，就同时是另外两种，常用来证垂直、线段相等或角相等。
+      - 已知的角没有说明是顶角还是底角时要分类；底角一定是锐角。
       - “三线合一”只对底边成立，腰上的高与中线一般不重合。
     example: |-
       如图，$AB=AC$，$D$ 是 $BC$ 的中点，$\angle B=55^\circ$，求 $\angle BAC$。
@@ -205,6 +206,25 @@ points:
       由平行得 $\angle EDB=\angle DBC$。
       所以 $\angle EBD=\angle EDB$，从而 $EB=ED$。
     formulas: [equal-angles-equal-sides]
+  - id: side-angle-inequality
+    section: '15.3'
+    title: 三角形中边与角的不等关系
+    english: The longer side faces the larger angle
+    aliases: [大边对大角, 大角对大边, 比较边的大小]
+    tag: extension
+    definition: 在一个三角形中，如果两条边不相等，那么较长的边所对的角较大（大边对大角）；如果两个角不相等，那么较大的角所对的边较长（大角对大边）。
+    figure:
+      about: 三角形 ABC 中，AB 比 AC 长，在 AB 上截取 AD 等于 AC
+      points: { B: [0, 0], C: [7, 0], A: 'meet(B, polar(B, 1, 40), C, polar(C, 1, 105))', D: 'along(A, B, dist(A, C) / dist(A, B))' }
+      draw: [polygon A B C, segment C D dashed, ticks A D 1, ticks A C 1, angle A D C accent, angle A C D accent]
+    keyPoints:
+      - 当 $AB>AC$ 时，在 $AB$ 上截取 $AD=AC$，则 $\angle ACB>\angle ACD=\angle ADC$；而外角 $\angle ADC>\angle B$，所以 $\angle ACB>\angle B$。
+      - 直角三角形中斜边最长，钝角三角形中钝角所对的边最长。
+      - 只能在同一个三角形中比较，而且只能比较大小：一个角是另一个角的 $2$ 倍，对边并不是 $2$ 倍。
+    example: |-
+      在 $\triangle ABC$ 中，$\angle A=65^\circ$，$\angle B=40^\circ$，把三条边从长到短排列。
+      $\angle ACB=180^\circ-65^\circ-40^\circ=75^\circ$，所以 $\angle ACB>\angle A>\angle B$。
+      由大角对大边，$AB>BC>AC$。
   - id: constructing-isosceles-triangle
     section: '15.3'
     title: 尺规作图：已知底边和高作等腰三角形
@@ -220,7 +240,7 @@ points:
       - 作图依次用到“作一条线段等于已知线段”和“作线段的垂直平分线”。
       - 高要从垂足量起，不是从底边的端点量起；从端点量出的是腰。
     example: |-
-      如图，说明作出的三角形符合要求。
+      如图，按上面的作法得到 $\triangle ABC$。说明它是底边为 $a$、高为 $h$ 的等腰三角形。
       点 $A$ 在 $BC$ 的垂直平分线上，所以 $AB=AC$。
       又 $BC=a$，$AD\perp BC$，$AD=h$，所以底边和高都符合要求。
   - id: equilateral-triangle
@@ -279,10 +299,14 @@ points:
       - 造桥选址：桥垂直于平行的两岸，先把一点朝对岸平移一个河宽，再与另一点连接。
       - 对称轴是动点所在的直线；所求的点一般不是垂足，也不是到两点距离相等的点。
     example: |-
-      如图，说明在 $l$ 上另取任何一点 $Q$，路程都更长。
+      如图，$A'$ 是 $A$ 关于 $l$ 的对称点，$A'B$ 交 $l$ 于 $P$，$Q$ 是 $l$ 上的另一点。求证：$QA+QB>PA+PB$。
       由对称，$QA+QB=QA'+QB$。
       在 $\triangle A'QB$ 中，$QA'+QB>A'B$。
-      而 $A'B=PA+PB$，所以经过点 $P$ 的路程最短。
+      而 $A'B=PA'+PB=PA+PB$，所以 $QA+QB>PA+PB$。
+    exampleFigure:
+      about: 点 P 在线段 A′B 上，点 Q 是直线 l 上的另一点，A′、Q、B 组成三角形
+      points: { A: [0, 2], B: [7, 3.5], Ap: [0, -2], Q: [5.6, 0], P: 'meet(Ap, B, [0, 0], Q)' }
+      draw: ['segment (-1,0) (8,0)', segment A P B accent, segment A Q B, segment A Ap P dashed, segment Ap Q dashed, dot A B Ap, 'label (8.4,0) "l"']
     formulas: [shortest-path-inequality]
 formulas:
   - id: reflection-axis-bisects
@@ -407,8 +431,8 @@ formulas:
     english: The side opposite a 30° angle
     aliases: [含30度角的直角三角形, 30度所对直角边等于斜边的一半]
     statement: 在直角三角形中，$30^\circ$ 的锐角所对的直角边等于斜边的一半。
-    latex: \angle BAC=30^\circ\Rightarrow BC=\frac{1}{2}AB
-    conditions: $\angle ACB=90^\circ$。
+    latex: \begin{gathered}\angle ACB=90^\circ,\quad\angle BAC=30^\circ\\\Rightarrow BC=\frac{1}{2}AB\end{gathered}
+    conditions: 只适用于直角三角形，$BC$ 必须是 $30^\circ$ 角的对边。
     variables: { BC: $30^\circ$ 角所对的直角边, AB: 斜边 }
     figure: *thirty-degree
     check:

@@ -21,6 +21,7 @@ points:
       draw: [polygon A B C D, segment A C dashed]
     keyPoints:
       - 连接不相邻两个顶点的线段叫作对角线。一条对角线把四边形分成两个三角形，内角和就是两个 $180^\circ$。
+      - 一边与邻边的延长线组成的角叫作外角；每个顶点处各取一个外角，它们的和叫作外角和。
       - 画出任何一条边所在的直线，整个图形都在这条直线的同一侧，这样的四边形叫作凸四边形；没有特别说明时都指凸四边形。
       - 四条边的长度确定后，四边形的形状仍能改变，这叫作四边形的不稳定性，伸缩门就利用了它。
       - 表示四边形时，顶点字母要沿着边依次书写，不能跳着写。
@@ -40,7 +41,8 @@ points:
       points: { _A: [0, 2], _B: [1.2, 0], _C: [4.4, 0], _D: [6, 1.8], _E: [4.8, 4], _F: [1.8, 4.2] }
       draw: [polygon _A _B _C _D _E _F, segment _A _C dashed, segment _A _D dashed, segment _A _E dashed]
     keyPoints:
-      - 相邻两边组成的角叫作内角，一边与邻边的延长线组成的角叫作外角。初中只研究凸多边形。
+      - 相邻两边组成的角叫作内角，一边与邻边的延长线组成的角叫作外角。
+      - 整个图形都在任何一条边所在直线的同一侧的多边形叫作凸多边形；没有特别说明时都指凸多边形。
       - 从一个顶点能引 $n-3$ 条对角线，它们把 $n$ 边形分成 $n-2$ 个三角形。
       - 每条对角线在两个端点各被数了一次，所以总数是 $\frac{n(n-3)}{2}$。
       - 各边都相等、各角也都相等的多边形叫作正多边形。边数大于 $3$ 时，两个条件缺一不可。
@@ -90,7 +92,7 @@ points:
     title: 平行四边形的性质
     english: Properties of a parallelogram
     aliases: [平行四边形的定义, 对边相等, 对角相等, 对角线互相平分]
-    definition: 两组对边分别平行的四边形叫作平行四边形，记作 $\parallelogram ABCD$。它的对边相等，对角相等，对角线互相平分。
+    definition: 两组对边分别平行的四边形叫作平行四边形，平行四边形 $ABCD$ 记作 $\parallelogram ABCD$。平行四边形的对边相等，对角相等，对角线互相平分。
     figure: &parallelogram-diagonals
       about: 平行四边形 ABCD 的对角线交于点 O
       points: { B: [0, 0], C: [7, 0], O: 'apex(B, C, 5, 3)', A: 'rotate(C, O, 180)', D: 'rotate(B, O, 180)' }
@@ -161,7 +163,7 @@ points:
       - 三条中位线围成的三角形，周长是原来的 $\frac12$，面积是原来的 $\frac14$。
       - 中位线连接两个中点，中线连接顶点和对边中点，两者不同。
     example: |-
-      如图，$D$，$E$ 是中点，$AB=6$，$AC=7$，$BC=8$，求四边形 $DBCE$ 的周长。
+      如图，$D$，$E$ 分别是 $AB$，$AC$ 的中点，$AB=6$，$AC=7$，$BC=8$，求四边形 $DBCE$ 的周长。
       $DE=\frac12BC=4$，$DB=3$，$EC=3.5$。
       周长为 $4+3+8+3.5=18.5$。
     formulas: [triangle-midsegment-theorem]
@@ -169,8 +171,8 @@ points:
     section: '21.2'
     title: 梯形
     english: Trapezoids
-    aliases: [等腰梯形, 直角梯形, 梯形的面积, 上底, 下底]
-    definition: 一组对边平行而另一组对边不平行的四边形叫作梯形。平行的两边叫作底，不平行的两边叫作腰，两底之间的距离叫作高。
+    aliases: [等腰梯形, 直角梯形, 梯形的面积, 上底, 下底, 梯形的中位线]
+    definition: 一组对边平行而另一组对边不平行的四边形叫作梯形。平行的两边叫作底（较短的是上底，较长的是下底），不平行的两边叫作腰，两底之间的距离叫作高。
     figure:
       about: 等腰梯形 ABCD，AE 和 DF 是两条高
       points: { B: [0, 0], C: [10, 0], A: [3, 4], D: [7, 4], E: [3, 0], F: [7, 0] }
@@ -179,6 +181,7 @@ points:
       - 两腰相等的梯形叫作等腰梯形，有一个角是直角的梯形叫作直角梯形。
       - 等腰梯形是轴对称图形，同一底上的两个角相等，两条对角线相等。
       - 常用的辅助线是作两条高或平移一腰，把梯形化为三角形和平行四边形。
+      - 连接两腰中点的线段叫作梯形的中位线，它平行于两底，并且等于两底和的一半（拓展）。
       - 梯形只有一组对边平行，平行四边形不是梯形；腰一般不是高。
     example: |-
       如图，$AD\parallel BC$，$AD=4$，$BC=10$，$AB=DC=5$，求梯形的面积。
@@ -243,6 +246,10 @@ points:
       由等角对等边，$OB=OC$。
       又 $BD=2OB$，$AC=2OC$，所以 $AC=BD$。
       对角线相等的平行四边形是矩形，结论成立。
+    exampleFigure:
+      about: 平行四边形 ABCD 的对角线交于点 O，角 OBC 等于角 OCB
+      points: { B: [0, 0], C: [6, 0], A: [0, 3.6], D: [6, 3.6], O: 'mid(A, C)' }
+      draw: [polygon A B C D, segment A C, segment B D, angle O B C accent, angle O C B accent]
     formulas: [rectangle-test-diagonals]
   - id: rhombus-properties
     section: '21.3'
@@ -282,6 +289,10 @@ points:
       因为 $AD\parallel BC$，所以 $\angle ADB=\angle DBC$。
       又 $\angle ABD=\angle DBC$，所以 $\angle ABD=\angle ADB$，$AB=AD$。
       一组邻边相等的平行四边形是菱形，结论成立。
+    exampleFigure:
+      about: 平行四边形 ABCD 中，BD 平分角 ABC
+      points: { B: [0, 0], C: [5, 0], A: 'polar(B, 5, 64)', D: 'shift(A, B, C)' }
+      draw: [polygon A B C D, segment B D accent, angle A B D, angle D B C]
     formulas: [rhombus-test-diagonals]
   - id: square-properties-and-tests
     section: '21.3'
@@ -345,7 +356,7 @@ formulas:
     name: 多边形内角和公式
     english: Sum of the interior angles of a polygon
     aliases: [n边形内角和, 内角和定理]
-    statement: $n$ 边形能分成 $n-2$ 个三角形，内角和是这些三角形的内角之和。
+    statement: $n$ 边形的内角和等于 $(n-2)\times180^\circ$，也就是 $n-2$ 个三角形的内角和。
     latex: \text{内角和}=(n-2)\times180^\circ
     conditions: $n$ 是不小于 $3$ 的整数。
     variables: { n: 多边形的边数 }
@@ -428,39 +439,39 @@ formulas:
     english: One pair of equal parallel sides
     aliases: [一组对边平行且相等]
     statement: 一组对边平行且相等的四边形是平行四边形。
-    latex: \begin{gathered}AD\parallel BC,\quad AD=BC\\\Rightarrow\parallelogram ABCD\end{gathered}
+    latex: \begin{gathered}AD\parallel BC,\quad AD=BC\\\Rightarrow ABCD\text{ 是平行四边形}\end{gathered}
     conditions: 平行和相等的必须是四边形 $ABCD$ 的同一组对边。
     variables: { 'AD,BC': 四边形的一组对边 }
     figure: *parallelogram
     check:
       let: { A B C: triangle(), D: 'shift(A, B, C)' }
-      means: { '\parallelogram ABCD': 'parallel(A, B, C, D) && parallel(A, D, B, C)' }
+      means: { 'ABCD\text{ 是平行四边形}': 'parallel(A, B, C, D) && parallel(A, D, B, C)' }
   - id: parallelogram-test-two-pairs
     category: geometry
     name: 平行四边形的判定（两组对边）
     english: Two pairs of equal opposite sides
     aliases: [两组对边分别相等]
     statement: 两组对边分别相等的四边形是平行四边形。
-    latex: \begin{gathered}AB=CD,\quad AD=BC\\\Rightarrow\parallelogram ABCD\end{gathered}
+    latex: \begin{gathered}AB=CD,\quad AD=BC\\\Rightarrow ABCD\text{ 是平行四边形}\end{gathered}
     conditions: 相等的是四边形 $ABCD$ 的对边；两组邻边分别相等不能判定。
     variables: { 'AB,CD': 一组对边, 'AD,BC': 另一组对边 }
     figure: *parallelogram
     check:
       let: { B: '[0, 0]', C: '[real(1, 9), 0]', A: 'polar(B, real(1, 9), real(15, 165))', D: 'apex(A, C, dist(B, C), dist(A, B))' }
-      means: { '\parallelogram ABCD': 'parallel(A, B, C, D) && parallel(A, D, B, C)' }
+      means: { 'ABCD\text{ 是平行四边形}': 'parallel(A, B, C, D) && parallel(A, D, B, C)' }
   - id: parallelogram-test-diagonals
     category: geometry
     name: 平行四边形的判定（对角线）
     english: Diagonals that bisect each other
     aliases: [对角线互相平分的四边形]
     statement: 对角线互相平分的四边形是平行四边形。
-    latex: \begin{gathered}OA=OC,\quad OB=OD\\\Rightarrow\parallelogram ABCD\end{gathered}
+    latex: \begin{gathered}OA=OC,\quad OB=OD\\\Rightarrow ABCD\text{ 是平行四边形}\end{gathered}
     conditions: 两条对角线都被交点平分，只平分一条不够。
     variables: { O: 对角线 $AC$ 与 $BD$ 的交点 }
     figure: *parallelogram-diagonals
     check:
       let: { A B O: triangle(), C: 'along(A, O, 2)', D: 'along(B, O, 2)' }
-      means: { '\parallelogram ABCD': 'parallel(A, B, C, D) && parallel(A, D, B, C)' }
+      means: { 'ABCD\text{ 是平行四边形}': 'parallel(A, B, C, D) && parallel(A, D, B, C)' }
   - id: triangle-midsegment-theorem
     category: geometry
     name: 三角形中位线定理
@@ -516,14 +527,14 @@ formulas:
     name: 矩形的判定
     english: Recognising a rectangle
     aliases: [对角线相等的平行四边形]
-    statement: 对角线相等的平行四边形有一个角是直角，因而是矩形。
-    latex: \begin{gathered}\parallelogram ABCD,\quad AC=BD\\\Rightarrow\angle ABC=90^\circ\end{gathered}
+    statement: 对角线相等的平行四边形是矩形。
+    latex: \begin{gathered}\parallelogram ABCD,\quad AC=BD\\\Rightarrow ABCD\text{ 是矩形}\end{gathered}
     conditions: 必须先知道四边形 $ABCD$ 是平行四边形。
     variables: { 'AC,BD': 平行四边形的对角线 }
     figure: *rectangle
     check:
       let: { O: point(), A: 'polar(O, real(1, 9), real(0, 360))', B: 'rotate(A, O, real(10, 170))', C: 'along(A, O, 2)', D: 'along(B, O, 2)' }
-      means: { '\parallelogram ABCD': 'parallel(A, B, C, D) && parallel(A, D, B, C)' }
+      means: { '\parallelogram ABCD': 'parallel(A, B, C, D) && parallel(A, D, B, C)', 'ABCD\text{ 是矩形}': 'perpendicular(A, B, B, C)' }
   - id: rhombus-diagonals-theorem
     category: geometry
     name: 菱形的性质
@@ -553,14 +564,14 @@ formulas:
     name: 菱形的判定
     english: Recognising a rhombus
     aliases: [对角线互相垂直的平行四边形]
-    statement: 对角线互相垂直的平行四边形四条边都相等，因而是菱形。
-    latex: \begin{gathered}\parallelogram ABCD,\quad AC\perp BD\\\Rightarrow AB=BC=CD=DA\end{gathered}
+    statement: 对角线互相垂直的平行四边形是菱形。
+    latex: \begin{gathered}\parallelogram ABCD,\quad AC\perp BD\\\Rightarrow ABCD\text{ 是菱形}\end{gathered}
     conditions: 必须先知道四边形 $ABCD$ 是平行四边形。
     variables: { 'AC,BD': 平行四边形的对角线 }
     figure: *rhombus
     check:
       let: { O: point(), t: 'real(0, 360)', A: 'polar(O, real(1, 9), t)', B: 'polar(O, real(1, 9), t + 90)', C: 'along(A, O, 2)', D: 'along(B, O, 2)' }
-      means: { '\parallelogram ABCD': 'parallel(A, B, C, D) && parallel(A, D, B, C)' }
+      means: { '\parallelogram ABCD': 'parallel(A, B, C, D) && parallel(A, D, B, C)', 'ABCD\text{ 是菱形}': 'near(dist(A, B), dist(B, C))' }
   - id: square-diagonal-and-area
     category: geometry
     name: 正方形的对角线与面积

@@ -79,7 +79,7 @@ points:
     title: 三角形的外接圆与外心
     english: Circumcircle and circumcentre
     aliases: [确定圆的条件, 三点定圆, 过三点的圆, 圆内接三角形, 外接圆半径]
-    definition: 不在同一条直线上的三个点确定一个圆。经过三角形三个顶点的圆叫作三角形的外接圆，它的圆心是三边垂直平分线的交点，叫作三角形的外心。
+    definition: 不在同一条直线上的三个点确定一个圆。经过三角形三个顶点的圆叫作三角形的外接圆，这个三角形叫作圆的内接三角形。外接圆的圆心是三边垂直平分线的交点，叫作三角形的外心。
     figure: &circumcircle
       about: 三角形 ABC 的外接圆，外心 O 到三个顶点的距离相等
       points: { O: [0, 0], A: 'polar(O, 3, 105)', B: 'polar(O, 3, 210)', C: 'polar(O, 3, 330)' }
@@ -171,7 +171,7 @@ points:
       - 直角边是弦的一半，不是整条弦。
       - 两条平行弦可能在圆心的同侧，也可能在两侧，没有图时要分类。
     example: |-
-      如图，圆弧形桥拱的跨度 $AB=24$ 米，拱高 $CD=8$ 米，求半径。
+      如图，圆弧形桥拱的圆心为 $O$，跨度 $AB=24$ 米，拱高 $CD=8$ 米，求半径。
       设半径为 $r$ 米，则 $OD=r-8$，$AD=12$。
       由勾股定理，$r^2=12^2+(r-8)^2$。
       解得 $r=13$，即半径为 $13$ 米。
@@ -232,8 +232,8 @@ points:
       points: { O: [0, 0], A: [-3, 0], B: [3, 0], C: 'polar(O, 3, 70)', D: 'polar(O, 3, 235)' }
       draw: [circle O A, polygon A B C, segment C D B accent, right A C B, angle C A B, angle C D B, dot O]
     keyPoints:
-      - 顶点在弧的另一侧沿圆移动时，圆周角的大小不变，可以借此把角“搬”到便于计算的位置。
-      - 见到直径，就连接弦构造直角三角形；见到 $90^\circ$ 的圆周角，就找出直径。
+      - 所对的弧不变，顶点在圆的其余部分上移动时，圆周角的大小不变，可以借此把角“搬”到便于计算的位置。
+      - 见到直径，就把圆上一点与它的两端连起来，得到直角三角形；见到 $90^\circ$ 的圆周角，就找出直径。
       - 在同圆或等圆中，相等的圆周角所对的弧也相等。
       - “同弧”不能换成“同弦”：顶点在弦两侧的两个圆周角互补，不一定相等。
     example: |-
@@ -308,9 +308,9 @@ points:
     aliases: [弓形面积, 阴影面积, 割补法, 和差法, 不规则图形面积]
     definition: 由一条弦和它所对的一条弧围成的图形叫作弓形。求弓形等不规则图形的面积，要把它转化为扇形、三角形等图形面积的和或差。
     figure:
-      about: 圆心角为直角的扇形 AOB，弦 AB 与弧 AB 围成弓形
+      about: 圆心角为直角的扇形 AOB，弦 AB 与弧 AB 围成的弓形涂有阴影
       points: { O: [0, 0], A: [0, 4], B: [4, 0] }
-      draw: [segment A O B, segment A B accent, arc O B A accent, right A O B, length O B "4"]
+      draw: ['polygon B (3.978,0.418) (3.913,0.832) (3.804,1.236) (3.654,1.627) (3.464,2) (3.236,2.351) (2.973,2.677) (2.677,2.973) (2.351,3.236) (2,3.464) (1.627,3.654) (1.236,3.804) (0.832,3.913) (0.418,3.978) A shaded', segment A O B, right A O B, length O B "4"]
     keyPoints:
       - 弧是劣弧时，弓形面积等于扇形面积减去三角形面积；弧是优弧时，两者相加。
       - 见到圆弧，先连接圆心与弧的两个端点，找出它所在的扇形。
@@ -414,7 +414,7 @@ formulas:
     name: 弦长公式
     english: Length of a chord
     aliases: [弦心距, 半弦, 求弦长]
-    statement: 弦长的一半与弦心距的平方和，等于半径的平方。
+    statement: 半弦长的平方加上弦心距的平方，等于半径的平方。
     latex: AB=2\sqrt{r^2-d^2}
     conditions: $0\le d<r$；$d=0$ 时弦是直径。
     variables: { AB: 弦长, r: 圆的半径, d: 圆心到弦的距离（弦心距） }
@@ -444,7 +444,7 @@ formulas:
     aliases: [圆周角是圆心角的一半]
     statement: 一条弧所对的圆周角等于它所对的圆心角的一半。
     latex: \angle ACB=\frac{1}{2}\angle AOB
-    conditions: 两个角对着同一条弧 $\overarc{AB}$，点 $C$ 在圆上且不在这条弧上。
+    conditions: 两个角对着同一条弧 $\overarc{AB}$，点 $C$ 在圆上且不在这条弧上。这条弧是优弧时，圆心角要取大于 $180^\circ$ 的那个角。
     variables: { '\angle ACB': 弧所对的圆周角, '\angle AOB': 同一条弧所对的圆心角 }
     figure: *inscribed-angle
     check:
@@ -470,13 +470,13 @@ formulas:
     english: Angle in a semicircle
     aliases: [直径对直角, 泰勒斯定理, 半圆所对的圆周角]
     statement: 半圆（或直径）所对的圆周角是直角；$90^\circ$ 的圆周角所对的弦是直径。
-    latex: AB\text{是直径}\Leftrightarrow\angle ACB=90^\circ
+    latex: AB\text{ 是直径}\Leftrightarrow\angle ACB=90^\circ
     conditions: $A$，$B$，$C$ 是圆上三个不同的点。
     variables: { AB: 圆的弦, '\angle ACB': 这条弦所对的圆周角 }
     figure: *semicircle-angle
     check:
       let: { O: '[0, 0]', r: 'real(1, 9)', t: 'pick(180, 180, real(20, 179), real(181, 300))', A: 'polar(O, r, 0)', B: 'rotate(A, O, t)', C: 'rotate(A, O, real(t + 5, 355))' }
-      means: { 'AB\text{是直径}': 'near(dist(A, B), 2 * r)' }
+      means: { 'AB\text{ 是直径}': 'near(dist(A, B), 2 * r)' }
   - id: cyclic-quadrilateral-opposite-angles
     category: geometry
     name: 圆内接四边形的性质

@@ -16,9 +16,26 @@ points:
     aliases: [直线和圆的位置关系, 相交, 相切, 相离, 割线, 切点]
     definition: 直线与圆有两个公共点时叫作相交，这条直线叫作割线；只有一个公共点时叫作相切，这条直线叫作切线，这个点叫作切点；没有公共点时叫作相离。
     figure: &line-positions
-      about: 三条直线分别与圆 O 相交、相切、相离
-      points: { O: [0, 0] }
-      draw: [circle O 2.4, dot O, 'segment (-3.4,-1.2) (3.4,-1.2)', 'segment (-3.4,-2.4) (3.4,-2.4) accent', 'segment (-3.4,-3.6) (3.4,-3.6)', 'dot (0,-2.4)', 'label (4.4,-1.2) "\text{相交}"', 'label (4.4,-2.4) "\text{相切}"', 'label (4.4,-3.6) "\text{相离}"']
+      about: 三个半径为 r 的圆，圆心到直线的距离 d 依次小于、等于、大于 r，直线与圆分别相交、相切、相离
+      points: { _O: [0, 1.3], _P: [5, 2], _Q: [10, 2.8], _A: 'polar(_O, 2, 150)', _B: 'polar(_P, 2, 150)', _C: 'polar(_Q, 2, 150)' }
+      draw:
+        - segment (-2.4,0) (12.4,0) accent
+        - circle _O _A
+        - circle _P _B
+        - circle _Q _C
+        - dot _O _P _Q
+        - segment _A _O (0,0) thin
+        - segment _B _P (5,0) thin
+        - segment _C _Q (10,0) thin
+        - label (-0.6,2.25) "r"
+        - label (4.4,2.95) "r"
+        - label (9.4,3.75) "r"
+        - label (0.5,0.65) "d"
+        - label (5.5,1.1) "d"
+        - label (10.5,1.8) "d"
+        - label (0,-1.5) "\text{相交}"
+        - label (5,-1.5) "\text{相切}"
+        - label (10,-1.5) "\text{相离}"
     keyPoints:
       - 设半径为 $r$，圆心到直线的距离为 $d$，则 $d<r$ 时相交，$d=r$ 时相切，$d>r$ 时相离，反过来也成立。
       - 判断时先过圆心作直线的垂线段，求出它的长，再与半径比较。
@@ -87,7 +104,7 @@ points:
       - 图中有多条切线时，把从同一点出发的两条切线长配成一对，常能整体求出周长。
       - 切线是直线，不能度量；切线长是线段的长。
     example: |-
-      如图，$PA$，$PB$ 是切线，$\angle APB=60^\circ$，半径为 $3$，求 $PB$。
+      如图，$PA$，$PB$ 分别切 $\odot O$ 于点 $A$，$B$，$\angle APB=60^\circ$，半径为 $3$，求 $PB$。
       $PO$ 平分 $\angle APB$，所以 $\angle OPB=30^\circ$，$OP=2OB=6$。
       $PB=\sqrt{6^2-3^2}=3\sqrt3$。
     formulas: [tangent-length-theorem]
@@ -116,7 +133,7 @@ points:
     title: 三角形的内切圆与内心
     english: Incircle and incentre
     aliases: [内接圆, 圆的外切三角形, 内心与外心的区别, 角平分线的交点]
-    definition: 与三角形各边都相切的圆叫作三角形的内切圆。它的圆心是三条角平分线的交点，叫作三角形的内心。
+    definition: 与三角形各边都相切的圆叫作三角形的内切圆，这个三角形叫作圆的外切三角形。内切圆的圆心是三条角平分线的交点，叫作三角形的内心。
     figure: &incentre
       about: 三角形 ABC 的内切圆，内心 I 在角 B 和角 C 的平分线上
       points: { B: [0, 0], C: [7, 0], A: 'meet(B, polar(B, 1, 60), C, polar(C, 1, 130))', I: 'incentre(A, B, C)', _D: 'foot(I, B, C)' }
@@ -162,7 +179,7 @@ points:
     keyPoints:
       - 连接内心和三个顶点，得到三个高都是 $r$ 的三角形，它们的面积之和就是 $S$。
       - 直角三角形的直角边为 $a$，$b$，斜边为 $c$ 时，还有 $r=\frac{a+b-c}{2}$。
-      - 面积法适用于任何三角形，上一个式子却只适用于直角三角形。
+      - 面积法适用于任何三角形；不是直角三角形时，不能用 $\frac{a+b-c}{2}$ 求半径。
     example: |-
       如图，$AB=AC=5$，$BC=6$，求内切圆的半径。
       底边上的高为 $\sqrt{5^2-3^2}=4$，面积为 $12$。
@@ -201,7 +218,8 @@ points:
       draw: [circle _O 2, 'polygon (2,0) (0,2) (-2,0) (0,-2) accent', 'segment (-2,0) (2,0) dashed', 'segment (0,-2) (0,2) dashed', 'right (2,0) _O (0,2)', circle _P 2, polygon _A _B _C _D _E _F accent, segment _P _A dashed, arc _A _a _P thin, dot _P]
     keyPoints:
       - 画正多边形就是等分圆周：垂直的直径给出 $90^\circ$ 的圆心角，等于半径的弦给出 $60^\circ$ 的圆心角。
-      - 六个分点隔一个连一个，得到正三角形；再平分各段弧，可以得到正八边形、正十二边形。
+      - 六个分点隔一个连一个，得到正三角形。
+      - 平分每条边所对的弧，边数就加倍：由正方形得到正八边形，由正六边形得到正十二边形。
       - 用量角器依次画出相等的中心角，可以画任意正多边形，但这不属于尺规作图。
       - 截取六个分点时，圆规张开的大小始终等于半径，不能改变。
     example: |-
@@ -229,26 +247,26 @@ formulas:
     english: Tangent test
     aliases: [证明切线, 连半径证垂直]
     statement: 经过半径的外端并且垂直于这条半径的直线是圆的切线。
-    latex: OA\perp AP\Rightarrow AP\text{是切线}
+    latex: OA\perp AP\Rightarrow AP\text{ 是切线}
     conditions: 点 $A$ 必须在 $\odot O$ 上。
     variables: { OA: 圆的半径, AP: 经过点 $A$ 的直线 }
     figure: *tangent
     check:
       let: { O: point(), r: 'real(1, 9)', A: 'polar(O, r, real(0, 360))', P: 'along(A, rotate(O, A, 90), real(0.5, 3))' }
-      means: { 'AP\text{是切线}': 'near(dist(O, foot(O, A, P)), r)' }
+      means: { 'AP\text{ 是切线}': 'near(dist(O, foot(O, A, P)), r)' }
   - id: tangent-radius-perpendicular
     category: geometry
     name: 切线的性质定理
     english: A tangent is perpendicular to the radius
     aliases: [切线垂直于半径]
     statement: 圆的切线垂直于过切点的半径。
-    latex: AP\text{是切线}\Rightarrow OA\perp AP
+    latex: AP\text{ 是切线}\Rightarrow OA\perp AP
     conditions: $A$ 是切点，$P$ 是切线上的另一点。
     variables: { OA: 过切点的半径, AP: 圆的切线 }
     figure: *tangent
     check:
       let: { O: '[0, 0]', r: 'real(1, 5)', P: '[r + real(0.5, 6), 0]', A: 'polar(O, r, asin(sqrt(1 - r * r / P[0] ** 2)))' }
-      means: { 'AP\text{是切线}': 'near(dist(O, foot(O, A, P)), r)' }
+      means: { 'AP\text{ 是切线}': 'near(dist(O, foot(O, A, P)), r)' }
   - id: tangent-length-theorem
     category: geometry
     name: 切线长定理

@@ -46,7 +46,7 @@ items:
       draw: [circle O B, polygon A1 B C, segment B A2 C accent, segment A1 A2 dashed, dot O]
     answer: $2$ 或 $8$
     points: [circumcircle-and-circumcentre, perpendicular-diameter]
-    check: { value: 'cut([0, 0], [0, 1], apex([-4, 0], [4, 0], shown(2), shown(2)), shown(2)).map(p => abs(p[1]))' }
+    check: { value: 'cut([0, 0], [0, 1], apex([-shown(1) / 2, 0], [shown(1) / 2, 0], shown(2), shown(2)), shown(2)).map(p => abs(p[1]))' }
   - id: contradiction-wrong-assumption
     title: 反证法的第一步怎样假设
     aliases: [反设, 至少有一个的否定]
@@ -119,6 +119,10 @@ items:
       设半径为 $r$ 米，则圆心到弦的距离是 $(r-2)$ 米。
       由勾股定理，$r^2=4^2+(r-2)^2$。
       解得 $r=5$。
+    solutionFigure:
+      about: 半径 r、半弦 4 和弦心距 r 减 2 组成直角三角形，拱高是 2
+      points: { _O: [0, 0], _A: [-4, 3], _B: [4, 3], _C: [0, 5], _D: [0, 3] }
+      draw: [arc _O _B _A accent, segment _A _B, segment _A _O _C dashed, right _A _D _O, dot _O, length _O _A "r", 'label (-1.8,3.4) "4"', 'label (0.35,4) "2"', 'label (0.8,1.5) "r-2"']
     answer: $5$ 米
     points: [chord-length-and-arch-height]
     check: { value: 'dist(circumcentre([-shown(1) / 2, 0], [shown(1) / 2, 0], [0, shown(2)]), [0, shown(2)])' }
@@ -167,7 +171,7 @@ items:
       $\angle ADC$ 与 $\angle ABC$ 都对着 $\overarc{AC}$，所以 $\angle ADC=55^\circ$。
     answer: $55^\circ$
     points: [inscribed-angle-corollaries]
-    check: { value: 'angle(A, D, C)' }
+    check: { where: 'shown(5)', value: 'angle(A, D, C)' }
   - id: centre-is-not-cyclic-vertex
     title: 有一个顶点是圆心的四边形
     aliases: [圆内接四边形, 对角互补]
@@ -188,7 +192,7 @@ items:
       draw: [circle O A, polygon O A B C, segment A D C dashed, angle A D C "50^\circ"]
     answer: $130^\circ$
     points: [cyclic-quadrilateral, inscribed-angle]
-    check: { value: 'angle(A, B, C)' }
+    check: { where: 'shown(7)', value: 'angle(A, B, C)' }
   - id: arc-length-with-inscribed-angle
     title: 已知圆周角求弧长
     aliases: [弧长公式中的n]
@@ -205,14 +209,14 @@ items:
   - id: sector-perimeter-without-radii
     title: 由扇形的周长求面积
     aliases: [扇形周长, 铁丝围扇形]
-    problem: 用一根长 $20$ 的铁丝恰好围成一个半径为 $6$ 的扇形，求扇形的面积。
-    wrongWork: $S=\frac12lR=\frac12\times20\times6=60$。
-    wrongAnswer: $60$
+    problem: 用一根长 $20$ 厘米的铁丝恰好围成一个半径为 $6$ 厘米的扇形，求扇形的面积。
+    wrongWork: $S=\frac12lR=\frac12\times20\times6=60$（平方厘米）。
+    wrongAnswer: $60$ 平方厘米
     errorAnalysis: 扇形的边界包括一条弧和两条半径，铁丝的长是周长，不是公式里的弧长 $l$。
     correctSolution: |-
-      弧长为 $20-2\times6=8$。
-      面积为 $\frac12\times8\times6=24$。
-    answer: $24$
+      弧长为 $20-2\times6=8$（厘米）。
+      面积为 $\frac12\times8\times6=24$（平方厘米）。
+    answer: $24$ 平方厘米
     points: [sector-area]
     check: { value: 'roots(n => 2 * shown(2) + n / 360 * 2 * PI * shown(2) - shown(1), 1, 359)[0] / 360 * PI * shown(2) ** 2' }
   - id: cone-height-as-slant
@@ -267,7 +271,7 @@ items:
       平移的距离分别是 $5-2=3$ 和 $5+2=7$。
     answer: $3$ 或 $7$
     points: [line-and-circle-position]
-    check: { value: 'roots(t => dist([t - 5, 0], [0, 0]) - shown(1), 0, 20)' }
+    check: { value: 'roots(t => abs(shown(2)[0] + t) - shown(1), 0, 20)' }
   - id: tangent-right-angle-misplaced
     title: 切线问题中的直角在哪里
     aliases: [切线的性质, 切线长]
@@ -285,7 +289,7 @@ items:
       $PA=\sqrt{4^2-3^2}=\sqrt7$。
     answer: $\sqrt7$
     points: [tangent-property]
-    check: { value: 'dist(P, A)' }
+    check: { where: 'shown(5)', value: 'dist(P, A)' }
   - id: tangent-proof-assumes-contact
     title: 证明切线时辅助线怎样作
     aliases: [切线的判定, 作垂直证半径, 循环论证]
@@ -302,6 +306,10 @@ items:
       $PA$ 是切线，所以 $OC\perp PA$。
       点 $O$ 在角平分线上，所以 $OD=OC$。
       圆心到 $PB$ 的距离等于半径，所以 $PB$ 与 $\odot O$ 相切。
+    solutionFigure:
+      about: OC 垂直于 PA，OD 垂直于 PB，OD 等于 OC
+      points: { P: [0, 0], O: [5, 0], A: 'polar(P, 7.5, 26)', B: 'polar(P, 7.5, -26)', C: 'foot(O, P, A)', D: 'foot(O, P, B)' }
+      draw: [segment A P B, segment P O thin, circle O C accent, segment C O D dashed, right O C P, right O D P, dot O]
     answer: 作垂线段，证明它等于半径
     points: [tangent-test]
   - id: incentre-taken-for-circumcentre
@@ -321,10 +329,10 @@ items:
       $\angle BIC=180^\circ-65^\circ=115^\circ$。
     answer: $115^\circ$
     points: [incircle-and-incentre]
-    check: { value: 'angle(B, I, C)' }
+    check: { where: 'shown(3)', value: 'angle(B, I, C)' }
   - id: right-inradius-formula-misused
-    title: 内切圆半径公式的适用范围
-    aliases: [等腰三角形的内切圆, 面积法]
+    title: 已知三边求内切圆的半径
+    aliases: [等腰三角形的内切圆, 内切圆半径公式, 面积法]
     problem: 三角形的三边长为 $10$，$10$，$12$，求内切圆的半径。
     wrongWork: $r=\frac{a+b-c}{2}=\frac{10+10-12}{2}=4$。
     wrongAnswer: $4$

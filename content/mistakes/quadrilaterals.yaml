@@ -47,7 +47,11 @@ items:
       draw: ['polygon _O (2,0) (2.5,1.6) (1,3) (-0.5,1.6)', 'segment (-0.5,1.6) (2.5,1.6) accent', 'polygon (3.6,0) (5.6,0) (6.1,1.6) (4.6,3) (3.1,1.6)', 'segment (3.1,1.6) (5.35,2.3) accent', 'polygon (7.2,0) (9.2,0) (9.7,1.6) (8.2,3) (6.7,1.6)', 'segment (7.45,2.3) (8.95,2.3) accent']
     answer: $360^\circ$ 或 $540^\circ$ 或 $720^\circ$
     points: [polygon-interior-angles]
-    check: { value: 'pairs([0, 1], [0, 1]).map(([p, q]) => 4 + p + q).filter((n, i, all) => all.indexOf(n) === i).map(n => (n - 2) * 180)' }
+    check:
+      let:
+        P Q R S T: 'range(0, 4).map(i => polar([0, 0], 1, 72 * i))'
+        rests: '[[Q, R, S, T], [mid(P, Q), Q, R, S, T], [mid(P, Q), Q, R, S, T, mid(T, P)]]'
+      value: 'rests.map(c => sum(c.map((p, i) => angle(c[(i + c.length - 1) % c.length], p, c[(i + 1) % c.length]))))'
   - id: turning-angle-is-exterior
     title: 边走边转弯，转的是哪个角
     aliases: [机器人行走, 多边形外角和, 回到出发点]
@@ -107,7 +111,7 @@ items:
       面积为 $4\times5=20$。
     answer: $20$
     points: [distance-between-parallels]
-    check: { value: '[[4, 6], [6, 4]].flatMap(([base, side]) => roots(t => polar([0, 0], side, t)[1] - shown(3), 1, 90).map(t => 2 * area([0, 0], [base, 0], polar([0, 0], side, t))))' }
+    check: { value: '[[shown(1), shown(2)], [shown(2), shown(1)]].flatMap(([base, side]) => roots(t => polar([0, 0], side, t)[1] - shown(3), 1, 90).map(t => 2 * area([0, 0], [base, 0], polar([0, 0], side, t))))' }
   - id: three-parallels-distance
     title: 三条平行线之间的距离
     aliases: [平行线间的距离, 分类讨论]
@@ -120,22 +124,26 @@ items:
       当 $a$，$c$ 在 $b$ 的同侧时，距离为 $5-2=3$。
     answer: $3$ 或 $7$
     points: [distance-between-parallels]
-    check: { value: 'range(-20, 20).filter(y => abs(y - 5) === 2).map(y => abs(y))' }
+    check: { value: 'range(-20, 20).filter(y => abs(y - shown(6)) === shown(9)).map(y => abs(y))' }
   - id: one-pair-parallel-other-equal
-    title: 平行与相等的是不是同一组对边
+    title: 一组对边平行、另一组对边相等
     aliases: [平行四边形的判定, 等腰梯形反例]
     problem: 一个四边形的一组对边平行，另一组对边都长 $5$。平行的两边中有一条长 $10$，它们之间的距离是 $4$，求另一条的长。
     wrongWork: 一组对边平行，又有一组对边相等，所以它是平行四边形，另一条也长 $10$。
     wrongAnswer: $10$
     errorAnalysis: 判定定理要求同一组对边既平行又相等。这里平行的是一组，相等的是另一组，四边形还可能是等腰梯形，而且已知的边可以是长底，也可以是短底。
     correctSolution: |-
-      作高，每条长为 $5$ 的边在平行线方向上跨过 $\sqrt{5^2-4^2}=3$。
-      两边向同一方向倾斜时，是平行四边形，所求的边长为 $10$。
-      两边都向内倾斜时，是等腰梯形，边长为 $10-3-3=4$。
-      两边都向外倾斜时，也是等腰梯形，边长为 $10+3+3=16$。
+      如图，$BC=10$。作高，由勾股定理，每条长为 $5$ 的边都向左或向右偏出 $\sqrt{5^2-4^2}=3$。
+      两边向同一方向倾斜时，是平行四边形，$A_1D_1=A_2D_2=10$。
+      两边都向内倾斜时，是等腰梯形，$A_2D_1=10-3-3=4$。
+      两边都向外倾斜时，也是等腰梯形，$A_1D_2=10+3+3=16$。
+    solutionFigure:
+      about: 从 B、C 出发的长为 5 的边各有两种倾斜方向，端点分别是 A₁、A₂ 和 D₁、D₂
+      points: { B: [0, 0], C: [10, 0], A1: [-3, 4], A2: [3, 4], D1: [7, 4], D2: [13, 4] }
+      draw: [segment B C, segment A1 D2, segment A1 B A2 accent, segment D1 C D2 accent, 'segment B (0,4) dashed', 'segment C (10,4) dashed', length B C "10", length A1 B "5", length C D2 "5"]
     answer: $4$ 或 $10$ 或 $16$
     points: [parallelogram-tests, trapezoid]
-    check: { value: 'pairs(cut([0, 4], [1, 4], [0, 0], 5), cut([0, 4], [1, 4], [10, 0], 5)).map(([p, q]) => round(dist(p, q) * 1e6) / 1e6).filter((d, i, all) => all.indexOf(d) === i)' }
+    check: { value: 'pairs(...[0, shown(2)].map(x => cut([0, shown(3)], [1, shown(3)], [x, 0], shown(1)))).map(([p, q]) => round(dist(p, q) * 1e6) / 1e6).filter((d, i, all) => all.indexOf(d) === i)' }
   - id: fourth-vertex-of-parallelogram
     title: 已知三个顶点找平行四边形的第四个顶点
     aliases: [平行四边形存在性, 三定一动]
@@ -147,9 +155,13 @@ items:
       以 $(0,0)$，$(4,0)$ 的连线为边：把 $(1,2)$ 向右或向左平移 $4$ 个单位长度，得 $(5,2)$ 或 $(-3,2)$。
       以这条连线为对角线：从 $(1,2)$ 到 $(0,0)$ 是向左 $1$、向下 $2$。
       把 $(4,0)$ 作同样的平移，得 $(3,-2)$。
+    solutionFigure:
+      about: 涂色三角形的顶点是三个已知点，第四个顶点有 D₁、D₂、D₃ 三个位置
+      points: { _A: [0, 0], _B: [4, 0], _C: [1, 2], D1: [5, 2], D2: [-3, 2], D3: [3, -2] }
+      draw: [polygon _A _B _C shaded, axes -4 6 -3 3, polygon D1 D2 D3 dashed, dot D1 D2 D3]
     answer: $(5,2)$ 或 $(-3,2)$ 或 $(3,-2)$
     points: [parallelogram-tests]
-    check: { value: '[[[0, 0], [4, 0], [1, 2]], [[4, 0], [1, 2], [0, 0]], [[1, 2], [0, 0], [4, 0]]].map(([p, q, r]) => rotate(p, mid(q, r), 180))' }
+    check: { value: '[[1, 2, 3], [2, 3, 1], [3, 1, 2]].map(([p, q, r]) => rotate(shown(p), mid(shown(q), shown(r)), 180))' }
   - id: midsegment-wrong-third-side
     title: 中位线对应的是哪一条边
     aliases: [三角形中位线定理, 第三边]
@@ -166,7 +178,7 @@ items:
       $DE=\frac12AC=4$。
     answer: $4$
     points: [triangle-midsegment]
-    check: { value: 'dist(D, E)' }
+    check: { where: 'shown(2) && shown(3) && shown(4)', value: 'dist(D, E)' }
   - id: midpoint-triangle-area
     title: 三条中位线围成的三角形的面积
     aliases: [中点三角形]
@@ -227,11 +239,11 @@ items:
       解得 $x=5$。
     answer: $5$
     points: [rectangle-properties, reflection-properties]
-    check: { value: 'dist(D, E)' }
+    check: { where: 'shown(2) && shown(3)', value: 'dist(D, E)' }
   - id: median-to-a-leg
     title: 直角三角形的哪条中线是斜边的一半
     aliases: [斜边中线, 斜中半]
-    problem: 如图，$\angle C=90^\circ$，$AC=6$，$BC=8$，$AD$ 是 $\triangle ABC$ 的中线，求 $AD$。
+    problem: 如图，$\angle ACB=90^\circ$，$AC=6$，$BC=8$，$AD$ 是 $\triangle ABC$ 的中线，求 $AD$。
     figure:
       about: 直角三角形 ABC 中，角 C 是直角，D 是 BC 的中点
       points: { C: [0, 0], A: [0, 6], B: [8, 0], D: 'mid(B, C)' }
@@ -244,7 +256,7 @@ items:
       在直角三角形 $ACD$ 中，$AD=\sqrt{6^2+4^2}=2\sqrt{13}$。
     answer: $2\sqrt{13}$
     points: [hypotenuse-median]
-    check: { value: 'dist(A, D)' }
+    check: { where: 'shown(1) && shown(2) && shown(3)', value: 'dist(A, D)' }
   - id: equal-diagonals-not-rectangle
     title: 对角线相等能判定矩形吗
     aliases: [矩形的判定, 检验门框]
@@ -293,7 +305,7 @@ items:
       由 $AB\cdot DH=24$，得 $DH=\frac{24}{5}$。
     answer: $\frac{24}{5}$
     points: [rhombus-properties]
-    check: { value: 'dist(D, H)' }
+    check: { where: 'shown(2) && shown(3) && shown(4)', value: 'dist(D, H)' }
   - id: perpendicular-diagonals-not-rhombus
     title: 对角线垂直的四边形的周长
     aliases: [菱形的判定, 筝形]
@@ -311,7 +323,7 @@ items:
       周长为 $2\times(13+15)=56$。
     answer: $56$
     points: [rhombus-tests]
-    check: { value: 'dist(A, B) + dist(B, C) + dist(C, D) + dist(D, A)' }
+    check: { where: 'shown(3) && shown(4) && shown(5)', value: 'dist(A, B) + dist(B, C) + dist(C, D) + dist(D, A)' }
   - id: equilateral-on-square-side
     title: 以正方形的一边作等边三角形
     aliases: [正方形与等边三角形]

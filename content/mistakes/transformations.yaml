@@ -20,7 +20,7 @@ items:
       点 $B$ 的对应点是 $E$，平移的距离为 $BE=4+3=7$。
     answer: $7$
     points: [translation-of-figures]
-    check: { value: 'dist(A, D)' }
+    check: { where: 'shown(4) && shown(5)', value: 'dist(A, D)' }
   - id: crossing-paths-overlap
     title: 用平移求小路以外的面积
     aliases: [草坪修路, 十字路]
@@ -79,7 +79,7 @@ items:
       $\angle AED'=180^\circ-2\times65^\circ=50^\circ$。
     answer: $50^\circ$
     points: [reflection-properties]
-    check: { value: 'angle(A, E, Dp)' }
+    check: { where: 'shown(7)', value: 'angle(A, E, Dp)' }
   - id: axis-reflection-wrong-coordinate
     title: 关于坐标轴对称时哪个坐标变号
     aliases: [关于x轴对称, 关于y轴对称]
@@ -92,9 +92,9 @@ items:
       纵坐标变为相反数 $-5$，对称点在第三象限。
     answer: $(-2,-5)$
     points: [reflection-in-coordinates]
-    check: { value: '[reflect([-2, 5], [0, 0], [1, 0])]' }
+    check: { value: '[reflect(shown(1), [0, 0], [1, 0])]' }
   - id: reflection-in-shifted-line
-    title: 对称轴不是坐标轴
+    title: 关于平行于坐标轴的直线对称
     aliases: [关于直线x=1对称, 对称点的坐标]
     problem: 直线 $l$ 经过点 $(1,0)$ 且平行于 $y$ 轴。求点 $(4,3)$ 关于 $l$ 对称的点的坐标。
     wrongWork: 对称轴是竖直的，横坐标变号，得 $(-4,3)$。
@@ -105,7 +105,7 @@ items:
       对称点在 $l$ 的左侧，横坐标是 $1-3=-2$，纵坐标不变。
     answer: $(-2,3)$
     points: [drawing-reflections, reflection-in-coordinates]
-    check: { value: '[reflect([4, 3], [1, 0], [1, 1])]' }
+    check: { value: '[reflect(shown(4), shown(2), polar(shown(2), 1, 90))]' }
   - id: shortest-path-via-foot
     title: 到河边取水的最短路程
     aliases: [将军饮马, 最短路径问题]
@@ -124,10 +124,10 @@ items:
     solutionFigure:
       about: 连接 A′B 交河岸于 P，经过 P 的路程最短
       points: { A: [0, 1], B: [8, 5], Ap: [0, -1], P: 'meet(Ap, B, [0, 0], [1, 0])' }
-      draw: ['segment (-1,0) (9,0)', segment A P B accent, segment A Ap P dashed, dot A B Ap]
+      draw: ['segment (-1,0) (9,0)', segment A P B accent, segment A Ap P dashed, dot A B Ap, 'label (9.4,0) "l"']
     answer: $10$
     points: [shortest-path-by-reflection]
-    check: { value: '(x => dist(A, [x, 0]) + dist([x, 0], B))(argmin(x => dist(A, [x, 0]) + dist([x, 0], B), 0, 8))' }
+    check: { where: 'shown(4) && shown(5) && shown(6)', value: '(x => dist(A, [x, 0]) + dist([x, 0], B))(argmin(x => dist(A, [x, 0]) + dist([x, 0], B), 0, 8))' }
   - id: rotation-angle-misread
     title: 哪个角是旋转角
     aliases: [求旋转角, 对应点]
@@ -144,9 +144,9 @@ items:
       $\angle AOC=30^\circ+45^\circ=75^\circ$。
     answer: $75^\circ$
     points: [rotation-concept, rotation-properties]
-    check: { value: 'angle(B, O, D)' }
+    check: { where: 'shown(4) && shown(5)', value: 'angle(B, O, D)' }
   - id: rotation-direction-unstated
-    title: 没有指明方向的旋转
+    title: 把一个点绕原点旋转 90°
     aliases: [绕原点旋转90度, 顺时针逆时针]
     problem: 把点 $(3,2)$ 绕原点旋转 $90^\circ$，求对应点的坐标。
     wrongWork: 转到第二象限，横、纵坐标的绝对值互换，得 $(-2,3)$。
@@ -157,7 +157,7 @@ items:
       顺时针旋转时，对应点在第四象限，是 $(2,-3)$。
     answer: $(-2,3)$ 或 $(2,-3)$
     points: [drawing-rotations]
-    check: { value: '[1, -1].map(s => rotate([3, 2], [0, 0], s * shown(2)))' }
+    check: { value: '[1, -1].map(s => rotate(shown(1), [0, 0], s * shown(2)))' }
   - id: rotation-centre-as-midpoint
     title: 由对应点找旋转中心
     aliases: [确定旋转中心]
@@ -170,7 +170,7 @@ items:
       它又在 $(0,4)$ 与 $(0,0)$ 连线的垂直平分线上，所以纵坐标是 $2$。
     answer: $(2,2)$
     points: [drawing-rotations]
-    check: { value: 'pairs(range(-5, 5), range(-5, 5)).filter(c => range(1, 23).some(k => dist(rotate([0, 0], c, 15 * k), [4, 0]) + dist(rotate([0, 4], c, 15 * k), [0, 0]) < 1e-6))' }
+    check: { value: 'pairs(range(-5, 5), range(-5, 5)).filter(c => range(1, 23).some(k => dist(rotate(shown(1), c, 15 * k), shown(2)) + dist(rotate(shown(3), c, 15 * k), shown(4)) < 1e-6))' }
   - id: rotating-point-path-as-chord
     title: 旋转时一个点经过的路径长
     aliases: [点的运动路径, 旋转与弧长]
@@ -184,7 +184,7 @@ items:
       弧长为 $\frac{90\pi\times5}{180}=\frac{5\pi}{2}$。
     answer: $\frac{5\pi}{2}$
     points: [rotation-properties, arc-length]
-    check: { value: '1e6 * dist([3, 4], rotate([3, 4], [0, 0], shown(2) / 1e6))' }
+    check: { value: '1e6 * dist(shown(1), rotate(shown(1), [0, 0], shown(2) / 1e6))' }
   - id: rotational-is-not-central-symmetry
     title: 哪些正多边形是中心对称图形
     aliases: [中心对称图形的判断, 旋转对称]
@@ -211,7 +211,7 @@ items:
       $a-b=-2-3=-5$。
     answer: $-5$
     points: [symmetry-about-origin]
-    check: { value: 'pairs(range(-9, 9), range(-9, 9)).filter(([a, b]) => dist(rotate([a, -3], [0, 0], 180), [2, b]) < 1e-6).map(([a, b]) => a - b)' }
+    check: { value: 'pairs(range(-9, 9), range(-9, 9)).filter(([a, b]) => dist(rotate(shown(1, { a }), [0, 0], 180), shown(2, { b })) < 1e-6).map(([a, b]) => shown(3, { a, b }))' }
   - id: homothety-two-sides
     title: 以原点为位似中心求对应点
     aliases: [位似图形的坐标, 位似变换]
@@ -224,10 +224,10 @@ items:
       在原点异侧时，坐标都乘 $-\frac12$，得 $(2,-3)$。
     answer: $(-2,3)$ 或 $(2,-3)$
     points: [homothety-in-coordinates]
-    check: { value: 'cut([0, 0], [-4, 6], [0, 0], shown(1) * dist([0, 0], [-4, 6]))' }
+    check: { value: 'cut([0, 0], shown(2), [0, 0], shown(1) * dist([0, 0], shown(2)))' }
   - id: homothety-ratio-from-gap
     title: 从图中读出位似图形的相似比
-    aliases: [位似比, 位似图形的周长]
+    aliases: [位似比, 位似图形的对应边]
     problem: 如图，$\triangle ABC$ 与 $\triangle DEF$ 位似，位似中心是 $O$，$OA:AD=2:3$，$AB=4$，求 $DE$。
     figure:
       about: 三角形 ABC 与三角形 DEF 关于点 O 位似
@@ -242,7 +242,7 @@ items:
       所以 $AB:DE=2:5$，$DE=10$。
     answer: $10$
     points: [homothetic-figures]
-    check: { value: 'dist(D, E)' }
+    check: { where: 'shown(4) && shown(5)', value: 'dist(D, E)' }
   - id: homothety-centre-not-origin
     title: 位似中心不在原点
     aliases: [位似与坐标]
@@ -256,7 +256,7 @@ items:
       从 $(1,1)$ 出发，到达 $(5,3)$。
     answer: $(5,3)$
     points: [homothety-in-coordinates]
-    check: { value: '[along([1, 1], [3, 2], shown(2))]' }
+    check: { value: '[along(shown(1), shown(3), shown(2))]' }
   - id: lamp-shadow-base
     title: 求路灯下的影长
     aliases: [中心投影, 路灯问题]
