@@ -49,6 +49,7 @@ points:
       如图，两个三角形关于直线 $l$ 对称，$AP=2$，$\angle B=60^\circ$，求 $AA'$ 和 $\angle B'$。
       直线 $l$ 垂直平分 $AA'$，所以 $AA'=2AP=4$。
       对应角相等，所以 $\angle B'=\angle B=60^\circ$。
+    exampleFigure: *reflected-triangle
     formulas: [reflection-axis-bisects]
   - id: perpendicular-bisector
     section: '15.1'
@@ -114,7 +115,7 @@ points:
     english: Constructing a perpendicular through a point
     aliases: [过直线外一点作垂线, 过直线上一点作垂线, 作三角形的高]
     definition: 以已知点 $P$ 为圆心作弧，交直线 $l$ 于 $A$，$B$ 两点；再分别以 $A$，$B$ 为圆心，以大于 $\frac12AB$ 的同一长度为半径作弧，交于不同于 $P$ 的点 $Q$。直线 $PQ$ 就是 $l$ 的垂线。
-    figure:
+    figure: &constructing-perpendicular-through-point-figure
       about: 以 P 为圆心的弧交直线 l 于 A、B，再作两弧交于 Q，PQ 垂直于 l
       points: { P: [0, 2.6], A: [-2.4, 0], B: [2.4, 0], Q: [0, -2.8], _M: [0, 0], _a: 'rotate(A, P, -12)', _b: 'rotate(B, P, 12)', _c: 'rotate(Q, A, -12)', _d: 'rotate(Q, A, 12)', _e: 'rotate(Q, B, -12)', _f: 'rotate(Q, B, 12)' }
       draw: ['segment (-4.2,0) (4.2,0)', arc P _a _b thin, arc A _c _d thin, arc B _e _f thin, line P Q accent, right P _M B, dot P, 'label (4.6,0) "l"']
@@ -127,6 +128,7 @@ points:
       如图，按上面的作法得到直线 $PQ$，说明为什么 $PQ\perp l$。
       由作图知 $PA=PB$，$QA=QB$。
       所以 $P$，$Q$ 都在 $AB$ 的垂直平分线上，$PQ\perp l$。
+    exampleFigure: *constructing-perpendicular-through-point-figure
   - id: drawing-reflections
     section: '15.2'
     title: 画轴对称的图形
@@ -144,6 +146,7 @@ points:
       作 $AP\perp l$ 于点 $P$，延长 $AP$ 到 $A'$，使 $PA'=PA$。
       用同样的方法画出 $B'$，$C'$。
       顺次连接三点，得到 $\triangle A'B'C'$。
+    exampleFigure: *reflected-triangle
   - id: reflection-in-coordinates
     section: '15.2'
     title: 用坐标表示轴对称
@@ -183,6 +186,7 @@ points:
       如图，$AB=AC$，$D$ 是 $BC$ 的中点，$\angle B=55^\circ$，求 $\angle BAC$。
       由三线合一，$AD\perp BC$，所以 $\angle BAD=35^\circ$。
       $AD$ 又平分顶角，所以 $\angle BAC=70^\circ$。
+    exampleFigure: *isosceles-axis
     formulas: [isosceles-base-angles, isosceles-three-lines]
   - id: isosceles-triangle-test
     section: '15.3'
@@ -190,7 +194,7 @@ points:
     english: Recognising an isosceles triangle
     aliases: [等角对等边, 角平分线加平行线]
     definition: 如果一个三角形有两个角相等，那么这两个角所对的边也相等（等角对等边），它就是等腰三角形。
-    figure:
+    figure: &isosceles-triangle-test-figure
       about: BD 平分角 ABC，DE 平行于 BC，交 AB 于 E
       points: { B: [0, 0], C: [7, 0], A: 'polar(B, 5.5, 64)', D: 'meet(B, polar(B, 1, 32), A, C)', E: 'meet(D, shift(D, B, C), A, B)' }
       draw: [polygon A B C, segment B D E accent, angle E B D, angle E D B]
@@ -205,6 +209,7 @@ points:
       由角平分线得 $\angle EBD=\angle DBC$。
       由平行得 $\angle EDB=\angle DBC$。
       所以 $\angle EBD=\angle EDB$，从而 $EB=ED$。
+    exampleFigure: *isosceles-triangle-test-figure
     formulas: [equal-angles-equal-sides]
   - id: side-angle-inequality
     section: '15.3'
@@ -223,7 +228,7 @@ points:
       - 只能在同一个三角形中比较，而且只能比较大小：一个角是另一个角的 $2$ 倍，对边并不是 $2$ 倍。
     example: |-
       在 $\triangle ABC$ 中，$\angle A=65^\circ$，$\angle B=40^\circ$，把三条边从长到短排列。
-      $\angle ACB=180^\circ-65^\circ-40^\circ=75^\circ$，所以 $\angle ACB>\angle A>\angle B$。
+      $\angle C=180^\circ-65^\circ-40^\circ=75^\circ$，所以 $\angle C>\angle A>\angle B$。
       由大角对大边，$AB>BC>AC$。
   - id: constructing-isosceles-triangle
     section: '15.3'
@@ -231,7 +236,7 @@ points:
     english: Constructing an isosceles triangle from base and height
     aliases: [作等腰三角形, 已知底边及底边上的高]
     definition: 作线段 $BC$ 等于已知的底边 $a$，再作 $BC$ 的垂直平分线，垂足为 $D$；在它上面截取 $DA$ 等于已知的高 $h$，连接 $AB$，$AC$，就得到所求的等腰三角形。
-    figure:
+    figure: &constructing-isosceles-triangle-figure
       about: 在底边 BC 的垂直平分线上截取 DA 等于 h，得到等腰三角形 ABC
       points: { B: [-2.5, 0], C: [2.5, 0], D: [0, 0], A: [0, 4], _Q: [0, -2], _a: 'rotate(A, D, -10)', _b: 'rotate(A, D, 10)', _c: 'rotate(_Q, B, -10)', _d: 'rotate(_Q, B, 10)', _e: 'rotate(_Q, C, -10)', _f: 'rotate(_Q, C, 10)' }
       draw: [polygon A B C accent, line _Q A dashed, arc D _a _b thin, arc B _c _d thin, arc C _e _f thin, right A D C, length D A "h"]
@@ -243,13 +248,14 @@ points:
       如图，按上面的作法得到 $\triangle ABC$。说明它是底边为 $a$、高为 $h$ 的等腰三角形。
       点 $A$ 在 $BC$ 的垂直平分线上，所以 $AB=AC$。
       又 $BC=a$，$AD\perp BC$，$AD=h$，所以底边和高都符合要求。
+    exampleFigure: *constructing-isosceles-triangle-figure
   - id: equilateral-triangle
     section: '15.3'
     title: 等边三角形的性质与判定
     english: Equilateral triangles
     aliases: [正三角形, 60度的等腰三角形]
     definition: 三边都相等的三角形是等边三角形。它的三个内角都相等，每个角都等于 $60^\circ$。
-    figure:
+    figure: &equilateral-triangle-figure
       about: 等边三角形 ABC 中，D、E 分别在 AB、AC 上，AD 等于 AE
       points: { B: [0, 0], C: [5, 0], A: 'apex(B, C, 5, 5)', D: 'along(A, B, 0.6)', E: 'along(A, C, 0.6)' }
       draw: [polygon A B C, segment D E accent, ticks A D 1, ticks A E 1, angle A B C "60^\circ"]
@@ -262,6 +268,7 @@ points:
       如图，$\triangle ABC$ 是边长为 $5$ 的等边三角形，$AD=AE$，$BD=2$，求 $DE$。
       因为 $AD=AE$，$\angle A=60^\circ$，所以 $\triangle ADE$ 是等边三角形。
       $DE=AD=5-2=3$。
+    exampleFigure: *equilateral-triangle-figure
     formulas: [equilateral-angles, equilateral-criterion]
   - id: thirty-degree-right-triangle
     section: '15.3'
@@ -281,6 +288,7 @@ points:
       如图，$\angle C=90^\circ$，$\angle A=30^\circ$，$AB+BC=12$，求 $AB$。
       因为 $AB=2BC$，所以 $3BC=12$，$BC=4$。
       所以 $AB=8$。
+    exampleFigure: *thirty-degree
     formulas: [thirty-degree-opposite-side]
   - id: shortest-path-by-reflection
     section: '15.3'

@@ -15,7 +15,7 @@ points:
     english: Quadrilaterals and their angles
     aliases: [四边形的内角和, 四边形的外角和, 四边形的不稳定性, 凸四边形]
     definition: 在平面内，由四条线段首尾顺次相接组成的图形叫作四边形（任意三个顶点不共线，不相邻的边不相交）。四边形的内角和等于 $360^\circ$，外角和也等于 $360^\circ$。
-    figure:
+    figure: &quadrilateral-and-its-angles-figure
       about: 对角线 AC 把四边形 ABCD 分成两个三角形
       points: { B: [0, 0], C: [6, 0], A: 'polar(B, 3.6, 70)', D: 'meet(A, polar(A, 1, 10), C, polar(C, 1, 100))' }
       draw: [polygon A B C D, segment A C dashed]
@@ -29,6 +29,7 @@ points:
       如图，$\angle B=70^\circ$，$\angle BCD=80^\circ$，$\angle D=90^\circ$，求 $\angle BAD$。
       三个已知角的和是 $70^\circ+80^\circ+90^\circ=240^\circ$。
       所以 $\angle BAD=360^\circ-240^\circ=120^\circ$。
+    exampleFigure: *quadrilateral-and-its-angles-figure
     formulas: [polygon-interior-sum-formula]
   - id: polygons-and-diagonals
     section: '21.1'
@@ -106,6 +107,7 @@ points:
       如图，在 $\parallelogram ABCD$ 中，$AC=6$，$BD=10$，$AD=7$，求 $\triangle BOC$ 的周长。
       对角线互相平分，所以 $OC=3$，$OB=5$。
       对边相等，所以 $BC=7$，周长为 $3+5+7=15$。
+    exampleFigure: *parallelogram-diagonals
     formulas: [parallelogram-sides-and-angles, parallelogram-diagonals-bisect]
   - id: distance-between-parallels
     section: '21.2'
@@ -113,7 +115,7 @@ points:
     english: Distance between parallel lines
     aliases: [两条平行线间的距离, 同底等高, 等积变形, 平行四边形的面积]
     definition: 两条平行线中，一条直线上任意一点到另一条直线的距离，叫作这两条平行线之间的距离。
-    figure:
+    figure: &distance-between-parallels-figure
       about: 直线 AD 平行于 BC，三角形 ABC 和 DBC 同底等高
       points: { B: [0, 0], C: [5, 0], A: [1.2, 3], D: [6.6, 3], _H: [1.2, 0], _K: [6.6, 0] }
       draw: ['segment (-1,0) (7.8,0)', 'segment (-1,3) (7.8,3)', segment B A C, segment B D C accent, segment A _H dashed, segment D _K dashed, right A _H C, right D _K C]
@@ -126,6 +128,7 @@ points:
       如图，$AD\parallel BC$，$BC=5$，$\triangle ABC$ 的面积是 $7.5$，求点 $D$ 到 $BC$ 的距离。
       点 $A$ 到 $BC$ 的距离是 $2\times7.5\div5=3$。
       平行线之间的距离处处相等，所以点 $D$ 到 $BC$ 的距离也是 $3$。
+    exampleFigure: *distance-between-parallels-figure
     formulas: [parallelogram-area]
   - id: parallelogram-tests
     section: '21.2'
@@ -133,7 +136,7 @@ points:
     english: Recognising a parallelogram
     aliases: [证明平行四边形, 一组对边平行且相等]
     definition: 除了用定义，还可以这样判定平行四边形：两组对边分别相等；一组对边平行且相等；两组对角分别相等；对角线互相平分。四边形满足其中一条即可。
-    figure:
+    figure: &parallelogram-tests-figure
       about: 平行四边形 ABCD 中，E、F 分别是 AD、BC 的中点
       points: { B: [0, 0], C: [6, 0], A: [1.4, 3.2], D: [7.4, 3.2], E: 'mid(A, D)', F: 'mid(B, C)' }
       draw: [polygon A B C D, polygon E B F D shaded, ticks A E 1, ticks E D 1, ticks B F 1, ticks F C 1]
@@ -146,6 +149,7 @@ points:
       如图，$E$，$F$ 是 $\parallelogram ABCD$ 的边 $AD$，$BC$ 的中点。求证：四边形 $EBFD$ 是平行四边形。
       因为 $AD\parallel BC$，$AD=BC$，所以 $ED\parallel BF$，$ED=BF$。
       一组对边平行且相等，所以四边形 $EBFD$ 是平行四边形。
+    exampleFigure: *parallelogram-tests-figure
     formulas: [parallelogram-test-one-pair, parallelogram-test-two-pairs, parallelogram-test-diagonals]
   - id: triangle-midsegment
     section: '21.2'
@@ -166,6 +170,7 @@ points:
       如图，$D$，$E$ 分别是 $AB$，$AC$ 的中点，$AB=6$，$AC=7$，$BC=8$，求四边形 $DBCE$ 的周长。
       $DE=\frac12BC=4$，$DB=3$，$EC=3.5$。
       周长为 $4+3+8+3.5=18.5$。
+    exampleFigure: *midsegment
     formulas: [triangle-midsegment-theorem]
   - id: trapezoid
     section: '21.2'
@@ -173,7 +178,7 @@ points:
     english: Trapezoids
     aliases: [等腰梯形, 直角梯形, 梯形的面积, 上底, 下底, 梯形的中位线]
     definition: 一组对边平行而另一组对边不平行的四边形叫作梯形。平行的两边叫作底（较短的是上底，较长的是下底），不平行的两边叫作腰，两底之间的距离叫作高。
-    figure:
+    figure: &trapezoid-figure
       about: 等腰梯形 ABCD，AE 和 DF 是两条高
       points: { B: [0, 0], C: [10, 0], A: [3, 4], D: [7, 4], E: [3, 0], F: [7, 0] }
       draw: [polygon A B C D, segment A E dashed, segment D F dashed, right A E B, right D F C, ticks A B 1, ticks D C 1]
@@ -188,6 +193,7 @@ points:
       作高 $AE$，$DF$，则 $BE=\frac{10-4}{2}=3$。
       $AE=\sqrt{5^2-3^2}=4$。
       面积为 $\frac12\times(4+10)\times4=28$。
+    exampleFigure: *trapezoid-figure
     formulas: [trapezoid-area]
   - id: rectangle-properties
     section: '21.3'
@@ -208,6 +214,7 @@ points:
       如图，在矩形 $ABCD$ 中，$\angle AOB=60^\circ$，$AB=3$，求 $BC$。
       因为 $OA=OB$，所以 $\triangle AOB$ 是等边三角形，$AC=2OA=6$。
       $BC=\sqrt{6^2-3^2}=3\sqrt3$。
+    exampleFigure: *rectangle
     formulas: [rectangle-diagonals-equal]
   - id: hypotenuse-median
     section: '21.3'
@@ -228,6 +235,7 @@ points:
       如图，$\angle ACB=90^\circ$，$D$ 是 $AB$ 的中点，$CD=5$，$AC=6$，求 $BC$。
       $AB=2CD=10$。
       $BC=\sqrt{10^2-6^2}=8$。
+    exampleFigure: *hypotenuse-median
     formulas: [hypotenuse-median-theorem]
   - id: rectangle-tests
     section: '21.3'
@@ -271,6 +279,7 @@ points:
       如图，菱形 $ABCD$ 中，$AC=6$，$BD=8$，求边长和面积。
       $OA=3$，$OB=4$，所以 $AB=\sqrt{3^2+4^2}=5$。
       面积为 $\frac12\times6\times8=24$。
+    exampleFigure: *rhombus
     formulas: [rhombus-diagonals-theorem, rhombus-area]
   - id: rhombus-tests
     section: '21.3'
@@ -314,6 +323,7 @@ points:
       如图，正方形 $ABCD$ 的对角线 $AC=6$，求面积和边长。
       正方形也是菱形，面积为 $\frac12\times6\times6=18$。
       边长为 $\sqrt{18}=3\sqrt2$。
+    exampleFigure: *square
     formulas: [square-diagonal-and-area]
   - id: midpoint-quadrilateral
     section: '21.3'
@@ -322,7 +332,7 @@ points:
     aliases: [顺次连接各边中点, 瓦里尼翁平行四边形]
     tag: extension
     definition: 顺次连接一个四边形各边的中点，所得的四边形叫作它的中点四边形。中点四边形一定是平行四边形。
-    figure:
+    figure: &midpoint-quadrilateral-figure
       about: E、F、G、H 是四边形 ABCD 各边的中点，它们围成平行四边形
       points: { B: [0, 0], C: [7.2, 0], A: 'polar(C, 8, 143)', D: 'polar(B, 10, 38)', E: 'mid(A, B)', F: 'mid(B, C)', G: 'mid(C, D)', H: 'mid(D, A)' }
       draw: [polygon A B C D, polygon E F G H shaded, segment A C dashed, segment B D dashed]
@@ -335,6 +345,7 @@ points:
       $EF=HG=\frac12AC=4$。
       $EH=FG=\frac12BD=5$。
       周长为 $2\times(4+5)=18$。
+    exampleFigure: *midpoint-quadrilateral-figure
     formulas: [triangle-midsegment-theorem]
 formulas:
   - id: polygon-diagonal-count

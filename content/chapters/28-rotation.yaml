@@ -47,6 +47,7 @@ points:
       如图，$\triangle OAB$ 绕点 $O$ 逆时针旋转 $70^\circ$，$\angle AOB=30^\circ$，求 $\angle BOA'$。
       $A$ 与 $A'$ 是对应点，所以 $\angle AOA'=70^\circ$。
       $\angle BOA'=70^\circ-30^\circ=40^\circ$。
+    exampleFigure: *rotated-segment
     formulas: [rotation-invariants]
   - id: drawing-rotations
     section: '28.1'
@@ -67,6 +68,7 @@ points:
       如图，把点 $P(3,1)$ 绕原点逆时针旋转 $90^\circ$，求对应点的坐标。
       “向右 $3$、向上 $1$”转过去后，变成“向上 $3$、向左 $1$”。
       所以对应点是 $P'(-1,3)$。
+    exampleFigure: *quarter-turn
     formulas: [quarter-turn-coordinates]
   - id: central-symmetry
     section: '28.2'
@@ -87,6 +89,7 @@ points:
       如图，两个三角形关于点 $O$ 对称。四边形 $ABA'B'$ 是什么四边形？
       由中心对称的性质，$OA=OA'$，$OB=OB'$。
       对角线互相平分，所以它是平行四边形。
+    exampleFigure: *half-turn
     formulas: [central-symmetry-invariants]
   - id: centrally-symmetric-figures
     section: '28.2'
@@ -132,7 +135,7 @@ points:
     english: Patterns from transformations
     aliases: [平移旋转轴对称的区别, 全等变换, 基本图案]
     definition: 从一个基本图形出发，经过平移、轴对称、旋转或它们的组合，可以得到各种图案。这三种变化都不改变图形的形状和大小。
-    figure:
+    figure: &designing-with-transformations-figure
       about: 一个三角形绕一个顶点连续旋转 90 度，组成四叶风车
       points: { _O: [0, 0], _A: [3, 0], _B: [1.5, 1.5], _C: [0, 3], _D: [-1.5, 1.5], _E: [-3, 0], _F: [-1.5, -1.5], _G: [0, -3], _H: [1.5, -1.5] }
       draw: [polygon _O _A _B shaded, polygon _O _C _D, polygon _O _E _F, polygon _O _G _H]
@@ -145,6 +148,7 @@ points:
       如图，风车怎样由涂色的叶片得到？它有哪种对称性？
       把叶片绕风车的中心分别旋转 $90^\circ$，$180^\circ$，$270^\circ$，得到其余三片。
       风车旋转 $180^\circ$ 后与自身重合，是中心对称图形；它没有对称轴。
+    exampleFigure: *designing-with-transformations-figure
 formulas:
   - id: rotation-invariants
     category: geometry

@@ -39,7 +39,7 @@ points:
     english: Chords, diameters and arcs
     aliases: [圆弧, 优弧, 劣弧, 半圆, 等弧, 最长的弦]
     definition: 连接圆上任意两点的线段叫作弦，经过圆心的弦叫作直径。圆上任意两点间的部分叫作圆弧，简称弧，以 $A$，$C$ 为端点的弧记作 $\overarc{AC}$。
-    figure:
+    figure: &chords-and-arcs-figure
       about: 圆 O 中，AB 是直径，AC 是弦，劣弧 AC 被突出显示
       points: { O: [0, 0], A: [-3, 0], B: [3, 0], C: 'polar(O, 3, 70)' }
       draw: [circle O A, arc O C A accent, segment B A C, segment O C dashed, dot O]
@@ -53,6 +53,7 @@ points:
       如图，$AB$ 是 $\odot O$ 的直径，$AC$ 是不过圆心的弦。说明 $AB>AC$。
       连接 $OC$。在 $\triangle AOC$ 中，$OA+OC>AC$。
       因为 $OC=OB$，所以 $OA+OB>AC$，即 $AB>AC$。
+    exampleFigure: *chords-and-arcs-figure
   - id: point-and-circle-position
     section: '29.1'
     title: 点与圆的位置关系
@@ -153,6 +154,7 @@ points:
       连接 $OA$，则 $OA=5$。
       $AE=\sqrt{5^2-3^2}=4$。
       由垂径定理，$AB=2AE=8$。
+    exampleFigure: *perpendicular-diameter
     formulas: [perpendicular-diameter-theorem, chord-bisecting-diameter-corollary]
   - id: chord-length-and-arch-height
     section: '29.2'
@@ -160,7 +162,7 @@ points:
     english: Chord length and arch height
     aliases: [垂径定理的应用, 赵州桥, 拱桥问题, 弓形高, 圆材埋壁, 水管问题]
     definition: 圆心到弦的距离叫作弦心距，弧的中点到这条弧所对弦的距离叫作拱高（弓形高）。弦不是直径时，半径、弦心距和弦的一半组成直角三角形。
-    figure:
+    figure: &chord-length-and-arch-height-figure
       about: 圆弧形桥拱 AB，圆心为 O，半径 OC 垂直于 AB，垂足为 D
       points: { O: [0, 0], A: [-12, 5], B: [12, 5], C: [0, 13], D: [0, 5] }
       draw: [arc O B A accent, segment A B, segment A O C dashed, right B D C, length O A "r", dot O]
@@ -175,6 +177,7 @@ points:
       设半径为 $r$ 米，则 $OD=r-8$，$AD=12$。
       由勾股定理，$r^2=12^2+(r-8)^2$。
       解得 $r=13$，即半径为 $13$ 米。
+    exampleFigure: *chord-length-and-arch-height-figure
     formulas: [chord-length-formula]
   - id: arcs-chords-central-angles
     section: '29.2'
@@ -196,6 +199,7 @@ points:
       如图，在 $\odot O$ 中，$AB=CD$，$\angle AOB=70^\circ$，求 $\angle OCD$。
       等弦所对的圆心角相等，所以 $\angle COD=70^\circ$。
       因为 $OC=OD$，所以 $\angle OCD=\frac{180^\circ-70^\circ}{2}=55^\circ$。
+    exampleFigure: *equal-central-angles
     formulas: [central-angle-chord-theorem]
   - id: inscribed-angle
     section: '29.2'
@@ -227,7 +231,7 @@ points:
     english: Corollaries of the inscribed angle theorem
     aliases: [同弧所对的圆周角, 直径所对的圆周角, 直径对直角, 见直径想直角]
     definition: 同弧或等弧所对的圆周角相等。半圆（或直径）所对的圆周角是直角，$90^\circ$ 的圆周角所对的弦是直径。
-    figure:
+    figure: &inscribed-angle-corollaries-figure
       about: AB 是圆 O 的直径，C、D 在 AB 两侧的圆上
       points: { O: [0, 0], A: [-3, 0], B: [3, 0], C: 'polar(O, 3, 70)', D: 'polar(O, 3, 235)' }
       draw: [circle O A, polygon A B C, segment C D B accent, right A C B, angle C A B, angle C D B, dot O]
@@ -240,6 +244,7 @@ points:
       如图，$AB$ 是 $\odot O$ 的直径，$\angle ABC=55^\circ$，求 $\angle CDB$。
       $AB$ 是直径，所以 $\angle ACB=90^\circ$，$\angle CAB=35^\circ$。
       $\angle CDB$ 与 $\angle CAB$ 都对着 $\overarc{BC}$，所以 $\angle CDB=35^\circ$。
+    exampleFigure: *inscribed-angle-corollaries-figure
     formulas: [same-arc-angles-equal, angle-in-semicircle]
   - id: cyclic-quadrilateral
     section: '29.2'
@@ -260,6 +265,7 @@ points:
       如图，四边形 $ABCD$ 内接于 $\odot O$，$\angle BAD:\angle BCD=4:5$，求 $\angle DCE$。
       设这两个角为 $4x$ 和 $5x$，则 $4x+5x=180^\circ$，$x=20^\circ$。
       所以 $\angle BCD=100^\circ$，$\angle DCE=80^\circ$。
+    exampleFigure: *cyclic-quadrilateral
     formulas: [cyclic-quadrilateral-opposite-angles]
   - id: arc-length
     section: '29.3'
@@ -307,7 +313,7 @@ points:
     english: Segments of a circle and shaded areas
     aliases: [弓形面积, 阴影面积, 割补法, 和差法, 不规则图形面积]
     definition: 由一条弦和它所对的一条弧围成的图形叫作弓形。求弓形等不规则图形的面积，要把它转化为扇形、三角形等图形面积的和或差。
-    figure:
+    figure: &circular-segment-and-shaded-area-figure
       about: 圆心角为直角的扇形 AOB，弦 AB 与弧 AB 围成的弓形涂有阴影
       points: { O: [0, 0], A: [0, 4], B: [4, 0] }
       draw: ['polygon B (3.978,0.418) (3.913,0.832) (3.804,1.236) (3.654,1.627) (3.464,2) (3.236,2.351) (2.973,2.677) (2.677,2.973) (2.351,3.236) (2,3.464) (1.627,3.654) (1.236,3.804) (0.832,3.913) (0.418,3.978) A shaded', segment A O B, right A O B, length O B "4"]
@@ -321,6 +327,7 @@ points:
       扇形面积为 $\frac{90\pi\times4^2}{360}=4\pi$。
       $\triangle AOB$ 的面积为 $\frac12\times4\times4=8$。
       所以弓形面积为 $4\pi-8$。
+    exampleFigure: *circular-segment-and-shaded-area-figure
   - id: cone-lateral-net
     section: '29.3'
     title: 圆锥的侧面展开图

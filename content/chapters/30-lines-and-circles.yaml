@@ -65,6 +65,7 @@ points:
       如图，点 $A$ 在 $\odot O$ 上，$OA=3$，$AP=4$，$OP=5$。求证：$AP$ 是切线。
       因为 $3^2+4^2=5^2$，所以 $\angle OAP=90^\circ$。
       $AP$ 经过半径 $OA$ 的外端且与它垂直，所以是 $\odot O$ 的切线。
+    exampleFigure: *tangent
     formulas: [tangent-test-theorem]
   - id: tangent-property
     section: '30.1'
@@ -72,7 +73,7 @@ points:
     english: Property of a tangent
     aliases: [切线垂直于半径, 见切点连半径]
     definition: 圆的切线垂直于过切点的半径。
-    figure:
+    figure: &tangent-property-figure
       about: PA 与圆 O 相切于 A，PO 交圆于 B
       points: { O: [0, 0], P: [5, 0], A: 'apex(O, P, 3, 4)', B: [3, 0] }
       draw: [circle O A, segment A O P, ray P A accent, right O A P, dot O B]
@@ -86,6 +87,7 @@ points:
       设半径为 $r$，则 $OP=r+2$。
       因为 $OA\perp PA$，所以 $r^2+4^2=(r+2)^2$。
       解得 $r=3$。
+    exampleFigure: *tangent-property-figure
     formulas: [tangent-radius-perpendicular]
   - id: tangent-lengths
     section: '30.1'
@@ -107,6 +109,7 @@ points:
       如图，$PA$，$PB$ 分别切 $\odot O$ 于点 $A$，$B$，$\angle APB=60^\circ$，半径为 $3$，求 $PB$。
       $PO$ 平分 $\angle APB$，所以 $\angle OPB=30^\circ$，$OP=2OB=6$。
       $PB=\sqrt{6^2-3^2}=3\sqrt3$。
+    exampleFigure: *two-tangents
     formulas: [tangent-length-theorem]
   - id: constructing-tangents
     section: '30.1'
@@ -115,7 +118,7 @@ points:
     aliases: [作切线, 画圆的切线]
     tag: optional
     definition: 连接圆心 $O$ 和圆外的点 $P$，作出 $OP$ 的中点 $M$；以 $M$ 为圆心、$MO$ 为半径作圆，交 $\odot O$ 于 $A$，$B$ 两点，直线 $PA$，$PB$ 就是所求的切线。
-    figure:
+    figure: &constructing-tangents-figure
       about: 以 OP 为直径的圆交圆 O 于 A、B，PA、PB 是切线
       points: { O: [0, 0], P: [7, 0], M: [3.5, 0], A: 'apex(O, M, 2.4, 3.5)', B: 'reflect(A, O, P)' }
       draw: [circle O A, circle M O dashed, segment O P, ray P A accent, ray P B accent, segment O A dashed, right O A P, dot O M]
@@ -128,6 +131,7 @@ points:
       如图，说明 $PA$ 为什么是 $\odot O$ 的切线。
       $OP$ 是 $\odot M$ 的直径，点 $A$ 在 $\odot M$ 上，所以 $\angle OAP=90^\circ$。
       又 $OA$ 是 $\odot O$ 的半径，所以 $PA$ 是切线。
+    exampleFigure: *constructing-tangents-figure
   - id: incircle-and-incentre
     section: '30.2'
     title: 三角形的内切圆与内心
@@ -147,6 +151,7 @@ points:
       如图，$I$ 是内心，$\angle ABC=60^\circ$，$\angle ACB=50^\circ$，求 $\angle BIC$。
       $\angle IBC=30^\circ$，$\angle ICB=25^\circ$。
       $\angle BIC=180^\circ-30^\circ-25^\circ=125^\circ$。
+    exampleFigure: *incentre
     formulas: [incentre-angle]
   - id: constructing-incircle
     section: '30.2'
@@ -184,6 +189,7 @@ points:
       如图，$AB=AC=5$，$BC=6$，求内切圆的半径。
       底边上的高为 $\sqrt{5^2-3^2}=4$，面积为 $12$。
       $r=\frac{2\times12}{5+5+6}=\frac32$。
+    exampleFigure: *inradius
     formulas: [inradius-by-area, right-triangle-inradius]
   - id: regular-polygon-and-circle
     section: '30.3'
@@ -205,6 +211,7 @@ points:
       中心角是 $60^\circ$，$\triangle OAB$ 是等边三角形，所以 $AB=4$。
       边心距 $r=\sqrt{4^2-2^2}=2\sqrt3$。
       面积为 $\frac12\times24\times2\sqrt3=24\sqrt3$。
+    exampleFigure: *regular-hexagon
     formulas: [regular-polygon-central-angle, regular-polygon-apothem-and-area]
   - id: constructing-regular-polygons
     section: '30.3'

@@ -14,7 +14,7 @@ points:
     english: Projection and parallel projection
     aliases: [太阳光下的影子, 影长, 投影线, 投影面, 日晷]
     definition: 光线照射物体，在某个平面上得到的影子叫作物体的投影，照射光线叫作投影线，投影所在的平面叫作投影面。由平行光线形成的投影叫作平行投影。
-    figure:
+    figure: &parallel-projection-figure
       about: 平行的阳光下，竖直的 AB 和 DE 的影子分别是 BC 和 EF
       points: { A: [0, 4.5], B: [0, 0], C: [3.6, 0], D: [5.4, 2], E: [5.4, 0], F: [7, 0] }
       draw: ['segment (-0.6,0) (7.8,0) thin', segment A B, segment D E, segment B C accent, segment E F accent, segment A C dashed, segment D F dashed, right A B C, right D E F]
@@ -28,6 +28,7 @@ points:
       如图，同一时刻，$2$ 米高的标杆 $DE$ 影长 $1.6$ 米，树 $AB$ 影长 $3.6$ 米，求树高。
       由 $\triangle ABC\backsim\triangle DEF$，得 $\frac{AB}{3.6}=\frac{2}{1.6}$。
       解得 $AB=4.5$，树高 $4.5$ 米。
+    exampleFigure: *parallel-projection-figure
     formulas: [height-shadow-proportion]
   - id: central-projection
     section: '33.1'
@@ -35,7 +36,7 @@ points:
     english: Central projection
     aliases: [路灯下的影子, 灯光下的影子, 点光源, 皮影]
     definition: 由同一点（点光源）发出的光线形成的投影叫作中心投影，如物体在路灯下的影子。
-    figure:
+    figure: &central-projection-figure
       about: 路灯 P 在点 O 的正上方，人 AB 的影子是 BC
       points: { P: [0, 4.8], O: [0, 0], B: [4, 0], A: [4, 1.6], C: [6, 0] }
       draw: ['segment (-0.6,0) (6.8,0) thin', segment P O, segment A B, segment B C accent, segment P C dashed, right P O B, right A B C, dot P]
@@ -48,6 +49,7 @@ points:
       如图，身高 $1.6$ 米的人站在离灯杆 $4$ 米的 $B$ 处，影长 $BC=2$ 米，求灯高 $PO$。
       由 $\triangle CAB\backsim\triangle CPO$，得 $\frac{1.6}{PO}=\frac{2}{2+4}$。
       解得 $PO=4.8$，灯高 $4.8$ 米。
+    exampleFigure: *central-projection-figure
   - id: orthographic-projection
     section: '33.1'
     title: 正投影
@@ -67,6 +69,7 @@ points:
       如图，$AB=6$，它与投影面成 $30^\circ$ 角，求正投影的长。
       过点 $A$ 作 $BB'$ 的垂线，所得直角三角形的水平直角边与 $A'B'$ 等长。
       $A'B'=6\cos30^\circ=3\sqrt3$。
+    exampleFigure: *segment-projection
     formulas: [segment-projection-length]
   - id: three-views
     section: '33.2'
@@ -113,7 +116,7 @@ points:
     english: Reading a solid from its views
     aliases: [三视图还原, 由三视图判断几何体, 小正方体的个数, 俯视图标数法]
     definition: 根据主视图、俯视图和左视图分别想象物体的前面、上面和左面，再把它们综合起来，可以推断物体的形状。
-    figure:
+    figure: &solids-from-views-figure
       about: 主视图左列两层、右列一层；左视图左列两层、右列一层；俯视图后排两格、前排左边一格
       points: { _O: [0, 0] }
       draw: ['polygon _O (2,0) (2,1) (1,1) (1,2) (0,2)', 'segment (0,1) (1,1) (1,0)', 'polygon (3,0) (5,0) (5,1) (4,1) (4,2) (3,2)', 'segment (3,1) (4,1) (4,0)', 'polygon (6,0) (7,0) (7,1) (8,1) (8,2) (6,2)', 'segment (6,1) (7,1) (7,2)', 'label (1,-0.5) "\text{主视图}"', 'label (4,-0.5) "\text{左视图}"', 'label (7,-0.5) "\text{俯视图}"']
@@ -126,6 +129,7 @@ points:
       如图是一些相同的小正方体搭成的物体的三视图，共用了几个小正方体？
       俯视图有 $3$ 格。由主视图，右列只有 $1$ 层；由左视图，前排只有 $1$ 层。
       所以只有左后方那一格是 $2$ 层，共 $2+1+1=4$ 个。
+    exampleFigure: *solids-from-views-figure
   - id: measuring-solids-from-views
     section: '33.2'
     title: 由三视图求表面积和体积
