@@ -27,4 +27,4 @@ export const LAYOUT_COMMANDS = new Set([
 export const FUNCTION_NAMES = new Set(['sin', 'cos', 'tan', 'max', 'min']);
 
 export const SUPERSCRIPTS = { plain: '0123456789+−mn', small: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻ᵐⁿ' };
-export const SUBSCRIPTS = { plain: '0123456789n', small: '₀₁₂₃₄₅₆₇₈₉ₙ' };
+export const SUBSCRIPTS = { plain: '0123456789+−kn', small: '₀₁₂₃₄₅₆₇₈₉₊₋ₖₙ' };

@@ -16,7 +16,7 @@ function outsideBrackets(text: string): string {
   return emptied === text ? text : outsideBrackets(emptied);
 }
 
-function numerator(text: string): string {
+function bracketedSum(text: string): string {
   return /.[+−±/÷]/.test(outsideBrackets(text)) ? `(${text})` : text;
 }
 
@@ -43,7 +43,7 @@ function argument(tokens: Tokens): string {
 
 /** Bracketed where a slash alone would mislead: (1/2)x, 6÷(2/3). A mixed number keeps a space: 2 1/3. */
 function fraction(tokens: Tokens, before: string): string {
-  const quotient = `${numerator(argument(tokens))}/${factor(argument(tokens))}`;
+  const quotient = `${bracketedSum(argument(tokens))}/${factor(argument(tokens))}`;
   if (/\d$/.test(before) && /^\d+\/\d+$/.test(quotient)) return ` ${quotient}`;
   const isFactor = /^[\w(|^]|^\\(pi|sqrt|left|sin|cos|tan|angle|[dt]?frac)$/.test(peek(tokens));
   return isFactor || /[÷\w)]$/.test(before) ? `(${quotient})` : quotient;
@@ -61,7 +61,7 @@ function power(tokens: Tokens): string {
 
 function index(tokens: Tokens): string {
   const text = argument(tokens);
-  return script(text, SUBSCRIPTS) ?? text;
+  return script(text, SUBSCRIPTS) ?? bracketedSum(text);
 }
 
 function words(tokens: Tokens): string {

@@ -128,6 +128,11 @@ test('A file saved on Windows, with a BOM and CRLF, gives the same bundle', () =
   expect(windows).toEqual(compiled());
 });
 
+test('Decomposed accents give the composed letter', () => {
+  const { bundle } = compiled(({ point }) => (point.english = 'Vie\u0300te'));
+  expect(bundle.points[0].englishTitle).toBe('Vi\u00e8te');
+});
+
 test('The bundle is the same from an empty cache, a full one and one that other content filled', () => {
   const withFigure = ({ point }) => (point.figure = sampleFigure());
   const [own, other] = [emptyCache(), emptyCache()];

@@ -43,7 +43,7 @@ export function readSources(folder: string): { sources: Sources; problems: Probl
   function read<Shape>(schema: z.ZodType<Shape>, file: string): Shape[] {
     try {
       const text = new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(join(folder, file)));
-      return shaped(schema, parse(text.replace(/\r\n?/g, '\n')), file);
+      return shaped(schema, parse(text.normalize().replace(/\r\n?/g, '\n')), file);
     } catch (error) {
       problems.push(problemAt({ file }, (error as Error).message.split('\n')[0]));
       return [];

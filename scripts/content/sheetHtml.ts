@@ -3,7 +3,7 @@ import { figureStyles } from '../../utils/figureStyles';
 import { typesetLayers } from '../../utils/typesetLayers';
 
 export const SHEET_SIZE = 1400;
-/** A phone shows about this many thousandths of an em without scrolling. */
+/** A phone shows about this many thousandths of an em at full size. */
 const PHONE_WIDTH = 18_000;
 
 function figureSvg({ width, height, shapes, labels, labelSize }: Figure, outlines: Outlines): string {
@@ -28,9 +28,8 @@ export function sheetCells({ points, formulas, mistakes, typesetting }: ContentB
   return [
     ...formulas.flatMap(({ id, typeset, renderedSvg, figure }) =>
       cell(
-        `formula ${id}${typeset.box[0] > PHONE_WIDTH ? ' <b>scrolls on a phone</b>' : ''}`,
-        // An image of its own, since the glyph ids of one SVG would clash with the next.
-        `<img src="data:image/svg+xml,${encodeURIComponent(renderedSvg)}">${draw(figure)}`,
+        `formula ${id}${typeset.box[0] > PHONE_WIDTH ? ' <b>too wide for a phone</b>' : ''}`,
+renderedSvg + draw(figure),
       ),
     ),
     ...points.flatMap(({ id, figure, exampleFigure }) => [
