@@ -1,8 +1,9 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import EmptyNotice from '../../components/EmptyNotice';
 import PageFrame from '../../components/PageFrame';
+import QueryField from '../../components/QueryField';
 import Spinner from '../../components/Spinner';
 import { isTooLong, MAX_QUERY_LENGTH } from '../../utils/search/query';
 import { rememberQuery } from '../../utils/stores/recentQueriesStore';
@@ -12,7 +13,6 @@ import { searchStrings } from '../../utils/strings/search';
 import { pagePadding, space } from '../../utils/theme';
 import RecentQueries from './RecentQueries';
 import ResultGroups from './ResultGroups';
-import SearchField from './SearchField';
 
 export default function SearchPage(): ReactElement {
   const [typed, setTyped] = useState('');
@@ -28,7 +28,8 @@ export default function SearchPage(): ReactElement {
   }
 
   function body(): ReactElement {
-    if (isTooLong(typed)) return <EmptyNotice icon="text-long" message={searchStrings.tooLong(MAX_QUERY_LENGTH)} />;
+    if (isTooLong(typed))
+      return <EmptyNotice icon="text-long" message={searchStrings.tooLong(MAX_QUERY_LENGTH)} />;
     if (!typed.trim()) return <RecentQueries onChoose={recall} />;
     if (!results || !contents) return <Spinner />;
     if (results.hits.length > 0) return <ResultGroups results={results} contents={contents} />;
@@ -38,18 +39,33 @@ export default function SearchPage(): ReactElement {
 
   return (
     <PageFrame title={searchStrings.search}>
-      <SearchField
-        key={recalled.times}
-        initialText={recalled.text}
-        canClear={typed !== ''}
-        onChange={setTyped}
-        onSubmit={() => !isTooLong(typed) && rememberQuery(typed)}
-      />
-      <ScrollView ref={list} keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets contentContainerStyle={styles.list}>{body()}</ScrollView>
+      <View style={styles.field}>
+        <QueryField
+          key={recalled.times}
+          testID="search-input"
+          aria-label={searchStrings.search}
+          placeholder={searchStrings.placeholder}
+          defaultValue={recalled.text}
+          autoFocus={recalled.times === 0}
+          clearLabel={searchStrings.clear}
+          canClear={typed !== ''}
+          onChangeText={setTyped}
+          onSubmitEditing={() => !isTooLong(typed) && rememberQuery(typed)}
+        />
+      </View>
+      <ScrollView
+        ref={list}
+        keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
+        contentContainerStyle={styles.list}
+      >
+        {body()}
+      </ScrollView>
     </PageFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  field: { paddingHorizontal: space.l, paddingBottom: space.xs },
   list: { ...pagePadding, gap: space.s },
 });
