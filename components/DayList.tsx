@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { type DayGroup, dayTitle } from '../utils/days';
-import { pagePadding, space } from '../utils/theme';
+import { FOOTER_HEIGHT, pagePadding, space } from '../utils/theme';
 import { useToday } from '../utils/useToday';
 import FoldHeading from './FoldHeading';
 
@@ -50,6 +50,6 @@ export default function DayList<Item>(props: Props<Item>): ReactElement {
 
 const styles = StyleSheet.create({
   // The last row can be scrolled clear of the Undo toast.
-  content: { ...pagePadding, paddingTop: 0, paddingBottom: 80 },
+  content: { ...pagePadding, paddingTop: 0, paddingBottom: 2 * FOOTER_HEIGHT },
   row: { paddingBottom: space.s },
 });

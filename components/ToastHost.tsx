@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
-import { colours, COLUMN_WIDTH, radius, space, typography } from '../utils/theme';
+import { colours, COLUMN_WIDTH, FOOTER_HEIGHT, radius, space, typography } from '../utils/theme';
 import type { ToastAction } from '../utils/toast';
 import Tappable from './Tappable';
 
@@ -37,7 +37,9 @@ const CONFIG = { message: Message };
 
 export default function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={CONFIG} type="message" position="bottom" bottomOffset={bottom + space.l} />;
+  return (
+    <Toast config={CONFIG} type="message" position="bottom" bottomOffset={bottom + FOOTER_HEIGHT + space.s} />
+  );
 }
 
 const styles = StyleSheet.create({

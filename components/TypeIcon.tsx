@@ -23,7 +23,7 @@ export default function TypeIcon({ type, size = 40, round }: Props): ReactElemen
     <View
       style={[styles.tile, { width: size, height: size, borderRadius: round ? radius.pill : radius.chip }]}
     >
-      <Icon name={ICONS[type]} size={26} colour={colours.primary} />
+      <Icon name={ICONS[type]} size={Math.max(26, size / 2)} colour={colours.primary} />
     </View>
   );
 }

@@ -34,7 +34,7 @@ export default function TypeChips({ favourites, current, onSelect }: Props): Rea
           label={`${favouriteStrings.chips[chip]} ${counts[chip]}`}
           tone={chip === current ? 'pale' : 'white'}
           small
-          style={shadows.card}
+          style={styles.chip}
           onPress={() => onSelect(chip)}
         />
       ))}
@@ -44,5 +44,6 @@ export default function TypeChips({ favourites, current, onSelect }: Props): Rea
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
+  chip: { paddingHorizontal: 10, ...shadows.card },
   chips: { gap: 6, paddingHorizontal: space.l, paddingVertical: space.xs },
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
 import Tappable from '../../components/Tappable';
-import { colours, radius, shadows, space, typography } from '../../utils/theme';
+import { colours, NARROW_WIDTH, radius, shadows, space, typography } from '../../utils/theme';
 
 interface Props<Key extends string> {
   labels: Record<Key, string>;
@@ -12,8 +12,9 @@ interface Props<Key extends string> {
 
 export default function SegmentedControl<Key extends string>(props: Props<Key>): ReactElement {
   const { labels, current, onSelect } = props;
+  const narrow = useWindowDimensions().width < NARROW_WIDTH;
   return (
-    <View role="tablist" style={styles.control}>
+    <View role="tablist" style={[styles.control, narrow && styles.edgeToEdge]}>
       {(Object.keys(labels) as Key[]).map((key) => (
         <Tappable
           key={key}
@@ -39,6 +40,7 @@ const styles = StyleSheet.create({
     backgroundColor: colours.card,
     ...shadows.card,
   },
+  edgeToEdge: { marginHorizontal: space.xs },
   segment: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.row },
   chosen: { backgroundColor: colours.primary },
   label: { ...typography.small, paddingHorizontal: 2, fontSize: 13 },

@@ -20,7 +20,13 @@ export default function GraphsTile(): ReactElement {
       accessibilityHint={homeStrings.graphsHint}
       onPress={() => stack.navigate('Graphs')}
     >
-      <LinearGradient colors={gradients.tile} start={[0, 0.3]} end={[1, 0.7]} style={styles.tile}>
+      <LinearGradient
+        colors={gradients.tile}
+        locations={[0, 0.62, 1]}
+        start={[0, 0.3]}
+        end={[1, 0.7]}
+        style={styles.tile}
+      >
         <View style={styles.words}>
           <Text style={styles.title} maxFontSizeMultiplier={1.5}>
             {homeStrings.graphs}

@@ -52,7 +52,7 @@ export default function StudyTiles(): ReactElement {
           onPress={() => stack.navigate(route)}
         >
           <TypeIcon type={type} size={42} round />
-          <Text style={typography.heading}>{title}</Text>
+          <Text style={styles.title}>{title}</Text>
           <Text style={typography.caption}>{hint}</Text>
         </Card>
       ))}
@@ -63,5 +63,6 @@ export default function StudyTiles(): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m },
   tile: { flexGrow: 1, flexBasis: '40%', gap: 2 },
+  title: { ...typography.heading, marginTop: space.xs },
   fullWidth: { flexBasis: '100%' },
 });

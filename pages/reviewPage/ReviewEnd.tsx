@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import Dialog from '../../components/Dialog';
 import NoticeScreen from '../../components/NoticeScreen';
@@ -18,7 +18,9 @@ interface Props {
 export default function ReviewEnd({ count, onReset }: Props): ReactElement {
   const stack = useStack();
   const [asking, setAsking] = useState(false);
-  const back = <PillButton icon="arrow-left" label={commonStrings.back} onPress={stack.goBack} />;
+  const back = (
+    <PillButton icon="arrow-left" label={commonStrings.back} style={styles.button} onPress={stack.goBack} />
+  );
   if (count === 0) {
     return (
       <NoticeScreen
@@ -37,6 +39,7 @@ export default function ReviewEnd({ count, onReset }: Props): ReactElement {
         icon="refresh"
         label={mistakeStrings.resetMastery}
         tone="pale"
+        style={styles.button}
         onPress={() => setAsking(true)}
       />
       {asking && (
@@ -56,3 +59,7 @@ export default function ReviewEnd({ count, onReset }: Props): ReactElement {
     </NoticeScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { minWidth: 200 },
+});

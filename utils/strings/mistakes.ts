@@ -42,7 +42,7 @@ export const mistakeStrings = translated(
     showSolution: '查看解答',
     again: '再练一次',
     finished: '这个范围内的题都已掌握',
-    finishedHint: '做得好！想再练一遍，随时可以重新开始。',
+    finishedHint: '做得好！随时可以再练一遍。',
     nothingToReview: '没有可复习的题',
     nothingToReviewHint: '收藏易错题后，就能在这里复习。',
     resetMastery: '重置掌握状态',
