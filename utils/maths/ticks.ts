@@ -11,6 +11,8 @@ export interface Tick {
 
 /** The least distance between two ticks, in points, whatever their labels. */
 const LEAST_SPACING = 26;
+/** Labels have at most two decimals. */
+const FINEST_STEP = 0.01;
 const LABEL_GAP = 12;
 const PI_DIVISORS = [48, 24, 12, 6, 4, 2, 1];
 
@@ -27,8 +29,13 @@ export function multiplesBetween(step: number, min: number, max: number): number
   return multiples;
 }
 
-function labelled(values: number[], places: number): Tick[] {
-  return values.map((value) => ({ value, text: roundedText(value, places) }));
+function placesOf(step: number): number {
+  return step >= 1 ? 0 : step >= 0.099 ? 1 : 2;
+}
+
+export function decimalTicks(min: number, max: number, step: number): Tick[] {
+  const places = placesOf(step);
+  return multiplesBetween(step, min, max).map((value) => ({ value, text: roundedText(value, places) }));
 }
 
 function piMultiples(min: number, max: number, top: number, bottom: number): Tick[] {
@@ -39,16 +46,16 @@ function piMultiples(min: number, max: number, top: number, bottom: number): Tic
 }
 
 /**
- * Ticks for an axis drawn at `scale` points a unit. `characterWidth` is the room that each character of a label
+ * The step of an axis drawn at `scale` points a unit. `characterWidth` is the room that each character of a label
  * takes along the axis: 0 for the y-axis.
  */
-export function decimalTicks(min: number, max: number, scale: number, characterWidth: number): Tick[] {
+export function decimalStep(min: number, max: number, scale: number, characterWidth: number): number {
   const wholeDigits = `${Math.ceil(Math.max(-min, max))}`.length + (min < 0 ? 1 : 0);
-  let step = niceStep(LEAST_SPACING / scale);
+  let step = niceStep(Math.max(LEAST_SPACING / scale, FINEST_STEP));
   for (;;) {
-    const places = step >= 1 ? 0 : step >= 0.099 ? 1 : step >= 0.0099 ? 2 : 3;
+    const places = placesOf(step);
     const room = (wholeDigits + (places > 0 ? places + 0.5 : 0)) * characterWidth + LABEL_GAP;
-    if (step * scale >= room) return labelled(multiplesBetween(step, min, max), places);
+    if (step * scale >= room) return step;
     step = niceStep(step * 1.5);
   }
 }

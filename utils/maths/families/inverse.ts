@@ -3,7 +3,7 @@
 import { fraction, maths, MINUS, toned } from '../notation';
 import { ratioQuantity } from '../numberText';
 import { type Params, paramText, usesDecimals } from '../params';
-import { absolute, endsWithinTwoPlaces, ratio, signOf, ZERO } from '../ratio';
+import { absolute, endsWithinTwoPlaces, ratio, signOf, toNumber, ZERO } from '../ratio';
 import { exactColumn } from './algebraic';
 import type { Algebraic, Family } from './types';
 
@@ -36,10 +36,15 @@ export const inverse: Family = {
       : fraction(toned(`${size.n}`, 1), `${toned(`${size.d}`, 1)}x`);
     return toned(signOf(k) < 0 ? MINUS : '', 1) + body;
   },
-  marks: () => {
+  marks: ({ k }) => {
+    const far = 2 * Math.sqrt(Math.abs(toNumber(k)));
     const at = ratioQuantity(ZERO, false);
     return {
       xIntercepts: [],
+      landmarks: [
+        { x: -far, y: -far },
+        { x: far, y: far },
+      ],
       guides: [
         { axis: 'x', at },
         { axis: 'y', at },

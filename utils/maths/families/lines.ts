@@ -1,6 +1,6 @@
 'worklet';
 
-import { maths } from '../notation';
+import { maths, type Notation, type Sentence } from '../notation';
 import { ratioText, sumText, term } from '../numberText';
 import { type Numbers, type Params, paramText, usesDecimals } from '../params';
 import { absolute, over, plus, ratio, signOf, times, ZERO } from '../ratio';
@@ -61,12 +61,12 @@ function lineFeatures(params: Params, words: FeatureWords): Feature[] {
   return [...features, { heading: headings.area, lines: [words.triangleArea(areaText)] }];
 }
 
-function lineExpression({ k, b }: Params): string {
+function lineExpression({ k, b }: Params): Notation {
   return sumText([term(paramText(k), 'x', 1), term(paramText(b ?? ZERO), '', 2)]);
 }
 
-function lineCaption({ k }: Params, words: FeatureWords): string | null {
-  return signOf(k) === 0 ? words.constant : null;
+function lineCaption({ k }: Params, words: FeatureWords): Sentence[] {
+  return signOf(k) === 0 ? [words.constant] : [];
 }
 
 function yInterceptAt({ b }: Numbers): { x: number; y: number } {

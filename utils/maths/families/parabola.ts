@@ -61,14 +61,10 @@ export function parabolaTable(form: Algebraic, decimals: boolean): TableColumn[]
   return [-3, -2, -1, 0, 1, 2, 3].map((offset) => exactColumn(form, plus(h, ratio(offset)), decimals));
 }
 
-export function rootCount(polynomial: Polynomial, decimals: boolean, words: FeatureWords): Sentence {
+export function rootCount(polynomial: Polynomial, decimals: boolean, words: FeatureWords): Sentence[] {
   const delta = discriminant(polynomial);
   const comparison = [' < 0', '', ' > 0'][signOf(delta) + 1];
-  return (
-    maths(`Δ = ${ratioText(delta, decimals)}${comparison}`) +
-    words.comma +
-    words.rootCounts[signOf(delta) + 1]
-  );
+  return [maths(`Δ = ${ratioText(delta, decimals)}${comparison}`), words.rootCounts[signOf(delta) + 1]];
 }
 
 function rootLines(roots: Surd[], decimals: boolean, words: FeatureWords): Sentence[] {
@@ -102,7 +98,10 @@ export function parabolaFeatures(
     { heading: headings.otherForm, lines: forms.map((form) => maths(`y = ${form}`)) },
     {
       heading: headings.roots,
-      lines: [rootCount(polynomial, decimals, words), ...rootLines(rootsOf(polynomial), decimals, words)],
+      lines: [
+        rootCount(polynomial, decimals, words).join(words.comma),
+        ...rootLines(rootsOf(polynomial), decimals, words),
+      ],
     },
     {
       heading: headings.trend,

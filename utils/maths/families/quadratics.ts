@@ -49,7 +49,6 @@ function quadratic(
       const decimals = usesDecimals(params);
       return parabolaFeatures(expand(params), otherForm(expand(params), decimals), decimals, words);
     },
-    caption: (params, words) => rootCount(expand(params), usesDecimals(params), words),
   };
 }
 
@@ -74,11 +73,8 @@ const statedVertex: Handle = {
   moveTo: (x, y): Numbers => ({ h: x, k: y }),
 };
 
-export const quadraticGeneral = quadratic(
-  'ax² + bx + c',
-  fromGeneral,
-  generalForm,
-  vertexForm,
-  generalVertex,
-);
+export const quadraticGeneral: Family = {
+  ...quadratic('ax² + bx + c', fromGeneral, generalForm, vertexForm, generalVertex),
+  caption: (params, words) => rootCount(fromGeneral(params), usesDecimals(params), words),
+};
 export const quadraticVertex = quadratic('a(x − h)² + k', fromVertex, vertexForm, generalForm, statedVertex);

@@ -32,7 +32,7 @@ function trigonometric(wave: Wave, shape: (values: Numbers) => Shape): Family {
       return waveTable(wave, params, nearX);
     },
     features: (params, words) => waveFeatures(wave, params, words),
-    caption: ({ A }, words) => (signOf(A) === 0 ? words.constant : null),
+    caption: ({ A }, words) => (signOf(A) === 0 ? [words.constant] : []),
   };
 }
 

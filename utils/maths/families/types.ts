@@ -39,6 +39,8 @@ export interface Marks {
   guides: Guide[];
   /** One period, to be bracketed from `from` at height `y`. */
   period?: { from: number; y: number; length: Quantity };
+  /** Other places that Fit keeps in view. */
+  landmarks?: { x: number; y: number }[];
 }
 
 /** y = ax² + bx + c + overX/x */
@@ -78,7 +80,7 @@ export interface Family {
   /** The table of values. A periodic family gives the period that holds `nearX`, or else its first. */
   table: (params: Params, nearX?: number) => TableColumn[];
   features: (params: Params, words: FeatureWords) => Feature[];
-  /** The one fact that stays on the canvas, if there is one. */
-  caption?: (params: Params, words: FeatureWords) => Sentence | null;
+  /** Short lines that stay on the canvas. */
+  caption?: (params: Params, words: FeatureWords) => Sentence[];
   handle?: Handle;
 }

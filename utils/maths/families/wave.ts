@@ -86,10 +86,16 @@ export function waveMarks(wave: Wave, params: Params): Marks {
   // The bracket starts in the period that lies nearest to the origin, however large φ is.
   const halfTurns = 2 * Math.round(paramNumber(phi) / (2 * Math.PI));
   const start = xAtAngle(params, wave.hasPoles ? ratio(2 * halfTurns + 1, 2) : ratio(halfTurns));
+  const length = periodOf(wave, params);
+  const crest = toNumber(plus(k, absolute(A)));
   return {
     ...marks,
     guides: wave.hasPoles ? [{ axis: 'x', at: start, repeats: true }] : [],
-    period: { from: start.value, y: toNumber(plus(k, absolute(A))), length: periodOf(wave, params) },
+    period: { from: start.value, y: crest, length },
+    landmarks: [
+      { x: start.value, y: crest },
+      { x: start.value + length.value, y: toNumber(minus(k, absolute(A))) },
+    ],
   };
 }
 

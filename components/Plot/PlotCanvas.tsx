@@ -1,0 +1,63 @@
+import { memo, type ReactElement, type ReactNode, useCallback, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useAnimatedReaction, useReducedMotion, useSharedValue } from 'react-native-reanimated';
+
+import { mathsFont } from '../../utils/liveMaths';
+import { makeBrushes } from './brushes';
+import { type FrameState, freshFrameState, requestFrame } from './frames';
+import type { Plot } from './plot';
+import { plotGesture, zoomBy } from './plotGesture';
+import { useSurface } from './useSurface';
+import { useWheel } from './useWheel';
+
+interface Props {
+  plot: Plot;
+  /** False while another page covers this one. */
+  active: boolean;
+  onSettled: () => void;
+  /** Laid over the canvas, for a screen reader. */
+  children: ReactNode;
+}
+
+const brushes = makeBrushes();
+
+function PlotCanvas({ plot, active, onSettled, children }: Props): ReactElement {
+  const { view, present } = useSurface();
+  const reducedMotion = useReducedMotion();
+  const frames = useSharedValue<FrameState | null>(null);
+
+  useAnimatedReaction(
+    // Runs whenever any shared value of the plot changes.
+    () => plot,
+    () => {
+      if (!active) return;
+      const state = frames.get() ?? freshFrameState(mathsFont);
+      frames.set(state);
+      requestFrame({ plot, brushes, reducedMotion, present }, state);
+    },
+    [plot, active, reducedMotion, present],
+  );
+
+  const target = useRef<View>(null);
+  const onWheel = useCallback(
+    (factor: number, x: number, y: number) => {
+      zoomBy(plot, factor, x, y);
+      onSettled();
+    },
+    [plot, onSettled],
+  );
+  useWheel(target, onWheel);
+
+  const gesture = useMemo(() => plotGesture(plot, onSettled), [plot, onSettled]);
+  return (
+    <GestureDetector gesture={gesture}>
+      <View ref={target} collapsable={false} style={StyleSheet.absoluteFill}>
+        {view}
+        {children}
+      </View>
+    </GestureDetector>
+  );
+}
+
+export default memo(PlotCanvas);

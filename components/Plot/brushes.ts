@@ -1,0 +1,67 @@
+import {
+  PaintStyle,
+  type SkColor,
+  type SkFont,
+  Skia,
+  type SkPaint,
+  StrokeCap,
+  StrokeJoin,
+} from '@shopify/react-native-skia';
+
+import fonts from '../../assets/maths-fonts.json';
+import type { Ink, Stroke } from '../../utils/maths/scene/types';
+import { colours, plotColours } from '../../utils/theme';
+
+/** Skia objects that are made once and restyled as a scene is painted, so only one thread may use a set. */
+export interface Brushes {
+  strokes: Record<Stroke['kind'], SkPaint>;
+  fill: SkPaint;
+  halo: SkPaint;
+  upright: SkFont;
+  italic: SkFont;
+  inks: Record<Ink, SkColor>;
+}
+
+const { coefficients, ...plainInks } = plotColours;
+const INKS: Record<Ink, string> = {
+  ...plainInks,
+  paper: colours.card,
+  text: colours.ink,
+  coefficient1: coefficients[0],
+  coefficient2: coefficients[1],
+  coefficient3: coefficients[2],
+  coefficient4: coefficients[3],
+};
+
+function pen(cap: StrokeCap): SkPaint {
+  const paint = Skia.Paint();
+  paint.setStyle(PaintStyle.Stroke);
+  paint.setStrokeCap(cap);
+  return paint;
+}
+
+function fontFrom(base64: string): SkFont {
+  const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBase64(base64));
+  if (!typeface) throw new Error('The bundled maths font could not be read');
+  return Skia.Font(typeface);
+}
+
+export function makeBrushes(): Brushes {
+  const dashedLines = pen(StrokeCap.Butt);
+  dashedLines.setPathEffect(Skia.PathEffect.MakeDash([6, 4]));
+  const halo = pen(StrokeCap.Round);
+  halo.setStrokeJoin(StrokeJoin.Round);
+  halo.setStrokeWidth(5);
+  halo.setColor(Skia.Color(INKS.paper));
+  const round = pen(StrokeCap.Round);
+  return {
+    strokes: { lines: pen(StrokeCap.Butt), roundLines: round, dashedLines, dots: round },
+    fill: Skia.Paint(),
+    halo,
+    upright: fontFrom(fonts.upright),
+    italic: fontFrom(fonts.italic),
+    inks: Object.fromEntries(
+      Object.entries(INKS).map(([ink, colour]) => [ink, Skia.Color(colour)]),
+    ) as Brushes['inks'],
+  };
+}

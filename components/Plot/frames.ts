@@ -1,0 +1,89 @@
+'worklet';
+
+import { Skia, type SkPicture } from '@shopify/react-native-skia';
+
+import { type Eased, eased } from '../../utils/maths/easing';
+import type { MathsFont } from '../../utils/maths/layout';
+import { composeScene, freshMemory, type SceneMemory } from '../../utils/maths/scene/composeScene';
+import type { Brushes } from './brushes';
+import { paintScene } from './paintScene';
+import { type Playback, played } from './playback';
+import type { Plot } from './plot';
+
+const FRAME_MS = 1000 / 60;
+
+export interface Painter {
+  plot: Plot;
+  brushes: Brushes;
+  reducedMotion: boolean;
+  /** A worklet that takes the picture over. */
+  present: (picture: SkPicture) => void;
+}
+
+/** Made and changed on the UI thread alone. */
+export interface FrameState {
+  requested: boolean;
+  /** The time of the last frame, if more motion was to follow it. */
+  lastTime: number | null;
+  first: Eased | null;
+  second: Eased | null;
+  playback: Playback | null;
+  memory: SceneMemory;
+}
+
+export function freshFrameState(font: MathsFont): FrameState {
+  return {
+    requested: false,
+    lastTime: null,
+    first: null,
+    second: null,
+    playback: null,
+    memory: freshMemory(font),
+  };
+}
+
+/** Draws one frame, and says whether anything is still moving. */
+export function drawFrame(
+  { plot, brushes, reducedMotion, present }: Painter,
+  state: FrameState,
+  now: number,
+): boolean {
+  const stride = state.lastTime === null ? FRAME_MS : now - state.lastTime;
+  state.playback = played(plot, state.playback, stride);
+  const graph = plot.graph.get();
+  const first = eased(state.first, graph.first, reducedMotion ? Infinity : stride);
+  const second = graph.second && eased(state.second, graph.second, reducedMotion ? Infinity : stride);
+  const moving = state.playback !== null || first.remaining > 0 || (second !== null && second.remaining > 0);
+  state.first = first;
+  state.second = second;
+  state.lastTime = moving ? now : null;
+
+  const stage = plot.stage.get();
+  if (stage.width === 0) return moving;
+  const input = {
+    graph,
+    stage,
+    first: first.shown,
+    second: second && second.shown,
+    trail: state.playback ? state.playback.trail : [],
+    camera: plot.camera.get(),
+    tableShown: plot.tableShown.get(),
+    traced: plot.traced.get(),
+  };
+  const recorder = Skia.PictureRecorder();
+  paintScene(recorder.beginRecording(), composeScene(input, state.memory), brushes);
+  present(recorder.finishRecordingAsPicture());
+  recorder.dispose();
+  return moving;
+}
+
+/** However many changes come before the next frame, it is drawn once. An idle canvas asks for none. */
+export function requestFrame(painter: Painter, state: FrameState): void {
+  if (state.requested) return;
+  state.requested = true;
+  requestAnimationFrame((now) => {
+    const moving = drawFrame(painter, state, now);
+    state.requested = false;
+    if (moving) requestFrame(painter, state);
+  });
+}

@@ -1,0 +1,49 @@
+'worklet';
+
+import { PointMode, type SkCanvas } from '@shopify/react-native-skia';
+
+import type { Box, GlyphRun, Layer, Stroke } from '../../utils/maths/scene/types';
+import type { Brushes } from './brushes';
+
+const CARD_RADIUS = 15;
+
+function paintCard(canvas: SkCanvas, { left, top, right, bottom }: Box, { fill, inks }: Brushes): void {
+  const rect = { x: left, y: top, width: right - left, height: bottom - top };
+  const edge = { x: left - 1, y: top - 0.5, width: rect.width + 2, height: rect.height + 2.5 };
+  fill.setColor(inks.grid);
+  canvas.drawRRect({ rect: edge, rx: CARD_RADIUS + 1, ry: CARD_RADIUS + 1 }, fill);
+  fill.setColor(inks.paper);
+  canvas.drawRRect({ rect, rx: CARD_RADIUS, ry: CARD_RADIUS }, fill);
+}
+
+function paintStroke(
+  canvas: SkCanvas,
+  { kind, points, ink, width, opacity }: Stroke,
+  brushes: Brushes,
+): void {
+  // On a phone an empty list throws.
+  if (points.length === 0) return;
+  const paint = brushes.strokes[kind];
+  paint.setColor(brushes.inks[ink]);
+  if (opacity < 1) paint.setAlphaf(opacity);
+  paint.setStrokeWidth(width);
+  canvas.drawPoints(kind === 'dots' ? PointMode.Points : PointMode.Lines, points, paint);
+}
+
+function paintRun(canvas: SkCanvas, run: GlyphRun, brushes: Brushes, asHalo: boolean): void {
+  const font = run.italic ? brushes.italic : brushes.upright;
+  font.setSize(run.size);
+  if (!asHalo) brushes.fill.setColor(brushes.inks[run.ink]);
+  canvas.drawGlyphs(run.ids, run.positions, 0, 0, font, asHalo ? brushes.halo : brushes.fill);
+}
+
+/** The one drawing routine, for the screen and for the saved image. */
+export function paintScene(canvas: SkCanvas, layers: Layer[], brushes: Brushes): void {
+  canvas.clear(brushes.inks.paper);
+  for (const { card, strokes, text, halo } of layers) {
+    if (card) paintCard(canvas, card, brushes);
+    if (halo) for (const run of text) paintRun(canvas, run, brushes, true);
+    for (const stroke of strokes) paintStroke(canvas, stroke, brushes);
+    for (const run of text) paintRun(canvas, run, brushes, false);
+  }
+}

@@ -1,0 +1,86 @@
+import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+import { makeMutable } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { panned, zoomed } from '../../utils/maths/camera';
+import type { CurveSlot } from '../../utils/maths/graph';
+import type { ScreenPoint } from '../../utils/maths/thin';
+import { curveNear, handleNear, tracedPoint, withHandleAt } from '../../utils/maths/touch';
+import { type Plot, resetView, setGraph, viewOf } from './plot';
+
+/** What the finger has hold of. With a handle, `offset` leads from the finger to it. */
+type Grip = { on: 'paper' } | { on: 'handle'; offset: ScreenPoint } | { on: 'curve'; slot: CurveSlot };
+
+const PAPER: Grip = { on: 'paper' };
+const HOLD_MS = 400;
+const SLOP = 4;
+const TAP_DISTANCE = 24;
+
+export function zoomBy(plot: Plot, factor: number, x: number, y: number): void {
+  'worklet';
+  plot.camera.set(zoomed(plot.graph.get().first.preset, plot.camera.get(), plot.stage.get(), factor, x, y));
+}
+
+function gripAt(plot: Plot, x: number, y: number): Grip {
+  'worklet';
+  const handle = plot.sweep.get() ? null : handleNear(plot.graph.get().first, viewOf(plot), x, y);
+  return handle ? { on: 'handle', offset: { x: handle.x - x, y: handle.y - y } } : PAPER;
+}
+
+function drag(plot: Plot, grip: Grip, to: { x: number; y: number; changeX: number; changeY: number }): void {
+  'worklet';
+  const graph = plot.graph.get();
+  if (grip.on === 'curve') plot.traced.set(tracedPoint(graph, grip.slot, viewOf(plot), to.x));
+  else if (grip.on === 'handle')
+    setGraph(plot, withHandleAt(graph, viewOf(plot), to.x + grip.offset.x, to.y + grip.offset.y));
+  else
+    plot.camera.set(panned(graph.first.preset, plot.camera.get(), plot.stage.get(), to.changeX, to.changeY));
+}
+
+/** Drag, pinch, hold to trace and double-tap. `onSettled` runs on the JS thread when one of them ends. */
+export function plotGesture(plot: Plot, onSettled: () => void): ComposedGesture {
+  const grip = makeMutable<Grip>(PAPER);
+
+  const pan = Gesture.Pan()
+    .withTestId('pan')
+    .averageTouches(true)
+    .minDistance(SLOP)
+    .onBegin(({ x, y }) => {
+      plot.traced.set(null);
+      grip.set(gripAt(plot, x, y));
+    })
+    .onChange((event) => {
+      if (event.numberOfPointers > 1) grip.set(PAPER);
+      drag(plot, grip.get(), event);
+    })
+    .onFinalize(() => scheduleOnRN(onSettled));
+
+  // The pan does all the moving, so nothing jumps when a finger lifts and the focal point leaps to the other.
+  const pinch = Gesture.Pinch()
+    .withTestId('pinch')
+    .onChange(({ numberOfPointers, scaleChange, focalX, focalY }) => {
+      if (numberOfPointers >= 2) zoomBy(plot, scaleChange, focalX, focalY);
+    })
+    .onEnd(() => scheduleOnRN(onSettled));
+
+  const hold = Gesture.LongPress()
+    .minDuration(HOLD_MS)
+    .maxDistance(2 * SLOP)
+    .onStart(({ x, y, numberOfPointers }) => {
+      const slot = numberOfPointers > 1 ? null : curveNear(plot.graph.get(), viewOf(plot), x, y);
+      // A finger that rests on a handle is about to drag it.
+      if (!slot || grip.get().on === 'handle') return;
+      grip.set({ on: 'curve', slot });
+      drag(plot, grip.get(), { x, y, changeX: 0, changeY: 0 });
+    });
+
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .maxDistance(TAP_DISTANCE)
+    .onStart(() => {
+      resetView(plot);
+      scheduleOnRN(onSettled);
+    });
+
+  return Gesture.Simultaneous(pan, pinch, hold, doubleTap);
+}

@@ -1,0 +1,44 @@
+import { Skia } from '@shopify/react-native-skia';
+
+import { mathsFont } from '../../utils/liveMaths';
+import { numbersOf } from '../../utils/maths/params';
+import { composeScene, freshMemory } from '../../utils/maths/scene/composeScene';
+import type { SceneInput } from '../../utils/maths/scene/types';
+import { type Brushes, makeBrushes } from './brushes';
+import { paintScene } from './paintScene';
+
+const LEAST_WIDTH_PX = 1080;
+const SIDE_MARGIN = 12;
+
+let brushes: Brushes | undefined;
+
+/** The graph as it is on the screen, without the buttons, and never wider than it is tall. */
+export function renderPng(shown: Omit<SceneInput, 'first' | 'second' | 'trail'>): Uint8Array {
+  const { graph } = shown;
+  const { width } = shown.stage;
+  const height = Math.max(shown.stage.height, width);
+  const pixelRatio = Math.max(2, LEAST_WIDTH_PX / width);
+  const input: SceneInput = {
+    ...shown,
+    first: numbersOf(graph.first.params),
+    second: graph.second && numbersOf(graph.second.params),
+    trail: [],
+    stage: { width, height, pixelRatio, safeTop: 0, legendWidth: width - 2 * SIDE_MARGIN, covered: [] },
+  };
+
+  const surface = Skia.Surface.Make(Math.round(width * pixelRatio), Math.round(height * pixelRatio));
+  if (!surface) throw new Error('No memory for the image');
+  try {
+    brushes ??= makeBrushes();
+    const canvas = surface.getCanvas();
+    canvas.scale(pixelRatio, pixelRatio);
+    paintScene(canvas, composeScene(input, freshMemory(mathsFont)), brushes);
+    surface.flush();
+    const image = surface.makeImageSnapshot();
+    const bytes = image.encodeToBytes();
+    image.dispose();
+    return bytes;
+  } finally {
+    surface.dispose();
+  }
+}

@@ -1,0 +1,111 @@
+'worklet';
+
+import { type Projection, screenX, screenY } from '../camera';
+import { clamp } from '../slider';
+import { OVERDRAW, type ScreenPoint } from '../thin';
+import { decimalStep, decimalTicks, piTicks, type Tick } from '../ticks';
+import { heightOf, labelAt, layoutOf, overlapsAny, stroke, widthOf } from './lettering';
+import type { Box, Label, Stroke, TypeCase } from './types';
+
+export interface Axes {
+  strokes: Stroke[];
+  /** The letters x, y and O. */
+  names: Label[];
+  numbers: Label[];
+  /** The strips that the axes and their numbers take up. */
+  lanes: Box[];
+}
+
+const NUMBER_SIZE = 12;
+const NAME_SIZE = 15;
+const CHARACTER_WIDTH = 7;
+const GAP = 4;
+const ARROW_LENGTH = 9;
+const ARROW_HALF_WIDTH = 3;
+
+function ticksOf(view: Projection, angular: boolean): { xTicks: Tick[]; yTicks: Tick[] } {
+  const { xMin, xMax, yMin, yMax, xScale, yScale } = view;
+  if (angular) {
+    const yTicks = decimalTicks(yMin, yMax, decimalStep(yMin, yMax, yScale, 0));
+    return { xTicks: piTicks(xMin, xMax, xScale, CHARACTER_WIDTH), yTicks };
+  }
+  // One step for both axes keeps the grid square.
+  const step = decimalStep(xMin, xMax, xScale, CHARACTER_WIDTH);
+  return { xTicks: decimalTicks(xMin, xMax, step), yTicks: decimalTicks(yMin, yMax, step) };
+}
+
+/** A line from `tail` to `tip`, with an arrowhead. One of dx and dy is ±1, and the other 0. */
+function arrow(tail: ScreenPoint, tip: ScreenPoint, dx: number, dy: number): ScreenPoint[] {
+  const points = [tail, tip];
+  for (const side of [-1, -0.5, 0.5, 1]) {
+    const across = side * ARROW_HALF_WIDTH;
+    points.push(tip, {
+      x: tip.x - dx * ARROW_LENGTH + dy * across,
+      y: tip.y - dy * ARROW_LENGTH + dx * across,
+    });
+  }
+  return points;
+}
+
+/** The grid, the axes and their numbers, which stay at the edge when an axis is out of view. */
+export function composeAxes(view: Projection, angular: boolean, safeTop: number, type: TypeCase): Axes {
+  const { width, height } = view;
+  const { xTicks, yTicks } = ticksOf(view, angular);
+  const originX = screenX(view, 0);
+  const originY = screenY(view, 0);
+  const xAxisShown = originY >= 0 && originY <= height;
+  const yAxisShown = originX >= 0 && originX <= width;
+  const foot = height + OVERDRAW;
+
+  let lines: ScreenPoint[] = [];
+  const names: Label[] = [];
+  if (xAxisShown) {
+    lines = arrow({ x: 0, y: originY }, { x: width - 1, y: originY }, 1, 0);
+    names.push(labelAt(layoutOf(type, 'x'), NAME_SIZE, 'text', width - 14, originY - 21));
+  }
+  if (yAxisShown) {
+    lines = lines.concat(arrow({ x: originX, y: foot }, { x: originX, y: safeTop + 1 }, 0, -1));
+    names.push(labelAt(layoutOf(type, 'y'), NAME_SIZE, 'text', originX + 8, safeTop + 2));
+  }
+  if (xAxisShown && yAxisShown)
+    names.push(labelAt(layoutOf(type, 'O'), NAME_SIZE, 'text', originX - 15, originY + 2));
+
+  const grid: ScreenPoint[] = [];
+  const numbers: Label[] = [];
+  const rowHeight = angular ? 23 : 14;
+  const rowTop = clamp(originY + GAP, safeTop + GAP, height - rowHeight - GAP);
+  for (const { value, text } of xTicks) {
+    const x = screenX(view, value);
+    grid.push({ x, y: 0 }, { x, y: foot });
+    const layout = layoutOf(type, text);
+    const left = x - widthOf(layout, NUMBER_SIZE) / 2;
+    const label = labelAt(
+      layout,
+      NUMBER_SIZE,
+      'axis',
+      left,
+      rowTop + (rowHeight - heightOf(layout, NUMBER_SIZE)) / 2,
+    );
+    if (left >= 0 && label.right <= width && !overlapsAny(label, names)) numbers.push(label);
+  }
+
+  const row = { left: 0, top: rowTop - GAP - 1, right: width, bottom: rowTop + rowHeight };
+  const column = { left: originX - 1, top: 0, right: originX + 1, bottom: height };
+  const taken = numbers.concat(names);
+  for (const { value, text } of yTicks) {
+    const y = screenY(view, value);
+    grid.push({ x: 0, y }, { x: width, y });
+    const layout = layoutOf(type, text);
+    const labelWidth = widthOf(layout, NUMBER_SIZE);
+    const left = clamp(originX - GAP - 1 - labelWidth, GAP, width - GAP - labelWidth);
+    const label = labelAt(layout, NUMBER_SIZE, 'axis', left, y - 7);
+    const isOrigin = value === 0 && yAxisShown;
+    if (isOrigin || label.top < safeTop || label.bottom > height || overlapsAny(label, taken)) continue;
+    numbers.push(label);
+    column.left = Math.min(yAxisShown ? column.left : left, left);
+    column.right = Math.max(yAxisShown ? column.right : 0, label.right);
+  }
+
+  const strokes = [stroke('lines', grid, 'grid', 1), stroke('lines', lines, 'axis', 1.3)];
+  return { strokes, names, numbers, lanes: [row, column] };
+}

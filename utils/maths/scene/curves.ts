@@ -1,0 +1,77 @@
+'worklet';
+
+import type { FunctionPreset } from '../../../Types';
+import { type Projection, screenX } from '../camera';
+import { familyOf } from '../families';
+import type { Shape } from '../families/types';
+import type { Numbers } from '../params';
+import { sample } from '../sample';
+import { clamp } from '../slider';
+import { OVERDRAW, type ScreenPoint, thin } from '../thin';
+import { stroke } from './lettering';
+import type { Stroke } from './types';
+
+export type CurveLook = 'curve' | 'second' | 'ghost';
+
+/** The drawn line stays this close to every sample, in device pixels. */
+const TOLERANCE = 0.48;
+export const FINGER_WIDTH = 44;
+/** Closer together than this, asymptotes have faded away, and dashes would only be noise. */
+export const CROWDED = 18;
+export const CURVE_WIDTHS: Record<CurveLook, number> = { curve: 2.8, second: 2.4, ghost: 1.5 };
+const THINNEST = 0.4;
+const DASH = 9;
+const DASH_GAP = 6;
+
+/** The distance in points between neighbouring branches, or from a crest to a trough. */
+export function crowding(shape: Shape, view: Projection): number {
+  return ((shape.poles ?? shape.turns)?.spacing ?? Infinity) * view.xScale;
+}
+
+/** Cuts line pairs into dashes that run on across the joins. */
+export function dashed(ends: ScreenPoint[]): ScreenPoint[] {
+  const dashes: ScreenPoint[] = [];
+  let phase = 0;
+  for (let i = 0; i < ends.length; i += 2) {
+    const { x, y } = ends[i];
+    const dx = ends[i + 1].x - x;
+    const dy = ends[i + 1].y - y;
+    const length = Math.sqrt(dx * dx + dy * dy);
+    for (let start = -phase; start < length; start += DASH + DASH_GAP) {
+      const from = Math.max(start, 0) / length;
+      const to = Math.min(start + DASH, length) / length;
+      if (to > from) dashes.push({ x: x + dx * from, y: y + dy * from }, { x: x + dx * to, y: y + dy * to });
+    }
+    phase = (phase + length) % (DASH + DASH_GAP);
+  }
+  return dashes;
+}
+
+export function curveStroke(
+  preset: FunctionPreset,
+  values: Numbers,
+  look: CurveLook,
+  view: Projection,
+  pixelRatio: number,
+): Stroke {
+  const segments = sample(preset, values, view, Math.round(view.width * pixelRatio));
+  const ends = thin(segments, view, TOLERANCE / pixelRatio);
+  const gap = crowding(familyOf(preset).shape(values), view);
+  const width = Math.max(THINNEST, CURVE_WIDTHS[look] * Math.min(1, gap / 10));
+  const points = look === 'second' && gap > CROWDED ? dashed(ends) : ends;
+  // Round ends close the joins. On a fine line a join is less than a pixel, and they cost more to draw.
+  return stroke(width > 1 ? 'roundLines' : 'lines', points, look, width);
+}
+
+export function asymptoteStroke(shape: Shape, view: Projection): Stroke {
+  const opacity = clamp((crowding(shape, view) - CROWDED) / (FINGER_WIDTH - CROWDED), 0, 1);
+  const points: ScreenPoint[] = [];
+  if (shape.poles && opacity > 0) {
+    const { first, spacing } = shape.poles;
+    for (let n = Math.ceil((view.xMin - first) / spacing); first + n * spacing < view.xMax; n++) {
+      const x = screenX(view, first + n * spacing);
+      points.push({ x, y: 0 }, { x, y: view.height + OVERDRAW });
+    }
+  }
+  return stroke('dashedLines', points, 'guide', 1.2, opacity);
+}

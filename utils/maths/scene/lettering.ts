@@ -1,0 +1,106 @@
+'worklet';
+
+import { BAR_THICKNESS, type Layout, layOut } from '../layout';
+import type { Notation } from '../notation';
+import type { ScreenPoint } from '../thin';
+import type { Box, GlyphRun, Ink, Label, Layer, Stroke, TypeCase } from './types';
+
+const MOST_LAYOUTS = 400;
+const TONES: Ink[] = ['text', 'coefficient1', 'coefficient2', 'coefficient3', 'coefficient4'];
+
+export function stroke(
+  kind: Stroke['kind'],
+  points: ScreenPoint[],
+  ink: Ink,
+  width: number,
+  opacity = 1,
+): Stroke {
+  return { kind, points, ink, width, opacity };
+}
+
+export function overlapsAny(box: Box, others: Box[]): boolean {
+  const { left, top, right, bottom } = box;
+  for (let i = 0; i < others.length; i++) {
+    const other = others[i];
+    if (top < other.bottom && other.top < bottom && left < other.right && other.left < right) return true;
+  }
+  return false;
+}
+
+export function layoutOf({ font, layouts }: TypeCase, notation: Notation): Layout {
+  let layout = layouts.get(notation);
+  if (!layout) {
+    if (layouts.size >= MOST_LAYOUTS) layouts.clear();
+    layout = layOut(notation, font);
+    layouts.set(notation, layout);
+  }
+  return layout;
+}
+
+export function widthOf(layout: Layout, size: number): number {
+  return (layout.width * size) / 1000;
+}
+
+export function heightOf(layout: Layout, size: number): number {
+  return ((layout.ascent + layout.descent) * size) / 1000;
+}
+
+export function labelAt(layout: Layout, size: number, ink: Ink, left: number, top: number): Label {
+  const em = size / 1000;
+  const baseline = top + layout.ascent * em;
+  return {
+    layout,
+    size,
+    ink,
+    left,
+    top,
+    baseline,
+    right: left + layout.width * em,
+    bottom: baseline + layout.descent * em,
+  };
+}
+
+function runFor(runs: GlyphRun[], italic: boolean, size: number, ink: Ink): GlyphRun {
+  for (let i = 0; i < runs.length; i++) {
+    const run = runs[i];
+    if (run.size === size && run.italic === italic && run.ink === ink) return run;
+  }
+  const run = { italic, size, ink, ids: [], positions: [] };
+  runs.push(run);
+  return run;
+}
+
+function barsFor(strokes: Stroke[], ink: Ink, width: number): ScreenPoint[] {
+  const known = strokes.find((bars) => bars.ink === ink && bars.width === width);
+  if (known) return known.points;
+  strokes.push(stroke('lines', [], ink, width));
+  return strokes[strokes.length - 1].points;
+}
+
+/** Sorts the labels' glyphs and bars into few draw calls. Only plain text takes the sliders' tones. */
+export function letter(labels: Label[]): Layer {
+  const text: GlyphRun[] = [];
+  const strokes: Stroke[] = [];
+  let run: GlyphRun | null = null;
+  for (let i = 0; i < labels.length; i++) {
+    const { layout, size, ink, left, baseline } = labels[i];
+    const { glyphs, bars } = layout;
+    const em = size / 1000;
+    for (let j = 0; j < glyphs.length; j++) {
+      const { glyph, x, y, scale, tone } = glyphs[j];
+      const glyphInk = ink === 'text' ? TONES[tone] : ink;
+      if (!run || run.size !== size * scale || run.italic !== glyph.italic || run.ink !== glyphInk) {
+        run = runFor(text, glyph.italic, size * scale, glyphInk);
+      }
+      run.ids.push(glyph.id);
+      run.positions.push({ x: left + x * em, y: baseline + y * em });
+    }
+    for (let j = 0; j < bars.length; j++) {
+      const bar = bars[j];
+      const y = baseline + bar.y * em;
+      const points = barsFor(strokes, ink === 'text' ? TONES[bar.tone] : ink, BAR_THICKNESS * em);
+      points.push({ x: left + bar.x * em, y }, { x: left + (bar.x + bar.width) * em, y });
+    }
+  }
+  return { strokes, text };
+}

@@ -1,0 +1,72 @@
+'worklet';
+
+import type { Projection } from '../camera';
+import type { Shape } from '../families/types';
+import type { Layout } from '../layout';
+import type { ScreenPoint } from '../thin';
+import { heightOf, labelAt, overlapsAny, widthOf } from './lettering';
+import type { Box, Ink, Label } from './types';
+
+/** What a label has to keep clear of. */
+export interface Surroundings {
+  view: Projection;
+  safeTop: number;
+  /** Never overlapped. Each label that is placed joins them. */
+  taken: Box[];
+  /** Avoided where there is a choice. */
+  lanes: Box[];
+  shapes: Shape[];
+}
+
+/** A side of an anchor, as x and y of −1, 0 or 1. */
+export type Side = [number, number];
+
+const SIZE = 14;
+const CURVE_COST = 3;
+const LANE_COST = 2;
+
+function crossesCurve({ at, vertexX }: Shape, box: Box, view: Projection): boolean {
+  const from = view.xMin + (box.left - 2) / view.xScale;
+  const to = view.xMin + (box.right + 2) / view.xScale;
+  const middle = vertexX !== undefined && vertexX > from && vertexX < to ? vertexX : (from + to) / 2;
+  const a = at(from);
+  const b = at(middle);
+  const c = at(to);
+  const top = view.yMax - (box.top - 1) / view.yScale;
+  const bottom = view.yMax - (box.bottom + 1) / view.yScale;
+  return !((a > top && b > top && c > top) || (a < bottom && b < bottom && c < bottom));
+}
+
+/** Puts a label on the freest side of the first anchor that has a free one. Null if there is no room at all. */
+export function place(
+  around: Surroundings,
+  layout: Layout,
+  ink: Ink,
+  anchors: ScreenPoint[],
+  sides: Side[],
+  gap: number,
+): Label | null {
+  const { view, taken, lanes, shapes } = around;
+  const width = widthOf(layout, SIZE);
+  const height = heightOf(layout, SIZE);
+  let best: Box | null = null;
+  let leastCost = Infinity;
+  for (let i = 0; i < anchors.length * sides.length && leastCost > 0; i++) {
+    const anchor = anchors[Math.floor(i / sides.length)];
+    const side = sides[i % sides.length];
+    const left = anchor.x + side[0] * gap + ((side[0] - 1) * width) / 2;
+    const top = anchor.y + side[1] * gap + ((side[1] - 1) * height) / 2;
+    const box = { left, top, right: left + width, bottom: top + height };
+    if (left < 2 || box.right > view.width - 2 || top < around.safeTop || box.bottom > view.height) continue;
+    let cost = overlapsAny(box, lanes) ? LANE_COST : 0;
+    for (let s = 0; s < shapes.length; s++) if (crossesCurve(shapes[s], box, view)) cost += CURVE_COST;
+    if (cost < leastCost && !overlapsAny(box, taken)) {
+      best = box;
+      leastCost = cost;
+    }
+  }
+  if (!best) return null;
+  const label = labelAt(layout, SIZE, ink, best.left, best.top);
+  taken.push(label);
+  return label;
+}

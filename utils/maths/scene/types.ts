@@ -1,0 +1,98 @@
+import type { FunctionPreset } from '../../../Types';
+import type { Area, Camera } from '../camera';
+import type { Graph } from '../graph';
+import type { Layout, MathsFont } from '../layout';
+import type { Numbers } from '../params';
+import type { ExactPoint } from '../points';
+import type { ScreenPoint } from '../thin';
+
+export interface Box {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+/** The free part of the canvas, and what lies over it. */
+export interface Stage extends Area {
+  pixelRatio: number;
+  /** The height of the status bar. */
+  safeTop: number;
+  /** The room for the equations, between the buttons. */
+  legendWidth: number;
+  covered: Box[];
+}
+
+export type Ink =
+  | 'paper'
+  | 'text'
+  | 'grid'
+  | 'axis'
+  | 'curve'
+  | 'second'
+  | 'ghost'
+  | 'guide'
+  | 'point'
+  | 'vertex'
+  | `coefficient${1 | 2 | 3 | 4}`;
+
+/** Many lines or dots of one look, drawn with one call. Lines are pairs of points. */
+export interface Stroke {
+  kind: 'lines' | 'roundLines' | 'dashedLines' | 'dots';
+  points: ScreenPoint[];
+  ink: Ink;
+  width: number;
+  opacity: number;
+}
+
+/** Many glyphs of one look, drawn with one call. */
+export interface GlyphRun {
+  italic: boolean;
+  size: number;
+  ink: Ink;
+  ids: number[];
+  positions: ScreenPoint[];
+}
+
+export interface Layer {
+  /** A white card behind the layer. */
+  card?: Box;
+  strokes: Stroke[];
+  text: GlyphRun[];
+  /** A white edge keeps text readable on crowded curves. */
+  halo?: boolean;
+}
+
+/** Text in its place. */
+export interface Label extends Box {
+  layout: Layout;
+  baseline: number;
+  size: number;
+  ink: Ink;
+}
+
+/** A font, and the layouts made with it lately. */
+export interface TypeCase {
+  font: MathsFont;
+  layouts: Map<string, Layout>;
+}
+
+export interface TrailCopy {
+  preset: FunctionPreset;
+  values: Numbers;
+  /** A small number that no other copy in the trail has. */
+  place: number;
+}
+
+export interface SceneInput {
+  graph: Graph;
+  /** Where the curves are now, which trails `graph` while they ease. */
+  first: Numbers;
+  second: Numbers | null;
+  /** Earlier places of a playing curve, oldest first. */
+  trail: TrailCopy[];
+  camera: Camera;
+  stage: Stage;
+  tableShown: boolean;
+  traced: ExactPoint | null;
+}
