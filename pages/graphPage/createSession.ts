@@ -1,0 +1,91 @@
+import { makeMutable, type SharedValue } from 'react-native-reanimated';
+import { createStore } from 'zustand';
+
+import { type Plot, setGraph, viewOf } from '../../components/Plot/plot';
+import type { GraphSetup } from '../../Types';
+import { type Opening, setupOf } from '../../utils/graphSetup';
+import { project } from '../../utils/maths/camera';
+import type { Graph } from '../../utils/maths/graph';
+import type { Stage } from '../../utils/maths/scene/types';
+import type { Session, SessionState } from './session';
+
+const CALM_MS = 250;
+const HINT_MS = 2500;
+/** Stands in until the page is measured. */
+const UNIT_AREA = { width: 1, height: 1 };
+
+/** `keep` is given each state that the pupil has changed. */
+export function createSession(
+  opening: Opening,
+  stage: SharedValue<Stage>,
+  keep: (setup: GraphSetup) => void,
+): Session {
+  const { graph, camera } = opening;
+  const plot: Plot = {
+    stage,
+    graph: makeMutable(graph),
+    camera: makeMutable(camera),
+    sweep: makeMutable<SessionState['sweep']>(null),
+    traced: makeMutable<SessionState['traced']>(null),
+    tableShown: makeMutable(false),
+  };
+  const store = createStore<SessionState>(() => ({
+    live: graph,
+    calm: graph,
+    view: project(graph.first.preset, camera, UNIT_AREA),
+    traced: null,
+    sweep: null,
+    hint: null,
+  }));
+  let calmTimer: ReturnType<typeof setTimeout> | undefined;
+  let hintTimer: ReturnType<typeof setTimeout> | undefined;
+
+  // The sheet changes how much of y is in view, but that is no change by the pupil.
+  const fingerprint = (shown: Graph): string =>
+    JSON.stringify([setupOf(shown, graph.first.preset.defaultViewport), plot.camera.get()]);
+  const untouched = fingerprint(graph);
+  let changed = false;
+
+  // On a phone a write from this thread lands a moment later, so an edit passes its own result.
+  function settleOn(shown: Graph): void {
+    clearTimeout(calmTimer);
+    calmTimer = undefined;
+    const view = stage.get().width > 0 ? viewOf(plot) : store.getState().view;
+    store.setState({ live: shown, calm: shown, view, traced: plot.traced.get() });
+    changed ||= fingerprint(shown) !== untouched;
+    if (changed) keep(setupOf(shown, view));
+  }
+
+  function setSweep(sweep: SessionState['sweep']): void {
+    plot.sweep.set(sweep);
+    store.setState({ sweep });
+  }
+
+  return {
+    plot,
+    store,
+    follow: (live) => {
+      store.setState({ live });
+      calmTimer ??= setTimeout(() => {
+        calmTimer = undefined;
+        store.setState((state) => ({ calm: state.live, traced: null }));
+      }, CALM_MS);
+    },
+    settle: () => settleOn(plot.graph.get()),
+    edit: (change) => {
+      setSweep(null);
+      const next = change(plot.graph.get());
+      setGraph(plot, next);
+      settleOn(next);
+    },
+    play: (sweep) => {
+      setSweep(sweep);
+      if (!sweep) settleOn(plot.graph.get());
+    },
+    showHint: (hint) => {
+      store.setState({ hint });
+      clearTimeout(hintTimer);
+      hintTimer = setTimeout(() => store.setState({ hint: null }), HINT_MS);
+    },
+  };
+}

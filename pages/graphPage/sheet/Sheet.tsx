@@ -1,0 +1,116 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Tappable from '../../../components/Tappable';
+import UnderlineTabs from '../../../components/UnderlineTabs';
+import { graphStrings } from '../../../utils/strings/graph';
+import { colours, COLUMN_WIDTH, gradients, radius, space, TOUCH_SIZE } from '../../../utils/theme';
+import { useSession } from '../session';
+import { NOTES_LIFT } from '../useStage';
+import CompareTab from './CompareTab';
+import FeaturesTab from './FeaturesTab';
+import SlidersTab from './SlidersTab';
+import TableTab from './TableTab';
+import { useSheetMotion } from './useSheetMotion';
+
+interface Props {
+  pageHeight: number;
+  cover: SharedValue<number>;
+  /** Rides on the sheet's top edge. */
+  children: ReactNode;
+}
+
+const BODIES = {
+  sliders: <SlidersTab />,
+  features: <FeaturesTab />,
+  table: <TableTab />,
+  compare: <CompareTab />,
+};
+type Tab = keyof typeof BODIES;
+const TABS = (Object.keys(BODIES) as Tab[]).map((key) => ({ key, label: graphStrings.tabs[key] }));
+const LARGEST_SHARE = 0.5;
+/** The grab bar's target starts above the sheet, so that the sheet need not be taller for it. */
+const GRAB_DEPTH = TOUCH_SIZE - NOTES_LIFT;
+
+export default function Sheet({ pageHeight, cover, children }: Props): ReactElement {
+  const { plot, play } = useSession();
+  const [tab, setTab] = useState<Tab>('sliders');
+  const [header, setHeader] = useState(GRAB_DEPTH + TOUCH_SIZE);
+  const [content, setContent] = useState<number | null>(null);
+  const { bottom } = useSafeAreaInsets();
+  const tallest = Math.round(pageHeight * LARGEST_SHARE);
+  // These two grow and shrink with the numbers, and the canvas must not bob during a drag.
+  const steady = tab === 'features' || tab === 'compare';
+  const full = steady ? tallest : content && Math.min(tallest, Math.round(header + content));
+  const { open, setOpen, bodyShown, drag } = useSheetMotion(cover, header + bottom + space.xs, full);
+  const position = useAnimatedStyle(
+    () => ({ transform: [{ translateY: tallest - cover.get() }] }),
+    [tallest],
+  );
+
+  function select(next: Tab): void {
+    play(null);
+    plot.tableShown.set(next === 'table');
+    setTab(next);
+    setOpen(true);
+  }
+
+  return (
+    <Animated.View style={[styles.carriage, position]}>
+      <View style={styles.notes}>{children}</View>
+      <View style={{ height: NOTES_LIFT + tallest, pointerEvents: 'box-none' }}>
+        <LinearGradient colors={gradients.tile} style={styles.sheet} />
+        <GestureDetector gesture={drag}>
+          <View
+            collapsable={false}
+            style={styles.header}
+            onLayout={(event) => setHeader(event.nativeEvent.layout.height - NOTES_LIFT)}
+          >
+            <Tappable
+              aria-label={open ? graphStrings.collapse : graphStrings.expand}
+              style={styles.grab}
+              onPress={() => setOpen(!open)}
+            >
+              <View style={styles.bar} />
+            </Tappable>
+            <View style={styles.column}>
+              <UnderlineTabs onBlue tabs={TABS} current={tab} onSelect={select} />
+            </View>
+          </View>
+        </GestureDetector>
+        {bodyShown && (
+          <ScrollView key={tab} keyboardShouldPersistTaps="handled">
+            <View
+              style={[styles.column, styles.body, { paddingBottom: bottom + space.s }]}
+              onLayout={(event) =>
+                event.nativeEvent.layout.height > 0 && setContent(event.nativeEvent.layout.height)
+              }
+            >
+              {BODIES[tab]}
+            </View>
+          </ScrollView>
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  carriage: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  notes: { pointerEvents: 'none' },
+  sheet: {
+    ...StyleSheet.absoluteFill,
+    top: NOTES_LIFT,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  header: { alignItems: 'center' },
+  grab: { width: 120, alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 5 },
+  bar: { width: 72, height: 5, borderRadius: radius.pill, backgroundColor: colours.card },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingHorizontal: space.s },
+  body: { gap: 6, paddingTop: space.s },
+});

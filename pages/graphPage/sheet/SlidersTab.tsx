@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import FavouriteNote from '../../../components/FavouriteNote';
+import PillButton from '../../../components/PillButton';
+import { defaultCurve } from '../../../utils/maths/params';
+import { graphStrings } from '../../../utils/strings/graph';
+import { useSession, useSessionState } from '../session';
+import CurveSliders from '../sliders/CurveSliders';
+import { useGraphId } from '../useGraphId';
+import ChipRow from './ChipRow';
+
+function GraphNote(): ReactElement {
+  return <FavouriteNote itemType="graph" itemId={useGraphId()} />;
+}
+
+export default function SlidersTab(): ReactElement {
+  const { edit } = useSession();
+  const overlay = useSessionState((state) => state.calm.overlay);
+  const pinned = useSessionState((state) => state.calm.pinned !== null);
+  return (
+    <>
+      <CurveSliders slot="first" />
+      <ChipRow>
+        <PillButton
+          small
+          tone="white"
+          icon="restore"
+          label={graphStrings.resetParameters}
+          onPress={() => edit((graph) => ({ ...graph, first: defaultCurve(graph.first.preset) }))}
+        />
+        <PillButton
+          small
+          tone={overlay ? 'pale' : 'white'}
+          icon={overlay ? 'layers' : 'layers-outline'}
+          label={graphStrings.overlay}
+          aria-pressed={overlay}
+          accessibilityState={{ selected: overlay }}
+          onPress={() => edit((graph) => ({ ...graph, overlay: !graph.overlay }))}
+        />
+        <PillButton
+          small
+          tone="white"
+          icon="pin-outline"
+          label={graphStrings.pin}
+          onPress={() => edit((graph) => ({ ...graph, pinned: graph.first.params, overlay: true }))}
+        />
+        {pinned && (
+          <PillButton
+            small
+            tone="white"
+            icon="pin-off-outline"
+            label={graphStrings.unpin}
+            onPress={() => edit((graph) => ({ ...graph, pinned: null }))}
+          />
+        )}
+      </ChipRow>
+      <GraphNote />
+    </>
+  );
+}

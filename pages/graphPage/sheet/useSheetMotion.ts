@@ -1,0 +1,58 @@
+import { useEffect, useMemo, useState } from 'react';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { type SharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { clamp } from '../../../utils/maths/slider';
+import { useSession } from '../session';
+
+const SLIDE = { duration: 180 };
+/** A flick counts as if it went on for this long, in seconds. */
+const FLICK_SECONDS = 0.15;
+
+interface SheetMotion {
+  open: boolean;
+  setOpen: (open: boolean) => void;
+  /** True while any of the body can be seen. */
+  bodyShown: boolean;
+  drag: PanGesture;
+}
+
+/** Slides the sheet between a strip and its full height. */
+export function useSheetMotion(cover: SharedValue<number>, strip: number, full: number | null): SheetMotion {
+  const { settle } = useSession();
+  const [open, setOpen] = useState(true);
+  const [dragging, setDragging] = useState(false);
+  const [shut, setShut] = useState(false);
+
+  useEffect(() => {
+    if (full === null || dragging) return;
+    const target = open ? full : strip;
+    const arrive = (): void => {
+      setShut(!open);
+      settle();
+    };
+    const slide = withTiming(target, SLIDE, (finished) => {
+      // The view is read a frame later, once the stage has followed the sheet.
+      if (finished) requestAnimationFrame(() => scheduleOnRN(arrive));
+    });
+    cover.set(cover.get() === 0 ? target : slide);
+  }, [cover, dragging, full, open, settle, strip]);
+
+  const drag = useMemo(() => {
+    const highest = full ?? strip;
+    const release = (opens: boolean): void => {
+      setOpen(opens);
+      setDragging(false);
+    };
+    return Gesture.Pan()
+      .activeOffsetY([-8, 8])
+      .onStart(() => scheduleOnRN(setDragging, true))
+      .onChange(({ changeY }) => cover.set(clamp(cover.get() - changeY, strip, highest)))
+      .onEnd(({ velocityY }) =>
+        scheduleOnRN(release, cover.get() - velocityY * FLICK_SECONDS > (strip + highest) / 2),
+      );
+  }, [cover, full, strip]);
+
+  return { open, setOpen, bodyShown: open || dragging || !shut, drag };
+}

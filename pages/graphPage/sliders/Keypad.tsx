@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import Icon from '../../../components/Icon';
+import Tappable from '../../../components/Tappable';
+import { entryStrings } from '../../../utils/strings/valueEntry';
+import { colours, radius, typography } from '../../../utils/theme';
+
+interface Props {
+  hasPi: boolean;
+  onKey: (character: string) => void;
+  onErase: () => void;
+}
+
+const ERASE = '⌫';
+
+/** A phone's own number pads have no fraction bar, and some have no minus. */
+export default function Keypad({ hasPi, onKey, onErase }: Props): ReactElement {
+  const rows = [`789${ERASE}`, '456/', '123−', hasPi ? '0.π' : '0.'];
+  return (
+    <View style={styles.pad}>
+      {rows.map((row) => (
+        <View key={row} style={styles.row}>
+          {[...row].map((key) =>
+            key === ERASE ? (
+              <Tappable
+                key={key}
+                aria-label={entryStrings.erase}
+                style={[styles.key, styles.sign]}
+                onPress={onErase}
+              >
+                <Icon name="backspace-outline" size={22} />
+              </Tappable>
+            ) : (
+              <Tappable
+                key={key}
+                style={[styles.key, '/−π'.includes(key) && styles.sign]}
+                onPress={() => onKey(key)}
+              >
+                <Text style={styles.face} maxFontSizeMultiplier={1.5}>
+                  {key}
+                </Text>
+              </Tappable>
+            ),
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pad: { gap: 6 },
+  row: { flexDirection: 'row', gap: 6 },
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.chip,
+    backgroundColor: colours.chip,
+  },
+  sign: { backgroundColor: colours.pale },
+  face: { ...typography.title, fontWeight: '400' },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import NotationView from '../../../components/NotationView';
+import { colours, radius, space } from '../../../utils/theme';
+import PlayButton from './PlayButton';
+import SliderTrack from './SliderTrack';
+import StepButton from './StepButton';
+import type { Slider } from './types';
+import ValueChip from './ValueChip';
+
+/** On a narrower screen the track would be too short beside the buttons. */
+const ONE_LINE_WIDTH = 375;
+
+export default function SliderRow(slider: Slider): ReactElement {
+  const oneLine = useWindowDimensions().width >= ONE_LINE_WIDTH;
+  return (
+    <View style={styles.row}>
+      <View style={styles.line}>
+        <View aria-hidden style={[styles.letter, !oneLine && styles.wide]}>
+          <NotationView notation={slider.param.label} size={21} colour={slider.colour} />
+        </View>
+        <StepButton {...slider} direction={-1} />
+        {oneLine ? <SliderTrack {...slider} /> : <ValueChip {...slider} />}
+        <StepButton {...slider} direction={1} />
+        {oneLine && <ValueChip {...slider} />}
+        <PlayButton {...slider} />
+      </View>
+      {!oneLine && (
+        <View style={[styles.line, styles.trackLine]}>
+          <SliderTrack {...slider} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { borderRadius: radius.row, backgroundColor: colours.card },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  trackLine: { paddingHorizontal: space.s },
+  letter: { minWidth: 28, paddingLeft: space.m },
+  wide: { flex: 1 },
+});

@@ -1,0 +1,81 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, Text, TextInput } from 'react-native';
+
+import Dialog from '../../../components/Dialog';
+import { withParam } from '../../../utils/maths/graph';
+import { plain } from '../../../utils/maths/notation';
+import { paramText } from '../../../utils/maths/params';
+import { readTypedValue } from '../../../utils/maths/typedValue';
+import { entryStrings } from '../../../utils/strings/valueEntry';
+import { colours, radius, space, TOUCH_SIZE, typography } from '../../../utils/theme';
+import { useSession } from '../session';
+import Keypad from './Keypad';
+import type { Slider } from './types';
+import { useParamValue } from './useParamValue';
+
+interface Props extends Slider {
+  onClose: () => void;
+}
+
+export default function ValueDialog({ onClose, ...slider }: Props): ReactElement {
+  const { slot, param } = slider;
+  const { edit } = useSession();
+  const current = plain(paramText(useParamValue(slider)));
+  const [text, setText] = useState('');
+  const [complaint, setComplaint] = useState<string>();
+
+  function change(next: string): void {
+    setText(next);
+    setComplaint(undefined);
+  }
+
+  function confirm(): void {
+    const entry = readTypedValue(param, text);
+    if ('fault' in entry) return setComplaint(entryStrings.faults[entry.fault](param));
+    edit((graph) => withParam(graph, slot, param.key, entry.value));
+    onClose();
+  }
+
+  const title = entryStrings.title(param.label);
+  return (
+    <Dialog title={title} confirmLabel={entryStrings.confirm} onConfirm={confirm} onCancel={onClose}>
+      <TextInput
+        autoFocus
+        aria-label={title}
+        inputMode="none"
+        autoCorrect={false}
+        submitBehavior="submit"
+        value={text}
+        placeholder={current}
+        placeholderTextColor={colours.muted}
+        style={[styles.field, complaint !== undefined && styles.refused]}
+        onChangeText={change}
+        onSubmitEditing={confirm}
+      />
+      {complaint && (
+        <Text role="alert" aria-live="polite" style={styles.complaint}>
+          {complaint}
+        </Text>
+      )}
+      <Keypad
+        hasPi={param.takesPi === true}
+        onKey={(key) => change(text + key)}
+        onErase={() => change(text.slice(0, -1))}
+      />
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    ...typography.title,
+    fontWeight: '400',
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: space.m,
+    borderWidth: 1,
+    borderColor: colours.muted,
+    borderRadius: radius.chip,
+  },
+  refused: { borderColor: colours.red },
+  complaint: { ...typography.small, color: colours.redInk },
+});

@@ -1,0 +1,17 @@
+import type { ViewProps } from 'react-native';
+
+import type { PresetParam } from '../../../Types';
+
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** How a screen reader adjusts a slider. A phone takes only whole numbers as `aria-valuenow`, so it gets none. */
+export function sliderRole(
+  _param: PresetParam,
+  _value: number,
+  nudge: (direction: number) => void,
+): ViewProps {
+  return {
+    accessibilityActions: ACTIONS,
+    onAccessibilityAction: ({ nativeEvent }) => nudge(nativeEvent.actionName === 'increment' ? 1 : -1),
+  };
+}

@@ -1,0 +1,9 @@
+import type { PresetParam } from '../../../Types';
+import type { CurveSlot } from '../../../utils/maths/graph';
+
+/** One parameter of one curve. */
+export interface Slider {
+  slot: CurveSlot;
+  param: PresetParam;
+  colour: string;
+}

@@ -1,0 +1,63 @@
+import { useMemo } from 'react';
+import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+import { makeMutable, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { setGraph } from '../../../components/Plot/plot';
+import { withParam } from '../../../utils/maths/graph';
+import { moveToStep, stepOnTrack } from '../../../utils/maths/slider';
+import { useSession } from '../session';
+import type { Slider } from './types';
+import { isNotable, useSliderMoves } from './useSliderMoves';
+
+/** Sideways movement that starts a drag. Vertical movement is left to the sheet's scrolling. */
+const SLOP = 2;
+const SCROLL_SLOP = 12;
+/** The touch area passes each end of the track by this much, as the thumb does. */
+export const THUMB_RADIUS = 11;
+
+export function useTrackGesture(slider: Slider, length: SharedValue<number>): ComposedGesture {
+  const { slot, param } = slider;
+  const { plot, play, settle } = useSession();
+  const { announce } = useSliderMoves(slider);
+
+  return useMemo(() => {
+    const lastStep = makeMutable(NaN);
+    const moveTo = (x: number): void => {
+      'worklet';
+      const graph = plot.graph.get();
+      const curve = graph[slot];
+      const step = stepOnTrack(param, x - THUMB_RADIUS, length.get());
+      // While the finger rests on a forbidden 0, the value stays on the side that it skipped to.
+      if (!curve || step === lastStep.get() || Number.isNaN(step)) return;
+      lastStep.set(step);
+      const move = moveToStep(param, curve.params[param.key], step);
+      setGraph(plot, withParam(graph, slot, param.key, move.value));
+      // A quick finger passes 0 between two events, and should still learn why it cannot stop there.
+      const skipped =
+        move.skippedZero || (param.nonZero === true && move.value.n * curve.params[param.key].n < 0n);
+      if (skipped || isNotable(move)) scheduleOnRN(announce, skipped);
+    };
+    const takeHold = (x: number): void => {
+      'worklet';
+      if (plot.sweep.get()) scheduleOnRN(play, null);
+      plot.sweep.set(null);
+      lastStep.set(NaN);
+      moveTo(x);
+    };
+    const drag = Gesture.Pan()
+      .withTestId(`drag-${slot}-${param.key}`)
+      .activeOffsetX([-SLOP, SLOP])
+      .failOffsetY([-SCROLL_SLOP, SCROLL_SLOP])
+      .onStart(({ x }) => takeHold(x))
+      .onUpdate(({ x }) => moveTo(x))
+      .onEnd(() => scheduleOnRN(settle));
+    const tap = Gesture.Tap()
+      .maxDistance(SCROLL_SLOP)
+      .onStart(({ x }) => {
+        takeHold(x);
+        scheduleOnRN(settle);
+      });
+    return Gesture.Race(drag, tap);
+  }, [announce, length, param, play, plot, settle, slot]);
+}

@@ -1,0 +1,76 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { type SharedValue, useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { FunctionPreset, RouteParams } from '../../Types';
+import { linkedOpening, type Opening, storedOpening } from '../../utils/graphSetup';
+import type { Stage } from '../../utils/maths/scene/types';
+import { useStack } from '../../utils/navigation';
+import { useFavourites } from '../../utils/stores/favouritesStore';
+import { storeGraphState, useGraphStates } from '../../utils/stores/graphStore';
+import { showToast } from '../../utils/toast';
+import { createSession } from './createSession';
+import type { Session } from './session';
+
+function openingFor(preset: FunctionPreset, link: RouteParams['Graph']): Opening & { complaints?: string[] } {
+  const starred = useFavourites
+    .getState()
+    .favourites.find(({ itemId, graph }) => itemId === link.favourite && graph?.presetId === preset.id);
+  if (starred) return storedOpening(preset, starred.graph);
+  return (
+    linkedOpening(preset, link) ?? storedOpening(preset, useGraphStates.getState().states.get(preset.id))
+  );
+}
+
+export function useGraphSession(
+  preset: FunctionPreset,
+  link: RouteParams['Graph'],
+  stage: SharedValue<Stage>,
+): Session {
+  const stack = useStack();
+  const [opening] = useState(() => openingFor(preset, link));
+  const [session] = useState(() => {
+    let hasLink = Object.keys(link).length > 1;
+    return createSession(opening, stage, (setup) => {
+      void storeGraphState(setup);
+      // A reload should now show the pupil's own graph, not the link's.
+      if (hasLink && stack.isFocused()) stack.replaceParams({ presetId: preset.id });
+      hasLink = false;
+    });
+  });
+
+  useEffect(() => {
+    if (opening.complaints?.length) showToast(opening.complaints.join('\n'));
+  }, [opening]);
+
+  const { follow, settle } = session;
+  const { graph } = session.plot;
+  useAnimatedReaction(
+    () => graph.get(),
+    (next, before) => {
+      if (before) scheduleOnRN(follow, next);
+    },
+    [graph, follow],
+  );
+  useAnimatedReaction(
+    () => stage.get().width > 0,
+    (measured, before) => {
+      if (measured && !before) scheduleOnRN(settle);
+    },
+    [stage, settle],
+  );
+
+  useEffect(() => {
+    const leave = (): void => session.play(null);
+    const background = AppState.addEventListener('change', (state) => state !== 'active' && leave());
+    const stops = [stack.addListener('blur', leave), stack.addListener('beforeRemove', leave)];
+    return () => {
+      background.remove();
+      stops.forEach((stop) => stop());
+      leave();
+    };
+  }, [session, stack]);
+
+  return session;
+}
