@@ -1,0 +1,83 @@
+import type { CDPSession, Page } from '@playwright/test';
+
+export interface Spot {
+  x: number;
+  y: number;
+}
+
+/** Where each finger is, by its number. */
+export type Fingers = Record<number, Spot>;
+
+export function between(from: Spot, to: Spot, share: number): Spot {
+  return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
+}
+
+/** Real touch input with any number of fingers. Playwright's own touchscreen can only tap. */
+export class Touchscreen {
+  fingers: Fingers = {};
+
+  private readonly session: CDPSession;
+
+  constructor(session: CDPSession) {
+    this.session = session;
+  }
+
+  static async of(page: Page): Promise<Touchscreen> {
+    return new Touchscreen(await page.context().newCDPSession(page));
+  }
+
+  async down(spot: Spot, finger = 0): Promise<void> {
+    this.fingers[finger] = spot;
+    await this.send('touchStart', this.fingers);
+  }
+
+  /** Moves the given fingers in one event. The others stay where they are. */
+  async move(moved: Fingers): Promise<void> {
+    Object.assign(this.fingers, moved);
+    await this.send('touchMove', this.fingers);
+  }
+
+  /** Moves the given fingers together, each in a straight line. */
+  async glide(targets: Fingers, steps = 8): Promise<void> {
+    const starts: Fingers = { ...this.fingers };
+    for (let step = 1; step <= steps; step++) {
+      const moved = Object.entries(targets).map(([id, to]) => [
+        id,
+        between(starts[Number(id)], to, step / steps),
+      ]);
+      await this.move(Object.fromEntries(moved));
+    }
+  }
+
+  /** Lifts one finger, or all of them. */
+  async up(finger?: number): Promise<void> {
+    const lifted: Fingers = finger === undefined ? { ...this.fingers } : { [finger]: this.fingers[finger] };
+    for (const id of Object.keys(lifted)) delete this.fingers[Number(id)];
+    await this.send('touchEnd', lifted);
+  }
+
+  async drag(from: Spot, to: Spot, steps?: number): Promise<void> {
+    await this.down(from);
+    await this.glide({ 0: to }, steps);
+    await this.up();
+  }
+
+  /** Two fingers level with `centre`, from one gap between them to another. */
+  async pinch(centre: Spot, fromGap: number, toGap: number, steps?: number): Promise<void> {
+    const beside = (offset: number): Spot => ({ x: centre.x + offset, y: centre.y });
+    await this.down(beside(-fromGap / 2), 0);
+    await this.down(beside(fromGap / 2), 1);
+    await this.glide({ 0: beside(-toGap / 2), 1: beside(toGap / 2) }, steps);
+    await this.up();
+  }
+
+  /** The events leave together, so that a slow machine cannot turn a tap into a hold. */
+  async tap(spot: Spot, times = 1): Promise<void> {
+    await Promise.all(Array.from({ length: times }, () => [this.down(spot), this.up()]).flat());
+  }
+
+  private async send(type: 'touchStart' | 'touchMove' | 'touchEnd', fingers: Fingers): Promise<void> {
+    const touchPoints = Object.entries(fingers).map(([id, { x, y }]) => ({ id: Number(id), x, y }));
+    await this.session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+}
