@@ -31,11 +31,15 @@ async function moveUserRows(db: Connection, bundle: ContentBundle): Promise<Chan
 export async function prepareImport(db: Connection, bundle: ContentBundle): Promise<() => Promise<Change>> {
   const replaceContent = await prepareContentTables(db, bundle);
   const replaceSearch = await prepareSearchTables(db, bundle);
-  return () =>
-    inTransaction(db, async () => {
+  return async () => {
+    const moves = await inTransaction(db, async () => {
       await refuseOlderContent(db, bundle);
       await replaceContent();
       await replaceSearch();
       return moveUserRows(db, bundle);
     });
+    // Or the next launch and its first star would work through the whole log. The import stands either way.
+    await db.exec('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => undefined);
+    return moves;
+  };
 }

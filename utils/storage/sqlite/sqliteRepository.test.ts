@@ -1,4 +1,4 @@
-import { copyFileSync } from 'node:fs';
+import { copyFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { fixtureContent, fixturePoint } from '../../testing/fixtureContent';
@@ -123,6 +123,11 @@ describe('A file', () => {
     await device.launch().open();
     const setting = (name) => device.raw().pragma(name, { simple: true });
     expect([setting('journal_mode'), setting('synchronous'), setting('fullfsync')]).toEqual(['wal', 2, 1]);
+  });
+
+  it('has an empty log after an import', async () => {
+    await (await device.launch().open()).importContent(fixtureContent());
+    expect(statSync(device.path('study-1.db-wal')).size).toBe(0);
   });
 
   it('of format 1 opens whole and takes new rows', async () => {

@@ -14,7 +14,6 @@ const SETTINGS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA fullfsync = ON;
-  PRAGMA journal_size_limit = 1000000;
   PRAGMA temp_store = MEMORY;
 `;
 
