@@ -6,6 +6,7 @@ import EmptyNotice from '../../components/EmptyNotice';
 import LoadingPage from '../../components/LoadingPage';
 import NoteDialog from '../../components/NoteDialog';
 import PageFrame from '../../components/PageFrame';
+import QueryField from '../../components/QueryField';
 import ReviewButton from '../../components/ReviewButton';
 import type { Favourite } from '../../Types';
 import { groupByDay } from '../../utils/days';
@@ -17,7 +18,6 @@ import { searchStrings } from '../../utils/strings/search';
 import { space } from '../../utils/theme';
 import { useWhileShown } from '../../utils/useWhileShown';
 import FavouriteRow from './FavouriteRow';
-import FilterField from './FilterField';
 import TypeChips, { type Chip } from './TypeChips';
 
 export default function FavouritesPage(): ReactElement {
@@ -40,6 +40,17 @@ export default function FavouritesPage(): ReactElement {
   return (
     <PageFrame title={favouriteStrings.favourites}>
       <TypeChips favourites={matches} current={chip} onSelect={setChip} />
+      {(favourites.length > 0 || typed !== '') && (
+        <View style={styles.filter}>
+          <QueryField
+            aria-label={favouriteStrings.filter}
+            placeholder={favouriteStrings.filter}
+            clearLabel={favouriteStrings.clearFilter}
+            canClear={typed !== ''}
+            onChangeText={setTyped}
+          />
+        </View>
+      )}
       <DayList
         key={chip}
         groups={groups}
@@ -48,10 +59,9 @@ export default function FavouritesPage(): ReactElement {
           <FavouriteRow favourite={favourite} contents={contents} onEdit={setEdited} />
         )}
         header={
-          <View style={styles.tools}>
-            {(favourites.length > 0 || typed !== '') && <FilterField value={typed} onChange={setTyped} />}
-            {chip === 'mistake' && groups.length > 0 && <ReviewButton scope="favourites" />}
-          </View>
+          chip === 'mistake' && groups.length > 0 ? (
+            <ReviewButton scope="favourites" style={styles.review} />
+          ) : undefined
         }
         empty={
           query.trim() === '' ? (
@@ -67,5 +77,6 @@ export default function FavouritesPage(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tools: { gap: space.s, paddingTop: space.xs },
+  filter: { paddingHorizontal: space.l, paddingVertical: space.xs },
+  review: { marginTop: space.xs },
 });
