@@ -5,9 +5,11 @@ import type { SharedValue } from 'react-native-reanimated';
 import SentenceView from '../../components/SentenceView';
 import type { Area } from '../../utils/maths/camera';
 import { coefficientEffects } from '../../utils/strings/coefficients';
+import { graphStrings } from '../../utils/strings/graph';
 import { colours, radius, shadows, space, typography } from '../../utils/theme';
 import Caption from './Caption';
 import { useSessionState } from './session';
+import FitButton from './sheet/FitButton';
 
 interface Props {
   /** Told the room that the notes take, so that no label is drawn under them. */
@@ -21,10 +23,13 @@ export default function CanvasNotes({ size }: Props): ReactElement {
     const curve = sweep && calm[sweep.slot];
     return curve && coefficientEffects[curve.preset.family][sweep.key];
   });
+  // A typed value can send the vertex far away, and leave what looks like a straight line.
+  const lost = useSessionState((state) => state.lost && !state.sweep);
   const report = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
     size.set({ width: layout.width, height: layout.height });
   return (
     <View style={[styles.notes, effect !== null && styles.wide]} onLayout={report}>
+      {lost && <FitButton tone="pale" label={graphStrings.showKeyPoints} />}
       {hint && (
         <Text role="alert" aria-live="polite" style={[styles.note, styles.hint]} maxFontSizeMultiplier={1.5}>
           {hint}
@@ -42,9 +47,16 @@ export default function CanvasNotes({ size }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notes: { alignSelf: 'flex-start', alignItems: 'flex-start', gap: space.xs, paddingHorizontal: space.s },
+  notes: {
+    alignSelf: 'flex-start',
+    alignItems: 'flex-start',
+    gap: space.xs,
+    paddingHorizontal: space.s,
+    pointerEvents: 'box-none',
+  },
   wide: { alignSelf: 'stretch' },
   note: {
+    pointerEvents: 'none',
     paddingHorizontal: space.m,
     paddingVertical: 6,
     borderRadius: radius.chip,

@@ -23,6 +23,7 @@ export default function Caption(): ReactElement | null {
 const styles = StyleSheet.create({
   caption: {
     ...typography.caption,
+    pointerEvents: 'none',
     color: colours.ink,
     paddingHorizontal: space.s,
     paddingVertical: space.xs,

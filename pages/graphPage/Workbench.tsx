@@ -7,6 +7,7 @@ import type { FunctionPreset, RouteParams } from '../../Types';
 import { colours } from '../../utils/theme';
 import CanvasButtons from './CanvasButtons';
 import CanvasNotes from './CanvasNotes';
+import { clipped } from './clipped';
 import EquationLabel from './EquationLabel';
 import { SessionContext } from './session';
 import Sheet from './sheet/Sheet';
@@ -44,5 +45,5 @@ export default function Workbench({ preset, link }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, overflow: 'hidden', backgroundColor: colours.card },
+  page: { ...clipped, flex: 1, backgroundColor: colours.card },
 });

@@ -6,6 +6,7 @@ import type { GraphSetup } from '../../Types';
 import { type Opening, setupOf } from '../../utils/graphSetup';
 import { project } from '../../utils/maths/camera';
 import type { Graph } from '../../utils/maths/graph';
+import { isOutOfView } from '../../utils/maths/outOfView';
 import type { Stage } from '../../utils/maths/scene/types';
 import type { Session, SessionState } from './session';
 
@@ -33,6 +34,7 @@ export function createSession(
     live: graph,
     calm: graph,
     view: project(graph.first.preset, camera, UNIT_AREA),
+    lost: false,
     traced: null,
     sweep: null,
     hint: null,
@@ -51,7 +53,8 @@ export function createSession(
     clearTimeout(calmTimer);
     calmTimer = undefined;
     const view = stage.get().width > 0 ? viewOf(plot) : store.getState().view;
-    store.setState({ live: shown, calm: shown, view, traced: plot.traced.get() });
+    const lost = stage.get().width > 0 && isOutOfView(shown, view);
+    store.setState({ live: shown, calm: shown, view, lost, traced: plot.traced.get() });
     changed ||= fingerprint(shown) !== untouched;
     if (changed) keep(setupOf(shown, view));
   }

@@ -13,6 +13,8 @@ export interface SessionState {
   /** Follows a few times a second and at the end of a gesture, for what is slow to render. */
   calm: Graph;
   view: Projection;
+  /** The curve or its main point was off the screen when the last gesture ended. */
+  lost: boolean;
   traced: ExactPoint | null;
   sweep: Sweep | null;
   hint: string | null;

@@ -5,7 +5,12 @@ import { fitted } from '../../../utils/maths/fit';
 import { graphStrings } from '../../../utils/strings/graph';
 import { useSession } from '../session';
 
-export default function FitButton(): ReactElement {
+interface Props {
+  label?: string;
+  tone?: 'white' | 'pale';
+}
+
+export default function FitButton({ label = graphStrings.fit, tone = 'white' }: Props): ReactElement {
   const { plot, settle, showHint } = useSession();
   function fit(): void {
     const stage = plot.stage.get();
@@ -14,7 +19,5 @@ export default function FitButton(): ReactElement {
     plot.camera.set(camera);
     settle();
   }
-  return (
-    <PillButton small tone="white" icon="fit-to-screen-outline" label={graphStrings.fit} onPress={fit} />
-  );
+  return <PillButton small tone={tone} icon="fit-to-screen-outline" label={label} onPress={fit} />;
 }

@@ -63,7 +63,7 @@ export default function Sheet({ pageHeight, cover, children }: Props): ReactElem
     <Animated.View style={[styles.carriage, position]}>
       <View style={styles.notes}>{children}</View>
       <View style={{ height: NOTES_LIFT + tallest, pointerEvents: 'box-none' }}>
-        <LinearGradient colors={gradients.tile} style={styles.sheet} />
+        <LinearGradient testID="graph-sheet" colors={gradients.tile} style={styles.sheet} />
         <GestureDetector gesture={drag}>
           <View
             collapsable={false}
@@ -101,7 +101,7 @@ export default function Sheet({ pageHeight, cover, children }: Props): ReactElem
 
 const styles = StyleSheet.create({
   carriage: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
-  notes: { pointerEvents: 'none' },
+  notes: { pointerEvents: 'box-none' },
   sheet: {
     ...StyleSheet.absoluteFill,
     top: NOTES_LIFT,

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import FavouriteNote from '../../../components/FavouriteNote';
 import PillButton from '../../../components/PillButton';
@@ -26,6 +27,7 @@ export default function SlidersTab(): ReactElement {
           tone="white"
           icon="restore"
           label={graphStrings.resetParameters}
+          style={styles.chip}
           onPress={() => edit((graph) => ({ ...graph, first: defaultCurve(graph.first.preset) }))}
         />
         <PillButton
@@ -35,6 +37,7 @@ export default function SlidersTab(): ReactElement {
           label={graphStrings.overlay}
           aria-pressed={overlay}
           accessibilityState={{ selected: overlay }}
+          style={styles.chip}
           onPress={() => edit((graph) => ({ ...graph, overlay: !graph.overlay }))}
         />
         <PillButton
@@ -42,6 +45,7 @@ export default function SlidersTab(): ReactElement {
           tone="white"
           icon="pin-outline"
           label={graphStrings.pin}
+          style={styles.chip}
           onPress={() => edit((graph) => ({ ...graph, pinned: graph.first.params, overlay: true }))}
         />
         {pinned && (
@@ -50,6 +54,7 @@ export default function SlidersTab(): ReactElement {
             tone="white"
             icon="pin-off-outline"
             label={graphStrings.unpin}
+            style={styles.chip}
             onPress={() => edit((graph) => ({ ...graph, pinned: null }))}
           />
         )}
@@ -58,3 +63,8 @@ export default function SlidersTab(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Tight enough for three in a row, in English too.
+  chip: { flexGrow: 1, paddingHorizontal: 6 },
+});
