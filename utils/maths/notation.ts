@@ -28,7 +28,7 @@ export function plain(notation: Notation): string {
   return untoned(notation).replace(
     /\{(.*?)\|(.*?)\}(?=([a-z(]?))/g,
     (_, top: string, bottom: string, next: string) => {
-      const flat = `${top.includes(' ') ? `(${top})` : top}/${/^(\d+|x)$/.test(bottom) ? bottom : `(${bottom})`}`;
+      const flat = `${top.includes(' ') ? `(${top})` : top}/${/^(\d+|.)$/.test(bottom) ? bottom : `(${bottom})`}`;
       return next ? `(${flat})` : flat;
     },
   );

@@ -48,7 +48,8 @@ export function nudged(param: PresetParam, from: ParamValue, direction: number):
   const position = paramNumber(from) / param.step;
   const next = direction > 0 ? Math.floor(position + 1e-6) + 1 : Math.ceil(position - 1e-6) - 1;
   const onTrack = Math.abs(clampedStep(param, position, param) - position) < 1e-6;
-  return moveToStep(param, from, onTrack ? clampedStep(param, next, param) : next);
+  const steps = clampedStep(param, next, onTrack ? param : limitsOf(param));
+  return steps === next ? moveToStep(param, from, next) : { value: from, skippedZero: false };
 }
 
 /** One trip from end to end takes this long. */

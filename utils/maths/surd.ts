@@ -68,13 +68,20 @@ export function scaledSurd(s: Surd, factor: Ratio, offset: Ratio): Surd {
   return { p: plus(times(s.p, factor), offset), q: times(s.q, factor), r: s.r };
 }
 
+/** (p + q√r)(p − q√r) */
+function norm({ p, q, r }: Surd): Ratio {
+  return minus(times(p, p), times(times(q, q), { n: r, d: 1n }));
+}
+
 export function surdSign(s: Surd): number {
-  const rationalLead = signOf(minus(times(s.p, s.p), times(times(s.q, s.q), { n: s.r, d: 1n })));
-  return signOf(rationalLead > 0 ? s.p : s.q);
+  return signOf(signOf(norm(s)) > 0 ? s.p : s.q);
 }
 
 export function surdToNumber(s: Surd): number {
-  return toNumber(s.p) + toNumber(s.q) * Math.sqrt(Number(s.r));
+  const p = toNumber(s.p);
+  const root = toNumber(s.q) * Math.sqrt(Number(s.r));
+  // Two parts that nearly cancel leave little but their rounding errors.
+  return Math.abs(p + root) < Math.abs(p) * 1e-6 ? toNumber(norm(s)) / (p - root) : p + root;
 }
 
 /** ax² + bx + c */

@@ -98,6 +98,8 @@ export function tracedPoint(
   const step = toWhole <= SNAP ? 1 : Math.min(1, Math.max(0.01, niceStep(2 / view.xScale)));
   const exactX = ratio(Math.round(Math.round(x / step) * step * 100), 100);
   if (!form) {
+    // A tangent's only pole at a rational x is at 0, where floating point would give 10¹⁶.
+    if (exactX.n === 0n) return family.marks(params).yIntercept ?? null;
     const shownX = ratioQuantity(exactX, true);
     return { x: shownX, y: roundedQuantity(family.shape(numbersOf(params)).at(shownX.value)) };
   }
