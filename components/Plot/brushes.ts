@@ -53,9 +53,13 @@ export function makeBrushes(): Brushes {
   halo.setStrokeJoin(StrokeJoin.Round);
   halo.setStrokeWidth(5);
   halo.setColor(Skia.Color(INKS.paper));
-  const round = pen(StrokeCap.Round);
   return {
-    strokes: { lines: pen(StrokeCap.Butt), roundLines: round, dashedLines, dots: round },
+    strokes: {
+      lines: pen(StrokeCap.Butt),
+      roundLines: pen(StrokeCap.Round),
+      dashedLines,
+      dots: pen(StrokeCap.Round),
+    },
     fill: Skia.Paint(),
     halo,
     upright: fontFrom(fonts.upright),

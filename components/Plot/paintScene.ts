@@ -7,12 +7,27 @@ import type { Brushes } from './brushes';
 
 const CARD_RADIUS = 15;
 
-function paintCard(canvas: SkCanvas, { left, top, right, bottom }: Box, { fill, inks }: Brushes): void {
+/** What the brushes were last set to in this frame. On a phone each setting is a native call, so none is repeated. */
+type Settings = Record<string, string | number>;
+
+function changes(settings: Settings, name: string, value: string | number): boolean {
+  if (settings[name] === value) return false;
+  settings[name] = value;
+  return true;
+}
+
+function paintCard(
+  canvas: SkCanvas,
+  { left, top, right, bottom }: Box,
+  { fill, inks }: Brushes,
+  settings: Settings,
+): void {
   const rect = { x: left, y: top, width: right - left, height: bottom - top };
   const edge = { x: left - 1, y: top - 0.5, width: rect.width + 2, height: rect.height + 2.5 };
   fill.setColor(inks.grid);
   canvas.drawRRect({ rect: edge, rx: CARD_RADIUS + 1, ry: CARD_RADIUS + 1 }, fill);
   fill.setColor(inks.paper);
+  settings.fill = 'paper';
   canvas.drawRRect({ rect, rx: CARD_RADIUS, ry: CARD_RADIUS }, fill);
 }
 
@@ -20,30 +35,42 @@ function paintStroke(
   canvas: SkCanvas,
   { kind, points, ink, width, opacity }: Stroke,
   brushes: Brushes,
+  settings: Settings,
 ): void {
   // On a phone an empty list throws.
   if (points.length === 0) return;
   const paint = brushes.strokes[kind];
-  paint.setColor(brushes.inks[ink]);
-  if (opacity < 1) paint.setAlphaf(opacity);
-  paint.setStrokeWidth(width);
+  // Setting a colour also makes it opaque.
+  if (changes(settings, kind, ink)) {
+    paint.setColor(brushes.inks[ink]);
+    settings[`${kind}Opacity`] = 1;
+  }
+  if (changes(settings, `${kind}Opacity`, opacity)) paint.setAlphaf(opacity);
+  if (changes(settings, `${kind}Width`, width)) paint.setStrokeWidth(width);
   canvas.drawPoints(kind === 'dots' ? PointMode.Points : PointMode.Lines, points, paint);
 }
 
-function paintRun(canvas: SkCanvas, run: GlyphRun, brushes: Brushes, asHalo: boolean): void {
+function paintRun(
+  canvas: SkCanvas,
+  run: GlyphRun,
+  brushes: Brushes,
+  settings: Settings,
+  asHalo: boolean,
+): void {
   const font = run.italic ? brushes.italic : brushes.upright;
-  font.setSize(run.size);
-  if (!asHalo) brushes.fill.setColor(brushes.inks[run.ink]);
+  if (changes(settings, run.italic ? 'italic' : 'upright', run.size)) font.setSize(run.size);
+  if (!asHalo && changes(settings, 'fill', run.ink)) brushes.fill.setColor(brushes.inks[run.ink]);
   canvas.drawGlyphs(run.ids, run.positions, 0, 0, font, asHalo ? brushes.halo : brushes.fill);
 }
 
 /** The one drawing routine, for the screen and for the saved image. */
 export function paintScene(canvas: SkCanvas, layers: Layer[], brushes: Brushes): void {
+  const settings: Settings = {};
   canvas.clear(brushes.inks.paper);
   for (const { card, strokes, text, halo } of layers) {
-    if (card) paintCard(canvas, card, brushes);
-    if (halo) for (const run of text) paintRun(canvas, run, brushes, true);
-    for (const stroke of strokes) paintStroke(canvas, stroke, brushes);
-    for (const run of text) paintRun(canvas, run, brushes, false);
+    if (card) paintCard(canvas, card, brushes, settings);
+    if (halo) for (const run of text) paintRun(canvas, run, brushes, settings, true);
+    for (const stroke of strokes) paintStroke(canvas, stroke, brushes, settings);
+    for (const run of text) paintRun(canvas, run, brushes, settings, false);
   }
 }

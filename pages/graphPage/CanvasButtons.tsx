@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import BackButton from '../../components/BackButton';
-import { resetView } from '../../components/Plot/plot';
 import RoundButton from '../../components/RoundButton';
+import { cameraOf } from '../../utils/maths/camera';
 import { HEADER_GAP } from '../../utils/maths/scene/legend';
 import { graphStrings } from '../../utils/strings/graph';
 import { space } from '../../utils/theme';
@@ -13,12 +13,9 @@ import SaveImageButton from './SaveImageButton';
 import { useSession } from './session';
 
 function CanvasButtons(): ReactElement {
-  const { plot, settle } = useSession();
+  const { plot, look } = useSession();
   const top = useSafeAreaInsets().top + HEADER_GAP;
-  const recentre = (): void => {
-    resetView(plot);
-    settle();
-  };
+  const recentre = (): void => look(cameraOf(plot.graph.get().first.preset.defaultViewport));
   return (
     <View style={[styles.buttons, { top }]}>
       <BackButton floating />

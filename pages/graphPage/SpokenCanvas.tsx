@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
-import { zoomBy } from '../../components/Plot/plotGesture';
+import { limited } from '../../utils/maths/camera';
 import { equationOf, familyOf } from '../../utils/maths/families';
 import { ghostOf, type Graph } from '../../utils/maths/graph';
 import { plain, plainSentence } from '../../utils/maths/notation';
@@ -30,9 +30,9 @@ function spokenParts(graph: Graph): { equations: string; features: string[] } {
 
 /** The canvas in words: its equations, its view, the traced point and the features. */
 export default function SpokenCanvas(): ReactElement {
-  const { plot, settle } = useSession();
+  const { plot, look } = useSession();
   const graph = useSessionState((state) => state.calm);
-  const { xMin, xMax, yMin, yMax, width, height } = useSessionState((state) => state.view);
+  const { xMin, xMax, yMin, yMax } = useSessionState((state) => state.view);
   const traced = useSessionState((state) => state.traced);
   const { equations, features } = useMemo(() => spokenParts(graph), [graph]);
   const label = [
@@ -43,8 +43,8 @@ export default function SpokenCanvas(): ReactElement {
   ].join('. ');
 
   const zoom = ({ nativeEvent }: AccessibilityActionEvent): void => {
-    zoomBy(plot, nativeEvent.actionName === 'zoomIn' ? 2 : 0.5, width / 2, height / 2);
-    settle();
+    const camera = plot.camera.get();
+    look(limited({ ...camera, width: camera.width * (nativeEvent.actionName === 'zoomIn' ? 0.5 : 2) }));
   };
   return (
     <View

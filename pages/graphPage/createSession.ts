@@ -1,10 +1,10 @@
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { createStore } from 'zustand';
 
-import { type Plot, setGraph, viewOf } from '../../components/Plot/plot';
+import { type Plot, setGraph } from '../../components/Plot/plot';
 import type { GraphSetup } from '../../Types';
 import { type Opening, setupOf } from '../../utils/graphSetup';
-import { project } from '../../utils/maths/camera';
+import { type Camera, project } from '../../utils/maths/camera';
 import type { Graph } from '../../utils/maths/graph';
 import { isOutOfView } from '../../utils/maths/outOfView';
 import type { Stage } from '../../utils/maths/scene/types';
@@ -43,19 +43,24 @@ export function createSession(
   let hintTimer: ReturnType<typeof setTimeout> | undefined;
 
   // The sheet changes how much of y is in view, but that is no change by the pupil.
-  const fingerprint = (shown: Graph): string =>
-    JSON.stringify([setupOf(shown, graph.first.preset.defaultViewport), plot.camera.get()]);
-  const untouched = fingerprint(graph);
+  const fingerprint = (shown: Graph, seen: Camera): string =>
+    JSON.stringify([setupOf(shown, graph.first.preset.defaultViewport), seen]);
+  const untouched = fingerprint(graph, camera);
   let changed = false;
 
-  // On a phone a write from this thread lands a moment later, so an edit passes its own result.
-  function settleOn(shown: Graph): void {
+  // On a phone a write from this thread lands a moment later, so whoever has just written passes the new values.
+  function settleOn({
+    shown = plot.graph.get(),
+    seen = plot.camera.get(),
+    traced = plot.traced.get(),
+  }): void {
     clearTimeout(calmTimer);
     calmTimer = undefined;
-    const view = stage.get().width > 0 ? viewOf(plot) : store.getState().view;
+    const view =
+      stage.get().width > 0 ? project(shown.first.preset, seen, stage.get()) : store.getState().view;
     const lost = stage.get().width > 0 && isOutOfView(shown, view);
-    store.setState({ live: shown, calm: shown, view, lost, traced: plot.traced.get() });
-    changed ||= fingerprint(shown) !== untouched;
+    store.setState({ live: shown, calm: shown, view, lost, traced });
+    changed ||= fingerprint(shown, seen) !== untouched;
     if (changed) keep(setupOf(shown, view));
   }
 
@@ -74,16 +79,21 @@ export function createSession(
         store.setState((state) => ({ calm: state.live, traced: null }));
       }, CALM_MS);
     },
-    settle: () => settleOn(plot.graph.get()),
+    settle: () => settleOn({}),
     edit: (change) => {
       setSweep(null);
-      const next = change(plot.graph.get());
-      setGraph(plot, next);
-      settleOn(next);
+      const before = plot.graph.get();
+      const shown = change(before);
+      setGraph(plot, shown);
+      settleOn(shown === before ? {} : { shown, traced: null });
+    },
+    look: (seen) => {
+      plot.camera.set(seen);
+      settleOn({ seen });
     },
     play: (sweep) => {
       setSweep(sweep);
-      if (!sweep) settleOn(plot.graph.get());
+      if (!sweep) settleOn({});
     },
     showHint: (hint) => {
       store.setState({ hint });

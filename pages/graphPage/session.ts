@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { type StoreApi, useStore } from 'zustand';
 
 import type { Plot, Sweep } from '../../components/Plot/plot';
-import type { Projection } from '../../utils/maths/camera';
+import type { Camera, Projection } from '../../utils/maths/camera';
 import type { Graph } from '../../utils/maths/graph';
 import type { ExactPoint } from '../../utils/maths/points';
 
@@ -30,6 +30,8 @@ export interface Session {
   settle: () => void;
   /** Changes the graph from a button, stopping any play. */
   edit: (change: (graph: Graph) => Graph) => void;
+  /** Moves the view from a button. */
+  look: (camera: Camera) => void;
   play: (sweep: Sweep | null) => void;
   showHint: (hint: string) => void;
 }

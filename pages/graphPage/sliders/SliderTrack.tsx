@@ -23,7 +23,6 @@ function SpokenValue(slider: Slider): ReactElement {
     <View
       testID={`slider-${param.key}`}
       accessible
-      role="slider"
       aria-label={param.label}
       aria-valuetext={plain(paramText(value))}
       {...sliderRole(param, paramNumber(value), nudge)}

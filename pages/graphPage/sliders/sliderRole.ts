@@ -11,6 +11,8 @@ export function sliderRole(
   nudge: (direction: number) => void,
 ): ViewProps {
   return {
+    // With `role="slider"`, iOS would give the view no trait, and VoiceOver no way to adjust it.
+    accessibilityRole: 'adjustable',
     accessibilityActions: ACTIONS,
     onAccessibilityAction: ({ nativeEvent }) => nudge(nativeEvent.actionName === 'increment' ? 1 : -1),
   };

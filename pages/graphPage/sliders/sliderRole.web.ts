@@ -12,5 +12,5 @@ export function sliderRole(param: PresetParam, value: number, nudge: (direction:
     nudge(DIRECTIONS[event.key]);
   };
   const range = { 'aria-valuemin': param.min, 'aria-valuemax': param.max, 'aria-valuenow': value };
-  return { ...range, tabIndex: 0, onKeyDown } as ViewProps;
+  return { ...range, role: 'slider', tabIndex: 0, onKeyDown } as ViewProps;
 }

@@ -1,0 +1,32 @@
+// Reanimated with a phone's two threads. Use it as the factory of `jest.mock('react-native-reanimated')`.
+import { toJs, toUi } from './uiRuntime';
+
+export function twoThreads() {
+  const real = jest.requireActual('react-native-reanimated');
+
+  /** Reanimated reads a worklet's closure to learn which shared values it follows. */
+  const isolated = (worklet) => Object.assign((...args) => toUi(worklet, worklet.name)(...args), worklet);
+
+  /** The JS thread reads a copy, and what it writes lands a moment later. */
+  function makeMutable(initial) {
+    const onUi = real.makeMutable(toUi(initial));
+    let read = { from: onUi.value, copy: initial };
+    const get = () => {
+      if (read.from !== onUi.value) read = { from: onUi.value, copy: toJs(onUi.value) };
+      return read.copy;
+    };
+    const set = (value) => void setTimeout(() => onUi.set(toUi(value)), 0);
+    return Object.create(onUi, { onUi: { value: onUi }, get: { value: get }, set: { value: set } });
+  }
+
+  return {
+    ...real,
+    __esModule: true,
+    makeMutable,
+    useAnimatedReaction: (prepare, react, needs) =>
+      real.useAnimatedReaction(isolated(prepare), isolated(react), needs),
+    useDerivedValue: (derive, needs) => real.useDerivedValue(isolated(derive), needs),
+    useAnimatedStyle: (style, needs) => real.useAnimatedStyle(isolated(style), needs),
+    withTiming: (to, config, done) => real.withTiming(to, config, done && isolated(done)),
+  };
+}

@@ -1,0 +1,240 @@
+import { Picture } from '@shopify/react-native-skia';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import * as surface from '../../components/Plot/useSurface';
+import { PRESET_IDS } from '../../utils/maths/testing/curves';
+import { useFavourites } from '../../utils/stores/favouritesStore';
+import { fixtureGraph } from '../../utils/testing/fixtureContent';
+import { drag, gestureOn, onCanvas, onSlider } from './testing/fingers';
+import {
+  equation,
+  measure,
+  openGraph,
+  openTab,
+  PART,
+  stored,
+  typeValue,
+  press,
+  wait,
+} from './testing/openGraph';
+
+const mockTick = jest.fn(async () => {});
+jest.mock('expo-haptics/src/ExpoHaptics', () => ({ selectionAsync: () => mockTick() }));
+jest.mock('../../node_modules/expo-media-library/src/ExpoMediaLibraryNext', () => ({
+  Asset: class {},
+  Album: class {},
+  Query: class {},
+}));
+jest.mock('react-native-reanimated', () => require('../../components/Plot/testing/twoThreads').twoThreads());
+
+const complaints = ['warn', 'error'].map((level) => jest.spyOn(console, level));
+beforeEach(() => jest.clearAllMocks());
+afterEach(() => expect(complaints.flatMap(({ mock }) => mock.calls)).toEqual([]));
+
+const picture = () => screen.UNSAFE_getByType(Picture).props.picture.onUi.value;
+const spoken = () => screen.getByTestId('graph-canvas').props['aria-label'];
+const adjust = async (testId, actionName) => {
+  await act(async () =>
+    fireEvent(screen.getByTestId(testId), 'accessibilityAction', { nativeEvent: { actionName } }),
+  );
+  await wait(50);
+};
+
+/** Where a value from −5 to 5 is under the finger: the rail starts a thumb's radius in. */
+const onTrack = (value) => 11 + ((value + 5) / 10) * PART.width;
+
+/** Where a graph point is on the screen, by the view that the canvas speaks. */
+function onScreen(x, y) {
+  const [xMin, xMax, , yMax] = /x from (\S+) to (\S+), y from (\S+) to (\S+)\. /
+    .exec(spoken().replaceAll('−', '-'))
+    .slice(1)
+    .map(Number);
+  return [x - xMin, yMax - y].map((units) => (units * 390) / (xMax - xMin));
+}
+
+test.each(PRESET_IDS)('The %s page shows every tab, and a second curve, with no warning', async (id) => {
+  await openGraph(id);
+  expect(screen.getAllByTestId(/^slider-/).length).toBeGreaterThan(0);
+  await openTab('Features');
+  expect(within(screen.getByTestId('graph-features')).getAllByRole('img').length).toBeGreaterThan(3);
+  await openTab('Table');
+  expect(within(screen.getByTestId('graph-table')).getAllByLabelText(/^x = /).length).toBeGreaterThan(4);
+  await openTab('Compare');
+  const before = picture();
+  await press('Direct proportion');
+  await wait();
+  expect(screen.getByTestId('graph-comparison')).toBeOnTheScreen();
+  expect([picture() === before, stored(id).second.presetId]).toEqual([false, 'direct']);
+});
+
+test('A slider drag and a pan draw frame after frame with no React render of the canvas, and rest draws none', async () => {
+  const renders = jest.spyOn(surface, 'useSurface');
+  await openGraph('linear');
+  expect(renders).toHaveBeenCalled();
+  renders.mockClear();
+
+  for (const [pan, from, by] of [
+    [onSlider('k'), [onTrack(1), 20], [onTrack(2) - onTrack(1), 0]],
+    [onCanvas('Pan'), [40, 400], [65, 0]],
+  ]) {
+    const pictures = new Set();
+    await drag(pan, from, by, () => pictures.add(picture()));
+    await pan.end();
+    await wait();
+    expect(pictures.size).toBeGreaterThanOrEqual(8);
+  }
+  expect(renders).not.toHaveBeenCalled();
+  expect(equation()).toBe('y = 2x');
+  expect(stored('linear')).toMatchObject({
+    paramValues: { k: '2' },
+    viewport: { xMin: expect.closeTo(-8), xMax: expect.closeTo(4) },
+  });
+
+  const atRest = picture();
+  await wait(5000);
+  expect(picture() === atRest).toBe(true);
+});
+
+test('A pinch zooms about the fingers, and does not jump when one of them lifts', async () => {
+  await openGraph('direct');
+  const [focalX, focalY] = onScreen(2, 0);
+  const [pinch, pan] = [onCanvas('Pinch'), onCanvas('Pan')];
+  await pan.start({ x: focalX, y: focalY, numberOfPointers: 2 });
+  for (const scale of [1.5, 2]) await pinch.move({ numberOfPointers: 2, scale, focalX, focalY });
+  // Android goes on reporting the pinch, with its focus leapt to the finger that is left.
+  await pinch.move({ numberOfPointers: 1, scale: 0.4, focalX: 20, focalY: 30 });
+  await pan.move({ x: 20, y: 30, translationX: 0, translationY: 0 });
+  await pinch.end();
+  expect(spoken()).toContain('x from −2 to 4');
+
+  await onCanvas('Tap').start();
+  expect(spoken()).toContain('x from −6 to 6');
+});
+
+test('Dragging a through 0 skips it with a hint, and ticks there and at whole numbers only', async () => {
+  await openGraph('quadratic-vertex');
+  const pan = onSlider('a');
+  await pan.start({ x: onTrack(0.5) });
+  const heard = [];
+  for (const value of [0.3, 0, 0.01, -0.5, -1, -1.02, -1.5]) {
+    await pan.move({ x: onTrack(value) });
+    heard.push(mockTick.mock.calls.length);
+    if (value === 0) expect(screen.getByTestId('value-a')).toHaveTextContent('−0.1');
+  }
+  expect(heard).toEqual([0, 1, 1, 1, 2, 2, 2]);
+  expect(screen.getByText('a cannot be 0')).toBeOnTheScreen();
+  expect(equation()).toBe('y = −1.5(x − 1)² − 2');
+});
+
+test('A tap on a track sets the value there, and stops any play', async () => {
+  await openGraph('linear');
+  await press('Play k');
+  await wait();
+  await onSlider('k', 'Tap').start({ x: onTrack(-3) });
+  await wait();
+  expect([equation(), stored('linear').paramValues.k]).toEqual(['y = −3x', '-3']);
+  expect(screen.getByRole('button', { name: 'Play k' })).toBeOnTheScreen();
+});
+
+test('A screen reader finds an adjustable slider, and steps it', async () => {
+  await openGraph('direct', fixtureGraph('0.1'));
+  // iOS gives `role="slider"` no trait at all, and lets it override `accessibilityRole`.
+  const { role, accessibilityRole } = screen.getByTestId('slider-k').props;
+  expect([role, accessibilityRole]).toEqual([undefined, 'adjustable']);
+  await adjust('slider-k', 'increment');
+  expect(screen.getByTestId('slider-k')).toHaveAccessibilityValue({ text: '0.2' });
+  await adjust('slider-k', 'decrement');
+  await adjust('slider-k', 'decrement');
+  expect([equation(), mockTick.mock.calls.length]).toEqual(['y = −0.1x', 1]);
+  expect(screen.getByText('k cannot be 0')).toBeOnTheScreen();
+});
+
+test('A view set by a button is the one that is spoken and stored, though the UI thread gets it later', async () => {
+  await openGraph('quadratic-vertex');
+  const middle = () =>
+    (stored('quadratic-vertex').viewport.xMin + stored('quadratic-vertex').viewport.xMax) / 2;
+  await adjust('graph-canvas', 'zoomIn');
+  expect(spoken()).toContain('x from −3 to 3');
+
+  await typeValue('h', '500');
+  await press('Show key points');
+  await wait();
+  expect(Math.round(middle())).toBe(500);
+  expect(screen.queryByRole('button', { name: 'Show key points' })).toBeNull();
+
+  await press('Reset view');
+  await wait();
+  expect(spoken()).toContain('x from −6 to 6');
+  expect(middle()).toBe(0);
+});
+
+test('The vertex follows a finger, and a held finger traces the curve until the curve changes', async () => {
+  await openGraph('quadratic-vertex');
+  const pan = onCanvas('Pan');
+  await drag(pan, onScreen(1, -2), [-65, -97.5]);
+  await pan.end();
+  expect(equation()).toBe('y = (x + 1)² + 1');
+
+  const [x, y] = onScreen(1, 5);
+  const trace = onCanvas('Pan');
+  await trace.start({ x, y });
+  await onCanvas('LongPress').start({ x, y });
+  await trace.move({ x: x - 130, y, translationX: -130, translationY: 0 });
+  await trace.end();
+  expect(spoken()).toMatch(/x from −6 to 6.*Traced point \(−3, 5\)/);
+
+  await press('Increase k');
+  expect(spoken()).not.toContain('Traced');
+});
+
+test('The sheet drags down to a strip, and the canvas takes the room', async () => {
+  await openGraph('linear');
+  const [, originY] = onScreen(0, 0);
+  const pan = gestureOn(screen.getByRole('button', { name: 'Hide the panel' }), 'Pan');
+  await drag(pan, [0, 0], [0, 200]);
+  await pan.end({ velocityY: 900 });
+  await wait();
+  await wait();
+  expect(screen.queryByTestId('slider-k')).toBeNull();
+  expect(onScreen(0, 0)[1]).toBeGreaterThan(originY + 10);
+});
+
+test('Going to the background stores the graph as it is, in mid-drag or in mid-play', async () => {
+  await openGraph('linear');
+  const leave = () =>
+    act(async () =>
+      AppState.addEventListener.mock.calls.forEach(
+        ([name, listener]) => name === 'change' && listener('background'),
+      ),
+    );
+  await drag(onSlider('k'), [onTrack(1), 20], [onTrack(-2) - onTrack(1), 0]);
+  expect(stored('linear')).toBeUndefined();
+  await leave();
+  expect(stored('linear').paramValues).toEqual({ k: '-2', b: '0' });
+
+  await press('Play b');
+  await wait(1000);
+  await leave();
+  await wait();
+  const [top, bottom = 1] = stored('linear').paramValues.b.split('/');
+  expect(top / bottom).toBeGreaterThan(4);
+  expect(equation()).toBe(`y = −2x + ${top / bottom}`);
+});
+
+test('A typed fraction is kept exactly on return and in a star, and a refused value changes nothing', async () => {
+  await openGraph('inverse');
+  await typeValue('k', '－１／３');
+  await typeValue('k', '0');
+  expect(screen.getByText('k cannot be 0')).toBeOnTheScreen();
+  await press('Cancel');
+  await press(/y = −1\/\(3x\)/, 'switch');
+  expect(useFavourites.getState().favourites.map(({ graph }) => graph.paramValues)).toEqual([{ k: '-1/3' }]);
+
+  await press('Back');
+  await wait(1000);
+  await press(/^Inverse proportion/);
+  await wait(1000);
+  await measure();
+  expect(equation()).toBe('y = −1/(3x)');
+});
