@@ -27,7 +27,13 @@ export default function TallySummary({ englishTitle, tally, describe }: Props): 
 
 const styles = StyleSheet.create({
   summary: { gap: space.s, marginBottom: space.xs },
-  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.m },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.m,
+  },
   englishTitle: { ...typography.caption, flexShrink: 1 },
   count: { ...typography.caption, fontWeight: '700', color: colours.primary },
 });
