@@ -2,8 +2,8 @@ import { reloadAppAsync } from 'expo';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, Text } from 'react-native';
 
-import type { Trouble } from '../utils/storage/trouble';
 import { startAfresh } from '../utils/stores/startUp';
+import type { Trouble } from '../utils/stores/storageStore';
 import { storageStrings } from '../utils/strings/storage';
 import { colours, typography } from '../utils/theme';
 import NoticeScreen from './NoticeScreen';

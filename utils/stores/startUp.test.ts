@@ -41,8 +41,9 @@ const fillDisk = () =>
 /** Overwrites the first page of a table, with the app closed. */
 function damage(table) {
   const page = device.raw().prepare('SELECT rootpage FROM sqlite_schema WHERE name = ?').pluck().get(table);
+  const size = device.raw().pragma('page_size', { simple: true });
   device.quit();
-  const bytes = readFileSync(device.path()).fill(0xff, (page - 1) * 4096, page * 4096);
+  const bytes = readFileSync(device.path()).fill(0xff, (page - 1) * size, page * size);
   writeFileSync(device.path(), bytes);
   return bytes;
 }
@@ -126,7 +127,10 @@ describe('Content', () => {
 });
 
 test('A full disk gives a toast and changes nothing, and saving works again once there is room', async () => {
-  const favourites = [favourite('point', 'p1', 1, { note: '满'.repeat(1200) }), favourite('point', 'p2', 2)];
+  const favourites = [
+    favourite('point', 'p1', 1, { note: '满'.repeat(10_700) }),
+    favourite('point', 'p2', 2),
+  ];
   await launch(undefined, (repository) => repository.write({ put: { favourites } }));
   fillDisk();
   const before = useUserRows.getState();

@@ -2,6 +2,8 @@ import { create } from 'zustand';
 
 import type { Trouble } from '../storage/trouble';
 
+export type { Trouble };
+
 interface StorageState {
   /** The user's rows are loaded, so pages may mount. */
   ready: boolean;

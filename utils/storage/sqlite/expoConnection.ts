@@ -1,11 +1,14 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { Connection, SqlValue } from './connection';
+import { afterHandOver } from './handOver';
 
 /** The connection is never closed by the app. */
 export async function connectWithExpo(fileName: string): Promise<Connection> {
   // By default a close, as on a reload, finalizes FTS5's own statements too, which is a use after free.
-  const db = await openDatabaseAsync(fileName, { finalizeUnusedStatementsBeforeClosing: false });
+  const db = await afterHandOver(() =>
+    openDatabaseAsync(fileName, { finalizeUnusedStatementsBeforeClosing: false }),
+  );
 
   async function all<Row>(sql: string, values: SqlValue[] = []): Promise<Row[]> {
     const statement = await db.prepareAsync(sql);

@@ -9,8 +9,13 @@ import { MIGRATIONS, pendingMigration } from './schema';
 import { createSearch } from './searchTables';
 import { changeUserTables, readUserTable } from './userTables';
 
-/** A commit reaches the disk before it is acknowledged; iOS needs `fullfsync` for that. */
+/**
+ * A commit reaches the disk before it is acknowledged; iOS needs `fullfsync` for that. Large pages, and a cache
+ * that holds the content, keep the import to few writes: in a private browser window each one is slow.
+ */
 const SETTINGS = `
+  PRAGMA page_size = 32768;
+  PRAGMA cache_size = -16000;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA fullfsync = ON;

@@ -11,7 +11,8 @@ import { nodeConnection } from './nodeConnection';
 async function makeFixture(path) {
   if (existsSync(path)) throw new Error(`${path} exists, and a released format never changes.`);
   const db = nodeConnection(path);
-  db.raw.pragma('page_size = 1024');
+  // Small pages, fixed before the app can choose its own, keep the file small.
+  db.raw.exec('PRAGMA page_size = 1024; VACUUM');
   const repository = await openSqliteRepository(db);
   await repository.importContent(fixtureContent());
   await repository.write({ put: SOME_ROWS });
