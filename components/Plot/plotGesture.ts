@@ -40,6 +40,8 @@ function drag(plot: Plot, grip: Grip, to: { x: number; y: number; changeX: numbe
 /** Drag, pinch, hold to trace and double-tap. `onSettled` runs on the JS thread when one of them ends. */
 export function plotGesture(plot: Plot, onSettled: () => void): ComposedGesture {
   const grip = makeMutable<Grip>(PAPER);
+  /** Where the finger came down. Null once a second one has. */
+  const landing = makeMutable<ScreenPoint | null>(null);
 
   const pan = Gesture.Pan()
     .withTestId('pan')
@@ -48,6 +50,21 @@ export function plotGesture(plot: Plot, onSettled: () => void): ComposedGesture 
     .onBegin(({ x, y }) => {
       plot.traced.set(null);
       grip.set(gripAt(plot, x, y));
+      landing.set({ x, y });
+    })
+    .onTouchesDown(({ numberOfTouches }) => {
+      if (numberOfTouches > 1) landing.set(null);
+    })
+    // A pan leaves out the way that the finger went before it was recognised, which is long for a quick one.
+    .onStart(({ x, y, translationX, translationY }) => {
+      const from = landing.get();
+      if (!from) return;
+      drag(plot, grip.get(), {
+        x,
+        y,
+        changeX: x - translationX - from.x,
+        changeY: y - translationY - from.y,
+      });
     })
     .onChange((event) => {
       if (event.numberOfPointers > 1) grip.set(PAPER);

@@ -8,9 +8,9 @@ import { linkedOpening, type Opening, storedOpening } from '../../utils/graphSet
 import type { Stage } from '../../utils/maths/scene/types';
 import { useStack } from '../../utils/navigation';
 import { useFavourites } from '../../utils/stores/favouritesStore';
-import { storeGraphState, useGraphStates } from '../../utils/stores/graphStore';
 import { showToast } from '../../utils/toast';
 import { createSession } from './createSession';
+import { keepGraph, lastGraph } from './lastGraphs';
 import type { Session } from './session';
 
 function openingFor(preset: FunctionPreset, link: RouteParams['Graph']): Opening & { complaints?: string[] } {
@@ -18,9 +18,7 @@ function openingFor(preset: FunctionPreset, link: RouteParams['Graph']): Opening
     .getState()
     .favourites.find(({ itemId, graph }) => itemId === link.favourite && graph?.presetId === preset.id);
   if (starred) return storedOpening(preset, starred.graph);
-  return (
-    linkedOpening(preset, link) ?? storedOpening(preset, useGraphStates.getState().states.get(preset.id))
-  );
+  return linkedOpening(preset, link) ?? storedOpening(preset, lastGraph(preset.id));
 }
 
 export function useGraphSession(
@@ -33,7 +31,7 @@ export function useGraphSession(
   const [session] = useState(() => {
     let hasLink = Object.keys(link).length > 1;
     return createSession(opening, stage, (setup) => {
-      void storeGraphState(setup);
+      void keepGraph(setup);
       // A reload should now show the pupil's own graph, not the link's.
       if (hasLink && stack.isFocused()) stack.replaceParams({ presetId: preset.id });
       hasLink = false;

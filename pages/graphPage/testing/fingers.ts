@@ -11,7 +11,7 @@ export function gestureOn(view, kind) {
     .find(({ handlerName }) => handlerName === `${kind}GestureHandler`);
   let last;
   const send = async (names, event) => {
-    const full = { numberOfPointers: 1, ...event };
+    const full = { numberOfPointers: 1, translationX: 0, translationY: 0, ...event };
     await act(async () => {
       for (const name of names)
         if (handlers[name])
