@@ -1,9 +1,21 @@
 import { Touchscreen } from '../../scripts/browser/touch';
 import { expect } from './fixtures';
+import { Picture } from './picture';
 
 const VIEW = /x from (\S+) to (\S+), y from (\S+) to (\S+?)\.(?: |$)/;
 
-export const numberIn = (text) => Number(text.replace('−', '-'));
+export const FAMILY_NAMES = {
+  linear: 'Linear',
+  direct: 'Direct proportion',
+  'quadratic-general': 'Quadratic, general form',
+  'quadratic-vertex': 'Quadratic, vertex form',
+  inverse: 'Inverse proportion',
+  sine: 'Sine',
+  cosine: 'Cosine',
+  tangent: 'Tangent',
+};
+
+const numberIn = (text) => Number(text.replace('−', '-'));
 export const middleOf = (box) => ({ x: box.x + box.width / 2, y: box.y + box.height / 2 });
 
 /** The canvas page, as a pupil's fingers and eyes meet it. */
@@ -17,6 +29,7 @@ export class Canvas {
     this.caption = shown('graph-caption');
     this.features = shown('graph-features');
     this.comparison = shown('graph-comparison');
+    this.sheet = shown('graph-sheet');
     this.star = shown('star');
     this.slider = (key) => shown(`slider-${key}`);
     this.value = (key) => shown(`value-${key}`);
@@ -32,6 +45,12 @@ export class Canvas {
 
   static async open(page, address) {
     await page.goto(`/graph/${address}`);
+    return Canvas.on(page);
+  }
+
+  /** From the list of graphs. */
+  static async pick(page, presetId) {
+    await page.getByRole('button', { name: new RegExp(`^${FAMILY_NAMES[presetId]}`) }).tap();
     return Canvas.on(page);
   }
 
@@ -72,10 +91,7 @@ export class Canvas {
     await this.still();
     const { xMin, xMax, yMin, yMax } = await this.view();
     const { width } = this.page.viewportSize();
-    const height = await this.area.evaluate(() => {
-      const sheets = [...document.querySelectorAll('[data-testid="graph-sheet"]')];
-      return sheets.at(-1).getBoundingClientRect().top;
-    });
+    const height = (await this.sheet.boundingBox()).y;
     const [xScale, yScale] = [width / (xMax - xMin), height / (yMax - yMin)];
     return {
       width,
@@ -90,7 +106,7 @@ export class Canvas {
     await slider.scrollIntoViewIfNeeded();
     const [min, max] = await slider.evaluate((track) => [+track.ariaValueMin, +track.ariaValueMax]);
     const box = await slider.boundingBox();
-    return { ...middleOf(box), x: box.x + (box.width * (value - min)) / (max - min) };
+    return { ...middleOf(box), x: box.x + box.width * Math.min(1, Math.max(0, (value - min) / (max - min))) };
   }
 
   async valueOf(key) {
@@ -116,10 +132,61 @@ export class Canvas {
     }
   }
 
-  /** Puts a finger on the curve, and leaves it there once the trace has begun. */
+  /** The page's own clock times the hold, so it has begun by the end of this on any machine. */
   async hold(spot) {
     await this.touch.down(spot);
-    await this.page.waitForTimeout(800);
+    await this.page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 600)));
+  }
+
+  async slide(key, to) {
+    const from = await this.spotOnTrack(key, await this.valueOf(key));
+    await this.touch.drag(from, await this.spotOnTrack(key, to));
+  }
+
+  /** The sentences in one row of the Features or Compare tab. */
+  async row(heading) {
+    const row = this.features.or(this.comparison).getByText(heading, { exact: true }).locator('../..');
+    const labels = await row.getByRole('img').evaluateAll((lines) => lines.map((line) => line.ariaLabel));
+    return labels.join('; ');
+  }
+
+  /** Writes share one queue, so once a later star shows, the graph is on the disk. Leaves the canvas. */
+  async leaveStored() {
+    await this.tab('Features');
+    await this.features.getByRole('button').last().tap();
+    await expect(this.area).toHaveCount(0);
+    await this.star.tap();
+    await expect(this.star).toBeChecked();
+  }
+
+  /** Takes screenshots until one passes `check`, since the curve eases into place. */
+  async expectPicture(check) {
+    await expect(async () => {
+      const map = await this.map();
+      await check(new Picture(await this.page.screenshot(), map));
+    }).toPass({ timeout: 20_000 });
+  }
+
+  /** The blue ink is the graph of `f`: all of it, and nothing else. */
+  async expectCurve(f) {
+    await this.expectPicture((picture) => picture.expectCurve(f));
+  }
+
+  /** Gives a way to read every text that the elements have shown since, however briefly. */
+  async recordTexts(selector) {
+    const texts = await this.page.evaluateHandle((wanted) => {
+      const seen = new Set();
+      const note = () =>
+        document.querySelectorAll(wanted).forEach(({ textContent }) => seen.add(textContent));
+      new MutationObserver(note).observe(document, { subtree: true, childList: true, characterData: true });
+      return seen;
+    }, selector);
+    return () => texts.evaluate((seen) => [...seen]);
+  }
+
+  async expectView(expected) {
+    const near = Object.entries(expected).map(([key, value]) => [key, expect.closeTo(value, 1)]);
+    await expect.poll(() => this.view()).toMatchObject(Object.fromEntries(near));
   }
 
   async expectEquation(text) {

@@ -56,9 +56,13 @@ export class Touchscreen {
     await this.send('touchEnd', lifted);
   }
 
+  /** Leaves the finger down. The first move leaves with the touch, so that a slow machine sees no hold. */
+  async pull(from: Spot, to: Spot, steps?: number): Promise<void> {
+    await Promise.all([this.down(from), this.glide({ 0: to }, steps)]);
+  }
+
   async drag(from: Spot, to: Spot, steps?: number): Promise<void> {
-    await this.down(from);
-    await this.glide({ 0: to }, steps);
+    await this.pull(from, to, steps);
     await this.up();
   }
 
