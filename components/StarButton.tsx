@@ -13,9 +13,10 @@ interface Props {
   /** Asked at the tap, so that the view is kept as it is at that moment. */
   graph?: () => GraphSetup;
   floating?: boolean;
+  disabled?: boolean;
 }
 
-export default function StarButton({ itemType, itemId, title, graph, floating }: Props): ReactElement {
+export default function StarButton({ itemType, itemId, title, graph, ...look }: Props): ReactElement {
   const starred = useFavourite(itemType, itemId) !== undefined;
   return (
     <RoundButton
@@ -25,7 +26,7 @@ export default function StarButton({ itemType, itemId, title, graph, floating }:
       label={storageStrings.star(title)}
       icon={starred ? 'star' : 'star-outline'}
       colour={starred ? colours.blue : colours.primary}
-      floating={floating}
+      {...look}
       onPress={() => flipStar(itemType, itemId, title, graph?.())}
     />
   );

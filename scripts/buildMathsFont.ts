@@ -2,7 +2,7 @@
 // the outlines of the same glyphs, both from one layout.
 import { readFileSync, writeFileSync } from 'node:fs';
 
-import opentype from 'opentype.js';
+import { parse } from 'opentype.js';
 import svgpath from 'svgpath';
 
 import type { MathsFont } from '../utils/maths/layout';
@@ -16,8 +16,8 @@ const files = {
   italic: readFileSync(require.resolve('katex/dist/fonts/KaTeX_Math-Italic.ttf')),
 };
 const faces = {
-  upright: opentype.parse(new Uint8Array(files.upright).buffer),
-  italic: opentype.parse(new Uint8Array(files.italic).buffer),
+  upright: parse(new Uint8Array(files.upright).buffer),
+  italic: parse(new Uint8Array(files.italic).buffer),
 };
 
 const font: MathsFont = {};

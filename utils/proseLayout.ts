@@ -24,7 +24,9 @@ const ROOMY = /[，。、；：？！（）《》【】“‘(]/;
 /** Chinese characters are square in every font. Latin ones are taken at their widest. */
 function widthOf(text: string): number {
   let width = 0;
-  for (const character of text) width += character > '~' ? 1 : /[A-Zmw%]/.test(character) ? 0.85 : 0.62;
+  for (const character of text)
+    width +=
+      character > '~' ? 1 : /[A-Zmw%]/.test(character) ? 0.85 : /[fijlrt.,:]/.test(character) ? 0.4 : 0.62;
   return width;
 }
 

@@ -6,21 +6,13 @@ import { equationOf } from '../../utils/maths/families';
 import { plain } from '../../utils/maths/notation';
 import { HEADER_GAP } from '../../utils/maths/scene/legend';
 import { TOUCH_SIZE } from '../../utils/theme';
-import { useSessionState } from './session';
+import { useLiveProps } from './useLiveProps';
 
 /** Skia draws the equation. This lies over it for a screen reader. */
 export default function EquationLabel(): ReactElement {
-  const curve = useSessionState((state) => state.live.first);
+  const spoken = useLiveProps(({ first }) => ({ 'aria-label': plain(equationOf(first)) }));
   const top = useSafeAreaInsets().top + HEADER_GAP;
-  return (
-    <View
-      testID="graph-equation"
-      accessible
-      role="img"
-      aria-label={plain(equationOf(curve))}
-      style={[styles.label, { top }]}
-    />
-  );
+  return <View testID="graph-equation" accessible role="img" {...spoken} style={[styles.label, { top }]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,29 +1,26 @@
 import type { ReactElement } from 'react';
 
+import { viewOf } from '../../components/Plot/plot';
 import StarButton from '../../components/StarButton';
 import { setupOf } from '../../utils/graphSetup';
 import { equationOf } from '../../utils/maths/families';
 import { plain } from '../../utils/maths/notation';
-import type { GraphSetup } from '../../Types';
-import { viewOf } from '../../components/Plot/plot';
 import { useSession, useSessionState } from './session';
 import { useGraphId } from './useGraphId';
 
 export default function GraphStar(): ReactElement {
-  const { plot, edit } = useSession();
-  const graph = useSessionState((state) => state.calm);
-  // A playing graph stops at the values that the star stands for.
-  const starred = (): GraphSetup => {
-    edit(() => graph);
-    return setupOf(graph, viewOf(plot));
-  };
+  const { plot } = useSession();
+  const graph = useSessionState((state) => state.settled);
+  // A playing graph has no one equation to star.
+  const playing = useSessionState((state) => state.sweep !== null);
   return (
     <StarButton
       floating
+      disabled={playing}
       itemType="graph"
       itemId={useGraphId()}
       title={plain(equationOf(graph.first))}
-      graph={starred}
+      graph={() => setupOf(graph, viewOf(plot))}
     />
   );
 }

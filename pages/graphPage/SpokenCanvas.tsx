@@ -31,7 +31,7 @@ function spokenParts(graph: Graph): { equations: string; features: string[] } {
 /** The canvas in words: its equations, its view, the traced point and the features. */
 export default function SpokenCanvas(): ReactElement {
   const { plot, look } = useSession();
-  const graph = useSessionState((state) => state.calm);
+  const graph = useSessionState((state) => state.settled);
   const { xMin, xMax, yMin, yMax } = useSessionState((state) => state.view);
   const traced = useSessionState((state) => state.traced);
   const { equations, features } = useMemo(() => spokenParts(graph), [graph]);

@@ -33,6 +33,7 @@ export function createSession(
   const store = createStore<SessionState>(() => ({
     live: graph,
     calm: graph,
+    settled: graph,
     view: project(graph.first.preset, camera, UNIT_AREA),
     lost: false,
     traced: null,
@@ -59,7 +60,7 @@ export function createSession(
     const view =
       stage.get().width > 0 ? project(shown.first.preset, seen, stage.get()) : store.getState().view;
     const lost = stage.get().width > 0 && isOutOfView(shown, view);
-    store.setState({ live: shown, calm: shown, view, lost, traced });
+    store.setState({ live: shown, calm: shown, settled: shown, view, lost, traced });
     changed ||= fingerprint(shown, seen) !== untouched;
     if (changed) keep(setupOf(shown, view));
   }

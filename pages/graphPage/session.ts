@@ -12,6 +12,8 @@ export interface SessionState {
   live: Graph;
   /** Follows a few times a second and at the end of a gesture, for what is slow to render. */
   calm: Graph;
+  /** As the last gesture left it. */
+  settled: Graph;
   view: Projection;
   /** The curve or its main point was off the screen when the last gesture ended. */
   lost: boolean;

@@ -6,6 +6,6 @@ import { useSessionState } from './session';
 
 /** The id that the graph on the canvas has as a favourite. */
 export function useGraphId(): string {
-  const graph = useSessionState((state) => state.calm);
+  const graph = useSessionState((state) => state.settled);
   return useMemo(() => graphFavouriteId(setupOf(graph, graph.first.preset.defaultViewport)), [graph]);
 }

@@ -15,13 +15,19 @@ export const OVERDRAW = 24;
  * The visible part of the segments as pairs of line ends in points, within `tolerance` points of every sample.
  *
  * From each anchor it keeps the window of slopes that pass near all samples since, and starts a new line
- * when a sample falls outside that window or the curve turns.
+ * when a sample falls outside that window or the curve turns. An earlier result given as `ends` is written over.
  */
-export function thin(segments: Segment[], view: Projection, tolerance: number): ScreenPoint[] {
+export function thin(
+  segments: Segment[],
+  view: Projection,
+  tolerance: number,
+  ends: ScreenPoint[] = [],
+): ScreenPoint[] {
   const { xMin, yMax, xScale, yScale } = view;
   const top = -OVERDRAW;
   const bottom = view.height + OVERDRAW;
-  const ends: ScreenPoint[] = [];
+  const highest = yMax - top / yScale;
+  const lowest = yMax - bottom / yScale;
   let count = 0;
 
   // Clipped here, in doubles: Skia's floats lose the slope of a line that ends far off the screen.
@@ -29,21 +35,33 @@ export function thin(segments: Segment[], view: Projection, tolerance: number): 
     const from = y0 < top ? top : y0 > bottom ? bottom : y0;
     const to = y1 < top ? top : y1 > bottom ? bottom : y1;
     if (from === to && from !== y0) return;
-    ends[count++] = { x: from === y0 ? x0 : x0 + ((x1 - x0) * (from - y0)) / (y1 - y0), y: from };
-    ends[count++] = { x: to === y1 ? x1 : x0 + ((x1 - x0) * (to - y0)) / (y1 - y0), y: to };
+    if (count === ends.length) ends.push({ x: 0, y: 0 }, { x: 0, y: 0 });
+    const start = ends[count++];
+    const end = ends[count++];
+    start.x = from === y0 ? x0 : x0 + ((x1 - x0) * (from - y0)) / (y1 - y0);
+    start.y = from;
+    end.x = to === y1 ? x1 : x0 + ((x1 - x0) * (to - y0)) / (y1 - y0);
+    end.y = to;
   };
 
   for (let s = 0; s < segments.length; s++) {
     const segment = segments[s];
-    const { length } = segment;
-    let lastX = (segment[0] - xMin) * xScale;
-    let lastY = (yMax - segment[1]) * yScale;
+    // Of the samples off the screen at either end, only the nearest matters.
+    let first = 0;
+    let last = segment.length - 2;
+    if (segment[1] > highest) while (first + 2 < last && segment[first + 3] > highest) first += 2;
+    else if (segment[1] < lowest) while (first + 2 < last && segment[first + 3] < lowest) first += 2;
+    if (segment[last + 1] > highest) while (last - 2 > first && segment[last - 1] > highest) last -= 2;
+    else if (segment[last + 1] < lowest) while (last - 2 > first && segment[last - 1] < lowest) last -= 2;
+
+    let lastX = (segment[first] - xMin) * xScale;
+    let lastY = (yMax - segment[first + 1]) * yScale;
     let anchorX = lastX;
     let anchorY = lastY;
-    let direction = segment[3] < segment[1] ? 1 : -1;
+    let direction = segment[first + 3] < segment[first + 1] ? 1 : -1;
     let least = -1;
     let most = Infinity;
-    for (let i = 2; i < length; i += 2) {
+    for (let i = first + 2; i <= last; i += 2) {
       const x = (segment[i] - xMin) * xScale;
       const y = (yMax - segment[i + 1]) * yScale;
       let run = x - anchorX;
@@ -70,5 +88,6 @@ export function thin(segments: Segment[], view: Projection, tolerance: number): 
     }
     addLine(anchorX, anchorY, lastX, lastY);
   }
+  ends.length = count;
   return ends;
 }

@@ -3,29 +3,32 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import { plain } from '../../../utils/maths/notation';
-import { paramNumber, paramText } from '../../../utils/maths/params';
+import { paramNumber } from '../../../utils/maths/params';
 import { clamp } from '../../../utils/maths/slider';
 import { colours, radius, shadows, TOUCH_SIZE } from '../../../utils/theme';
 import { useSession } from '../session';
-import { sliderRole } from './sliderRole';
+import { useLiveProps } from '../useLiveProps';
+import { sliderNumber, sliderRole } from './sliderRole';
+import { sliderText, sliderValue } from './sliderValue';
 import type { Slider } from './types';
-import { useParamValue } from './useParamValue';
 import { useSliderMoves } from './useSliderMoves';
 import { THUMB_RADIUS, useTrackGesture } from './useTrackGesture';
 
 /** Apart from the track, so that a step renders nothing but this one view. */
 function SpokenValue(slider: Slider): ReactElement {
   const { param } = slider;
-  const value = useParamValue(slider);
+  const value = useLiveProps((graph) => ({
+    'aria-valuetext': sliderText(graph, slider),
+    ...sliderNumber(paramNumber(sliderValue(graph, slider))),
+  }));
   const { nudge } = useSliderMoves(slider);
   return (
     <View
       testID={`slider-${param.key}`}
       accessible
       aria-label={param.label}
-      aria-valuetext={plain(paramText(value))}
-      {...sliderRole(param, paramNumber(value), nudge)}
+      {...value}
+      {...sliderRole(param, nudge)}
       style={styles.span}
     />
   );

@@ -2,24 +2,23 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import Tappable from '../../../components/Tappable';
-import { plain } from '../../../utils/maths/notation';
-import { paramText } from '../../../utils/maths/params';
 import { graphStrings } from '../../../utils/strings/graph';
 import { colours, radius, typography } from '../../../utils/theme';
 import { useSession } from '../session';
+import { useLiveProps } from '../useLiveProps';
+import { sliderText } from './sliderValue';
 import type { Slider } from './types';
-import { useParamValue } from './useParamValue';
 import ValueDialog from './ValueDialog';
 
 function ValueText(slider: Slider): ReactElement {
+  const text = useLiveProps((graph) => ({ children: sliderText(graph, slider) }));
   return (
     <Text
       testID={`value-${slider.param.key}`}
       style={[styles.chip, slider.param.takesPi && styles.long]}
       maxFontSizeMultiplier={1.5}
-    >
-      {plain(paramText(useParamValue(slider)))}
-    </Text>
+      {...text}
+    />
   );
 }
 

@@ -3,15 +3,13 @@ import { StyleSheet, Text, TextInput } from 'react-native';
 
 import Dialog from '../../../components/Dialog';
 import { withParam } from '../../../utils/maths/graph';
-import { plain } from '../../../utils/maths/notation';
-import { paramText } from '../../../utils/maths/params';
 import { readTypedValue } from '../../../utils/maths/typedValue';
 import { entryStrings } from '../../../utils/strings/valueEntry';
 import { colours, radius, space, TOUCH_SIZE, typography } from '../../../utils/theme';
-import { useSession } from '../session';
+import { useSession, useSessionState } from '../session';
 import Keypad from './Keypad';
+import { sliderText } from './sliderValue';
 import type { Slider } from './types';
-import { useParamValue } from './useParamValue';
 
 interface Props extends Slider {
   onClose: () => void;
@@ -20,7 +18,7 @@ interface Props extends Slider {
 export default function ValueDialog({ onClose, ...slider }: Props): ReactElement {
   const { slot, param } = slider;
   const { edit } = useSession();
-  const current = plain(paramText(useParamValue(slider)));
+  const current = useSessionState((state) => sliderText(state.live, slider));
   const [text, setText] = useState('');
   const [complaint, setComplaint] = useState<string>();
 

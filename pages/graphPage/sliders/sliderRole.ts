@@ -1,15 +1,17 @@
 import type { ViewProps } from 'react-native';
 
 import type { PresetParam } from '../../../Types';
+import type { LiveProps } from '../useLiveProps';
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-/** How a screen reader adjusts a slider. A phone takes only whole numbers as `aria-valuenow`, so it gets none. */
-export function sliderRole(
-  _param: PresetParam,
-  _value: number,
-  nudge: (direction: number) => void,
-): ViewProps {
+/** A phone takes only whole numbers as `aria-valuenow`, so it gets the value as text alone. */
+export function sliderNumber(_value: number): LiveProps {
+  return {};
+}
+
+/** How a screen reader adjusts a slider. */
+export function sliderRole(_param: PresetParam, nudge: (direction: number) => void): ViewProps {
   return {
     // With `role="slider"`, iOS would give the view no trait, and VoiceOver no way to adjust it.
     accessibilityRole: 'adjustable',

@@ -2,15 +2,20 @@ import type { KeyboardEvent } from 'react';
 import type { ViewProps } from 'react-native';
 
 import type { PresetParam } from '../../../Types';
+import type { LiveProps } from '../useLiveProps';
 
 const DIRECTIONS: Record<string, number> = { ArrowRight: 1, ArrowUp: 1, ArrowLeft: -1, ArrowDown: -1 };
 
-export function sliderRole(param: PresetParam, value: number, nudge: (direction: number) => void): ViewProps {
+export function sliderNumber(value: number): LiveProps {
+  return { 'aria-valuenow': value };
+}
+
+export function sliderRole(param: PresetParam, nudge: (direction: number) => void): ViewProps {
   const onKeyDown = (event: KeyboardEvent): void => {
     if (!DIRECTIONS[event.key]) return;
     event.preventDefault();
     nudge(DIRECTIONS[event.key]);
   };
-  const range = { 'aria-valuemin': param.min, 'aria-valuemax': param.max, 'aria-valuenow': value };
+  const range = { 'aria-valuemin': param.min, 'aria-valuemax': param.max };
   return { ...range, role: 'slider', tabIndex: 0, onKeyDown } as ViewProps;
 }

@@ -58,6 +58,7 @@ export function useTrackGesture(slider: Slider, length: SharedValue<number>): Co
         takeHold(x);
         scheduleOnRN(settle);
       });
-    return Gesture.Race(drag, tap);
+    // The tap is first, so that on the web it measures the page before the drag has changed it.
+    return Gesture.Race(tap, drag);
   }, [announce, length, param, play, plot, settle, slot]);
 }

@@ -19,7 +19,7 @@ export interface Annotations {
 }
 
 // prettier-ignore
-const AROUND: Side[] = [[1, 1], [-1, -1], [1, -1], [-1, 1], [1, 0], [-1, 0], [0, -1], [0, 1]];
+const AROUND: Side[] = [[1, 1], [-1, -1], [1, -1], [-1, 1], [1, 0], [-1, 0], [0, -1], [0, 1], [-2.5, -1], [2.5, -1], [-3.5, 0], [3.5, 0], [-2, 3.5], [2, 3.5]];
 // prettier-ignore
 const ABOVE_FIRST: Side[] = [[0, -1], [1, -1], [-1, -1], [0, 1], [1, 1], [-1, 1]];
 // prettier-ignore
@@ -119,6 +119,10 @@ export function annotate(
     sides: Side[],
     gap: number,
   ): Label | null => at && place(around, layoutOf(type, pointLabel(point)), ink, [at], sides, gap);
+
+  const { view, lanes } = around;
+  const xs = marks.guides.filter(({ axis }) => axis === 'x').map(({ at }) => screenX(view, at.value));
+  around.lanes = lanes.concat(xs.map((x) => ({ left: x - 1, top: 0, right: x + 1, bottom: view.height })));
 
   tablePoints.forEach((point) => dot(point, 'curve'));
   const anchors = points.map((point) => dot(point, point.ink));

@@ -1,13 +1,14 @@
 'worklet';
 
+import type { FunctionPreset } from '../../../Types';
 import { project, type Projection } from '../camera';
 import { familyOf } from '../families';
 import { ghostOf } from '../graph';
 import type { MathsFont } from '../layout';
-import { numbersOf } from '../params';
+import { type Numbers, numbersOf } from '../params';
 import { annotate } from './annotations';
 import { composeAxes } from './axes';
-import { asymptoteStroke, CROWDED, crowding, curveStroke } from './curves';
+import { asymptoteStroke, CROWDED, crowding, type CurveBuffers, type CurveLook, curveStroke } from './curves';
 import { keyFeaturesOf, tablePointsOf } from './keyPoints';
 import { composeLegend } from './legend';
 import { letter, overlapsAny } from './lettering';
@@ -17,10 +18,11 @@ import type { Layer, SceneInput, Stroke, TypeCase } from './types';
 export interface SceneMemory {
   type: TypeCase;
   parts: Record<string, { needs: unknown[]; value: unknown }>;
+  buffers: Record<string, CurveBuffers>;
 }
 
 export function freshMemory(font: MathsFont): SceneMemory {
-  return { type: { font, layouts: new Map() }, parts: {} };
+  return { type: { font, layouts: new Map() }, parts: {}, buffers: {} };
 }
 
 /** The part from the last frame, if what it needs is the same. */
@@ -35,29 +37,27 @@ function remembered<Part>(memory: SceneMemory, name: string, needs: unknown[], m
 function curveStrokes(input: SceneInput, view: Projection, memory: SceneMemory): Stroke[] {
   const { graph, first, second, trail, stage } = input;
   const { preset } = graph.first;
-  const strokes = trail.map((copy, index) => ({
-    ...remembered(memory, `trail${copy.place}`, [view, copy], () =>
-      curveStroke(copy.preset, copy.values, 'ghost', view, stage.pixelRatio),
-    ),
-    opacity: (0.8 * (index + 1)) / trail.length,
-  }));
-  const ghost = remembered(memory, 'ghost', [view, graph.pinned, graph.overlay], () => {
-    const curve = ghostOf(graph);
-    return curve && curveStroke(preset, numbersOf(curve.params), 'ghost', view, stage.pixelRatio);
+  const curve = (name: string, family: FunctionPreset, values: Numbers, look: CurveLook): Stroke =>
+    remembered(memory, name, [view, values], () => {
+      memory.buffers[name] ??= { segments: [], ends: [] };
+      return curveStroke(family, values, look, view, stage.pixelRatio, memory.buffers[name]);
+    });
+
+  const strokes = trail
+    // Copies of a crowded curve would only fill its gaps.
+    .filter((copy) => crowding(familyOf(copy.preset).shape(copy.values), view) > CROWDED)
+    .map((copy, index) => ({
+      ...curve(`trail${copy.place}`, copy.preset, copy.values, 'ghost'),
+      opacity: (0.8 * (index + 1)) / trail.length,
+    }));
+  const ghost = remembered(memory, 'ghostValues', [graph.pinned, graph.overlay], () => {
+    const params = ghostOf(graph)?.params;
+    return params && numbersOf(params);
   });
-  const other = remembered(memory, 'second', [view, second], () => {
-    return (
-      graph.second && second && curveStroke(graph.second.preset, second, 'second', view, stage.pixelRatio)
-    );
-  });
-  if (ghost) strokes.push(ghost);
-  strokes.push(
-    remembered(memory, 'first', [view, first], () =>
-      curveStroke(preset, first, 'curve', view, stage.pixelRatio),
-    ),
-  );
+  if (ghost) strokes.push(curve('ghost', preset, ghost, 'ghost'));
+  strokes.push(curve('first', preset, first, 'curve'));
   // On top, so that its dashes still show where it lies on the first curve.
-  if (other) strokes.push(other);
+  if (graph.second && second) strokes.push(curve('second', graph.second.preset, second, 'second'));
   return strokes;
 }
 
@@ -88,17 +88,16 @@ export function composeScene(input: SceneInput, memory: SceneMemory): Layer[] {
   };
   const { guides, dots, labels } = annotate(features, table, input.traced, around, type);
   const hiders = covers.concat(labels).filter((box) => overlapsAny(box, axes.lanes));
-  const lettering = letter(
-    axes.numbers.filter((label) => !overlapsAny(label, hiders)).concat(axes.names, labels),
-  );
+  const numbers = axes.numbers.filter((label) => !overlapsAny(label, hiders)).concat(axes.names);
   const asymptotes = shapes.map((shape) => asymptoteStroke(shape, view));
+  // Among the many lines of a tangent or a crowded wave, all text needs a halo.
+  const busy = shapes.some((shape) => shape.poles !== undefined || crowding(shape, view) < CROWDED);
+  const clear = busy ? [] : numbers.concat(labels.filter((label) => !label.crossed));
+  const crossed = busy ? numbers.concat(labels) : labels.filter((label) => label.crossed);
   return [
     { strokes: axes.strokes.concat(asymptotes, guides, curveStrokes(input, view, memory), dots), text: [] },
-    {
-      strokes: lettering.strokes,
-      text: lettering.text,
-      halo: shapes.some((shape) => crowding(shape, view) < CROWDED),
-    },
+    letter(clear),
+    { ...letter(crossed), halo: true },
     legend,
   ];
 }

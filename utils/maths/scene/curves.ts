@@ -5,7 +5,7 @@ import { type Projection, screenX } from '../camera';
 import { familyOf } from '../families';
 import type { Shape } from '../families/types';
 import type { Numbers } from '../params';
-import { sample } from '../sample';
+import { sample, type Segment } from '../sample';
 import { clamp } from '../slider';
 import { OVERDRAW, type ScreenPoint, thin } from '../thin';
 import { stroke } from './lettering';
@@ -47,15 +47,22 @@ export function dashed(ends: ScreenPoint[]): ScreenPoint[] {
   return dashes;
 }
 
+/** One curve's lists, which each frame writes over. */
+export interface CurveBuffers {
+  segments: Segment[];
+  ends: ScreenPoint[];
+}
+
 export function curveStroke(
   preset: FunctionPreset,
   values: Numbers,
   look: CurveLook,
   view: Projection,
   pixelRatio: number,
+  buffers: CurveBuffers = { segments: [], ends: [] },
 ): Stroke {
-  const segments = sample(preset, values, view, Math.round(view.width * pixelRatio));
-  const ends = thin(segments, view, TOLERANCE / pixelRatio);
+  buffers.segments = sample(preset, values, view, Math.round(view.width * pixelRatio), buffers.segments);
+  const ends = thin(buffers.segments, view, TOLERANCE / pixelRatio, buffers.ends);
   const gap = crowding(familyOf(preset).shape(values), view);
   const width = Math.max(THINNEST, CURVE_WIDTHS[look] * Math.min(1, gap / 10));
   const points = look === 'second' && gap > CROWDED ? dashed(ends) : ends;

@@ -18,7 +18,7 @@ export interface Surroundings {
   shapes: Shape[];
 }
 
-/** A side of an anchor, as x and y of −1, 0 or 1. */
+/** A side of an anchor: the signs of x and y say where, and their sizes how many gaps away. */
 export type Side = [number, number];
 
 const SIZE = 14;
@@ -54,8 +54,8 @@ export function place(
   for (let i = 0; i < anchors.length * sides.length && leastCost > 0; i++) {
     const anchor = anchors[Math.floor(i / sides.length)];
     const side = sides[i % sides.length];
-    const left = anchor.x + side[0] * gap + ((side[0] - 1) * width) / 2;
-    const top = anchor.y + side[1] * gap + ((side[1] - 1) * height) / 2;
+    const left = anchor.x + side[0] * gap + ((Math.sign(side[0]) - 1) * width) / 2;
+    const top = anchor.y + side[1] * gap + ((Math.sign(side[1]) - 1) * height) / 2;
     const box = { left, top, right: left + width, bottom: top + height };
     if (left < 2 || box.right > view.width - 2 || top < around.safeTop || box.bottom > view.height) continue;
     let cost = overlapsAny(box, lanes) ? LANE_COST : 0;
@@ -67,6 +67,7 @@ export function place(
   }
   if (!best) return null;
   const label = labelAt(layout, SIZE, ink, best.left, best.top);
+  label.crossed = leastCost > 0;
   taken.push(label);
   return label;
 }

@@ -59,7 +59,7 @@ export interface Layer {
   card?: Box;
   strokes: Stroke[];
   text: GlyphRun[];
-  /** A white edge keeps text readable on crowded curves. */
+  /** A white edge keeps text readable where lines run through it. */
   halo?: boolean;
 }
 
@@ -69,6 +69,8 @@ export interface Label extends Box {
   baseline: number;
   size: number;
   ink: Ink;
+  /** A line may run through it. */
+  crossed?: boolean;
 }
 
 /** A font, and the layouts made with it lately. */
