@@ -26,7 +26,9 @@ jest.mock('../../node_modules/expo-media-library/src/ExpoMediaLibraryNext', () =
   Album: class {},
   Query: class {},
 }));
-jest.mock('react-native-reanimated', () => require('../../components/Plot/testing/twoThreads').twoThreads());
+jest.mock('react-native-reanimated', () =>
+  jest.requireActual('../../components/Plot/testing/twoThreads').twoThreads(),
+);
 
 const complaints = ['warn', 'error'].map((level) => jest.spyOn(console, level));
 beforeEach(() => jest.clearAllMocks());

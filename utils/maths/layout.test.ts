@@ -16,9 +16,9 @@ import { curve, graphOf, PRESET_IDS, stepsOf, typedCurves } from './testing/curv
 import { inChinese, shownEquation } from './testing/shown';
 
 const chinese = inChinese(() => ({
-  ...require('../strings/features'),
-  ...require('../strings/coefficients'),
-  ...require('../strings/graph'),
+  ...jest.requireActual('../strings/features'),
+  ...jest.requireActual('../strings/coefficients'),
+  ...jest.requireActual('../strings/graph'),
 }));
 const UGLY =
   /NaN|Infinity|undefined|\de[+-]|-\d|−0(?![.\d])|(?<![\d./√])[01] ?[a-zπ√(](?![a-z]{1,} [a-z=])|[+−] [0−](?![.\d])|\+ −|\/1\b|√[014]\b|\.\d{3}|\.\d?0\b/;

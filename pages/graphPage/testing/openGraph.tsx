@@ -9,7 +9,7 @@ import { openApp, press } from '../../testing/openApp';
 import Workbench from '../Workbench';
 
 // Jest has no `import()`.
-jest.mock('../loadGraphPage', () => ({ loadGraphPage: async () => require('../GraphPage') }));
+jest.mock('../loadGraphPage', () => ({ loadGraphPage: async () => jest.requireActual('../GraphPage') }));
 
 export { press };
 

@@ -45,7 +45,7 @@ test.each(GRAPH_EXERCISES)(
 );
 
 test('Chinese features use the wording of junior school', () => {
-  const words = inChinese(() => require('../../strings/features').featureWords);
+  const words = inChinese(() => jest.requireActual('../../strings/features').featureWords);
   expect(shownRows(curve('quadratic-vertex', { a: '-2', h: '-3', k: '0' }), words)).toEqual({
     顶点: ['(−3, 0)', '当 x = −3 时，y 有最大值 0'],
     其他形式: ['y = −2x² − 12x − 18'],

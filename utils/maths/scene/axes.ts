@@ -65,7 +65,8 @@ export function composeAxes(view: Projection, angular: boolean, safeTop: number,
   }
   if (yAxisShown) {
     lines = lines.concat(arrow({ x: originX, y: foot }, { x: originX, y: safeTop + 1 }, 0, -1));
-    names.push(labelAt(layoutOf(type, 'y'), NAME_SIZE, 'text', originX + 8, safeTop + 2));
+    const name = labelAt(layoutOf(type, 'y'), NAME_SIZE, 'text', originX + 8, safeTop + 2);
+    if (!overlapsAny(name, names)) names.push(name);
   }
   if (xAxisShown && yAxisShown)
     names.push(labelAt(layoutOf(type, 'O'), NAME_SIZE, 'text', originX - 15, originY + 2));
@@ -90,7 +91,8 @@ export function composeAxes(view: Projection, angular: boolean, safeTop: number,
   }
 
   const row = { left: 0, top: rowTop - GAP - 1, right: width, bottom: rowTop + rowHeight };
-  const column = { left: originX - 1, top: 0, right: originX + 1, bottom: height };
+  const axisX = clamp(originX, 0, width);
+  const column = { left: axisX - 1, top: 0, right: axisX + 1, bottom: height };
   const taken = numbers.concat(names);
   for (const { value, text } of yTicks) {
     const y = screenY(view, value);
@@ -102,8 +104,8 @@ export function composeAxes(view: Projection, angular: boolean, safeTop: number,
     const isOrigin = value === 0 && yAxisShown;
     if (isOrigin || label.top < safeTop || label.bottom > height || overlapsAny(label, taken)) continue;
     numbers.push(label);
-    column.left = Math.min(yAxisShown ? column.left : left, left);
-    column.right = Math.max(yAxisShown ? column.right : 0, label.right);
+    column.left = Math.min(column.left, left);
+    column.right = Math.max(column.right, label.right);
   }
 
   const strokes = [stroke('lines', grid, 'grid', 1), stroke('lines', lines, 'axis', 1.3)];

@@ -53,6 +53,14 @@ function wordsIn(layers, ink) {
 
 const overlap = (a, b) => a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
 
+const originInCorner = sceneOf(graphOf(curve('direct')), { x: -5.6, y: -6.6, width: 12 }, PHONE);
+// With the y-axis out of view, only the longest number is wide enough to reach under the equations.
+const widestNumberUnderCard = sceneOf(
+  graphOf(curve('tangent', { phi: '1', k: '1' }), { overlay: true }),
+  { x: -1, y: 999_999.920314, width: 0.5 },
+  { ...PHONE, width: 320, height: 284, safeTop: 20, legendWidth: 208 },
+);
+
 test('In any scene, no text overlaps other text, the equations or the edge of the screen', () => {
   fc.assert(
     fc.property(scenes, (scene) => {
@@ -74,7 +82,7 @@ test('In any scene, no text overlaps other text, the equations or the edge of th
       const points = layers.flatMap(({ strokes }) => strokes.flatMap((stroke) => stroke.points));
       expect(points.filter(({ x, y }) => !Number.isFinite(x + y))).toEqual([]);
     }),
-    { numRuns: 600 },
+    { numRuns: 600, examples: [[widestNumberUnderCard], [originInCorner]] },
   );
 });
 
