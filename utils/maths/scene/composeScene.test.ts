@@ -53,7 +53,7 @@ function wordsIn(layers, ink) {
 
 const overlap = (a, b) => a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
 
-const originInCorner = sceneOf(graphOf(curve('direct')), { x: -5.6, y: -6.6, width: 12 }, PHONE);
+const originInCorner = sceneOf(graphOf(curve('direct')), { x: -5.42, y: -6.6, width: 12 }, PHONE);
 // With the y-axis out of view, only the longest number is wide enough to reach under the equations.
 const widestNumberUnderCard = sceneOf(
   graphOf(curve('tangent', { phi: '1', k: '1' }), { overlay: true }),
