@@ -50,18 +50,17 @@ function paintStroke(
   canvas.drawPoints(kind === 'dots' ? PointMode.Points : PointMode.Lines, points, paint);
 }
 
-/** Each call crosses to native code on a phone, so a size or a colour is set only when it changes. */
-function paintText(canvas: SkCanvas, text: GlyphRun[], brushes: Brushes, asHalo: boolean): void {
-  const sizes = { upright: 0, italic: 0 };
-  let colour: Ink | null = null;
-  for (const { italic, size, ink, ids, positions } of text) {
-    const face = italic ? 'italic' : 'upright';
-    if (sizes[face] !== size) brushes[face].setSize(size);
-    if (!asHalo && colour !== ink) brushes.fill.setColor(brushes.inks[ink]);
-    sizes[face] = size;
-    colour = ink;
-    canvas.drawGlyphs(ids, positions, 0, 0, brushes[face], asHalo ? brushes.halo : brushes.fill);
-  }
+function paintRun(
+  canvas: SkCanvas,
+  run: GlyphRun,
+  brushes: Brushes,
+  settings: Settings,
+  asHalo: boolean,
+): void {
+  const font = run.italic ? brushes.italic : brushes.upright;
+  if (changes(settings, run.italic ? 'italic' : 'upright', run.size)) font.setSize(run.size);
+  if (!asHalo && changes(settings, 'fill', run.ink)) brushes.fill.setColor(brushes.inks[run.ink]);
+  canvas.drawGlyphs(run.ids, run.positions, 0, 0, font, asHalo ? brushes.halo : brushes.fill);
 }
 
 /** The one drawing routine, for the screen and for the saved image. */
