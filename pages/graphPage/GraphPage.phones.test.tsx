@@ -114,6 +114,15 @@ test('A pinch zooms about the fingers, and does not jump when one of them lifts'
   expect(spoken()).toContain('x from −6 to 6');
 });
 
+test('The paper stays under a finger that has gone far before its pan is recognised', async () => {
+  await openGraph('direct');
+  const pan = onCanvas('Pan');
+  await pan.start({ x: 40, y: 400 }, { x: 105, y: 400 });
+  await pan.move({ x: 170, y: 400, translationX: 65 });
+  await pan.end();
+  expect(spoken()).toContain('x from −10 to 2');
+});
+
 test('Dragging a through 0 skips it with a hint, and ticks there and at whole numbers only', async () => {
   await openGraph('quadratic-vertex');
   const pan = onSlider('a');

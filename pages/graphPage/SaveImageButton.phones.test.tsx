@@ -30,7 +30,7 @@ beforeEach(() => {
   library = [];
   toasts = watchToasts();
   media.Asset.create.mockImplementation(async (uri) =>
-    library.push({ uri, png: PNG.sync.read(Buffer.from(new File(uri).bytesSync())) }),
+    library.push({ uri, bytes: Buffer.from(new File(uri).bytesSync()) }),
   );
 });
 
@@ -56,7 +56,8 @@ test('Acceptance check 6: a denied save shows the message and saves nothing; onc
   expect([library.length, temporaryFiles(), toasts.messages()]).toEqual([1, [], ['Image saved']]);
   expect(media.requestPermissionsAsync.mock.calls.map(([addOnly]) => addOnly)).toEqual([true, true]);
 
-  const [{ uri, png }] = library;
+  const [{ uri, bytes }] = library;
+  const png = PNG.sync.read(bytes);
   expect(uri).toMatch(/\.png$/);
   expect(png.width).toBeGreaterThanOrEqual(1080);
   expect(png.data.every((byte, index) => index % 4 < 3 || byte === 255)).toBe(true);
@@ -70,7 +71,7 @@ test('The image has the ghost and a dashed second curve, each with its equation'
   await openGraph('linear', fixtureGraph('2', { second, pinned: { k: '4', b: '7' }, overlay: true }));
   allow(true);
   await save();
-  const [{ png }] = library;
+  const png = PNG.sync.read(library[0].bytes);
   expect(inkShare(png, plotColours.ghost, (x) => 4 * x + 7)).toBeGreaterThan(0.8);
   expect(inkShare(png, plotColours.second, (x) => -3 * x)).toBeGreaterThan(0.4);
   expect(inkShare(png, plotColours.second, (x) => -3 * x)).toBeLessThan(0.9);

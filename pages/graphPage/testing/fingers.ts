@@ -21,7 +21,11 @@ export function gestureOn(view, kind) {
     if (names.includes('onChange')) last = full;
   };
   return {
-    start: (event) => send(['onBegin', 'onStart'], event),
+    /** `recognised` is where the finger has got to by the time that the gesture starts. */
+    async start(event, recognised = event) {
+      await send(['onBegin'], event);
+      await send(['onStart'], recognised);
+    },
     move: (event) => send(['onUpdate', 'onChange'], event),
     end: (event) => send(['onEnd', 'onFinalize'], event),
   };
