@@ -24,6 +24,8 @@ export const colours = {
 
 export const plotColours = {
   grid: '#e6ebf2',
+  /** For a grid that is one device pixel wide. */
+  hairline: '#c8d1de',
   axis: '#55606f',
   curve: colours.primary,
   second: '#c2255c',

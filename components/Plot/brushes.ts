@@ -5,7 +5,6 @@ import {
   Skia,
   type SkPaint,
   StrokeCap,
-  StrokeJoin,
 } from '@shopify/react-native-skia';
 
 import fonts from '../../assets/maths-fonts.json';
@@ -16,7 +15,6 @@ import { colours, plotColours } from '../../utils/theme';
 export interface Brushes {
   strokes: Record<Stroke['kind'], SkPaint>;
   fill: SkPaint;
-  halo: SkPaint;
   upright: SkFont;
   italic: SkFont;
   inks: Record<Ink, SkColor>;
@@ -49,19 +47,18 @@ function fontFrom(base64: string): SkFont {
 export function makeBrushes(): Brushes {
   const dashedLines = pen(StrokeCap.Butt);
   dashedLines.setPathEffect(Skia.PathEffect.MakeDash([6, 4]));
-  const halo = pen(StrokeCap.Round);
-  halo.setStrokeJoin(StrokeJoin.Round);
-  halo.setStrokeWidth(5);
-  halo.setColor(Skia.Color(INKS.paper));
+  // Without smoothing, Skia draws lines of width 0 in one go.
+  const hairlines = pen(StrokeCap.Butt);
+  hairlines.setAntiAlias(false);
   return {
     strokes: {
+      hairlines,
       lines: pen(StrokeCap.Butt),
       roundLines: pen(StrokeCap.Round),
       dashedLines,
       dots: pen(StrokeCap.Round),
     },
     fill: Skia.Paint(),
-    halo,
     upright: fontFrom(fonts.upright),
     italic: fontFrom(fonts.italic),
     inks: Object.fromEntries(

@@ -17,6 +17,11 @@ export default function FeaturesTab(): ReactElement {
   const point = useCatalogue()?.points.find(({ id }) => id === preset.pointId);
   return (
     <View testID="graph-features" style={styles.tab}>
+      {familyOf(preset)
+        .features(params, featureWords)
+        .map((feature) => (
+          <FactRow key={feature.heading} {...feature} />
+        ))}
       <ChipRow>
         <FitButton />
         {point && (
@@ -30,11 +35,6 @@ export default function FeaturesTab(): ReactElement {
           />
         )}
       </ChipRow>
-      {familyOf(preset)
-        .features(params, featureWords)
-        .map((feature) => (
-          <FactRow key={feature.heading} {...feature} />
-        ))}
     </View>
   );
 }

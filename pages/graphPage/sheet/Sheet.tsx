@@ -39,7 +39,7 @@ const GRAB_DEPTH = TOUCH_SIZE - NOTES_LIFT;
 export default function Sheet({ pageHeight, cover, children }: Props): ReactElement {
   const { plot, play } = useSession();
   const [tab, setTab] = useState<Tab>('sliders');
-  const [header, setHeader] = useState(GRAB_DEPTH + TOUCH_SIZE);
+  const [header, setHeader] = useState(GRAB_DEPTH + TOUCH_SIZE + space.xs);
   const [content, setContent] = useState<number | null>(null);
   const { bottom } = useSafeAreaInsets();
   const tallest = Math.round(pageHeight * LARGEST_SHARE);
@@ -108,9 +108,9 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  header: { alignItems: 'center' },
+  header: { alignItems: 'center', paddingBottom: space.xs },
   grab: { width: 120, alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 5 },
   bar: { width: 72, height: 5, borderRadius: radius.pill, backgroundColor: colours.card },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingHorizontal: space.s },
-  body: { gap: 6, paddingTop: space.s },
+  body: { gap: 6, paddingTop: space.xs },
 });

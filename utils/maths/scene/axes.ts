@@ -9,8 +9,10 @@ import type { Box, Label, Stroke, TypeCase } from './types';
 
 export interface Axes {
   strokes: Stroke[];
-  /** The letters x, y and O. */
+  /** The letters x and y. */
   names: Label[];
+  /** The places that O can take, the usual one first. None if the origin is out of view. */
+  origins: Label[];
   numbers: Label[];
   /** The strips that the axes and their numbers take up. */
   lanes: Box[];
@@ -68,8 +70,10 @@ export function composeAxes(view: Projection, angular: boolean, safeTop: number,
     const name = labelAt(layoutOf(type, 'y'), NAME_SIZE, 'text', originX + 8, safeTop + 2);
     if (!overlapsAny(name, names)) names.push(name);
   }
-  if (xAxisShown && yAxisShown)
-    names.push(labelAt(layoutOf(type, 'O'), NAME_SIZE, 'text', originX - 15, originY + 2));
+  const origins = (xAxisShown && yAxisShown ? [-17, 5] : [])
+    .map((offset) => labelAt(layoutOf(type, 'O'), NAME_SIZE, 'text', originX + offset, originY + 3))
+    .filter((origin) => !overlapsAny(origin, names));
+  const letters = names.concat(origins);
 
   const grid: ScreenPoint[] = [];
   const numbers: Label[] = [];
@@ -78,6 +82,7 @@ export function composeAxes(view: Projection, angular: boolean, safeTop: number,
   for (const { value, text } of xTicks) {
     const x = screenX(view, value);
     grid.push({ x, y: 0 }, { x, y: foot });
+    if (value === 0 && xAxisShown) continue;
     const layout = layoutOf(type, text);
     const left = x - widthOf(layout, NUMBER_SIZE) / 2;
     const label = labelAt(
@@ -87,13 +92,13 @@ export function composeAxes(view: Projection, angular: boolean, safeTop: number,
       left,
       rowTop + (rowHeight - heightOf(layout, NUMBER_SIZE)) / 2,
     );
-    if (left >= 0 && label.right <= width && !overlapsAny(label, names)) numbers.push(label);
+    if (left >= 0 && label.right <= width && !overlapsAny(label, letters)) numbers.push(label);
   }
 
   const row = { left: 0, top: rowTop - GAP - 1, right: width, bottom: rowTop + rowHeight };
   const axisX = clamp(originX, 0, width);
   const column = { left: axisX - 1, top: 0, right: axisX + 1, bottom: height };
-  const taken = numbers.concat(names);
+  const taken = numbers.concat(letters);
   for (const { value, text } of yTicks) {
     const y = screenY(view, value);
     grid.push({ x: 0, y }, { x: width, y });
@@ -108,6 +113,6 @@ export function composeAxes(view: Projection, angular: boolean, safeTop: number,
     column.right = Math.max(column.right, label.right);
   }
 
-  const strokes = [stroke('lines', grid, 'grid', 1), stroke('lines', lines, 'axis', 1.3)];
-  return { strokes, names, numbers, lanes: [row, column] };
+  const strokes = [stroke('hairlines', grid, 'hairline', 0), stroke('lines', lines, 'axis', 1.3)];
+  return { strokes, names, origins, numbers, lanes: [row, column] };
 }

@@ -11,7 +11,8 @@ import { composeAxes } from './axes';
 import { asymptoteStroke, CROWDED, crowding, type CurveBuffers, type CurveLook, curveStroke } from './curves';
 import { keyFeaturesOf, tablePointsOf } from './keyPoints';
 import { composeLegend } from './legend';
-import { letter, overlapsAny } from './lettering';
+import { backing, letter, overlapsAny } from './lettering';
+import { crossesCurve } from './placement';
 import type { Layer, SceneInput, Stroke, TypeCase } from './types';
 
 /** What one frame keeps for the next. */
@@ -78,26 +79,28 @@ export function composeScene(input: SceneInput, memory: SceneMemory): Layer[] {
 
   const shapes = [family.shape(input.first)];
   if (graph.second && input.second) shapes.push(familyOf(graph.second.preset).shape(input.second));
+  const origin = axes.origins.find((box) => !crossesCurve(shapes[0], box, view)) ?? axes.origins[0];
+  const names = origin ? axes.names.concat(origin) : axes.names;
   const covers = stage.covered.concat(legend.card);
   const around = {
     view,
     safeTop: stage.safeTop,
-    taken: covers.concat(axes.names),
+    taken: covers.concat(names),
     lanes: axes.lanes,
     shapes,
   };
   const { guides, dots, labels } = annotate(features, table, input.traced, around, type);
   const hiders = covers.concat(labels).filter((box) => overlapsAny(box, axes.lanes));
-  const numbers = axes.numbers.filter((label) => !overlapsAny(label, hiders)).concat(axes.names);
+  const numbers = axes.numbers.filter((label) => !overlapsAny(label, hiders)).concat(names);
   const asymptotes = shapes.map((shape) => asymptoteStroke(shape, view));
-  // Among the many lines of a tangent or a crowded wave, all text needs a halo.
-  const busy = shapes.some((shape) => shape.poles !== undefined || crowding(shape, view) < CROWDED);
-  const clear = busy ? [] : numbers.concat(labels.filter((label) => !label.crossed));
-  const crossed = busy ? numbers.concat(labels) : labels.filter((label) => label.crossed);
+  // A tangent's asymptotes run through the numbers. Crowded curves do too, and then even they give way.
+  const crowded = shapes.some((shape) => crowding(shape, view) < CROWDED);
+  const underCurves = backing(!crowded && shapes.some((shape) => shape.poles) ? numbers : []);
+  const overCurves = backing(crowded ? numbers.concat(labels) : labels.filter((label) => label.crossed));
+  const curves = curveStrokes(input, view, memory);
   return [
-    { strokes: axes.strokes.concat(asymptotes, guides, curveStrokes(input, view, memory), dots), text: [] },
-    letter(clear),
-    { ...letter(crossed), halo: true },
+    { strokes: axes.strokes.concat(asymptotes, guides, underCurves, curves, overCurves, dots), text: [] },
+    letter(numbers.concat(labels)),
     legend,
   ];
 }

@@ -104,3 +104,19 @@ export function letter(labels: Label[]): Layer {
   }
   return { strokes, text };
 }
+
+const BACKING_OPACITY = 0.85;
+const BACKING_HEIGHT = 14;
+
+/** White strips that keep labels readable where lines run through them. A stacked fraction gets two. */
+export function backing(labels: Label[]): Stroke {
+  const points: ScreenPoint[] = [];
+  for (const { left, top, right, bottom } of labels) {
+    const middle = (top + bottom) / 2;
+    const stacked = bottom - top > 1.5 * BACKING_HEIGHT;
+    for (const y of stacked ? [middle - BACKING_HEIGHT / 2, middle + BACKING_HEIGHT / 2] : [middle]) {
+      points.push({ x: left - 1, y }, { x: right + 1, y });
+    }
+  }
+  return stroke('lines', points, 'paper', BACKING_HEIGHT, BACKING_OPACITY);
+}

@@ -16,16 +16,25 @@ export interface Surroundings {
   /** Avoided where there is a choice. */
   lanes: Box[];
   shapes: Shape[];
+  /** A dot's label is never nearer to another of these than to its own. */
+  dots?: ScreenPoint[];
 }
 
 /** A side of an anchor: the signs of x and y say where, and their sizes how many gaps away. */
 export type Side = [number, number];
 
+// prettier-ignore
+export const AROUND: Side[] = [[1, 1], [-1, -1], [1, -1], [-1, 1], [1, 0], [-1, 0], [0, -1], [0, 1], [-2.5, -1], [2.5, -1], [-3.5, 0], [3.5, 0], [-2, 3.5], [2, 3.5]];
+// prettier-ignore
+export const ABOVE_FIRST: Side[] = [[0, -1], [1, -1], [-1, -1], [0, 1], [1, 1], [-1, 1]];
+// prettier-ignore
+export const BESIDE: Side[] = [[1, 0], [-1, 0]];
+
 const SIZE = 14;
 const CURVE_COST = 3;
 const LANE_COST = 2;
 
-function crossesCurve({ at, vertexX }: Shape, box: Box, view: Projection): boolean {
+export function crossesCurve({ at, vertexX }: Shape, box: Box, view: Projection): boolean {
   const from = view.xMin + (box.left - 2) / view.xScale;
   const to = view.xMin + (box.right + 2) / view.xScale;
   const middle = vertexX !== undefined && vertexX > from && vertexX < to ? vertexX : (from + to) / 2;
@@ -35,6 +44,15 @@ function crossesCurve({ at, vertexX }: Shape, box: Box, view: Projection): boole
   const top = view.yMax - (box.top - 1) / view.yScale;
   const bottom = view.yMax - (box.bottom + 1) / view.yScale;
   return !((a > top && b > top && c > top) || (a < bottom && b < bottom && c < bottom));
+}
+
+function distance({ left, top, right, bottom }: Box, { x, y }: ScreenPoint): number {
+  return Math.hypot(Math.max(left - x, 0, x - right), Math.max(top - y, 0, y - bottom));
+}
+
+function misleads(box: Box, anchor: ScreenPoint, dots: ScreenPoint[]): boolean {
+  const own = distance(box, anchor);
+  return dots.includes(anchor) && dots.some((dot) => distance(box, dot) < own);
 }
 
 /** Puts a label on the freest side of the first anchor that has a free one. Null if there is no room at all. */
@@ -60,7 +78,7 @@ export function place(
     if (left < 2 || box.right > view.width - 2 || top < around.safeTop || box.bottom > view.height) continue;
     let cost = overlapsAny(box, lanes) ? LANE_COST : 0;
     for (let s = 0; s < shapes.length; s++) if (crossesCurve(shapes[s], box, view)) cost += CURVE_COST;
-    if (cost < leastCost && !overlapsAny(box, taken)) {
+    if (cost < leastCost && !overlapsAny(box, taken) && !misleads(box, anchor, around.dots ?? [])) {
       best = box;
       leastCost = cost;
     }

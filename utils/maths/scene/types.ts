@@ -27,6 +27,7 @@ export type Ink =
   | 'paper'
   | 'text'
   | 'grid'
+  | 'hairline'
   | 'axis'
   | 'curve'
   | 'second'
@@ -38,7 +39,7 @@ export type Ink =
 
 /** Many lines or dots of one look, drawn with one call. Lines are pairs of points. */
 export interface Stroke {
-  kind: 'lines' | 'roundLines' | 'dashedLines' | 'dots';
+  kind: 'hairlines' | 'lines' | 'roundLines' | 'dashedLines' | 'dots';
   points: ScreenPoint[];
   ink: Ink;
   width: number;
@@ -59,8 +60,6 @@ export interface Layer {
   card?: Box;
   strokes: Stroke[];
   text: GlyphRun[];
-  /** A white edge keeps text readable where lines run through it. */
-  halo?: boolean;
 }
 
 /** Text in its place. */

@@ -1,0 +1,79 @@
+'worklet';
+
+import { screenX, screenY } from '../camera';
+import type { Guide, Marks } from '../families/types';
+import { equalsText, shortened } from '../points';
+import { clamp } from '../slider';
+import { OVERDRAW, type ScreenPoint } from '../thin';
+import { crowding, FINGER_WIDTH } from './curves';
+import { layoutOf } from './lettering';
+import { ABOVE_FIRST, BESIDE, place, type Surroundings } from './placement';
+import type { Label, TypeCase } from './types';
+
+const BRACKET_LIFT = 12;
+
+/** Adds an axis of symmetry or an asymptote to `lines`, and gives its label. */
+export function markGuide(
+  guide: Guide,
+  around: Surroundings,
+  type: TypeCase,
+  lines: ScreenPoint[],
+): Label | null {
+  const { view } = around;
+  const { width, height } = view;
+  const at = (guide.axis === 'x' ? screenX : screenY)(view, guide.at.value);
+  if (at < 0 || at > (guide.axis === 'x' ? width : height)) return null;
+  if (guide.repeats && crowding(around.shapes[0], view) < FINGER_WIDTH) return null;
+  const layout = layoutOf(type, equalsText(guide.axis, shortened(guide.at)));
+  if (guide.axis === 'y') {
+    lines.push({ x: 0, y: at }, { x: width, y: at });
+    return place(
+      around,
+      layout,
+      'guide',
+      [30, width - 50].map((x) => ({ x, y: at })),
+      ABOVE_FIRST,
+      5,
+    );
+  }
+  if (!guide.repeats) lines.push({ x: at, y: 0 }, { x: at, y: height + OVERDRAW });
+  return place(
+    around,
+    layout,
+    'guide',
+    [0.93, 0.8, 0.3].map((share) => ({ x: at, y: height * share })),
+    BESIDE,
+    5,
+  );
+}
+
+/** Adds a bracket over one period to `lines`, and gives its label. */
+export function markPeriod(
+  period: NonNullable<Marks['period']>,
+  around: Surroundings,
+  type: TypeCase,
+  lines: ScreenPoint[],
+): Label | null {
+  const { view } = around;
+  const length = period.length.value;
+  // The bracket follows the view, a whole period at a time.
+  const from = period.from + Math.ceil(((view.xMin + view.xMax) / 2 - period.from) / length - 0.75) * length;
+  const left = screenX(view, from);
+  const right = screenX(view, from + length);
+  const y = screenY(view, period.y) - BRACKET_LIFT;
+  if (y < 0 || y > view.height) return null;
+  const start = Math.max(left, 0);
+  const end = Math.min(right, view.width);
+  lines.push({ x: start, y }, { x: end, y });
+  for (const x of [left, right]) lines.push({ x, y: y - 4 }, { x, y: y + 4 });
+  around.lanes.push({ left: start, top: y - 4, right: end, bottom: y + 4 });
+  const anchor = { x: clamp((start + end) / 2, 40, view.width - 40), y };
+  return place(
+    around,
+    layoutOf(type, equalsText('T', shortened(period.length))),
+    'guide',
+    [anchor, { x: (anchor.x + end) / 2, y }],
+    ABOVE_FIRST,
+    4,
+  );
+}
