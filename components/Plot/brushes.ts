@@ -53,6 +53,7 @@ export function makeBrushes(): Brushes {
   return {
     strokes: {
       hairlines,
+      fineLines: pen(StrokeCap.Butt),
       lines: pen(StrokeCap.Butt),
       roundLines: pen(StrokeCap.Round),
       dashedLines,

@@ -1,8 +1,9 @@
 'worklet';
 
-import { PointMode, type SkCanvas } from '@shopify/react-native-skia';
+import { PathVerb, PointMode, type SkCanvas, Skia, type SkPaint } from '@shopify/react-native-skia';
 
 import type { Box, GlyphRun, Layer, Stroke } from '../../utils/maths/scene/types';
+import type { ScreenPoint } from '../../utils/maths/thin';
 import type { Brushes } from './brushes';
 
 const CARD_RADIUS = 15;
@@ -31,6 +32,19 @@ function paintCard(
   canvas.drawRRect({ rect, rx: CARD_RADIUS, ry: CARD_RADIUS }, fill);
 }
 
+function paintAsPath(canvas: SkCanvas, ends: ScreenPoint[], paint: SkPaint): void {
+  const commands: number[][] = [];
+  for (let i = 0; i < ends.length; i += 2) {
+    const { x, y } = ends[i];
+    if (i === 0 || x !== ends[i - 1].x || y !== ends[i - 1].y) commands.push([PathVerb.Move, x, y]);
+    commands.push([PathVerb.Line, ends[i + 1].x, ends[i + 1].y]);
+  }
+  const path = Skia.Path.MakeFromCmds(commands);
+  if (!path) return;
+  canvas.drawPath(path, paint);
+  path.dispose();
+}
+
 function paintStroke(
   canvas: SkCanvas,
   { kind, points, ink, width, opacity }: Stroke,
@@ -47,7 +61,8 @@ function paintStroke(
   }
   if (changes(settings, `${kind}Opacity`, opacity)) paint.setAlphaf(opacity);
   if (changes(settings, `${kind}Width`, width)) paint.setStrokeWidth(width);
-  canvas.drawPoints(kind === 'dots' ? PointMode.Points : PointMode.Lines, points, paint);
+  if (kind === 'fineLines') paintAsPath(canvas, points, paint);
+  else canvas.drawPoints(kind === 'dots' ? PointMode.Points : PointMode.Lines, points, paint);
 }
 
 function paintRun(canvas: SkCanvas, run: GlyphRun, brushes: Brushes, settings: Settings): void {

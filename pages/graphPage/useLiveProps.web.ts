@@ -4,11 +4,11 @@ import type { Graph } from '../../utils/maths/graph';
 import { useSession } from './session';
 import type { LiveProps } from './useLiveProps';
 
-function write(element: HTMLElement, props: LiveProps): void {
-  for (const [name, value] of Object.entries(props)) {
-    if (name === 'children' && element.textContent !== value) element.textContent = `${value}`;
-    if (name !== 'children' && element.getAttribute(name) !== `${value}`)
-      element.setAttribute(name, `${value}`);
+function write(element: HTMLElement, props: LiveProps, written: LiveProps): void {
+  for (const name of Object.keys(props) as (keyof LiveProps)[]) {
+    if (props[name] === written[name]) continue;
+    if (name === 'children') element.textContent = `${props[name]}`;
+    else element.setAttribute(name, `${props[name]}`);
   }
 }
 
@@ -19,9 +19,15 @@ export function useLiveProps<Props extends LiveProps>(
   const { store } = useSession();
   const ref = useRef<never>(null);
   useLayoutEffect(() => {
-    const update = (): void => void (ref.current && write(ref.current, select(store.getState().live)));
-    update();
-    return store.subscribe(update);
+    let written: LiveProps = {};
+    const update = (graph: Graph): void => {
+      if (!ref.current) return;
+      const props = select(graph);
+      write(ref.current, props, written);
+      written = props;
+    };
+    update(store.getState().live);
+    return store.subscribe(({ live }, before) => live !== before.live && update(live));
   });
   return { ...select(store.getState().live), ref };
 }

@@ -20,6 +20,8 @@ export const FINGER_WIDTH = 44;
 export const CROWDED = 18;
 export const CURVE_WIDTHS: Record<CurveLook, number> = { curve: 2.8, second: 2.4, ghost: 1.5 };
 const THINNEST = 0.4;
+/** A line of fewer device pixels than this is drawn as one. */
+const HAIRLINE_LIMIT = 2;
 const DASH = 9;
 const DASH_GAP = 6;
 
@@ -64,8 +66,11 @@ export function curveStroke(
   buffers.segments = sample(preset, values, view, Math.round(view.width * pixelRatio), buffers.segments);
   const ends = thin(buffers.segments, view, TOLERANCE / pixelRatio, buffers.ends);
   const gap = crowding(familyOf(preset).shape(values), view);
-  const width = Math.max(THINNEST, CURVE_WIDTHS[look] * Math.min(1, gap / 10));
+  const width = Math.max(THINNEST, CURVE_WIDTHS[look] * Math.min(1, gap / 12));
   const points = look === 'second' && gap > CROWDED ? dashed(ends) : ends;
+  // Skia draws a path of hairlines in one go. Opacity keeps the ink the same on a coarse screen.
+  if (width * pixelRatio < HAIRLINE_LIMIT)
+    return stroke('fineLines', points, look, 0, Math.min(1, width * pixelRatio));
   // Round ends close the joins. On a fine line a join is less than a pixel, and they cost more to draw.
   return stroke(width > 1 ? 'roundLines' : 'lines', points, look, width);
 }

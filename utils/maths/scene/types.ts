@@ -39,7 +39,8 @@ export type Ink =
 
 /** Many lines or dots of one look, drawn with one call. Lines are pairs of points. */
 export interface Stroke {
-  kind: 'hairlines' | 'lines' | 'roundLines' | 'dashedLines' | 'dots';
+  /** Hairlines and fine lines are one device pixel wide, and only the latter are smoothed. */
+  kind: 'hairlines' | 'fineLines' | 'lines' | 'roundLines' | 'dashedLines' | 'dots';
   points: ScreenPoint[];
   ink: Ink;
   width: number;
