@@ -132,7 +132,7 @@ test('A step eases for 80 ms and then asks for no more frames, or for none under
   const movingFrames = (reducedMotion) => {
     const { plot, frame } = canvasOf(sceneOf(graphOf(curve('direct')), HOME, PHONE), { reducedMotion });
     frame();
-    plot.graph.set(graphOf(curve('direct', { k: '2' })));
+    plot.graph.set(graphOf(curve('direct', { k: '1.1' })));
     return Array.from({ length: 10 }, () => frame(16)).filter(Boolean).length;
   };
   expect([movingFrames(false), movingFrames(true)]).toEqual([4, 0]);
