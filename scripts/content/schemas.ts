@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { FAMILY_IDS } from '../../utils/maths/families';
 import { formulaCheckSchema, mistakeCheckSchema } from './checks';
 import { figureSchema } from './figures';
 
@@ -109,16 +110,7 @@ const presetParam = z
 
 export const presetSchema = z.strictObject({
   id,
-  family: z.enum([
-    'linear',
-    'direct',
-    'quadratic-general',
-    'quadratic-vertex',
-    'inverse',
-    'sine',
-    'cosine',
-    'tangent',
-  ]),
+  family: z.enum(FAMILY_IDS),
   expressionTemplate: text,
   pointId: id,
   tag,

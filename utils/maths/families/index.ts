@@ -20,6 +20,8 @@ const FAMILIES: Record<FamilyId, Family> = {
   tangent,
 };
 
+export const FAMILY_IDS = Object.keys(FAMILIES) as FamilyId[];
+
 export function familyOf(preset: Pick<FunctionPreset, 'family'>): Family {
   return FAMILIES[preset.family];
 }
