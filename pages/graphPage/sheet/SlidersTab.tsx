@@ -20,6 +20,8 @@ export default function SlidersTab(): ReactElement {
   const pinned = useSessionState((state) => state.calm.pinned !== null);
   return (
     <>
+      {/* The sheet grows upwards, so the sliders stay put when the note comes and goes. */}
+      <GraphNote />
       <CurveSliders slot="first" />
       <ChipRow>
         <PillButton
@@ -59,7 +61,6 @@ export default function SlidersTab(): ReactElement {
           />
         )}
       </ChipRow>
-      <GraphNote />
     </>
   );
 }
