@@ -1,3 +1,5 @@
+import '../../components/Plot/testing/twoThreads';
+
 import { Picture } from '@shopify/react-native-skia';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AppState } from 'react-native';
@@ -26,9 +28,6 @@ jest.mock('../../node_modules/expo-media-library/src/ExpoMediaLibraryNext', () =
   Album: class {},
   Query: class {},
 }));
-jest.mock('react-native-reanimated', () =>
-  jest.requireActual('../../components/Plot/testing/twoThreads').twoThreads(),
-);
 
 const complaints = ['warn', 'error'].map((level) => jest.spyOn(console, level));
 beforeEach(() => jest.clearAllMocks());

@@ -1,7 +1,9 @@
-// Reanimated with a phone's two threads. Use it as the factory of `jest.mock('react-native-reanimated')`.
+// Reanimated with a phone's two threads. Import this before anything that uses Reanimated.
 import { toJs, toUi } from './uiRuntime';
 
-export function twoThreads() {
+jest.mock('react-native-reanimated', () => mockReanimated());
+
+function mockReanimated() {
   const real = jest.requireActual('react-native-reanimated');
 
   /** Reanimated reads a worklet's closure to learn which shared values it follows. */
