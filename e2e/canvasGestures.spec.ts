@@ -120,18 +120,18 @@ test('The table centres on the vertex, and a held finger traces the curve, snapp
 test('The sheet drags down to a strip and back, and the view stays centred above it', async ({ page }) => {
   const canvas = await Canvas.open(page, 'sine');
   const openTop = (await canvas.map()).height;
-  const dragBar = async (distance) => {
+  const pullSheet = async (distance) => {
     const bar = middleOf(await canvas.grabBar.boundingBox());
     await canvas.touch.drag(bar, { x: bar.x, y: bar.y + distance });
     await canvas.still();
   };
 
-  await dragBar(240);
+  await pullSheet(240);
   await expect(canvas.slider('A')).toBeHidden();
   expect((await canvas.map()).height).toBeGreaterThan(760);
   await canvas.expectCurve(Math.sin);
 
-  await dragBar(-240);
+  await pullSheet(-240);
   await expect(canvas.slider('k')).toBeInViewport();
   expect((await canvas.map()).height).toBeCloseTo(openTop, 0);
   await canvas.expectCurve(Math.sin);

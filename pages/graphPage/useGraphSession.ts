@@ -43,7 +43,7 @@ export function useGraphSession(
   }, [opening]);
 
   const { follow, settle } = session;
-  const { graph } = session.plot;
+  const { graph, sweep } = session.plot;
   useAnimatedReaction(
     () => graph.get(),
     (next, before) => {
@@ -51,12 +51,13 @@ export function useGraphSession(
     },
     [graph, follow],
   );
+  // Once the page is measured, and whenever a play has really stopped: it may take one more step after the tap.
   useAnimatedReaction(
-    () => stage.get().width > 0,
-    (measured, before) => {
-      if (measured && !before) scheduleOnRN(settle);
+    () => stage.get().width > 0 && sweep.get() === null,
+    (atRest, before) => {
+      if (atRest && !before) scheduleOnRN(settle);
     },
-    [stage, settle],
+    [stage, sweep, settle],
   );
 
   useEffect(() => {
