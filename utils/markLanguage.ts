@@ -1,0 +1,2 @@
+/** A phone knows its own language. */
+export function markLanguage(): void {}
