@@ -11,7 +11,10 @@ const phone = (platform, testMatch) => ({
     pattern.replace('(?!(', '(?!(@shopify/react-native-skia|'),
   ),
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],
-  setupFilesAfterEnv: ['<rootDir>/utils/testing/seedProperties.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/utils/testing/seedProperties.ts',
+    '<rootDir>/utils/testing/failOnWarnings.ts',
+  ],
 });
 
 module.exports = {
