@@ -3,6 +3,7 @@ import { StyleSheet, Text, TextInput, type TextInputProps, View } from 'react-na
 
 import { favouriteStrings } from '../utils/strings/favourites';
 import { colours, radius, space, TOUCH_SIZE, typography } from '../utils/theme';
+import AlertText from './AlertText';
 
 interface Props extends TextInputProps {
   label: string;
@@ -26,11 +27,7 @@ export default function LimitedField({ label, limit, length, ...input }: Props):
         style={[styles.input, input.multiline && styles.tall, over && styles.refused]}
         {...input}
       />
-      {over && (
-        <Text role="alert" aria-live="polite" style={styles.error}>
-          {favouriteStrings.tooLong(limit, length - limit)}
-        </Text>
-      )}
+      {over && <AlertText>{favouriteStrings.tooLong(limit, length - limit)}</AlertText>}
     </View>
   );
 }

@@ -1,13 +1,14 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import type { Favourite } from '../Types';
 import { storableLine, storableText } from '../utils/storableText';
 import { editFavourite, NAME_LIMIT, NOTE_LIMIT } from '../utils/stores/favouritesStore';
 import { favouriteStrings } from '../utils/strings/favourites';
 import { storageStrings } from '../utils/strings/storage';
-import { colours, typography } from '../utils/theme';
+import { typography } from '../utils/theme';
+import AlertText from './AlertText';
 import Dialog from './Dialog';
 import LimitedField from './LimitedField';
 
@@ -78,15 +79,7 @@ export default function NoteDialog({ favourite, onClose }: Props): ReactElement 
         multiline
       />
       {/* The store's toast is hidden behind a modal. */}
-      {stage === 'failed' && (
-        <Text role="alert" aria-live="polite" style={styles.failure}>
-          {storageStrings.writeFailed}
-        </Text>
-      )}
+      {stage === 'failed' && <AlertText>{storageStrings.writeFailed}</AlertText>}
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  failure: { ...typography.small, color: colours.redInk },
-});

@@ -12,10 +12,6 @@ export default function PageFooter({ children }: Props): ReactElement {
   return <View style={styles.footer}>{children}</View>;
 }
 
-export const footerStyles = StyleSheet.create({
-  button: { flexGrow: 1, flexShrink: 1, flexBasis: 0, paddingHorizontal: space.s },
-});
-
 const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',

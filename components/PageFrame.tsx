@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, Text, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { colours, COLUMN_WIDTH, space, TOUCH_SIZE, typography } from '../utils/theme';
@@ -9,13 +9,15 @@ interface Props {
   title: string;
   /** A button at the right of the header. */
   action?: ReactNode;
+  /** Ends the page above the keyboard, which Android does not do for an edge-to-edge app. */
+  hasField?: boolean;
   children: ReactNode;
 }
 
-export default function PageFrame({ title, action, children }: Props): ReactElement {
+export default function PageFrame({ title, action, hasField = false, children }: Props): ReactElement {
   return (
     <SafeAreaView style={styles.page}>
-      <View style={styles.column}>
+      <KeyboardAvoidingView behavior="padding" enabled={hasField} style={styles.column}>
         <View style={styles.header}>
           <BackButton />
           <Text role="heading" style={styles.title} maxFontSizeMultiplier={1.5}>
@@ -24,7 +26,7 @@ export default function PageFrame({ title, action, children }: Props): ReactElem
           <View style={styles.action}>{action}</View>
         </View>
         {children}
-      </View>
+      </KeyboardAvoidingView>
     </SafeAreaView>
   );
 }

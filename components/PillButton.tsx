@@ -18,16 +18,24 @@ interface Props extends Omit<PressableProps, 'style' | 'children'> {
   tone?: keyof typeof TONES;
   /** Smaller, lighter text, for chips. */
   small?: boolean;
+  /** Shares a page's footer, where large text must leave room for the page. */
+  inFooter?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 export default function PillButton(props: Props): ReactElement {
-  const { label, icon, tone = 'primary', small, style, ...rest } = props;
+  const { label, icon, tone = 'primary', small, inFooter, style, ...rest } = props;
   const { fill, ink } = TONES[tone];
   return (
-    <Tappable {...rest} style={[styles.pill, small && styles.small, { backgroundColor: fill }, style]}>
+    <Tappable
+      {...rest}
+      style={[styles.pill, small && styles.small, inFooter && styles.share, { backgroundColor: fill }, style]}
+    >
       {icon && <Icon name={icon} size={small ? 17 : 20} colour={ink} />}
-      <Text style={[small ? typography.small : typography.heading, styles.label, { color: ink }]}>
+      <Text
+        maxFontSizeMultiplier={inFooter ? 1.5 : undefined}
+        style={[small ? typography.small : typography.heading, styles.label, { color: ink }]}
+      >
         {label}
       </Text>
     </Tappable>
@@ -36,6 +44,7 @@ export default function PillButton(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   pill: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -45,5 +54,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   small: { paddingHorizontal: space.m, paddingVertical: space.xs },
+  share: { flexGrow: 1, flexShrink: 1, flexBasis: 0, paddingHorizontal: space.s },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -7,16 +7,17 @@ import PillButton from './PillButton';
 
 interface Props {
   scope: string;
+  inFooter?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export default function ReviewButton({ scope, style }: Props): ReactElement {
+export default function ReviewButton({ scope, ...look }: Props): ReactElement {
   const stack = useStack();
   return (
     <PillButton
       icon="refresh"
       label={mistakeStrings.reviewUnmastered}
-      style={style}
+      {...look}
       onPress={() => stack.navigate('Review', { scope })}
     />
   );

@@ -42,7 +42,10 @@ export default function StorageGate({ children }: Props): ReactElement {
           aria-label={storageStrings.notSaving}
           onRequestClose={() => setTold(true)}
         >
-          <TroubleScreen trouble={trouble} onCarryOn={() => setTold(true)} />
+          {/* A modal is a window of its own, with its own safe area. */}
+          <SafeAreaProvider>
+            <TroubleScreen trouble={trouble} onCarryOn={() => setTold(true)} />
+          </SafeAreaProvider>
         </Modal>
       )}
     </View>

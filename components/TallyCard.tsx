@@ -25,7 +25,9 @@ export default function TallyCard({ title, subtitle, tally, onPress }: Props): R
           <Text style={typography.caption}>{subtitle}</Text>
         </View>
         <View style={[styles.badge, complete && styles.completeBadge]}>
-          <Text style={[styles.count, complete && styles.completeCount]}>{tallyText(tally)}</Text>
+          <Text style={[styles.count, complete && styles.completeCount]} maxFontSizeMultiplier={1.5}>
+            {tallyText(tally)}
+          </Text>
         </View>
         <Icon name="chevron-right" size={20} colour={colours.muted} />
       </View>

@@ -16,7 +16,7 @@ function Message({
   const { action } = props;
   if (!isVisible) return null;
   return (
-    <View role="alert" aria-live="polite" style={styles.toast}>
+    <View role="alert" style={styles.toast}>
       <Text style={styles.message}>{text1}</Text>
       {action && (
         <Tappable

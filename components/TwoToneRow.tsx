@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
 import { colours, radius, shadows, space, TOUCH_SIZE, typography } from '../utils/theme';
 
@@ -10,11 +10,14 @@ interface Props {
   children: ReactNode;
 }
 
+const LARGEST_FONT_SCALE = 1.3;
+
 export default function TwoToneRow({ heading, headingWidth = 40, children }: Props): ReactElement {
+  const width = headingWidth * Math.min(Math.max(1, useWindowDimensions().fontScale), LARGEST_FONT_SCALE);
   return (
     <View style={styles.row}>
-      <View style={[styles.cell, { width: headingWidth }]}>
-        <Text style={styles.heading} maxFontSizeMultiplier={1.3}>
+      <View style={[styles.cell, { width }]}>
+        <Text style={styles.heading} maxFontSizeMultiplier={LARGEST_FONT_SCALE}>
           {heading}
         </Text>
       </View>

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import LinkCard from '../components/LinkCard';
 import LoadingPage from '../components/LoadingPage';
 import NotFoundScreen from '../components/NotFoundScreen';
-import PageFooter, { footerStyles } from '../components/PageFooter';
+import PageFooter from '../components/PageFooter';
 import PageFrame from '../components/PageFrame';
 import ReviewButton from '../components/ReviewButton';
 import TallySummary from '../components/TallySummary';
@@ -50,7 +50,7 @@ export default function MistakeCategoryPage({
         )}
       />
       <PageFooter>
-        <ReviewButton scope={category.id} style={footerStyles.button} />
+        <ReviewButton scope={category.id} inFooter />
       </PageFooter>
     </PageFrame>
   );

@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 export interface ToastAction {
@@ -9,6 +10,9 @@ const READING_MS = 3000;
 export const DECIDING_MS = 7000;
 
 export function showToast(message: string, action?: ToastAction): void {
+  // Android's keyboard would cover the button, and VoiceOver has no live regions.
+  if (action) Keyboard.dismiss();
+  AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'message',
     text1: message,

@@ -38,7 +38,7 @@ export default function FavouritesPage(): ReactElement {
   if (!contents) return <LoadingPage title={favouriteStrings.favourites} />;
 
   return (
-    <PageFrame title={favouriteStrings.favourites}>
+    <PageFrame title={favouriteStrings.favourites} hasField>
       <TypeChips favourites={matches} current={chip} onSelect={setChip} />
       {(favourites.length > 0 || typed !== '') && (
         <View style={styles.filter}>

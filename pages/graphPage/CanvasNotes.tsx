@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { type LayoutChangeEvent, StyleSheet, Text, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
+import AlertText from '../../components/AlertText';
 import SentenceView from '../../components/SentenceView';
 import type { Area } from '../../utils/maths/camera';
 import { coefficientEffects } from '../../utils/strings/coefficients';
@@ -31,9 +32,9 @@ export default function CanvasNotes({ size }: Props): ReactElement {
     <View style={[styles.notes, effect !== null && styles.wide]} onLayout={report}>
       {lost && <FitButton tone="pale" label={graphStrings.showKeyPoints} />}
       {hint && (
-        <Text role="alert" aria-live="polite" style={[styles.note, styles.hint]} maxFontSizeMultiplier={1.5}>
+        <AlertText style={[styles.note, styles.hint]} maxFontSizeMultiplier={1.5}>
           {hint}
-        </Text>
+        </AlertText>
       )}
       {effect ? (
         <View style={[styles.note, styles.wide]}>

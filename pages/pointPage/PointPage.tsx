@@ -3,7 +3,7 @@ import { type ReactElement, useCallback } from 'react';
 
 import LoadingPage from '../../components/LoadingPage';
 import NotFoundScreen from '../../components/NotFoundScreen';
-import PageFooter, { footerStyles } from '../../components/PageFooter';
+import PageFooter from '../../components/PageFooter';
 import PageFrame from '../../components/PageFrame';
 import PillButton from '../../components/PillButton';
 import StarButton from '../../components/StarButton';
@@ -47,7 +47,7 @@ export default function PointPage({ navigation, route }: PageProps<'Point'>): Re
             label={label}
             tone={tone}
             disabled={!to}
-            style={footerStyles.button}
+            inFooter
             onPress={() => navigation.setParams({ id: to.id })}
           />
         ))}

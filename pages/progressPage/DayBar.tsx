@@ -27,7 +27,12 @@ export default function DayBar({ counts, scale, current }: Props): ReactElement 
   const total = counts.read + counts.mastered;
   const spoken = SERIES.map(({ key }) => progressStrings[key](counts[key])).join(', ');
   return (
-    <View role="img" aria-label={`${calendarStrings.weekdays[weekday]}: ${spoken}`} style={styles.column}>
+    <View
+      accessible
+      role="img"
+      aria-label={`${calendarStrings.weekdays[weekday]}: ${spoken}`}
+      style={styles.column}
+    >
       {total > 0 && (
         <Text style={styles.label} maxFontSizeMultiplier={1.2}>
           {total}

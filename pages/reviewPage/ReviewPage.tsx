@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import LoadingPage from '../../components/LoadingPage';
 import NotFoundScreen from '../../components/NotFoundScreen';
-import PageFooter, { footerStyles } from '../../components/PageFooter';
+import PageFooter from '../../components/PageFooter';
 import PageFrame from '../../components/PageFrame';
 import PillButton from '../../components/PillButton';
 import type { PageProps } from '../../utils/navigation';
@@ -48,15 +48,10 @@ export default function ReviewPage({ route }: PageProps<'Review'>): ReactElement
           label={mistakeStrings.again}
           tone="pale"
           disabled={settling}
-          style={footerStyles.button}
+          inFooter
           onPress={() => again(id)}
         />
-        <PillButton
-          label={mistakeStrings.mastered}
-          disabled={settling}
-          style={footerStyles.button}
-          onPress={() => master(id)}
-        />
+        <PillButton label={mistakeStrings.mastered} disabled={settling} inFooter onPress={() => master(id)} />
       </PageFooter>
     </PageFrame>
   );

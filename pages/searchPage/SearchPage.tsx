@@ -38,7 +38,7 @@ export default function SearchPage(): ReactElement {
   }
 
   return (
-    <PageFrame title={searchStrings.search}>
+    <PageFrame title={searchStrings.search} hasField>
       <View style={styles.field}>
         <QueryField
           key={recalled.times}
@@ -53,12 +53,7 @@ export default function SearchPage(): ReactElement {
           onSubmitEditing={() => !isTooLong(typed) && rememberQuery(typed)}
         />
       </View>
-      <ScrollView
-        ref={list}
-        keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
-        contentContainerStyle={styles.list}
-      >
+      <ScrollView ref={list} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
         {body()}
       </ScrollView>
     </PageFrame>

@@ -31,7 +31,7 @@ export const favouriteStrings = translated(
     chips: { all: '全部', point: '知识点', formula: '公式', mistake: '易错题', graph: '图象' },
     filter: '筛选收藏',
     clearFilter: '清除筛选',
-    empty: '点亮星标，就能把内容收藏到这里。',
+    empty: '点亮星标，就能收藏到这里。',
     remove: '移除',
     removeItem: (title) => `移除 ${title}`,
     editItem: (title) => `编辑 ${title} 的笔记`,

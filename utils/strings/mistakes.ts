@@ -17,7 +17,7 @@ export const mistakeStrings = translated(
     showSolution: 'Show solution',
     again: 'Again',
     finished: 'All items in this scope mastered',
-    finishedHint: 'Well done. You can start over whenever you like.',
+    finishedHint: 'Well done. Start over any time.',
     nothingToReview: 'Nothing to review',
     nothingToReviewHint: 'Star a common mistake to review it here.',
     resetMastery: 'Reset mastery',

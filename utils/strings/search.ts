@@ -3,7 +3,7 @@ import { translated } from './translated';
 export const searchStrings = translated(
   {
     search: 'Search',
-    placeholder: 'A name, a word or a formula',
+    placeholder: 'Word or formula',
     clear: 'Clear',
     groups: { point: 'Knowledge Points', formula: 'Formulas', mistake: 'Mistakes' },
     showMore: (count: number) => `Show ${count} more`,
@@ -14,7 +14,7 @@ export const searchStrings = translated(
   },
   {
     search: '搜索',
-    placeholder: '输入名称、关键词或公式',
+    placeholder: '关键词或公式',
     clear: '清空',
     groups: { point: '知识点', formula: '公式定理', mistake: '易错题' },
     showMore: (count) => `显示其余 ${count} 条`,

@@ -61,8 +61,8 @@ export default function Sheet({ pageHeight, cover, children }: Props): ReactElem
 
   return (
     <Animated.View style={[styles.carriage, position]}>
-      <View style={styles.notes}>{children}</View>
-      <View style={{ height: NOTES_LIFT + tallest, pointerEvents: 'box-none' }}>
+      <View style={styles.seeThrough}>{children}</View>
+      <View style={[styles.seeThrough, { height: NOTES_LIFT + tallest }]}>
         <LinearGradient testID="graph-sheet" colors={gradients.tile} style={styles.sheet} />
         <GestureDetector gesture={drag}>
           <View
@@ -101,7 +101,7 @@ export default function Sheet({ pageHeight, cover, children }: Props): ReactElem
 
 const styles = StyleSheet.create({
   carriage: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
-  notes: { pointerEvents: 'box-none' },
+  seeThrough: { pointerEvents: 'box-none' },
   sheet: {
     ...StyleSheet.absoluteFill,
     top: NOTES_LIFT,

@@ -72,5 +72,13 @@ const styles = StyleSheet.create({
   column: { flexGrow: 1, borderRightWidth: 1, borderRightColor: colours.divider },
   cell: { minWidth: 36, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 5 },
   upper: { borderBottomWidth: 1, borderBottomColor: colours.divider },
-  hint: { ...typography.small, color: colours.card, padding: space.xs },
+  // The foot of the sheet is too light for white words.
+  hint: {
+    ...typography.small,
+    color: colours.card,
+    paddingHorizontal: space.s,
+    paddingVertical: space.xs,
+    borderRadius: radius.chip,
+    backgroundColor: colours.primary,
+  },
 });

@@ -14,6 +14,8 @@ const ONE_LINE_WIDTH = 375;
 
 export default function SliderRow(slider: Slider): ReactElement {
   const oneLine = useWindowDimensions().width >= ONE_LINE_WIDTH;
+  // Keyed, so that an open keypad stays when the window changes its width.
+  const value = <ValueChip key="value" {...slider} />;
   return (
     <View style={styles.row}>
       <View style={styles.line}>
@@ -21,9 +23,9 @@ export default function SliderRow(slider: Slider): ReactElement {
           <NotationView notation={slider.param.label} size={21} colour={slider.colour} />
         </View>
         <StepButton {...slider} direction={-1} />
-        {oneLine ? <SliderTrack {...slider} /> : <ValueChip {...slider} />}
+        {oneLine ? <SliderTrack {...slider} /> : value}
         <StepButton {...slider} direction={1} />
-        {oneLine && <ValueChip {...slider} />}
+        {oneLine && value}
         <PlayButton {...slider} />
       </View>
       {!oneLine && (

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, Text, TextInput } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 
+import AlertText from '../../../components/AlertText';
 import Dialog from '../../../components/Dialog';
 import { withParam } from '../../../utils/maths/graph';
 import { readTypedValue } from '../../../utils/maths/typedValue';
@@ -50,11 +51,7 @@ export default function ValueDialog({ onClose, ...slider }: Props): ReactElement
         onChangeText={change}
         onSubmitEditing={confirm}
       />
-      {complaint && (
-        <Text role="alert" aria-live="polite" style={styles.complaint}>
-          {complaint}
-        </Text>
-      )}
+      {complaint && <AlertText>{complaint}</AlertText>}
       <Keypad
         hasPi={param.takesPi === true}
         onKey={(key) => change(text + key)}
@@ -75,5 +72,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.chip,
   },
   refused: { borderColor: colours.red },
-  complaint: { ...typography.small, color: colours.redInk },
 });
