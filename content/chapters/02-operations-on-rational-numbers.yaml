@@ -61,7 +61,7 @@ points:
     section: '2.1'
     title: 有理数的加减混合运算
     english: Mixed addition and subtraction
-    aliases: [代数和, 省略加号的和]
+    aliases: [代数和, 省略加号的和, 有理数加减法]
     definition: 把算式中的减法都转化为加法，加减混合运算就统一成了求几个数的和；写的时候可以省略加号和括号。
     keyPoints:
       - $-6+2-5$ 既可以读作“负 $6$、正 $2$、负 $5$ 的和”，也可以读作“负 $6$ 加 $2$ 减 $5$”。
@@ -76,7 +76,7 @@ points:
     section: '2.2'
     title: 有理数的乘法
     english: Multiplying rational numbers
-    aliases: [乘法法则, 负负得正, 同号得正异号得负, 奇负偶正]
+    aliases: [乘法法则, 负负得正, 同号得正异号得负, 奇负偶正, 有理数乘除法]
     definition: 两数相乘，同号得正，异号得负，积的绝对值等于两个乘数的绝对值的积。任何数与 $0$ 相乘都得 $0$。
     keyPoints:
       - 先定符号，再把绝对值相乘；带分数要先化成假分数。
@@ -123,7 +123,7 @@ points:
     section: '2.2'
     title: 有理数的除法
     english: Dividing rational numbers
-    aliases: [除法法则, 乘除混合运算]
+    aliases: [除法法则, 乘除混合运算, 有理数乘除法]
     definition: 除以一个不等于 $0$ 的数，等于乘这个数的倒数。
     keyPoints:
       - 两数相除，同号得正，异号得负，商的绝对值等于绝对值的商。
@@ -139,7 +139,7 @@ points:
     section: '2.3'
     title: 乘方
     english: Powers
-    aliases: [有理数的乘方, 幂, 底数, 指数, 次方, 平方, 立方]
+    aliases: [有理数的乘方, 幂, 底数, 指数, 次方, 平方, 立方, exponent]
     definition: 求 $n$ 个相同乘数的积的运算叫作乘方，结果叫作幂。$n$ 个 $a$ 相乘记作 $a^n$，其中 $a$ 叫作底数，$n$ 叫作指数。
     keyPoints:
       - $a^n$ 读作“$a$ 的 $n$ 次方”或“$a$ 的 $n$ 次幂”；二次方也叫平方，三次方也叫立方，指数 $1$ 通常不写。
@@ -193,6 +193,7 @@ points:
       - 四舍五入到哪一位，就说精确到哪一位。精确到 $0.01$ 也叫精确到百分位。
       - 取近似数时只看要保留的数位的下一位，不能从末位起连续进位。
       - 带单位或用科学记数法表示的数，要看末位数字在原数中的数位：$2.4$ 万精确到千位。
+      - 有的书还用有效数字表示精确度：从左边第一个不是 $0$ 的数字起，到末位为止的所有数字。$0.0250$ 有 $3$ 个有效数字。
       - 近似数末尾的 $0$ 不能去掉：$1.6$ 精确到十分位，$1.60$ 精确到百分位。
     example: |-
       用四舍五入法把 $5.896$ 精确到 $0.01$。
@@ -236,7 +237,7 @@ formulas:
     category: algebra
     name: 数轴上两点间的距离
     english: Distance on the number line
-    aliases: [数轴距离公式, 数轴动点]
+    aliases: [数轴距离公式, 数轴动点, 动点问题]
     statement: 数轴上两点间的距离，等于它们所表示的数的差的绝对值。
     latex: d=|a-b|
     conditions: 两点在同一条数轴上，谁左谁右都可以。

@@ -72,7 +72,7 @@ points:
     section: '4.2'
     title: 合并同类项
     english: Combining like terms
-    aliases: [同类项合并]
+    aliases: [同类项合并, 合并同类相]
     definition: 把多项式中的同类项合成一项，叫作合并同类项。合并时把系数相加，字母连同它的指数不变。
     keyPoints:
       - 依据是把分配律反过来用：$3x+5x=(3+5)x$。
@@ -88,7 +88,7 @@ points:
     section: '4.2'
     title: 去括号
     english: Removing brackets
-    aliases: [去括号法则, 拆括号, 负变正不变]
+    aliases: [去括号法则, 拆括号, 负变正不变, 去括号变号]
     definition: 去括号就是用括号外的数乘括号内的每一项，再把所得的积相加。
     keyPoints:
       - 括号前只有“$+$”或“$-$”时，分别看作乘 $1$ 或乘 $-1$。

@@ -80,7 +80,7 @@ points:
     section: '5.2'
     title: 移项
     english: Moving terms across the equals sign
-    aliases: [移项变号, 移项法则, 过桥变号]
+    aliases: [移项变号, 移项法则, 过桥变号, 移项要变号, 移向]
     definition: 把等式一边的某一项改变符号后移到另一边，叫作移项。
     keyPoints:
       - 移项其实是在等式两边同时减去这一项，所以它到另一边后符号相反。
@@ -113,7 +113,7 @@ points:
     section: '5.2'
     title: 去分母解一元一次方程
     english: Clearing denominators
-    aliases: [解一元一次方程的步骤, 带分数线的方程, 去分母]
+    aliases: [解一元一次方程的步骤, 带分数线的方程, 去分母, 一元一次方程怎么解]
     definition: 方程两边都乘各分母的最小公倍数，把分数系数化为整数，这一步叫作去分母。
     keyPoints:
       - 解一元一次方程的一般步骤是：去分母、去括号、移项、合并同类项、系数化为 $1$。

@@ -52,8 +52,8 @@ points:
     section: '7.1'
     title: 垂直与垂线
     english: Perpendicular lines
-    aliases: [垂足, 互相垂直, ⊥, 画垂线]
-    definition: 直线 $AB$、$CD$ 相交所成的四个角中有一个是直角，就说这两条直线互相垂直，记作 $AB\perp CD$。其中一条叫作另一条的垂线，交点叫作垂足。
+    aliases: [垂足, 互相垂直, ⊥, 画垂线, 两条直线垂直]
+    definition: 直线 $AB$，$CD$ 相交所成的四个角中有一个是直角，就说这两条直线互相垂直，记作 $AB\perp CD$。其中一条叫作另一条的垂线，交点叫作垂足。
     figure: &perpendicular-lines
       about: 直线 AB 与 CD 互相垂直，垂足为 O，射线 OE 在角 BOC 内部
       points: { O: [0, 0], A: [-3, 0], B: [3, 0], C: [0, 2.6], D: [0, -1.6], E: 'polar(O, 3, 35)' }
@@ -84,7 +84,7 @@ points:
       - 动点在一条直线上运动时，它到直线外一个定点的距离在垂足处最小。
       - 垂线是直线，垂线段是线段，距离是长度，三者不能混用。
     example: |-
-      直线外一点与直线上三个点的距离分别是 $4$、$5$、$7$，这个点到直线的距离一定是 $4$ 吗？
+      直线外一点与直线上三个点的距离分别是 $4$，$5$，$7$，这个点到直线的距离一定是 $4$ 吗？
       不一定，长为 $4$ 的线段未必是垂线段。
       由垂线段最短，只能断定所求距离不大于 $4$。
     formulas: [perpendicular-is-shortest]
@@ -92,7 +92,7 @@ points:
     section: '7.1'
     title: 同位角、内错角、同旁内角
     english: Angles made by a transversal
-    aliases: [三线八角, 截线, F型, Z型, U型]
+    aliases: [三线八角, 截线, F型, Z型, U型, 同傍内角, 两条直线被第三条直线所截]
     definition: 两条直线被第三条直线（截线）所截。在两条直线的同一方、截线同侧的两个角是同位角；在两条直线之间、截线两侧且不共顶点的两个角是内错角；在两条直线之间、截线同侧的两个角是同旁内角。
     figure: &angles-on-a-transversal
       about: 直线 a、b 被直线 c 所截，上方交点处是角 1 到角 4，下方交点处是角 5 到角 8
@@ -120,13 +120,13 @@ points:
     example: |-
       写出图中 $\angle6$ 的同位角、内错角和同旁内角。
       $\angle6$ 在直线 $b$ 的上方、截线的左侧，同位角是 $\angle2$。
-      在 $a$、$b$ 之间，截线另一侧的 $\angle4$ 是它的内错角，同侧的 $\angle3$ 是它的同旁内角。
+      在 $a$，$b$ 之间，截线另一侧的 $\angle4$ 是它的内错角，同侧的 $\angle3$ 是它的同旁内角。
     exampleFigure: *angles-on-a-transversal
   - id: parallel-lines-concept
     section: '7.2'
     title: 平行线及其基本事实
     english: Parallel lines and the parallel postulate
-    aliases: [平行公理, 平行公理的推论, 平行的传递性, ∥]
+    aliases: [平行公理, 平行公理的推论, 平行的传递性, ∥, 平行线的概念]
     definition: 在同一平面内，不相交的两条直线叫作平行线。直线 $a$ 与 $b$ 平行，记作 $a\parallel b$。
     keyPoints:
       - 同一平面内，不重合的两条直线只有相交和平行两种位置关系，垂直属于相交。
@@ -147,7 +147,7 @@ points:
     section: '7.2'
     title: 平行线的判定
     english: Tests for parallel lines
-    aliases: [同位角相等两直线平行, 内错角相等两直线平行, 同旁内角互补两直线平行, 证平行]
+    aliases: [同位角相等两直线平行, 内错角相等两直线平行, 同旁内角互补两直线平行, 证平行, 平行线判定]
     definition: 两条直线被第三条直线所截，如果同位角相等，或内错角相等，或同旁内角互补，那么这两条直线平行。
     figure: &transversal
       about: 直线 AB、CD 被直线 EF 所截，角 1 与角 2 是同位角，角 3 与角 2 是内错角，角 4 与角 2 是同旁内角
@@ -160,7 +160,7 @@ points:
       - 平行的是两条被截的直线，不是截线；同旁内角的条件是互补，不是相等。
     example: |-
       如图，$\angle1=58^\circ$，$\angle2=58^\circ$。说明 $AB\parallel CD$。
-      $\angle1$ 与 $\angle2$ 是直线 $AB$、$CD$ 被 $EF$ 所截得的同位角，且 $\angle1=\angle2$。
+      $\angle1$ 与 $\angle2$ 是直线 $AB$，$CD$ 被 $EF$ 所截得的同位角，且 $\angle1=\angle2$。
       所以 $AB\parallel CD$（同位角相等，两直线平行）。
     exampleFigure: *transversal
     formulas: [parallel-by-corresponding-angles, parallel-by-alternate-angles, parallel-by-co-interior-angles, parallel-by-common-perpendicular]
@@ -168,7 +168,7 @@ points:
     section: '7.2'
     title: 平行线的性质
     english: Properties of parallel lines
-    aliases: [两直线平行同位角相等, 两直线平行内错角相等, 两直线平行同旁内角互补]
+    aliases: [两直线平行同位角相等, 两直线平行内错角相等, 两直线平行同旁内角互补, 平行线性质]
     definition: 两条平行直线被第三条直线所截，同位角相等，内错角相等，同旁内角互补。
     figure: *transversal
     keyPoints:
@@ -320,7 +320,7 @@ formulas:
     english: Vertical angles are equal
     statement: 两条直线相交，所成的对顶角相等。
     latex: \angle1=\angle3,\quad\angle2=\angle4
-    conditions: 四个角由直线 $AB$、$CD$ 相交而成。
+    conditions: 四个角由直线 $AB$，$CD$ 相交而成。
     variables: { '\angle1,\angle3': 一对对顶角, '\angle2,\angle4': 另一对对顶角 }
     figure: *crossing
     check:
@@ -332,7 +332,7 @@ formulas:
     english: The perpendicular is the shortest segment
     statement: 连接直线外一点与直线上各点的所有线段中，垂线段最短。
     latex: PO\perp AO\Rightarrow PO<PA
-    conditions: 点 $P$ 在直线 $l$ 外，点 $O$、$A$ 是 $l$ 上不同的两点。
+    conditions: 点 $P$ 在直线 $l$ 外，点 $O$，$A$ 是 $l$ 上不同的两点。
     variables: { PO: 垂线段，它的长是点 $P$ 到直线 $l$ 的距离, A: 直线上垂足以外的任意一点 }
     figure: *shortest
     check:
@@ -345,7 +345,7 @@ formulas:
     aliases: [平行公理的推论, 平行的传递性]
     statement: 如果两条直线都与第三条直线平行，那么这两条直线也互相平行。
     latex: \begin{gathered}AB\parallel EF,\quad CD\parallel EF\\\Rightarrow AB\parallel CD\end{gathered}
-    conditions: $AB$、$CD$、$EF$ 是三条不同的直线。
+    conditions: $AB$，$CD$，$EF$ 是三条不同的直线。
     variables: { 'AB,CD': 要判断的两条直线, EF: 与它们都平行的第三条直线 }
     figure:
       about: 三条互相平行的直线 AB、CD、EF
@@ -360,7 +360,7 @@ formulas:
     aliases: [平行线的判定]
     statement: 两条直线被第三条直线所截，如果同位角相等，那么这两条直线平行。
     latex: \angle1=\angle2\Rightarrow AB\parallel CD
-    conditions: 两个角是直线 $AB$、$CD$ 被同一条直线所截得的同位角。
+    conditions: 两个角是直线 $AB$，$CD$ 被同一条直线所截得的同位角。
     variables: &corresponding { '\angle1,\angle2': 一对同位角, 'AB,CD': 被截的两条直线 }
     figure: *transversal
     check:
@@ -373,7 +373,7 @@ formulas:
     aliases: [平行线的判定]
     statement: 两条直线被第三条直线所截，如果内错角相等，那么这两条直线平行。
     latex: \angle2=\angle3\Rightarrow AB\parallel CD
-    conditions: 两个角是直线 $AB$、$CD$ 被同一条直线所截得的内错角。
+    conditions: 两个角是直线 $AB$，$CD$ 被同一条直线所截得的内错角。
     variables: &alternate { '\angle2,\angle3': 一对内错角, 'AB,CD': 被截的两条直线 }
     figure: *transversal
     check:
@@ -386,7 +386,7 @@ formulas:
     aliases: [平行线的判定]
     statement: 两条直线被第三条直线所截，如果同旁内角互补，那么这两条直线平行。
     latex: \angle2+\angle4=180^\circ\Rightarrow AB\parallel CD
-    conditions: 两个角是直线 $AB$、$CD$ 被同一条直线所截得的同旁内角。
+    conditions: 两个角是直线 $AB$，$CD$ 被同一条直线所截得的同旁内角。
     variables: &co-interior { '\angle2,\angle4': 一对同旁内角, 'AB,CD': 被截的两条直线 }
     figure: *transversal
     check:
@@ -398,7 +398,7 @@ formulas:
     english: Lines perpendicular to the same line
     statement: 在同一平面内，如果两条直线都垂直于同一条直线，那么这两条直线平行。
     latex: \begin{gathered}AB\perp BD,\quad CD\perp BD\\\Rightarrow AB\parallel CD\end{gathered}
-    conditions: 三条直线在同一平面内，且 $AB$、$CD$ 不重合。
+    conditions: 三条直线在同一平面内，且 $AB$，$CD$ 不重合。
     variables: { 'B,D': 两个垂足 }
     figure:
       about: AB 和 CD 都垂直于直线 BD
@@ -448,7 +448,7 @@ formulas:
     aliases: [猪蹄模型, M型]
     statement: 两条平行线之间向内凹的拐角，等于折线与两条平行线所成的两个角的和。
     latex: \angle BED=\angle ABE+\angle CDE
-    conditions: $AB\parallel CD$，点 $E$ 在两条平行线之间，且与点 $A$、$C$ 在直线 $BD$ 的同侧。
+    conditions: $AB\parallel CD$，点 $E$ 在两条平行线之间，且与点 $A$，$C$ 在直线 $BD$ 的同侧。
     variables: { E: 折线的拐点 }
     figure:
       about: AB 平行于 CD，折线 BED 向内凹
@@ -463,7 +463,7 @@ formulas:
     statement: 平移前后，连接各组对应点的线段平行（或在同一条直线上）且相等。
     latex: \begin{gathered}AD\parallel BE\parallel CF\\AD=BE=CF\end{gathered}
     conditions: 三角形 $DEF$ 由三角形 $ABC$ 平移得到。沿某一边的方向平移时，有两条连线在同一条直线上。
-    variables: { 'D,E,F': 依次是点 $A$、$B$、$C$ 的对应点, AD: 它的长是平移的距离 }
+    variables: { 'D,E,F': 依次是点 $A$，$B$，$C$ 的对应点, AD: 它的长是平移的距离 }
     figure: *translated
     check:
       let: { A B C: triangle(), D: 'polar(A, real(1, 9), real(0, 360))', E: 'shift(B, A, D)', F: 'shift(C, A, D)' }

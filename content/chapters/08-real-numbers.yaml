@@ -29,7 +29,7 @@ points:
     section: '8.1'
     title: 算术平方根
     english: The principal square root
-    aliases: [算数平方根, 根号, sqrt, √]
+    aliases: [算数平方根, 根号, sqrt, √, 平方根和算术平方根的区别]
     definition: 正数 $a$ 的正的平方根叫作 $a$ 的算术平方根，记作 $\sqrt{a}$。规定 $0$ 的算术平方根是 $0$。
     keyPoints:
       - 面积为 $a$ 的正方形，边长就是 $\sqrt{a}$。
@@ -45,7 +45,7 @@ points:
     section: '8.1'
     title: 算术平方根的估算
     english: Estimating square roots
-    aliases: [无理数的估算, 夹逼法, 整数部分, 小数部分, 根号2等于多少]
+    aliases: [无理数的估算, 夹逼法, 整数部分, 小数部分, 根号2等于多少, 根号二]
     definition: 被开方数越大，算术平方根也越大。找到把被开方数夹在中间的两个平方数，就能确定算术平方根的范围。
     keyPoints:
       - 先夹在相邻两个整数之间，再试一位小数、两位小数，范围就越来越小。

@@ -12,7 +12,7 @@ points:
     section: '9.1'
     title: 平面直角坐标系
     english: Cartesian coordinate system
-    aliases: [直角坐标系, 笛卡尔坐标系, 坐标轴, 横轴, 纵轴, 坐标平面]
+    aliases: [直角坐标系, 笛卡尔坐标系, 坐标轴, 横轴, 纵轴, 坐标平面, 平面直角坐标系的概念]
     definition: 在平面内画两条互相垂直、原点重合的数轴，就组成平面直角坐标系。水平的数轴叫作 $x$ 轴或横轴，竖直的数轴叫作 $y$ 轴或纵轴，两轴的交点 $O$ 叫作原点。
     keyPoints:
       - 直线上的点用一个数就能定位，平面内的点需要两个数，所以要用两条数轴。
@@ -221,7 +221,7 @@ points:
     section: '9.2'
     title: 用坐标表示点的平移
     english: Translating a point
-    aliases: [右加左减, 点的平移规律, 坐标平移]
+    aliases: [右加左减, 点的平移规律, 坐标平移, 用坐标表示平移]
     definition: 把点 $(x,y)$ 向右或向左平移 $a$ 个单位长度，得到 $(x+a,y)$ 或 $(x-a,y)$；向上或向下平移 $b$ 个单位长度，得到 $(x,y+b)$ 或 $(x,y-b)$。这里 $a$，$b$ 都是正数。
     keyPoints:
       - 左右平移只改变横坐标，上下平移只改变纵坐标；朝正方向移就加，朝负方向移就减。
@@ -369,6 +369,7 @@ formulas:
     name: 中点坐标公式
     english: Midpoint formula
     aliases: [中点公式, 线段中点的坐标]
+    tag: extension
     statement: 线段中点的横、纵坐标，分别是两个端点横、纵坐标的平均数。
     latex: x_0=\frac{x_1+x_2}{2},\quad y_0=\frac{y_1+y_2}{2}
     conditions: $M(x_0,y_0)$ 是以 $A(x_1,y_1)$，$B(x_2,y_2)$ 为端点的线段的中点。

@@ -64,7 +64,7 @@ points:
     section: '10.2'
     title: 加减消元法
     english: Solving by elimination
-    aliases: [加减法, 同减异加, 解二元一次方程组]
+    aliases: [加减法, 同减异加, 解二元一次方程组, 二元一次方程组怎么解]
     definition: 两个方程中同一个未知数的系数互为相反数或相等时，把两个方程的两边分别相加或相减，消去这个未知数后求解，这种方法叫作加减消元法，简称加减法。
     keyPoints:
       - 系数互为相反数就相加，系数相等就相减。

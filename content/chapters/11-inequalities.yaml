@@ -29,7 +29,7 @@ points:
     section: '11.1'
     title: 不等式的解与解集
     english: Solution set of an inequality
-    aliases: [解集, 解不等式, 在数轴上表示解集, 空心实心]
+    aliases: [解集, 解不等式, 在数轴上表示解集, 空心实心, 不等式及其解集]
     definition: 使不等式成立的未知数的值叫作不等式的解；一个不等式的所有的解组成它的解集。求解集的过程叫作解不等式。
     keyPoints:
       - 解是一个个具体的数，解集是它们的全体，通常是一个范围。
@@ -51,7 +51,7 @@ points:
     section: '11.1'
     title: 不等式的性质
     english: Properties of inequalities
-    aliases: [不等式的基本性质, 不等号变方向, 乘负数变号]
+    aliases: [不等式的基本性质, 不等号变方向, 乘负数变号, 不等式变号]
     definition: 不等式两边加（或减）同一个数（或式子），不等号的方向不变；两边乘（或除以）同一个正数，方向不变；两边乘（或除以）同一个负数，方向改变。
     keyPoints:
       - 两个数同乘 $-1$ 后，在数轴上的左右顺序颠倒：$2<3$，而 $-2>-3$。

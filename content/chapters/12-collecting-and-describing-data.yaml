@@ -73,7 +73,7 @@ points:
     section: '12.2'
     title: 扇形图
     english: Pie charts
-    aliases: [扇形统计图, 饼图, 饼状图, 扇形图圆心角]
+    aliases: [扇形统计图, 饼图, 饼状图, 扇形图圆心角, 扇形图、条形图和折线图]
     definition: 用整个圆表示总体，用各个扇形表示其中的各部分，扇形的大小反映这部分占总体的百分比，这样的统计图叫作扇形图。
     figure: &pie-chart
       about: 上学方式的扇形图，步行占百分之 45，乘车占百分之 30，骑车占百分之 25
@@ -103,7 +103,7 @@ points:
     section: '12.2'
     title: 条形图和折线图
     english: Bar charts and line charts
-    aliases: [条形统计图, 折线统计图, 柱状图, 复合条形图, 复合折线图, 统计图的选择]
+    aliases: [条形统计图, 折线统计图, 柱状图, 复合条形图, 复合折线图, 统计图的选择, 扇形图、条形图和折线图]
     definition: 条形图用长条的高度表示各类别的数量。折线图先按数据描点，再用线段依次连接，表示数量的变化。
     figure: &bar-and-line-charts
       about: 同一组数据的条形图和折线图，1 月到 4 月的读书本数依次是 2、4、3、6
@@ -158,7 +158,7 @@ points:
     section: '12.2'
     title: 直方图
     english: Histograms
-    aliases: [频数分布直方图, 频数直方图]
+    aliases: [频数分布直方图, 频数直方图, 频率分布直方图]
     definition: 在横轴上标出各组的范围，以组距为底画一排相连的小长方形，用它们的面积表示各组的频数，这样的统计图叫作频数分布直方图。
     figure: &histogram
       about: 成绩的直方图，从 60 分到 100 分每 10 分一组，频数依次是 4、10、16、10

@@ -20,13 +20,13 @@ points:
       points: { A: [1.8, 3], B: [0, 0], C: [5.5, 0] }
       draw: [polygon A B C, length B C "a", length A C "b", length A B "c"]
     keyPoints:
-      - 顶点是 $A$、$B$、$C$ 的三角形记作 $\triangle ABC$，它有三条边和三个内角。
+      - 顶点是 $A$，$B$，$C$ 的三角形记作 $\triangle ABC$，它有三条边和三个内角。
       - 顶点 $A$ 所对的边 $BC$ 常用 $a$ 表示，同样，$AC$ 用 $b$ 表示，$AB$ 用 $c$ 表示。
       - $\angle A$ 是边 $BC$ 的对角，也是边 $AB$ 与 $AC$ 的夹角。
       - 数三角形时要按顺序，不要漏掉由几个小三角形拼成的大三角形。
     example: |-
       如图，点 $D$ 在边 $BC$ 上。图中有几个三角形？$\angle B$ 的对边是哪一条？
-      有 $\triangle ABD$、$\triangle ADC$、$\triangle ABC$，共 $3$ 个。
+      有 $\triangle ABD$，$\triangle ADC$，$\triangle ABC$，共 $3$ 个。
       $\angle B$ 的对边在 $\triangle ABD$ 中是 $AD$，在 $\triangle ABC$ 中是 $AC$。
     exampleFigure:
       about: 三角形 ABC，点 D 在 BC 上，连接 AD
@@ -48,25 +48,25 @@ points:
       - 两种分类互相独立，既是等腰三角形又是直角三角形的，叫作等腰直角三角形。
       - 等边三角形是底边和腰相等的等腰三角形，不能与等腰三角形并列为两类。
     example: |-
-      三角形的三边长 $a$、$b$、$c$ 满足 $(a-b)(b-c)=0$，它一定是等边三角形吗？
+      三角形的三边长 $a$，$b$，$c$ 满足 $(a-b)(b-c)=0$，它一定是等边三角形吗？
       积为 $0$，只能得到 $a=b$ 或 $b=c$。
       所以它一定是等腰三角形，但不一定是等边三角形。
   - id: triangle-side-relations
     section: '13.2'
     title: 三角形的三边关系
     english: The triangle inequality
-    aliases: [两边之和大于第三边, 两边之差小于第三边, 第三边的取值范围, 能否组成三角形]
+    aliases: [两边之和大于第三边, 两边之差小于第三边, 第三边的取值范围, 能否组成三角形, 三角形三边关系]
     definition: 三角形两边的和大于第三边，两边的差小于第三边。
     figure: *triangle
     keyPoints:
       - 依据是“两点之间，线段最短”：从 $B$ 经过 $A$ 到 $C$，比直接走 $BC$ 远。
       - 判断三条线段能否组成三角形，只需看较短两条的和是否大于最长的一条。
-      - 已知两边 $a$、$b$，第三边 $c$ 的范围是 $|a-b|<c<a+b$。
+      - 已知两边 $a$，$b$，第三边 $c$ 的范围是 $|a-b|<c<a+b$。
       - 两条的和恰好等于第三条时，不能组成三角形。求出等腰三角形的边长后，要用三边关系检验。
     example: |-
       三角形两边长为 $3$ 和 $8$，第三边的长 $x$ 是偶数，求 $x$。
       $8-3<x<8+3$，即 $5<x<11$。
-      所以 $x$ 是 $6$、$8$ 或 $10$。
+      所以 $x$ 是 $6$，$8$ 或 $10$。
     formulas: [triangle-inequality]
   - id: triangle-rigidity
     section: '13.2'
@@ -243,7 +243,7 @@ formulas:
     aliases: [两边之和大于第三边, 两边之差小于第三边]
     statement: 三角形的任意一边大于另外两边的差，小于另外两边的和。
     latex: '|a-b|<c<a+b'
-    conditions: $a$、$b$、$c$ 是同一个三角形的三边长；两端都不能取等号。
+    conditions: $a$，$b$，$c$ 是同一个三角形的三边长；两端都不能取等号。
     variables: { 'a,b': 任意两边的长, c: 第三边的长 }
     figure: *triangle
     check:
@@ -252,7 +252,7 @@ formulas:
     category: geometry
     name: 三角形的面积
     english: Area of a triangle
-    aliases: [底乘高除以二]
+    aliases: [底乘高除以二, 三角形面积公式]
     statement: 三角形的面积等于一边与这边上的高的积的一半。
     latex: S=\frac{1}{2}ah
     conditions: 底和高必须对应；高在三角形外部时公式同样成立。
@@ -306,10 +306,10 @@ formulas:
     category: geometry
     name: 两条内角平分线的夹角
     english: Angle between two angle bisectors
-    aliases: [双角平分线模型]
+    aliases: [双角平分线模型, 内心角公式, 三角形的内心]
     statement: 三角形两个内角的平分线相交所成的钝角，等于 $90^\circ$ 加上第三个内角的一半。
     latex: \angle BIC=90^\circ+\frac{1}{2}\angle BAC
-    conditions: $BI$、$CI$ 分别平分内角 $\angle ABC$、$\angle ACB$；换成外角的平分线时结论不同。
+    conditions: $BI$，$CI$ 分别平分内角 $\angle ABC$，$\angle ACB$；换成外角的平分线时结论不同。
     variables: { I: 两条内角平分线的交点 }
     figure:
       about: 三角形 ABC，角 B 和角 C 的平分线相交于点 I

@@ -26,13 +26,13 @@ points:
       - 周长相等或面积相等的两个三角形不一定全等。
     example: |-
       已知 $\triangle ABC\cong\triangle DEF$，写出 $AC$ 的对应边和 $\angle B$ 的对应角。
-      按字母的位置，$A$、$B$、$C$ 依次对应 $D$、$E$、$F$。
+      按字母的位置，$A$，$B$，$C$ 依次对应 $D$，$E$，$F$。
       $AC$ 的对应边是 $DF$，$\angle B$ 的对应角是 $\angle E$。
   - id: properties-of-congruent-triangles
     section: '14.1'
     title: 全等三角形的性质
     english: Properties of congruent triangles
-    aliases: [对应边相等, 对应角相等]
+    aliases: [对应边相等, 对应角相等, 全等三角形性质]
     definition: 全等三角形的对应边相等，对应角相等。
     figure: *congruent-pair
     keyPoints:
@@ -49,7 +49,7 @@ points:
     section: '14.2'
     title: 三角形全等的判定：边角边
     english: Congruence by SAS
-    aliases: [SAS, 两边夹角, 边边角, SSA]
+    aliases: [SAS, 两边夹角, 边边角, SSA, 全等三角形的判定, 全等三角形判定]
     definition: 基本事实：两边和它们的夹角分别相等的两个三角形全等，简写成“边角边”或“SAS”。
     figure: &sas
       about: 三角形 ABC 和 DEF，AB 等于 DE，角 B 等于角 E，BC 等于 EF
@@ -61,7 +61,7 @@ points:
       - 对顶角、公共角常常就是所需的夹角；等角加上同一个角也能得到夹角相等。
       - 角必须是两边的夹角。两边和其中一边的对角分别相等（SSA），两个三角形不一定全等。
     example: |-
-      如图，$AC$、$BD$ 相交于点 $O$，$OA=OC$，$OB=OD$。求证：$AB=CD$。
+      如图，$AC$，$BD$ 相交于点 $O$，$OA=OC$，$OB=OD$。求证：$AB=CD$。
       在 $\triangle AOB$ 和 $\triangle COD$ 中，$OA=OC$，$\angle AOB=\angle COD$（对顶角相等），$OB=OD$。
       所以 $\triangle AOB\cong\triangle COD$（SAS），$AB=CD$。
     exampleFigure:
@@ -73,7 +73,7 @@ points:
     section: '14.2'
     title: 三角形全等的判定：角边角
     english: Congruence by ASA
-    aliases: [ASA, 两角夹边, 带哪块玻璃]
+    aliases: [ASA, 两角夹边, 带哪块玻璃, 全等三角形的判定, 全等三角形判定]
     definition: 基本事实：两角和它们的夹边分别相等的两个三角形全等，简写成“角边角”或“ASA”。
     figure: &asa
       about: 三角形 ABC 和 DEF，角 B 等于角 E，BC 等于 EF，角 C 等于角 F
@@ -98,7 +98,7 @@ points:
     section: '14.2'
     title: 三角形全等的判定：角角边
     english: Congruence by AAS
-    aliases: [AAS, 两角一对边, 一线三垂直, K字型全等]
+    aliases: [AAS, 两角一对边, 一线三垂直, K字型全等, 全等三角形的判定, 全等三角形判定]
     definition: 两角分别相等且其中一组等角的对边相等的两个三角形全等，简写成“角角边”或“AAS”。
     figure: &aas
       about: 三角形 ABC 和 DEF，角 B 等于角 E，角 C 等于角 F，AB 等于 DE
@@ -123,7 +123,7 @@ points:
     section: '14.2'
     title: 三角形全等的判定：边边边
     english: Congruence by SSS
-    aliases: [SSS, 三边对应相等, 筝形]
+    aliases: [SSS, 三边对应相等, 筝形, 全等三角形的判定, 全等三角形判定]
     definition: 基本事实：三边分别相等的两个三角形全等，简写成“边边边”或“SSS”。
     figure: &sss
       about: 三角形 ABC 和 DEF 的三边分别相等
@@ -168,7 +168,7 @@ points:
         _N: polar(Op, 3.8, 48)
       draw: ['segment (3.7,0) O _M', 'segment (8.7,0) Op _N', arc O _A _B accent thin, arc Op _E _F accent thin, arc Cp _G _H accent thin]
     keyPoints:
-      - 以已知角的顶点 $O$ 为圆心、任意长为半径画弧，交两边于点 $C$、$D$。
+      - 以已知角的顶点 $O$ 为圆心、任意长为半径画弧，交两边于点 $C$，$D$。
       - 画一条以 $O'$ 为端点的射线，以 $O'$ 为圆心、$OC$ 为半径画弧，交射线于点 $C'$。
       - 以 $C'$ 为圆心、$CD$ 为半径画弧，与上一条弧交于点 $D'$，画射线 $O'D'$，则 $\angle C'O'D'=\angle COD$。
       - 过直线外一点作平行线：先过这点任画一条截线，再在这点作一个与已有的角相等的同位角。
@@ -190,20 +190,20 @@ points:
       points: { B: [0, 0], C: [5, 0], A: 'apex(B, C, 4, 5.4)', _P: 'rotate(A, B, -15)', _Q: 'rotate(A, B, 15)', _R: 'rotate(A, C, -12)', _S: 'rotate(A, C, 12)' }
       draw: [polygon A B C, arc B _P _Q accent thin, arc C _R _S accent thin, length B C "a", length A C "b", length A B "c"]
     keyPoints:
-      - 已知三边：作 $BC=a$，分别以 $B$、$C$ 为圆心，$c$、$b$ 为半径画弧，交点就是 $A$。
+      - 已知三边：作 $BC=a$，分别以 $B$，$C$ 为圆心，$c$，$b$ 为半径画弧，交点就是 $A$。
       - 已知两边及夹角：先作角，再在角的两边上分别截取两条边，连接两个端点。
       - 已知两角及夹边：先作边，再在它的两端、同一侧作两个角，另两边的交点是第三个顶点。
       - 已知一条直角边和斜边：在直角的一边上截取直角边，以截得的点为圆心、斜边为半径画弧，与另一边相交。
       - 所给三边要满足三边关系，所给两角的和要小于 $180^\circ$，否则作不出三角形。
     example: |-
-      用长为 $2$、$3$、$6$ 的三条线段按上面的方法作图，会出现什么情况？
-      以长为 $6$ 的线段的两端为圆心，分别以 $2$、$3$ 为半径画弧。
+      用长为 $2$，$3$，$6$ 的三条线段按上面的方法作图，会出现什么情况？
+      以长为 $6$ 的线段的两端为圆心，分别以 $2$，$3$ 为半径画弧。
       因为 $2+3<6$，两弧没有交点，作不出三角形。
   - id: congruence-by-hl
     section: '14.2'
     title: 直角三角形全等的判定：斜边、直角边
     english: Congruence of right triangles by HL
-    aliases: [HL, HL定理, 斜边直角边]
+    aliases: [HL, HL定理, 斜边直角边, 全等三角形的判定, 全等三角形判定]
     definition: 斜边和一条直角边分别相等的两个直角三角形全等，简写成“斜边、直角边”或“HL”。
     figure: &hl
       about: 直角三角形 ABC 和 DEF，斜边 AB 等于 DE，直角边 AC 等于 DF
@@ -268,12 +268,12 @@ points:
       draw: [segment A O B, ray O C, arc O _P _Q accent thin, arc M _R _S accent thin, arc N _T _U accent thin]
     keyPoints:
       - 以顶点 $O$ 为圆心、适当长为半径画弧，交 $OA$ 于点 $M$，交 $OB$ 于点 $N$。
-      - 分别以 $M$、$N$ 为圆心，大于 $\frac{1}{2}MN$ 的同样长为半径画弧，两弧在角的内部交于点 $C$，画射线 $OC$。
+      - 分别以 $M$，$N$ 为圆心，大于 $\frac{1}{2}MN$ 的同样长为半径画弧，两弧在角的内部交于点 $C$，画射线 $OC$。
       - 对平角用这个作法，就得到过直线上一点的垂线。
       - 后两条弧的半径必须相等；半径小于 $\frac{1}{2}MN$ 时，两弧没有交点。
     example: |-
       证明上面作出的射线 $OC$ 平分 $\angle AOB$。
-      连接 $MC$、$NC$。由作法，$OM=ON$，$MC=NC$，又 $OC=OC$。
+      连接 $MC$，$NC$。由作法，$OM=ON$，$MC=NC$，又 $OC=OC$。
       所以 $\triangle OMC\cong\triangle ONC$（SSS），$\angle MOC=\angle NOC$。
     exampleFigure: *constructing-an-angle-bisector
     formulas: [sss-criterion]
@@ -281,7 +281,7 @@ points:
     section: '14.3'
     title: 角的平分线的性质
     english: Property of an angle bisector
-    aliases: [角平分线的性质, 角平分线定理, 向两边作垂线]
+    aliases: [角平分线的性质, 角平分线定理, 向两边作垂线, 角平分线性质]
     definition: 角的平分线上的点到角的两边的距离相等。
     figure: &bisector
       about: 点 P 在角 AOB 的平分线上，PD 垂直于 OA，PE 垂直于 OB
@@ -308,7 +308,7 @@ points:
     section: '14.3'
     title: 角的平分线的判定
     english: Test for an angle bisector
-    aliases: [角平分线的判定, 角平分线的逆定理, 到三边距离相等的点]
+    aliases: [角平分线的判定, 角平分线的逆定理, 到三边距离相等的点, 角平分线判定]
     definition: 角的内部到角的两边距离相等的点在角的平分线上。
     figure: *bisector
     keyPoints:
@@ -332,7 +332,7 @@ formulas:
     statement: 全等三角形的对应边相等，对应角相等。
     latex: \begin{gathered}\triangle ABC\cong\triangle DEF\Rightarrow\\AB=DE,\quad\angle A=\angle D\\BC=EF,\quad\angle B=\angle E\\CA=FD,\quad\angle C=\angle F\end{gathered}
     conditions: 对应顶点的字母写在对应的位置上。
-    variables: { 'D,E,F': 依次是顶点 $A$、$B$、$C$ 的对应顶点 }
+    variables: { 'D,E,F': 依次是顶点 $A$，$B$，$C$ 的对应顶点 }
     figure: *congruent-pair
     check:
       let: { A B C: triangle(), O: point(), t: 'real(0, 360)', D: 'rotate(A, O, t)', E: 'rotate(B, O, t)', F: 'rotate(C, O, t)' }
@@ -384,7 +384,7 @@ formulas:
     statement: 三边分别相等的两个三角形全等。
     latex: \begin{gathered}AB=DE,\quad BC=EF\\CA=FD\\\Rightarrow\triangle ABC\cong\triangle DEF\end{gathered}
     conditions: 三组边分别相等；只有周长相等是不够的。
-    variables: { 'DE,EF,FD': 依次是 $AB$、$BC$、$CA$ 的对应边 }
+    variables: { 'DE,EF,FD': 依次是 $AB$，$BC$，$CA$ 的对应边 }
     figure: *sss
     check:
       let: { A B C: triangle(), E: point(), F: 'polar(E, dist(B, C), real(0, 360))', D: 'apex(E, F, dist(A, B), dist(A, C))' }

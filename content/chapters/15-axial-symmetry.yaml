@@ -13,7 +13,7 @@ points:
     section: '15.1'
     title: 轴对称图形与轴对称
     english: Symmetric figures and reflection
-    aliases: [对称轴, 对称点, 成轴对称, 镜面对称, 对折]
+    aliases: [对称轴, 对称点, 成轴对称, 镜面对称, 对折, 中轴线]
     definition: 一个平面图形沿一条直线折叠，如果直线两旁的部分能够互相重合，这个图形就叫作轴对称图形，这条直线就是它的对称轴。
     figure:
       about: 等腰三角形有一条对称轴，长方形有两条对称轴
@@ -33,7 +33,7 @@ points:
     section: '15.1'
     title: 轴对称的性质
     english: Properties of reflection
-    aliases: [折叠的性质, 翻折, 对称点连线]
+    aliases: [折叠的性质, 翻折, 对称点连线, 折叠问题]
     definition: 成轴对称的两个图形全等，连接任意一对对称点（不在对称轴上）的线段都被对称轴垂直平分。
     figure: &reflected-triangle
       about: 三角形 ABC 与三角形 A′B′C′ 关于直线 l 对称，AA′ 交 l 于 P
@@ -171,7 +171,7 @@ points:
     section: '15.3'
     title: 等腰三角形的性质
     english: Properties of an isosceles triangle
-    aliases: [等边对等角, 三线合一, 底角相等]
+    aliases: [等边对等角, 三线合一, 底角相等, 等腰三角形性质]
     definition: 等腰三角形的两个底角相等（等边对等角）；它的底边上的中线、底边上的高和顶角平分线互相重合（三线合一）。
     figure: &isosceles-axis
       about: 等腰三角形 ABC 中，AB 等于 AC，AD 是底边上的中线和高
@@ -192,7 +192,7 @@ points:
     section: '15.3'
     title: 等腰三角形的判定
     english: Recognising an isosceles triangle
-    aliases: [等角对等边, 角平分线加平行线]
+    aliases: [等角对等边, 角平分线加平行线, 等腰三角形判定]
     definition: 如果一个三角形有两个角相等，那么这两个角所对的边也相等（等角对等边），它就是等腰三角形。
     figure: &isosceles-triangle-test-figure
       about: BD 平分角 ABC，DE 平行于 BC，交 AB 于 E
@@ -253,7 +253,7 @@ points:
     section: '15.3'
     title: 等边三角形的性质与判定
     english: Equilateral triangles
-    aliases: [正三角形, 60度的等腰三角形]
+    aliases: [正三角形, 60度的等腰三角形, 等边三角形的判定, 等边三角形判定, 等边三角形性质]
     definition: 三边都相等的三角形是等边三角形。它的三个内角都相等，每个角都等于 $60^\circ$。
     figure: &equilateral-triangle-figure
       about: 等边三角形 ABC 中，D、E 分别在 AB、AC 上，AD 等于 AE

@@ -13,7 +13,7 @@ points:
     section: '16.1'
     title: 同底数幂的乘法
     english: Multiplying powers with the same base
-    aliases: [同底数幂相乘, 指数相加]
+    aliases: [同底数幂相乘, 指数相加, 底数不变指数相加, 幂运算]
     definition: 同底数幂相乘，底数不变，指数相加，即 $a^m\cdot a^n=a^{m+n}$（$m$，$n$ 都是正整数）。
     keyPoints:
       - $m$ 个 $a$ 相乘，再接着乘 $n$ 个 $a$，一共有 $(m+n)$ 个 $a$ 相乘，所以指数相加。
@@ -30,7 +30,7 @@ points:
     section: '16.1'
     title: 幂的乘方
     english: Raising a power to a power
-    aliases: [指数相乘]
+    aliases: [指数相乘, 底数不变指数相乘, 幂运算]
     definition: 幂的乘方，底数不变，指数相乘，即 $(a^m)^n=a^{mn}$（$m$，$n$ 都是正整数）。
     keyPoints:
       - $(a^m)^n$ 是 $n$ 个 $a^m$ 相乘，指数是 $n$ 个 $m$ 的和，也就是 $mn$。
@@ -46,7 +46,7 @@ points:
     section: '16.1'
     title: 积的乘方
     english: Raising a product to a power
-    aliases: [分别乘方]
+    aliases: [分别乘方, 幂运算]
     definition: 积的乘方，等于把积中每个因式分别乘方，再把所得的幂相乘，即 $(ab)^n=a^nb^n$（$n$ 是正整数）。
     keyPoints:
       - 依据是乘法交换律和结合律：把 $n$ 个 $a$ 放在一起，$n$ 个 $b$ 放在一起。
@@ -108,7 +108,7 @@ points:
     section: '16.2'
     title: 多项式乘多项式
     english: Multiplying two polynomials
-    aliases: [多项式与多项式相乘, 多乘多, 展开, 不含某一项]
+    aliases: [多项式与多项式相乘, 多乘多, 展开, 不含某一项, 整式乘法]
     definition: 两个多项式相乘，用其中一个的每一项分别乘另一个的每一项，再把所得的积相加。
     keyPoints:
       - 把一个多项式看成整体，连用两次分配律，就得到这个法则。
@@ -124,7 +124,7 @@ points:
     section: '16.2'
     title: 同底数幂的除法
     english: Dividing powers with the same base
-    aliases: [同底数幂相除, 指数相减]
+    aliases: [同底数幂相除, 指数相减, 底数不变指数相减]
     definition: 同底数幂相除，底数不变，指数相减，即 $a^m\div a^n=a^{m-n}$（$a\ne0$，$m$，$n$ 都是正整数，$m>n$）。
     keyPoints:
       - 除法是乘法的逆运算：因为 $a^{m-n}\cdot a^n=a^m$，所以商是 $a^{m-n}$。
@@ -140,7 +140,7 @@ points:
     section: '16.2'
     title: 零指数幂
     english: The zero exponent
-    aliases: [0次幂, 零次方, 0次方, 零次幂]
+    aliases: [0次幂, 零次方, 0次方, 零次幂, 0的0次方]
     definition: 规定 $a^0=1$（$a\ne0$），即任何不等于 $0$ 的数的 $0$ 次幂都等于 $1$。
     keyPoints:
       - $a^m\div a^m$ 的商是 $1$，按指数相减又得 $a^0$，这样规定使两种算法一致。
@@ -188,7 +188,7 @@ points:
     section: '16.3'
     title: 完全平方公式
     english: Squaring a binomial
-    aliases: [乘法公式, 首平方尾平方, 积的二倍放中央, '(a+b)²', '(a-b)²']
+    aliases: [乘法公式, 首平方尾平方, 积的二倍放中央, '(a+b)²', '(a-b)²', 首平方尾平方首尾两倍在中央]
     definition: 两个数的和（或差）的平方，等于它们的平方和加上（或减去）它们乘积的 $2$ 倍，即 $(a\pm b)^2=a^2\pm2ab+b^2$。
     figure:
       about: 边长为 a 加 b 的正方形被分成两个正方形和两个相同的长方形
@@ -357,7 +357,7 @@ formulas:
     category: algebra
     name: 平方差公式
     english: Difference of two squares
-    aliases: [乘法公式, a²-b², (a+b)(a-b)]
+    aliases: [乘法公式, a²-b², (a+b)(a-b), a2-b2]
     statement: 两个数的和与这两个数的差的积，等于这两个数的平方差。
     latex: (a+b)(a-b)=a^2-b^2
     conditions: 两个因式中一项相同，另一项互为相反数；$a$，$b$ 可以是任意数或整式。
@@ -368,7 +368,7 @@ formulas:
     category: algebra
     name: 完全平方公式（和）
     english: Square of a sum
-    aliases: [和的平方, 完全平方和公式, 乘法公式, (a+b)²]
+    aliases: [和的平方, 完全平方和公式, 乘法公式, (a+b)², '(a+b)2']
     statement: 两个数的和的平方，等于它们的平方和加上它们乘积的 $2$ 倍。
     latex: (a+b)^2=a^2+2ab+b^2
     conditions: $a$，$b$ 可以是任意数或整式。
@@ -379,7 +379,7 @@ formulas:
     category: algebra
     name: 完全平方公式（差）
     english: Square of a difference
-    aliases: [差的平方, 完全平方差公式, 乘法公式, (a-b)²]
+    aliases: [差的平方, 完全平方差公式, 乘法公式, (a-b)², '(a-b)2']
     statement: 两个数的差的平方，等于它们的平方和减去它们乘积的 $2$ 倍。
     latex: (a-b)^2=a^2-2ab+b^2
     conditions: $a$，$b$ 可以是任意数或整式。

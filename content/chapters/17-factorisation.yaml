@@ -12,7 +12,7 @@ points:
     section: '17.1'
     title: 因式分解的概念
     english: What factorisation is
-    aliases: [分解因式, 因式, factoring]
+    aliases: [分解因式, 因式, factoring, factorization, factorise, factorize, 因试分解]
     definition: 把一个多项式化成几个整式的乘积的形式，叫作这个多项式的因式分解，也叫作把这个多项式分解因式。
     keyPoints:
       - 因式分解与整式乘法是方向相反的变形：一个把和化成积，一个把积化成和。
@@ -149,7 +149,7 @@ formulas:
     category: algebra
     name: 因式分解的平方差公式
     english: Factored difference of squares
-    aliases: [公式法分解因式]
+    aliases: [公式法分解因式, 因式分解公式, a2-b2]
     statement: 两个数的平方差，等于这两个数的和与差的积。
     latex: a^2-b^2=(a+b)(a-b)
     conditions: 多项式能写成两个整式的平方的差。
@@ -160,7 +160,7 @@ formulas:
     category: algebra
     name: 因式分解的完全平方公式
     english: Factored perfect square
-    aliases: [完全平方式, 公式法分解因式]
+    aliases: [完全平方式, 公式法分解因式, 因式分解公式]
     statement: 两个数的平方和加上（或减去）它们乘积的 $2$ 倍，等于这两个数的和（或差）的平方。
     latex: \begin{gathered}a^2+2ab+b^2=(a+b)^2\\a^2-2ab+b^2=(a-b)^2\end{gathered}
     conditions: 有两项是平方且都带正号，第三项恰好是两个底数乘积的 $2$ 倍或它的相反数。
@@ -172,6 +172,7 @@ formulas:
     name: 十字相乘公式
     english: The cross method
     aliases: [十字相乘法, 十字交叉法]
+    tag: extension
     statement: 常数项是两个数的积、一次项系数是这两个数的和时，二次三项式可以分解成两个一次因式。
     latex: x^2+(p+q)x+pq=(x+p)(x+q)
     conditions: 二次项系数是 $1$。这是拓展内容。

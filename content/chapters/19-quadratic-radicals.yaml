@@ -76,7 +76,7 @@ points:
     section: '19.2'
     title: 最简二次根式
     english: Simplest radical form
-    aliases: [二次根式的化简, 根号化简, 最简根式]
+    aliases: [二次根式的化简, 根号化简, 最简根式, 二次根式化简]
     definition: 被开方数不含分母，也不含能开得尽平方的因数或因式，这样的二次根式叫作最简二次根式。
     keyPoints:
       - 化简整数的算术平方根，先分出最大的平方因数，把它开方后移到根号外。
@@ -224,6 +224,7 @@ formulas:
     name: 两项分母的有理化
     english: Rationalising with a conjugate
     aliases: [分母有理化, 有理化因式, 共轭根式]
+    tag: extension
     statement: 分母是两个二次根式的和时，分子、分母同乘它们的差。
     latex: \frac{1}{\sqrt{a}+\sqrt{b}}=\frac{\sqrt{a}-\sqrt{b}}{a-b}
     conditions: $a\ge0$，$b\ge0$，且 $a\ne b$。这是拓展内容。

@@ -12,8 +12,8 @@ points:
     section: '20.1'
     title: 勾股定理
     english: The Pythagorean theorem
-    aliases: [毕达哥拉斯定理, 商高定理, 勾三股四弦五, a²+b²=c², 沟股定理]
-    definition: 直角三角形两条直角边的平方和等于斜边的平方。设两条直角边长为 $a$、$b$，斜边长为 $c$，则 $a^2+b^2=c^2$。
+    aliases: [毕达哥拉斯定理, 商高定理, 勾三股四弦五, a²+b²=c², 沟股定理, 勾股定律, Pythagoras]
+    definition: 直角三角形两条直角边的平方和等于斜边的平方。设两条直角边长为 $a$，$b$，斜边长为 $c$，则 $a^2+b^2=c^2$。
     figure: &right-triangle
       about: 直角三角形 ABC，角 C 是直角，两条直角边为 a、b，斜边为 c
       points: { A: [0, 0], C: [4, 0], B: [4, 3] }
@@ -53,7 +53,7 @@ points:
     section: '20.1'
     title: 特殊直角三角形的三边关系
     english: Sides of special right triangles
-    aliases: [三角板三边比, 一比一比根号二, 一比根号三比二, 等边三角形面积]
+    aliases: [三角板三边比, 一比一比根号二, 一比根号三比二, 等边三角形面积, 306090三角形]
     definition: 由勾股定理可得，等腰直角三角形的三边之比为 $1:1:\sqrt{2}$；含 $30^\circ$ 角的直角三角形的三边之比（从短到长）为 $1:\sqrt{3}:2$。
     figure:
       about: 等腰直角三角形的三边为 1、1、根号 2，含 30 度角的直角三角形的三边为 1、根号 3、2
@@ -162,7 +162,7 @@ points:
     title: 勾股定理的逆定理
     english: Converse of the Pythagorean theorem
     aliases: [勾股逆定理, 判断直角三角形]
-    definition: 如果三角形的三边长 $a$、$b$、$c$ 满足 $a^2+b^2=c^2$，那么这个三角形是直角三角形，长为 $c$ 的边所对的角是直角。
+    definition: 如果三角形的三边长 $a$，$b$，$c$ 满足 $a^2+b^2=c^2$，那么这个三角形是直角三角形，长为 $c$ 的边所对的角是直角。
     figure: *right-triangle
     keyPoints:
       - 勾股定理由直角得到三边的关系，逆定理由三边的关系得到直角，可以用来证明垂直。
@@ -170,7 +170,7 @@ points:
       - 求不规则四边形的面积，常连一条对角线，先用勾股定理求出它，再用逆定理判断另一个三角形。
       - 得出结论之前，不能把边称为“斜边”“直角边”，也不能先写出等式再去验算。
     example: |-
-      三角形的三边长为 $2$、$3$、$\sqrt{5}$，它是直角三角形吗？
+      三角形的三边长为 $2$，$3$，$\sqrt{5}$，它是直角三角形吗？
       最长边是 $3$，$3^2=9$。
       $2^2+(\sqrt{5})^2=9$，与最长边的平方相等。
       所以它是直角三角形，长为 $3$ 的边所对的角是直角。
@@ -179,15 +179,15 @@ points:
     section: '20.2'
     title: 勾股数
     english: Pythagorean triples
-    aliases: [勾股数组, 常见勾股数]
+    aliases: [勾股数组, 常见勾股数, 345三角形]
     definition: 能够成为直角三角形三条边长的三个正整数，叫作勾股数。
     keyPoints:
-      - 常见的勾股数有 $(3,4,5)$、$(5,12,13)$、$(8,15,17)$、$(7,24,25)$、$(9,40,41)$。
+      - 常见的勾股数有 $(3,4,5)$，$(5,12,13)$，$(8,15,17)$，$(7,24,25)$，$(9,40,41)$。
       - 一组勾股数同乘一个正整数，得到的仍是勾股数，如 $(6,8,10)$。
-      - 任取正整数 $m>n$，则 $m^2-n^2$、$2mn$、$m^2+n^2$ 是一组勾股数。
-      - $0.3$、$0.4$、$0.5$ 能作为直角三角形的三边长，但不是正整数，所以不是勾股数。
+      - 任取正整数 $m>n$，则 $m^2-n^2$，$2mn$，$m^2+n^2$ 是一组勾股数。
+      - $0.3$，$0.4$，$0.5$ 能作为直角三角形的三边长，但不是正整数，所以不是勾股数。
     example: |-
-      $20$、$21$、$29$ 是勾股数吗？
+      $20$，$21$，$29$ 是勾股数吗？
       三个数都是正整数，且 $20^2+21^2=841=29^2$。
       所以它们是勾股数。
     formulas: [pythagorean-triple-generator]
@@ -196,7 +196,7 @@ formulas:
     category: geometry
     name: 勾股定理
     english: Pythagorean theorem
-    aliases: [a²+b²=c², 勾三股四弦五, 毕达哥拉斯定理, 商高定理]
+    aliases: [a²+b²=c², 勾三股四弦五, 毕达哥拉斯定理, 商高定理, a2+b2=c2, a方加b方等于c方, 勾股定理公式]
     statement: 直角三角形两条直角边的平方和等于斜边的平方。
     latex: a^2+b^2=c^2
     conditions: 在 $\text{Rt}\triangle ABC$ 中，$\angle C=90^\circ$。
@@ -315,10 +315,10 @@ formulas:
     category: geometry
     name: 坐标平面内两点间的距离
     english: Distance between two points in the plane
-    aliases: [两点间距离公式]
+    aliases: [两点间距离公式, 两点距离公式]
     statement: 两点间的距离等于横坐标之差与纵坐标之差的平方和的算术平方根。
     latex: AB=\sqrt{(x_2-x_1)^2+(y_2-y_1)^2}
-    conditions: $A(x_1,y_1)$、$B(x_2,y_2)$ 是平面直角坐标系中的任意两点，两轴的单位长度相同。
+    conditions: $A(x_1,y_1)$，$B(x_2,y_2)$ 是平面直角坐标系中的任意两点，两轴的单位长度相同。
     variables:
       x_1,y_1: 点 $A$ 的横坐标和纵坐标
       x_2,y_2: 点 $B$ 的横坐标和纵坐标
@@ -332,7 +332,7 @@ formulas:
     aliases: [勾股逆定理]
     statement: 如果三角形两边的平方和等于第三边的平方，那么第三边所对的角是直角。
     latex: a^2+b^2=c^2\Rightarrow\angle ACB=90^\circ
-    conditions: $a$、$b$、$c$ 是 $\triangle ABC$ 的三边长，其中 $c$ 最长。
+    conditions: $a$，$b$，$c$ 是 $\triangle ABC$ 的三边长，其中 $c$ 最长。
     variables:
       a: 边 $BC$ 的长
       b: 边 $AC$ 的长
@@ -347,7 +347,7 @@ formulas:
     aliases: [勾股数公式]
     statement: 两个不相等的正整数的平方差、积的 $2$ 倍、平方和组成一组勾股数。
     latex: (m^2-n^2)^2+(2mn)^2=(m^2+n^2)^2
-    conditions: $m$、$n$ 是正整数，且 $m>n$。
+    conditions: $m$，$n$ 是正整数，且 $m>n$。
     variables: { m: 较大的正整数, n: 较小的正整数 }
     check:
       let: { n: 'int(1, 12)', m: 'n + int(1, 12)' }

@@ -56,7 +56,7 @@ points:
     section: '21.1'
     title: 多边形的内角和
     english: Interior angles of a polygon
-    aliases: [n边形内角和, 正多边形的内角, 平面镶嵌, 密铺]
+    aliases: [n边形内角和, 正多边形的内角, 平面镶嵌, 密铺, 多边形及其内角和]
     definition: $n$ 边形的内角和等于 $(n-2)\times180^\circ$。
     figure: *hexagon-fan
     keyPoints:
@@ -92,7 +92,7 @@ points:
     section: '21.2'
     title: 平行四边形的性质
     english: Properties of a parallelogram
-    aliases: [平行四边形的定义, 对边相等, 对角相等, 对角线互相平分]
+    aliases: [平行四边形的定义, 对边相等, 对角相等, 对角线互相平分, 平行四边形性质]
     definition: 两组对边分别平行的四边形叫作平行四边形，平行四边形 $ABCD$ 记作 $\parallelogram ABCD$。平行四边形的对边相等，对角相等，对角线互相平分。
     figure: &parallelogram-diagonals
       about: 平行四边形 ABCD 的对角线交于点 O
@@ -134,7 +134,7 @@ points:
     section: '21.2'
     title: 平行四边形的判定
     english: Recognising a parallelogram
-    aliases: [证明平行四边形, 一组对边平行且相等]
+    aliases: [证明平行四边形, 一组对边平行且相等, 平行四边形判定]
     definition: 除了用定义，还可以这样判定平行四边形：两组对边分别相等；一组对边平行且相等；两组对角分别相等；对角线互相平分。四边形满足其中一条即可。
     figure: &parallelogram-tests-figure
       about: 平行四边形 ABCD 中，E、F 分别是 AD、BC 的中点
@@ -155,7 +155,7 @@ points:
     section: '21.2'
     title: 三角形的中位线
     english: Midsegment of a triangle
-    aliases: [中位线定理, 两边中点的连线]
+    aliases: [中位线定理, 两边中点的连线, 中线和中位线的区别, 三角形中位线]
     definition: 连接三角形两边中点的线段叫作三角形的中位线。中位线平行于第三边，并且等于第三边的一半。
     figure: &midsegment
       about: D、E 分别是 AB、AC 的中点，DE 是三角形 ABC 的中位线
@@ -176,7 +176,7 @@ points:
     section: '21.2'
     title: 梯形
     english: Trapezoids
-    aliases: [等腰梯形, 直角梯形, 梯形的面积, 上底, 下底, 梯形的中位线]
+    aliases: [等腰梯形, 直角梯形, 梯形的面积, 上底, 下底, 梯形的中位线, trapezium]
     definition: 一组对边平行而另一组对边不平行的四边形叫作梯形。平行的两边叫作底（较短的是上底，较长的是下底），不平行的两边叫作腰，两底之间的距离叫作高。
     figure: &trapezoid-figure
       about: 等腰梯形 ABCD，AE 和 DF 是两条高
@@ -199,7 +199,7 @@ points:
     section: '21.3'
     title: 矩形的性质
     english: Properties of a rectangle
-    aliases: [长方形, 矩形的定义, 矩形的对角线]
+    aliases: [长方形, 矩形的定义, 矩形的对角线, 矩形性质]
     definition: 有一个角是直角的平行四边形叫作矩形，也就是长方形。矩形的四个角都是直角，对角线相等。
     figure: &rectangle
       about: 矩形 ABCD 的对角线交于点 O
@@ -241,7 +241,7 @@ points:
     section: '21.3'
     title: 矩形的判定
     english: Recognising a rectangle
-    aliases: [证明矩形, 长方形的判定]
+    aliases: [证明矩形, 长方形的判定, 矩形判定]
     definition: 有一个角是直角的平行四边形是矩形；对角线相等的平行四边形是矩形；有三个角是直角的四边形是矩形。
     figure: *rectangle
     keyPoints:
@@ -263,7 +263,7 @@ points:
     section: '21.3'
     title: 菱形的性质
     english: Properties of a rhombus
-    aliases: [棱形, 菱形的定义, 菱形的面积, 菱形的对角线]
+    aliases: [棱形, 菱形的定义, 菱形的面积, 菱形的对角线, 菱形性质]
     definition: 有一组邻边相等的平行四边形叫作菱形。菱形的四条边都相等，两条对角线互相垂直，并且每条对角线平分一组对角。
     figure: &rhombus
       about: 菱形 ABCD 的对角线互相垂直，交于点 O
@@ -285,7 +285,7 @@ points:
     section: '21.3'
     title: 菱形的判定
     english: Recognising a rhombus
-    aliases: [证明菱形, 棱形的判定]
+    aliases: [证明菱形, 棱形的判定, 菱形判定]
     definition: 有一组邻边相等的平行四边形是菱形；对角线互相垂直的平行四边形是菱形；四条边都相等的四边形是菱形。
     figure: *rhombus
     keyPoints:
@@ -307,7 +307,7 @@ points:
     section: '21.3'
     title: 正方形的性质与判定
     english: Squares
-    aliases: [正方形的对角线, 证明正方形, 特殊平行四边形的关系]
+    aliases: [正方形的对角线, 证明正方形, 特殊平行四边形的关系, 正方形的判定, 正方形判定, 正方形性质]
     definition: 有一组邻边相等并且有一个角是直角的平行四边形叫作正方形。正方形既是矩形，又是菱形。
     figure: &square
       about: 边长为 a 的正方形 ABCD，对角线交于点 O
@@ -434,7 +434,7 @@ formulas:
     category: geometry
     name: 平行四边形的面积
     english: Area of a parallelogram
-    aliases: [底乘高]
+    aliases: [底乘高, 平行四边形面积公式]
     latex: S=ah
     conditions: 高必须与所选的底对应，是这条底与它的对边之间的距离。
     variables: { S: 面积, a: 底边的长, h: 这条底上的高 }
@@ -499,7 +499,7 @@ formulas:
     category: geometry
     name: 梯形的面积
     english: Area of a trapezoid
-    aliases: [上底加下底乘高除以2]
+    aliases: [上底加下底乘高除以2, 梯形面积公式]
     latex: S=\frac{1}{2}(a+b)h
     conditions: $a$，$b$ 是互相平行的两边，$h$ 是它们之间的距离。
     variables: { S: 面积, 'a,b': 上底和下底的长, h: 高 }
@@ -562,7 +562,7 @@ formulas:
     category: geometry
     name: 菱形的面积
     english: Area of a rhombus
-    aliases: [对角线乘积的一半, 棱形面积]
+    aliases: [对角线乘积的一半, 棱形面积, 菱形面积公式]
     statement: 菱形的面积等于两条对角线乘积的一半。
     latex: S=\frac{1}{2}AC\cdot BD
     conditions: 对角线互相垂直的四边形都适用，包括菱形和正方形。
@@ -587,7 +587,7 @@ formulas:
     category: geometry
     name: 正方形的对角线与面积
     english: Diagonal and area of a square
-    aliases: [正方形对角线公式, 根号2倍边长]
+    aliases: [正方形对角线公式, 根号2倍边长, 正方形面积公式]
     statement: 正方形的对角线长是边长的 $\sqrt2$ 倍，面积等于对角线平方的一半。
     latex: d=\sqrt{2}a,\quad S=a^2=\frac{1}{2}d^2
     conditions: 四边形是正方形，$a>0$。

@@ -27,7 +27,7 @@ points:
     section: '22.1'
     title: 函数与自变量
     english: Function and independent variable
-    aliases: [函数的定义, 函数的概念, 因变量, 唯一对应]
+    aliases: [函数的定义, 函数的概念, 因变量, 唯一对应, 变量与函数]
     definition: 在一个变化过程中有两个变量 $x$ 和 $y$，如果对于 $x$ 的每一个确定的值，$y$ 都有唯一确定的值与它对应，就说 $x$ 是自变量，$y$ 是 $x$ 的函数。
     keyPoints:
       - 关键是“唯一确定”：给定一个 $x$，只能得到一个 $y$。

@@ -75,7 +75,7 @@ points:
     section: '23.2'
     title: 一次函数的图象和性质
     english: Graph of a linear function
-    aliases: [一次函数图像, 一次函数的增减性, 斜率, 截距, 两点法]
+    aliases: [一次函数图像, 一次函数的增减性, 斜率, 截距, 两点法, 一次函数图象与性质, 一次函数图像与性质, 一次函数的图像和性质]
     definition: 一次函数 $y=kx+b$（$k\ne0$）的图象是一条经过点 $(0,b)$ 的直线，称为直线 $y=kx+b$。
     keyPoints:
       - $k>0$ 时，$y$ 随 $x$ 的增大而增大；$k<0$ 时，$y$ 随 $x$ 的增大而减小。
@@ -181,7 +181,7 @@ points:
     section: '23.2'
     title: 用待定系数法求一次函数的解析式
     english: Method of undetermined coefficients
-    aliases: [待定系数法, 求直线解析式, 求一次函数表达式, 两点求直线]
+    aliases: [待定系数法, 求直线解析式, 求一次函数表达式, 两点求直线, 求一次函数解析式]
     definition: 先设出含未知系数的函数解析式，再根据条件求出这些系数，从而得到解析式的方法，叫作待定系数法。
     keyPoints:
       - 图象经过一个点，就是这个点的坐标满足解析式，由此得到一个方程。
@@ -402,7 +402,7 @@ formulas:
       y_1, y_2: 左、右两点的纵坐标
     check:
       let:
-        k: nonzero(-5, 5)
+        k: pick(-1, 1) * pick(real(0.05, 0.95), real(1, 5))
         b: real(-9, 9)
         x1: real(-9, 9)
         x2: x1 + real(0.1, 9)

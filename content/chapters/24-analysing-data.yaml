@@ -62,7 +62,7 @@ points:
     section: '24.1'
     title: 中位数
     english: The median
-    aliases: [中间数, 中值]
+    aliases: [中间数, 中值, 中位数怎么求]
     definition: 把一组数据按大小顺序排列。个数是奇数时，正中间的那个数是中位数；个数是偶数时，中间两个数的平均数是中位数。
     keyPoints:
       - 中位数反映中等水平：不大于它的和不小于它的数据，都至少占一半。
@@ -124,7 +124,7 @@ points:
     section: '24.2'
     title: 方差
     english: Variance
-    aliases: [波动大小, 稳定性, 离散程度, s², 样本方差]
+    aliases: [波动大小, 稳定性, 离散程度, s², 样本方差, 方差越小越稳定, 数据的波动程度]
     definition: 一组数据的离差的平方的平均数，也就是离差平方和除以数据的个数，叫作这组数据的方差，记作 $s^2$。
     keyPoints:
       - 计算顺序是：求平均数，求离差，平方，再求平均数。
@@ -176,7 +176,7 @@ points:
     section: '24.3'
     title: 箱线图
     english: Box plots
-    aliases: [箱形图, 箱型图, 盒须图, 四分位距, 五数概括]
+    aliases: [箱形图, 箱型图, 盒须图, 四分位距, 五数概括, 箱式图]
     definition: 用最小值、三个四分位数和最大值这五个数画成的统计图叫作箱线图。箱体的两端是 $Q_1$ 和 $Q_3$，箱内的线是中位数，两条须线分别伸到最小值和最大值。
     figure: &box-plot
       about: 一幅箱线图，最小值 2，三个四分位数是 4、7、12，最大值 15
@@ -382,6 +382,7 @@ formulas:
     name: 极差公式
     english: Range of data
     aliases: [全距]
+    tag: extension
     statement: 极差等于最大值减去最小值。
     latex: R=M-m
     conditions: 只反映数据的变化范围，容易受极端值影响。这是拓展内容。
@@ -393,6 +394,7 @@ formulas:
     name: 标准差公式
     english: Standard deviation
     aliases: [方差开根号]
+    tag: extension
     statement: 标准差是方差的算术平方根。
     latex: s=\sqrt{\frac{(x_1-\bar{x})^2+\cdots+(x_n-\bar{x})^2}{n}}
     conditions: 标准差是非负数，单位与原数据相同。这是拓展内容。

@@ -110,7 +110,7 @@ points:
     section: '26.2'
     title: 顶点式 y=a(x−h)²+k
     english: Vertex form
-    aliases: [顶点式, 配方式, 顶点坐标, 二次函数的图像和性质]
+    aliases: [顶点式, 配方式, 顶点坐标, 二次函数的图像和性质, y=a(x-h)2+k]
     definition: $y=a(x-h)^2+k$（$a\ne0$）叫作二次函数的顶点式。它的图象是以直线 $x=h$ 为对称轴、以 $(h,k)$ 为顶点的抛物线。
     keyPoints:
       - $a$ 决定开口方向和大小，$h$ 决定左右位置，$k$ 决定上下位置。
@@ -138,7 +138,7 @@ points:
     section: '26.2'
     title: 抛物线的平移
     english: Translating a parabola
-    aliases: [左加右减, 上加下减, 二次函数平移, 平移口诀]
+    aliases: [左加右减, 上加下减, 二次函数平移, 平移口诀, 左加右减上加下减]
     definition: 平移抛物线时，形状和开口方向不变，即 $a$ 不变，只有顶点的位置改变。因此，二次函数的图象和性质都可以从 $y=ax^2$ 出发，通过平移来认识。
     keyPoints:
       - 最稳妥的做法：化成顶点式，平移顶点，再用新顶点写出解析式。
@@ -165,7 +165,7 @@ points:
     section: '26.2'
     title: 二次函数 y=ax²+bx+c 的图象和性质
     english: Graph of y = ax² + bx + c
-    aliases: [二次函数的图象和性质, 二次函数图像, 一般式化顶点式, 对称轴公式, 顶点公式, 五点法]
+    aliases: [二次函数的图象和性质, 二次函数图像, 一般式化顶点式, 对称轴公式, 顶点公式, 五点法, 二次函数图象与性质, 二次函数图像与性质]
     definition: 二次函数 $y=ax^2+bx+c$（$a\ne0$）的图象是抛物线，对称轴是直线 $x=-\frac{b}{2a}$，顶点是 $\left(-\frac{b}{2a},\frac{4ac-b^2}{4a}\right)$。
     keyPoints:
       - 通过配方，一般式总能化成顶点式，所以它的图象可由 $y=ax^2$ 平移得到。
@@ -409,7 +409,7 @@ formulas:
     category: function
     name: 二次函数的一般式
     english: General form of a quadratic function
-    aliases: [二次函数解析式, 二次函数表达式]
+    aliases: [二次函数解析式, 二次函数表达式, 抛物线公式, y=ax2+bx+c]
     latex: y=ax^2+bx+c
     conditions: $a$，$b$，$c$ 是常数，且 $a\ne0$。
     variables:
@@ -503,7 +503,7 @@ formulas:
     category: function
     name: 抛物线的对称轴公式
     english: Axis of symmetry of a parabola
-    aliases: [对称轴公式, 负2a分之b, -b/2a]
+    aliases: [对称轴公式, 负2a分之b, -b/2a, 二次函数对称轴公式]
     statement: 抛物线 $y=ax^2+bx+c$ 的对称轴是过顶点且垂直于 $x$ 轴的直线。
     latex: x=-\frac{b}{2a}
     conditions: 解析式已化为一般式，$a\ne0$；代入时 $a$，$b$ 要带上符号。
@@ -521,7 +521,7 @@ formulas:
     category: function
     name: 抛物线的顶点坐标公式
     english: Vertex of a parabola
-    aliases: [顶点公式, 4a分之4ac减b方]
+    aliases: [顶点公式, 4a分之4ac减b方, 二次函数顶点坐标公式]
     statement: 抛物线 $y=ax^2+bx+c$ 的顶点 $(h,k)$ 由三个系数确定。
     latex: h=-\frac{b}{2a},\quad k=\frac{4ac-b^2}{4a}
     conditions: 抛物线是 $y=ax^2+bx+c$，$a\ne0$。纵坐标的分子是 $4ac-b^2$，与判别式互为相反数。
@@ -611,7 +611,7 @@ formulas:
       let:
         a: nonzero(-3, 3)
         h: int(-4, 4)
-        k: int(-2, 2)
+        k: pick(0, int(-2, 2), pick(-1, 1) * real(0.02, 0.08))
         b: -2*a*h
         c: a*h*h + k
         n: 'k === 0 ? 1 : roots(t => a*t*t + b*t + c, -20, 20).length'

@@ -49,7 +49,7 @@ points:
     section: '27.2'
     title: 反比例函数的图象和性质
     english: Graph of an inverse proportion
-    aliases: [双曲线, 反比例函数图像, 反比例函数的增减性]
+    aliases: [双曲线, 反比例函数图像, 反比例函数的增减性, 反比例函数图象与性质, 反比例函数图像与性质, 反比例函数的图像和性质, hyperbola]
     definition: 反比例函数 $y=\frac{k}{x}$（$k\ne0$）的图象由两支曲线组成，叫作双曲线。
     keyPoints:
       - $k>0$ 时，两支分别在第一、三象限，在每一个象限内，$y$ 随 $x$ 的增大而减小。
@@ -247,7 +247,7 @@ formulas:
       k: 比例系数
       y_1, y_2: 左、右两点的纵坐标
     check:
-      let: { k: 'nonzero(-9, 9)', x1: 'real(-9, 9)', x2: 'real(-9, 9)', y1: k / x1, y2: k / x2 }
+      let: { k: 'pick(-1, 1) * pick(real(0.05, 0.95), real(1, 9))', x1: 'real(-9, 9)', x2: 'real(-9, 9)', y1: k / x1, y2: k / x2 }
       where: x1 < x2 && x1*x2 > 0
 
   - id: hyperbola-rectangle-area

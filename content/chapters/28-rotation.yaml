@@ -95,7 +95,7 @@ points:
     section: '28.2'
     title: 中心对称图形
     english: Centrally symmetric figures
-    aliases: [既是轴对称又是中心对称, 旋转对称图形, 倒过来一样]
+    aliases: [既是轴对称又是中心对称, 旋转对称图形, 倒过来一样, 轴对称和中心对称的区别]
     definition: 把一个图形绕某一点旋转 $180^\circ$，如果旋转后的图形能与原来的图形重合，这个图形就叫作中心对称图形，这个点就是它的对称中心。
     figure:
       about: 平行四边形绕对角线的交点 O 旋转 180 度后与自身重合

@@ -79,7 +79,7 @@ points:
     section: '29.1'
     title: 三角形的外接圆与外心
     english: Circumcircle and circumcentre
-    aliases: [确定圆的条件, 三点定圆, 过三点的圆, 圆内接三角形, 外接圆半径]
+    aliases: [确定圆的条件, 三点定圆, 过三点的圆, 圆内接三角形, 外接圆半径, circumcenter]
     definition: 不在同一条直线上的三个点确定一个圆。经过三角形三个顶点的圆叫作三角形的外接圆，这个三角形叫作圆的内接三角形。外接圆的圆心是三边垂直平分线的交点，叫作三角形的外心。
     figure: &circumcircle
       about: 三角形 ABC 的外接圆，外心 O 到三个顶点的距离相等
@@ -160,7 +160,7 @@ points:
     section: '29.2'
     title: 弦长、弦心距与拱高
     english: Chord length and arch height
-    aliases: [垂径定理的应用, 赵州桥, 拱桥问题, 弓形高, 圆材埋壁, 水管问题]
+    aliases: [垂径定理的应用, 赵州桥, 拱桥问题, 弓形高, 圆材埋壁, 水管问题, 玄长]
     definition: 圆心到弦的距离叫作弦心距，弧的中点到这条弧所对弦的距离叫作拱高（弓形高）。弦不是直径时，半径、弦心距和弦的一半组成直角三角形。
     figure: &chord-length-and-arch-height-figure
       about: 圆弧形桥拱 AB，圆心为 O，半径 OC 垂直于 AB，垂足为 D
@@ -271,7 +271,7 @@ points:
     section: '29.3'
     title: 弧长
     english: Arc length
-    aliases: [弧的长度, 弯道长度, 展直长度, 点经过的路径长]
+    aliases: [弧的长度, 弯道长度, 展直长度, 点经过的路径长, 孤长]
     definition: 在半径为 $R$ 的圆中，$n^\circ$ 的圆心角所对的弧长是圆周长的 $\frac{n}{360}$，即 $l=\frac{n\pi R}{180}$。
     figure: &arc-length
       about: 半径为 R、圆心角为 n 度的弧 AB，弧长为 l
@@ -332,7 +332,7 @@ points:
     section: '29.3'
     title: 圆锥的侧面展开图
     english: The net of a cone
-    aliases: [圆锥的侧面积, 圆锥的全面积, 圆锥表面积, 母线, 扇形围成圆锥]
+    aliases: [圆锥的侧面积, 圆锥的全面积, 圆锥表面积, 母线, 扇形围成圆锥, 圆椎, 园锥]
     definition: 连接圆锥顶点和底面圆周上任意一点的线段叫作圆锥的母线。沿一条母线剪开并展平，圆锥的侧面是一个扇形，它的半径等于母线长，弧长等于底面圆的周长。
     figure: &cone-net
       about: 底面半径为 r、母线长为 l 的圆锥，和它的侧面展开所得的扇形，弧长为 2πr
@@ -500,7 +500,7 @@ formulas:
     category: geometry
     name: 圆的周长和面积
     english: Circumference and area of a circle
-    aliases: [圆周长公式, 圆面积公式, 圆周率, 派]
+    aliases: [圆周长公式, 圆面积公式, 圆周率, 派, 园的面积]
     latex: C=2\pi R,\quad S=\pi R^2
     conditions: $R>0$。题目没有要求取近似值时，结果保留 $\pi$。
     variables: { C: 圆的周长, S: 圆的面积, R: 圆的半径 }

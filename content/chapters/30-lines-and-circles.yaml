@@ -50,7 +50,7 @@ points:
     section: '30.1'
     title: 切线的判定
     english: Recognising a tangent
-    aliases: [证明切线, 连半径证垂直, 作垂直证半径]
+    aliases: [证明切线, 连半径证垂直, 作垂直证半径, 切线判定]
     definition: 经过半径的外端并且垂直于这条半径的直线是圆的切线。
     figure: &tangent
       about: 直线 AP 经过半径 OA 的外端 A，并且垂直于 OA
@@ -71,7 +71,7 @@ points:
     section: '30.1'
     title: 切线的性质
     english: Property of a tangent
-    aliases: [切线垂直于半径, 见切点连半径]
+    aliases: [切线垂直于半径, 见切点连半径, 切线性质]
     definition: 圆的切线垂直于过切点的半径。
     figure: &tangent-property-figure
       about: PA 与圆 O 相切于 A，PO 交圆于 B
@@ -136,7 +136,7 @@ points:
     section: '30.2'
     title: 三角形的内切圆与内心
     english: Incircle and incentre
-    aliases: [内接圆, 圆的外切三角形, 内心与外心的区别, 角平分线的交点]
+    aliases: [内接圆, 圆的外切三角形, 内心与外心的区别, 角平分线的交点, incenter]
     definition: 与三角形各边都相切的圆叫作三角形的内切圆，这个三角形叫作圆的外切三角形。内切圆的圆心是三条角平分线的交点，叫作三角形的内心。
     figure: &incentre
       about: 三角形 ABC 的内切圆，内心 I 在角 B 和角 C 的平分线上
@@ -152,7 +152,7 @@ points:
       $\angle IBC=30^\circ$，$\angle ICB=25^\circ$。
       $\angle BIC=180^\circ-30^\circ-25^\circ=125^\circ$。
     exampleFigure: *incentre
-    formulas: [incentre-angle]
+    formulas: [angle-between-two-bisectors]
   - id: constructing-incircle
     section: '30.2'
     title: 尺规作图：作三角形的内切圆
@@ -279,6 +279,7 @@ formulas:
     name: 切线长定理
     english: Tangent length theorem
     aliases: [切线长相等, 双切线]
+    tag: optional
     statement: 从圆外一点引圆的两条切线，切线长相等，这一点与圆心的连线平分两条切线的夹角。
     latex: PA=PB,\quad\angle APO=\angle BPO
     conditions: 点 $P$ 在 $\odot O$ 外，$PA$，$PB$ 分别与圆相切于点 $A$，$B$。
@@ -286,18 +287,6 @@ formulas:
     figure: *two-tangents
     check:
       let: { O: point(), A: 'polar(O, real(1, 9), real(0, 360))', B: 'rotate(A, O, real(15, 165))', P: 'meet(A, rotate(O, A, 90), B, rotate(O, B, 90))' }
-  - id: incentre-angle
-    category: geometry
-    name: 内心与两顶点连线的夹角
-    english: Angle at the incentre
-    aliases: [内心角公式, 三角形的内心]
-    statement: 内心与两个顶点连线的夹角，等于 $90^\circ$ 加上第三个内角的一半。
-    latex: \angle BIC=90^\circ+\frac{1}{2}\angle BAC
-    conditions: $I$ 是 $\triangle ABC$ 的内心，不适用于外心。
-    variables: { I: 三条角平分线的交点 }
-    figure: *incentre
-    check:
-      let: { A B C: triangle(), I: 'incentre(A, B, C)' }
   - id: inradius-by-area
     category: geometry
     name: 三角形内切圆的半径

@@ -15,12 +15,12 @@ points:
     title: 成比例线段与比例的性质
     english: Proportional segments
     aliases: [比例线段, 线段的比, 比例中项, 比例尺, 交叉相乘, 合比性质, 等比性质, 设k法]
-    definition: 两条线段的比是它们在同一单位下长度的比。四条线段 $a$、$b$、$c$、$d$ 满足 $\frac{a}{b}=\frac{c}{d}$ 时，就说这四条线段成比例。
+    definition: 两条线段的比是它们在同一单位下长度的比。四条线段 $a$，$b$，$c$，$d$ 满足 $\frac{a}{b}=\frac{c}{d}$ 时，就说这四条线段成比例。
     keyPoints:
       - 比例式与等积式可以互化：$\frac{a}{b}=\frac{c}{d}$ 就是 $ad=bc$，即两外项的积等于两内项的积。
-      - 若 $\frac{a}{b}=\frac{b}{c}$，即 $b^2=ac$，则 $b$ 叫作 $a$、$c$ 的比例中项；线段的比例中项只取正值。
+      - 若 $\frac{a}{b}=\frac{b}{c}$，即 $b^2=ac$，则 $b$ 叫作 $a$，$c$ 的比例中项；线段的比例中项只取正值。
       - 已知几个量的比，可以设一份为 $k$，把各个量都用 $k$ 表示再代入。
-      - 求比之前要统一单位，比例尺就是图上距离与实际距离的比。说“$a$、$b$、$c$、$d$ 成比例”时，顺序不能随意调换。
+      - 求比之前要统一单位，比例尺就是图上距离与实际距离的比。说“$a$，$b$，$c$，$d$ 成比例”时，顺序不能随意调换。
     example: |-
       已知 $\frac{a}{b}=\frac{3}{5}$，求 $\frac{a+b}{b-a}$。
       设 $a=3k$，$b=5k$（$k\ne0$）。
@@ -30,7 +30,7 @@ points:
     section: '31.1'
     title: 黄金分割
     english: The golden section
-    aliases: [黄金比, 黄金分割点, 黄金矩形, '0.618']
+    aliases: [黄金比, 黄金分割点, 黄金矩形, '0.618', 黄金比例]
     definition: 点 $C$ 把线段 $AB$ 分成两段（$AC>CB$），如果 $\frac{AC}{AB}=\frac{CB}{AC}$，就说点 $C$ 把线段 $AB$ 黄金分割，点 $C$ 叫作黄金分割点，这个比值叫作黄金比。
     figure: &golden
       about: 点 C 是线段 AB 的黄金分割点，AC 是较长的一段
@@ -69,7 +69,7 @@ points:
     section: '31.2'
     title: 平行线分线段成比例
     english: Parallel lines cut proportional segments
-    aliases: [上比下等于上比下, 平行线等分线段, 平行截割]
+    aliases: [上比下等于上比下, 平行线等分线段, 平行截割, 平行线等分线段定理]
     definition: 基本事实：两条直线被一组平行线所截，所得的对应线段成比例。
     figure: &three-parallels
       about: 三条平行线截两条直线，交点分别是 A、B、C 和 D、E、F
@@ -79,7 +79,7 @@ points:
       - 夹在同样两条平行线之间的线段是对应线段，可以按“上比下”“上比全”“下比全”列比例式。
       - 推论：平行于三角形一边的直线截其他两边（或两边的延长线），所得的对应线段成比例。
       - 已知一条线段上的比而要求另一条上的比时，常过分点作平行线，把比转移过去。
-      - 成比例的是被截的两条直线上的线段，不包括平行线上的 $AD$、$BE$、$CF$。
+      - 成比例的是被截的两条直线上的线段，不包括平行线上的 $AD$，$BE$，$CF$。
     example: |-
       如图，$AD\parallel BE\parallel CF$，$AB:BC=2:3$，$DF=15$，求 $DE$。
       $\frac{DE}{DF}=\frac{AB}{AC}=\frac{2}{5}$。
@@ -109,7 +109,7 @@ points:
     section: '31.2'
     title: 相似三角形的判定：平行线法
     english: Similarity from a parallel line
-    aliases: [A字型, 8字型, X型, 预备定理]
+    aliases: [A字型, 8字型, X型, 预备定理, 三角形相似的判定, 相似三角形判定]
     definition: 平行于三角形一边的直线和其他两边相交，所构成的三角形与原三角形相似。
     figure:
       about: 左图是 A 字型，D、E 在边 AB、AC 上；右图是 8 字型，D、E 在两边的反向延长线上；DE 都平行于 BC
@@ -146,7 +146,7 @@ points:
     section: '31.2'
     title: 相似三角形的判定：三边成比例
     english: Similarity from three sides
-    aliases: [三边对应成比例, 网格中的相似]
+    aliases: [三边对应成比例, 网格中的相似, 三角形相似的判定, 相似三角形判定]
     definition: 三边成比例的两个三角形相似。
     figure: *similar-pair
     keyPoints:
@@ -155,7 +155,7 @@ points:
       - 网格中的三角形，可以先用勾股定理求出三边再比较。
       - 三个比都相等才行，并且每个比的分子要取自同一个三角形。
     example: |-
-      三边长为 $4$、$8$、$6$ 的三角形与三边长为 $9$、$6$、$12$ 的三角形相似吗？
+      三边长为 $4$，$8$，$6$ 的三角形与三边长为 $9$，$6$，$12$ 的三角形相似吗？
       从小到大对应：$\frac{4}{6}=\frac{6}{9}=\frac{8}{12}$。
       三边成比例，所以相似。
     formulas: [sss-similarity]
@@ -163,7 +163,7 @@ points:
     section: '31.2'
     title: 相似三角形的判定：两边成比例且夹角相等
     english: Similarity from two sides and the included angle
-    aliases: [两边夹角证相似, 反A型, 斜A型]
+    aliases: [两边夹角证相似, 反A型, 斜A型, 三角形相似的判定, 相似三角形判定]
     definition: 两边成比例且夹角相等的两个三角形相似。
     figure: &included-angle
       about: 相似的三角形 ABC 和 DEF，角 B 等于角 E
@@ -187,7 +187,7 @@ points:
     section: '31.2'
     title: 相似三角形的判定：两角分别相等
     english: Similarity from two angles
-    aliases: [AA, 母子相似, 子母型, 一线三等角]
+    aliases: [AA, 母子相似, 子母型, 一线三等角, 三角形相似的判定, 相似三角形判定]
     definition: 两角分别相等的两个三角形相似。
     figure: &two-angles
       about: 三角形 ABC 和 DEF，角 B 等于角 E，角 C 等于角 F
@@ -241,7 +241,7 @@ points:
       points: { A: [0, 0], D: [9, 0], B: [13, 0], C: [9, 6] }
       draw: [polygon A B C, segment C D accent, right A C B, right C D A]
     keyPoints:
-      - 图中 $AD$、$BD$ 分别叫作直角边 $AC$、$BC$ 在斜边上的射影。
+      - 图中 $AD$，$BD$ 分别叫作直角边 $AC$，$BC$ 在斜边上的射影。
       - 斜边上的高分出的两个小三角形都与原三角形相似，三个等积式都由对应边成比例得到。
       - 每个等积式中的三条线段有同一个端点，如 $AC^2=AD\cdot AB$ 中都有点 $A$。
       - 必须同时有直角和斜边上的高。解答题中应先证相似，再写出等积式。
@@ -255,7 +255,7 @@ points:
     section: '31.2'
     title: 相似三角形的性质：对应线段与周长
     english: Lengths and perimeters of similar triangles
-    aliases: [对应高的比, 周长比, 内接正方形]
+    aliases: [对应高的比, 周长比, 内接正方形, 相似三角形性质]
     definition: 相似三角形对应高的比、对应中线的比、对应角平分线的比都等于相似比；周长的比也等于相似比。
     figure: &corresponding-altitudes
       about: 相似的三角形 ABC 和 DEF，AG 和 DH 是对应边上的高
@@ -267,7 +267,7 @@ points:
       - 三角形中有内接矩形时，用“小三角形与大三角形底的比等于高的比”列方程。
       - 必须是对应边上的高或中线；小三角形的高要从它自己的底量起。
     example: |-
-      如图，$BC=12$，$BC$ 边上的高为 $6$，正方形 $DEFG$ 的边 $GF$ 在 $BC$ 上，$D$、$E$ 在另两边上。求正方形的边长 $x$。
+      如图，$BC=12$，$BC$ 边上的高为 $6$，正方形 $DEFG$ 的边 $GF$ 在 $BC$ 上，$D$，$E$ 在另两边上。求正方形的边长 $x$。
       由 $DE\parallel BC$ 得 $\triangle ADE\backsim\triangle ABC$，$DE$ 边上的高是 $6-x$。
       $\frac{x}{12}=\frac{6-x}{6}$，解得 $x=4$。
     exampleFigure:
@@ -279,7 +279,7 @@ points:
     section: '31.2'
     title: 相似三角形的性质：面积
     english: Areas of similar triangles
-    aliases: [面积比, 相似比的平方]
+    aliases: [面积比, 相似比的平方, 相似三角形性质]
     definition: 相似三角形面积的比等于相似比的平方。
     keyPoints:
       - 底和高都变为原来的 $k$ 倍，所以面积变为 $k^2$ 倍。相似多边形也有同样的性质。
@@ -424,7 +424,7 @@ formulas:
     english: Intercept theorem
     statement: 两条直线被一组平行线所截，所得的对应线段成比例。
     latex: \frac{AB}{BC}=\frac{DE}{EF},\quad\frac{AB}{AC}=\frac{DE}{DF}
-    conditions: $AD\parallel BE\parallel CF$，点 $A$、$B$、$C$ 在一条直线上，点 $D$、$E$、$F$ 在另一条直线上。
+    conditions: $AD\parallel BE\parallel CF$，点 $A$，$B$，$C$ 在一条直线上，点 $D$，$E$，$F$ 在另一条直线上。
     variables: { 'AB,DE': 夹在第一、二条平行线之间的线段, 'BC,EF': 夹在第二、三条平行线之间的线段 }
     figure: *three-parallels
     check:
@@ -435,7 +435,7 @@ formulas:
     english: A parallel divides two sides proportionally
     statement: 平行于三角形一边的直线截其他两边（或两边的延长线），所得的对应线段成比例。
     latex: DE\parallel BC\Rightarrow\frac{AD}{DB}=\frac{AE}{EC}
-    conditions: &on-two-sides 点 $D$、$E$ 分别在直线 $AB$、$AC$ 上，且不与三角形的顶点重合。
+    conditions: &on-two-sides 点 $D$，$E$ 分别在直线 $AB$，$AC$ 上，且不与三角形的顶点重合。
     variables: { 'D,E': 平行线与两边所在直线的交点 }
     figure: *a-shape
     check: &random-a-shape
@@ -459,7 +459,7 @@ formulas:
     statement: 一个三角形的三边与另一个三角形的三边成比例，则这两个三角形相似。
     latex: \begin{gathered}\frac{AB}{DE}=\frac{BC}{EF}=\frac{CA}{FD}\\\Rightarrow\triangle ABC\backsim\triangle DEF\end{gathered}
     conditions: 三个比都相等，且分子取自同一个三角形。
-    variables: { 'DE,EF,FD': 依次是 $AB$、$BC$、$CA$ 的对应边 }
+    variables: { 'DE,EF,FD': 依次是 $AB$，$BC$，$CA$ 的对应边 }
     figure: *similar-pair
     check:
       let: { A B C: triangle(), k: 'real(0.3, 3)', E: point(), F: 'polar(E, k*dist(B, C), real(0, 360))', D: 'apex(E, F, k*dist(A, B), k*dist(A, C))' }
@@ -507,6 +507,7 @@ formulas:
     name: 射影定理
     english: Geometric mean theorems
     aliases: [双垂直模型]
+    tag: extension
     statement: 斜边上的高的平方等于两条射影的积；直角边的平方等于它的射影与斜边的积。
     latex: \begin{gathered}CD^2=AD\cdot BD\\AC^2=AD\cdot AB\\BC^2=BD\cdot AB\end{gathered}
     conditions: $\angle ACB=90^\circ$，$CD\perp AB$ 于点 $D$。属于拓展内容，解答题中应先证相似。
@@ -521,7 +522,7 @@ formulas:
     aliases: [对应高的比]
     statement: 相似三角形对应高的比等于相似比；对应中线、对应角平分线也是如此。
     latex: \frac{AG}{DH}=\frac{AB}{DE}=k
-    conditions: $\triangle ABC\backsim\triangle DEF$，$AG$、$DH$ 是对应边上的高。
+    conditions: $\triangle ABC\backsim\triangle DEF$，$AG$，$DH$ 是对应边上的高。
     variables: { 'AG,DH': 一组对应高, k: $\triangle ABC$ 与 $\triangle DEF$ 的相似比 }
     figure: *corresponding-altitudes
     check: &random-similar-pair
@@ -568,7 +569,7 @@ formulas:
     statement: 位似图形的对应点到位似中心的距离之比等于相似比。
     latex: \frac{OD}{OA}=\frac{OE}{OB}=\frac{OF}{OC}=\frac{DE}{AB}
     conditions: $\triangle DEF$ 与 $\triangle ABC$ 以点 $O$ 为位似中心位似，点 $O$ 不与顶点重合。
-    variables: { O: 位似中心, 'D,E,F': 依次是点 $A$、$B$、$C$ 的对应点 }
+    variables: { O: 位似中心, 'D,E,F': 依次是点 $A$，$B$，$C$ 的对应点 }
     figure: *homothety
     check:
       let: { A B C: triangle(), O: point(), D: 'along(O, A, pick(-1, 1)*real(0.3, 3))', E: 'meet(O, B, D, shift(D, A, B))', F: 'meet(O, C, D, shift(D, A, C))' }

@@ -12,7 +12,7 @@ points:
     section: '32.1'
     title: 正弦
     english: Sine of an acute angle
-    aliases: [sin, 对边比斜边, 正玄, 正弦函数]
+    aliases: [sin, 对边比斜边, 正玄, 正弦函数, 赛因]
     definition: 在 $\text{Rt}\triangle ABC$ 中，$\angle C=90^\circ$，锐角 $A$ 的对边与斜边的比叫作 $\angle A$ 的正弦，记作 $\sin A$，即 $\sin A=\frac{a}{c}$。
     figure: &right-triangle
       about: 直角三角形 ABC，角 C 是直角，角 A 的对边是 a，邻边是 b，斜边是 c
@@ -22,7 +22,7 @@ points:
       - 有一个锐角相等的直角三角形都相似，所以这个比只由角的大小决定，与三角形的大小无关。
       - 正弦是两条线段的比，没有单位。直角边比斜边短，所以 $0<\sin A<1$。
       - 对边、斜边、正弦值三个量，知道两个就能求第三个，如 $a=c\sin A$。
-      - 用一个字母或度数表示角时省去“∠”，如 $\sin A$、$\sin40^\circ$；用三个字母或数字编号时不能省，如 $\sin\angle BAC$、$\sin\angle1$。
+      - 用一个字母或度数表示角时省去“∠”，如 $\sin A$，$\sin40^\circ$；用三个字母或数字编号时不能省，如 $\sin\angle BAC$，$\sin\angle1$。
       - 角不在直角三角形中时，要先作垂线或换成与它相等的角，不能直接拿两条边相除。
     example: |-
       在 $\text{Rt}\triangle ABC$ 中，$\angle C=90^\circ$，$AC=12$，$BC=5$，求 $\sin A$ 和 $\sin B$。
@@ -61,7 +61,7 @@ points:
       - 正切只用到两条直角边，它反映斜边的倾斜程度：$\tan A$ 越大，$AB$ 越陡。
       - 锐角的正切可以是任何正数。角小于 $45^\circ$ 时正切小于 $1$，大于 $45^\circ$ 时正切大于 $1$。
       - 已知水平距离求高度，用 $a=b\tan A$。
-      - 已知 $\tan A=\frac{3}{4}$，只能说明两条直角边的比是 $3:4$，应设为 $3k$、$4k$，不能认定它们就是 $3$ 和 $4$。
+      - 已知 $\tan A=\frac{3}{4}$，只能说明两条直角边的比是 $3:4$，应设为 $3k$，$4k$，不能认定它们就是 $3$ 和 $4$。
     example: |-
       在 $\text{Rt}\triangle ABC$ 中，$\angle C=90^\circ$，$\tan A=\frac{3}{4}$，$AB=20$，求 $BC$。
       设 $BC=3k$，$AC=4k$（$k>0$），由勾股定理得 $AB=5k$。
@@ -73,7 +73,7 @@ points:
     title: 锐角三角函数及其增减性
     english: Trigonometric functions of an acute angle
     aliases: [三角函数, 三角比, 三角函数比大小, 等角转化, 网格求三角函数]
-    definition: 锐角 $A$ 每取一个确定的值，$\sin A$、$\cos A$、$\tan A$ 都有唯一确定的值与它对应，所以它们都是 $A$ 的函数，统称为 $\angle A$ 的锐角三角函数。
+    definition: 锐角 $A$ 每取一个确定的值，$\sin A$，$\cos A$，$\tan A$ 都有唯一确定的值与它对应，所以它们都是 $A$ 的函数，统称为 $\angle A$ 的锐角三角函数。
     keyPoints:
       - 锐角增大时，正弦值和正切值增大，余弦值减小。
       - 相等的角的同名三角函数值相等。一个角不好求时，可以借助平行线、同角的余角、圆周角等把它换成相等的角。
@@ -92,8 +92,8 @@ points:
     section: '32.1'
     title: 特殊角的锐角三角函数值
     english: Trigonometric values of special angles
-    aliases: [特殊角, 三角函数表, sin30°, sin45°, sin60°, cos30°, cos45°, cos60°, tan30°, tan45°, tan60°, 一二三三二一]
-    definition: $30^\circ$、$45^\circ$、$60^\circ$ 角的锐角三角函数值可以从两种三角尺的边长之比得到：含 $30^\circ$ 角的直角三角形三边之比为 $1:\sqrt{3}:2$，等腰直角三角形三边之比为 $1:1:\sqrt{2}$。
+    aliases: [特殊角, 三角函数表, sin30°, sin45°, sin60°, cos30°, cos45°, cos60°, tan30°, tan45°, tan60°, 一二三三二一, 特殊三角函数值, 特殊角三角函数值]
+    definition: $30^\circ$，$45^\circ$，$60^\circ$ 角的锐角三角函数值可以从两种三角尺的边长之比得到：含 $30^\circ$ 角的直角三角形三边之比为 $1:\sqrt{3}:2$，等腰直角三角形三边之比为 $1:1:\sqrt{2}$。
     figure: &set-squares
       about: 两个直角三角形，一个含 30 度角，三边为 1、根号 3、2，另一个含 45 度角，三边为 1、1、根号 2
       points: { _A: [0, 0], _C: '[sqrt(3), 0]', _B: '[sqrt(3), 1]', _D: [2.3, 0], _F: [3.3, 0], _E: [3.3, 1] }
@@ -111,7 +111,7 @@ points:
         - length _E _F "1"
         - label (2.64,0.64) "\sqrt{2}"
     keyPoints:
-      - $\sin30^\circ=\frac{1}{2}$，$\sin45^\circ=\frac{\sqrt{2}}{2}$，$\sin60^\circ=\frac{\sqrt{3}}{2}$：分母都是 $2$，分子的被开方数依次是 $1$、$2$、$3$。
+      - $\sin30^\circ=\frac{1}{2}$，$\sin45^\circ=\frac{\sqrt{2}}{2}$，$\sin60^\circ=\frac{\sqrt{3}}{2}$：分母都是 $2$，分子的被开方数依次是 $1$，$2$，$3$。
       - $\cos30^\circ=\frac{\sqrt{3}}{2}$，$\cos45^\circ=\frac{\sqrt{2}}{2}$，$\cos60^\circ=\frac{1}{2}$：顺序与正弦相反。
       - $\tan30^\circ=\frac{\sqrt{3}}{3}$，$\tan45^\circ=1$，$\tan60^\circ=\sqrt{3}$。
       - 也可以由值求角：锐角 $\alpha$ 满足 $\tan\alpha=\sqrt{3}$，则 $\alpha=60^\circ$。
@@ -183,7 +183,7 @@ points:
     keyPoints:
       - 作高时把已知的角完整地留在直角三角形中，不要把它分开。
       - 高是两个直角三角形的公共边：能求就先求它，不能求就设它为未知数列方程。
-      - 遇到 $120^\circ$、$135^\circ$、$150^\circ$ 的角，把高作在三角形外，利用它的邻补角。
+      - 遇到 $120^\circ$，$135^\circ$，$150^\circ$ 的角，把高作在三角形外，利用它的邻补角。
       - 题目没有图，且已知的是两边和其中一边的对角时，垂足可能在边上，也可能在延长线上，要分类讨论。
     example: |-
       如图，$\angle B=45^\circ$，$\angle C=30^\circ$，$AC=4$，求 $BC$。
@@ -200,7 +200,7 @@ points:
     section: '32.2'
     title: 仰角与俯角
     english: Angles of elevation and depression
-    aliases: [测高, 测角仪, 母子型, 解直角三角形的应用]
+    aliases: [测高, 测角仪, 母子型, 解直角三角形的应用, 应用举例]
     definition: 在同一竖直平面内，视线与水平线所成的锐角中，视线在水平线上方的叫作仰角，视线在水平线下方的叫作俯角。
     figure:
       about: 从点 O 出发的水平线和两条视线，向上的视线与水平线成仰角，向下的成俯角
@@ -349,18 +349,21 @@ formulas:
     english: How the ratios change with the angle
     aliases: [三角函数比大小]
     statement: 锐角越大，正弦值越大，余弦值越小，正切值越大。
-    latex: \begin{gathered}0^\circ<A<B<90^\circ\Rightarrow\\\sin A<\sin B\\\cos A>\cos B\\\tan A<\tan B\end{gathered}
+    latex: \begin{gathered}\sin A<\sin B\\\cos A>\cos B\\\tan A<\tan B\end{gathered}\;(0^\circ<A<B<90^\circ)
     conditions: 两个角都是锐角，比较的是同名的三角函数。
     variables:
       A: 较小的锐角
       B: 较大的锐角
     check:
-      let: { A: 'real(0.5, 88)', B: 'real(A + 0.5, 89.5)' }
+      let:
+        A: real(0.1, 89)
+        B: pick(real(A + 0.1, 89.9), real(90.1, 90.9), real(0.1, 179))
   - id: sine-cosine-squares
     category: trig
     name: 同角的平方关系
     english: Pythagorean identity
     aliases: [sin²+cos²=1, 正弦余弦平方和]
+    tag: extension
     statement: 同一个锐角的正弦与余弦的平方和等于 $1$。
     latex: \sin^2A+\cos^2A=1
     conditions: 两项中是同一个锐角。
@@ -372,6 +375,7 @@ formulas:
     name: 同角的商数关系
     english: Quotient identity
     aliases: [tan=sin/cos]
+    tag: extension
     statement: 一个锐角的正切等于它的正弦除以它的余弦。
     latex: \tan A=\frac{\sin A}{\cos A}
     conditions: $\angle A$ 是锐角，这时 $\cos A\ne0$。
@@ -383,6 +387,7 @@ formulas:
     name: 互余两角的正弦与余弦
     english: Sine and cosine of complementary angles
     aliases: [余角公式, sinA=cosB]
+    tag: extension
     statement: 一个锐角的正弦等于它的余角的余弦，它的余弦等于它的余角的正弦。
     latex: \begin{gathered}\sin A=\cos(90^\circ-A)\\\cos A=\sin(90^\circ-A)\end{gathered}
     conditions: $\angle A$ 是锐角。
@@ -395,7 +400,7 @@ formulas:
     english: Tangents of complementary angles
     statement: 互余的两个锐角的正切值互为倒数。
     latex: \tan A\cdot\tan B=1
-    conditions: $\angle A$、$\angle B$ 都是锐角，且 $\angle A+\angle B=90^\circ$。
+    conditions: $\angle A$，$\angle B$ 都是锐角，且 $\angle A+\angle B=90^\circ$。
     variables:
       A: 一个锐角
       B: $\angle A$ 的余角
@@ -438,7 +443,7 @@ formulas:
     aliases: [正弦面积公式]
     statement: 三角形的面积等于两边与它们所夹锐角的正弦之积的一半。
     latex: S=\frac{1}{2}ab\sin C
-    conditions: $\angle C$ 是边 $a$、$b$ 的夹角，且是锐角。解答题中应先作高，写出 $h=b\sin C$。
+    conditions: $\angle C$ 是边 $a$，$b$ 的夹角，且是锐角。解答题中应先作高，写出 $h=b\sin C$。
     variables:
       S: $\triangle ABC$ 的面积
       a: 边 $BC$ 的长

@@ -102,7 +102,7 @@ items:
     answer: $15$ 人
     points: [matching-parts-problems]
     check:
-      value: range(1, 29).filter(n => 10*n === 20*(30 - n) / 2)
+      value: range(1, shown(1) - 1).filter(n => shown(2)*n / shown(4) === shown(3)*(shown(1) - n) / shown(5))
 
   - id: profit-rate-on-selling-price
     title: 已知售价和利润率求进价
@@ -118,7 +118,7 @@ items:
     answer: $100$ 元
     points: [profit-and-discount-problems]
     check:
-      value: roots(cost => (120 - cost) / cost - 0.2, 1, 120)
+      value: roots(cost => (shown(1) - cost) / cost - shown(2), 1, shown(1))
 
   - id: distance-apart-after-meeting
     title: 相向而行，何时相距一定的路程
@@ -135,7 +135,7 @@ items:
     answer: $2.5$ 小时或 $3.5$ 小时
     points: [travel-problems]
     check:
-      value: roots(t => abs(min(60*t, 300) - max(300 - 40*t, 0)) - 50, 0, 8)
+      value: roots(t => abs(min(shown(2)*t, shown(1)) - max(shown(1) - shown(3)*t, 0)) - shown(4), 0, 8)
 
   - id: substituting-without-brackets
     title: 代入消元时代入一个多项式
@@ -202,7 +202,7 @@ items:
     answer: $3$ 千米/时
     points: [current-and-wind-problems]
     check:
-      value: pairs(range(1, 40), range(1, 20)).filter(p => 3*(p[0] + p[1]) === 72 && 4*(p[0] - p[1]) === 72).map(p => p[1])
+      value: pairs(range(1, 40), range(1, 20)).filter(p => shown(2)*(p[0] + p[1]) === shown(1) && shown(3)*(p[0] - p[1]) === shown(1)).map(p => p[1])
 
   - id: inequality-direction-not-reversed
     title: 解不等式的最后一步
@@ -252,7 +252,7 @@ items:
     answer: $15$ 题
     points: [modelling-with-inequalities]
     check:
-      value: range(0, 20).find(n => 5*n - 2*(20 - n) >= 60)
+      value: range(0, shown(1)).find(n => shown(2)*n - shown(3)*(shown(1) - n) >= shown(4))
 
   - id: same-direction-read-as-between
     title: 两个解集的公共部分
@@ -374,7 +374,9 @@ items:
       所以 $m>1$ 且 $m\ne2$。
     answer: $m>1$ 且 $m\ne2$
     points: [extraneous-roots-of-fractional-equations]
-    check: { solves: '[meet([0, -m], [1, 2 - m], [0, -1], [1, 0])[0]].some(t => t > 1e-12 && abs(t - 1) > 1e-12)', for: m }
+    check:
+      solves: '[meet([0, -m], [1, 2 - m], [0, -1], [1, 0])[0]].some(x => x > 1e-12 && abs(x - 1) > 1e-12 && shown(2, { x }))'
+      for: m
 
   - id: no-solution-only-by-extraneous-root
     title: 分式方程无解，求字母的值
@@ -391,7 +393,7 @@ items:
     answer: $a=1$ 或 $a=2$
     points: [extraneous-roots-of-fractional-equations]
     check:
-      value: range(-9, 9).filter(a => roots(t => a*t - 4 - (t - 2), -20, 20).every(t => near(t, 2)))
+      value: 'range(-5, 5).filter(a => !range(-240, 240).some(i => shown(2, { a, x: i/60 })))'
 
   - id: minutes-mixed-with-hours
     title: 分式方程应用题中的时间差
@@ -410,7 +412,7 @@ items:
     answer: $15$ 千米
     points: [fractional-equation-word-problems]
     check:
-      value: roots(v => 60*10/v - 60*10/(2*v) - 20, 0.1, 100)
+      value: roots(v => 60*shown(1)/v - 60*shown(1)/(shown(3)*v) - shown(2), 0.1, 100)
 
   - id: known-root-kills-leading-term
     title: 已知一元二次方程的一个根，求字母
@@ -520,7 +522,10 @@ items:
       解得 $k\le9$。
     answer: $k\le9$
     points: [discriminant]
-    check: { solves: 'range(-20, 20).some(t => t*t - 6*t + k <= 0)', for: k }
+    check:
+      where: '[1, 2, 5].every(x => shown(2, { x, k: 6*x - x*x }))'
+      solves: range(-20, 20).some(t => t*t - 6*t + k <= 0)
+      for: k
 
   - id: vieta-sum-sign
     title: 不解方程，求两根的倒数和
@@ -538,7 +543,10 @@ items:
     answer: $6$
     points: [roots-and-coefficients]
     check:
-      value: sum(roots(t => 2*t*t - 6*t + 1, -9, 9).map(t => 1 / t))
+      let:
+        x1 x2: roots(t => 2*t*t - 6*t + 1, -9, 9)
+      where: '[x1, x2].every(x => shown(3, { x }))'
+      value: shown(4)
 
   - id: vieta-without-discriminant
     title: 由两根的平方和求字母的值
@@ -557,7 +565,7 @@ items:
     answer: $m=-1$
     points: [roots-and-coefficients, discriminant]
     check:
-      value: range(-9, 9).filter(m => near(sum(roots(t => t*t - m*t + 2*m - 1, -20, 20).map(t => t*t)), 7))
+      value: range(-9, 9).filter(m => near(sum(roots(t => t*t - m*t + 2*m - 1, -20, 20).filter(x => shown(1, { m, x })).map(t => t*t)), shown(2)))
 
   - id: substituted-square-sum-negative
     title: 把平方和看成整体来解方程
@@ -573,7 +581,7 @@ items:
     answer: $4$
     points: [choosing-quadratic-method]
     check:
-      value: roots(r => r*r*(r*r - 2) - 8, 0, 9).map(r => r*r)
+      value: 'pairs(range(0, 20), range(0, 20)).map(p => ({ a: sqrt(p[0] + 0.5), b: sqrt(p[1] + 0.5) })).filter(p => shown(3, p)).map(p => shown(4, p))'
 
   - id: growth-rate-simply-halved
     title: 两年的平均增长率
@@ -590,7 +598,7 @@ items:
     answer: $20\%$
     points: [average-growth-rate]
     check:
-      value: roots(p => [1, 2].reduce(books => books + books*p, 10000) - 14400, 0, 1)
+      value: roots(p => [1, 2].reduce(books => books + books*p, shown(1)) - shown(2), 0, 1)
 
   - id: border-counted-on-one-side
     title: 四角剪去正方形做无盖盒子
@@ -621,4 +629,4 @@ items:
         - label (9,-0.6) "x"
     points: [area-problems-with-quadratics]
     check:
-      value: roots(t => area([t, t], [10 - t, t], [10 - t, 8 - t], [t, 8 - t]) - 24, 0, 4)
+      value: roots(t => area([t, t], [shown(1) - t, t], [shown(1) - t, shown(2) - t], [t, shown(2) - t]) - shown(3), 0, shown(2) / 2)

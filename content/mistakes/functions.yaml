@@ -28,7 +28,7 @@ items:
         - length P _N "4"
     points: [distance-to-axes, quadrants]
     check:
-      value: pairs(range(-9, -1), range(1, 9)).filter(P => near(dist(P, foot(P, [0, 0], [1, 0])), 3) && near(dist(P, foot(P, [0, 0], [0, 1])), 4))
+      value: pairs(range(-9, -1), range(1, 9)).filter(P => near(dist(P, foot(P, [0, 0], [1, 0])), shown(3)) && near(dist(P, foot(P, [0, 0], [0, 1])), shown(5)))
 
   - id: point-on-axis-wrong-zero
     title: 坐标轴上的点，哪个坐标是 0
@@ -70,7 +70,9 @@ items:
         - dot A B1 B2
     points: [lines-parallel-to-axes]
     check:
-      value: pairs(range(-9, 9), range(-9, 9)).filter(B => B[1] === 2 && near(dist([1, 2], B), 3))
+      let:
+        A: shown(1)
+      value: pairs(range(-9, 9), range(-9, 9)).filter(B => B[1] === A[1] && shown(4, { B }))
 
   - id: translating-from-the-image
     title: 已知平移后的点，求原来的点
@@ -86,22 +88,7 @@ items:
     answer: $(-2,6)$
     points: [translating-points]
     check:
-      value: pairs(range(-9, 9), range(-9, 9)).filter(P => near(dist(shift(P, [0, 0], [3, -2]), [1, 4]), 0))
-
-  - id: domain-ignores-denominator
-    title: 根号和分母同时出现时的自变量范围
-    aliases: [自变量取值范围, 定义域]
-    problem: 求函数 $y=\frac{\sqrt{x+1}}{x-2}$ 中自变量 $x$ 的取值范围。
-    wrongWork: 被开方数不能是负数，由 $x+1\ge0$，得 $x\ge-1$。
-    wrongAnswer: $x\ge-1$
-    errorAnalysis: 只顾了根号，忘了分母。解析式有几处限制，自变量就要同时满足几个条件；$x=2$ 在所写的范围内，却使分母为 $0$。
-    correctSolution: |-
-      由被开方数非负，得 $x+1\ge0$，即 $x\ge-1$。
-      由分母不为 $0$，得 $x\ne2$。
-      两个条件要同时满足，所以 $x\ge-1$ 且 $x\ne2$。
-    answer: $x\ge-1$ 且 $x\ne2$
-    points: [range-of-independent-variable]
-    check: { solves: 'abs(sqrt(x + 1) / (x - 2)) < 1e15', for: x }
+      value: pairs(range(-9, 9), range(-9, 9)).filter(P => near(dist(shift(P, [0, 0], [shown(2), -shown(3)]), shown(4)), 0))
 
   - id: domain-ignores-triangle-inequality
     title: 等腰三角形问题中自变量的范围
@@ -119,7 +106,9 @@ items:
       所以 $5<x<10$。
     answer: $5<x<10$
     points: [range-of-independent-variable]
-    check: { solves: 'x + x > 20 - 2*x && x + (20 - 2*x) > x', for: x }
+    check:
+      solves: x + x > shown(1) - 2*x && x + (shown(1) - 2*x) > x
+      for: x
 
   - id: speed-from-graph-endpoint
     title: 从路程图象中求某一段的速度
@@ -169,7 +158,7 @@ items:
     answer: $m=-2$
     points: [linear-function-concept]
     check:
-      value: range(-9, 9).filter(m => abs(m) - 1 === 1 && m - 2 !== 0)
+      value: range(-9, 9).filter(m => (([p, q, r]) => p !== q && near(q - p, r - q))([1, 2, 3].map(x => shown(1, { m, x }))))
 
   - id: proportional-to-an-expression
     title: y 与一个式子成正比例
@@ -187,7 +176,7 @@ items:
     answer: $y=12$
     points: [direct-proportion-function]
     check:
-      value: roots(y => y / (5 - 1) - 6 / (3 - 1), -50, 50)
+      value: 'roots(y => y / shown(2, { x: shown(5) }) - shown(4) / shown(2, { x: shown(3) }), -50, 50)'
 
   - id: line-avoiding-a-quadrant
     title: 直线“不经过”某个象限
@@ -202,7 +191,9 @@ items:
       所以 $m-3\le0$，即 $m\le3$。
     answer: $m\le3$
     points: [linear-function-quadrants]
-    check: { solves: '![-10, -1, -1e-3, -1e-12].some(t => 2*t + (m - 3) > 0)', for: m }
+    check:
+      solves: '![-10, -1, -1e-3, -1e-12].some(x => shown(1, { x }) > 0)'
+      for: m
 
   - id: shifting-line-without-brackets
     title: 直线的左右平移
@@ -256,7 +247,9 @@ items:
     answer: $k=3$ 或 $k=-3$
     points: [linear-function-graph, finding-linear-expression]
     check:
-      value: pairs(range(-9, 9), range(-9, 9)).filter(p => min(p[1], 2*p[0] + p[1]) === -2 && max(p[1], 2*p[0] + p[1]) === 4).map(p => p[0])
+      let:
+        xs: range(-9, 9).filter(x => shown(2, { x }))
+      value: pairs(range(-9, 9), range(-9, 9)).filter(([k, b]) => (ys => ys.every(y => shown(4, { y })) && [min(ys) - 0.1, max(ys) + 0.1].every(y => !shown(4, { y })))(xs.map(x => shown(1, { k, b, x })))).map(p => p[0])
 
   - id: intercept-used-as-length
     title: 直线与坐标轴围成的三角形面积
@@ -284,7 +277,7 @@ items:
         - label (0.6,4) "4"
     points: [linear-function-intercepts]
     check:
-      value: range(-9, 9).filter(k => k !== 0 && near(area([0, 0], [0, 4], meet([0, 4], [1, k + 4], [0, 0], [1, 0])), 4))
+      value: range(-9, 9).filter(k => k !== 0 && (([P, Q]) => near(area([0, 0], P, meet(P, Q, [0, 0], [1, 0])), shown(2)))([0, 1].map(x => [x, shown(1, { k, x })])))
 
   - id: inequality-read-on-wrong-side
     title: 看一次函数的图象解不等式
@@ -306,7 +299,12 @@ items:
       所以解集是 $x<2$。
     answer: $x<2$
     points: [linear-function-and-inequality]
-    check: { solves: 'B[1] + (A[1] - B[1]) / (A[0] - B[0]) * x > 0', for: x }
+    check:
+      let:
+        k: (shown(2)[1] - shown(3)[1]) / (shown(2)[0] - shown(3)[0])
+        b: shown(3)[1] - k*shown(3)[0]
+      solves: shown(4)
+      for: x
 
   - id: piecewise-rate-applied-to-all
     title: 分段计费的函数解析式
@@ -322,8 +320,10 @@ items:
     answer: $y=5x-20$
     points: [piecewise-linear-functions]
     check:
-      let: { x: 'int(11, 40)' }
-      value: 'sum(range(1, x).map(ton => ton <= 10 ? 3 : 5))'
+      let:
+        x: int(1, 40)
+      where: shown(5) && shown(1) === shown(3)
+      value: 'sum(range(1, x).map(ton => ton <= shown(1) ? shown(2) : shown(4)))'
 
   - id: vertex-sign-in-brackets
     title: 从顶点式读顶点坐标
@@ -409,7 +409,9 @@ items:
       所以对称轴是直线 $x=2$ 或在它的左边，即 $m\le2$。
     answer: $m\le2$
     points: [vertex-form]
-    check: { solves: '[2, 3, 10].every(t => (t + 1e-7 - m)**2 > (t - m)**2)', for: m }
+    check:
+      solves: '[1, 2.0001, 3, 10].filter(x => shown(2, { x })).every(x => shown(1, { x: x + 1e-4 }) > shown(1, { x: x - 1e-4 }) - 1e-13)'
+      for: m
 
   - id: comparing-across-the-axis
     title: 比较抛物线上三个点的函数值
@@ -443,9 +445,10 @@ items:
     points: [finding-quadratic-expression]
     check:
       let:
-        a b: pairs(range(-9, 9), range(-9, 9)).find(p => [-1, 3].every(t => p[0]*t*t + p[1]*t + 6 === 0))
+        c: shown(5)[1]
+        a b: pairs(range(-9, 9), range(-9, 9)).find(p => [shown(2), shown(3), shown(5)].every(([t, y]) => p[0]*t*t + p[1]*t + c === y))
         x: real(-9, 9)
-      value: a*x*x + b*x + 6
+      value: a*x*x + b*x + c
 
   - id: function-assumed-quadratic
     title: 含参函数的图象与 x 轴只有一个公共点
@@ -503,8 +506,10 @@ items:
         - label (-2,-0.7) "-1"
     points: [quadratic-extreme-values]
     check:
-      let: { ys: 'range(-10, 40).map(i => (i/10)**2 - 2*(i/10) - 3)' }
-      solves: y >= min(...ys) && y <= max(...ys)
+      let:
+        graph: 'range(-20, 20).map(i => i/2).filter(x => shown(2, { x })).map(x => ({ x, y: x*x - 2*x - 3 }))'
+      where: graph.every(p => shown(1, p))
+      solves: graph.some(p => p.y <= y) && graph.some(p => p.y >= y)
       for: y
 
   - id: vertex-beyond-the-wall
@@ -524,7 +529,7 @@ items:
     answer: $192$ 平方米
     points: [quadratic-extreme-values]
     check:
-      value: max(...range(1, 160).map(i => i/10).map(side => side * (40 - side) / 2))
+      value: max(...range(1, 10*shown(2)).map(i => i/10).map(side => side * (shown(1) - side) / 2))
 
   - id: profit-answers-the-increase
     title: 最大利润问题中的定价
@@ -543,7 +548,7 @@ items:
     answer: $35$ 元
     points: [maximum-profit]
     check:
-      value: argmax(p => (p - 20) * (200 - 10*(p - 30)), 20, 50)
+      value: argmax(p => (p - shown(1)) * (shown(3) - shown(5)*(p - shown(2)) / shown(4)), 20, 50)
       within: 0.001
 
   - id: arch-half-width
@@ -615,7 +620,9 @@ items:
       合起来是 $0<y<3$。
     answer: $0<y<3$
     points: [inverse-proportion-graph, comparing-inverse-values]
-    check: { solves: 'y !== 0 && 6 / y > 2', for: y }
+    check:
+      solves: y !== 0 && [6 / y].some(x => shown(1, { x }) && shown(2, { x }))
+      for: y
 
   - id: k-from-area-sign
     title: 由三角形的面积求反比例函数的 k
@@ -639,7 +646,7 @@ items:
     answer: $k=-6$
     points: [geometric-meaning-of-k]
     check:
-      value: range(-20, 20).filter(k => k / -2 > 0 && near(area([0, 0], [-2, 0], [-2, k / -2]), 3))
+      value: 'range(-20, 20).filter(k => [shown(2, { k, x: -2 })].some(y => y > 0 && near(area([0, 0], [-2, 0], [-2, y]), shown(6))))'
 
   - id: line-above-hyperbola-one-branch
     title: 直线与双曲线比高低

@@ -387,7 +387,8 @@ items:
       中间项是 $10x$ 或 $-10x$，所以 $k=\pm10$。
     answer: $k=\pm10$
     points: [factoring-a-perfect-square]
-    check: { value: 'range(-30, 30).filter(c => range(-9, 9).some(p => range(0, 3).every(t => t * t + c * t + 25 === (t + p) ** 2)))' }
+    check:
+      value: range(-30, 30).filter(k => range(-9, 9).some(p => range(0, 3).every(x => shown(1, { k, x }) === (x + p) ** 2)))
   - id: stopping-factoring-too-soon
     title: 因式分解到哪一步为止
     aliases: [分解不彻底]
@@ -518,7 +519,7 @@ items:
     check: { value: shown(1) }
   - id: radical-in-a-denominator-domain
     title: 根式在分母上的取值范围
-    aliases: [二次根式有意义]
+    aliases: [二次根式有意义, 自变量取值范围, 定义域]
     problem: 式子 $\frac{1}{\sqrt{x-2}}$ 在实数范围内有意义，求 $x$ 的取值范围。
     wrongWork: 被开方数非负，$x-2\ge0$，所以 $x\ge2$。
     wrongAnswer: $x\ge2$
@@ -528,7 +529,7 @@ items:
       分母不为 $0$，需要 $x-2\ne0$。
       合起来是 $x-2>0$，即 $x>2$。
     answer: $x>2$
-    points: [quadratic-radical-concept, algebraic-fraction-concept]
+    points: [quadratic-radical-concept, algebraic-fraction-concept, range-of-independent-variable]
     check: { solves: abs(shown(1)) < 1e300, for: x }
   - id: root-and-square-cancelled-blindly
     title: 根号下是一个平方

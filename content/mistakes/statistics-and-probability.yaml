@@ -370,7 +370,9 @@ items:
       所求概率是 $\frac{180}{360}=\frac{1}{2}$。
     answer: $\frac{1}{2}$
     points: [spinner-and-area-probability]
-    check: { value: 'angle(_A, _O, _B) / 360' }
+    check:
+      where: near(angle(_A, _O, _C), shown(1)) && near(angle(_B, _O, _C), shown(1))
+      value: angle(_A, _O, _B) / 360
   - id: merging-outcomes-of-two-coins
     title: 两枚硬币有几种结果
     aliases: [一正一反, 列举法]

@@ -24,15 +24,15 @@ items:
   - id: crossing-paths-overlap
     title: 用平移求小路以外的面积
     aliases: [草坪修路, 十字路]
-    problem: 一块长 $20$ 米、宽 $12$ 米的长方形草地上，有横、竖两条贯穿的小路，分别与长、宽平行，路宽都是 $2$ 米。求剩余草地的面积。
-    wrongWork: $20\times12-20\times2-12\times2=176$（平方米）。
-    wrongAnswer: $176$ 平方米
+    problem: 一块长 $30$ 米、宽 $16$ 米的长方形草地上，有横、竖两条贯穿的小路，分别与长、宽平行，路宽都是 $2$ 米。求剩余草地的面积。
+    wrongWork: $30\times16-30\times2-16\times2=388$（平方米）。
+    wrongAnswer: $388$ 平方米
     errorAnalysis: 两条路交叉处的正方形被减了两次。把几块草地平移拼在一起，就不必处理重叠。
     correctSolution: |-
       把四块草地平移，拼成一个长方形。
-      它的长是 $20-2=18$ 米，宽是 $12-2=10$ 米。
-      面积为 $18\times10=180$ 平方米。
-    answer: $180$ 平方米
+      它的长是 $30-2=28$ 米，宽是 $16-2=14$ 米。
+      面积为 $28\times14=392$ 平方米。
+    answer: $392$ 平方米
     points: [translation-of-figures]
     check: { value: 'pairs(range(1, shown(1)), range(1, shown(2))).filter(([x, y]) => ![7, 8].includes(x) && ![4, 5].includes(y)).length' }
   - id: rectangle-diagonal-not-axis
@@ -47,7 +47,8 @@ items:
       长与宽不相等，沿对角线折叠不能重合，所以对角线所在的直线不是对称轴。
     answer: $2$ 条
     points: [axially-symmetric-figures]
-    check: { value: '(box => [...range(0, 179).map(t => polar([0, 0], 1, t)), box[0], box[1]].filter(v => box.every(p => box.some(q => dist(reflect(p, [0, 0], v), q) < 1e-6))).length)(pairs([3, -3], [2, -2]))' }
+    check:
+      value: (box => [...range(0, 179).map(t => polar([0, 0], 1, t)), box[0], box[1]].filter(v => box.every(p => box.some(q => dist(reflect(p, [0, 0], v), q) < 1e-6))).length)(pairs([shown(1), -shown(1)], [shown(2), -shown(2)]))
   - id: mirror-clock-reading
     title: 镜子里的钟是几点
     aliases: [镜面对称, 镜中时间]

@@ -9,7 +9,7 @@ items:
     problem: 线段 $AB=10$，点 $C$ 在直线 $AB$ 上，$BC=4$，$M$ 是 $AC$ 的中点。求 $AM$。
     wrongWork: $AC=10-4=6$，所以 $AM=3$。
     wrongAnswer: $3$
-    errorAnalysis: 顺手把点 $C$ 画在了 $A$、$B$ 之间。题目说的是“在直线 $AB$ 上”，从点 $B$ 向左、向右都能量出长为 $4$ 的线段。
+    errorAnalysis: 顺手把点 $C$ 画在了 $A$，$B$ 之间。题目说的是“在直线 $AB$ 上”，从点 $B$ 向左、向右都能量出长为 $4$ 的线段。
     correctSolution: |-
       点 $C$ 在线段 $AB$ 上时（图中 $C_1$），$AC=10-4=6$，$AM=3$。
       点 $C$ 在 $AB$ 的延长线上时（图中 $C_2$），$AC=10+4=14$，$AM=7$。
@@ -19,7 +19,12 @@ items:
       points: { A: [0, 0], B: [10, 0], C1: [6, 0], C2: [14, 0] }
       draw: [line A C2, dot A B C1 C2, ticks C1 B 1, ticks B C2 1]
     points: [midpoint-of-segment, copying-and-comparing-segments]
-    check: { value: 'cut([0, 0], [10, 0], [10, 0], 4).map(P => mid([0, 0], P)[0])' }
+    check:
+      let:
+        A: '[0, 0]'
+        B: '[10, 0]'
+      where: shown(1)
+      value: 'range(-30, 30).filter(t => shown(4, { C: [t, 0] })).map(t => dist(A, mid(A, [t, 0])))'
   - id: minutes-read-as-decimals
     title: 把度、分化成度
     aliases: [度分秒换算]
@@ -46,7 +51,8 @@ items:
       夹角是 $180^\circ-75^\circ=105^\circ$。
     answer: $105^\circ$
     points: [degrees-minutes-seconds]
-    check: { value: 'angle(polar([0, 0], 1, 360*150/720), [0, 0], polar([0, 0], 1, 360*30/60))' }
+    check:
+      value: angle(polar([0, 0], 1, 360*(60*shown(1) + shown(2))/720), [0, 0], polar([0, 0], 1, 360*shown(2)/60))
   - id: bearing-measured-from-east
     title: 由两个方位角求夹角
     aliases: [方向角]
@@ -64,7 +70,8 @@ items:
       points: { O: [0, 0], A: 'polar(O, 3.4, 25)', B: 'polar(O, 3.4, -70)', _N: [0, 2.2], _S: [0, -3.4] }
       draw: [arrow _S _N thin, segment A O B accent, angle A O _N "65^\circ", angle _S O B "20^\circ", 'label (0,2.6) "\text{北}"']
     points: [bearings]
-    check: { value: 'angle(rotate([0, 1], [0, 0], -65), [0, 0], rotate([0, -1], [0, 0], 20))' }
+    check:
+      value: angle(rotate([0, 1], [0, 0], -shown(3)), [0, 0], rotate([0, -1], [0, 0], shown(5)))
   - id: complement-taken-as-the-angle
     title: 已知余角求补角
     aliases: [互余互补混淆]
@@ -95,7 +102,9 @@ items:
       所求距离是 $AD$ 的长 $16$。
     answer: $16$
     points: [distance-from-point-to-line]
-    check: { value: 'dist(A, foot(A, C, D))' }
+    check:
+      where: '[1, 2, 4, 5, 6, 7].every(n => shown(n))'
+      value: dist(A, foot(A, C, D))
   - id: alternate-angles-wrong-pair-of-lines
     title: 内错角相等，平行的是哪两条直线
     aliases: [三线八角, 找截线]
@@ -106,9 +115,9 @@ items:
       draw: [polygon A B C D, segment A C, angle C A D "1", angle A C B "2"]
     wrongWork: $\angle1$ 和 $\angle2$ 是内错角，所以 $AB\parallel CD$。
     wrongAnswer: $AB\parallel CD$
-    errorAnalysis: 没有看这两个角是由哪些直线组成的。$AB$、$CD$ 根本不是它们的边，这两个角相等与 $AB$、$CD$ 的方向无关。
+    errorAnalysis: 没有看这两个角是由哪些直线组成的。$AB$，$CD$ 根本不是它们的边，这两个角相等与 $AB$，$CD$ 的方向无关。
     correctSolution: |-
-      $\angle1$ 的两边是 $AD$、$AC$，$\angle2$ 的两边是 $CB$、$CA$。
+      $\angle1$ 的两边是 $AD$，$AC$，$\angle2$ 的两边是 $CB$，$CA$。
       公共的直线 $AC$ 是截线，被截的是 $AD$ 和 $BC$。
       内错角相等，所以 $AD\parallel BC$。
     answer: $AD\parallel BC$
@@ -130,7 +139,9 @@ items:
       $8x=200$，$x=25$。
     answer: $x=25$
     points: [properties-of-parallel-lines]
-    check: { value: 'roots(x => angle(polar([1, 0], 1, 5*x - 40), polar([0, 0], 1, 5*x - 40), [0, 0]) - (3*x + 20), 9, 43)' }
+    check:
+      where: shown(1)
+      value: 'range(9, 43).filter(x => (P => shown(3, { x, A: P }) && shown(2, { x, A: P, B: shift(P, C, D) }))(polar(C, 1, 5*x - 40)))'
   - id: angles-with-parallel-arms
     title: 两边分别平行的两个角
     problem: 一个角是 $50^\circ$，另一个角的两边与它的两边分别平行。求另一个角。
@@ -170,7 +181,9 @@ items:
       points: { E: [0, 0], B: 'polar(E, 2.2, 130)', D: 'polar(E, 2.6, 210)', A: '[-5.5, B[1]]', C: '[-5.5, D[1]]', F: [-4.5, 0] }
       draw: [segment A B E D C, segment E F dashed, angle A B E "130^\circ", angle E D C "150^\circ"]
     points: [bend-between-parallels]
-    check: { value: 'angle(B, E, D)' }
+    check:
+      where: 'shown(1) && shown(2, { B: angle(A, B, E) }) && shown(3, { D: angle(C, D, E) })'
+      value: angle(B, E, D)
   - id: third-side-includes-endpoints
     title: 第三边能取几个整数值
     aliases: [三边关系]
@@ -180,7 +193,7 @@ items:
     errorAnalysis: 三边关系是“大于”和“小于”，不含等于。第三边是 $3$ 或 $11$ 时，三条线段叠在一条直线上，围不成三角形。
     correctSolution: |-
       设第三边长为 $x$，则 $7-4<x<7+4$，即 $3<x<11$。
-      整数 $x$ 可以是 $4$、$5$、$6$、$7$、$8$、$9$、$10$，共 $7$ 种。
+      整数 $x$ 可以是 $4$，$5$，$6$，$7$，$8$，$9$，$10$，共 $7$ 种。
     answer: $7$ 种
     points: [triangle-side-relations]
     check: { value: 'range(1, 30).filter(x => 2*max(x, shown(1), shown(2)) < x + shown(1) + shown(2)).length' }
@@ -192,18 +205,24 @@ items:
     wrongAnswer: $80^\circ$
     errorAnalysis: 默认高在三角形的内部。$\angle ACB$ 是钝角时，垂足落在 $BC$ 的延长线上，所求的角是两个已知角的差。
     correctSolution: |-
-      $B$、$C$ 在高的两侧时（图中 $C_1$），$\angle BAC=60^\circ+20^\circ=80^\circ$。
-      $B$、$C$ 在高的同侧时（图中 $C_2$），$\angle BAC=60^\circ-20^\circ=40^\circ$。
+      $B$，$C$ 在高的两侧时（图中 $C_1$），$\angle BAC=60^\circ+20^\circ=80^\circ$。
+      $B$，$C$ 在高的同侧时（图中 $C_2$），$\angle BAC=60^\circ-20^\circ=40^\circ$。
     answer: $80^\circ$ 或 $40^\circ$
     solutionFigure:
       about: 点 C 可以在高 AD 的右侧，也可以与 B 同在左侧
       points: { D: [0, 0], A: [0, 3], B: '[-3*tan(60), 0]', C1: '[3*tan(20), 0]', C2: '[-3*tan(20), 0]' }
       draw: [polygon A B C1, segment A C2 accent, segment A D dashed, right A D C1]
     points: [triangle-altitude]
-    check: { value: '[20, -20].map(t => angle([-tan(60), 0], [0, 1], [tan(t), 0]))' }
+    check:
+      let:
+        A: '[0, 1]'
+        D: '[0, 0]'
+        B: '[-tan(60), 0]'
+      where: shown(3)
+      value: range(-89, 89).map(t => [tan(t), 0]).filter(C => shown(4, { C })).map(C => angle(B, A, C))
   - id: centroid-taken-as-midpoint
     title: 重心在中线上的位置
-    problem: 如图，$\triangle ABC$ 的中线 $AD$、$BE$ 相交于点 $G$，$AD=12$。求 $AG$。
+    problem: 如图，$\triangle ABC$ 的中线 $AD$，$BE$ 相交于点 $G$，$AD=12$。求 $AG$。
     figure:
       about: 三角形 ABC 的中线 AD、BE 相交于点 G
       points: { B: [-9, 0], C: [9, 0], D: 'mid(B, C)', A: 'polar(D, 12, 105)', E: 'mid(A, C)', G: 'meet(A, D, B, E)' }
@@ -217,11 +236,13 @@ items:
       $AG=\frac{2}{3}\times12=8$。
     answer: $8$
     points: [triangle-centroid, triangle-median]
-    check: { value: 'dist(A, G)' }
+    check:
+      where: shown(5)
+      value: dist(A, G)
   - id: angle-multiples-read-as-ratio
     title: 由内角的倍数关系求最大角
     aliases: [三角形内角和]
-    problem: 三角形的三个内角 $\alpha$、$\beta$、$\gamma$ 满足 $\alpha=2\beta=6\gamma$。求最大的内角。
+    problem: 三角形的三个内角 $\alpha$，$\beta$，$\gamma$ 满足 $\alpha=2\beta=6\gamma$。求最大的内角。
     wrongWork: 三个角的比是 $1:2:6$，最大角是 $180^\circ\times\frac{6}{9}=120^\circ$。
     wrongAnswer: $120^\circ$
     errorAnalysis: 把连等式中的系数当成了角的比。$\gamma$ 要乘 $6$ 才等于 $\alpha$，说明系数越大的角反而越小。
@@ -231,7 +252,8 @@ items:
       最大角 $\alpha=6\times18^\circ=108^\circ$。
     answer: $108^\circ$
     points: [triangle-interior-angle-sum]
-    check: { value: 'roots(a => a + a/2 + a/6 - 180, 1, 179)' }
+    check:
+      value: 'pairs(range(1, 60), range(1, 30)).map(([beta, gamma]) => ({ alpha: 180 - beta - gamma, beta, gamma })).filter(p => shown(4, p)).map(p => max(p.alpha, p.beta, p.gamma))'
   - id: exterior-angle-with-adjacent-interior
     title: 外角等于哪两个内角的和
     aliases: [外角定理]
@@ -249,7 +271,9 @@ items:
       用邻补角检验：$105^\circ+75^\circ=180^\circ$。
     answer: $105^\circ$
     points: [triangle-exterior-angle]
-    check: { value: 'angle(A, C, D)' }
+    check:
+      where: 'shown(3, { A: angle(B, A, C) }) && shown(4)'
+      value: angle(A, C, D)
   - id: congruence-letters-out-of-order
     title: 全等式中的对应边
     aliases: [对应顶点]
@@ -261,13 +285,15 @@ items:
       facts: [\triangle ABC\cong\triangle EFD]
     wrongWork: 全等三角形的对应边相等，所以 $DE=AB=5$。
     wrongAnswer: $5$
-    errorAnalysis: 习惯性地按字母表的顺序让 $A$、$B$ 对应 $D$、$E$。对应关系要看字母在全等式中的位置，也不能只看图上的左右。
+    errorAnalysis: 习惯性地按字母表的顺序让 $A$，$B$ 对应 $D$，$E$。对应关系要看字母在全等式中的位置，也不能只看图上的左右。
     correctSolution: |-
-      由全等式，$A$、$B$、$C$ 依次对应 $E$、$F$、$D$。
+      由全等式，$A$，$B$，$C$ 依次对应 $E$，$F$，$D$。
       所以 $DE$ 的对应边是 $CA$，$DE=CA=4$。
     answer: $4$
     points: [congruent-figures, properties-of-congruent-triangles]
-    check: { value: 'dist(D, E)' }
+    check:
+      where: '[1, 2, 3, 4].every(n => shown(n))'
+      value: dist(D, E)
   - id: side-side-angle-used-as-sas
     title: 两边一角相等就全等吗
     aliases: [SSA, 边边角]
@@ -277,7 +303,7 @@ items:
     errorAnalysis: 只数了条件的个数，没有看位置。$AB$ 与 $AC$ 的夹角是 $\angle BAC$，而已知的 $\angle ABC$ 是 $AC$ 的对角，这是“边边角”。
     correctSolution: |-
       已知的角不是两边的夹角，不能用 SAS。
-      如图，以 $A$ 为圆心画弧，与 $\angle B$ 的另一边交于 $C$、$D$ 两点。
+      如图，以 $A$ 为圆心画弧，与 $\angle B$ 的另一边交于 $C$，$D$ 两点。
       这时三个条件都满足，但 $BC\ne BD$，两个三角形不全等。
     answer: 不一定全等
     solutionFigure:
@@ -288,14 +314,14 @@ items:
   - id: part-of-side-used-in-congruence
     title: 底边部分重叠的两个三角形全等
     aliases: [SSS, 等量加等量]
-    problem: 如图，点 $B$、$E$、$C$、$F$ 在同一条直线上，$AB=DE$，$AC=DF$，$BE=CF$。求证：$\triangle ABC\cong\triangle DEF$。
+    problem: 如图，点 $B$，$E$，$C$，$F$ 在同一条直线上，$AB=DE$，$AC=DF$，$BE=CF$。求证：$\triangle ABC\cong\triangle DEF$。
     figure:
       about: 三角形 ABC 和 DEF 的底边在同一条直线上，并且部分重叠
       points: { B: [0, 0], E: [2, 0], C: [4.5, 0], F: [6.5, 0], A: [1.3, 3], D: [3.3, 3] }
       draw: [polygon A B C, polygon D E F, ticks B E 1, ticks C F 1]
     wrongWork: 因为 $AB=DE$，$AC=DF$，$BE=CF$，所以两个三角形全等（SSS）。
     wrongAnswer: 直接用 $BE=CF$ 作为第三组边
-    errorAnalysis: 题目恰好给了三个等式，就照抄成了三个条件。$BE$、$CF$ 只是边的一部分，两个三角形的第三组边是 $BC$ 和 $EF$。
+    errorAnalysis: 题目恰好给了三个等式，就照抄成了三个条件。$BE$，$CF$ 只是边的一部分，两个三角形的第三组边是 $BC$ 和 $EF$。
     correctSolution: |-
       因为 $BE=CF$，所以 $BE+EC=CF+EC$，即 $BC=EF$。
       在 $\triangle ABC$ 和 $\triangle DEF$ 中，$AB=DE$，$AC=DF$，$BC=EF$。
@@ -308,7 +334,7 @@ items:
     problem: 在 $\triangle ABC$ 中，$AB=8$，$AC=6$，中线 $AD$ 的长为 $x$。求 $x$ 的取值范围。
     wrongWork: 由三边关系，$8-6<x<8+6$，即 $2<x<14$。
     wrongAnswer: $2<x<14$
-    errorAnalysis: $AB$、$AC$、$AD$ 不是同一个三角形的三条边，不能直接用三边关系。与长为 $8$、$6$ 的线段围成三角形的，是中线的 $2$ 倍。
+    errorAnalysis: $AB$，$AC$，$AD$ 不是同一个三角形的三条边，不能直接用三边关系。与长为 $8$，$6$ 的线段围成三角形的，是中线的 $2$ 倍。
     correctSolution: |-
       延长 $AD$ 到点 $E$，使 $DE=AD$，连接 $BE$。
       又 $\angle EDB=\angle ADC$，$DB=DC$，所以 $\triangle EDB\cong\triangle ADC$（SAS），$BE=AC=6$。
@@ -320,7 +346,14 @@ items:
       points: { B: [0, 0], C: [11.5, 0], A: 'apex(B, C, 8, 6)', D: 'mid(B, C)', E: 'along(A, D, 2)' }
       draw: [polygon A B C, segment A D, segment D E B dashed, length A B "8", length A C "6"]
     points: [choosing-a-congruence-test, triangle-side-relations]
-    check: { solves: 'x > dist([0, 0], mid([8, 0], [-6, 0])) && x < dist([0, 0], mid([8, 0], [6, 0]))', for: x }
+    check:
+      let:
+        A: '[0, 0]'
+        B: '[8, 0]'
+        C: '[6, 0]'
+      where: shown(2) && shown(3)
+      solves: x > dist(A, mid(B, rotate(C, A, 180))) && x < dist(A, mid(B, C))
+      for: x
   - id: slant-segment-taken-as-distance
     title: 角平分线上的点到边的距离
     aliases: [角平分线的性质]
@@ -338,7 +371,9 @@ items:
       点 $D$ 在 $\angle BAC$ 的平分线上，它到 $AB$ 的距离等于 $DC$，是 $6$。
     answer: $6$
     points: [angle-bisector-property]
-    check: { value: 'dist(D, foot(D, A, B))' }
+    check:
+      where: 'shown(1, { C: angle(A, C, B) }) && shown(4) && shown(5)'
+      value: dist(D, foot(D, A, B))
   - id: equidistant-from-three-lines
     title: 到三条公路距离相等的地点
     aliases: [加油站选址, 旁心]
@@ -400,7 +435,9 @@ items:
       在 $\text{Rt}\triangle BDC$ 中，$\angle DBC=90^\circ-70^\circ=20^\circ$。
     answer: $20^\circ$
     points: [isosceles-triangle-properties, right-triangle-acute-angles]
-    check: { value: 'angle(D, B, C)' }
+    check:
+      where: 'shown(1) && shown(2, { A: angle(B, A, C) }) && shown(3)'
+      value: angle(D, B, C)
   - id: thirty-degree-wrong-leg
     title: 哪条直角边是斜边的一半
     aliases: [30度角所对的直角边]
@@ -418,7 +455,9 @@ items:
       $AD=12-3=9$。
     answer: $9$
     points: [thirty-degree-right-triangle]
-    check: { value: 'dist(A, D)' }
+    check:
+      where: 'shown(1) && shown(2, { A: angle(B, A, C) }) && shown(3) && shown(5)'
+      value: dist(A, D)
   - id: third-side-assumed-hypotenuse
     title: 已知两边求直角三角形的第三边
     aliases: [勾股定理分类讨论, 勾三股四]
@@ -438,16 +477,17 @@ items:
     aliases: [梯子问题]
     problem: 长 $25\,\text{dm}$ 的梯子斜靠在竖直的墙上，底端在水平地面上，离墙 $7\,\text{dm}$。顶端下滑 $4\,\text{dm}$ 时，底端向外滑动多远？
     wrongWork: 梯子的长度不变，顶端下滑多少，底端就滑出多少，所以是 $4\,\text{dm}$。
-    wrongAnswer: $4$ dm
+    wrongAnswer: $4\,\text{dm}$
     errorAnalysis: 梯长不变，保持不变的是两条直角边的平方和，不是它们的和。滑动前后是两个不同的直角三角形，要分别计算。
     correctSolution: |-
       原来顶端的高是 $\sqrt{25^2-7^2}=24$（dm）。
       下滑后顶端的高是 $24-4=20$（dm）。
       这时底端离墙 $\sqrt{25^2-20^2}=15$（dm）。
       底端滑动了 $15-7=8$（dm）。
-    answer: $8$ dm
+    answer: $8\,\text{dm}$
     points: [pythagoras-with-equations]
-    check: { value: 'roots(d => dist([7 + d, 0], [0, cut([0, 0], [0, 1], [7, 0], 25)[1][1] - 4]) - 25, 0, 18)' }
+    check:
+      value: roots(d => dist([shown(2) + d, 0], [0, cut([0, 0], [0, 1], [shown(2), 0], shown(1))[1][1] - shown(3)]) - shown(1), 0, 18)
   - id: number-line-arc-centre-ignored
     title: 数轴上画弧得到的点表示什么数
     aliases: [数轴上的无理数]
@@ -464,7 +504,9 @@ items:
       点 $P$ 在点 $A$ 右边 $\sqrt{10}$ 个单位长度处，表示 $-1+\sqrt{10}$。
     answer: $\sqrt{10}-1$
     points: [square-roots-on-number-line]
-    check: { value: 'P[0]' }
+    check:
+      where: 'A[0] === shown(2) && _B[0] === shown(4) && shown(5, { B: _B }) && shown(6, { B: _B })'
+      value: P[0]
   - id: cuboid-path-one-unfolding
     title: 蚂蚁沿长方体表面爬行的最短路程
     aliases: [蚂蚁爬行]
@@ -483,7 +525,8 @@ items:
       points: { _A: [0, 0], _B: [4, 0], _C: [4, 1], _D: [4, 3], _E: [0, 3], _F: [0, 1] }
       draw: [polygon _A _B _D _E, segment _F _C thin, segment _A _D accent, dot _A _D, length _A _B "4", length _B _C "1", length _C _D "2"]
     points: [shortest-path-on-solids]
-    check: { value: 'min(...[[4, 2, 1], [2, 1, 4], [1, 4, 2]].map(([a, b, c]) => { const f = t => dist([0, 0], [t, b]) + dist([t, 0], [a, c]); return f(argmin(f, 0, a)); }))' }
+    check:
+      value: min(...[[1, 2, 3], [2, 3, 1], [3, 1, 2]].map(order => order.map(n => shown(n))).map(([a, b, c]) => { const f = t => dist([0, 0], [t, b]) + dist([t, 0], [a, c]); return f(argmin(f, 0, a)); }))
   - id: converse-without-longest-side
     title: 用逆定理判断三角形的形状
     aliases: [勾股定理的逆定理]
@@ -492,7 +535,7 @@ items:
     wrongAnswer: 不是直角三角形
     errorAnalysis: 死记 $a^2+b^2=c^2$ 中的字母。单独放在等号一边的应该是最长边的平方，这里最长的是 $b$。
     correctSolution: |-
-      三边的平方是 $4$、$13$、$9$，最长边是 $b$。
+      三边的平方是 $4$，$13$，$9$，最长边是 $b$。
       $a^2+c^2=4+9=13=b^2$。
       所以它是直角三角形，$b$ 所对的角是直角。
     answer: 是直角三角形，斜边是 $b$
@@ -500,7 +543,7 @@ items:
   - id: equal-ratios-zero-sum
     title: 用等比性质求比值
     aliases: [等比性质]
-    problem: 非零实数 $a$、$b$、$c$ 满足 $\frac{b+c}{a}=\frac{a+c}{b}=\frac{a+b}{c}=k$。求 $k$。
+    problem: 非零实数 $a$，$b$，$c$ 满足 $\frac{b+c}{a}=\frac{a+c}{b}=\frac{a+b}{c}=k$。求 $k$。
     wrongWork: 把分子、分母分别相加，$k=\frac{2(a+b+c)}{a+b+c}=2$。
     wrongAnswer: $2$
     errorAnalysis: 等比性质要求分母的和不为 $0$。这里的字母是实数，不是线段的长，它们的和可能等于 $0$。
@@ -511,7 +554,8 @@ items:
       当 $a+b+c=0$ 时，$b+c=-a$，$k=-1$。
     answer: $2$ 或 $-1$
     points: [proportional-segments]
-    check: { value: 'range(-6, 6).filter(k => pairs(range(-4, 4), range(-4, 4)).some(([a, b]) => a*b !== 0 && k*a - b !== 0 && a + (k*a - b) === k*b && a + b === k*(k*a - b)))' }
+    check:
+      value: 'range(-6, 6).filter(k => pairs(range(1, 3), range(1, 3)).some(([a, b]) => shown(4, { k, a, b, c: k*a - b })))'
   - id: golden-section-shorter-part
     title: 黄金比是哪两条线段的比
     aliases: [黄金分割]
@@ -535,18 +579,20 @@ items:
       draw: [polygon A B C, segment D E, length A D "4", length D B "6", length D E "6"]
     wrongWork: $\frac{DE}{BC}=\frac{AD}{DB}$，即 $\frac{6}{BC}=\frac{4}{6}$，所以 $BC=9$。
     wrongAnswer: $9$
-    errorAnalysis: “上比下”只适用于被截的两条边。$DE$、$BC$ 是两个相似三角形的对应边，它们的比等于 $AD$ 与整条 $AB$ 的比。
+    errorAnalysis: “上比下”只适用于被截的两条边。$DE$，$BC$ 是两个相似三角形的对应边，它们的比等于 $AD$ 与整条 $AB$ 的比。
     correctSolution: |-
       由 $DE\parallel BC$ 得 $\triangle ADE\backsim\triangle ABC$。
       $AB=4+6=10$，所以 $\frac{6}{BC}=\frac{4}{10}$。
       $BC=15$。
     answer: $15$
     points: [similarity-by-parallel-line, parallels-cut-proportionally]
-    check: { value: 'dist(B, C)' }
+    check:
+      where: '[1, 2, 3, 4].every(n => shown(n))'
+      value: dist(B, C)
   - id: similarity-correspondence-unspecified
     title: 在边上找点使两个三角形相似
     aliases: [相似分类讨论, 反A型]
-    problem: 在 $\triangle ABC$ 中，$AB=12$，$AC=9$，点 $D$ 在 $AB$ 上，$AD=4$。点 $E$ 在 $AC$ 上，以 $A$、$D$、$E$ 为顶点的三角形与 $\triangle ABC$ 相似。求 $AE$。
+    problem: 在 $\triangle ABC$ 中，$AB=12$，$AC=9$，点 $D$ 在 $AB$ 上，$AD=4$。点 $E$ 在 $AC$ 上，以 $A$，$D$，$E$ 为顶点的三角形与 $\triangle ABC$ 相似。求 $AE$。
     wrongWork: $\frac{AE}{AC}=\frac{AD}{AB}$，即 $\frac{AE}{9}=\frac{4}{12}$，所以 $AE=3$。
     wrongAnswer: $3$
     errorAnalysis: 只想到了 $DE\parallel BC$。题目没有用“∽”规定对应顶点，公共角的两边还可以交叉对应。
@@ -561,7 +607,14 @@ items:
       points: { B: [0, 0], C: [12, 0], A: 'apex(B, C, 12, 9)', D: 'along(A, B, 1/3)', E1: 'along(A, C, 1/3)', E2: 'along(A, C, 16/27)' }
       draw: [polygon A B C, segment E1 D E2 accent]
     points: [similarity-by-two-sides-and-angle, similar-triangles-concept]
-    check: { value: '[angle([0, 0], [12, 0], polar([0, 0], 9, 50)), angle([0, 0], polar([0, 0], 9, 50), [12, 0])].map(t => roots(x => angle([0, 0], [4, 0], polar([0, 0], x, 50)) - t, 0.1, 9)[0])' }
+    check:
+      let:
+        A: '[0, 0]'
+        B: '[12, 0]'
+        C: polar(A, 9, 50)
+        D: '[4, 0]'
+      where: shown(2) && shown(3) && shown(6)
+      value: '[angle(A, B, C), angle(A, C, B)].map(t => roots(x => angle(A, D, polar(A, x, 50)) - t, 0.1, 9)[0])'
   - id: area-ratio-not-squared
     title: 由相似比求面积
     aliases: [面积比]
@@ -574,11 +627,14 @@ items:
       较大三角形的面积是 $5\times9=45$。
     answer: $45$
     points: [similar-triangle-area-ratios]
-    check: { value: 'area([0, 0], [6, 0], meet([0, 0], [0, 5], [6, 0], shift([6, 0], [2, 0], [0, 5])))' }
+    check:
+      let:
+        top: '[0, 2*shown(3) / shown(1)]'
+      value: area([0, 0], [shown(2), 0], meet([0, 0], top, [shown(2), 0], shift([shown(2), 0], [shown(1), 0], top)))
   - id: equal-height-areas-squared
     title: 梯形的对角线分出的三角形的面积
     aliases: [蝴蝶模型, 等高三角形]
-    problem: 如图，$AD\parallel BC$，$AC$、$BD$ 相交于点 $O$，$AD=3$，$BC=6$，$\triangle AOD$ 的面积是 $2$。求 $\triangle AOB$ 的面积。
+    problem: 如图，$AD\parallel BC$，$AC$，$BD$ 相交于点 $O$，$AD=3$，$BC=6$，$\triangle AOD$ 的面积是 $2$。求 $\triangle AOB$ 的面积。
     figure:
       about: 梯形 ABCD 的对角线相交于点 O
       points: { A: [1, 4], D: [4, 4], B: [0, 0], C: [6, 0], O: 'meet(A, C, B, D)' }
@@ -593,26 +649,29 @@ items:
       $\triangle AOB$ 的面积是 $2\times2=4$。
     answer: $4$
     points: [similar-triangle-area-ratios, similarity-by-parallel-line]
-    check: { value: 'area(A, O, B)' }
+    check:
+      where: shown(1) && shown(5) && shown(6) && near(area(A, O, D), shown(8))
+      value: area(A, O, B)
   - id: shadow-on-wall-added-to-ground
     title: 影子有一部分落在墙上
     aliases: [影子测高]
     problem: 阳光下，高 $1\,\text{m}$ 的竖直竹竿影长 $2\,\text{m}$。同一时刻，一棵树的影子在水平地面上的部分长 $8\,\text{m}$，落在竖直墙上的部分高 $1\,\text{m}$。求树高。
     wrongWork: 影子共长 $8+1=9$（m），树高是 $9\div2=4.5$（m）。
-    wrongAnswer: $4.5$ m
+    wrongAnswer: $4.5\,\text{m}$
     errorAnalysis: 竹竿给出的是物高与地面影长的比，不适用于墙上的影子。墙与树平行，墙上的影子有多高，对应的那段树就有多高。
     correctSolution: |-
       如图，过墙上影子的顶端作水平线，把树分成两段。
       下面一段与墙上的影子等高，是 $1\,\text{m}$。
       上面一段对应 $8\,\text{m}$ 的水平影长，高 $8\div2=4$（m）。
       树高 $4+1=5$（m）。
-    answer: $5$ m
+    answer: $5\,\text{m}$
     solutionFigure:
       about: 光线从树顶照到墙上 1 米高处，墙离树 8 米
       points: { _A: [0, 5], _B: [0, 0], _C: [8, 0], _D: [8, 1], _E: [0, 1] }
       draw: [segment _A _B, segment _B _C _D accent, segment _A _D thin, segment _D _E dashed, right _A _E _D, length _B _C "8", length _C _D "1"]
     points: [measuring-height-by-similarity]
-    check: { value: 'meet([8, 1], shift([8, 1], [2, 0], [0, 1]), [0, 0], [0, 1])[1]' }
+    check:
+      value: meet([shown(3), shown(4)], shift([shown(3), shown(4)], [shown(2), 0], [0, shown(1)]), [0, 0], [0, 1])[1]
   - id: sine-scaled-with-sides
     title: 三角形放大后的正弦值
     problem: 直角三角形的一个锐角的正弦值是 $\frac{1}{3}$。把各边都扩大到原来的 $2$ 倍，求这个锐角的正弦值。
@@ -642,7 +701,9 @@ items:
       $\angle A$ 的邻边是 $AB$，所以 $\cos A=\frac{AB}{AC}=\frac{12}{13}$。
     answer: $\frac{12}{13}$
     points: [cosine-of-acute-angle]
-    check: { value: 'cos(angle(B, A, C))' }
+    check:
+      where: 'shown(2, { B: angle(A, B, C) }) && shown(3) && shown(4)'
+      value: cos(angle(B, A, C))
   - id: sine-in-non-right-triangle
     title: 等腰三角形底角的正弦
     aliases: [作高, 非直角三角形]
@@ -664,14 +725,16 @@ items:
       points: { B: [0, 0], C: [6, 0], A: 'apex(B, C, 5, 5)', D: 'foot(A, B, C)' }
       draw: [polygon A B C, segment A D dashed, right A D B, length A B "5", length B D "3"]
     points: [sine-of-acute-angle, solving-triangles-by-altitude]
-    check: { value: 'sin(angle(A, B, C))' }
+    check:
+      where: shown(1) && shown(2)
+      value: sin(angle(A, B, C))
   - id: special-angle-values-swapped
     title: 含特殊角三角函数的计算
     aliases: [特殊角的三角函数值]
     problem: 计算 $2\cos30^\circ+\tan60^\circ$。
     wrongWork: 原式 $=2\times\frac{1}{2}+\sqrt{3}=1+\sqrt{3}$。
     wrongAnswer: $1+\sqrt{3}$
-    errorAnalysis: 把 $\cos30^\circ$ 记成了 $\sin30^\circ$ 的值。画出三边为 $1$、$\sqrt{3}$、$2$ 的三角形就能看到，$30^\circ$ 角的邻边是较长的直角边。
+    errorAnalysis: 把 $\cos30^\circ$ 记成了 $\sin30^\circ$ 的值。画出三边为 $1$，$\sqrt{3}$，$2$ 的三角形就能看到，$30^\circ$ 角的邻边是较长的直角边。
     correctSolution: |-
       $\cos30^\circ=\frac{\sqrt{3}}{2}$，$\tan60^\circ=\sqrt{3}$。
       原式 $=\sqrt{3}+\sqrt{3}=2\sqrt{3}$。
@@ -683,43 +746,48 @@ items:
     aliases: [仰角俯角]
     problem: 从高出海面 $60\,\text{m}$ 的灯塔顶端看一条小船，俯角是 $30^\circ$。求小船到灯塔的水平距离。
     wrongWork: 视线与灯塔的夹角是 $30^\circ$，距离是 $60\tan30^\circ=20\sqrt{3}$（m）。
-    wrongAnswer: $20\sqrt{3}$ m
+    wrongAnswer: $20\sqrt{3}\,\text{m}$
     errorAnalysis: 把俯角标在了视线与竖直的灯塔之间。俯角从水平线量起，画图时它在这个直角三角形的外面。
     correctSolution: |-
       过塔顶画水平线，由内错角相等，视线与海面的夹角是 $30^\circ$。
       设水平距离为 $d\,\text{m}$，则 $\tan30^\circ=\frac{60}{d}$。
       $d=60\div\frac{\sqrt{3}}{3}=60\sqrt{3}$。
-    answer: $60\sqrt{3}$ m
+    answer: $60\sqrt{3}\,\text{m}$
     solutionFigure:
       about: 塔顶的水平线与视线成 30 度角，视线与海面也成 30 度角
       points: { _T: [0, 60], _B: [0, 0], _S: '[60/tan(30), 0]', _H: [80, 60] }
       draw: [polygon _T _B _S, segment _T _H dashed, right _T _B _S, angle _S _T _H "30^\circ", angle _T _S _B "30^\circ", length _B _T "60", length _B _S "d"]
     points: [elevation-and-depression]
-    check: { value: 'meet([0, 60], polar([0, 60], 1, -30), [0, 0], [1, 0])[0]' }
+    check:
+      value: meet([0, shown(1)], polar([0, shown(1)], 1, -shown(2)), [0, 0], [1, 0])[0]
   - id: instrument-height-left-out
     title: 用测角仪测旗杆的高
     aliases: [仰角测高]
     problem: 在离旗杆底部 $12\,\text{m}$ 的平地上，用高 $1.5\,\text{m}$ 的测角仪测得旗杆顶端的仰角为 $37^\circ$。求旗杆的高（取 $\tan37^\circ\approx0.75$）。
     wrongWork: 旗杆的高是 $12\tan37^\circ\approx9$（m）。
-    wrongAnswer: 约 $9$ m
+    wrongAnswer: 约 $9\,\text{m}$
     errorAnalysis: 仰角的顶点在测角仪上，不在地面上。直角三角形的竖直边只是旗杆高出测角仪的那一段。
     correctSolution: |-
       旗杆高出测角仪约 $12\times0.75=9$（m）。
       加上测角仪的高，旗杆高约 $9+1.5=10.5$（m）。
-    answer: 约 $10.5$ m
+    answer: 约 $10.5\,\text{m}$
     points: [elevation-and-depression]
-    check: { value: 'meet([0, 1.5], polar([0, 1.5], 1, 37), [12, 0], [12, 1])[1]', within: 0.05 }
+    check:
+      where: shown(4)
+      value: meet([0, shown(2)], polar([0, shown(2)], 1, shown(3)), [shown(1), 0], [shown(1), 1])[1]
+      within: 0.05
   - id: gradient-taken-as-sine
     title: 沿斜坡前进时上升的高度
     aliases: [坡度, 坡比]
     problem: 沿坡度为 $1:2$ 的斜坡向上走了 $10\,\text{m}$，求上升的高度。
     wrongWork: 高度与路程的比是 $1:2$，所以上升了 $5\,\text{m}$。
-    wrongAnswer: $5$ m
+    wrongAnswer: $5\,\text{m}$
     errorAnalysis: 坡度是铅直高度与水平宽度的比，即坡角的正切。沿坡面走的 $10\,\text{m}$ 是斜边，不是水平宽度。
     correctSolution: |-
       设上升 $h\,\text{m}$，则水平前进 $2h\,\text{m}$。
       $h^2+(2h)^2=10^2$，即 $h^2=20$。
       $h=2\sqrt{5}$。
-    answer: $2\sqrt{5}$ m
+    answer: $2\sqrt{5}\,\text{m}$
     points: [gradient-of-a-slope]
-    check: { value: 'cut([0, 0], [2, 1], [0, 0], 10)[1][1]' }
+    check:
+      value: cut([0, 0], [1, shown(1)], [0, 0], shown(2))[1][1]
