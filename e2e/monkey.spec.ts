@@ -17,8 +17,8 @@ async function expectWidthInBounds(canvas) {
 }
 
 function expectDrawn(picture) {
-  // Nothing but the canvas shows in the top row, and grid lines cross it in any view.
-  const row = Array.from({ length: picture.map.width }, (_, x) => picture.colourAt({ x, y: 2 }).join());
+  // Nothing but the canvas shows in the top rows, and grid lines cross them in any view.
+  const row = Array.from({ length: picture.map.width }, (_, x) => picture.colourAt({ x, y: x % 8 }).join());
   expect(new Set(row).size).toBeGreaterThan(1);
 }
 
@@ -32,20 +32,24 @@ async function startGesture(canvas, monkey, onSlider) {
     from = hasDot ? null : PAN_START;
   });
   const { x, y, width } = await canvas.view();
-  const way = onSlider && (await monkey.onSlider());
-  if (way) await canvas.touch.pull(...way, 3);
-  else if (from) await canvas.touch.pull(from, { ...from, x: from.x + 90 }, 3);
+  const [onTrack] = (onSlider && (await monkey.onSlider())) || [];
+  const start = onTrack ?? from;
+  // Too far for a tap, which would land on the list once the canvas has gone.
+  if (start) await canvas.touch.pull(start, { ...start, x: start.x + (start.x > 200 ? -90 : 90) }, 3);
   await canvas.frames();
-  return { x: way || !from ? x : x - (90 * width) / canvas.page.viewportSize().width, y, width };
+  return { x: onTrack || !from ? x : x - (90 * width) / canvas.page.viewportSize().width, y, width };
 }
 
 const equationsOf = async (canvas) => (await canvas.area.getAttribute('aria-label')).split('. x from')[0];
+
+test.use({ screenshot: 'only-on-failure' });
 
 for (let seed = SEED; seed < SEED + RUNS; seed++) {
   test(`${VISITS * ACTIONS} random actions from seed ${seed} break nothing, and Back in mid-gesture loses nothing`, async ({
     page,
   }) => {
     test.setTimeout(VISITS * ACTIONS * 2000);
+    page.setDefaultTimeout(15_000);
     const dice = seededDice(seed).helpers;
     await page.goto('/graphs');
     for (let visit = 0; visit < VISITS; visit++) {

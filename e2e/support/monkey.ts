@@ -55,7 +55,12 @@ export function monkeyActions(canvas, { real, int, pick }) {
     },
     async pinch() {
       await liftAll();
-      await touch.pinch(onPaper(), pick(2, 20, 130), pick(0, 4, 300), 4);
+      await touch.pinch(
+        { ...onPaper(), x: size().width / 2 + real(-30, 30) },
+        pick(2, 20, 130),
+        pick(0, 4, 300),
+        4,
+      );
     },
     async doubleTap() {
       await liftAll();
