@@ -1,5 +1,7 @@
+import './Plot/testing/twoThreads';
+
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Keyboard, Modal } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Keyboard, KeyboardAvoidingView, Modal } from 'react-native';
 
 import { openGraph, press, wait } from '../pages/graphPage/testing/openGraph';
 import { openApp } from '../pages/testing/openApp';
@@ -11,7 +13,6 @@ jest.mock('../node_modules/expo-media-library/src/ExpoMediaLibraryNext', () => (
   Album: class {},
   Query: class {},
 }));
-jest.mock('react-native-reanimated', () => jest.requireActual('./Plot/testing/twoThreads').twoThreads());
 
 const open = (rows) => openApp({ repository: createMemoryRepository({ ...SOME_ROWS, ...rows }) });
 const navigation = () => screen.UNSAFE_root.findAll(({ props }) => props.navigation && props.route).at(-1);
@@ -86,4 +87,25 @@ test('An Undo toast is spoken, and is not left under the keyboard', async () => 
   await press('Remove 作业第 3 题');
   expect(dismiss).toHaveBeenCalled();
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Removed 作业第 3 题');
+});
+
+test.each(['Search', 'Favourites'])('%s ends above the keyboard', async (name) => {
+  await open();
+  await go(name);
+  const [body] = screen.UNSAFE_getByType(KeyboardAvoidingView).findAllByType('View');
+  const layout = { x: 0, y: 47, width: 390, height: 763 };
+  await act(async () => body.props.onLayout({ persist() {}, nativeEvent: { layout } }));
+  await act(async () => {
+    for (const event of ['keyboardWillShow', 'keyboardDidShow']) {
+      DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 510, height: 334 } });
+    }
+  });
+  expect(body).toHaveStyle({ paddingBottom: 300 });
+});
+
+test('A refused value is spoken', async () => {
+  await openGraph('linear');
+  await press('Type a value for k');
+  await press('OK');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Type a number first');
 });
