@@ -10,6 +10,8 @@ const stripLabel = () =>
 test('Home can be used before the catalogue has loaded', async () => {
   await openApp();
   act(withdrawContent);
+  expect(stripLabel()).toBe('Progress: – points read, – mastered, 0 starred');
+  expect(screen.getAllByText('–')).toHaveLength(2);
   await press('Chapters');
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
   await press('Back');

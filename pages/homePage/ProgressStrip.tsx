@@ -12,7 +12,7 @@ import { readingStrings } from '../../utils/strings/reading';
 import { tally } from '../../utils/tally';
 import { colours, space } from '../../utils/theme';
 import { useWhileShown } from '../../utils/useWhileShown';
-import StripFigure from './StripFigure';
+import StripFigure, { UNKNOWN } from './StripFigure';
 
 export default function ProgressStrip(): ReactElement {
   const stack = useStack();
@@ -21,7 +21,7 @@ export default function ProgressStrip(): ReactElement {
   const mastered = tally(contents?.mistakes.values() ?? [], useIsMastered());
   const starred = useWhileShown(useFavourites, (state) => state.favourites.length);
   const [readText, masteredText] = [read, mastered].map(({ done, total }) =>
-    readingStrings.outOf(done, total),
+    contents ? readingStrings.outOf(done, total) : UNKNOWN,
   );
   return (
     <Card

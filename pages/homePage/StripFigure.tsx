@@ -11,11 +11,14 @@ interface Props {
   total?: number;
 }
 
+/** Shown until a count is known: a 0 would look like lost progress. */
+export const UNKNOWN = '–';
+
 export default function StripFigure({ label, done, total }: Props): ReactElement {
   return (
     <View style={[styles.figure, total !== undefined && styles.wide]}>
       <Text style={typography.title}>
-        {done}
+        {total === 0 ? UNKNOWN : done}
         {total ? <Text style={styles.total}> / {total}</Text> : null}
       </Text>
       <Text style={typography.caption}>{label}</Text>
