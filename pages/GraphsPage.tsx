@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
 import Card from '../components/Card';
 import GraphThumbnail from '../components/GraphThumbnail';
@@ -13,11 +13,12 @@ import { familyOf } from '../utils/maths/families';
 import { maths } from '../utils/maths/notation';
 import type { PageProps } from '../utils/navigation';
 import { graphStrings } from '../utils/strings/graph';
-import { colours, space, typography } from '../utils/theme';
+import { colours, NARROW_WIDTH, space, typography } from '../utils/theme';
 
 const THUMBNAIL_VIEW = { xMin: -4.5, xMax: 4.5, yMin: -4.5, yMax: 4.5 };
 
 export default function GraphsPage({ navigation }: PageProps<'Graphs'>): ReactElement {
+  const pictureSize = useWindowDimensions().width < NARROW_WIDTH ? 52 : 68;
   return (
     <PageFrame title={graphStrings.title}>
       <PageScroll>
@@ -30,7 +31,7 @@ export default function GraphsPage({ navigation }: PageProps<'Graphs'>): ReactEl
             <GraphThumbnail
               curve={{ presetId: preset.id, paramValues: {} }}
               viewport={THUMBNAIL_VIEW}
-              size={68}
+              size={pictureSize}
             />
             <View style={styles.words}>
               <View style={styles.name}>

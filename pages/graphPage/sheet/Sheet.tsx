@@ -33,6 +33,8 @@ const BODIES = {
 type Tab = keyof typeof BODIES;
 const TABS = (Object.keys(BODIES) as Tab[]).map((key) => ({ key, label: graphStrings.tabs[key] }));
 const LARGEST_SHARE = 0.5;
+/** Half of a tablet would be mostly empty. */
+const LARGEST_HEIGHT = 480;
 /** The grab bar's target starts above the sheet, so that the sheet need not be taller for it. */
 const GRAB_DEPTH = TOUCH_SIZE - NOTES_LIFT;
 
@@ -42,7 +44,7 @@ export default function Sheet({ pageHeight, cover, children }: Props): ReactElem
   const [header, setHeader] = useState(GRAB_DEPTH + TOUCH_SIZE + space.xs);
   const [content, setContent] = useState<number | null>(null);
   const { bottom } = useSafeAreaInsets();
-  const tallest = Math.round(pageHeight * LARGEST_SHARE);
+  const tallest = Math.min(LARGEST_HEIGHT, Math.round(pageHeight * LARGEST_SHARE));
   // These two grow and shrink with the numbers, and the canvas must not bob during a drag.
   const steady = tab === 'features' || tab === 'compare';
   const full = steady ? tallest : content && Math.min(tallest, Math.round(header + content));
