@@ -36,9 +36,24 @@ function asMaths(word: string): string {
   return /\\[a-z]|[√≥≤≠±∥°]|[\^_][\w{]/.test(latex) ? normalise(plainMaths(latex)) : word;
 }
 
+/** From the way pupils ask to the way the textbook says it. Each applies to the result of the one before. */
+const REWORDINGS: [RegExp, string][] = [
+  [/^(?:什么是|什么叫|怎么求|怎么解|如何求|如何解)(?=.)|(?<=.)(?:怎么[求解算做画]|是什么)\??$/g, ''],
+  [/图像/g, '图象'],
+  [/(?<=[a-z)])(?:2|的?平?方)(?=[-+=]|$)/g, '^2'],
+  [/(?<=[^的和与]{2})(?=(?:判定|性质|定义|概念|图象|面积|周长|解法|应用)$)/, '的'],
+];
+
+function spellingsOf(word: string): string[] {
+  const spellings = [word];
+  for (const [asked, said] of REWORDINGS)
+    spellings.push(spellings[spellings.length - 1].replace(asked, said));
+  return spellings;
+}
+
 function termOf(typed: string): Term {
   const word = normalise(typed);
-  return [...new Set([word, asMaths(word)])].filter(Boolean);
+  return [...new Set([...spellingsOf(word), asMaths(word)])].filter(Boolean);
 }
 
 export function isTooLong(typed: string): boolean {
