@@ -1,17 +1,17 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 /**
  * Closes the app and puts `bytes` in place of its database, which must exist. expo-sqlite keeps each file
  * in the browser's private file system under a random name, behind a 4 KB header that holds its path.
  */
-export async function replaceDatabase(page, bytes) {
+export async function replaceDatabase(page: Page, bytes: Buffer) {
   await page.goto(new URL('/metadata.json', page.url()).href);
   const overwrite = () =>
     page.evaluate(async (base64) => {
       const HEADER = 4096;
       const data = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
       const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-      for (const handle of await Array.fromAsync(folder.values())) {
+      for (const handle of await Array.fromAsync(folder.values() as AsyncIterable<FileSystemFileHandle>)) {
         const header = await (await handle.getFile()).slice(0, HEADER).arrayBuffer();
         const [path] = new TextDecoder().decode(header).split('\0');
         if (!path.includes('study-1.db')) continue;

@@ -4,17 +4,19 @@ import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
 
+import type { Connection } from '../sqlite/connection';
 import { databaseFiles } from '../sqlite/databaseFiles';
 
 /** Real SQLite, with FTS5, behind the app's `Connection`. `raw` is for a test to look or meddle. */
-export function nodeConnection(path = ':memory:') {
+export function nodeConnection(path = ':memory:'): Connection & { raw: Sqlite.Database } {
   const raw = new Sqlite(path, { timeout: 0 });
   return {
     raw,
     exec: async (script) => void raw.exec(script),
     run: async (sql, values) => void raw.prepare(sql).run(values),
     // Copied, since Jest tells the driver's objects from its own.
-    all: async (sql, values = []) => Array.from(raw.prepare(sql).all(values), (row) => ({ ...row })),
+    all: async (sql, values = []) =>
+      Array.from(raw.prepare(sql).all(values), (row) => Object.assign({}, row as never)),
   };
 }
 
