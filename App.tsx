@@ -1,10 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import ErrorBoundary from './components/ErrorBoundary';
+import { loadIconFont } from './components/Icon';
 import Routes from './components/Routes';
 import StorageGate from './components/StorageGate';
 import ToastHost from './components/ToastHost';
@@ -13,14 +14,15 @@ import { databaseFiles } from './utils/storage/sqlite/databaseFiles';
 import { connectWithExpo } from './utils/storage/sqlite/expoConnection';
 import { startStores } from './utils/stores/startUp';
 
-const DEVICE = {
+// Both start before the first render. The icons' font loads while the database opens.
+void startStores({
   ...databaseFiles(connectWithExpo),
   contentVersion: contentSummary.contentVersion,
   loadBundle: loadContentBundle,
-};
+});
+void loadIconFont();
 
 export default function App(): ReactElement {
-  useEffect(() => void startStores(DEVICE), []);
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>

@@ -11,6 +11,9 @@ interface Props {
   colour?: string;
 }
 
+/** Otherwise the first icon asks for it, and Home is drawn once without icons. */
+export const loadIconFont = MaterialCommunityIcons.loadFont;
+
 export default function Icon({ name, size = 24, colour = colours.ink }: Props): ReactElement {
   return <MaterialCommunityIcons name={name} size={size} color={colour} aria-hidden />;
 }

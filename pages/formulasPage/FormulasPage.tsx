@@ -10,9 +10,13 @@ import { readingStrings } from '../../utils/strings/reading';
 import { pagePadding, space } from '../../utils/theme';
 import SegmentedControl from './SegmentedControl';
 
+/** A screenful, which is shown while the rest of the category is read. */
+const FIRST_CARDS = 5;
+
 export default function FormulasPage(): ReactElement {
   const [category, setCategory] = useState<FormulaCategory>('algebra');
-  const loaded = useFormulasIn(category);
+  const opening = useFormulasIn(category, FIRST_CARDS);
+  const loaded = useFormulasIn(category) ?? opening;
   return (
     <PageFrame title={readingStrings.formulas}>
       <SegmentedControl labels={readingStrings.formulaCategories} current={category} onSelect={setCategory} />
@@ -22,7 +26,7 @@ export default function FormulasPage(): ReactElement {
           data={loaded.formulas}
           renderItem={({ item }) => <FormulaCard formula={item} typesetting={loaded.typesetting} />}
           ItemSeparatorComponent={Gap}
-          initialNumToRender={5}
+          initialNumToRender={FIRST_CARDS}
           maxToRenderPerBatch={4}
           windowSize={5}
           contentContainerStyle={pagePadding}

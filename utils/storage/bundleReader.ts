@@ -47,7 +47,8 @@ export function bundleReader(bundle: ContentBundle): ContentReader {
   const reader = contentReader({
     catalogue: async () => catalogueOf(bundle),
     items: async (type, ids) => itemsByType(bundle)[type].filter(({ id }) => ids.includes(id)),
-    formulasIn: async (category) => bundle.formulas.filter((formula) => formula.category === category),
+    formulasIn: async (category, limit) =>
+      bundle.formulas.filter((formula) => formula.category === category).slice(0, limit),
     maths: async (latex) => pick(bundle.typesetting.inline, latex),
     outlines: async (glyphs) => pick(bundle.typesetting.outlines, glyphs),
   });

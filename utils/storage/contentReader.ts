@@ -16,7 +16,7 @@ import type { ContentReader } from './repository';
 export interface ContentTables {
   catalogue(): Promise<Catalogue | null>;
   items<Type extends ContentType>(type: Type, ids: string[]): Promise<ContentItems[Type][]>;
-  formulasIn(category: FormulaCategory): Promise<Formula[]>;
+  formulasIn(category: FormulaCategory, limit?: number): Promise<Formula[]>;
   maths(latex: string[]): Promise<Typesetting['inline']>;
   outlines(glyphs: number[]): Promise<Outlines>;
 }
@@ -29,7 +29,7 @@ interface Needs {
 /** Walks every field, so that a field added to the content needs no change here. */
 function collectNeeds(value: unknown, needs: Needs): void {
   if (typeof value === 'string') {
-    for (const latex of mathsIn(value)) needs.latex.add(latex);
+    if (value.includes('$')) for (const latex of mathsIn(value)) needs.latex.add(latex);
   } else if (typeof value === 'object' && value !== null) {
     const { glyphs, symbol } = value as Partial<Typeset & Formula['variables'][number]>;
     if (symbol) needs.latex.add(symbol);
@@ -57,8 +57,8 @@ export function contentReader(tables: ContentTables): Omit<ContentReader, 'searc
       formulas.sort((a, b) => formulaIds.indexOf(a.id) - formulaIds.indexOf(b.id));
       return { item, formulas, typesetting: await typesettingFor([item, formulas], tables) };
     },
-    async readFormulasIn(category) {
-      const formulas = await tables.formulasIn(category);
+    async readFormulasIn(category, limit) {
+      const formulas = await tables.formulasIn(category, limit);
       return { formulas, typesetting: await typesettingFor(formulas, tables) };
     },
   };

@@ -23,7 +23,7 @@ export function createMemoryRepository(initial: Partial<UserRows> = {}): Reposit
     readCatalogue: async () => content?.readCatalogue() ?? null,
     readItem: async (type, id) => content?.readItem(type, id) ?? null,
     search: async (query) => content?.search(query) ?? [],
-    readFormulasIn: async (category) =>
-      content?.readFormulasIn(category) ?? { formulas: [], typesetting: { inline: {}, outlines: {} } },
+    readFormulasIn: async (category, limit) =>
+      content?.readFormulasIn(category, limit) ?? { formulas: [], typesetting: { inline: {}, outlines: {} } },
   };
 }

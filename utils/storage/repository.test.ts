@@ -121,6 +121,7 @@ describe.each([
     const formulas = [fixtureFormula('z'), fixtureFormula('b', { category: 'trig' }), fixtureFormula('a')];
     await repository.importContent(fixtureContent({ formulas }));
     expect((await repository.readFormulasIn('function')).formulas).toEqual([formulas[0], formulas[2]]);
+    expect((await repository.readFormulasIn('function', 1)).formulas).toEqual([formulas[0]]);
     expect(await repository.readItem('point', 'z')).toBeNull();
   });
 

@@ -15,7 +15,8 @@ export interface ContentReader {
   /** Null when no content has been imported. */
   readCatalogue(): Promise<Catalogue | null>;
   readItem<Type extends ContentType>(type: Type, id: string): Promise<LoadedItem<Type> | null>;
-  readFormulasIn(category: FormulaCategory): Promise<LoadedFormulas>;
+  /** All of them, or the first `limit`. */
+  readFormulasIn(category: FormulaCategory, limit?: number): Promise<LoadedFormulas>;
   /** Best first, and at most 50 of each type. */
   search(query: Query): Promise<SearchHit[]>;
 }

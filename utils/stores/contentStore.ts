@@ -79,6 +79,6 @@ export function useContentItem<Type extends ContentType>(
   return useReading(`${type}:${id}`, (reader) => reader.readItem(type, id));
 }
 
-export function useFormulasIn(category: FormulaCategory): LoadedFormulas | undefined {
-  return useReading(`category:${category}`, (reader) => reader.readFormulasIn(category));
+export function useFormulasIn(category: FormulaCategory, limit?: number): LoadedFormulas | undefined {
+  return useReading(`category:${category}:${limit}`, (reader) => reader.readFormulasIn(category, limit));
 }

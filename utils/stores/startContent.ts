@@ -23,7 +23,7 @@ function backedByBundle(repository: Repository, shipped: Shipped): ContentReader
     readCatalogue: () => read((reader) => reader.readCatalogue()),
     readItem: (type, id) => read((reader) => reader.readItem(type, id)),
     search: (query) => read((reader) => reader.search(query)),
-    readFormulasIn: (category) => read((reader) => reader.readFormulasIn(category)),
+    readFormulasIn: (category, limit) => read((reader) => reader.readFormulasIn(category, limit)),
   };
 }
 
@@ -31,9 +31,11 @@ function backedByBundle(repository: Repository, shipped: Shipped): ContentReader
 export async function startContent(repository: Repository, shipped: Shipped): Promise<void> {
   const stored = backedByBundle(repository, shipped);
   const previous = await repository.readCatalogue().catch(noteDamage);
-  if (previous && !isLaterVersion(shipped.contentVersion, previous.contentVersion)) {
-    return serveContent(stored, previous);
-  }
+  const isCurrent = previous && !isLaterVersion(shipped.contentVersion, previous.contentVersion);
+  if (isCurrent) serveContent(stored, previous);
+  // Only now, so that an ordinary launch draws Home once, with its figures.
+  useStorage.setState({ ready: true });
+  if (isCurrent) return;
   try {
     const bundle = await shipped.loadBundle();
     const catalogue = catalogueOf(bundle);

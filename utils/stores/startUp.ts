@@ -30,7 +30,7 @@ async function openUserData(): Promise<Repository> {
     repository = createMemoryRepository(rows);
   }
   adoptRepository(repository, rows);
-  useStorage.setState({ ready: true, trouble });
+  useStorage.setState({ trouble });
   return repository;
 }
 

@@ -5,7 +5,7 @@ import type { Trouble } from '../storage/trouble';
 export type { Trouble };
 
 interface StorageState {
-  /** The user's rows are loaded, so pages may mount. */
+  /** The user's rows and any stored catalogue are loaded, so pages may mount. */
   ready: boolean;
   trouble: Trouble | null;
   /** A newer version of the content could not be imported, and the previous one is shown. */

@@ -27,6 +27,14 @@ export async function putRows(db: Connection, target: string, rows: SqlValue[][]
   }
 }
 
+/** For many short rows: the driver hands over one text far sooner than a value for each cell. */
+export async function selectAsJson<Row>(db: Connection, columns: string[], table: string): Promise<Row[]> {
+  const fields = columns.map((column) => `'${column}', ${column}`).join();
+  const select = `SELECT json_group_array(json_object(${fields})) AS json FROM ${table}`;
+  const [{ json }] = await db.all<{ json: string }>(select);
+  return JSON.parse(json);
+}
+
 export async function inTransaction<Result>(db: Connection, work: () => Promise<Result>): Promise<Result> {
   try {
     await db.exec('BEGIN IMMEDIATE');

@@ -49,10 +49,10 @@ export function contentTables(db: Connection): ContentTables {
     async items(type, ids) {
       return parsed(await among('SELECT body FROM content_item WHERE type = ? AND id IN', ids, [type]));
     },
-    async formulasIn(category) {
+    async formulasIn(category, limit = -1) {
       const select =
-        "SELECT body FROM content_item WHERE type = 'formula' AND category = ? ORDER BY position";
-      return parsed(await db.all(select, [category]));
+        "SELECT body FROM content_item WHERE type = 'formula' AND category = ? ORDER BY position LIMIT ?";
+      return parsed(await db.all(select, [category, limit]));
     },
     async maths(keys) {
       const select = 'SELECT latex, pieces FROM inline_maths WHERE latex IN';

@@ -57,6 +57,6 @@ export async function openSqliteRepository(db: Connection, options: Options = {}
     readCatalogue: () => queue(() => content.readCatalogue()),
     readItem: (type, id) => queue(() => content.readItem(type, id)),
     search: (query) => queue(() => search(query)),
-    readFormulasIn: (category) => queue(() => content.readFormulasIn(category)),
+    readFormulasIn: (category, limit) => queue(() => content.readFormulasIn(category, limit)),
   };
 }

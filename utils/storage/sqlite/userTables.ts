@@ -1,6 +1,6 @@
 import type { GraphSetup } from '../../../Types';
 import { type Change, USER_TABLES, type UserRow, type UserTable } from '../userRows';
-import { batches, type Connection, placeholders, putRows, type SqlValue } from './connection';
+import { batches, type Connection, placeholders, putRows, selectAsJson, type SqlValue } from './connection';
 
 type Stored = Record<string, SqlValue>;
 
@@ -66,7 +66,7 @@ export async function readUserTable<Table extends UserTable>(
   table: Table,
 ): Promise<UserRow[Table][]> {
   const { name, key, rest, revive }: Layout<UserRow[Table]> = LAYOUTS[table];
-  const rows = await db.all<Stored>(`SELECT ${[...key, ...rest].join()} FROM ${name}`);
+  const rows = await selectAsJson<Stored>(db, [...key, ...rest], name);
   return rows.flatMap((stored) => {
     try {
       return [Object.assign(stored, revive(stored)) as unknown as UserRow[Table]];
