@@ -9,12 +9,14 @@ interface Props {
   typesetting: Typesetting;
 }
 
+const NUMBER_WIDTH = 40;
+
 export default function NumberedRows({ rows, typesetting }: Props): ReactElement {
   return (
     <>
       {rows.map((text, index) => (
-        <TwoToneRow key={index} heading={String(index + 1)}>
-          <RichTextView text={text} typesetting={typesetting} />
+        <TwoToneRow key={index} heading={String(index + 1)} headingWidth={NUMBER_WIDTH}>
+          <RichTextView text={text} typesetting={typesetting} beside={NUMBER_WIDTH} />
         </TwoToneRow>
       ))}
     </>

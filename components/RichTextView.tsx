@@ -13,6 +13,8 @@ interface Props {
   typesetting: Typesetting;
   size?: number;
   colour?: string;
+  /** The width of what shares its card, where that is known. */
+  beside?: number;
 }
 
 /** In ems. */
@@ -25,7 +27,7 @@ const USABLE_WIDTH = 0.98;
 function RichTextView(props: Props): ReactElement {
   const { text, typesetting, size = typography.body.fontSize, colour = colours.ink } = props;
   const em = PixelRatio.roundToNearestPixel(size * useWindowDimensions().fontScale);
-  const [width, measuring] = useOwnWidth();
+  const [width, measuring] = useOwnWidth(props.beside);
 
   function draw(run: Run, key: string): ReactElement {
     const gap = run.gap * em;

@@ -1,5 +1,6 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
+import AfterFirstFrame from '../components/AfterFirstFrame';
 import LinkCard from '../components/LinkCard';
 import LoadingPage from '../components/LoadingPage';
 import NotFoundScreen from '../components/NotFoundScreen';
@@ -15,12 +16,31 @@ import { progressStrings } from '../utils/strings/progress';
 import { readingStrings } from '../utils/strings/reading';
 import { tally } from '../utils/tally';
 
+/** A screenful, with the headings. */
+const FIRST_ROWS = 14;
+
 export default function ChapterPage({ navigation, route }: PageProps<'Chapter'>): ReactElement {
   const contents = useContents();
   const isRead = useIsRead();
   if (!contents) return <LoadingPage title={readingStrings.chapters} />;
   const chapter = contents.chapters.get(route.params.id);
   if (!chapter) return <NotFoundScreen />;
+  const rows = chapter.sections.flatMap(({ number, title }) => [
+    <SectionHeading key={number} title={`${number} ${title}`} />,
+    ...chapter.points
+      .filter(({ section }) => section === number)
+      .map((point) => (
+        <LinkCard
+          key={point.id}
+          testID="point-row"
+          title={point.title}
+          caption={point.englishTitle}
+          tag={point.tag}
+          leading={<TickMark ticked={isRead(point.id)} label={readingStrings.read} />}
+          onPress={() => navigation.navigate('Point', { id: point.id })}
+        />
+      )),
+  ]);
   return (
     <PageFrame title={chapterHeading(chapter)}>
       <PageScroll>
@@ -29,24 +49,8 @@ export default function ChapterPage({ navigation, route }: PageProps<'Chapter'>)
           tally={tally(chapter.points, isRead)}
           describe={progressStrings.read}
         />
-        {chapter.sections.map(({ number, title }) => (
-          <Fragment key={number}>
-            <SectionHeading title={`${number} ${title}`} />
-            {chapter.points
-              .filter(({ section }) => section === number)
-              .map((point) => (
-                <LinkCard
-                  key={point.id}
-                  testID="point-row"
-                  title={point.title}
-                  caption={point.englishTitle}
-                  tag={point.tag}
-                  leading={<TickMark ticked={isRead(point.id)} label={readingStrings.read} />}
-                  onPress={() => navigation.navigate('Point', { id: point.id })}
-                />
-              ))}
-          </Fragment>
-        ))}
+        {rows.slice(0, FIRST_ROWS)}
+        <AfterFirstFrame>{rows.slice(FIRST_ROWS)}</AfterFirstFrame>
       </PageScroll>
     </PageFrame>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import AfterFirstFrame from '../../components/AfterFirstFrame';
 import FavouriteNote from '../../components/FavouriteNote';
 import FormulaCard from '../../components/FormulaCard';
 import GraphThumbnail from '../../components/GraphThumbnail';
@@ -33,19 +34,21 @@ export default function PointBody({ entry }: Props): ReactElement {
       <ProseCard text={point.definition} figure={point.figure} typesetting={typesetting} />
       <SectionHeading title={readingStrings.keyPoints} />
       <NumberedRows rows={point.keyPoints} typesetting={typesetting} />
-      {formulas.length > 0 && <SectionHeading title={readingStrings.formulas} />}
-      {formulas.map((formula) => (
-        <FormulaCard key={formula.id} formula={formula} typesetting={typesetting} />
-      ))}
-      <SectionHeading title={readingStrings.example} />
-      <WorkedExample point={point} typesetting={typesetting} />
-      {graph && (
-        <LinkCard
-          title={readingStrings.tryOnGraph}
-          leading={<GraphThumbnail curve={graph} size={54} />}
-          onPress={() => stack.navigate('Graph', { presetId: graph.presetId, ...graph.paramValues })}
-        />
-      )}
+      <AfterFirstFrame>
+        {formulas.length > 0 && <SectionHeading title={readingStrings.formulas} />}
+        {formulas.map((formula) => (
+          <FormulaCard key={formula.id} formula={formula} typesetting={typesetting} />
+        ))}
+        <SectionHeading title={readingStrings.example} />
+        <WorkedExample point={point} typesetting={typesetting} />
+        {graph && (
+          <LinkCard
+            title={readingStrings.tryOnGraph}
+            leading={<GraphThumbnail curve={graph} size={54} />}
+            onPress={() => stack.navigate('Graph', { presetId: graph.presetId, ...graph.paramValues })}
+          />
+        )}
+      </AfterFirstFrame>
     </PageScroll>
   );
 }

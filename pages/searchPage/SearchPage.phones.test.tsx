@@ -6,7 +6,10 @@ import { startTestStores } from '../../utils/testing/startTestStores';
 import SearchPage from './SearchPage';
 
 const mockNavigate = jest.fn();
-jest.mock('../../utils/navigation', () => ({ useStack: () => ({ navigate: mockNavigate }) }));
+jest.mock('../../utils/navigation', () => ({
+  ...jest.requireActual('../../utils/navigation'),
+  useStack: () => ({ navigate: mockNavigate }),
+}));
 jest.mock('../../components/Icon', () => () => null);
 
 const field = () => screen.getByTestId('search-input');

@@ -1,0 +1,63 @@
+import { memo, type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import PillButton from '../../components/PillButton';
+import SectionHeading from '../../components/SectionHeading';
+import type { ContentType } from '../../Types';
+import type { Contents } from '../../utils/contents';
+import { describeItem } from '../../utils/describeItem';
+import { ITEM_ROUTES, useStack } from '../../utils/navigation';
+import { rememberQuery } from '../../utils/stores/recentQueriesStore';
+import type { SearchResults } from '../../utils/stores/searchResults';
+import { searchStrings } from '../../utils/strings/search';
+import ResultRow from './ResultRow';
+
+interface Props {
+  type: ContentType;
+  results: SearchResults;
+  contents: Contents;
+}
+
+/** Few enough to draw at every keystroke, and to keep all three groups within reach. */
+const FIRST_ROWS = 4;
+
+function ResultGroup({ type, results: { typed, query, hits }, contents }: Props): ReactElement | null {
+  const stack = useStack();
+  const [unfoldedFor, setUnfoldedFor] = useState<string>();
+
+  function open(id: string): void {
+    Keyboard.dismiss();
+    stack.navigate(ITEM_ROUTES[type], { id });
+    void rememberQuery(typed);
+  }
+
+  const all = hits.filter((hit) => hit.type === type);
+  const shown = unfoldedFor === typed || all.length === FIRST_ROWS + 1 ? all : all.slice(0, FIRST_ROWS);
+  if (all.length === 0) return null;
+  return (
+    <>
+      <SectionHeading title={searchStrings.groups[type]} />
+      {shown.map((hit, index) => (
+        // Keyed by position, so that a keystroke changes the text of rows and mounts none.
+        <ResultRow
+          key={index}
+          hit={hit}
+          query={query}
+          place={describeItem(contents, type, hit.id).place}
+          onPress={() => open(hit.id)}
+        />
+      ))}
+      {shown.length < all.length && (
+        <PillButton
+          small
+          tone="pale"
+          testID={`more-${type}`}
+          label={searchStrings.showMore(all.length - shown.length)}
+          onPress={() => setUnfoldedFor(typed)}
+        />
+      )}
+    </>
+  );
+}
+
+export default memo(ResultGroup);
