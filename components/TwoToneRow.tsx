@@ -6,13 +6,13 @@ import { colours, radius, shadows, space, TOUCH_SIZE, typography } from '../util
 interface Props {
   /** A step's number or a feature's name. */
   heading: string;
-  headingWidth?: number;
+  headingWidth: number;
   children: ReactNode;
 }
 
 const LARGEST_FONT_SCALE = 1.3;
 
-export default function TwoToneRow({ heading, headingWidth = 40, children }: Props): ReactElement {
+export default function TwoToneRow({ heading, headingWidth, children }: Props): ReactElement {
   const width = headingWidth * Math.min(Math.max(1, useWindowDimensions().fontScale), LARGEST_FONT_SCALE);
   return (
     <View style={styles.row}>
