@@ -1,10 +1,10 @@
-import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb';
 import type { ComponentType } from 'react';
 
 import type { PageProps } from '../../utils/navigation';
 
 /** Skia binds to CanvasKit when it is first imported, so CanvasKit has to be there before the page. */
 export async function loadGraphPage(): Promise<{ default: ComponentType<PageProps<'Graph'>> }> {
+  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb');
   await LoadSkiaWeb({ locateFile: (file: string) => `/${file}` });
   return import('./GraphPage');
 }
