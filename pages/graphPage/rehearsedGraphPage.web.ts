@@ -15,7 +15,9 @@ export { default } from './GraphPage';
 const STAGE = { width: 400, height: 400, pixelRatio: 1, safeTop: 0, legendWidth: 400, covered: [] };
 
 function rehearse(): void {
-  const opening = defaultOpening(contentSummary.presets.find(({ family }) => family === 'quadratic-general')!);
+  const opening = defaultOpening(
+    contentSummary.presets.find(({ family }) => family === 'quadratic-general')!,
+  );
   const curves = { first: numbersOf(opening.graph.first.params), second: null, trail: [] };
   const input = { ...opening, ...curves, stage: STAGE, tableShown: false, traced: null };
   const surface = Skia.Surface.MakeOffscreen(STAGE.width, STAGE.height)!;
