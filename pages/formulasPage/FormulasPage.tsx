@@ -27,7 +27,7 @@ export default function FormulasPage(): ReactElement {
           renderItem={({ item }) => <FormulaCard formula={item} typesetting={loaded.typesetting} />}
           ItemSeparatorComponent={Gap}
           initialNumToRender={FIRST_CARDS}
-          maxToRenderPerBatch={2}
+          maxToRenderPerBatch={4}
           windowSize={5}
           contentContainerStyle={pagePadding}
         />
