@@ -7,7 +7,9 @@ import { type Opening, setupOf } from '../../utils/graphSetup';
 import { type Camera, project } from '../../utils/maths/camera';
 import type { Graph } from '../../utils/maths/graph';
 import { isOutOfView } from '../../utils/maths/outOfView';
+import { HEADER_GAP } from '../../utils/maths/scene/legend';
 import type { Stage } from '../../utils/maths/scene/types';
+import { TOUCH_SIZE } from '../../utils/theme';
 import type { Session, SessionState } from './session';
 
 const CALM_MS = 250;
@@ -59,7 +61,9 @@ export function createSession(
     calmTimer = undefined;
     const view =
       stage.get().width > 0 ? project(shown.first.preset, seen, stage.get()) : store.getState().view;
-    const lost = stage.get().width > 0 && isOutOfView(shown, view);
+    // A point under the equation or the buttons is as good as off the screen.
+    const yMax = view.yMax - (stage.get().safeTop + HEADER_GAP + TOUCH_SIZE) / view.yScale;
+    const lost = stage.get().width > 0 && isOutOfView(shown, { ...view, yMax });
     store.setState({ live: shown, calm: shown, settled: shown, view, lost, traced });
     changed ||= fingerprint(shown, seen) !== untouched;
     if (changed) keep(setupOf(shown, view));
