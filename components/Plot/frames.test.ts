@@ -10,6 +10,7 @@ import { curveNear, handleNear, tracedPoint, withHandleAt } from '../../utils/ma
 import { makeBrushes } from './brushes';
 import { drawFrame, freshFrameState } from './frames';
 import { viewOf } from './plot';
+import { recorded } from './recorded';
 import { onUi, toJs, toUi } from './testing/uiRuntime';
 
 const brushes = makeBrushes();
@@ -28,9 +29,9 @@ function canvasOf(scene, { sweep = null, runtime = toUi, paints = brushes, reduc
   const state = runtime(freshFrameState)(runtime(mathsFont));
   let picture;
   let now = 0;
-  const present = (next) => {
+  const present = (paint) => {
     picture?.dispose();
-    picture = next;
+    picture = runtime(recorded)(paint);
   };
   const painter = { plot, brushes: runtime(paints), reducedMotion, present };
   return {

@@ -1,7 +1,5 @@
 'worklet';
 
-import { Skia, type SkPicture } from '@shopify/react-native-skia';
-
 import { type Eased, eased } from '../../utils/maths/easing';
 import type { MathsFont } from '../../utils/maths/layout';
 import { composeScene, freshMemory, type SceneMemory } from '../../utils/maths/scene/composeScene';
@@ -9,6 +7,7 @@ import type { Brushes } from './brushes';
 import { paintScene } from './paintScene';
 import { type Playback, played } from './playback';
 import type { Plot } from './plot';
+import type { Painting } from './recorded';
 
 const FRAME_MS = 1000 / 60;
 
@@ -16,8 +15,8 @@ export interface Painter {
   plot: Plot;
   brushes: Brushes;
   reducedMotion: boolean;
-  /** A worklet that takes the picture over. */
-  present: (picture: SkPicture) => void;
+  /** A worklet that puts a painting on the screen. */
+  present: (paint: Painting) => void;
 }
 
 /** Made and changed on the UI thread alone. */
@@ -70,10 +69,8 @@ export function drawFrame(
     tableShown: plot.tableShown.get(),
     traced: plot.traced.get(),
   };
-  const recorder = Skia.PictureRecorder();
-  paintScene(recorder.beginRecording(), composeScene(input, state.memory), brushes);
-  present(recorder.finishRecordingAsPicture());
-  recorder.dispose();
+  const layers = composeScene(input, state.memory);
+  present((canvas) => paintScene(canvas, layers, brushes));
   return moving;
 }
 

@@ -1,32 +1,28 @@
-import { Canvas, Picture, Skia, type SkPicture } from '@shopify/react-native-skia';
+import { Canvas, Picture } from '@shopify/react-native-skia';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { makeMutable } from 'react-native-reanimated';
 
+import { type Painting, recorded } from './recorded';
+
 export interface Surface {
   view: ReactElement;
-  /** A worklet that shows a picture. */
-  present: (picture: SkPicture) => void;
-}
-
-function blankPicture(): SkPicture {
-  const recorder = Skia.PictureRecorder();
-  recorder.beginRecording();
-  return recorder.finishRecordingAsPicture();
+  /** A worklet that shows a painting. */
+  present: (paint: Painting) => void;
 }
 
 export function useSurface(): Surface {
   return useMemo(() => {
-    const shown = makeMutable(blankPicture());
+    const shown = makeMutable(recorded(() => {}));
     return {
       view: (
         <Canvas style={StyleSheet.absoluteFill}>
           <Picture picture={shown} />
         </Canvas>
       ),
-      present: (picture) => {
+      present: (paint) => {
         'worklet';
-        shown.set(picture);
+        shown.set(recorded(paint));
       },
     };
   }, []);

@@ -1,9 +1,11 @@
 // Skia's own web view makes a WebGL context on every visit and resize, keeps each one's last picture for good,
-// and polls for frames while idle. This one keeps a single context, and frees each picture when the next arrives.
-import type { SkPicture } from '@shopify/react-native-skia';
-import type { GrDirectContext, SkPicture as RawPicture, Surface as RawSurface } from 'canvaskit-wasm';
+// and polls for frames while idle. This one keeps a single context, and paints straight onto it.
+import type { SkCanvas } from '@shopify/react-native-skia';
+import { JsiSkCanvas } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkCanvas';
+import type { GrDirectContext, Surface as RawSurface } from 'canvaskit-wasm';
 import { createRef, useMemo } from 'react';
 
+import type { Painting } from './recorded';
 import type { Surface } from './useSurface';
 
 const canvas = document.createElement('canvas');
@@ -12,20 +14,20 @@ const context = CanvasKit.MakeWebGLContext(
   CanvasKit.GetWebGLContext(canvas, { antialias: 0, depth: 0 }),
 ) as GrDirectContext;
 let surface: RawSurface | null = null;
-let shown: SkPicture | null = null;
+let target: SkCanvas | null = null;
+let shown: Painting | null = null;
 
-function paint(): void {
-  if (!surface || !shown) return;
-  surface.getCanvas().drawPicture((shown as SkPicture & { ref: RawPicture }).ref);
+function repaint(): void {
+  if (!surface || !target || !shown) return;
+  shown(target);
   surface.flush();
 }
 
-function show(picture: SkPicture, host: HTMLElement | null): void {
-  if (!host) return picture.dispose();
+function show(paint: Painting, host: HTMLElement | null): void {
+  if (!host) return;
   if (canvas.parentNode !== host) host.append(canvas);
-  shown?.dispose();
-  shown = picture;
-  paint();
+  shown = paint;
+  repaint();
 }
 
 new ResizeObserver(([{ contentRect }]) => {
@@ -36,9 +38,10 @@ new ResizeObserver(([{ contentRect }]) => {
     surface?.delete();
     Object.assign(canvas, { width, height });
     surface = CanvasKit.MakeOnScreenGLSurface(context, width, height, CanvasKit.ColorSpace.SRGB);
-    surface?.getCanvas().scale(devicePixelRatio, devicePixelRatio);
+    target = surface && new JsiSkCanvas(CanvasKit, surface.getCanvas());
+    target?.scale(devicePixelRatio, devicePixelRatio);
   }
-  paint();
+  repaint();
 }).observe(canvas);
 
 export function useSurface(): Surface {
@@ -46,7 +49,7 @@ export function useSurface(): Surface {
     const host = createRef<HTMLDivElement>();
     return {
       view: <div ref={host} style={{ position: 'absolute', inset: 0 }} />,
-      present: (picture) => show(picture, host.current),
+      present: (paint) => show(paint, host.current),
     };
   }, []);
 }
