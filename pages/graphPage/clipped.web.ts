@@ -1,4 +1,8 @@
 import type { ViewStyle } from 'react-native';
 
-/** With `hidden`, a browser scrolls the whole page to a focused control while the sheet slides, and leaves it there. */
-export const clipped = { overflow: 'clip' } as unknown as ViewStyle;
+export const clipped = {
+  // With `hidden`, a browser scrolls the whole page to a focused control while the sheet slides, and leaves it there.
+  overflow: 'clip',
+  // Two fingers on the sheet would zoom the browser's page, and the canvas takes the pinch that could undo it.
+  touchAction: 'pan-x pan-y',
+} as unknown as ViewStyle;
