@@ -2,7 +2,13 @@ import { spawnSync } from 'node:child_process';
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 
 import { findChromium } from './browser/chromium';
-import { type Count, countOf, readJestReport, readPlaywrightReport, type ReportReader } from './checkReports';
+import {
+  type Outcome,
+  outcomeOf,
+  readJestReport,
+  readPlaywrightReport,
+  type ReportReader,
+} from './checkReports';
 
 interface Step {
   name: string;
@@ -11,6 +17,7 @@ interface Step {
 }
 
 const REPORT = '.cache/report.json';
+const NO_REPORT: Outcome = { passed: 0, failures: ['It wrote no report.'] };
 
 const STEPS: Step[] = [
   { name: 'content', command: 'npm run --silent content' },
@@ -45,16 +52,15 @@ function installChromium(): void {
   );
 }
 
-function run({ name, command, readReport }: Step): Count & { name: string; seconds: number } {
+function run({ name, command, readReport }: Step): Outcome & { name: string; seconds: number } {
   console.log(`\n== ${name}: ${command}`);
   const start = Date.now();
   rmSync(REPORT, { force: true });
   // A failed build must not leave the browser tests an older one to pass on.
   if (name === 'web') rmSync('dist', { recursive: true, force: true });
   const succeeded = succeeds(command);
-  const reported =
-    readReport && (existsSync(REPORT) ? readReport(readFileSync(REPORT, 'utf8')) : { passed: 0, failed: 1 });
-  return { name, seconds: Math.round((Date.now() - start) / 1000), ...countOf(succeeded, reported) };
+  const reported = readReport && (existsSync(REPORT) ? readReport(readFileSync(REPORT, 'utf8')) : NO_REPORT);
+  return { name, seconds: Math.round((Date.now() - start) / 1000), ...outcomeOf(succeeded, reported) };
 }
 
 const wanted: string[] = process.argv.slice(2);
@@ -68,11 +74,14 @@ const steps: Step[] = STEPS.filter(({ name }) => !wanted.length || wanted.includ
 mkdirSync('.cache', { recursive: true });
 if (steps.some(({ name }) => name === 'browser') && !findChromium()) installChromium();
 const results = steps.map(run);
-const total = (key: keyof Count): number => results.reduce((sum, result) => sum + result[key], 0);
+const passed: number = results.reduce((sum, result) => sum + result.passed, 0);
+const failed: string[] = results.flatMap(({ name, failures }) => failures.map((text) => `${name}: ${text}`));
 
 console.log();
-for (const { name, seconds, failed } of results) {
-  console.log(`${failed ? 'FAIL' : 'ok  '} ${name.padEnd(8)} ${String(seconds).padStart(4)} s`);
+for (const { name, seconds, failures } of results) {
+  console.log(`${failures.length ? 'FAIL' : 'ok  '} ${name.padEnd(8)} ${String(seconds).padStart(4)} s`);
 }
-console.log(`${total('passed')} passed, ${total('failed')} failed`);
-process.exitCode = total('failed') ? 1 : 0;
+// Named again here, since the end of a long log may be all that is kept.
+for (const text of failed) console.log(text);
+console.log(`${passed} passed, ${failed.length} failed`);
+process.exitCode = failed.length ? 1 : 0;
