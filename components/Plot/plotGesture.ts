@@ -3,17 +3,27 @@ import { makeMutable } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { panned, zoomed } from '../../utils/maths/camera';
-import type { CurveSlot } from '../../utils/maths/graph';
+import type { CurveSlot, Graph } from '../../utils/maths/graph';
 import type { ScreenPoint } from '../../utils/maths/thin';
 import { curveNear, handleNear, tracedPoint, withHandleAt } from '../../utils/maths/touch';
 import { type Plot, resetView, setGraph, viewOf } from './plot';
 
-/** What the finger has hold of. With a handle, `offset` leads from the finger to it. */
-type Grip = { on: 'paper' } | { on: 'handle'; offset: ScreenPoint } | { on: 'curve'; slot: CurveSlot };
+/** Where the finger and the handle were when it took hold, and the graph as it was then. */
+interface HandleGrip {
+  on: 'handle';
+  finger: ScreenPoint;
+  handle: ScreenPoint;
+  before: Graph;
+}
+
+/** What the finger has hold of. */
+type Grip = { on: 'paper' } | HandleGrip | { on: 'curve'; slot: CurveSlot };
 
 const PAPER: Grip = { on: 'paper' };
 const HOLD_MS = 400;
 const SLOP = 4;
+/** A finger slips this far in a tap or a hold, which must not change a typed equation. */
+const HANDLE_SLOP = 12;
 const TAP_DISTANCE = 24;
 
 export function zoomBy(plot: Plot, factor: number, x: number, y: number): void {
@@ -23,16 +33,25 @@ export function zoomBy(plot: Plot, factor: number, x: number, y: number): void {
 
 function gripAt(plot: Plot, x: number, y: number): Grip {
   'worklet';
-  const handle = plot.sweep.get() ? null : handleNear(plot.graph.get().first, viewOf(plot), x, y);
-  return handle ? { on: 'handle', offset: { x: handle.x - x, y: handle.y - y } } : PAPER;
+  const before = plot.graph.get();
+  const handle = plot.sweep.get() ? null : handleNear(before.first, viewOf(plot), x, y);
+  return handle ? { on: 'handle', finger: { x, y }, handle, before } : PAPER;
+}
+
+function dragHandle(plot: Plot, { finger, handle, before }: HandleGrip, to: ScreenPoint): void {
+  'worklet';
+  const graph = plot.graph.get();
+  const dx = to.x - finger.x;
+  const dy = to.y - finger.y;
+  if (graph === before && Math.hypot(dx, dy) < HANDLE_SLOP) return;
+  setGraph(plot, withHandleAt(graph, viewOf(plot), handle.x + dx, handle.y + dy));
 }
 
 function drag(plot: Plot, grip: Grip, to: { x: number; y: number; changeX: number; changeY: number }): void {
   'worklet';
   const graph = plot.graph.get();
   if (grip.on === 'curve') plot.traced.set(tracedPoint(graph, grip.slot, viewOf(plot), to.x));
-  else if (grip.on === 'handle')
-    setGraph(plot, withHandleAt(graph, viewOf(plot), to.x + grip.offset.x, to.y + grip.offset.y));
+  else if (grip.on === 'handle') dragHandle(plot, grip, to);
   else
     plot.camera.set(panned(graph.first.preset, plot.camera.get(), plot.stage.get(), to.changeX, to.changeY));
 }
@@ -67,7 +86,12 @@ export function plotGesture(plot: Plot, onSettled: () => void): ComposedGesture 
       });
     })
     .onChange((event) => {
-      if (event.numberOfPointers > 1) grip.set(PAPER);
+      const held = grip.get();
+      if (event.numberOfPointers > 1) {
+        // It was the start of a pinch, and no edit.
+        if (held.on === 'handle') setGraph(plot, held.before);
+        grip.set(PAPER);
+      }
       drag(plot, grip.get(), event);
     })
     .onFinalize(() => scheduleOnRN(onSettled));

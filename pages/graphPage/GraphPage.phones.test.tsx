@@ -196,6 +196,23 @@ test('The vertex follows a finger, and a held finger traces the curve until the 
   expect(spoken()).not.toContain('Traced');
 });
 
+test('A slip on the vertex, or a pinch that starts there, leaves a typed equation as it was', async () => {
+  await openGraph('quadratic-vertex');
+  await typeValue('h', '1/3');
+  const [x, y] = onScreen(1 / 3, -2);
+  const slip = onCanvas('Pan');
+  await drag(slip, [x, y], [8, -7]);
+  await slip.end();
+  expect(equation()).toBe('y = (x − 1/3)² − 2');
+
+  const pinch = onCanvas('Pan');
+  await drag(pinch, [x, y], [-43, 0]);
+  expect(equation()).toBe('y = (x + 1)² − 2');
+  await pinch.move({ x: x - 43, y, translationX: -43, numberOfPointers: 2 });
+  await pinch.end();
+  expect([equation(), stored('quadratic-vertex').paramValues.h]).toEqual(['y = (x − 1/3)² − 2', '1/3']);
+});
+
 test('The sheet drags down to a strip, and the canvas takes the room', async () => {
   await openGraph('linear');
   const [, originY] = onScreen(0, 0);

@@ -11,8 +11,8 @@ import type { Slider } from './types';
 import { isNotable, useSliderMoves } from './useSliderMoves';
 
 /** Sideways movement that starts a drag. Vertical movement is left to the sheet's scrolling. */
-const SLOP = 2;
-const SCROLL_SLOP = 12;
+const SLOP = 4;
+const SCROLL_SLOP = 8;
 /** The touch area passes each end of the track by this much, as the thumb does. */
 export const THUMB_RADIUS = 11;
 
