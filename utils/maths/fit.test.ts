@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { project } from './camera';
 import { fitted } from './fit';
+import { isOutOfView } from './outOfView';
 import { curve, graphOf, numbersIn, PHONE, QUADRATICS, stages, typedCurves } from './testing/curves';
 
 function unseen(graph, stage, places) {
@@ -35,6 +36,20 @@ test('Fit shows where two curves meet, and a whole period of a wave', () => {
       [20 * Math.PI, 2],
     ]),
   ).toEqual([]);
+});
+
+test('Fit shows both branches of y = 1000/x, and never leaves any curve off the screen', () => {
+  const corners = [Math.sqrt(1000), -Math.sqrt(1000)].map((x) => [x, 1000 / x]);
+  expect(unseen(graphOf(curve('inverse', { k: '1000' })), PHONE, corners)).toEqual([]);
+  fc.assert(
+    fc.property(typedCurves(), stages, (spec, stage) => {
+      const graph = graphOf(curve(...spec));
+      const camera = fitted(graph, stage, stage.safeTop);
+      fc.pre(camera !== null);
+      expect(isOutOfView(graph, project(graph.first.preset, camera, stage))).toBe(false);
+    }),
+    { numRuns: 1000 },
+  );
 });
 
 test('Fit shows any vertex that panning can reach, and says so of any other', () => {

@@ -37,14 +37,12 @@ export const inverse: Family = {
     return toned(signOf(k) < 0 ? MINUS : '', 1) + body;
   },
   marks: ({ k }) => {
-    const far = 2 * Math.sqrt(Math.abs(toNumber(k)));
+    const near = Math.sqrt(Math.abs(toNumber(k)));
     const at = ratioQuantity(ZERO, false);
     return {
       xIntercepts: [],
-      landmarks: [
-        { x: -far, y: -far },
-        { x: far, y: far },
-      ],
+      // Each branch's point nearest to the origin, then room for the branches to flatten.
+      landmarks: [1, -1, 2, -2].map((out) => ({ x: out * near, y: out * near * signOf(k) })),
       guides: [
         { axis: 'x', at },
         { axis: 'y', at },

@@ -39,7 +39,7 @@ export interface Marks {
   guides: Guide[];
   /** One period, to be bracketed from `from` at height `y`. */
   period?: { from: number; y: number; length: Quantity };
-  /** Other places that Fit keeps in view. */
+  /** Other places that Fit keeps in view, the most important first. */
   landmarks?: { x: number; y: number }[];
 }
 
