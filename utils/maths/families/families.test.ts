@@ -25,6 +25,7 @@ const holds = (curves, check) =>
 const PROBES = ['−7', '1/3', '2'];
 const isCurve = (spec, equation) =>
   PROBES.every((x) => order(exactly(equation.slice(4), { x }), heightOf(spec, x)) === 0);
+const valueOf = (text, n = '0') => approximately(text.replace(/π/g, `(${Math.PI})`).replace(/n/, `(${n})`));
 const caption = ({ preset, params }) => familyOf(preset).caption(params, featureWords).map(plainSentence);
 const table = ({ preset, params }) =>
   familyOf(preset)
@@ -159,7 +160,6 @@ test('A line is said to cross the quadrants that probing finds, and to cut off t
 });
 
 test('A wave has the stated period, shift, asymptotes and table', () => {
-  const valueOf = (text, n = '0') => approximately(text.replace(/π/g, `(${Math.PI})`).replace(/n/, `(${n})`));
   holds(
     typedCurves(WAVES).filter((spec) => numbersIn(spec).A !== 0),
     (spec, rows) => {
@@ -191,6 +191,43 @@ test('A wave has the stated period, shift, asymptotes and table', () => {
         if (y === null) expect([spec[0], isPole(valueOf(x))]).toEqual(['tangent', true]);
         else expect(Math.abs(valueOf(y) - FORMULAS[spec[0]](values, valueOf(x)))).toBeLessThan(0.00501);
       }
+    },
+  );
+});
+
+test.each([
+  ['sine', {}, ['x = nπ']],
+  ['sine', { A: '2', omega: '2', phi: '-π/3', k: '1' }, ['x = π/12 + nπ', 'x = 3π/4 + nπ']],
+  ['sine', { k: '-1' }, ['x = π/2 + 2nπ']],
+  ['sine', { A: '3', k: '-1' }, ['x ≈ 0.34 + 2nπ', 'x ≈ 2.8 + 2nπ']],
+  ['cosine', { omega: '3' }, ['x = −π/6 + nπ/3']],
+  ['cosine', { A: '2', k: '-1' }, ['x = −π/3 + 2nπ', 'x = π/3 + 2nπ']],
+  ['cosine', { k: '1.1' }, ['none']],
+  ['tangent', { k: '-1' }, ['x = π/4 + nπ']],
+  ['tangent', { k: '-2' }, ['x ≈ 1.11 + nπ']],
+])('The %s with %j meets the x-axis at %j', (id, values, lines) => {
+  const shown = shownRows(curve(id, values))['On x-axis'];
+  expect(shown.map((line) => line.replace(' for every integer n', ''))).toEqual(lines);
+});
+
+test('A wave’s marked x-intercepts are all those of one period, and the stated ones repeat', () => {
+  holds(
+    typedCurves(WAVES).filter((spec) => numbersIn(spec).A !== 0),
+    (spec, rows) => {
+      const values = numbersIn(spec);
+      const { A, omega, k } = values;
+      const crosses = (x, reach) =>
+        Math.abs(FORMULAS[spec[0]](values, x)) < 1e-5 ||
+        FORMULAS[spec[0]](values, x - reach) * FORMULAS[spec[0]](values, x + reach) < 0;
+      const { preset, params } = curve(...spec);
+      const marked = familyOf(preset).marks(params).xIntercepts;
+      expect(marked).toHaveLength(spec[0] === 'tangent' ? 1 : 1 + Math.sign(Math.abs(A) - Math.abs(k)));
+      expect(marked.filter(({ x }) => !crosses(x.value, 1e-9 / omega))).toEqual([]);
+      rows['On x-axis'].slice(0, marked.length).forEach((line, index) => {
+        const [, sign, text] = /x (.) (.*) for/.exec(line);
+        expect(valueOf(text)).toBeCloseTo(marked[index].x.value, sign === '=' ? 8 : 1.99);
+        expect(crosses(marked[index].x.value + valueOf(text, '1') - valueOf(text), 1e-9 / omega)).toBe(true);
+      });
     },
   );
 });

@@ -4,7 +4,8 @@ import type { Numbers } from '../params';
 import { signOf, ZERO } from '../ratio';
 import { exactCosine, exactSine, exactTangent } from './specialAngles';
 import type { Family, Shape } from './types';
-import { type Wave, waveExpression, waveFeatures, waveMarks, waveTable } from './wave';
+import { waveExpression, waveFeatures, waveMarks, waveTable } from './wave';
+import type { Wave } from './waveValues';
 
 function trigonometric(wave: Wave, shape: (values: Numbers) => Shape): Family {
   return {
@@ -72,18 +73,21 @@ const SINE: Wave = {
   name: 'sin',
   approximate: (angle) => Math.sin(angle),
   exact: exactSine,
+  anglesWith: (value) => [Math.asin(value), Math.PI - Math.asin(value)],
   hasPoles: false,
 };
 const COSINE: Wave = {
   name: 'cos',
   approximate: (angle) => Math.cos(angle),
   exact: exactCosine,
+  anglesWith: (value) => [-Math.acos(value), Math.acos(value)],
   hasPoles: false,
 };
 const TANGENT: Wave = {
   name: 'tan',
   approximate: (angle) => Math.tan(angle),
   exact: exactTangent,
+  anglesWith: (value) => [Math.atan(value)],
   hasPoles: true,
 };
 

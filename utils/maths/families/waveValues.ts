@@ -1,0 +1,81 @@
+'worklet';
+
+import {
+  multipleText,
+  type Quantity,
+  ratioQuantity,
+  ratioText,
+  roundedQuantity,
+  sumText,
+  surdQuantity,
+  term,
+} from '../numberText';
+import { numbersOf, paramNumber, type Params, usesDecimals } from '../params';
+import { absolute, minus, negated, over, type Ratio, ratio, signOf, toNumber, ZERO } from '../ratio';
+import { scaledSurd } from '../surd';
+import type { SpecialValue } from './specialAngles';
+
+/** The f of y = A·f(ωx + φ) + k. */
+export interface Wave {
+  name: string;
+  approximate: (angle: number) => number;
+  exact: (piMultiple: Ratio) => SpecialValue;
+  /** The angles of one period, in ascending order, at which f has a value that it reaches. */
+  anglesWith: (value: number) => number[];
+  /** With poles the period is π, from −π/2; without, it is 2π, from 0. */
+  hasPoles: boolean;
+}
+
+/** The x at which ωx + φ is the given multiple of π. */
+export function xAtAngle(params: Params, piMultiple: Ratio): Quantity {
+  const { omega, phi } = params;
+  const ofPi = over(phi.pi ? minus(piMultiple, phi) : piMultiple, omega);
+  const rest = phi.pi ? ZERO : negated(over(phi, omega));
+  return {
+    value: toNumber(ofPi) * Math.PI + toNumber(rest),
+    text: sumText([term(multipleText(ofPi, 'π')), term(ratioText(rest, usesDecimals(params)))]),
+    exact: true,
+  };
+}
+
+/** `angle` is in radians, and `piMultiple` is the same angle if it is a rational multiple of π. */
+export function heightAt(
+  wave: Wave,
+  params: Params,
+  angle: number,
+  piMultiple: Ratio | null,
+): Quantity | null {
+  const { A, k } = params;
+  if (signOf(A) === 0) return ratioQuantity(k, true);
+  const special = piMultiple && wave.exact(piMultiple);
+  if (special === 'pole') return null;
+  if (special) return surdQuantity(scaledSurd(special, A, k), usesDecimals(params));
+  return roundedQuantity(toNumber(A) * wave.approximate(angle) + toNumber(k));
+}
+
+export function periodOf(wave: Wave, { omega }: Params): Quantity {
+  const ofPi = over(ratio(wave.hasPoles ? 1 : 2), omega);
+  return { value: toNumber(ofPi) * Math.PI, text: multipleText(ofPi, 'π'), exact: true };
+}
+
+/** The whole turns in φ, as a multiple of π. Adding them to an angle brings its x near the origin. */
+export function turnsIn({ phi }: Params): number {
+  return 2 * Math.round(paramNumber(phi) / (2 * Math.PI));
+}
+
+/** Where one period of a wave that is not flat meets the x-axis: exactly, if that is at a special angle. */
+export function zerosOf(wave: Wave, params: Params): Quantity[] {
+  const { A, k } = params;
+  const beyond = wave.hasPoles ? -1 : signOf(minus(absolute(k), absolute(A)));
+  if (beyond > 0) return [];
+  const { omega, phi } = numbersOf(params);
+  const angles = wave.anglesWith(toNumber(negated(over(k, A))));
+  // At a crest or a trough the two are one.
+  return angles.slice(0, beyond === 0 ? 1 : 2).map((own) => {
+    const angle = own + turnsIn(params) * Math.PI;
+    const special = ratio(Math.round((12 * angle) / Math.PI), 12);
+    const height = heightAt(wave, params, angle, special);
+    const isExact = height !== null && height.exact && height.text === '0';
+    return isExact ? xAtAngle(params, special) : roundedQuantity((angle - phi) / omega);
+  });
+}
