@@ -1,4 +1,4 @@
-import type { CurveSpec, FunctionPreset } from '../Types';
+import type { CurveSpec, FunctionPreset, RouteParams } from '../Types';
 import { contentSummary } from './bundledContent';
 import { type Curve, defaultCurve, type Params } from './maths/params';
 import { readValue, storedText } from './maths/typedValue';
@@ -27,4 +27,9 @@ export function paramValuesOf(params: Params): CurveSpec['paramValues'] {
 
 export function specOf({ preset, params }: Curve): CurveSpec {
   return { presetId: preset.id, paramValues: paramValuesOf(params) };
+}
+
+/** With every value, since a link that has none opens the family as the pupil left it. */
+export function linkTo(spec: CurveSpec): RouteParams['Graph'] {
+  return { presetId: spec.presetId, ...paramValuesOf(curveOf(spec)?.params ?? {}) };
 }

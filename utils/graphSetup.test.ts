@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { linkTo } from './curveSpec';
 import { linkedOpening, setupOf, storedOpening } from './graphSetup';
 import { curve, graphOf, typedCurves } from './maths/testing/curves';
 import { shownEquation } from './maths/testing/shown';
@@ -97,4 +98,9 @@ test('A link’s bad values are each named, and its good ones are used', () => {
   expect(opening.complaints).toEqual(
     [/A must be between/, /ω was not used/, /above 0/].map((cause) => expect.stringMatching(cause)),
   );
+});
+
+test('A link to a family’s default curve opens that curve, and not the stored one', () => {
+  const opening = linkedOpening(sine, linkTo({ presetId: 'sine', paramValues: {} }));
+  expect(shownEquation(opening.graph.first)).toBe('y = sin x');
 });

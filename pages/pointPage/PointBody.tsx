@@ -11,6 +11,7 @@ import PageScroll from '../../components/PageScroll';
 import ProseCard from '../../components/ProseCard';
 import SectionHeading from '../../components/SectionHeading';
 import type { PointEntry } from '../../Types';
+import { linkTo } from '../../utils/curveSpec';
 import { useStack } from '../../utils/navigation';
 import { useContentItem } from '../../utils/stores/contentStore';
 import { readingStrings } from '../../utils/strings/reading';
@@ -45,7 +46,7 @@ export default function PointBody({ entry }: Props): ReactElement {
           <LinkCard
             title={readingStrings.tryOnGraph}
             leading={<GraphThumbnail curve={graph} size={54} />}
-            onPress={() => stack.navigate('Graph', { presetId: graph.presetId, ...graph.paramValues })}
+            onPress={() => stack.navigate('Graph', linkTo(graph))}
           />
         )}
       </AfterFirstFrame>
