@@ -18,6 +18,7 @@ export interface Query {
 /** How signs are typed on a keyboard that lacks them. */
 const TYPED_SIGNS: [RegExp, string][] = [
   [/sqrt\(([\w.]+)\)/g, 'sqrt{$1}'],
+  [/\\?pi(?=r)/g, '\\pi{}'],
   [/根号/g, '√'],
   [/>=/g, '≥'],
   [/<=/g, '≤'],
@@ -27,7 +28,7 @@ const TYPED_SIGNS: [RegExp, string][] = [
   [/(\d)度/g, '$1°'],
 ];
 
-/** `2pi`, `sqrt3` and `\frac{1}{2}` as the content shows them. */
+/** `2pir`, `sqrt3` and `\frac{1}{2}` as the content shows them. */
 function asMaths(word: string): string {
   const latex = TYPED_SIGNS.reduce((text, [typed, sign]) => text.replace(typed, sign), word).replace(
     /\\?([a-z]+)/g,
@@ -51,9 +52,23 @@ function spellingsOf(word: string): string[] {
   return spellings;
 }
 
+/** The index has brackets where a fraction bar or a root sign ends, and pupils leave them out. */
+const LEFT_OUT_BRACKETS: [RegExp, string][] = [
+  [/\d+\/\d+(?=[a-z(|∠π√])/g, '($&)'],
+  [/(?<=\/)[\da-zπ]+[a-zα-ω]\d?/g, '($&)'],
+  [/(?<=√)[\da-z^]{2,}(?:[-+][\da-z^]+)*/g, '($&)'],
+];
+
+function bracketingsOf(maths: string): string[] {
+  return LEFT_OUT_BRACKETS.reduce(
+    (spellings, [bare, bracketed]) => spellings.flatMap((text) => [text, text.replace(bare, bracketed)]),
+    [maths],
+  );
+}
+
 function termOf(typed: string): Term {
   const word = normalise(typed);
-  return [...new Set([...spellingsOf(word), asMaths(word)])].filter(Boolean);
+  return [...new Set([...spellingsOf(word), ...bracketingsOf(asMaths(word))])].filter(Boolean);
 }
 
 export function isTooLong(typed: string): boolean {
