@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { PixelRatio, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
 import type { RichText, Typesetting } from '../Types';
+import { proseLabel } from '../utils/proseLabel';
 import { layOutProse, type Run } from '../utils/proseLayout';
 import { colours, typography } from '../utils/theme';
 import { useOwnWidth } from '../utils/useOwnWidth';
@@ -28,6 +29,7 @@ function RichTextView(props: Props): ReactElement {
   const { text, typesetting, size = typography.body.fontSize, colour = colours.ink } = props;
   const em = PixelRatio.roundToNearestPixel(size * useWindowDimensions().fontScale);
   const [width, measuring] = useOwnWidth(props.beside);
+  const label = proseLabel(text);
 
   function draw(run: Run, key: string): ReactElement {
     const gap = run.gap * em;
@@ -49,7 +51,7 @@ function RichTextView(props: Props): ReactElement {
         key={run.key}
         typeset={run.piece}
         outlines={typesetting.outlines}
-        latex={run.latex}
+        latex={label ? undefined : run.latex}
         size={(run.width * em * 1000) / run.piece.box[0]}
         colour={colour}
         gap={gap}
@@ -61,7 +63,7 @@ function RichTextView(props: Props): ReactElement {
     paragraph.map((runs, index) => ({ runs, above: index === 0 ? PARAGRAPH_GAP : LINE_GAP })),
   );
   return (
-    <View {...measuring} accessible style={styles.prose}>
+    <View {...measuring} accessible aria-label={label} style={styles.prose}>
       {lines.flatMap(({ runs, above }, line) => [
         line > 0 && <View key={line} style={[styles.lineBreak, { height: above * em }]} />,
         ...runs.map((run, index) => draw(run, `${line}:${index}`)),

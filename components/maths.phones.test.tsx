@@ -19,10 +19,12 @@ const boxOf = (name) => StyleSheet.flatten(screen.getByRole('img', { name }).pro
 const fontOf = (text) => StyleSheet.flatten(screen.getByText(text).props.style);
 
 test.each([1, 2])(
-  'At font scale %d, an inline fraction is spoken and takes its room on both sides of the baseline',
+  'At font scale %d, an inline fraction takes its room on both sides of the baseline',
   (fontScale) => {
     show(<RichTextView text={'取 $\\frac12$ 份'} typesetting={typesetting} size={20} />, { fontScale });
-    const { width, height, marginBottom } = boxOf('1/2');
+    const { width, height, marginBottom } = StyleSheet.flatten(
+      screen.UNSAFE_getByProps({ 'aria-hidden': true }).props.style,
+    );
     expect(fontOf('取').fontSize).toBe(20 * fontScale);
     expect(width).toBeCloseTo(22 * fontScale);
     expect(height).toBeGreaterThan(1.3 * 22 * fontScale);
@@ -31,6 +33,12 @@ test.each([1, 2])(
     expect([props.width % 1, props.height]).toEqual([0, height + marginBottom]);
   },
 );
+
+test('Prose is one stop for a screen reader, with its maths in place', () => {
+  show(<RichTextView text={'取 $\\frac12$ 份'} typesetting={typesetting} />);
+  expect(screen.getByLabelText('取 1/2 份').props.accessible).toBe(true);
+  expect(screen.queryByRole('img')).toBeNull();
+});
 
 test('Prose is broken again when its width changes', () => {
   show(<RichTextView text="一二三四五六" typesetting={typesetting} size={20} />, { width: 90 });
