@@ -1,7 +1,6 @@
 import { relative } from 'node:path';
 import { stripVTControlCharacters } from 'node:util';
 
-import type { FormattedTestResults } from '@jest/test-result';
 import type { JSONReport, JSONReportSuite } from '@playwright/test/reporter';
 
 export interface Outcome {
@@ -11,6 +10,16 @@ export interface Outcome {
 }
 
 export type ReportReader = (json: string) => Outcome;
+
+interface JestReport {
+  numPassedTests: number;
+  testResults: {
+    name: string;
+    status: string;
+    message: string;
+    assertionResults: { fullName: string; status: string; failureMessages: string[] }[];
+  }[];
+}
 
 const MESSAGE_LINES = 8;
 
@@ -23,12 +32,12 @@ function failure(name: string, message = ''): string {
 
 /** A suite that could not load counts as one failure. A skipped test has not passed, so it counts too. */
 export const readJestReport: ReportReader = (json) => {
-  const { numPassedTests, testResults }: FormattedTestResults = JSON.parse(json);
+  const { numPassedTests, testResults }: JestReport = JSON.parse(json);
   const failures = testResults.flatMap(({ name, status, message, assertionResults }) => {
     const file = relative('.', name);
     const own = assertionResults
       .filter((result) => result.status !== 'passed')
-      .map((result) => failure(`${file} › ${result.fullName}`, result.failureMessages?.[0] ?? result.status));
+      .map((result) => failure(`${file} › ${result.fullName}`, result.failureMessages[0] ?? result.status));
     return own.length === 0 && status === 'failed' ? [failure(file, message)] : own;
   });
   return { passed: numPassedTests, failures };
