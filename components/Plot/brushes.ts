@@ -56,6 +56,7 @@ export function makeBrushes(): Brushes {
       fineLines: pen(StrokeCap.Butt),
       lines: pen(StrokeCap.Butt),
       roundLines: pen(StrokeCap.Round),
+      squareLines: pen(StrokeCap.Square),
       dashedLines,
       dots: pen(StrokeCap.Round),
     },

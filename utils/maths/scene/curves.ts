@@ -19,6 +19,7 @@ export const FINGER_WIDTH = 44;
 /** Closer together than this, asymptotes have faded away, and dashes would only be noise. */
 export const CROWDED = 18;
 export const CURVE_WIDTHS: Record<CurveLook, number> = { curve: 2.8, second: 2.4, ghost: 1.5 };
+const THIN = 1.5;
 const THINNEST = 0.4;
 /** A line of fewer device pixels than this is drawn as one. */
 const HAIRLINE_LIMIT = 2;
@@ -71,8 +72,8 @@ export function curveStroke(
   // Skia draws a path of hairlines in one go. Opacity keeps the ink the same on a coarse screen.
   if (width * pixelRatio < HAIRLINE_LIMIT)
     return stroke('fineLines', points, look, 0, Math.min(1, width * pixelRatio));
-  // Round ends close the joins. On a fine line a join is less than a pixel, and they cost more to draw.
-  return stroke(width > 1 ? 'roundLines' : 'lines', points, look, width);
+  // Round ends close the joins. So do square ones, which cost less, and on a thin line their corners do not show.
+  return stroke(gap < CROWDED && width <= THIN ? 'squareLines' : 'roundLines', points, look, width);
 }
 
 export function asymptoteStroke(shape: Shape, view: Projection): Stroke {
