@@ -1,9 +1,8 @@
 import { Skia } from '@shopify/react-native-skia';
 
 import { mathsFont } from '../../utils/liveMaths';
-import { numbersOf } from '../../utils/maths/params';
+import { atRest, type StillScene } from '../../utils/maths/scene/atRest';
 import { composeScene, freshMemory } from '../../utils/maths/scene/composeScene';
-import type { SceneInput } from '../../utils/maths/scene/types';
 import { type Brushes, makeBrushes } from './brushes';
 import { paintScene } from './paintScene';
 
@@ -13,18 +12,14 @@ const SIDE_MARGIN = 12;
 let brushes: Brushes | undefined;
 
 /** The graph as it is on the screen, without the buttons, and never wider than it is tall. */
-export function renderPng(shown: Omit<SceneInput, 'first' | 'second' | 'trail'>): Uint8Array {
-  const { graph } = shown;
+export function renderPng(shown: StillScene): Uint8Array {
   const { width } = shown.stage;
   const height = Math.max(shown.stage.height, width);
   const pixelRatio = Math.max(2, LEAST_WIDTH_PX / width);
-  const input: SceneInput = {
+  const input = atRest({
     ...shown,
-    first: numbersOf(graph.first.params),
-    second: graph.second && numbersOf(graph.second.params),
-    trail: [],
     stage: { width, height, pixelRatio, safeTop: 0, legendWidth: width - 2 * SIDE_MARGIN, covered: [] },
-  };
+  });
 
   const surface = Skia.Surface.Make(Math.round(width * pixelRatio), Math.round(height * pixelRatio));
   if (!surface) throw new Error('No memory for the image');

@@ -7,7 +7,7 @@ import { paintScene } from '../../components/Plot/paintScene';
 import { contentSummary } from '../../utils/bundledContent';
 import { defaultOpening } from '../../utils/graphSetup';
 import { mathsFont } from '../../utils/liveMaths';
-import { numbersOf } from '../../utils/maths/params';
+import { atRest } from '../../utils/maths/scene/atRest';
 import { composeScene, freshMemory } from '../../utils/maths/scene/composeScene';
 
 export { default } from './GraphPage';
@@ -18,8 +18,7 @@ function rehearse(): void {
   const opening = defaultOpening(
     contentSummary.presets.find(({ family }) => family === 'quadratic-general')!,
   );
-  const curves = { first: numbersOf(opening.graph.first.params), second: null, trail: [] };
-  const input = { ...opening, ...curves, stage: STAGE, tableShown: false, traced: null };
+  const input = atRest({ ...opening, stage: STAGE, tableShown: false, traced: null });
   const surface = Skia.Surface.MakeOffscreen(STAGE.width, STAGE.height)!;
   paintScene(surface.getCanvas(), composeScene(input, freshMemory(mathsFont)), makeBrushes());
   surface.flush();

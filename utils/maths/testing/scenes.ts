@@ -1,20 +1,10 @@
 import fc from 'fast-check';
 
-import { numbersOf } from '../params';
+import { atRest } from '../scene/atRest';
 import { cameras, curve, graphOf, stages, typedCurves } from './curves';
 
-/** A graph at rest. */
-export const sceneOf = (graph, camera, stage, fields = {}) => ({
-  graph,
-  first: numbersOf(graph.first.params),
-  second: graph.second && numbersOf(graph.second.params),
-  trail: [],
-  camera,
-  stage,
-  tableShown: false,
-  traced: null,
-  ...fields,
-});
+export const sceneOf = (graph, camera, stage, fields = {}) =>
+  atRest({ graph, camera, stage, tableShown: false, traced: null, ...fields });
 
 /** Any graph, with or without a second curve, a ghost and the table's points, in any view. */
 export const scenes = fc
