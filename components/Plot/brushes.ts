@@ -5,6 +5,7 @@ import {
   Skia,
   type SkPaint,
   StrokeCap,
+  StrokeJoin,
 } from '@shopify/react-native-skia';
 
 import fonts from '../../assets/maths-fonts.json';
@@ -15,10 +16,13 @@ import { colours, plotColours } from '../../utils/theme';
 export interface Brushes {
   strokes: Record<Stroke['kind'], SkPaint>;
   fill: SkPaint;
+  halo: SkPaint;
   upright: SkFont;
   italic: SkFont;
   inks: Record<Ink, SkColor>;
 }
+
+const HALO_WIDTH = 3;
 
 const { coefficients, ...plainInks } = plotColours;
 const INKS: Record<Ink, string> = {
@@ -50,6 +54,10 @@ export function makeBrushes(): Brushes {
   // Without smoothing, Skia draws lines of width 0 in one go.
   const hairlines = pen(StrokeCap.Butt);
   hairlines.setAntiAlias(false);
+  const halo = pen(StrokeCap.Round);
+  halo.setColor(Skia.Color(INKS.paper));
+  halo.setStrokeWidth(HALO_WIDTH);
+  halo.setStrokeJoin(StrokeJoin.Round);
   return {
     strokes: {
       hairlines,
@@ -61,6 +69,7 @@ export function makeBrushes(): Brushes {
       dots: pen(StrokeCap.Round),
     },
     fill: Skia.Paint(),
+    halo,
     upright: fontFrom(fonts.upright),
     italic: fontFrom(fonts.italic),
     inks: Object.fromEntries(

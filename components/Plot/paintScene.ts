@@ -65,20 +65,26 @@ function paintStroke(
   else canvas.drawPoints(kind === 'dots' ? PointMode.Points : PointMode.Lines, points, paint);
 }
 
-function paintRun(canvas: SkCanvas, run: GlyphRun, brushes: Brushes, settings: Settings): void {
+function paintRun(
+  canvas: SkCanvas,
+  run: GlyphRun,
+  halo: boolean,
+  brushes: Brushes,
+  settings: Settings,
+): void {
   const font = run.italic ? brushes.italic : brushes.upright;
   if (changes(settings, run.italic ? 'italic' : 'upright', run.size)) font.setSize(run.size);
-  if (changes(settings, 'fill', run.ink)) brushes.fill.setColor(brushes.inks[run.ink]);
-  canvas.drawGlyphs(run.ids, run.positions, 0, 0, font, brushes.fill);
+  if (!halo && changes(settings, 'fill', run.ink)) brushes.fill.setColor(brushes.inks[run.ink]);
+  canvas.drawGlyphs(run.ids, run.positions, 0, 0, font, halo ? brushes.halo : brushes.fill);
 }
 
 /** The one drawing routine, for the screen and for the saved image. */
 export function paintScene(canvas: SkCanvas, layers: Layer[], brushes: Brushes): void {
   const settings: Settings = {};
   canvas.clear(brushes.inks.paper);
-  for (const { card, strokes, text } of layers) {
+  for (const { card, halo, strokes, text } of layers) {
     if (card) paintCard(canvas, card, brushes, settings);
     for (const stroke of strokes) paintStroke(canvas, stroke, brushes, settings);
-    for (const run of text) paintRun(canvas, run, brushes, settings);
+    for (const run of text) paintRun(canvas, run, halo === true, brushes, settings);
   }
 }

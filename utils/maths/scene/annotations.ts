@@ -53,9 +53,10 @@ export function annotate(
     gap: number,
   ): Label | null => at && place(around, layoutOf(type, pointLabel(point)), ink, [at], sides, gap);
 
-  const { view, lanes } = around;
-  const xs = marks.guides.filter(({ axis }) => axis === 'x').map(({ at }) => screenX(view, at.value));
-  around.lanes = lanes.concat(xs.map((x) => ({ left: x - 1, top: 0, right: x + 1, bottom: view.height })));
+  const { view, lanes, uprights } = around;
+  around.lanes = lanes.concat(
+    uprights.map((x) => ({ left: x - 1, top: 0, right: x + 1, bottom: view.height })),
+  );
 
   tablePoints.forEach((point) => dot(point, 'curve'));
   const anchors = points.map((point) => dot(point, point.ink));

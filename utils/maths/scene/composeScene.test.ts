@@ -20,8 +20,8 @@ const GLYPHS = new Map(
 
 /** The glyphs on the paper, each with a box that its ink fills for certain. */
 function glyphsIn(layers) {
-  return layers.flatMap(({ card, text }) =>
-    (card ? [] : text).flatMap(({ ids, positions, italic, size, ink }) =>
+  return layers.flatMap(({ card, halo, text }) =>
+    (card || halo ? [] : text).flatMap(({ ids, positions, italic, size, ink }) =>
       ids.map((id, index) => {
         const { advance, character } = GLYPHS.get(`${italic}${id}`);
         const { x, y } = positions[index];
@@ -149,6 +149,15 @@ test('The default parabola has its vertex, intercepts and axis marked and labell
       .map(({ character }) => character)
       .join('');
   expect([said('text'), said('guide')]).toEqual(['(1,−4)(−1,0)(3,0)(0,−3)', '=1']);
+});
+
+test('The numbers that a curve or an axis of symmetry runs through, and no others, have a halo', () => {
+  const haloed = (...spec) => {
+    const layers = compose(sceneOf(graphOf(curve(...spec)), { x: 0, y: 0, width: 12 }, PHONE));
+    return wordsIn([{ text: layers.find(({ halo }) => halo).text }], 'axis').map(({ text }) => text);
+  };
+  expect(haloed('linear', { k: '0', b: '4' })).toEqual(['4']);
+  expect(haloed('quadratic-vertex', { h: '3', k: '2' })).toEqual(['3']);
 });
 
 test('Crowded asymptotes fade away, and crowded branches are drawn thinner than their gaps', () => {

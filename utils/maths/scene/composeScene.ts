@@ -1,7 +1,7 @@
 'worklet';
 
 import type { FunctionPreset } from '../../../Types';
-import { project, type Projection } from '../camera';
+import { project, type Projection, screenX } from '../camera';
 import { familyOf } from '../families';
 import { ghostOf } from '../graph';
 import type { MathsFont } from '../layout';
@@ -12,7 +12,7 @@ import { asymptoteStroke, CROWDED, crowding, type CurveBuffers, type CurveLook, 
 import { keyFeaturesOf, tablePointsOf } from './keyPoints';
 import { composeLegend } from './legend';
 import { backing, letter, overlapsAny } from './lettering';
-import { crossesCurve } from './placement';
+import { crossesCurve, isCrossed, withElbowRoom } from './placement';
 import type { Layer, SceneInput, Stroke, TypeCase } from './types';
 
 /** What one frame keeps for the next. */
@@ -87,19 +87,23 @@ export function composeScene(input: SceneInput, memory: SceneMemory): Layer[] {
     safeTop: stage.safeTop,
     taken: covers.concat(names),
     lanes: axes.lanes,
+    uprights: features.marks.guides
+      .filter(({ axis }) => axis === 'x')
+      .map(({ at }) => screenX(view, at.value)),
     shapes,
   };
   const { guides, dots, labels } = annotate(features, table, input.traced, around, type);
-  const hiders = covers.concat(labels).filter((box) => overlapsAny(box, axes.lanes));
+  const hiders = covers.concat(labels.map(withElbowRoom)).filter((box) => overlapsAny(box, axes.lanes));
   const numbers = axes.numbers.filter((label) => !overlapsAny(label, hiders)).concat(names);
   const asymptotes = shapes.map((shape) => asymptoteStroke(shape, view));
-  // A tangent's asymptotes run through the numbers. Crowded curves do too, and then even they give way.
+  // Crowded curves run through every number, and give way to it.
   const crowded = shapes.some((shape) => crowding(shape, view) < CROWDED);
-  const underCurves = backing(!crowded && shapes.some((shape) => shape.poles) ? numbers : []);
-  const overCurves = backing(crowded ? numbers.concat(labels) : labels.filter((label) => label.crossed));
+  const backings = backing(crowded ? numbers.concat(labels) : labels.filter((label) => label.crossed));
+  const crossed = crowded ? [] : numbers.filter((box) => isCrossed(box, around));
   const curves = curveStrokes(input, view, memory);
   return [
-    { strokes: axes.strokes.concat(asymptotes, guides, underCurves, curves, overCurves, dots), text: [] },
+    { strokes: axes.strokes.concat(asymptotes, guides, curves, backings, dots), text: [] },
+    { halo: true, strokes: [], text: letter(crossed).text },
     letter(numbers.concat(labels)),
     legend,
   ];

@@ -102,6 +102,8 @@ export function letter(labels: Label[]): Layer {
       points.push({ x: left + bar.x * em, y }, { x: left + (bar.x + bar.width) * em, y });
     }
   }
+  // Runs of one ink together need its colour set once.
+  text.sort((a, b) => (a.ink < b.ink ? -1 : a.ink > b.ink ? 1 : 0));
   return { strokes, text };
 }
 

@@ -15,6 +15,8 @@ export interface Surroundings {
   taken: Box[];
   /** Avoided where there is a choice. */
   lanes: Box[];
+  /** The screen x of each upright guide. */
+  uprights: number[];
   shapes: Shape[];
   /** A dot's label is never nearer to another of these than to its own. */
   dots?: ScreenPoint[];
@@ -31,6 +33,7 @@ export const ABOVE_FIRST: Side[] = [[0, -1], [1, -1], [-1, -1], [0, 1], [1, 1], 
 export const BESIDE: Side[] = [[1, 0], [-1, 0]];
 
 const SIZE = 14;
+const ELBOW_ROOM = 5;
 const CURVE_COST = 3;
 const LANE_COST = 2;
 
@@ -44,6 +47,19 @@ export function crossesCurve({ at, vertexX }: Shape, box: Box, view: Projection)
   const top = view.yMax - (box.top - 1) / view.yScale;
   const bottom = view.yMax - (box.bottom + 1) / view.yScale;
   return !((a > top && b > top && c > top) || (a < bottom && b < bottom && c < bottom));
+}
+
+/** Whether a curve, one of its asymptotes or an upright guide runs through a box. */
+export function isCrossed(box: Box, { view, uprights, shapes }: Surroundings): boolean {
+  for (let i = 0; i < uprights.length; i++)
+    if (box.left < uprights[i] && uprights[i] < box.right) return true;
+  for (let i = 0; i < shapes.length; i++) if (crossesCurve(shapes[i], box, view)) return true;
+  return false;
+}
+
+/** A number this close beside a label would read as a part of it. */
+export function withElbowRoom({ left, top, right, bottom }: Box): Box {
+  return { left: left - ELBOW_ROOM, top, right: right + ELBOW_ROOM, bottom };
 }
 
 function distance({ left, top, right, bottom }: Box, { x, y }: ScreenPoint): number {

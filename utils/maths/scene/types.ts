@@ -59,6 +59,8 @@ export interface GlyphRun {
 export interface Layer {
   /** A white card behind the layer. */
   card?: Box;
+  /** The text is only outlined in white, to part the same text in a later layer from a curve. */
+  halo?: boolean;
   strokes: Stroke[];
   text: GlyphRun[];
 }
