@@ -1,11 +1,12 @@
 // Equations that follow a slider cannot be typeset ahead. Skia draws them with KaTeX's font files, and SVG with
 // the outlines of the same glyphs, both from one layout.
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 
 import { parse } from 'opentype.js';
 import svgpath from 'svgpath';
 
 import type { MathsFont } from '../utils/maths/layout';
+import { writeWhole } from './writeWhole';
 
 const UPRIGHT = '0123456789.,+−=≈<>≤()|√Δ';
 const FUNCTION_LETTERS = 'sincota';
@@ -40,8 +41,8 @@ for (const character of UPRIGHT) add(character, character, false);
 for (const letter of FUNCTION_LETTERS) add(`\\${letter}`, letter, false);
 for (const character of ITALIC) add(character, character, true);
 
-writeFileSync('assets/maths-glyphs.json', JSON.stringify({ font, outlines }));
-writeFileSync(
+writeWhole('assets/maths-glyphs.json', JSON.stringify({ font, outlines }));
+writeWhole(
   'assets/maths-fonts.json',
   JSON.stringify({
     upright: files.upright.toString('base64'),

@@ -1,8 +1,9 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import type { ContentBundle, ContentSummary } from '../../Types';
+import { writeWhole } from '../writeWhole';
 import { compileAndReport, CONTENT, runCommand } from './commandLine';
 import type { Compiled } from './compile';
 import { releaseOf } from './release';
@@ -10,9 +11,8 @@ import { releaseOf } from './release';
 function writeAssets(bundle: ContentBundle): void {
   const { contentVersion, edition, presets } = bundle;
   const summary: ContentSummary = { contentVersion, edition, presets };
-  mkdirSync('assets', { recursive: true });
-  writeFileSync('assets/content.json', JSON.stringify(bundle));
-  writeFileSync('assets/content-summary.json', JSON.stringify(summary));
+  writeWhole('assets/content.json', JSON.stringify(bundle));
+  writeWhole('assets/content-summary.json', JSON.stringify(summary));
 }
 
 function tally({ sources: { points, formulas, mistakes }, bundle, problems }: Compiled): string {

@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
-import { dirname, join } from 'node:path';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { writeWhole } from '../writeWhole';
 
 /** The results of typesetting, drawing and checking, by their input. */
 export interface Cache {
@@ -32,10 +34,7 @@ export function loadCache(file: string): Cache {
 }
 
 export function saveCache(file: string, cache: Cache): void {
-  mkdirSync(dirname(file), { recursive: true });
-  const draft = `${file}.${process.pid}`;
-  writeFileSync(draft, `${codeDigest()}\n${JSON.stringify(cache)}`);
-  renameSync(draft, file);
+  writeWhole(file, `${codeDigest()}\n${JSON.stringify(cache)}`);
 }
 
 /** Each call gives a fresh copy. A computation that throws is not remembered. */
