@@ -225,6 +225,17 @@ test('The sheet drags down to a strip, and the canvas takes the room', async () 
   expect(onScreen(0, 0)[1]).toBeGreaterThan(originY + 10);
 });
 
+test('The sheet’s controls are out of reach from the moment that it starts to shut', async () => {
+  await openGraph('linear');
+  const chip = screen.getByRole('button', { name: 'Type a value for k' });
+  fireEvent.press(screen.getByRole('button', { name: 'Hide the panel' }));
+  expect(chip).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Type a value for k' })).toBeNull();
+  fireEvent.press(chip);
+  expect(screen.queryByRole('button', { name: 'OK' })).toBeNull();
+  await wait();
+});
+
 test('Going to the background stores the graph as it is, in mid-drag or in mid-play', async () => {
   await openGraph('linear');
   const leave = () =>

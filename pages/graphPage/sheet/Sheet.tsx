@@ -86,8 +86,10 @@ export default function Sheet({ pageHeight, cover, children }: Props): ReactElem
         </GestureDetector>
         {bodyShown && (
           <ScrollView key={tab} keyboardShouldPersistTaps="handled">
+            {/* A keypad opened while the sheet shuts would go with it. */}
             <View
-              style={[styles.column, styles.body, { paddingBottom: bottom + space.s }]}
+              aria-hidden={!open}
+              style={[styles.column, styles.body, !open && styles.inert, { paddingBottom: bottom + space.s }]}
               onLayout={(event) =>
                 event.nativeEvent.layout.height > 0 && setContent(event.nativeEvent.layout.height)
               }
@@ -103,6 +105,7 @@ export default function Sheet({ pageHeight, cover, children }: Props): ReactElem
 
 const styles = StyleSheet.create({
   carriage: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  inert: { pointerEvents: 'none' },
   seeThrough: { pointerEvents: 'box-none' },
   sheet: {
     ...StyleSheet.absoluteFill,
