@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import ErrorBoundary from './components/ErrorBoundary';
-import { loadIconFont } from './components/Icon';
-import Routes from './components/Routes';
-import StorageGate from './components/StorageGate';
-import ToastHost from './components/ToastHost';
-import { contentSummary, loadContentBundle } from './utils/bundledContent';
+import ErrorBoundary from './components/app/ErrorBoundary';
+import { loadIconFont } from './components/controls/Icon';
+import Routes from './components/routes/Routes';
+import StorageGate from './components/app/StorageGate';
+import ToastHost from './components/app/ToastHost';
+import { contentSummary, loadContentBundle } from './utils/content/bundledContent';
 import { databaseFiles } from './utils/storage/sqlite/databaseFiles';
 import { connectWithExpo } from './utils/storage/sqlite/expoConnection';
 import { startStores } from './utils/stores/startUp';

@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import App from './App';
-import { markLanguage } from './utils/markLanguage';
+import { markLanguage } from './utils/screen/markLanguage';
 
 markLanguage();
 registerRootComponent(App);

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 
-import AfterFirstFrame from '../components/AfterFirstFrame';
-import LinkCard from '../components/LinkCard';
-import LoadingPage from '../components/LoadingPage';
-import NotFoundScreen from '../components/NotFoundScreen';
-import PageFrame from '../components/PageFrame';
-import PageScroll from '../components/PageScroll';
-import SectionHeading from '../components/SectionHeading';
-import TallySummary from '../components/TallySummary';
-import TickMark from '../components/TickMark';
-import { chapterHeading } from '../utils/contents';
-import type { PageProps } from '../utils/navigation';
+import AfterFirstFrame from '../components/page/AfterFirstFrame';
+import LinkCard from '../components/cards/LinkCard';
+import LoadingPage from '../components/page/LoadingPage';
+import NotFoundScreen from '../components/app/NotFoundScreen';
+import PageFrame from '../components/page/PageFrame';
+import PageScroll from '../components/page/PageScroll';
+import SectionHeading from '../components/page/SectionHeading';
+import TallySummary from '../components/study/TallySummary';
+import TickMark from '../components/study/TickMark';
+import { chapterHeading } from '../utils/content/syllabus';
+import type { PageProps } from '../utils/screen/navigation';
 import { useContents, useIsRead } from '../utils/stores/studyHooks';
 import { progressStrings } from '../utils/strings/progress';
 import { readingStrings } from '../utils/strings/reading';
-import { tally } from '../utils/tally';
+import { tally } from '../utils/study/tally';
 
 /** A screenful, with the headings. */
 const FIRST_ROWS = 14;

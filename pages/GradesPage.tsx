@@ -1,14 +1,14 @@
 import { Fragment, type ReactElement } from 'react';
 
-import LoadingPage from '../components/LoadingPage';
-import PageFrame from '../components/PageFrame';
-import PageScroll from '../components/PageScroll';
-import SectionHeading from '../components/SectionHeading';
-import TallyCard from '../components/TallyCard';
-import type { PageProps } from '../utils/navigation';
+import LoadingPage from '../components/page/LoadingPage';
+import PageFrame from '../components/page/PageFrame';
+import PageScroll from '../components/page/PageScroll';
+import SectionHeading from '../components/page/SectionHeading';
+import TallyCard from '../components/study/TallyCard';
+import type { PageProps } from '../utils/screen/navigation';
 import { useContents, useIsRead } from '../utils/stores/studyHooks';
 import { readingStrings } from '../utils/strings/reading';
-import { tally } from '../utils/tally';
+import { tally } from '../utils/study/tally';
 
 export default function GradesPage({ navigation }: PageProps<'Grades'>): ReactElement {
   const contents = useContents();

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
-import Card from '../components/Card';
-import GraphThumbnail from '../components/GraphThumbnail';
-import Icon from '../components/Icon';
-import PageFrame from '../components/PageFrame';
-import PageScroll from '../components/PageScroll';
-import SentenceView from '../components/SentenceView';
-import TagBadge from '../components/TagBadge';
-import { contentSummary } from '../utils/bundledContent';
+import Card from '../components/cards/Card';
+import GraphThumbnail from '../components/graphs/GraphThumbnail';
+import Icon from '../components/controls/Icon';
+import PageFrame from '../components/page/PageFrame';
+import PageScroll from '../components/page/PageScroll';
+import SentenceView from '../components/typeset/SentenceView';
+import TagBadge from '../components/cards/TagBadge';
+import { contentSummary } from '../utils/content/bundledContent';
 import { familyOf } from '../utils/maths/families';
-import { maths } from '../utils/maths/notation';
-import type { PageProps } from '../utils/navigation';
+import { maths } from '../utils/maths/notation/notation';
+import type { PageProps } from '../utils/screen/navigation';
 import { graphStrings } from '../utils/strings/graph';
 import { colours, NARROW_WIDTH, space, typography } from '../utils/theme';
 

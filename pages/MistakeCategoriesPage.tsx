@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import LoadingPage from '../components/LoadingPage';
-import PageFrame from '../components/PageFrame';
-import PageScroll from '../components/PageScroll';
-import TallyCard from '../components/TallyCard';
-import type { PageProps } from '../utils/navigation';
+import LoadingPage from '../components/page/LoadingPage';
+import PageFrame from '../components/page/PageFrame';
+import PageScroll from '../components/page/PageScroll';
+import TallyCard from '../components/study/TallyCard';
+import type { PageProps } from '../utils/screen/navigation';
 import { useContents, useIsMastered } from '../utils/stores/studyHooks';
 import { mistakeStrings } from '../utils/strings/mistakes';
-import { tally } from '../utils/tally';
+import { tally } from '../utils/study/tally';
 
 export default function MistakeCategoriesPage({ navigation }: PageProps<'MistakeCategories'>): ReactElement {
   const contents = useContents();

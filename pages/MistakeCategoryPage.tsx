@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import LinkCard from '../components/LinkCard';
-import LoadingPage from '../components/LoadingPage';
-import NotFoundScreen from '../components/NotFoundScreen';
-import PageFooter from '../components/PageFooter';
-import PageFrame from '../components/PageFrame';
-import ReviewButton from '../components/ReviewButton';
-import TallySummary from '../components/TallySummary';
-import TickMark from '../components/TickMark';
-import type { PageProps } from '../utils/navigation';
+import LinkCard from '../components/cards/LinkCard';
+import LoadingPage from '../components/page/LoadingPage';
+import NotFoundScreen from '../components/app/NotFoundScreen';
+import PageFooter from '../components/page/PageFooter';
+import PageFrame from '../components/page/PageFrame';
+import ReviewButton from '../components/study/ReviewButton';
+import TallySummary from '../components/study/TallySummary';
+import TickMark from '../components/study/TickMark';
+import type { PageProps } from '../utils/screen/navigation';
 import { useContents, useIsMastered } from '../utils/stores/studyHooks';
 import { mistakeStrings } from '../utils/strings/mistakes';
 import { progressStrings } from '../utils/strings/progress';
-import { tally } from '../utils/tally';
+import { tally } from '../utils/study/tally';
 import { pagePadding, space } from '../utils/theme';
 
 export default function MistakeCategoryPage({

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
-import LoadingPage from '../components/LoadingPage';
-import NotFoundScreen from '../components/NotFoundScreen';
-import PageFrame from '../components/PageFrame';
-import PageScroll from '../components/PageScroll';
-import TallyCard from '../components/TallyCard';
-import { chapterHeading } from '../utils/contents';
-import type { PageProps } from '../utils/navigation';
+import LoadingPage from '../components/page/LoadingPage';
+import NotFoundScreen from '../components/app/NotFoundScreen';
+import PageFrame from '../components/page/PageFrame';
+import PageScroll from '../components/page/PageScroll';
+import TallyCard from '../components/study/TallyCard';
+import { chapterHeading } from '../utils/content/syllabus';
+import type { PageProps } from '../utils/screen/navigation';
 import { useContents, useIsRead } from '../utils/stores/studyHooks';
 import { readingStrings } from '../utils/strings/reading';
-import { tally } from '../utils/tally';
+import { tally } from '../utils/study/tally';
 
 export default function TermPage({ navigation, route: { params } }: PageProps<'Term'>): ReactElement {
   const contents = useContents();

@@ -5,7 +5,7 @@ import { readFileSync } from 'node:fs';
 import { parse } from 'opentype.js';
 import svgpath from 'svgpath';
 
-import type { MathsFont } from '../utils/maths/layout';
+import type { MathsFont } from '../utils/maths/notation/layout';
 import { writeWhole } from './writeWhole';
 
 const UPRIGHT = '0123456789.,+−=≈<>≤()|√Δ';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useReducedMotion, useSharedValue } from 'react-native-reanimated';
 
-import { mathsFont } from '../../utils/liveMaths';
+import { mathsFont } from '../../utils/typeset/liveMaths';
 import { makeBrushes } from './brushes';
 import { type FrameState, freshFrameState, requestFrame } from './frames';
 import type { Plot } from './plot';

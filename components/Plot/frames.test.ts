@@ -2,11 +2,11 @@ import { Skia } from '@shopify/react-native-skia';
 import fc from 'fast-check';
 import { makeMutable } from 'react-native-reanimated';
 
-import { mathsFont } from '../../utils/liveMaths';
+import { mathsFont } from '../../utils/typeset/liveMaths';
 import { curve, graphOf, PHONE, PRESET_IDS } from '../../utils/maths/testing/curves';
 import { sceneOf, scenes } from '../../utils/maths/testing/scenes';
 import { shownEquation } from '../../utils/maths/testing/shown';
-import { curveNear, handleNear, tracedPoint, withHandleAt } from '../../utils/maths/touch';
+import { curveNear, handleNear, tracedPoint, withHandleAt } from '../../utils/maths/touch/touch';
 import { makeBrushes } from './brushes';
 import { drawFrame, freshFrameState } from './frames';
 import { viewOf } from './plot';

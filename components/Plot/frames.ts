@@ -1,7 +1,7 @@
 'worklet';
 
-import { type Eased, eased } from '../../utils/maths/easing';
-import type { MathsFont } from '../../utils/maths/layout';
+import { type Eased, eased } from '../../utils/maths/touch/easing';
+import type { MathsFont } from '../../utils/maths/notation/layout';
 import { composeScene, freshMemory, type SceneMemory } from '../../utils/maths/scene/composeScene';
 import type { Brushes } from './brushes';
 import { paintScene } from './paintScene';

@@ -1,9 +1,9 @@
 'worklet';
 
-import { withParam } from '../../utils/maths/graph';
-import { numbersOf, paramNumber } from '../../utils/maths/params';
+import { withParam } from '../../utils/maths/graph/graph';
+import { numbersOf, paramNumber } from '../../utils/maths/exact/params';
 import type { TrailCopy } from '../../utils/maths/scene/types';
-import { moveToStep, sweepStep } from '../../utils/maths/slider';
+import { moveToStep, sweepStep } from '../../utils/maths/touch/slider';
 import { type Plot, setGraph, type Sweep } from './plot';
 
 const TRAIL_LENGTH = 3;

@@ -2,9 +2,9 @@
 
 import type { SharedValue } from 'react-native-reanimated';
 
-import { type Camera, cameraOf, project, type Projection } from '../../utils/maths/camera';
-import type { CurveSlot, Graph } from '../../utils/maths/graph';
-import type { ExactPoint } from '../../utils/maths/points';
+import { type Camera, cameraOf, project, type Projection } from '../../utils/maths/view/camera';
+import type { CurveSlot, Graph } from '../../utils/maths/graph/graph';
+import type { ExactPoint } from '../../utils/maths/exact/points';
 import type { Stage } from '../../utils/maths/scene/types';
 
 /** A parameter that is playing. */

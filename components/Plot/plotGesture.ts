@@ -2,10 +2,10 @@ import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { makeMutable } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { panned, zoomed } from '../../utils/maths/camera';
-import type { CurveSlot, Graph } from '../../utils/maths/graph';
-import type { ScreenPoint } from '../../utils/maths/thin';
-import { curveNear, handleNear, tracedPoint, withHandleAt } from '../../utils/maths/touch';
+import { panned, zoomed } from '../../utils/maths/view/camera';
+import type { CurveSlot, Graph } from '../../utils/maths/graph/graph';
+import type { ScreenPoint } from '../../utils/maths/view/thin';
+import { curveNear, handleNear, tracedPoint, withHandleAt } from '../../utils/maths/touch/touch';
 import { type Plot, resetView, setGraph, viewOf } from './plot';
 
 /** Where the finger and the handle were when it took hold, and the graph as it was then. */

@@ -1,6 +1,6 @@
 import { Skia } from '@shopify/react-native-skia';
 
-import { mathsFont } from '../../utils/liveMaths';
+import { mathsFont } from '../../utils/typeset/liveMaths';
 import { atRest, type StillScene } from '../../utils/maths/scene/atRest';
 import { composeScene, freshMemory } from '../../utils/maths/scene/composeScene';
 import { type Brushes, makeBrushes } from './brushes';

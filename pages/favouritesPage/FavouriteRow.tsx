@@ -1,15 +1,15 @@
 import { memo, type ReactElement, useCallback } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import Card from '../../components/Card';
-import GraphThumbnail from '../../components/GraphThumbnail';
-import RoundButton from '../../components/RoundButton';
-import Tappable from '../../components/Tappable';
-import TypeIcon from '../../components/TypeIcon';
+import Card from '../../components/cards/Card';
+import GraphThumbnail from '../../components/graphs/GraphThumbnail';
+import RoundButton from '../../components/controls/RoundButton';
+import Tappable from '../../components/controls/Tappable';
+import TypeIcon from '../../components/lesson/TypeIcon';
 import type { Favourite } from '../../Types';
-import type { Contents } from '../../utils/contents';
-import { describeFavourite } from '../../utils/favouriteText';
-import { ITEM_ROUTES, useStack } from '../../utils/navigation';
+import type { Contents } from '../../utils/content/syllabus';
+import { describeFavourite } from '../../utils/study/favouriteText';
+import { ITEM_ROUTES, useStack } from '../../utils/screen/navigation';
 import { removeFavourite } from '../../utils/stores/favouritesStore';
 import { favouriteStrings } from '../../utils/strings/favourites';
 import { colours, NARROW_WIDTH, space } from '../../utils/theme';

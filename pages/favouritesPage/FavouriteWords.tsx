@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import CurveEquation from '../../components/CurveEquation';
+import CurveEquation from '../../components/graphs/CurveEquation';
 import type { Favourite } from '../../Types';
 import { useIsMastered } from '../../utils/stores/studyHooks';
 import { favouriteStrings } from '../../utils/strings/favourites';

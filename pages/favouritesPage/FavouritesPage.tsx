@@ -1,22 +1,22 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import DayList from '../../components/DayList';
-import EmptyNotice from '../../components/EmptyNotice';
-import LoadingPage from '../../components/LoadingPage';
-import NoteDialog from '../../components/NoteDialog';
-import PageFrame from '../../components/PageFrame';
-import QueryField from '../../components/QueryField';
-import ReviewButton from '../../components/ReviewButton';
+import DayList from '../../components/page/DayList';
+import EmptyNotice from '../../components/page/EmptyNotice';
+import LoadingPage from '../../components/page/LoadingPage';
+import NoteDialog from '../../components/study/NoteDialog';
+import PageFrame from '../../components/page/PageFrame';
+import QueryField from '../../components/controls/QueryField';
+import ReviewButton from '../../components/study/ReviewButton';
 import type { Favourite } from '../../Types';
-import { groupByDay } from '../../utils/days';
-import { filterFavourites } from '../../utils/favouriteText';
+import { groupByDay } from '../../utils/study/days';
+import { filterFavourites } from '../../utils/study/favouriteText';
 import { useFavourites } from '../../utils/stores/favouritesStore';
 import { useContents } from '../../utils/stores/studyHooks';
 import { favouriteStrings } from '../../utils/strings/favourites';
 import { searchStrings } from '../../utils/strings/search';
 import { space } from '../../utils/theme';
-import { useWhileShown } from '../../utils/useWhileShown';
+import { useWhileShown } from '../../utils/screen/useWhileShown';
 import FavouriteRow from './FavouriteRow';
 import TypeChips, { type Chip } from './TypeChips';
 

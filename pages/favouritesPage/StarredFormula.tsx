@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import MathsBlock from '../../components/MathsBlock';
+import MathsBlock from '../../components/typeset/MathsBlock';
 import { useContentItem } from '../../utils/stores/contentStore';
 import { space } from '../../utils/theme';
 

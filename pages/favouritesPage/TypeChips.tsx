@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import PillButton from '../../components/PillButton';
+import PillButton from '../../components/controls/PillButton';
 import type { Favourite, FavouriteType } from '../../Types';
 import { favouriteStrings } from '../../utils/strings/favourites';
 import { shadows, space } from '../../utils/theme';

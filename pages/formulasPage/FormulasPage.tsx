@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import FormulaCard from '../../components/FormulaCard';
-import PageFrame from '../../components/PageFrame';
-import Spinner from '../../components/Spinner';
+import FormulaCard from '../../components/lesson/FormulaCard';
+import PageFrame from '../../components/page/PageFrame';
+import Spinner from '../../components/page/Spinner';
 import type { FormulaCategory } from '../../Types';
 import { useFormulasIn } from '../../utils/stores/contentStore';
 import { readingStrings } from '../../utils/strings/reading';

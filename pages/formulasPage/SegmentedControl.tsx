@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
-import Tappable from '../../components/Tappable';
+import Tappable from '../../components/controls/Tappable';
 import { colours, NARROW_WIDTH, radius, shadows, space, typography } from '../../utils/theme';
 
 interface Props<Key extends string> {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import NotFoundScreen from '../../components/NotFoundScreen';
-import { presetById } from '../../utils/curveSpec';
-import type { PageProps } from '../../utils/navigation';
-import Workbench from './Workbench';
+import NotFoundScreen from '../../components/app/NotFoundScreen';
+import { presetById } from '../../utils/graphs/curveSpec';
+import type { PageProps } from '../../utils/screen/navigation';
+import Workbench from './CanvasWithSheet';
 
 export default function GraphPage({ route }: PageProps<'Graph'>): ReactElement {
   const preset = presetById(route.params.presetId);

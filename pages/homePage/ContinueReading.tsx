@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import Card from '../../components/Card';
-import Icon from '../../components/Icon';
-import { useStack } from '../../utils/navigation';
+import Card from '../../components/cards/Card';
+import Icon from '../../components/controls/Icon';
+import { useStack } from '../../utils/screen/navigation';
 import { useProgress } from '../../utils/stores/progressStore';
 import { useContents } from '../../utils/stores/studyHooks';
 import { homeStrings } from '../../utils/strings/home';
 import { colours, typography } from '../../utils/theme';
-import { useWhileShown } from '../../utils/useWhileShown';
+import { useWhileShown } from '../../utils/screen/useWhileShown';
 
 export default function ContinueReading(): ReactElement | null {
   const stack = useStack();

@@ -2,10 +2,10 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
-import GraphThumbnail from '../../components/GraphThumbnail';
-import Tappable from '../../components/Tappable';
+import GraphThumbnail from '../../components/graphs/GraphThumbnail';
+import Tappable from '../../components/controls/Tappable';
 import type { CurveSpec } from '../../Types';
-import { useStack } from '../../utils/navigation';
+import { useStack } from '../../utils/screen/navigation';
 import { homeStrings } from '../../utils/strings/home';
 import { colours, gradients, NARROW_WIDTH, radius, space, typography } from '../../utils/theme';
 

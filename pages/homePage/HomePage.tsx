@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import Card from '../../components/Card';
-import Icon from '../../components/Icon';
-import PageScroll from '../../components/PageScroll';
-import ReviewButton from '../../components/ReviewButton';
-import RoundButton from '../../components/RoundButton';
-import type { PageProps } from '../../utils/navigation';
+import Card from '../../components/cards/Card';
+import Icon from '../../components/controls/Icon';
+import PageScroll from '../../components/page/PageScroll';
+import ReviewButton from '../../components/study/ReviewButton';
+import RoundButton from '../../components/controls/RoundButton';
+import type { PageProps } from '../../utils/screen/navigation';
 import { commonStrings } from '../../utils/strings/common';
 import { homeStrings } from '../../utils/strings/home';
 import { colours, COLUMN_WIDTH, gradients, radius, space, typography } from '../../utils/theme';

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Card from '../../components/Card';
-import Icon from '../../components/Icon';
-import { useStack } from '../../utils/navigation';
+import Card from '../../components/cards/Card';
+import Icon from '../../components/controls/Icon';
+import { useStack } from '../../utils/screen/navigation';
 import { useFavourites } from '../../utils/stores/favouritesStore';
 import { useContents, useIsMastered, useIsRead } from '../../utils/stores/studyHooks';
 import { favouriteStrings } from '../../utils/strings/favourites';
 import { homeStrings } from '../../utils/strings/home';
 import { readingStrings } from '../../utils/strings/reading';
-import { tally } from '../../utils/tally';
+import { tally } from '../../utils/study/tally';
 import { colours, space } from '../../utils/theme';
-import { useWhileShown } from '../../utils/useWhileShown';
+import { useWhileShown } from '../../utils/screen/useWhileShown';
 import StripFigure, { UNKNOWN } from './StripFigure';
 
 export default function ProgressStrip(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import ProgressBar from '../../components/ProgressBar';
+import ProgressBar from '../../components/study/ProgressBar';
 import { space, typography } from '../../utils/theme';
 
 interface Props {

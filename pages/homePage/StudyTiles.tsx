@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
-import Card from '../../components/Card';
-import TypeIcon from '../../components/TypeIcon';
-import { useStack } from '../../utils/navigation';
+import Card from '../../components/cards/Card';
+import TypeIcon from '../../components/lesson/TypeIcon';
+import { useStack } from '../../utils/screen/navigation';
 import { useFavourites } from '../../utils/stores/favouritesStore';
 import { useContents } from '../../utils/stores/studyHooks';
 import { favouriteStrings } from '../../utils/strings/favourites';
@@ -11,7 +11,7 @@ import { homeStrings } from '../../utils/strings/home';
 import { mistakeStrings } from '../../utils/strings/mistakes';
 import { readingStrings } from '../../utils/strings/reading';
 import { space, typography } from '../../utils/theme';
-import { useWhileShown } from '../../utils/useWhileShown';
+import { useWhileShown } from '../../utils/screen/useWhileShown';
 
 const FORMULA_CATEGORIES = Object.keys(readingStrings.formulaCategories).length;
 

@@ -1,14 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
 
-import LoadingPage from '../../components/LoadingPage';
-import NotFoundScreen from '../../components/NotFoundScreen';
-import PageFooter from '../../components/PageFooter';
-import PageFrame from '../../components/PageFrame';
-import PillButton from '../../components/PillButton';
-import StarButton from '../../components/StarButton';
-import { chapterHeading } from '../../utils/contents';
-import type { PageProps } from '../../utils/navigation';
+import LoadingPage from '../../components/page/LoadingPage';
+import NotFoundScreen from '../../components/app/NotFoundScreen';
+import PageFooter from '../../components/page/PageFooter';
+import PageFrame from '../../components/page/PageFrame';
+import PillButton from '../../components/controls/PillButton';
+import StarButton from '../../components/study/StarButton';
+import { chapterHeading } from '../../utils/content/syllabus';
+import type { PageProps } from '../../utils/screen/navigation';
 import { markRead } from '../../utils/stores/progressStore';
 import { useContents } from '../../utils/stores/studyHooks';
 import { readingStrings } from '../../utils/strings/reading';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Card from '../../components/Card';
-import FigureView from '../../components/FigureView';
-import RichTextView from '../../components/RichTextView';
+import Card from '../../components/cards/Card';
+import FigureView from '../../components/typeset/FigureView';
+import RichTextView from '../../components/typeset/RichTextView';
 import type { KnowledgePoint, Typesetting } from '../../Types';
 import { colours, space } from '../../utils/theme';
 

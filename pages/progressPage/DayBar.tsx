@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { weekdayOf } from '../../utils/days';
+import { weekdayOf } from '../../utils/study/days';
 import { calendarStrings } from '../../utils/strings/calendar';
 import { progressStrings } from '../../utils/strings/progress';
-import type { DayOfWeek } from '../../utils/studyHistory';
+import type { DayOfWeek } from '../../utils/study/studyHistory';
 import { colours, typography } from '../../utils/theme';
 
 interface Props {

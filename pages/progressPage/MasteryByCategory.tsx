@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Card from '../../components/Card';
-import ReviewButton from '../../components/ReviewButton';
-import type { Contents } from '../../utils/contents';
-import { useStack } from '../../utils/navigation';
+import Card from '../../components/cards/Card';
+import ReviewButton from '../../components/study/ReviewButton';
+import type { Contents } from '../../utils/content/syllabus';
+import { useStack } from '../../utils/screen/navigation';
 import { useIsMastered } from '../../utils/stores/studyHooks';
-import { tally } from '../../utils/tally';
+import { tally } from '../../utils/study/tally';
 import { space } from '../../utils/theme';
 import TallyRow from './TallyRow';
 

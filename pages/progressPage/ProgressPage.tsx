@@ -1,15 +1,15 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
-import LoadingPage from '../../components/LoadingPage';
-import PageFrame from '../../components/PageFrame';
-import PageScroll from '../../components/PageScroll';
-import UnderlineTabs from '../../components/UnderlineTabs';
-import { groupByDay } from '../../utils/days';
+import LoadingPage from '../../components/page/LoadingPage';
+import PageFrame from '../../components/page/PageFrame';
+import PageScroll from '../../components/page/PageScroll';
+import UnderlineTabs from '../../components/controls/UnderlineTabs';
+import { groupByDay } from '../../utils/study/days';
 import { useProgress } from '../../utils/stores/progressStore';
 import { useContents } from '../../utils/stores/studyHooks';
 import { progressStrings } from '../../utils/strings/progress';
-import { studyEvents } from '../../utils/studyHistory';
-import { useWhileShown } from '../../utils/useWhileShown';
+import { studyEvents } from '../../utils/study/studyHistory';
+import { useWhileShown } from '../../utils/screen/useWhileShown';
 import MasteryByCategory from './MasteryByCategory';
 import ReadingByTerm from './ReadingByTerm';
 import StudyLog from './StudyLog';

@@ -1,12 +1,12 @@
 import { Fragment, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import Card from '../../components/Card';
-import FoldHeading from '../../components/FoldHeading';
-import { chapterHeading, type Contents, termsFrom } from '../../utils/contents';
-import { useStack } from '../../utils/navigation';
+import Card from '../../components/cards/Card';
+import FoldHeading from '../../components/page/FoldHeading';
+import { chapterHeading, type Contents, termsFrom } from '../../utils/content/syllabus';
+import { useStack } from '../../utils/screen/navigation';
 import { useIsRead } from '../../utils/stores/studyHooks';
-import { tally, tallyText } from '../../utils/tally';
+import { tally, tallyText } from '../../utils/study/tally';
 import TallyRow from './TallyRow';
 
 interface Props {

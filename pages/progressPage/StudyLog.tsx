@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 
-import DayList from '../../components/DayList';
-import EmptyNotice from '../../components/EmptyNotice';
-import LinkCard from '../../components/LinkCard';
-import TypeIcon from '../../components/TypeIcon';
-import type { Contents } from '../../utils/contents';
-import type { DayGroup } from '../../utils/days';
-import { describeItem } from '../../utils/describeItem';
-import { ITEM_ROUTES, useStack } from '../../utils/navigation';
+import DayList from '../../components/page/DayList';
+import EmptyNotice from '../../components/page/EmptyNotice';
+import LinkCard from '../../components/cards/LinkCard';
+import TypeIcon from '../../components/lesson/TypeIcon';
+import type { Contents } from '../../utils/content/syllabus';
+import type { DayGroup } from '../../utils/study/days';
+import { describeItem } from '../../utils/content/describeItem';
+import { ITEM_ROUTES, useStack } from '../../utils/screen/navigation';
 import { mistakeStrings } from '../../utils/strings/mistakes';
 import { progressStrings } from '../../utils/strings/progress';
 import { readingStrings } from '../../utils/strings/reading';
-import type { StudyEvent } from '../../utils/studyHistory';
+import type { StudyEvent } from '../../utils/study/studyHistory';
 
 interface Props {
   history: DayGroup<StudyEvent>[];

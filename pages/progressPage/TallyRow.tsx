@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { type Tally, tallyText } from '../../utils/tally';
+import { type Tally, tallyText } from '../../utils/study/tally';
 import { space, typography } from '../../utils/theme';
-import ProgressBar from '../../components/ProgressBar';
-import Tappable from '../../components/Tappable';
+import ProgressBar from '../../components/study/ProgressBar';
+import Tappable from '../../components/controls/Tappable';
 
 interface Props {
   title: string;

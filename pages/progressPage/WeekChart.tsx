@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import Card from '../../components/Card';
-import type { DayGroup } from '../../utils/days';
+import Card from '../../components/cards/Card';
+import type { DayGroup } from '../../utils/study/days';
 import { progressStrings } from '../../utils/strings/progress';
-import { type StudyEvent, weekOf } from '../../utils/studyHistory';
+import { type StudyEvent, weekOf } from '../../utils/study/studyHistory';
 import { radius, space, typography } from '../../utils/theme';
-import { useToday } from '../../utils/useToday';
+import { useToday } from '../../utils/study/useToday';
 import DayBar, { SERIES } from './DayBar';
 
 interface Props {

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import Dialog from '../../components/Dialog';
-import NoticeScreen from '../../components/NoticeScreen';
-import PillButton from '../../components/PillButton';
-import { useStack } from '../../utils/navigation';
+import Dialog from '../../components/controls/Dialog';
+import NoticeScreen from '../../components/app/NoticeScreen';
+import PillButton from '../../components/controls/PillButton';
+import { useStack } from '../../utils/screen/navigation';
 import { commonStrings } from '../../utils/strings/common';
 import { mistakeStrings } from '../../utils/strings/mistakes';
 import { typography } from '../../utils/theme';

@@ -1,17 +1,17 @@
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import CorrectSolution from '../../components/CorrectSolution';
-import FavouriteNote from '../../components/FavouriteNote';
-import ItemHeading from '../../components/ItemHeading';
-import PageScroll from '../../components/PageScroll';
-import PillButton from '../../components/PillButton';
-import ProseCard from '../../components/ProseCard';
-import RelatedPoints from '../../components/RelatedPoints';
-import SectionHeading from '../../components/SectionHeading';
-import WrongWorking from '../../components/WrongWorking';
+import CorrectSolution from '../../components/lesson/CorrectSolution';
+import FavouriteNote from '../../components/study/FavouriteNote';
+import ItemHeading from '../../components/lesson/ItemHeading';
+import PageScroll from '../../components/page/PageScroll';
+import PillButton from '../../components/controls/PillButton';
+import ProseCard from '../../components/cards/ProseCard';
+import RelatedPoints from '../../components/lesson/RelatedPoints';
+import SectionHeading from '../../components/page/SectionHeading';
+import WrongWorking from '../../components/lesson/WrongWorking';
 import type { MistakeEntry } from '../../Types';
-import type { Contents } from '../../utils/contents';
+import type { Contents } from '../../utils/content/syllabus';
 import { useContentItem } from '../../utils/stores/contentStore';
 import { mistakeStrings } from '../../utils/strings/mistakes';
 import { colours, space } from '../../utils/theme';

@@ -2,19 +2,19 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useStore } from 'zustand';
 
-import LoadingPage from '../../components/LoadingPage';
-import NotFoundScreen from '../../components/NotFoundScreen';
-import PageFooter from '../../components/PageFooter';
-import PageFrame from '../../components/PageFrame';
-import PillButton from '../../components/PillButton';
-import type { PageProps } from '../../utils/navigation';
-import { idsInScope, reviewQueue } from '../../utils/reviewQueue';
+import LoadingPage from '../../components/page/LoadingPage';
+import NotFoundScreen from '../../components/app/NotFoundScreen';
+import PageFooter from '../../components/page/PageFooter';
+import PageFrame from '../../components/page/PageFrame';
+import PillButton from '../../components/controls/PillButton';
+import type { PageProps } from '../../utils/screen/navigation';
+import { idsInScope, reviewQueue } from '../../utils/study/reviewQueue';
 import { useFavourites } from '../../utils/stores/favouritesStore';
 import { createReview } from '../../utils/stores/reviewStore';
 import { useContents, useIsMastered } from '../../utils/stores/studyHooks';
 import { mistakeStrings } from '../../utils/strings/mistakes';
 import { colours, space, typography } from '../../utils/theme';
-import { useWhileShown } from '../../utils/useWhileShown';
+import { useWhileShown } from '../../utils/screen/useWhileShown';
 import ReviewEnd from './ReviewEnd';
 import ReviewItem from './ReviewItem';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import Card from '../../components/Card';
-import EmptyNotice from '../../components/EmptyNotice';
-import Icon from '../../components/Icon';
-import SectionHeading from '../../components/SectionHeading';
+import Card from '../../components/cards/Card';
+import EmptyNotice from '../../components/page/EmptyNotice';
+import Icon from '../../components/controls/Icon';
+import SectionHeading from '../../components/page/SectionHeading';
 import { useRecentQueries } from '../../utils/stores/recentQueriesStore';
 import { searchStrings } from '../../utils/strings/search';
 import { colours, space, typography } from '../../utils/theme';

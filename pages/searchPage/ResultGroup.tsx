@@ -1,12 +1,12 @@
 import { memo, type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import PillButton from '../../components/PillButton';
-import SectionHeading from '../../components/SectionHeading';
+import PillButton from '../../components/controls/PillButton';
+import SectionHeading from '../../components/page/SectionHeading';
 import type { ContentType } from '../../Types';
-import type { Contents } from '../../utils/contents';
-import { describeItem } from '../../utils/describeItem';
-import { ITEM_ROUTES, useStack } from '../../utils/navigation';
+import type { Contents } from '../../utils/content/syllabus';
+import { describeItem } from '../../utils/content/describeItem';
+import { ITEM_ROUTES, useStack } from '../../utils/screen/navigation';
 import { rememberQuery } from '../../utils/stores/recentQueriesStore';
 import type { SearchResults } from '../../utils/stores/searchResults';
 import { searchStrings } from '../../utils/strings/search';

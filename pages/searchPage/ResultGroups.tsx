@@ -1,7 +1,7 @@
 import { type ReactNode, useDeferredValue } from 'react';
 
 import type { ContentType } from '../../Types';
-import type { Contents } from '../../utils/contents';
+import type { Contents } from '../../utils/content/syllabus';
 import type { SearchResults } from '../../utils/stores/searchResults';
 import ResultGroup from './ResultGroup';
 

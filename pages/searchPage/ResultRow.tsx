@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import Card from '../../components/Card';
+import Card from '../../components/cards/Card';
 import type { SearchHit } from '../../utils/search/documents';
 import { excerptOf, type Stretch } from '../../utils/search/excerpt';
 import type { Query } from '../../utils/search/query';

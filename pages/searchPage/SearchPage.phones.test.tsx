@@ -6,11 +6,11 @@ import { startTestStores } from '../../utils/testing/startTestStores';
 import SearchPage from './SearchPage';
 
 const mockNavigate = jest.fn();
-jest.mock('../../utils/navigation', () => ({
-  ...jest.requireActual('../../utils/navigation'),
+jest.mock('../../utils/screen/navigation', () => ({
+  ...jest.requireActual('../../utils/screen/navigation'),
   useStack: () => ({ navigate: mockNavigate }),
 }));
-jest.mock('../../components/Icon', () => () => null);
+jest.mock('../../components/controls/Icon', () => () => null);
 
 const field = () => screen.getByTestId('search-input');
 const type = (text) => act(async () => fireEvent.changeText(field(), text));

@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import EmptyNotice from '../../components/EmptyNotice';
-import PageFrame from '../../components/PageFrame';
-import QueryField from '../../components/QueryField';
-import Spinner from '../../components/Spinner';
+import EmptyNotice from '../../components/page/EmptyNotice';
+import PageFrame from '../../components/page/PageFrame';
+import QueryField from '../../components/controls/QueryField';
+import Spinner from '../../components/page/Spinner';
 import { isTooLong, MAX_QUERY_LENGTH } from '../../utils/search/query';
 import { rememberQuery } from '../../utils/stores/recentQueriesStore';
 import { useSearchResults } from '../../utils/stores/searchResults';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import Icon, { type IconName } from '../../components/Icon';
-import Tappable from '../../components/Tappable';
+import Icon, { type IconName } from '../../components/controls/Icon';
+import Tappable from '../../components/controls/Tappable';
 import { colours, space, typography } from '../../utils/theme';
 
 interface Props {

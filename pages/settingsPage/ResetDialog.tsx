@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
 
-import Dialog from '../../components/Dialog';
+import Dialog from '../../components/controls/Dialog';
 import { useFavourites } from '../../utils/stores/favouritesStore';
 import { useGraphStates } from '../../utils/stores/graphStore';
 import { resetAllProgress, useProgress } from '../../utils/stores/progressStore';
 import { useRecentQueries } from '../../utils/stores/recentQueriesStore';
 import { settingsStrings } from '../../utils/strings/settings';
 import { typography } from '../../utils/theme';
-import { showToast } from '../../utils/toast';
+import { showToast } from '../../utils/screen/toast';
 import FactRow from './FactRow';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import Card from '../../components/Card';
+import Card from '../../components/cards/Card';
 import { space, typography } from '../../utils/theme';
 
 interface Props {

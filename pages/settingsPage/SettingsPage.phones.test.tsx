@@ -8,7 +8,7 @@ import { startTestStores } from '../../utils/testing/startTestStores';
 import { watchToasts } from '../../utils/testing/watchToasts';
 import SettingsPage from './SettingsPage';
 
-jest.mock('../../components/Icon', () => () => null);
+jest.mock('../../components/controls/Icon', () => () => null);
 
 const METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },

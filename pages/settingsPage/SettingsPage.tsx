@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, Text } from 'react-native';
 
-import PageFrame from '../../components/PageFrame';
+import PageFrame from '../../components/page/PageFrame';
 import { useCatalogue } from '../../utils/stores/contentStore';
 import { forgetQueries } from '../../utils/stores/recentQueriesStore';
 import { useStorage } from '../../utils/stores/storageStore';
 import { settingsStrings } from '../../utils/strings/settings';
 import { space, typography } from '../../utils/theme';
-import { showToast } from '../../utils/toast';
+import { showToast } from '../../utils/screen/toast';
 import ActionRow from './ActionRow';
 import FactRow from './FactRow';
 import ResetDialog from './ResetDialog';

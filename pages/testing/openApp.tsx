@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import Routes from '../../components/Routes';
+import Routes from '../../components/routes/Routes';
 import { startTestStores } from '../../utils/testing/startTestStores';
 
 const PHONE = {

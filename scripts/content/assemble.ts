@@ -1,5 +1,5 @@
 import type { Chapter, ContentBundle, Formula, KnowledgePoint, MistakeItem, Typeset, Typesetting } from '../../Types';
-import { mathsIn } from '../../utils/richText';
+import { mathsIn } from '../../utils/typeset/richText';
 import type { Press } from './press';
 import type { Place } from './problems';
 import { allProse } from './prose';

@@ -19,7 +19,7 @@ function codeDigest(): string {
   const code = readdirSync(__dirname, { recursive: true, encoding: 'utf8' })
     .filter((name) => /(?<!\.test)\.ts$/.test(name))
     .sort();
-  const files = [...code, '../../utils/richText.ts', '../../package-lock.json'];
+  const files = [...code, '../../utils/typeset/richText.ts', '../../package-lock.json'];
   return digestOf(files.map((name) => readFileSync(join(__dirname, name), 'utf8')).join(''));
 }
 

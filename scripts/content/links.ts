@@ -1,4 +1,4 @@
-import { readValue } from '../../utils/maths/typedValue';
+import { readValue } from '../../utils/maths/entries/typedValue';
 import { type Place, type Problem, problemAt } from './problems';
 import type { PointSource, Sources } from './readSources';
 

@@ -1,5 +1,5 @@
 import type { Figure, Outlines, Typeset } from '../../Types';
-import { unreadableCommands } from '../../utils/plainMaths';
+import { unreadableCommands } from '../../utils/typeset/plainMaths';
 import { type Cache, cached } from './cache';
 import { drawFigure } from './figures';
 import { type Place, type Problem, problemAt } from './problems';
@@ -36,7 +36,7 @@ export function createPress(cache: Cache): Press {
     if (!pieces) return undefined;
     printed.push(...pieces);
     for (const command of unreadableCommands(latex)) {
-      problems.push(problemAt(place, `${what}: search cannot read ${command}: add it to utils/latexSigns.ts`));
+      problems.push(problemAt(place, `${what}: search cannot read ${command}: add it to utils/typeset/latexSigns.ts`));
     }
     return pieces;
   }

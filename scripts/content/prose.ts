@@ -1,5 +1,5 @@
 import type { RichText } from '../../Types';
-import { spansOf } from '../../utils/richText';
+import { spansOf } from '../../utils/typeset/richText';
 import { type Place, type Problem, problemAt } from './problems';
 import type { FormulaSource, MistakeSource, PointSource, Sources } from './readSources';
 

@@ -1,5 +1,5 @@
 import type { ContentBundle, ContentType } from '../../Types';
-import { isLaterVersion } from '../../utils/contentVersion';
+import { isLaterVersion } from '../../utils/content/contentVersion';
 import { digestOf } from './cache';
 import { type Problem, problemAt } from './problems';
 import type { Sources } from './readSources';

@@ -1,6 +1,6 @@
 import type { ContentBundle, Figure, Outlines } from '../../Types';
-import { figureStyles } from '../../utils/figureStyles';
-import { typesetLayers } from '../../utils/typesetLayers';
+import { figureStyles } from '../../utils/content/figureStyles';
+import { typesetLayers } from '../../utils/typeset/typesetLayers';
 
 export const SHEET_SIZE = 1400;
 /** A phone shows about this many thousandths of an em at full size. */

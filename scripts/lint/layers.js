@@ -7,20 +7,20 @@ const allBut = (paths, ...kept) => paths.filter((path) => !kept.includes(path));
 
 const BUILD_TIME = ['scripts', 'plugins', 'e2e', 'content'];
 const SCREENS = ['App.tsx', 'pages', 'components'];
-const LOOSE_UTILS = inside('utils').filter((path) => /\.tsx?$/.test(path));
+const PLAIN_UTILS = allBut(inside('utils'), 'utils/storage', 'utils/stores', 'utils/testing');
 
 /** Each layer, and what it must not import. */
 const LAYERS = [
   [['Types.ts'], [...SCREENS, 'utils', 'node_modules']],
   ...inside('pages').map((page) => [[page], ['App.tsx', 'utils/storage', ...allBut(inside('pages'), page)]]),
   [['components'], ['App.tsx', 'utils/storage']],
-  [allBut(inside('components'), 'components/Routes.tsx'), ['pages']],
+  [allBut(inside('components'), 'components/routes'), ['pages']],
   [['components/Plot'], ['utils/stores', ...allBut(inside('components'), 'components/Plot')]],
   [['utils'], SCREENS],
   [['utils/maths'], ['node_modules', ...allBut(inside('utils'), 'utils/maths')]],
   [['utils/storage'], ['utils/stores']],
   [
-    [...LOOSE_UTILS, 'utils/strings'],
+    PLAIN_UTILS,
     ['utils/storage', 'utils/stores'],
   ],
   [['index.ts', 'utils', ...SCREENS], BUILD_TIME],

@@ -58,14 +58,15 @@ test.each([
   ['pages/homePage/Any.tsx', '../../utils/storage/repository', 1],
   ['pages/homePage/Any.tsx', '../ChapterPage', 1],
   ['pages/homePage/Any.tsx', '../../utils/stores/progressStore', 0],
-  ['components/Card.tsx', '../pages/ChapterPage', 1],
-  ['components/Routes.tsx', '../pages/ChapterPage', 0],
+  ['components/cards/Card.tsx', '../../pages/ChapterPage', 1],
+  ['components/routes/Routes.tsx', '../../pages/ChapterPage', 0],
   ['components/Plot/Any.tsx', '../../utils/stores/graphStore', 1],
   ['utils/maths/any.ts', 'react', 1],
   ['utils/maths/any.ts', '../theme', 1],
   ['utils/storage/any.ts', 'expo-sqlite', 1],
   ['utils/storage/any.ts', '../stores/graphStore', 1],
-  ['utils/theme.ts', '../components/Card', 1],
+  ['utils/theme.ts', '../components/cards/Card', 1],
+  ['utils/study/any.ts', '../stores/graphStore', 1],
   ['App.tsx', './scripts/browser/serve', 1],
 ])('%s importing %s breaks %i rules', (file, path, count) => {
   expect(messages(file, `import * as it from '${path}';`)).toHaveLength(count);

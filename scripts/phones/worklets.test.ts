@@ -4,7 +4,7 @@ import { appSources } from './testing/appSources';
 import { scanWorklets } from './testing/scanWorklets';
 
 // The Babel plugin reads the file for its source map, so a planted fault borrows the name of a real one.
-const scan = (source) => scanWorklets('components/Card.tsx', source);
+const scan = (source) => scanWorklets('components/cards/Card.tsx', source);
 
 test('no worklet of the app has a fault that only a phone would show', () => {
   const scans = appSources

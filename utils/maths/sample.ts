@@ -3,7 +3,7 @@
 import type { FunctionPreset, Viewport } from '../../Types';
 import { familyOf } from './families';
 import type { Shape } from './families/types';
-import type { Numbers } from './params';
+import type { Numbers } from './exact/params';
 
 /** `[x0, y0, x1, y1, …]` in graph units, from left to right. */
 export type Segment = number[];

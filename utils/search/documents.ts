@@ -1,5 +1,5 @@
 import type { ContentBundle, ContentType, Formula, KnowledgePoint, MistakeItem } from '../../Types';
-import { plainMaths, plainText } from '../plainMaths';
+import { plainMaths, plainText } from '../typeset/plainMaths';
 import { normalise } from './normalise';
 
 export interface SearchHit {

@@ -1,4 +1,4 @@
-import { SUPERSCRIPTS } from '../latexSigns';
+import { SUPERSCRIPTS } from '../typeset/latexSigns';
 
 /** Signs that pupils' keyboards and the books write differently. The first of each group stands for all. */
 const ALIKE = ['δΔ△∆▵', '-−–—‐', '×*·⋅•✕✖', '≤⩽≦', '≥⩾≧', '≌≅', '∥‖⫽', "'′’‘", '"″“”', '°º˚', '⊙☉'];

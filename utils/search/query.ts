@@ -1,6 +1,6 @@
-import { SIGNS } from '../latexSigns';
-import { plainMaths } from '../plainMaths';
-import { storableLine } from '../storableText';
+import { SIGNS } from '../typeset/latexSigns';
+import { plainMaths } from '../typeset/plainMaths';
+import { storableLine } from '../study/storableText';
 import { normalise } from './normalise';
 
 export const MAX_QUERY_LENGTH = 100;

@@ -1,5 +1,5 @@
 import type { Catalogue, ContentBundle, ContentItems, ContentType } from '../../Types';
-import { computeOnce } from '../computeOnce';
+import { computeOnce } from '../scheduling/computeOnce';
 import { searchDocuments } from '../search/documents';
 import { scan } from '../search/scan';
 import { contentReader } from './contentReader';

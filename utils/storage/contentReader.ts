@@ -9,7 +9,7 @@ import type {
   Typeset,
   Typesetting,
 } from '../../Types';
-import { mathsIn } from '../richText';
+import { mathsIn } from '../typeset/richText';
 import type { ContentReader } from './repository';
 
 /** The look-ups that reading needs. Each leaves out what it does not have. */

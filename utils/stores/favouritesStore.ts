@@ -1,8 +1,8 @@
 import type { CurveSpec, Favourite, FavouriteType, GraphSetup } from '../../Types';
-import { storableLine, storableText } from '../storableText';
+import { storableLine, storableText } from '../study/storableText';
 import { favouriteKey, newestFirst } from '../storage/userRows';
 import { storageStrings } from '../strings/storage';
-import { showToast, type ToastAction } from '../toast';
+import { showToast, type ToastAction } from '../screen/toast';
 import { leftBehindBy, noteRemoval, noteRestored, undoableRemovals } from './removedFavourites';
 import { inTurn, nextSequence, useUserRows, viewOfRows, writeThrough } from './userData';
 

@@ -1,5 +1,5 @@
 import { normalise } from '../search/normalise';
-import { storableLine } from '../storableText';
+import { storableLine } from '../study/storableText';
 import { newestFirst } from '../storage/userRows';
 import { commit, nextSequence, viewOfRows } from './userData';
 

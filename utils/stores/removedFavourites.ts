@@ -1,6 +1,6 @@
 import type { Favourite } from '../../Types';
 import { KEY_OF } from '../storage/userRows';
-import { DECIDING_MS } from '../toast';
+import { DECIDING_MS } from '../screen/toast';
 
 /** Kept until the app closes, so that starring an item again brings its name and note back. */
 const removed = new Map<string, Favourite>();

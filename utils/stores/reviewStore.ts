@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { postpone } from '../reviewQueue';
+import { postpone } from '../study/reviewQueue';
 import { resetMastery, setMastered } from './progressStore';
 
 /** Longer than the gap between the taps of a double tap. */

@@ -1,5 +1,5 @@
 import type { ContentBundle } from '../../Types';
-import { isLaterVersion } from '../contentVersion';
+import { isLaterVersion } from '../content/contentVersion';
 import { bundleReader, catalogueOf } from '../storage/bundleReader';
 import type { ContentReader, Repository } from '../storage/repository';
 import { serveContent } from './contentStore';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { type Contents, contentsOf } from '../contents';
-import { useWhileShown } from '../useWhileShown';
+import { type Contents, contentsOf } from '../content/syllabus';
+import { useWhileShown } from '../screen/useWhileShown';
 import { useCatalogue } from './contentStore';
 import { useProgress } from './progressStore';
 

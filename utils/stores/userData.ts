@@ -1,7 +1,7 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
 import type { ContentBundle } from '../../Types';
-import { createQueue } from '../queue';
+import { createQueue } from '../scheduling/queue';
 import { createMemoryRepository } from '../storage/memoryRepository';
 import type { Repository } from '../storage/repository';
 import { troubleFrom } from '../storage/trouble';
@@ -15,7 +15,7 @@ import {
   type UserTable,
 } from '../storage/userRows';
 import { storageStrings } from '../strings/storage';
-import { showToast, type ToastAction } from '../toast';
+import { showToast, type ToastAction } from '../screen/toast';
 import { useStorage } from './storageStore';
 
 /** What the repository holds, row for row. Every store of user data is a view of this one. */

@@ -1,5 +1,5 @@
 import type { FamilyId } from '../../Types';
-import type { Sentence } from '../maths/notation';
+import type { Sentence } from '../maths/notation/notation';
 import { translated } from './translated';
 
 const words = translated(

@@ -1,5 +1,5 @@
 import type { FamilyId } from '../../Types';
-import type { Comparison } from '../maths/compare';
+import type { Comparison } from '../maths/answers/compare';
 import { translated } from './translated';
 
 export const graphStrings = translated(

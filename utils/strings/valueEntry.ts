@@ -1,7 +1,7 @@
 import type { PresetParam } from '../../Types';
-import { roundedText } from '../maths/numberText';
-import { limitsOf } from '../maths/params';
-import { type EntryFault, LARGEST_DENOMINATOR, LONGEST_ENTRY } from '../maths/typedValue';
+import { roundedText } from '../maths/notation/numberText';
+import { limitsOf } from '../maths/exact/params';
+import { type EntryFault, LARGEST_DENOMINATOR, LONGEST_ENTRY } from '../maths/entries/typedValue';
 import { translated } from './translated';
 
 const lowest = (param: PresetParam): string => roundedText(limitsOf(param).min);

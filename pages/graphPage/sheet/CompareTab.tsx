@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import PillButton from '../../../components/PillButton';
+import PillButton from '../../../components/controls/PillButton';
 import { graphStrings } from '../../../utils/strings/graph';
-import { useSession, useSessionState } from '../session';
+import { useSession, useSessionState } from '../session/session';
 import CurveSliders from '../sliders/CurveSliders';
 import ChipRow from './ChipRow';
 import ComparisonRows from './ComparisonRows';

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { compare, type Comparison } from '../../../utils/maths/compare';
+import { compare, type Comparison } from '../../../utils/maths/answers/compare';
 import type { Feature } from '../../../utils/maths/families/types';
-import { maths } from '../../../utils/maths/notation';
-import { pointText } from '../../../utils/maths/points';
+import { maths } from '../../../utils/maths/notation/notation';
+import { pointText } from '../../../utils/maths/exact/points';
 import { featureWords } from '../../../utils/strings/features';
 import { graphStrings } from '../../../utils/strings/graph';
-import { useSessionState } from '../session';
+import { useSessionState } from '../session/session';
 import FactRow from './FactRow';
 
 function factsOf(comparison: Comparison | null): Feature[] {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import SentenceView from '../../../components/SentenceView';
-import TwoToneRow from '../../../components/TwoToneRow';
+import SentenceView from '../../../components/typeset/SentenceView';
+import TwoToneRow from '../../../components/cards/TwoToneRow';
 import type { Feature } from '../../../utils/maths/families/types';
 
 const HEADING_WIDTH = 92;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import PillButton from '../../../components/PillButton';
-import { contentSummary } from '../../../utils/bundledContent';
-import { startingSecondCurve } from '../../../utils/maths/secondCurve';
+import PillButton from '../../../components/controls/PillButton';
+import { contentSummary } from '../../../utils/content/bundledContent';
+import { startingSecondCurve } from '../../../utils/maths/graph/secondCurve';
 import { graphStrings } from '../../../utils/strings/graph';
 import { colours, space, typography } from '../../../utils/theme';
-import { useSession } from '../session';
+import { useSession } from '../session/session';
 import ChipRow from './ChipRow';
 
 export default function FamilyPicker(): ReactElement {

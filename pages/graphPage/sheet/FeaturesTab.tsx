@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import PillButton from '../../../components/PillButton';
+import PillButton from '../../../components/controls/PillButton';
 import { familyOf } from '../../../utils/maths/families';
-import { useStack } from '../../../utils/navigation';
+import { useStack } from '../../../utils/screen/navigation';
 import { useCatalogue } from '../../../utils/stores/contentStore';
 import { featureWords } from '../../../utils/strings/features';
-import { useSessionState } from '../session';
+import { useSessionState } from '../session/session';
 import ChipRow from './ChipRow';
 import FactRow from './FactRow';
 import FitButton from './FitButton';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import PillButton from '../../../components/PillButton';
-import { fitted } from '../../../utils/maths/fit';
+import PillButton from '../../../components/controls/PillButton';
+import { fitted } from '../../../utils/maths/view/fit';
 import { graphStrings } from '../../../utils/strings/graph';
-import { useSession } from '../session';
+import { useSession } from '../session/session';
 
 interface Props {
   label?: string;

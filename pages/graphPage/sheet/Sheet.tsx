@@ -5,12 +5,12 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Tappable from '../../../components/Tappable';
-import UnderlineTabs from '../../../components/UnderlineTabs';
+import Tappable from '../../../components/controls/Tappable';
+import UnderlineTabs from '../../../components/controls/UnderlineTabs';
 import { graphStrings } from '../../../utils/strings/graph';
 import { colours, COLUMN_WIDTH, gradients, radius, space, TOUCH_SIZE } from '../../../utils/theme';
-import { useSession } from '../session';
-import { NOTES_LIFT } from '../useStage';
+import { useSession } from '../session/session';
+import { NOTES_LIFT } from '../canvas/useStage';
 import CompareTab from './CompareTab';
 import FeaturesTab from './FeaturesTab';
 import SlidersTab from './SlidersTab';

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import FavouriteNote from '../../../components/FavouriteNote';
-import PillButton from '../../../components/PillButton';
-import { defaultCurve } from '../../../utils/maths/params';
+import FavouriteNote from '../../../components/study/FavouriteNote';
+import PillButton from '../../../components/controls/PillButton';
+import { defaultCurve } from '../../../utils/maths/exact/params';
 import { graphStrings } from '../../../utils/strings/graph';
-import { useSession, useSessionState } from '../session';
+import { useSession, useSessionState } from '../session/session';
 import CurveSliders from '../sliders/CurveSliders';
-import { useGraphId } from '../useGraphId';
+import { useGraphId } from '../canvas/useGraphId';
 import ChipRow from './ChipRow';
 
 function GraphNote(): ReactElement {

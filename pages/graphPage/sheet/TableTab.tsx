@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
-import NotationView from '../../../components/NotationView';
+import NotationView from '../../../components/typeset/NotationView';
 import { familyOf } from '../../../utils/maths/families';
-import { plain } from '../../../utils/maths/notation';
-import type { Quantity } from '../../../utils/maths/numberText';
+import { plain } from '../../../utils/maths/notation/notation';
+import type { Quantity } from '../../../utils/maths/notation/numberText';
 import { graphStrings } from '../../../utils/strings/graph';
 import { colours, radius, space, typography } from '../../../utils/theme';
-import { useSessionState } from '../session';
+import { useSessionState } from '../session/session';
 
 const CELL_HEIGHT = 48;
 

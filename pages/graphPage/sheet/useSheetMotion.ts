@@ -3,8 +3,8 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { type SharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { clamp } from '../../../utils/maths/slider';
-import { useSession } from '../session';
+import { clamp } from '../../../utils/maths/touch/slider';
+import { useSession } from '../session/session';
 
 const SLIDE = { duration: 180 };
 /** A flick counts as if it went on for this long, in seconds. */

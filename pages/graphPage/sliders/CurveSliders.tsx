@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 
-import { presetById } from '../../../utils/curveSpec';
-import type { CurveSlot } from '../../../utils/maths/graph';
+import { presetById } from '../../../utils/graphs/curveSpec';
+import type { CurveSlot } from '../../../utils/maths/graph/graph';
 import { plotColours } from '../../../utils/theme';
-import { useSessionState } from '../session';
+import { useSessionState } from '../session/session';
 import SliderRow from './SliderRow';
 
 interface Props {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import Icon from '../../../components/Icon';
-import Tappable from '../../../components/Tappable';
+import Icon from '../../../components/controls/Icon';
+import Tappable from '../../../components/controls/Tappable';
 import { entryStrings } from '../../../utils/strings/valueEntry';
 import { colours, radius, typography } from '../../../utils/theme';
 

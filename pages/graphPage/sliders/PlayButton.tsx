@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import RoundButton from '../../../components/RoundButton';
+import RoundButton from '../../../components/controls/RoundButton';
 import { graphStrings } from '../../../utils/strings/graph';
 import { colours } from '../../../utils/theme';
-import { useSession, useSessionState } from '../session';
+import { useSession, useSessionState } from '../session/session';
 import type { Slider } from './types';
 
 export default function PlayButton({ slot, param: { key, label } }: Slider): ReactElement {

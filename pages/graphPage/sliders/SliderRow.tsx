@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import NotationView from '../../../components/NotationView';
+import NotationView from '../../../components/typeset/NotationView';
 import { colours, radius, space } from '../../../utils/theme';
 import PlayButton from './PlayButton';
 import SliderTrack from './SliderTrack';

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import { paramNumber } from '../../../utils/maths/params';
-import { clamp } from '../../../utils/maths/slider';
+import { paramNumber } from '../../../utils/maths/exact/params';
+import { clamp } from '../../../utils/maths/touch/slider';
 import { colours, radius, shadows, TOUCH_SIZE } from '../../../utils/theme';
-import { useSession } from '../session';
-import { useLiveProps } from '../useLiveProps';
+import { useSession } from '../session/session';
+import { useLiveProps } from '../session/useLiveProps';
 import { sliderNumber, sliderRole } from './sliderRole';
 import { sliderText, sliderValue } from './sliderValue';
 import type { Slider } from './types';

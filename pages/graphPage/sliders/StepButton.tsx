@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
-import RoundButton from '../../../components/RoundButton';
+import RoundButton from '../../../components/controls/RoundButton';
 import { graphStrings } from '../../../utils/strings/graph';
 import type { Slider } from './types';
 import { useSliderMoves } from './useSliderMoves';

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import Tappable from '../../../components/Tappable';
+import Tappable from '../../../components/controls/Tappable';
 import { graphStrings } from '../../../utils/strings/graph';
 import { colours, radius, typography } from '../../../utils/theme';
-import { useSession } from '../session';
-import { useLiveProps } from '../useLiveProps';
+import { useSession } from '../session/session';
+import { useLiveProps } from '../session/useLiveProps';
 import { sliderText } from './sliderValue';
 import type { Slider } from './types';
 import ValueDialog from './ValueDialog';

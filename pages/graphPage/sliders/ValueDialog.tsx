@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
-import AlertText from '../../../components/AlertText';
-import Dialog from '../../../components/Dialog';
-import { withParam } from '../../../utils/maths/graph';
-import { readTypedValue } from '../../../utils/maths/typedValue';
+import AlertText from '../../../components/controls/AlertText';
+import Dialog from '../../../components/controls/Dialog';
+import { withParam } from '../../../utils/maths/graph/graph';
+import { readTypedValue } from '../../../utils/maths/entries/typedValue';
 import { entryStrings } from '../../../utils/strings/valueEntry';
 import { colours, radius, space, TOUCH_SIZE, typography } from '../../../utils/theme';
-import { useSession, useSessionState } from '../session';
+import { useSession, useSessionState } from '../session/session';
 import Keypad from './Keypad';
 import { sliderText } from './sliderValue';
 import type { Slider } from './types';

@@ -1,7 +1,7 @@
 import type { ViewProps } from 'react-native';
 
 import type { PresetParam } from '../../../Types';
-import type { LiveProps } from '../useLiveProps';
+import type { LiveProps } from '../session/useLiveProps';
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 

@@ -1,7 +1,7 @@
-import type { Graph } from '../../../utils/maths/graph';
-import { plain } from '../../../utils/maths/notation';
-import { paramText, type ParamValue } from '../../../utils/maths/params';
-import { ZERO } from '../../../utils/maths/ratio';
+import type { Graph } from '../../../utils/maths/graph/graph';
+import { plain } from '../../../utils/maths/notation/notation';
+import { paramText, type ParamValue } from '../../../utils/maths/exact/params';
+import { ZERO } from '../../../utils/maths/exact/ratio';
 import type { Slider } from './types';
 
 /** 0 for the moment between a second curve's removal and its sliders'. */

@@ -1,5 +1,5 @@
 import type { PresetParam } from '../../../Types';
-import type { CurveSlot } from '../../../utils/maths/graph';
+import type { CurveSlot } from '../../../utils/maths/graph/graph';
 
 /** One parameter of one curve. */
 export interface Slider {

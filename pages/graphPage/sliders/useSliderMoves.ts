@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
-import { withParam } from '../../../utils/maths/graph';
-import { nudged, type SliderMove } from '../../../utils/maths/slider';
+import { withParam } from '../../../utils/maths/graph/graph';
+import { nudged, type SliderMove } from '../../../utils/maths/touch/slider';
 import { entryStrings } from '../../../utils/strings/valueEntry';
-import { useSession } from '../session';
+import { useSession } from '../session/session';
 import { hapticTick } from './haptics';
 import type { Slider } from './types';
 

@@ -4,9 +4,9 @@ import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { setGraph } from '../../../components/Plot/plot';
-import { withParam } from '../../../utils/maths/graph';
-import { moveToStep, stepOnTrack } from '../../../utils/maths/slider';
-import { useSession } from '../session';
+import { withParam } from '../../../utils/maths/graph/graph';
+import { moveToStep, stepOnTrack } from '../../../utils/maths/touch/slider';
+import { useSession } from '../session/session';
 import type { Slider } from './types';
 import { isNotable, useSliderMoves } from './useSliderMoves';
 

@@ -1,15 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { contentSummary } from '../../../utils/bundledContent';
+import { contentSummary } from '../../../utils/content/bundledContent';
 import { createMemoryRepository } from '../../../utils/storage/memoryRepository';
 import { useGraphStates } from '../../../utils/stores/graphStore';
 import { graphStrings } from '../../../utils/strings/graph';
 import { fixtureContent } from '../../../utils/testing/fixtureContent';
 import { openApp, press } from '../../testing/openApp';
-import Workbench from '../Workbench';
+import Workbench from '../CanvasWithSheet';
 
 // Jest has no `import()`.
-jest.mock('../loadGraphPage', () => ({ loadGraphPage: async () => jest.requireActual('../GraphPage') }));
+jest.mock('../loading/loadGraphPage', () => ({ loadGraphPage: async () => jest.requireActual('../GraphPage') }));
 
 export { press };
 

@@ -1,7 +1,7 @@
 // Reads a saved image of the default view, 12 units wide about the origin, from its pixels alone.
 import { Skia } from '@shopify/react-native-skia';
 
-import { mathsFont, mathsOutlines } from '../../../utils/liveMaths';
+import { mathsFont, mathsOutlines } from '../../../utils/typeset/liveMaths';
 
 const rgbAt = ({ data, width }, x, y) => [...data.subarray(4 * (y * width + x), 4 * (y * width + x) + 3)];
 

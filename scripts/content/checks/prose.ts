@@ -1,4 +1,4 @@
-import { spansOf } from '../../../utils/richText';
+import { spansOf } from '../../../utils/typeset/richText';
 
 /** The LaTeX of each `$…$`, with the text between it and the one before. */
 export function piecesOf(text: string): { latex: string; before: string }[] {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { typesetLayers } from '../../../utils/typesetLayers';
+import { typesetLayers } from '../../../utils/typeset/typesetLayers';
 import { boundsOf } from './paths';
 import { renderedSvg } from './renderedSvg';
 import { typesetPieces, typesetWhole } from './typeset';

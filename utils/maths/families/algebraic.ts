@@ -1,10 +1,10 @@
 'worklet';
 
-import { maths, type Sentence } from '../notation';
-import { ratioQuantity, ratioText, surdQuantity } from '../numberText';
-import { type ExactPoint, pointText } from '../points';
-import { absolute, over, plus, type Ratio, signOf, ZERO } from '../ratio';
-import { type Polynomial, polynomialAt, rational, rootsOf } from '../surd';
+import { maths, type Sentence } from '../notation/notation';
+import { ratioQuantity, ratioText, surdQuantity } from '../notation/numberText';
+import { type ExactPoint, pointText } from '../exact/points';
+import { absolute, over, plus, type Ratio, signOf, ZERO } from '../exact/ratio';
+import { type Polynomial, polynomialAt, rational, rootsOf } from '../exact/surd';
 import type { Direction, FeatureWords } from './featureWords';
 import type { Algebraic, Feature, Marks, TableColumn } from './types';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { featureWords } from '../../strings/features';
-import { plain, plainSentence } from '../notation';
+import { plain, plainSentence } from '../notation/notation';
 import {
   ALGEBRAIC,
   curve,

@@ -1,4 +1,4 @@
-import type { Sentence } from '../notation';
+import type { Sentence } from '../notation/notation';
 
 type Heading =
   | 'kind'

@@ -1,8 +1,8 @@
 'worklet';
 
 import type { FamilyId, FunctionPreset } from '../../../Types';
-import type { Notation } from '../notation';
-import type { Curve } from '../params';
+import type { Notation } from '../notation/notation';
+import type { Curve } from '../exact/params';
 import { inverse } from './inverse';
 import { direct, linear } from './lines';
 import { quadraticGeneral, quadraticVertex } from './quadratics';

@@ -1,9 +1,9 @@
 'worklet';
 
-import { fraction, maths, MINUS, toned } from '../notation';
-import { ratioQuantity } from '../numberText';
-import { type Params, paramText, usesDecimals } from '../params';
-import { absolute, endsWithinTwoPlaces, ratio, signOf, toNumber, ZERO } from '../ratio';
+import { fraction, maths, MINUS, toned } from '../notation/notation';
+import { ratioQuantity } from '../notation/numberText';
+import { type Params, paramText, usesDecimals } from '../exact/params';
+import { absolute, endsWithinTwoPlaces, ratio, signOf, toNumber, ZERO } from '../exact/ratio';
 import { exactColumn } from './algebraic';
 import type { Algebraic, Family } from './types';
 

@@ -1,9 +1,9 @@
 'worklet';
 
-import { maths, type Notation, type Sentence } from '../notation';
-import { ratioText, sumText, term } from '../numberText';
-import { type Numbers, type Params, paramText, usesDecimals } from '../params';
-import { absolute, over, plus, ratio, signOf, times, ZERO } from '../ratio';
+import { maths, type Notation, type Sentence } from '../notation/notation';
+import { ratioText, sumText, term } from '../notation/numberText';
+import { type Numbers, type Params, paramText, usesDecimals } from '../exact/params';
+import { absolute, over, plus, ratio, signOf, times, ZERO } from '../exact/ratio';
 import { exactColumn, interceptMarks, pointList, yAxisFeature } from './algebraic';
 import type { FeatureWords } from './featureWords';
 import type { Algebraic, Family, Feature, Marks, Shape, TableColumn } from './types';

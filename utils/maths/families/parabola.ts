@@ -1,10 +1,10 @@
 'worklet';
 
-import { maths, type Notation, type Sentence, untoned } from '../notation';
-import { ratioQuantity, ratioText, roundedText, sumText, surdText, term } from '../numberText';
-import { pointText } from '../points';
-import { negated, over, plus, type Ratio, ratio, signOf, times } from '../ratio';
-import { discriminant, type Polynomial, rootsOf, type Surd, surdToNumber } from '../surd';
+import { maths, type Notation, type Sentence, untoned } from '../notation/notation';
+import { ratioQuantity, ratioText, roundedText, sumText, surdText, term } from '../notation/numberText';
+import { pointText } from '../exact/points';
+import { negated, over, plus, type Ratio, ratio, signOf, times } from '../exact/ratio';
+import { discriminant, type Polynomial, rootsOf, type Surd, surdToNumber } from '../exact/surd';
 import { exactColumn, interceptMarks, move, pointList, yAxisFeature } from './algebraic';
 import type { FeatureWords } from './featureWords';
 import type { Algebraic, Feature, Marks, TableColumn } from './types';

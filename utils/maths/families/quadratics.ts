@@ -1,9 +1,9 @@
 'worklet';
 
-import type { Notation } from '../notation';
-import { type Numbers, type Params, usesDecimals } from '../params';
-import { plus, ratio, times, ZERO } from '../ratio';
-import type { Polynomial } from '../surd';
+import type { Notation } from '../notation/notation';
+import { type Numbers, type Params, usesDecimals } from '../exact/params';
+import { plus, ratio, times, ZERO } from '../exact/ratio';
+import type { Polynomial } from '../exact/surd';
 import {
   generalForm,
   parabolaFeatures,

@@ -1,7 +1,7 @@
 'worklet';
 
-import { negated, ONE, type Ratio, ratio, times, ZERO } from '../ratio';
-import { rational, scaledSurd, type Surd } from '../surd';
+import { negated, ONE, type Ratio, ratio, times, ZERO } from '../exact/ratio';
+import { rational, scaledSurd, type Surd } from '../exact/surd';
 
 /** 'pole' where the function is undefined; null where its value has no short exact form. */
 export type SpecialValue = Surd | 'pole' | null;

@@ -1,7 +1,7 @@
 'worklet';
 
-import type { Numbers } from '../params';
-import { signOf, ZERO } from '../ratio';
+import type { Numbers } from '../exact/params';
+import { signOf, ZERO } from '../exact/ratio';
 import { exactCosine, exactSine, exactTangent } from './specialAngles';
 import type { Family, Shape } from './types';
 import { waveExpression, waveFeatures, waveMarks, waveTable } from './wave';

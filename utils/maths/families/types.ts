@@ -1,9 +1,9 @@
-import type { Notation, Sentence } from '../notation';
-import type { Quantity } from '../numberText';
-import type { Numbers, Params } from '../params';
-import type { ExactPoint } from '../points';
-import type { Ratio } from '../ratio';
-import type { Polynomial } from '../surd';
+import type { Notation, Sentence } from '../notation/notation';
+import type { Quantity } from '../notation/numberText';
+import type { Numbers, Params } from '../exact/params';
+import type { ExactPoint } from '../exact/points';
+import type { Ratio } from '../exact/ratio';
+import type { Polynomial } from '../exact/surd';
 import type { FeatureWords } from './featureWords';
 
 /** The values first + n·spacing for every whole n. */

@@ -1,10 +1,10 @@
 'worklet';
 
-import { maths, MINUS, type Notation, type Sentence } from '../notation';
-import { multipleText, type Quantity, ratioQuantity, ratioText, sumText, term } from '../numberText';
-import { numbersOf, paramNumber, type Params, paramText, usesDecimals } from '../params';
-import { equalsText } from '../points';
-import { absolute, minus, over, plus, ratio, signOf, toNumber, ZERO } from '../ratio';
+import { maths, MINUS, type Notation, type Sentence } from '../notation/notation';
+import { multipleText, type Quantity, ratioQuantity, ratioText, sumText, term } from '../notation/numberText';
+import { numbersOf, paramNumber, type Params, paramText, usesDecimals } from '../exact/params';
+import { equalsText } from '../exact/points';
+import { absolute, minus, over, plus, ratio, signOf, toNumber, ZERO } from '../exact/ratio';
 import { yAxisFeature } from './algebraic';
 import type { FeatureWords } from './featureWords';
 import type { Feature, Marks, TableColumn } from './types';

@@ -9,10 +9,10 @@ import {
   sumText,
   surdQuantity,
   term,
-} from '../numberText';
-import { numbersOf, paramNumber, type Params, usesDecimals } from '../params';
-import { absolute, minus, negated, over, type Ratio, ratio, signOf, toNumber, ZERO } from '../ratio';
-import { scaledSurd } from '../surd';
+} from '../notation/numberText';
+import { numbersOf, paramNumber, type Params, usesDecimals } from '../exact/params';
+import { absolute, minus, negated, over, type Ratio, ratio, signOf, toNumber, ZERO } from '../exact/ratio';
+import { scaledSurd } from '../exact/surd';
 import type { SpecialValue } from './specialAngles';
 
 /** The f of y = A·f(ωx + φ) + k. */

@@ -1,8 +1,8 @@
 'worklet';
 
-import { type Projection, screenX, screenY } from '../camera';
-import { type ExactPoint, pointLabel } from '../points';
-import type { ScreenPoint } from '../thin';
+import { type Projection, screenX, screenY } from '../view/camera';
+import { type ExactPoint, pointLabel } from '../exact/points';
+import type { ScreenPoint } from '../view/thin';
 import { markGuide, markPeriod } from './guides';
 import type { KeyFeatures } from './keyPoints';
 import { layoutOf, stroke } from './lettering';

@@ -1,4 +1,4 @@
-import { numbersOf } from '../params';
+import { numbersOf } from '../exact/params';
 import type { SceneInput } from './types';
 
 export type StillScene = Omit<SceneInput, 'first' | 'second' | 'trail'>;

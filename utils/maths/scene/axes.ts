@@ -1,9 +1,9 @@
 'worklet';
 
-import { type Projection, screenX, screenY } from '../camera';
-import { clamp } from '../slider';
-import { OVERDRAW, type ScreenPoint } from '../thin';
-import { decimalStep, decimalTicks, piTicks, type Tick } from '../ticks';
+import { type Projection, screenX, screenY } from '../view/camera';
+import { clamp } from '../touch/slider';
+import { OVERDRAW, type ScreenPoint } from '../view/thin';
+import { decimalStep, decimalTicks, piTicks, type Tick } from '../view/ticks';
 import { heightOf, labelAt, layoutOf, overlapsAny, stroke, widthOf } from './lettering';
 import type { Box, Label, Stroke, TypeCase } from './types';
 

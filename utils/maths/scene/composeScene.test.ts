@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { mathsFont } from '../../liveMaths';
-import { project } from '../camera';
-import { numbersOf } from '../params';
+import { mathsFont } from '../../typeset/liveMaths';
+import { project } from '../view/camera';
+import { numbersOf } from '../exact/params';
 import { sample } from '../sample';
 import { curve, graphOf, nearCameras, PHONE, slidCurves, stages, typedCurves } from '../testing/curves';
 import { sceneOf, scenes } from '../testing/scenes';

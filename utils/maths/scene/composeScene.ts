@@ -1,11 +1,11 @@
 'worklet';
 
 import type { FunctionPreset } from '../../../Types';
-import { project, type Projection, screenX } from '../camera';
+import { project, type Projection, screenX } from '../view/camera';
 import { familyOf } from '../families';
-import { ghostOf } from '../graph';
-import type { MathsFont } from '../layout';
-import { type Numbers, numbersOf } from '../params';
+import { ghostOf } from '../graph/graph';
+import type { MathsFont } from '../notation/layout';
+import { type Numbers, numbersOf } from '../exact/params';
 import { annotate } from './annotations';
 import { composeAxes } from './axes';
 import { asymptoteStroke, CROWDED, crowding, type CurveBuffers, type CurveLook, curveStroke } from './curves';

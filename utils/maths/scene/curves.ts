@@ -1,13 +1,13 @@
 'worklet';
 
 import type { FunctionPreset } from '../../../Types';
-import { type Projection, screenX } from '../camera';
+import { type Projection, screenX } from '../view/camera';
 import { familyOf } from '../families';
 import type { Shape } from '../families/types';
-import type { Numbers } from '../params';
+import type { Numbers } from '../exact/params';
 import { sample, type Segment } from '../sample';
-import { clamp } from '../slider';
-import { OVERDRAW, type ScreenPoint, thin } from '../thin';
+import { clamp } from '../touch/slider';
+import { OVERDRAW, type ScreenPoint, thin } from '../view/thin';
 import { stroke } from './lettering';
 import type { Stroke } from './types';
 

@@ -1,10 +1,10 @@
 'worklet';
 
-import { screenX, screenY } from '../camera';
+import { screenX, screenY } from '../view/camera';
 import type { Guide, Marks } from '../families/types';
-import { equalsText, shortened } from '../points';
-import { clamp } from '../slider';
-import { OVERDRAW, type ScreenPoint } from '../thin';
+import { equalsText, shortened } from '../exact/points';
+import { clamp } from '../touch/slider';
+import { OVERDRAW, type ScreenPoint } from '../view/thin';
 import { crowding, FINGER_WIDTH } from './curves';
 import { layoutOf } from './lettering';
 import { ABOVE_FIRST, BESIDE, place, type Surroundings } from './placement';

@@ -1,11 +1,11 @@
 'worklet';
 
-import { compare } from '../compare';
+import { compare } from '../answers/compare';
 import { familyOf } from '../families';
 import type { Marks } from '../families/types';
-import type { Graph } from '../graph';
-import type { Curve } from '../params';
-import type { ExactPoint } from '../points';
+import type { Graph } from '../graph/graph';
+import type { Curve } from '../exact/params';
+import type { ExactPoint } from '../exact/points';
 
 export interface KeyPoint extends ExactPoint {
   ink: 'vertex' | 'point' | 'second';

@@ -1,8 +1,8 @@
 'worklet';
 
 import { equationOf } from '../families';
-import { ghostOf, type Graph } from '../graph';
-import type { Notation } from '../notation';
+import { ghostOf, type Graph } from '../graph/graph';
+import type { Notation } from '../notation/notation';
 import { CURVE_WIDTHS, type CurveLook, dashed } from './curves';
 import { heightOf, labelAt, layoutOf, letter, stroke, widthOf } from './lettering';
 import type { Box, Ink, Label, Layer, Stage, Stroke, TypeCase } from './types';

@@ -1,8 +1,8 @@
 'worklet';
 
-import { BAR_THICKNESS, type Layout, layOut } from '../layout';
-import type { Notation } from '../notation';
-import type { ScreenPoint } from '../thin';
+import { BAR_THICKNESS, type Layout, layOut } from '../notation/layout';
+import type { Notation } from '../notation/notation';
+import type { ScreenPoint } from '../view/thin';
 import type { Box, GlyphRun, Ink, Label, Layer, Stroke, TypeCase } from './types';
 
 const MOST_LAYOUTS = 400;

@@ -1,9 +1,9 @@
 'worklet';
 
-import type { Projection } from '../camera';
+import type { Projection } from '../view/camera';
 import type { Shape } from '../families/types';
-import type { Layout } from '../layout';
-import type { ScreenPoint } from '../thin';
+import type { Layout } from '../notation/layout';
+import type { ScreenPoint } from '../view/thin';
 import { heightOf, labelAt, overlapsAny, widthOf } from './lettering';
 import type { Box, Ink, Label } from './types';
 

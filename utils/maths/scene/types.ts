@@ -1,10 +1,10 @@
 import type { FunctionPreset } from '../../../Types';
-import type { Area, Camera } from '../camera';
-import type { Graph } from '../graph';
-import type { Layout, MathsFont } from '../layout';
-import type { Numbers } from '../params';
-import type { ExactPoint } from '../points';
-import type { ScreenPoint } from '../thin';
+import type { Area, Camera } from '../view/camera';
+import type { Graph } from '../graph/graph';
+import type { Layout, MathsFont } from '../notation/layout';
+import type { Numbers } from '../exact/params';
+import type { ExactPoint } from '../exact/points';
+import type { ScreenPoint } from '../view/thin';
 
 export interface Box {
   left: number;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { contentSummary } from '../../bundledContent';
-import { curveOf, presetById } from '../../curveSpec';
+import { contentSummary } from '../../content/bundledContent';
+import { curveOf, presetById } from '../../graphs/curveSpec';
 
 export const PRESET_IDS = contentSummary.presets.map(({ id }) => id);
 export const QUADRATICS = ['quadratic-general', 'quadratic-vertex'];

@@ -1,6 +1,6 @@
 import { featureWords } from '../../strings/features';
 import { equationOf, familyOf } from '../families';
-import { plain, plainSentence } from '../notation';
+import { plain, plainSentence } from '../notation/notation';
 
 export const shownEquation = (curve) => plain(equationOf(curve));
 

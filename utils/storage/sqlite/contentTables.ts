@@ -1,5 +1,5 @@
 import type { ContentBundle } from '../../../Types';
-import { mapInSlices } from '../../mapInSlices';
+import { mapInSlices } from '../../scheduling/mapInSlices';
 import { catalogueOf, itemsByType } from '../bundleReader';
 import type { ContentTables } from '../contentReader';
 import { batches, type Connection, placeholders, putRows, type SqlValue } from './connection';

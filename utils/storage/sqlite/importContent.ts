@@ -1,5 +1,5 @@
 import type { ContentBundle } from '../../../Types';
-import { isLaterVersion } from '../../contentVersion';
+import { isLaterVersion } from '../../content/contentVersion';
 import { followContent } from '../followContent';
 import type { Change } from '../userRows';
 import { type Connection, inTransaction } from './connection';

@@ -1,5 +1,5 @@
 import type { ContentBundle } from '../../../Types';
-import { mapInSlices } from '../../mapInSlices';
+import { mapInSlices } from '../../scheduling/mapInSlices';
 import { documentMakers, type SearchDocument, type SearchHit } from '../../search/documents';
 import type { Query } from '../../search/query';
 import { type Condition, MAX_HITS_PER_TYPE, rankConditions } from '../../search/ranks';

@@ -1,4 +1,4 @@
-import { createQueue } from '../../queue';
+import { createQueue } from '../../scheduling/queue';
 import { contentReader } from '../contentReader';
 import type { Repository } from '../repository';
 import type { UserRows } from '../userRows';

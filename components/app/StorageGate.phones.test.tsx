@@ -1,0 +1,75 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { createMemoryRepository } from '../../utils/storage/memoryRepository';
+import { NEWER_FORMAT } from '../../utils/storage/trouble';
+import { startStores } from '../../utils/stores/startUp';
+import { fixtureContent } from '../../utils/testing/fixtureContent';
+import { startTestStores } from '../../utils/testing/startTestStores';
+import StarButton from '../study/StarButton';
+import StorageGate from './StorageGate';
+
+jest.mock('../controls/Icon', () => () => null);
+
+const METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, bottom: 34, left: 0, right: 0 },
+};
+const press = (name) =>
+  act(async () => {
+    fireEvent.press(screen.getByRole('button', { name }));
+    await new Promise((resume) => setTimeout(resume, 10));
+  });
+const launch = (device) =>
+  startStores({ contentVersion: '1.0', loadBundle: async () => fixtureContent(), ...device });
+const failing = (message) => () => Promise.reject(new Error(message));
+const renderGate = () =>
+  render(
+    <SafeAreaProvider initialMetrics={METRICS}>
+      <StorageGate>
+        <StarButton itemType="point" itemId="p1" title="顶点式" />
+        <StarButton itemType="point" itemId="p1" title="顶点式" />
+      </StorageGate>
+    </SafeAreaProvider>,
+  );
+
+test('Pages wait for the rows, and then a star is the same wherever it is shown', async () => {
+  renderGate();
+  expect(screen.queryByTestId('star')).toBeNull();
+  await act(() => startTestStores());
+  await act(async () => fireEvent.press(screen.getAllByRole('switch', { checked: false })[0]));
+  expect(screen.getAllByRole('switch', { name: 'Favourite: 顶点式', checked: true })).toHaveLength(2);
+  expect(screen.queryByText('Nothing is being saved')).toBeNull();
+});
+
+test('A failed update shows the banner until it is dismissed', async () => {
+  const repository = await startTestStores();
+  repository.importContent = failing('disk I/O error');
+  await startTestStores({ repository, content: fixtureContent({ contentVersion: '1.1' }) });
+  renderGate();
+  expect(screen.getByText('Content update failed; using previous version')).toBeTruthy();
+  await press('Dismiss');
+  expect(screen.queryByText('Content update failed; using previous version')).toBeNull();
+});
+
+test('A newer database is explained, and a banner stays while the pupil goes on without saving', async () => {
+  await launch({ open: failing(NEWER_FORMAT) });
+  renderGate();
+  expect(screen.queryByRole('button', { name: 'Start afresh' })).toBeNull();
+  await press('Continue without saving');
+  expect(screen.queryByText('Your data is from a newer version')).toBeNull();
+  expect(screen.getByText('Nothing is being saved')).toBeTruthy();
+  await press('Details');
+  expect(screen.getByText('Your data is from a newer version')).toBeTruthy();
+});
+
+test('Starting afresh says so if it fails, and ends the warning when it works', async () => {
+  const openAfresh = jest.fn(async (rows) => createMemoryRepository(rows));
+  openAfresh.mockImplementationOnce(failing('database or disk is full'));
+  await launch({ open: failing('file is not a database'), openAfresh });
+  renderGate();
+  await press('Start afresh');
+  expect(screen.getByText(/^Could not save/)).toBeTruthy();
+  await press('Start afresh');
+  expect(screen.queryByText(/damaged|Nothing is being saved/)).toBeNull();
+});

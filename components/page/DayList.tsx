@@ -1,0 +1,55 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import { type DayGroup, dayTitle } from '../../utils/study/days';
+import { FOOTER_HEIGHT, pagePadding, space } from '../../utils/theme';
+import { useToday } from '../../utils/study/useToday';
+import FoldHeading from './FoldHeading';
+
+interface Props<Item> {
+  groups: DayGroup<Item>[];
+  keyOf: (item: Item) => string;
+  renderRow: (item: Item) => ReactElement;
+  header?: ReactElement;
+  empty: ReactElement;
+}
+
+/** A virtualised list in day groups that fold away. */
+export default function DayList<Item>(props: Props<Item>): ReactElement {
+  const { groups, keyOf, renderRow, header, empty } = props;
+  const today = useToday();
+  const [folded, setFolded] = useState<Record<string, boolean>>({});
+  const sections = useMemo(
+    () => groups.map((group) => ({ ...group, data: folded[group.key] ? [] : group.items })),
+    [groups, folded],
+  );
+  return (
+    <SectionList
+      sections={sections}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+      renderSectionHeader={({ section: { key, day, items } }) => (
+        <FoldHeading
+          title={dayTitle(day, today)}
+          count={String(items.length)}
+          open={!folded[key]}
+          onPress={() => setFolded({ ...folded, [key]: !folded[key] })}
+        />
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      stickySectionHeadersEnabled={false}
+      initialNumToRender={8}
+      maxToRenderPerBatch={6}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The last row can be scrolled clear of the Undo toast.
+  content: { ...pagePadding, paddingTop: 0, paddingBottom: 2 * FOOTER_HEIGHT },
+  row: { paddingBottom: space.s },
+});

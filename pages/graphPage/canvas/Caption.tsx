@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import { familyOf } from '../../../utils/maths/families';
+import type { Graph } from '../../../utils/maths/graph/graph';
+import { plainSentence } from '../../../utils/maths/notation/notation';
+import { featureWords } from '../../../utils/strings/features';
+import { colours, radius, shadows, space, typography } from '../../../utils/theme';
+import { useSessionState } from '../session/session';
+import { useLiveProps } from '../session/useLiveProps';
+
+function captionOf({ first }: Graph): string {
+  return plainSentence(familyOf(first.preset).caption?.(first.params, featureWords).join('\n') ?? '');
+}
+
+/** "constant function", or Δ with the number of roots. */
+export default function Caption(): ReactElement | null {
+  const shown = useSessionState((state) => captionOf(state.live) !== '');
+  const text = useLiveProps((graph) => ({ children: captionOf(graph) }));
+  return shown ? (
+    <Text testID="graph-caption" style={styles.caption} maxFontSizeMultiplier={1.3} {...text} />
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  caption: {
+    ...typography.caption,
+    pointerEvents: 'none',
+    color: colours.ink,
+    paddingHorizontal: space.s,
+    paddingVertical: space.xs,
+    borderRadius: radius.chip,
+    backgroundColor: colours.card,
+    ...shadows.card,
+  },
+});

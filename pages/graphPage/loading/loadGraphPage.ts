@@ -1,0 +1,7 @@
+import type { ComponentType } from 'react';
+
+import type { PageProps } from '../../../utils/screen/navigation';
+
+export function loadGraphPage(): Promise<{ default: ComponentType<PageProps<'Graph'>> }> {
+  return import('../GraphPage');
+}

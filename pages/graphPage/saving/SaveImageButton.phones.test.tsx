@@ -1,0 +1,114 @@
+import { Skia } from '@shopify/react-native-skia';
+import { screen } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import media from '../../../node_modules/expo-media-library/src/ExpoMediaLibraryNext';
+import { PNG } from 'pngjs';
+import { Linking } from 'react-native';
+
+import { fixtureGraph } from '../../../utils/testing/fixtureContent';
+import { watchToasts } from '../../../utils/testing/watchToasts';
+import { plotColours } from '../../../utils/theme';
+import { openGraph, press, wait } from '../testing/openGraph';
+import { inkShare, readEquations } from '../testing/readPng';
+
+jest.mock('../../../node_modules/expo-media-library/src/ExpoMediaLibraryNext', () => ({
+  Asset: class {
+    static create = jest.fn();
+  },
+  Album: class {},
+  Query: class {},
+  requestPermissionsAsync: jest.fn(),
+}));
+
+let library;
+let toasts;
+const allow = (granted) => media.requestPermissionsAsync.mockResolvedValue({ granted, canAskAgain: granted });
+const temporaryFiles = () => Paths.cache.list();
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  library = [];
+  toasts = watchToasts();
+  media.Asset.create.mockImplementation(async (uri) =>
+    library.push({ uri, bytes: Buffer.from(new File(uri).bytesSync()) }),
+  );
+});
+
+async function save() {
+  await press('Save image');
+  await wait(1000);
+}
+
+test('Acceptance check 6: a denied save shows the message and saves nothing; once allowed, the PNG has the curve and the equation', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await openGraph('linear', fixtureGraph('2'));
+  expect(media.requestPermissionsAsync).not.toHaveBeenCalled();
+
+  allow(false);
+  await save();
+  expect(screen.getByText('Allow photo access in Settings to save graphs')).toBeOnTheScreen();
+  expect([library, temporaryFiles(), toasts.messages()]).toEqual([[], [], []]);
+  await press('Open Settings');
+  expect(openSettings).toHaveBeenCalledTimes(1);
+
+  allow(true);
+  await save();
+  expect([library.length, temporaryFiles(), toasts.messages()]).toEqual([1, [], ['Image saved']]);
+  expect(media.requestPermissionsAsync.mock.calls.map(([addOnly]) => addOnly)).toEqual([true, true]);
+
+  const [{ uri, bytes }] = library;
+  const png = PNG.sync.read(bytes);
+  expect(uri).toMatch(/\.png$/);
+  expect(png.width).toBeGreaterThanOrEqual(1080);
+  expect(png.data.every((byte, index) => index % 4 < 3 || byte === 255)).toBe(true);
+  expect(inkShare(png, plotColours.curve, (x) => 2 * x)).toBeGreaterThan(0.9);
+  expect(inkShare(png, plotColours.curve, (x) => x)).toBeLessThan(0.1);
+  expect(readEquations(png)).toEqual(['y=2x']);
+});
+
+test('The image has the ghost and a dashed second curve, each with its equation', async () => {
+  const second = { presetId: 'direct', paramValues: { k: '-3' } };
+  await openGraph('linear', fixtureGraph('2', { second, pinned: { k: '4', b: '7' }, overlay: true }));
+  allow(true);
+  await save();
+  const png = PNG.sync.read(library[0].bytes);
+  expect(inkShare(png, plotColours.ghost, (x) => 4 * x + 7)).toBeGreaterThan(0.8);
+  expect(inkShare(png, plotColours.second, (x) => -3 * x)).toBeGreaterThan(0.4);
+  expect(inkShare(png, plotColours.second, (x) => -3 * x)).toBeLessThan(0.9);
+  expect(readEquations(png)).toEqual(['y1=2x', 'y2=−3x', 'y=4x+7']);
+});
+
+test('A double tap saves one picture, and a later tap another', async () => {
+  await openGraph('sine');
+  allow(true);
+  await press('Save image');
+  await wait(150);
+  await save();
+  expect(library).toHaveLength(1);
+  await save();
+  expect(new Set(library.map(({ uri }) => uri)).size).toBe(2);
+});
+
+test.each([
+  [
+    'the library refuses the file',
+    () => media.Asset.create.mockRejectedValueOnce(new Error('No space left')),
+  ],
+  ['there is no memory for the image', () => jest.spyOn(Skia.Surface, 'Make').mockReturnValueOnce(null)],
+  [
+    'the permission cannot be asked for',
+    () => media.requestPermissionsAsync.mockRejectedValueOnce(new Error('Busy')),
+  ],
+])('When %s, the pupil is told, no temporary file is left, and the next save works', async (_, fail) => {
+  await openGraph('direct');
+  allow(true);
+  fail();
+  await save();
+  expect([library, temporaryFiles(), toasts.messages()]).toEqual([
+    [],
+    [],
+    [expect.stringMatching(/could not be saved/)],
+  ]);
+  await save();
+  expect(library).toHaveLength(1);
+});

@@ -1,0 +1,79 @@
+import type { Catalogue, Chapter, FormulaEntry, MistakeCategory, MistakeEntry, PointEntry } from '../../Types';
+import { computeOnce } from '../scheduling/computeOnce';
+import { readingStrings } from '../strings/reading';
+
+export interface ChapterContents extends Chapter {
+  points: PointEntry[];
+}
+
+export interface TermContents {
+  gradeId: number;
+  term: number;
+  title: string;
+  chapters: ChapterContents[];
+  points: PointEntry[];
+}
+
+export interface CategoryContents extends MistakeCategory {
+  mistakes: MistakeEntry[];
+}
+
+/** The catalogue as a tree, and by id. Everything is in textbook order. */
+export interface Contents {
+  terms: TermContents[];
+  chapters: Map<string, ChapterContents>;
+  points: Map<string, PointEntry>;
+  formulas: Map<string, FormulaEntry>;
+  categories: Map<string, CategoryContents>;
+  mistakes: Map<string, MistakeEntry>;
+}
+
+function byId<Item extends { id: string }>(items: Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}
+
+function termsOf(chapters: ChapterContents[]): TermContents[] {
+  const terms = new Map<string, TermContents>();
+  for (const chapter of chapters) {
+    const { gradeId, term } = chapter;
+    const title = readingStrings.gradeAndTerm(gradeId, term);
+    const contents = terms.get(title) ?? { gradeId, term, title, chapters: [], points: [] };
+    contents.chapters.push(chapter);
+    contents.points.push(...chapter.points);
+    terms.set(title, contents);
+  }
+  return [...terms.values()];
+}
+
+export const contentsOf = computeOnce((catalogue: Catalogue): Contents => {
+  const chapters = byId<ChapterContents>(catalogue.chapters.map((chapter) => ({ ...chapter, points: [] })));
+  const categories = byId<CategoryContents>(
+    catalogue.mistakeCategories.map((category) => ({ ...category, mistakes: [] })),
+  );
+  for (const point of catalogue.points) chapters.get(point.chapterId)!.points.push(point);
+  for (const mistake of catalogue.mistakes) categories.get(mistake.categoryId)!.mistakes.push(mistake);
+  return {
+    terms: termsOf([...chapters.values()]),
+    chapters,
+    points: byId(catalogue.points),
+    formulas: byId(catalogue.formulas),
+    categories,
+    mistakes: byId([...categories.values()].flatMap(({ mistakes }) => mistakes)),
+  };
+});
+
+export function chapterHeading({ order, title }: Chapter): string {
+  return `${order} ${title}`;
+}
+
+/** Where a point is in the textbooks, such as "Grade 9, term 1 · 圆". */
+export function placeOfPoint(contents: Contents, point: PointEntry): string {
+  const { gradeId, term, title } = contents.chapters.get(point.chapterId)!;
+  return `${readingStrings.gradeAndTerm(gradeId, term)} · ${title}`;
+}
+
+/** The term that holds a point, then the terms to come, then the earlier ones from the latest back. */
+export function termsFrom({ terms }: Contents, pointId: string | null): TermContents[] {
+  const current = terms.findIndex(({ points }) => points.some(({ id }) => id === pointId));
+  return current < 0 ? terms : [...terms.slice(current), ...terms.slice(0, current).reverse()];
+}
