@@ -11,7 +11,7 @@ import TallySummary from '../components/study/TallySummary';
 import TickMark from '../components/study/TickMark';
 import { chapterHeading } from '../utils/content/syllabus';
 import type { PageProps } from '../utils/screen/navigation';
-import { useContents, useIsRead } from '../utils/stores/studyHooks';
+import { useSyllabus, useIsRead } from '../utils/stores/studyHooks';
 import { progressStrings } from '../utils/strings/progress';
 import { readingStrings } from '../utils/strings/reading';
 import { tally } from '../utils/study/tally';
@@ -20,10 +20,10 @@ import { tally } from '../utils/study/tally';
 const FIRST_ROWS = 14;
 
 export default function ChapterPage({ navigation, route }: PageProps<'Chapter'>): ReactElement {
-  const contents = useContents();
+  const syllabus = useSyllabus();
   const isRead = useIsRead();
-  if (!contents) return <LoadingPage title={readingStrings.chapters} />;
-  const chapter = contents.chapters.get(route.params.id);
+  if (!syllabus) return <LoadingPage title={readingStrings.chapters} />;
+  const chapter = syllabus.chapters.get(route.params.id);
   if (!chapter) return <NotFoundScreen />;
   const rows = chapter.sections.flatMap(({ number, title }) => [
     <SectionHeading key={number} title={`${number} ${title}`} />,

@@ -18,15 +18,15 @@ import StarButton from '../components/study/StarButton';
 import VariableTable from '../components/lesson/VariableTable';
 import type { PageProps } from '../utils/screen/navigation';
 import { useContentItem } from '../utils/stores/contentStore';
-import { useContents } from '../utils/stores/studyHooks';
+import { useSyllabus } from '../utils/stores/studyHooks';
 import { readingStrings } from '../utils/strings/reading';
 import { space } from '../utils/theme';
 
 export default function FormulaPage({ route }: PageProps<'Formula'>): ReactElement {
-  const contents = useContents();
+  const syllabus = useSyllabus();
   const loaded = useContentItem('formula', route.params.id);
   if (loaded === null) return <NotFoundScreen />;
-  if (!loaded || !contents) return <LoadingPage title={readingStrings.formulas} />;
+  if (!loaded || !syllabus) return <LoadingPage title={readingStrings.formulas} />;
   const { item: formula, typesetting } = loaded;
   const { outlines } = typesetting;
   return (
@@ -49,7 +49,7 @@ export default function FormulaPage({ route }: PageProps<'Formula'>): ReactEleme
         <SectionHeading title={readingStrings.conditions} />
         <ProseCard testID="formula-conditions" text={formula.conditions} typesetting={typesetting} />
         <VariableTable variables={formula.variables} typesetting={typesetting} />
-        <RelatedPoints ids={formula.relatedPointIds} contents={contents} />
+        <RelatedPoints ids={formula.relatedPointIds} syllabus={syllabus} />
       </PageScroll>
     </PageFrame>
   );

@@ -10,7 +10,7 @@ import ReviewButton from '../components/study/ReviewButton';
 import TallySummary from '../components/study/TallySummary';
 import TickMark from '../components/study/TickMark';
 import type { PageProps } from '../utils/screen/navigation';
-import { useContents, useIsMastered } from '../utils/stores/studyHooks';
+import { useSyllabus, useIsMastered } from '../utils/stores/studyHooks';
 import { mistakeStrings } from '../utils/strings/mistakes';
 import { progressStrings } from '../utils/strings/progress';
 import { tally } from '../utils/study/tally';
@@ -20,10 +20,10 @@ export default function MistakeCategoryPage({
   navigation,
   route,
 }: PageProps<'MistakeCategory'>): ReactElement {
-  const contents = useContents();
+  const syllabus = useSyllabus();
   const isMastered = useIsMastered();
-  if (!contents) return <LoadingPage title={mistakeStrings.mistakes} />;
-  const category = contents.categories.get(route.params.id);
+  if (!syllabus) return <LoadingPage title={mistakeStrings.mistakes} />;
+  const category = syllabus.categories.get(route.params.id);
   if (!category) return <NotFoundScreen />;
   return (
     <PageFrame title={category.title}>

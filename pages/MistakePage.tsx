@@ -15,18 +15,18 @@ import StarButton from '../components/study/StarButton';
 import WrongWorking from '../components/lesson/WrongWorking';
 import type { PageProps } from '../utils/screen/navigation';
 import { useContentItem } from '../utils/stores/contentStore';
-import { useContents } from '../utils/stores/studyHooks';
+import { useSyllabus } from '../utils/stores/studyHooks';
 import { mistakeStrings } from '../utils/strings/mistakes';
 
 export default function MistakePage({ route }: PageProps<'Mistake'>): ReactElement {
-  const contents = useContents();
+  const syllabus = useSyllabus();
   const loaded = useContentItem('mistake', route.params.id);
   if (loaded === null) return <NotFoundScreen />;
-  if (!loaded || !contents) return <LoadingPage title={mistakeStrings.mistakes} />;
+  if (!loaded || !syllabus) return <LoadingPage title={mistakeStrings.mistakes} />;
   const { item: mistake, typesetting } = loaded;
   return (
     <PageFrame
-      title={contents.categories.get(mistake.categoryId)!.title}
+      title={syllabus.categories.get(mistake.categoryId)!.title}
       action={<StarButton itemType="mistake" itemId={mistake.id} title={mistake.title} />}
     >
       <PageScroll>
@@ -35,7 +35,7 @@ export default function MistakePage({ route }: PageProps<'Mistake'>): ReactEleme
         <ProseCard text={mistake.problem} figure={mistake.figure} typesetting={typesetting} />
         <WrongWorking mistake={mistake} typesetting={typesetting} />
         <CorrectSolution mistake={mistake} typesetting={typesetting} />
-        <RelatedPoints ids={mistake.relatedPointIds} contents={contents} />
+        <RelatedPoints ids={mistake.relatedPointIds} syllabus={syllabus} />
       </PageScroll>
       <PageFooter>
         <MasteredSwitch mistakeId={mistake.id} />

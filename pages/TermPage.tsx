@@ -7,15 +7,15 @@ import PageScroll from '../components/page/PageScroll';
 import TallyCard from '../components/study/TallyCard';
 import { chapterHeading } from '../utils/content/syllabus';
 import type { PageProps } from '../utils/screen/navigation';
-import { useContents, useIsRead } from '../utils/stores/studyHooks';
+import { useSyllabus, useIsRead } from '../utils/stores/studyHooks';
 import { readingStrings } from '../utils/strings/reading';
 import { tally } from '../utils/study/tally';
 
 export default function TermPage({ navigation, route: { params } }: PageProps<'Term'>): ReactElement {
-  const contents = useContents();
+  const syllabus = useSyllabus();
   const isRead = useIsRead();
-  if (!contents) return <LoadingPage title={readingStrings.chapters} />;
-  const shown = contents.terms.find(
+  if (!syllabus) return <LoadingPage title={readingStrings.chapters} />;
+  const shown = syllabus.terms.find(
     ({ gradeId, term }) => gradeId === params.gradeId && term === params.term,
   );
   if (!shown) return <NotFoundScreen />;

@@ -3,7 +3,7 @@
 import { PathVerb, PointMode, type SkCanvas, Skia, type SkPaint } from '@shopify/react-native-skia';
 
 import type { Box, GlyphRun, Layer, Stroke } from '../../utils/maths/scene/types';
-import type { ScreenPoint } from '../../utils/maths/view/thin';
+import type { ScreenPoint } from '../../utils/maths/view/screen';
 import type { Brushes } from './brushes';
 
 const CARD_RADIUS = 15;

@@ -4,7 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { panned, zoomed } from '../../utils/maths/view/camera';
 import type { CurveSlot, Graph } from '../../utils/maths/graph/graph';
-import type { ScreenPoint } from '../../utils/maths/view/thin';
+import type { ScreenPoint } from '../../utils/maths/view/screen';
 import { curveNear, handleNear, tracedPoint, withHandleAt } from '../../utils/maths/touch/touch';
 import { type Plot, resetView, setGraph, viewOf } from './plot';
 

@@ -11,8 +11,12 @@ interface Props extends Pick<ViewProps, 'testID' | 'aria-label' | 'accessibility
 }
 
 export default function Card({ onPress, style, ...rest }: Props): ReactElement {
-  const look = [styles.card, style];
-  return onPress ? <Tappable onPress={onPress} style={look} {...rest} /> : <View style={look} {...rest} />;
+  const cardStyle = [styles.card, style];
+  return onPress ? (
+    <Tappable onPress={onPress} style={cardStyle} {...rest} />
+  ) : (
+    <View style={cardStyle} {...rest} />
+  );
 }
 
 const styles = StyleSheet.create({

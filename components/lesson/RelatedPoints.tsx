@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { type Contents, placeOfPoint } from '../../utils/content/syllabus';
+import { type Syllabus, placeOfPoint } from '../../utils/content/syllabus';
 import { useStack } from '../../utils/screen/navigation';
 import { readingStrings } from '../../utils/strings/reading';
 import LinkCard from '../cards/LinkCard';
@@ -9,12 +9,12 @@ import TypeIcon from './TypeIcon';
 
 interface Props {
   ids: string[];
-  contents: Contents;
+  syllabus: Syllabus;
 }
 
-export default function RelatedPoints({ ids, contents }: Props): ReactElement | null {
+export default function RelatedPoints({ ids, syllabus }: Props): ReactElement | null {
   const stack = useStack();
-  const points = ids.flatMap((id) => contents.points.get(id) ?? []);
+  const points = ids.flatMap((id) => syllabus.points.get(id) ?? []);
   if (points.length === 0) return null;
   return (
     <>
@@ -23,7 +23,7 @@ export default function RelatedPoints({ ids, contents }: Props): ReactElement | 
         <LinkCard
           key={point.id}
           title={point.title}
-          caption={placeOfPoint(contents, point)}
+          caption={placeOfPoint(syllabus, point)}
           leading={<TypeIcon type="point" />}
           onPress={() => stack.navigate('Point', { id: point.id })}
         />

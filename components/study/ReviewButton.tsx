@@ -11,13 +11,13 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export default function ReviewButton({ scope, ...look }: Props): ReactElement {
+export default function ReviewButton({ scope, ...buttonProps }: Props): ReactElement {
   const stack = useStack();
   return (
     <PillButton
       icon="refresh"
       label={mistakeStrings.reviewUnmastered}
-      {...look}
+      {...buttonProps}
       onPress={() => stack.navigate('Review', { scope })}
     />
   );

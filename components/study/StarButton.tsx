@@ -16,7 +16,7 @@ interface Props {
   disabled?: boolean;
 }
 
-export default function StarButton({ itemType, itemId, title, graph, ...look }: Props): ReactElement {
+export default function StarButton({ itemType, itemId, title, graph, ...buttonProps }: Props): ReactElement {
   const starred = useFavourite(itemType, itemId) !== undefined;
   return (
     <RoundButton
@@ -26,7 +26,7 @@ export default function StarButton({ itemType, itemId, title, graph, ...look }: 
       label={storageStrings.star(title)}
       icon={starred ? 'star' : 'star-outline'}
       colour={starred ? colours.blue : colours.primary}
-      {...look}
+      {...buttonProps}
       onPress={() => flipStar(itemType, itemId, title, graph?.())}
     />
   );

@@ -70,11 +70,14 @@ export class Canvas {
 
   /** Waits until the page and the sheet have stopped sliding, and the label tells the view that is shown. */
   async still() {
-    const look = async () => [await this.grabBar.boundingBox(), await this.area.getAttribute('aria-label')];
+    const snapshot = async () => [
+      await this.grabBar.boundingBox(),
+      await this.area.getAttribute('aria-label'),
+    ];
     await expect(async () => {
-      const before = await look();
+      const before = await snapshot();
       await this.frames(6);
-      expect(await look()).toEqual(before);
+      expect(await snapshot()).toEqual(before);
     }).toPass({ intervals: [0] });
   }
 

@@ -15,118 +15,118 @@ async function starHere(page) {
   await byId(page, 'favourite-note').waitFor();
 }
 
-/** Walks that pass every page and dialog between them. Each calls `look(scene, landmark)` on the way. */
+/** Walks that pass every page and dialog between them. Each calls `inspect(scene, landmark)` on the way. */
 export const TOURS = {
-  'a lesson': async (page, look) => {
+  'a lesson': async (page, inspect) => {
     await page.goto('/');
-    await look('home', row(page, /0 of [1-9]|[1-9]\d* 个中的/));
+    await inspect('home', row(page, /0 of [1-9]|[1-9]\d* 个中的/));
     await tap(page, 'Chapters|章节知识');
-    await look('grades', titled(page, 'Grade 9|九年级'));
+    await inspect('grades', titled(page, 'Grade 9|九年级'));
     await tap(page, 'Grade 9, term 1|九年级上册');
-    await look('term', row(page, /Quadratic functions/i));
+    await inspect('term', row(page, /Quadratic functions/i));
     await row(page, /Quadratic functions/i).tap();
-    await look('chapter', byId(page, 'point-row').first());
+    await inspect('chapter', byId(page, 'point-row').first());
     await row(page, point.englishTitle).first().tap();
     await starHere(page);
-    await look('point', titled(page, 'Key points|要点'));
+    await inspect('point', titled(page, 'Key points|要点'));
     await tap(page, 'Try it on the graph|在图象上试一试');
-    await look('linked graph', byId(page, 'slider-h'));
+    await inspect('linked graph', byId(page, 'slider-h'));
   },
 
-  'the canvas': async (page, look) => {
+  'the canvas': async (page, inspect) => {
     await page.goto('/graphs');
-    await look('graphs', row(page, /^(Sine|正弦函数)/));
+    await inspect('graphs', row(page, /^(Sine|正弦函数)/));
     await tap(page, 'Sine|正弦函数');
-    await look('sliders', byId(page, 'slider-phi'));
+    await inspect('sliders', byId(page, 'slider-phi'));
     await tap(page, 'Type a value for A|输入 A');
     await tap(page, 'OK|确定');
-    await look('keypad', page.getByRole('alert'));
+    await inspect('keypad', page.getByRole('alert'));
     await tap(page, 'Cancel|取消');
     await choose(page, 'Features|性质');
-    await look('features', byId(page, 'graph-features'));
+    await inspect('features', byId(page, 'graph-features'));
     await choose(page, 'Table|列表');
-    await look('table', byId(page, 'graph-table'));
+    await inspect('table', byId(page, 'graph-table'));
     await choose(page, 'Compare|比较');
-    await look('second curves', titled(page, 'Add a second|再画'));
+    await inspect('second curves', titled(page, 'Add a second|再画'));
     await tap(page, 'Linear|一次函数');
-    await look('comparison', byId(page, 'graph-comparison'));
+    await inspect('comparison', byId(page, 'graph-comparison'));
   },
 
-  favourites: async (page, look) => {
+  favourites: async (page, inspect) => {
     await page.goto('/favourites');
-    await look('no favourites', page.getByText(/^(Star items|点亮星标)/));
+    await inspect('no favourites', page.getByText(/^(Star items|点亮星标)/));
     await page.goto('/graph/quadratic-general?a=1/3');
     await starHere(page);
     await byId(page, 'favourite-note').tap();
     await page.getByRole('textbox').first().fill('作业第 3 题');
     await page.getByRole('textbox').last().fill('先化成顶点式，再看对称轴');
-    await look('note', page.getByRole('dialog'));
+    await inspect('note', page.getByRole('dialog'));
     await tap(page, 'Cancel|取消');
-    await look('discard', titled(page, 'Discard|放弃'));
+    await inspect('discard', titled(page, 'Discard|放弃'));
     await tap(page, 'Keep editing|继续编辑');
     await tap(page, 'Save$|保存$');
     await page.getByRole('dialog').waitFor({ state: 'hidden' });
     await back(page);
     await tap(page, 'Formulas|公式定理');
     await choose(page, 'Trig|三角');
-    await look('formulas', byId(page, 'formula-card').first());
+    await inspect('formulas', byId(page, 'formula-card').first());
     await byId(page, 'formula-card').first().tap();
     await starHere(page);
-    await look('formula', byId(page, 'formula-notation').getByRole('img', { name: /=/ }));
+    await inspect('formula', byId(page, 'formula-notation').getByRole('img', { name: /=/ }));
     await back(page);
     await back(page);
     await tap(page, 'Favourites|我的收藏');
-    await look('favourites', byId(page, 'favourite-row').nth(1));
+    await inspect('favourites', byId(page, 'favourite-row').nth(1));
     await tap(page, 'Remove|移除');
-    await look('undo', page.getByRole('alert'));
+    await inspect('undo', page.getByRole('alert'));
   },
 
-  mistakes: async (page, look) => {
+  mistakes: async (page, inspect) => {
     await page.goto('/mistakes');
-    await look('categories', row(page, category.title));
+    await inspect('categories', row(page, category.title));
     await tap(page, category.title);
-    await look('category', byId(page, 'mistake-row').first());
+    await inspect('category', byId(page, 'mistake-row').first());
     await row(page, mistakesOf(category)[0].title).tap();
     await starHere(page);
-    await look('mistake', titled(page, 'Correct solution|正确解法'));
+    await inspect('mistake', titled(page, 'Correct solution|正确解法'));
     for (let pages = 0; pages < 3; pages++) await back(page);
     await tap(page, 'Favourites|我的收藏');
     await choose(page, 'Mistakes|易错题');
     await tap(page, 'Review unmastered|复习未掌握');
-    await look('review', row(page, /Show solution|查看解答/));
+    await inspect('review', row(page, /Show solution|查看解答/));
     await tap(page, 'Show solution|查看解答');
-    await look('solution', titled(page, 'Correct solution|正确解法'));
+    await inspect('solution', titled(page, 'Correct solution|正确解法'));
     await tap(page, 'Mastered|已掌握');
-    await look('review end', row(page, /Reset mastery|重置掌握/));
+    await inspect('review end', row(page, /Reset mastery|重置掌握/));
     await tap(page, 'Reset mastery|重置掌握');
-    await look('reset mastery', page.getByRole('dialog'));
+    await inspect('reset mastery', page.getByRole('dialog'));
     await page.goto('/progress');
-    await look('reading progress', titled(page, 'This week|本周'));
+    await inspect('reading progress', titled(page, 'This week|本周'));
     await choose(page, 'Mistakes|易错题');
-    await look('mastery', row(page, category.title));
+    await inspect('mastery', row(page, category.title));
     await choose(page, 'History|记录');
-    await look('history', byId(page, 'history-row'));
+    await inspect('history', byId(page, 'history-row'));
   },
 
-  'search and settings': async (page, look) => {
+  'search and settings': async (page, inspect) => {
     await page.goto('/search');
-    await look('search', byId(page, 'search-input'));
+    await inspect('search', byId(page, 'search-input'));
     await byId(page, 'search-input').fill('二次');
     await byId(page, 'search-input').press('Enter');
-    await look('results', byId(page, 'more-mistake'));
+    await inspect('results', byId(page, 'more-mistake'));
     await tap(page, 'Clear|清空');
-    await look('recent searches', byId(page, 'recent-query'));
+    await inspect('recent searches', byId(page, 'recent-query'));
     await back(page);
     await tap(page, 'Settings|设置');
-    await look('settings', titled(page, 'Content|内容'));
+    await inspect('settings', titled(page, 'Content|内容'));
     await tap(page, 'Reset all|重置全部');
-    await look('reset', page.getByRole('dialog'));
+    await inspect('reset', page.getByRole('dialog'));
     await page.goto('/nowhere');
-    await look('not found', row(page, /Go home|回到首页/));
+    await inspect('not found', row(page, /Go home|回到首页/));
     const second = await page.context().newPage();
     await second.goto('/graphs');
-    await look('storage trouble', second.getByRole('dialog'));
+    await inspect('storage trouble', second.getByRole('dialog'));
     await row(second.getByRole('dialog'), /./).last().tap();
-    await look('banner', second.getByRole('alert'));
+    await inspect('banner', second.getByRole('alert'));
   },
 };

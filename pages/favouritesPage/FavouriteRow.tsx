@@ -7,7 +7,7 @@ import RoundButton from '../../components/controls/RoundButton';
 import Tappable from '../../components/controls/Tappable';
 import TypeIcon from '../../components/lesson/TypeIcon';
 import type { Favourite } from '../../Types';
-import type { Contents } from '../../utils/content/syllabus';
+import type { Syllabus } from '../../utils/content/syllabus';
 import { describeFavourite } from '../../utils/study/favouriteText';
 import { ITEM_ROUTES, useStack } from '../../utils/screen/navigation';
 import { removeFavourite } from '../../utils/stores/favouritesStore';
@@ -18,15 +18,15 @@ import SwipeToRemove from './SwipeToRemove';
 
 interface Props {
   favourite: Favourite;
-  contents: Contents;
+  syllabus: Syllabus;
   onEdit: (favourite: Favourite) => void;
 }
 
-function FavouriteRow({ favourite, contents, onEdit }: Props): ReactElement {
+function FavouriteRow({ favourite, syllabus, onEdit }: Props): ReactElement {
   const stack = useStack();
   const pictureSize = useWindowDimensions().width < NARROW_WIDTH ? 52 : 72;
   const { itemType, itemId, graph } = favourite;
-  const { title, place } = describeFavourite(contents, favourite);
+  const { title, place } = describeFavourite(syllabus, favourite);
   const remove = useCallback(() => removeFavourite(itemType, itemId, title), [itemType, itemId, title]);
   const open = (): void =>
     itemType === 'graph'

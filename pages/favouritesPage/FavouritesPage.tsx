@@ -12,7 +12,7 @@ import type { Favourite } from '../../Types';
 import { groupByDay } from '../../utils/study/days';
 import { filterFavourites } from '../../utils/study/favouriteText';
 import { useFavourites } from '../../utils/stores/favouritesStore';
-import { useContents } from '../../utils/stores/studyHooks';
+import { useSyllabus } from '../../utils/stores/studyHooks';
 import { favouriteStrings } from '../../utils/strings/favourites';
 import { searchStrings } from '../../utils/strings/search';
 import { space } from '../../utils/theme';
@@ -21,21 +21,21 @@ import FavouriteRow from './FavouriteRow';
 import TypeChips, { type Chip } from './TypeChips';
 
 export default function FavouritesPage(): ReactElement {
-  const contents = useContents();
+  const syllabus = useSyllabus();
   const favourites = useWhileShown(useFavourites, (state) => state.favourites);
   const [chip, setChip] = useState<Chip>('all');
   const [typed, setTyped] = useState('');
   const [edited, setEdited] = useState<Favourite>();
   const query = useDeferredValue(typed);
   const matches = useMemo(
-    () => (contents ? filterFavourites(contents, favourites, query) : []),
-    [contents, favourites, query],
+    () => (syllabus ? filterFavourites(syllabus, favourites, query) : []),
+    [syllabus, favourites, query],
   );
   const groups = useMemo(() => {
     const shown = matches.filter(({ itemType }) => chip === 'all' || itemType === chip);
     return groupByDay(shown, ({ createdAt }) => createdAt);
   }, [matches, chip]);
-  if (!contents) return <LoadingPage title={favouriteStrings.favourites} />;
+  if (!syllabus) return <LoadingPage title={favouriteStrings.favourites} />;
 
   return (
     <PageFrame title={favouriteStrings.favourites} hasField>
@@ -56,7 +56,7 @@ export default function FavouritesPage(): ReactElement {
         groups={groups}
         keyOf={({ itemType, itemId }) => `${itemType}:${itemId}`}
         renderRow={(favourite) => (
-          <FavouriteRow favourite={favourite} contents={contents} onEdit={setEdited} />
+          <FavouriteRow favourite={favourite} syllabus={syllabus} onEdit={setEdited} />
         )}
         header={
           chip === 'mistake' && groups.length > 0 ? (

@@ -23,7 +23,7 @@ interface Props {
 const SPOKEN_CANVAS = <SpokenCanvas />;
 
 /** The canvas page's three parts: the canvas, the floating buttons and the sheet. */
-export default function Workbench({ preset, link }: Props): ReactElement {
+export default function CanvasWithSheet({ preset, link }: Props): ReactElement {
   const { stage, page, onPageLayout, cover, notes } = useStage();
   const session = useGraphSession(preset, link, stage);
   return (

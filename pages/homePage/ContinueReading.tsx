@@ -5,16 +5,16 @@ import Card from '../../components/cards/Card';
 import Icon from '../../components/controls/Icon';
 import { useStack } from '../../utils/screen/navigation';
 import { useProgress } from '../../utils/stores/progressStore';
-import { useContents } from '../../utils/stores/studyHooks';
+import { useSyllabus } from '../../utils/stores/studyHooks';
 import { homeStrings } from '../../utils/strings/home';
 import { colours, typography } from '../../utils/theme';
 import { useWhileShown } from '../../utils/screen/useWhileShown';
 
 export default function ContinueReading(): ReactElement | null {
   const stack = useStack();
-  const contents = useContents();
+  const syllabus = useSyllabus();
   const lastPointId = useWhileShown(useProgress, (state) => state.lastPointId);
-  const point = lastPointId && contents?.points.get(lastPointId);
+  const point = lastPointId && syllabus?.points.get(lastPointId);
   if (!point) return null;
   return (
     <Card style={styles.card} onPress={() => stack.navigate('Point', { id: point.id })}>

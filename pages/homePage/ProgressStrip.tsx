@@ -5,7 +5,7 @@ import Card from '../../components/cards/Card';
 import Icon from '../../components/controls/Icon';
 import { useStack } from '../../utils/screen/navigation';
 import { useFavourites } from '../../utils/stores/favouritesStore';
-import { useContents, useIsMastered, useIsRead } from '../../utils/stores/studyHooks';
+import { useSyllabus, useIsMastered, useIsRead } from '../../utils/stores/studyHooks';
 import { favouriteStrings } from '../../utils/strings/favourites';
 import { homeStrings } from '../../utils/strings/home';
 import { readingStrings } from '../../utils/strings/reading';
@@ -16,12 +16,12 @@ import StripFigure, { UNKNOWN } from './StripFigure';
 
 export default function ProgressStrip(): ReactElement {
   const stack = useStack();
-  const contents = useContents();
-  const read = tally(contents?.points.values() ?? [], useIsRead());
-  const mastered = tally(contents?.mistakes.values() ?? [], useIsMastered());
+  const syllabus = useSyllabus();
+  const read = tally(syllabus?.points.values() ?? [], useIsRead());
+  const mastered = tally(syllabus?.mistakes.values() ?? [], useIsMastered());
   const starred = useWhileShown(useFavourites, (state) => state.favourites.length);
   const [readText, masteredText] = [read, mastered].map(({ done, total }) =>
-    contents ? readingStrings.outOf(done, total) : UNKNOWN,
+    syllabus ? readingStrings.outOf(done, total) : UNKNOWN,
   );
   return (
     <Card

@@ -5,7 +5,7 @@ import Card from '../../components/cards/Card';
 import TypeIcon from '../../components/lesson/TypeIcon';
 import { useStack } from '../../utils/screen/navigation';
 import { useFavourites } from '../../utils/stores/favouritesStore';
-import { useContents } from '../../utils/stores/studyHooks';
+import { useSyllabus } from '../../utils/stores/studyHooks';
 import { favouriteStrings } from '../../utils/strings/favourites';
 import { homeStrings } from '../../utils/strings/home';
 import { mistakeStrings } from '../../utils/strings/mistakes';
@@ -18,7 +18,7 @@ const FORMULA_CATEGORIES = Object.keys(readingStrings.formulaCategories).length;
 export default function StudyTiles(): ReactElement {
   const stack = useStack();
   const { fontScale } = useWindowDimensions();
-  const contents = useContents();
+  const syllabus = useSyllabus();
   const starred = useWhileShown(useFavourites, (state) => state.favourites.length);
   const tiles = [
     { route: 'Grades', type: 'point', title: readingStrings.chapters, hint: homeStrings.gradeRange },
@@ -32,7 +32,7 @@ export default function StudyTiles(): ReactElement {
       route: 'MistakeCategories',
       type: 'mistake',
       title: mistakeStrings.mistakes,
-      hint: contents ? homeStrings.categories(contents.categories.size) : '',
+      hint: syllabus ? homeStrings.categories(syllabus.categories.size) : '',
     },
     {
       route: 'Favourites',

@@ -10,14 +10,14 @@ import StarButton from '../../components/study/StarButton';
 import { chapterHeading } from '../../utils/content/syllabus';
 import type { PageProps } from '../../utils/screen/navigation';
 import { markRead } from '../../utils/stores/progressStore';
-import { useContents } from '../../utils/stores/studyHooks';
+import { useSyllabus } from '../../utils/stores/studyHooks';
 import { readingStrings } from '../../utils/strings/reading';
 import PointBody from './PointBody';
 
 export default function PointPage({ navigation, route }: PageProps<'Point'>): ReactElement {
   const { id } = route.params;
-  const contents = useContents();
-  const point = contents?.points.get(id);
+  const syllabus = useSyllabus();
+  const point = syllabus?.points.get(id);
   const known = point !== undefined;
   // On focus too: coming back to a point makes it the one to continue from.
   useFocusEffect(
@@ -25,10 +25,10 @@ export default function PointPage({ navigation, route }: PageProps<'Point'>): Re
       if (known) void markRead(id);
     }, [known, id]),
   );
-  if (!contents) return <LoadingPage title={readingStrings.chapters} />;
+  if (!syllabus) return <LoadingPage title={readingStrings.chapters} />;
   if (!point) return <NotFoundScreen />;
 
-  const chapter = contents.chapters.get(point.chapterId)!;
+  const chapter = syllabus.chapters.get(point.chapterId)!;
   const place = chapter.points.indexOf(point);
   const turns = [
     { label: readingStrings.previous, tone: 'pale', to: chapter.points[place - 1] },

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Card from '../../components/cards/Card';
 import ReviewButton from '../../components/study/ReviewButton';
-import type { Contents } from '../../utils/content/syllabus';
+import type { Syllabus } from '../../utils/content/syllabus';
 import { useStack } from '../../utils/screen/navigation';
 import { useIsMastered } from '../../utils/stores/studyHooks';
 import { tally } from '../../utils/study/tally';
@@ -11,16 +11,16 @@ import { space } from '../../utils/theme';
 import TallyRow from './TallyRow';
 
 interface Props {
-  contents: Contents;
+  syllabus: Syllabus;
 }
 
-export default function MasteryByCategory({ contents }: Props): ReactElement {
+export default function MasteryByCategory({ syllabus }: Props): ReactElement {
   const stack = useStack();
   const isMastered = useIsMastered();
   return (
     <View style={styles.parts}>
       <Card>
-        {[...contents.categories.values()].map(({ id, title, mistakes }) => (
+        {[...syllabus.categories.values()].map(({ id, title, mistakes }) => (
           <TallyRow
             key={id}
             title={title}

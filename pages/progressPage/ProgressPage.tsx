@@ -6,7 +6,7 @@ import PageScroll from '../../components/page/PageScroll';
 import UnderlineTabs from '../../components/controls/UnderlineTabs';
 import { groupByDay } from '../../utils/study/days';
 import { useProgress } from '../../utils/stores/progressStore';
-import { useContents } from '../../utils/stores/studyHooks';
+import { useSyllabus } from '../../utils/stores/studyHooks';
 import { progressStrings } from '../../utils/strings/progress';
 import { studyEvents } from '../../utils/study/studyHistory';
 import { useWhileShown } from '../../utils/screen/useWhileShown';
@@ -22,25 +22,25 @@ const TABS = (['reading', 'mistakes', 'history'] as const).map((key) => ({
 
 export default function ProgressPage(): ReactElement {
   const [tab, setTab] = useState(TABS[0].key);
-  const contents = useContents();
+  const syllabus = useSyllabus();
   const { reads, mastery, lastPointId } = useWhileShown(useProgress, (state) => state);
   const history = useMemo(
     () => groupByDay(studyEvents(reads.values(), mastery.values()), ({ at }) => at),
     [reads, mastery],
   );
-  if (!contents) return <LoadingPage title={progressStrings.progress} />;
+  if (!syllabus) return <LoadingPage title={progressStrings.progress} />;
   return (
     <PageFrame title={progressStrings.progress}>
       <UnderlineTabs tabs={TABS} current={tab} onSelect={setTab} />
       {tab === 'history' ? (
-        <StudyLog history={history} contents={contents} />
+        <StudyLog history={history} syllabus={syllabus} />
       ) : (
         <PageScroll key={tab}>
           <WeekChart history={history} />
           {tab === 'reading' ? (
-            <ReadingByTerm contents={contents} lastPointId={lastPointId} />
+            <ReadingByTerm syllabus={syllabus} lastPointId={lastPointId} />
           ) : (
-            <MasteryByCategory contents={contents} />
+            <MasteryByCategory syllabus={syllabus} />
           )}
         </PageScroll>
       )}

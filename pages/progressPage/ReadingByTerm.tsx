@@ -3,23 +3,23 @@ import { View } from 'react-native';
 
 import Card from '../../components/cards/Card';
 import FoldHeading from '../../components/page/FoldHeading';
-import { chapterHeading, type Contents, termsFrom } from '../../utils/content/syllabus';
+import { chapterHeading, type Syllabus, termsFrom } from '../../utils/content/syllabus';
 import { useStack } from '../../utils/screen/navigation';
 import { useIsRead } from '../../utils/stores/studyHooks';
 import { tally, tallyText } from '../../utils/study/tally';
 import TallyRow from './TallyRow';
 
 interface Props {
-  contents: Contents;
+  syllabus: Syllabus;
   lastPointId: string | null;
 }
 
-export default function ReadingByTerm({ contents, lastPointId }: Props): ReactElement {
+export default function ReadingByTerm({ syllabus, lastPointId }: Props): ReactElement {
   const stack = useStack();
   const isRead = useIsRead();
   // Fixed at the opening, so that the terms do not change places behind the pupil's back.
   const [startId] = useState(lastPointId);
-  const terms = termsFrom(contents, startId);
+  const terms = termsFrom(syllabus, startId);
   const [open, setOpen] = useState({ [terms[0].title]: true });
   return (
     <View>

@@ -4,7 +4,7 @@ import DayList from '../../components/page/DayList';
 import EmptyNotice from '../../components/page/EmptyNotice';
 import LinkCard from '../../components/cards/LinkCard';
 import TypeIcon from '../../components/lesson/TypeIcon';
-import type { Contents } from '../../utils/content/syllabus';
+import type { Syllabus } from '../../utils/content/syllabus';
 import type { DayGroup } from '../../utils/study/days';
 import { describeItem } from '../../utils/content/describeItem';
 import { ITEM_ROUTES, useStack } from '../../utils/screen/navigation';
@@ -15,12 +15,12 @@ import type { StudyEvent } from '../../utils/study/studyHistory';
 
 interface Props {
   history: DayGroup<StudyEvent>[];
-  contents: Contents;
+  syllabus: Syllabus;
 }
 
 const DEEDS = { point: readingStrings.read, mistake: mistakeStrings.mastered };
 
-export default function StudyLog({ history, contents }: Props): ReactElement {
+export default function StudyLog({ history, syllabus }: Props): ReactElement {
   const stack = useStack();
   return (
     <DayList
@@ -28,7 +28,7 @@ export default function StudyLog({ history, contents }: Props): ReactElement {
       keyOf={({ type, id }) => `${type}:${id}`}
       empty={<EmptyNotice icon="history" message={progressStrings.noHistory} />}
       renderRow={({ type, id }) => {
-        const { title, place } = describeItem(contents, type, id);
+        const { title, place } = describeItem(syllabus, type, id);
         return (
           <LinkCard
             testID="history-row"

@@ -11,21 +11,21 @@ import RelatedPoints from '../../components/lesson/RelatedPoints';
 import SectionHeading from '../../components/page/SectionHeading';
 import WrongWorking from '../../components/lesson/WrongWorking';
 import type { MistakeEntry } from '../../Types';
-import type { Contents } from '../../utils/content/syllabus';
+import type { Syllabus } from '../../utils/content/syllabus';
 import { useContentItem } from '../../utils/stores/contentStore';
 import { mistakeStrings } from '../../utils/strings/mistakes';
 import { colours, space } from '../../utils/theme';
 
 interface Props {
   entry: MistakeEntry;
-  contents: Contents;
+  syllabus: Syllabus;
 }
 
-function ReviewItem({ entry, contents }: Props): ReactElement {
+function ReviewItem({ entry, syllabus }: Props): ReactElement {
   const loaded = useContentItem('mistake', entry.id);
   const [revealed, setRevealed] = useState(false);
   const heading = (
-    <ItemHeading title={entry.title} subtitle={contents.categories.get(entry.categoryId)!.title} />
+    <ItemHeading title={entry.title} subtitle={syllabus.categories.get(entry.categoryId)!.title} />
   );
   if (!loaded) return <PageScroll>{heading}</PageScroll>;
   const { item: mistake, typesetting } = loaded;
@@ -39,7 +39,7 @@ function ReviewItem({ entry, contents }: Props): ReactElement {
           <FavouriteNote itemType="mistake" itemId={mistake.id} />
           <SectionHeading title={mistakeStrings.trap} />
           <WrongWorking mistake={mistake} typesetting={typesetting} />
-          <RelatedPoints ids={mistake.relatedPointIds} contents={contents} />
+          <RelatedPoints ids={mistake.relatedPointIds} syllabus={syllabus} />
         </>
       ) : (
         <PillButton

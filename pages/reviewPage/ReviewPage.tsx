@@ -11,7 +11,7 @@ import type { PageProps } from '../../utils/screen/navigation';
 import { idsInScope, reviewQueue } from '../../utils/study/reviewQueue';
 import { useFavourites } from '../../utils/stores/favouritesStore';
 import { createReview } from '../../utils/stores/reviewStore';
-import { useContents, useIsMastered } from '../../utils/stores/studyHooks';
+import { useSyllabus, useIsMastered } from '../../utils/stores/studyHooks';
 import { mistakeStrings } from '../../utils/strings/mistakes';
 import { colours, space, typography } from '../../utils/theme';
 import { useWhileShown } from '../../utils/screen/useWhileShown';
@@ -19,15 +19,15 @@ import ReviewEnd from './ReviewEnd';
 import ReviewItem from './ReviewItem';
 
 export default function ReviewPage({ route }: PageProps<'Review'>): ReactElement {
-  const contents = useContents();
+  const syllabus = useSyllabus();
   const isMastered = useIsMastered();
   const favourites = useWhileShown(useFavourites, (state) => state.favourites);
   const [review] = useState(createReview);
   const { postponed, repeats, settling, master, again, restart } = useStore(review);
-  if (!contents) return <LoadingPage title={mistakeStrings.review} />;
+  if (!syllabus) return <LoadingPage title={mistakeStrings.review} />;
 
   const starredIds = favourites.filter(({ itemType }) => itemType === 'mistake').map(({ itemId }) => itemId);
-  const ids = idsInScope(contents, route.params.scope, new Set(starredIds));
+  const ids = idsInScope(syllabus, route.params.scope, new Set(starredIds));
   if (!ids) return <NotFoundScreen />;
   const queue = reviewQueue(ids, isMastered, postponed);
   if (queue.length === 0) return <ReviewEnd count={ids.length} onReset={() => restart(ids)} />;
@@ -42,7 +42,7 @@ export default function ReviewPage({ route }: PageProps<'Review'>): ReactElement
         </Text>
       }
     >
-      <ReviewItem key={`${id}/${repeats}`} entry={contents.mistakes.get(id)!} contents={contents} />
+      <ReviewItem key={`${id}/${repeats}`} entry={syllabus.mistakes.get(id)!} syllabus={syllabus} />
       <PageFooter>
         <PillButton
           label={mistakeStrings.again}

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import PillButton from '../../components/controls/PillButton';
 import SectionHeading from '../../components/page/SectionHeading';
 import type { ContentType } from '../../Types';
-import type { Contents } from '../../utils/content/syllabus';
+import type { Syllabus } from '../../utils/content/syllabus';
 import { describeItem } from '../../utils/content/describeItem';
 import { ITEM_ROUTES, useStack } from '../../utils/screen/navigation';
 import { rememberQuery } from '../../utils/stores/recentQueriesStore';
@@ -15,13 +15,13 @@ import ResultRow from './ResultRow';
 interface Props {
   type: ContentType;
   results: SearchResults;
-  contents: Contents;
+  syllabus: Syllabus;
 }
 
 /** Few enough to draw at every keystroke, and to keep all three groups within reach. */
 const FIRST_ROWS = 4;
 
-function ResultGroup({ type, results: { typed, query, hits }, contents }: Props): ReactElement | null {
+function ResultGroup({ type, results: { typed, query, hits }, syllabus }: Props): ReactElement | null {
   const stack = useStack();
   const [unfoldedFor, setUnfoldedFor] = useState<string>();
 
@@ -43,7 +43,7 @@ function ResultGroup({ type, results: { typed, query, hits }, contents }: Props)
           key={index}
           hit={hit}
           query={query}
-          place={describeItem(contents, type, hit.id).place}
+          place={describeItem(syllabus, type, hit.id).place}
           onPress={() => open(hit.id)}
         />
       ))}

@@ -8,7 +8,7 @@ import Spinner from '../../components/page/Spinner';
 import { isTooLong, MAX_QUERY_LENGTH } from '../../utils/search/query';
 import { rememberQuery } from '../../utils/stores/recentQueriesStore';
 import { useSearchResults } from '../../utils/stores/searchResults';
-import { useContents } from '../../utils/stores/studyHooks';
+import { useSyllabus } from '../../utils/stores/studyHooks';
 import { searchStrings } from '../../utils/strings/search';
 import { pagePadding, space } from '../../utils/theme';
 import RecentQueries from './RecentQueries';
@@ -18,7 +18,7 @@ export default function SearchPage(): ReactElement {
   const [typed, setTyped] = useState('');
   const [recalled, setRecalled] = useState({ text: '', times: 0 });
   const results = useSearchResults(typed);
-  const contents = useContents();
+  const syllabus = useSyllabus();
   const list = useRef<ScrollView>(null);
   useEffect(() => list.current?.scrollTo({ y: 0, animated: false }), [results?.typed]);
 
@@ -31,8 +31,8 @@ export default function SearchPage(): ReactElement {
     if (isTooLong(typed))
       return <EmptyNotice icon="text-long" message={searchStrings.tooLong(MAX_QUERY_LENGTH)} />;
     if (!typed.trim()) return <RecentQueries onChoose={recall} />;
-    if (!results || !contents) return <Spinner />;
-    if (results.hits.length > 0) return <ResultGroups results={results} contents={contents} />;
+    if (!results || !syllabus) return <Spinner />;
+    if (results.hits.length > 0) return <ResultGroups results={results} syllabus={syllabus} />;
     const wasAsked = results.typed.trim() !== '' && !isTooLong(results.typed);
     return wasAsked ? <EmptyNotice icon="magnify-close" message={searchStrings.noMatches} /> : <></>;
   }

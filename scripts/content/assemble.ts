@@ -1,4 +1,12 @@
-import type { Chapter, ContentBundle, Formula, KnowledgePoint, MistakeItem, Typeset, Typesetting } from '../../Types';
+import type {
+  Chapter,
+  ContentBundle,
+  Formula,
+  KnowledgePoint,
+  MistakeItem,
+  Typeset,
+  Typesetting,
+} from '../../Types';
 import { mathsIn } from '../../utils/typeset/richText';
 import type { Press } from './press';
 import type { Place } from './problems';
@@ -114,7 +122,10 @@ export function assemble(sources: Sources, press: Press): ContentBundle {
     grades: sources.edition.grades,
     chapters: firstOfEachId(sources.chapters).map(chapterOf),
     points,
-    formulas: formulas.map((formula) => ({ ...formula, renderedSvg: renderedSvg(formula.typeset, outlines) })),
+    formulas: formulas.map((formula) => ({
+      ...formula,
+      renderedSvg: renderedSvg(formula.typeset, outlines),
+    })),
     mistakeCategories: firstOfEachId(sources.categories).map(({ id, order, title, english }) => ({
       id,
       order,

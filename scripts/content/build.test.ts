@@ -21,11 +21,18 @@ test('A release is recorded, and a later build that fails leaves the bundle as i
     stdout: expect.stringContaining('1 formulas (1 machine-checked), 1 mistakes (1 machine-checked)'),
   });
   expect(JSON.parse(read('content/released.json')).ids.point).toEqual(['direct', 'slope']);
-  expect(Object.keys(JSON.parse(read('assets/content-summary.json')))).toEqual(['contentVersion', 'edition', 'presets']);
+  expect(Object.keys(JSON.parse(read('assets/content-summary.json')))).toEqual([
+    'contentVersion',
+    'edition',
+    'presets',
+  ]);
 
   const before = [read('assets/content.json'), read('content/released.json')];
   writeFileSync(join(root, 'content/mistakes/signs.yaml'), 'id: [');
-  expect(build('--record')).toMatchObject({ status: 1, stderr: expect.stringContaining('mistakes/signs.yaml') });
+  expect(build('--record')).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('mistakes/signs.yaml'),
+  });
   expect([read('assets/content.json'), read('content/released.json')]).toEqual(before);
 });
 

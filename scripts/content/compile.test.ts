@@ -25,7 +25,12 @@ test('Valid content gives a bundle with its links in both directions and all its
   const { bundle, errors } = compiled();
   expect(errors).toEqual([]);
   expect(bundle.points).toMatchObject([
-    { id: 'direct', order: 1, formulaIds: ['square'], graph: { presetId: 'direct', paramValues: { k: '-1/2' } } },
+    {
+      id: 'direct',
+      order: 1,
+      formulaIds: ['square'],
+      graph: { presetId: 'direct', paramValues: { k: '-1/2' } },
+    },
     { id: 'slope', order: 2, chapterId: 'functions' },
   ]);
   expect(bundle.formulas).toMatchObject([
@@ -160,7 +165,8 @@ describe('After a release', () => {
     mistake.id = 'negative-base';
     edition.version = '2';
   };
-  const retire = ({ retired }) => retired.push({ type: 'mistake', id: 'minus-square', successor: 'negative-base' });
+  const retire = ({ retired }) =>
+    retired.push({ type: 'mistake', id: 'minus-square', successor: 'negative-base' });
 
   test('the same content passes', () => expect(afterRelease(() => {})).toEqual([]));
 

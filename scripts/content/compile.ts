@@ -45,5 +45,9 @@ export function compile(folder: string, cache: Cache, only?: string[]): Compiled
     ...press.problems,
     ...(only ? [] : [...versionProblems(bundle, all.release), ...sizeProblems(bundle)]),
   ];
-  return { sources, bundle, problems: problems.filter(isWanted).sort((a, b) => a.file.localeCompare(b.file)) };
+  return {
+    sources,
+    bundle,
+    problems: problems.filter(isWanted).sort((a, b) => a.file.localeCompare(b.file)),
+  };
 }

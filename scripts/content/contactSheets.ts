@@ -27,7 +27,9 @@ runCommand(async () => {
   try {
     const page = await browser.newPage({ viewport: { width: SHEET_SIZE, height: SHEET_SIZE } });
     await page.setContent(sheetHtml(sheetCells(bundle)));
-    const feet = await page.$$eval('figure', (cells) => cells.map((cell) => cell.getBoundingClientRect().bottom));
+    const feet = await page.$$eval('figure', (cells) =>
+      cells.map((cell) => cell.getBoundingClientRect().bottom),
+    );
     const edges = sheetEdges([...new Set(feet.map(Math.round))]);
     for (let sheet = 1; sheet < edges.length; sheet++) {
       const path = join(FOLDER, `${String(sheet).padStart(2, '0')}.png`);

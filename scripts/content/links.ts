@@ -5,14 +5,18 @@ import type { PointSource, Sources } from './readSources';
 function repeats<Item extends Place>(items: Item[], field: keyof Item & string): Problem[] {
   return items.flatMap((item) => {
     const first = items.find((other) => other[field] === item[field])!;
-    return first === item ? [] : [problemAt(item, `${field} ${item[field]} is already used in ${first.file}`)];
+    return first === item
+      ? []
+      : [problemAt(item, `${field} ${item[field]} is already used in ${first.file}`)];
   });
 }
 
 function unknownLinks(place: Place, field: string, ids: string[], targets: Place[]): Problem[] {
   return ids.flatMap((id, index) => {
     if (ids.indexOf(id) < index) return [problemAt(place, `${field}: ${id} is listed twice`)];
-    return targets.some((target) => target.id === id) ? [] : [problemAt(place, `${field}: ${id} does not exist`)];
+    return targets.some((target) => target.id === id)
+      ? []
+      : [problemAt(place, `${field}: ${id} does not exist`)];
   });
 }
 
@@ -25,7 +29,9 @@ function graphProblems(point: PointSource, { presets }: Sources): Problem[] {
     const param = preset.params.find((candidate) => candidate.key === key);
     if (!param) return [problemAt(point, `graph.params: ${presetId} has no parameter ${key}`)];
     const entry = readValue(param, text);
-    return 'fault' in entry ? [problemAt(point, `graph.params: ${key} cannot be ${text} (${entry.fault})`)] : [];
+    return 'fault' in entry
+      ? [problemAt(point, `graph.params: ${key} cannot be ${text} (${entry.fault})`)]
+      : [];
   });
 }
 
@@ -54,7 +60,9 @@ export function linkProblems(sources: Sources): Problem[] {
   const { chapters, categories, points, formulas, mistakes, presets } = sources;
   const listed = new Set(points.flatMap((point) => point.formulas));
   return [
-    ...[chapters, categories, points, formulas, mistakes, presets].flatMap((items) => repeats<Place>(items, 'id')),
+    ...[chapters, categories, points, formulas, mistakes, presets].flatMap((items) =>
+      repeats<Place>(items, 'id'),
+    ),
     ...repeats(chapters, 'number'),
     ...repeats(categories, 'order'),
     ...chapterProblems(sources),

@@ -20,7 +20,8 @@ export interface Press {
 export function createPress(cache: Cache): Press {
   const problems: Problem[] = [];
   const printed: Typeset[] = [];
-  const whole = (latex: string): Typeset => cached(cache, ['whole', latex], () => typesetWhole(latex, cache.outlines));
+  const whole = (latex: string): Typeset =>
+    cached(cache, ['whole', latex], () => typesetWhole(latex, cache.outlines));
 
   function attempt<Result>(place: Place, what: string, work: () => Result): Result | undefined {
     try {
@@ -36,7 +37,9 @@ export function createPress(cache: Cache): Press {
     if (!pieces) return undefined;
     printed.push(...pieces);
     for (const command of unreadableCommands(latex)) {
-      problems.push(problemAt(place, `${what}: search cannot read ${command}: add it to utils/typeset/latexSigns.ts`));
+      problems.push(
+        problemAt(place, `${what}: search cannot read ${command}: add it to utils/typeset/latexSigns.ts`),
+      );
     }
     return pieces;
   }
@@ -50,7 +53,9 @@ export function createPress(cache: Cache): Press {
       ),
     figure(place, field, source) {
       if (!source) return undefined;
-      const figure = attempt(place, field, () => cached(cache, ['figure', source], () => drawFigure(source, whole)));
+      const figure = attempt(place, field, () =>
+        cached(cache, ['figure', source], () => drawFigure(source, whole)),
+      );
       if (figure) printed.push(figure.labels);
       return figure;
     },

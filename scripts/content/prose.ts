@@ -12,7 +12,10 @@ export function proseOfPoint({ definition, keyPoints, example }: PointSource): P
 }
 
 export function proseOfFormula({ statement = '', conditions, variables }: FormulaSource): Prose {
-  const named = Object.entries(variables).map(([symbol, text]) => [`variables.${symbol}`, `$${symbol}$ ${text}`]);
+  const named = Object.entries(variables).map(([symbol, text]) => [
+    `variables.${symbol}`,
+    `$${symbol}$ ${text}`,
+  ]);
   return { statement, conditions, ...Object.fromEntries(named) };
 }
 
@@ -54,7 +57,10 @@ export function missingFigures({ points, formulas, mistakes }: Sources): Problem
   return [
     ...points.flatMap((point) => {
       const { example, ...rest } = proseOfPoint(point);
-      return [...need(point, rest, point.figure), ...need(point, { example }, point.exampleFigure ?? point.figure)];
+      return [
+        ...need(point, rest, point.figure),
+        ...need(point, { example }, point.exampleFigure ?? point.figure),
+      ];
     }),
     ...formulas.flatMap((formula) =>
       formula.category === 'geometry' && !formula.figure

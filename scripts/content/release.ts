@@ -15,7 +15,10 @@ function liveIds(content: Sources | ContentBundle, type: ContentType): string[] 
 /** Retired ids count as released for good: a phone may skip the version that retired them. */
 export function releaseOf(bundle: ContentBundle): Release {
   const idsOf = (type: ContentType): string[] =>
-    [...liveIds(bundle, type), ...bundle.retired.filter((entry) => entry.type === type).map(({ id }) => id)].sort();
+    [
+      ...liveIds(bundle, type),
+      ...bundle.retired.filter((entry) => entry.type === type).map(({ id }) => id),
+    ].sort();
   return {
     version: bundle.contentVersion,
     digest: digestOf(JSON.stringify({ ...bundle, contentVersion: undefined })),
@@ -31,10 +34,15 @@ export function idProblems(sources: Sources): Problem[] {
       (id) => !live.has(id) && !retired.some((entry) => entry.id === id),
     );
     return [
-      ...dropped.map((id) => ({ file: 'retired.yaml', id, cause: `this released ${type} is gone but not retired` })),
+      ...dropped.map((id) => ({
+        file: 'retired.yaml',
+        id,
+        cause: `this released ${type} is gone but not retired`,
+      })),
       ...retired.flatMap((entry) => {
         if (live.has(entry.id)) return [problemAt(entry, `this ${type} is retired but still exists`)];
-        if (retired.find(({ id }) => id === entry.id) !== entry) return [problemAt(entry, 'is retired twice')];
+        if (retired.find(({ id }) => id === entry.id) !== entry)
+          return [problemAt(entry, 'is retired twice')];
         const isLost = entry.successor && !live.has(entry.successor);
         return isLost ? [problemAt(entry, `its successor ${entry.successor} is not a current ${type}`)] : [];
       }),
@@ -45,7 +53,9 @@ export function idProblems(sources: Sources): Problem[] {
 export function versionProblems(bundle: ContentBundle, release: Release | undefined): Problem[] {
   if (!release) return [];
   const place = { file: 'edition.yaml' };
-  if (isLaterVersion(release.version, bundle.contentVersion)) return [problemAt(place, `the version is lower than the released ${release.version}`)];
-  const isStale = !isLaterVersion(bundle.contentVersion, release.version) && releaseOf(bundle).digest !== release.digest;
+  if (isLaterVersion(release.version, bundle.contentVersion))
+    return [problemAt(place, `the version is lower than the released ${release.version}`)];
+  const isStale =
+    !isLaterVersion(bundle.contentVersion, release.version) && releaseOf(bundle).digest !== release.digest;
   return isStale ? [problemAt(place, `the content changed since ${release.version}: raise the version`)] : [];
 }

@@ -8,10 +8,10 @@ const PHONE_WIDTH = 18_000;
 
 function figureSvg({ width, height, shapes, labels, labelSize }: Figure, outlines: Outlines): string {
   const drawn = shapes.map(({ path, style }) => {
-    const look = Object.entries(figureStyles[style]).map(
+    const attributes = Object.entries(figureStyles[style]).map(
       ([name, value]) => `${name.replace(/[A-Z]/g, '-$&').toLowerCase()}="${value}"`,
     );
-    return `<path d="${path}" ${look.join(' ')}/>`;
+    return `<path d="${path}" ${attributes.join(' ')}/>`;
   });
   const lettering = typesetLayers(labels, outlines).map(
     ({ scale, path }) => `<path d="${path}" transform="scale(${(scale * labelSize) / 1000})"/>`,
@@ -29,7 +29,7 @@ export function sheetCells({ points, formulas, mistakes, typesetting }: ContentB
     ...formulas.flatMap(({ id, typeset, renderedSvg, figure }) =>
       cell(
         `formula ${id}${typeset.box[0] > PHONE_WIDTH ? ' <b>too wide for a phone</b>' : ''}`,
-renderedSvg + draw(figure),
+        renderedSvg + draw(figure),
       ),
     ),
     ...points.flatMap(({ id, figure, exampleFigure }) => [

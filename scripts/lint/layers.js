@@ -19,10 +19,7 @@ const LAYERS = [
   [['utils'], SCREENS],
   [['utils/maths'], ['node_modules', ...allBut(inside('utils'), 'utils/maths')]],
   [['utils/storage'], ['utils/stores']],
-  [
-    PLAIN_UTILS,
-    ['utils/storage', 'utils/stores'],
-  ],
+  [PLAIN_UTILS, ['utils/storage', 'utils/stores']],
   [['index.ts', 'utils', ...SCREENS], BUILD_TIME],
   [['scripts'], SCREENS],
 ];

@@ -1,5 +1,5 @@
 import type { ContentType } from '../../Types';
-import { type Contents, placeOfPoint } from './syllabus';
+import { type Syllabus, placeOfPoint } from './syllabus';
 import { readingStrings } from '../strings/reading';
 
 export interface Description {
@@ -9,10 +9,10 @@ export interface Description {
   place: string;
 }
 
-const DESCRIBE: Record<ContentType, (contents: Contents, id: string) => Description | undefined> = {
-  point(contents, id) {
-    const point = contents.points.get(id);
-    return point && { ...point, place: placeOfPoint(contents, point) };
+const DESCRIBE: Record<ContentType, (syllabus: Syllabus, id: string) => Description | undefined> = {
+  point(syllabus, id) {
+    const point = syllabus.points.get(id);
+    return point && { ...point, place: placeOfPoint(syllabus, point) };
   },
   formula({ formulas }, id) {
     const formula = formulas.get(id);
@@ -27,6 +27,6 @@ const DESCRIBE: Record<ContentType, (contents: Contents, id: string) => Descript
 };
 
 /** A pupil's row can name an item that the content lacks, while an import is pending or has failed. */
-export function describeItem(contents: Contents, type: ContentType, id: string): Description {
-  return DESCRIBE[type](contents, id) ?? { title: id, place: '' };
+export function describeItem(syllabus: Syllabus, type: ContentType, id: string): Description {
+  return DESCRIBE[type](syllabus, id) ?? { title: id, place: '' };
 }

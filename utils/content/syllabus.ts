@@ -1,30 +1,37 @@
-import type { Catalogue, Chapter, FormulaEntry, MistakeCategory, MistakeEntry, PointEntry } from '../../Types';
+import type {
+  Catalogue,
+  Chapter,
+  FormulaEntry,
+  MistakeCategory,
+  MistakeEntry,
+  PointEntry,
+} from '../../Types';
 import { computeOnce } from '../scheduling/computeOnce';
 import { readingStrings } from '../strings/reading';
 
-export interface ChapterContents extends Chapter {
+export interface SyllabusChapter extends Chapter {
   points: PointEntry[];
 }
 
-export interface TermContents {
+export interface SyllabusTerm {
   gradeId: number;
   term: number;
   title: string;
-  chapters: ChapterContents[];
+  chapters: SyllabusChapter[];
   points: PointEntry[];
 }
 
-export interface CategoryContents extends MistakeCategory {
+export interface SyllabusCategory extends MistakeCategory {
   mistakes: MistakeEntry[];
 }
 
 /** The catalogue as a tree, and by id. Everything is in textbook order. */
-export interface Contents {
-  terms: TermContents[];
-  chapters: Map<string, ChapterContents>;
+export interface Syllabus {
+  terms: SyllabusTerm[];
+  chapters: Map<string, SyllabusChapter>;
   points: Map<string, PointEntry>;
   formulas: Map<string, FormulaEntry>;
-  categories: Map<string, CategoryContents>;
+  categories: Map<string, SyllabusCategory>;
   mistakes: Map<string, MistakeEntry>;
 }
 
@@ -32,22 +39,22 @@ function byId<Item extends { id: string }>(items: Item[]): Map<string, Item> {
   return new Map(items.map((item) => [item.id, item]));
 }
 
-function termsOf(chapters: ChapterContents[]): TermContents[] {
-  const terms = new Map<string, TermContents>();
+function termsOf(chapters: SyllabusChapter[]): SyllabusTerm[] {
+  const terms = new Map<string, SyllabusTerm>();
   for (const chapter of chapters) {
     const { gradeId, term } = chapter;
     const title = readingStrings.gradeAndTerm(gradeId, term);
-    const contents = terms.get(title) ?? { gradeId, term, title, chapters: [], points: [] };
-    contents.chapters.push(chapter);
-    contents.points.push(...chapter.points);
-    terms.set(title, contents);
+    const entry = terms.get(title) ?? { gradeId, term, title, chapters: [], points: [] };
+    entry.chapters.push(chapter);
+    entry.points.push(...chapter.points);
+    terms.set(title, entry);
   }
   return [...terms.values()];
 }
 
-export const contentsOf = computeOnce((catalogue: Catalogue): Contents => {
-  const chapters = byId<ChapterContents>(catalogue.chapters.map((chapter) => ({ ...chapter, points: [] })));
-  const categories = byId<CategoryContents>(
+export const syllabusOf = computeOnce((catalogue: Catalogue): Syllabus => {
+  const chapters = byId<SyllabusChapter>(catalogue.chapters.map((chapter) => ({ ...chapter, points: [] })));
+  const categories = byId<SyllabusCategory>(
     catalogue.mistakeCategories.map((category) => ({ ...category, mistakes: [] })),
   );
   for (const point of catalogue.points) chapters.get(point.chapterId)!.points.push(point);
@@ -67,13 +74,13 @@ export function chapterHeading({ order, title }: Chapter): string {
 }
 
 /** Where a point is in the textbooks, such as "Grade 9, term 1 · 圆". */
-export function placeOfPoint(contents: Contents, point: PointEntry): string {
-  const { gradeId, term, title } = contents.chapters.get(point.chapterId)!;
+export function placeOfPoint(syllabus: Syllabus, point: PointEntry): string {
+  const { gradeId, term, title } = syllabus.chapters.get(point.chapterId)!;
   return `${readingStrings.gradeAndTerm(gradeId, term)} · ${title}`;
 }
 
 /** The term that holds a point, then the terms to come, then the earlier ones from the latest back. */
-export function termsFrom({ terms }: Contents, pointId: string | null): TermContents[] {
+export function termsFrom({ terms }: Syllabus, pointId: string | null): SyllabusTerm[] {
   const current = terms.findIndex(({ points }) => points.some(({ id }) => id === pointId));
   return current < 0 ? terms : [...terms.slice(current), ...terms.slice(0, current).reverse()];
 }

@@ -16,7 +16,7 @@ interface ContentState {
   readings: Map<string, Reading>;
 }
 
-export const useContent = create<ContentState>(() => ({
+export const useContentStore = create<ContentState>(() => ({
   catalogue: null,
   reader: null,
   readings: new Map(),
@@ -28,27 +28,27 @@ const watchers = new Map<string, number>();
 
 /** What has been read is kept when only its source changes, so that an open page does not blink. */
 export function serveContent(reader: ContentReader, catalogue: Catalogue): void {
-  const sameContent = useContent.getState().catalogue?.contentVersion === catalogue.contentVersion;
+  const sameContent = useContentStore.getState().catalogue?.contentVersion === catalogue.contentVersion;
   if (!sameContent) underWay.clear();
-  useContent.setState(sameContent ? { reader } : { reader, catalogue, readings: new Map() });
+  useContentStore.setState(sameContent ? { reader } : { reader, catalogue, readings: new Map() });
 }
 
 export function withdrawContent(): void {
   underWay.clear();
-  useContent.setState(useContent.getInitialState());
+  useContentStore.setState(useContentStore.getInitialState());
 }
 
 async function load(key: string, read: (reader: ContentReader) => Promise<unknown>): Promise<void> {
-  const { reader, catalogue, readings } = useContent.getState();
+  const { reader, catalogue, readings } = useContentStore.getState();
   if (!reader || readings.has(key) || underWay.has(key)) return;
   underWay.add(key);
   const reading = await read(reader).then(
     (value) => ({ value }),
     (error: unknown) => ({ error }),
   );
-  if (useContent.getState().catalogue !== catalogue) return;
+  if (useContentStore.getState().catalogue !== catalogue) return;
   underWay.delete(key);
-  useContent.setState((state) => {
+  useContentStore.setState((state) => {
     const excess = state.readings.size - KEPT_READINGS;
     const kept = [...state.readings].filter(([other], age) => age > excess || watchers.get(other));
     return { readings: new Map(kept).set(key, reading) };
@@ -56,7 +56,7 @@ async function load(key: string, read: (reader: ContentReader) => Promise<unknow
 }
 
 function useReading<Value>(key: string, read: (reader: ContentReader) => Promise<Value>): Value | undefined {
-  const reading = useContent((state) => state.readings.get(key));
+  const reading = useContentStore((state) => state.readings.get(key));
   useCatalogue();
   useEffect(() => {
     watchers.set(key, (watchers.get(key) ?? 0) + 1);
@@ -68,7 +68,7 @@ function useReading<Value>(key: string, read: (reader: ContentReader) => Promise
 }
 
 export function useCatalogue(): Catalogue | null {
-  return useContent((state) => state.catalogue);
+  return useContentStore((state) => state.catalogue);
 }
 
 /** Undefined while it loads, and null if there is no such item. */

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { SearchHit } from '../search/documents';
 import { parseQuery, type Query } from '../search/query';
-import { useContent } from './contentStore';
+import { useContentStore } from './contentStore';
 
 export interface SearchResults {
   typed: string;
@@ -12,7 +12,7 @@ export interface SearchResults {
 
 /** The latest results that have arrived. Those of an earlier query stay until then, and never come after. */
 export function useSearchResults(typed: string): SearchResults | undefined {
-  const reader = useContent((state) => state.reader);
+  const reader = useContentStore((state) => state.reader);
   const [outcome, setOutcome] = useState<{ results?: SearchResults; error?: unknown }>({});
   useEffect(() => {
     let isLatest = true;

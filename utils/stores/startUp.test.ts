@@ -4,7 +4,7 @@ import { allRows, favourite, NO_USER_ROWS, SOME_ROWS } from '../storage/testing/
 import { nodeConnection, temporaryDevice } from '../storage/testing/nodeConnection';
 import { fixtureContent, fixtureGraph, fixturePoint } from '../testing/fixtureContent';
 import { watchToasts } from '../testing/watchToasts';
-import { useContent } from './contentStore';
+import { useContentStore } from './contentStore';
 import { addFavourite, editFavourite, useFavourites } from './favouritesStore';
 import { storeGraphState, useGraphStates } from './graphStore';
 import { useProgress } from './progressStore';
@@ -18,7 +18,7 @@ const UPDATE = fixtureContent({
   retired: [{ type: 'point', id: 'p1', successor: 'p9' }],
 });
 const starred = () => useFavourites.getState().favourites.map(({ itemId }) => itemId);
-const titleOf = async (id) => (await useContent.getState().reader.readItem('point', id))?.item.title;
+const titleOf = async (id) => (await useContentStore.getState().reader.readItem('point', id))?.item.title;
 let device, toasts;
 
 /** `meddle` gets the repository before the stores do. Gives the stand-in that loads the bundle. */
@@ -69,7 +69,7 @@ describe('Content', () => {
   it('of a later version replaces it, and the screens follow the moved rows', async () => {
     await launchWithRows();
     await launch(UPDATE);
-    expect(useContent.getState().catalogue.contentVersion).toBe('1.10');
+    expect(useContentStore.getState().catalogue.contentVersion).toBe('1.10');
     expect(starred()).toEqual(['linear(b=0,k=-1/3)', 'm1', 'f1', 'p9']);
     expect(useProgress.getState().lastPointId).toBe('p9');
   });
@@ -103,7 +103,7 @@ describe('Content', () => {
     await launchWithRows();
     await launch(UPDATE, fillDisk);
     expect(useStorage.getState()).toEqual({ ready: true, trouble: null, updateFailed: true });
-    expect([useContent.getState().catalogue.contentVersion, await titleOf('p1')]).toEqual([
+    expect([useContentStore.getState().catalogue.contentVersion, await titleOf('p1')]).toEqual([
       '1.9',
       '知识点 p1',
     ]);

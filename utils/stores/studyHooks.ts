@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 
-import { type Contents, contentsOf } from '../content/syllabus';
+import { type Syllabus, syllabusOf } from '../content/syllabus';
 import { useWhileShown } from '../screen/useWhileShown';
 import { useCatalogue } from './contentStore';
 import { useProgress } from './progressStore';
 
 /** Null until the catalogue has loaded. */
-export function useContents(): Contents | null {
+export function useSyllabus(): Syllabus | null {
   const catalogue = useCatalogue();
-  return catalogue && contentsOf(catalogue);
+  return catalogue && syllabusOf(catalogue);
 }
 
 export function useIsRead(): (pointId: string) => boolean {

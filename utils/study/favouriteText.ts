@@ -1,7 +1,7 @@
 import type { Favourite, GraphSetup } from '../../Types';
 import { contentSummary } from '../content/bundledContent';
 import { computeOnce } from '../scheduling/computeOnce';
-import type { Contents } from '../content/syllabus';
+import type { Syllabus } from '../content/syllabus';
 import { curveText } from '../graphs/curveText';
 import { type Description, describeItem } from '../content/describeItem';
 import { plainMaths } from '../typeset/plainMaths';
@@ -14,31 +14,31 @@ function describeGraph(graph: GraphSetup, name: string): Description {
   return { title: name || curveText(graph), place: graphStrings.families[family] };
 }
 
-export function describeFavourite(contents: Contents, favourite: Favourite): Description {
+export function describeFavourite(syllabus: Syllabus, favourite: Favourite): Description {
   const { itemType, itemId, graph, name } = favourite;
-  return itemType === 'graph' ? describeGraph(graph!, name) : describeItem(contents, itemType, itemId);
+  return itemType === 'graph' ? describeGraph(graph!, name) : describeItem(syllabus, itemType, itemId);
 }
 
-function equationsOf(contents: Contents, { itemType, itemId, graph }: Favourite): string[] {
+function equationsOf(syllabus: Syllabus, { itemType, itemId, graph }: Favourite): string[] {
   if (graph) return graph.second ? [curveText(graph), curveText(graph.second)] : [curveText(graph)];
-  return itemType === 'formula' ? [plainMaths(contents.formulas.get(itemId)?.latex ?? '')] : [];
+  return itemType === 'formula' ? [plainMaths(syllabus.formulas.get(itemId)?.latex ?? '')] : [];
 }
 
 /** Worked out at the first keystroke and not at the opening, and then once for each favourite. */
-const filterTextIn = computeOnce((contents: Contents) =>
+const filterTextIn = computeOnce((syllabus: Syllabus) =>
   computeOnce((favourite: Favourite) => {
-    const { title, englishTitle = '', place } = describeFavourite(contents, favourite);
+    const { title, englishTitle = '', place } = describeFavourite(syllabus, favourite);
     return normalise(
-      [title, englishTitle, place, favourite.note, ...equationsOf(contents, favourite)].join('\n'),
+      [title, englishTitle, place, favourite.note, ...equationsOf(syllabus, favourite)].join('\n'),
     );
   }),
 );
 
 /** Reads what is typed as Search does, over titles, names, notes and equations. */
-export function filterFavourites(contents: Contents, favourites: Favourite[], typed: string): Favourite[] {
+export function filterFavourites(syllabus: Syllabus, favourites: Favourite[], typed: string): Favourite[] {
   if (isTooLong(typed)) return [];
   const { terms } = parseQuery(typed);
-  const textOf = filterTextIn(contents);
+  const textOf = filterTextIn(syllabus);
   return favourites.filter((favourite) =>
     terms.every((spellings) => spellings.some((spelling) => textOf(favourite).includes(spelling))),
   );

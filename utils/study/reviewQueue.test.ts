@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { contentsOf } from '../content/syllabus';
+import { syllabusOf } from '../content/syllabus';
 import { idsInScope, postpone, reviewQueue } from './reviewQueue';
 import { fixtureContent, fixtureMistake } from '../testing/fixtureContent';
 
-const contents = contentsOf(
+const syllabus = syllabusOf(
   fixtureContent({
     mistakeCategories: [{ id: 'signs' }, { id: 'circles' }],
     mistakes: [
@@ -18,10 +18,10 @@ const contents = contentsOf(
 
 test('A scope is everything, a category or the starred mistakes, in category and item order', () => {
   const starred = new Set(['c2', 'gone', 's2']);
-  expect(idsInScope(contents, 'all', starred)).toEqual(['s1', 's2', 'c1', 'c2']);
-  expect(idsInScope(contents, 'circles', starred)).toEqual(['c1', 'c2']);
-  expect(idsInScope(contents, 'favourites', starred)).toEqual(['s2', 'c2']);
-  expect(idsInScope(contents, 'constructor', starred)).toBeNull();
+  expect(idsInScope(syllabus, 'all', starred)).toEqual(['s1', 's2', 'c1', 'c2']);
+  expect(idsInScope(syllabus, 'circles', starred)).toEqual(['c1', 'c2']);
+  expect(idsInScope(syllabus, 'favourites', starred)).toEqual(['s2', 'c2']);
+  expect(idsInScope(syllabus, 'constructor', starred)).toBeNull();
 });
 
 test('Any run of Mastered and Again moves the queue as it would move a pile of cards', () => {

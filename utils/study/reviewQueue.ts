@@ -1,11 +1,11 @@
-import type { Contents } from '../content/syllabus';
+import type { Syllabus } from '../content/syllabus';
 
 /** The mistakes of a review's scope, in category and item order, or null for an unknown scope. */
-export function idsInScope(contents: Contents, scope: string, starredIds: Set<string>): string[] | null {
-  const all = [...contents.mistakes.keys()];
+export function idsInScope(syllabus: Syllabus, scope: string, starredIds: Set<string>): string[] | null {
+  const all = [...syllabus.mistakes.keys()];
   if (scope === 'all') return all;
   if (scope === 'favourites') return all.filter((id) => starredIds.has(id));
-  return contents.categories.get(scope)?.mistakes.map(({ id }) => id) ?? null;
+  return syllabus.categories.get(scope)?.mistakes.map(({ id }) => id) ?? null;
 }
 
 /** Derived from mastery, so an item whose mastery is turned off is back in the queue by itself. */

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import BackButton from '../../../components/controls/BackButton';
 import RoundButton from '../../../components/controls/RoundButton';
 import { cameraOf } from '../../../utils/maths/view/camera';
-import { HEADER_GAP } from '../../../utils/maths/scene/legend';
+import { HEADER_GAP } from '../../../utils/maths/view/screen';
 import { graphStrings } from '../../../utils/strings/graph';
 import { space } from '../../../utils/theme';
 import GraphStar from './GraphStar';
@@ -13,9 +13,9 @@ import SaveImageButton from '../saving/SaveImageButton';
 import { useSession } from '../session/session';
 
 function CanvasButtons(): ReactElement {
-  const { plot, look } = useSession();
+  const { plot, moveCamera } = useSession();
   const top = useSafeAreaInsets().top + HEADER_GAP;
-  const recentre = (): void => look(cameraOf(plot.graph.get().first.preset.defaultViewport));
+  const recentre = (): void => moveCamera(cameraOf(plot.graph.get().first.preset.defaultViewport));
   return (
     <View style={[styles.buttons, { top }]}>
       <BackButton floating />

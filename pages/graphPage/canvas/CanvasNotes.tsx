@@ -20,17 +20,17 @@ interface Props {
 /** Words at the foot of the canvas: a hint, and what the playing coefficient does or else the family's caption. */
 export default function CanvasNotes({ size }: Props): ReactElement {
   const hint = useSessionState((state) => state.hint);
-  const effect = useSessionState(({ sweep, calm }) => {
-    const curve = sweep && calm[sweep.slot];
+  const effect = useSessionState(({ sweep, throttled }) => {
+    const curve = sweep && throttled[sweep.slot];
     return curve && coefficientEffects[curve.preset.family][sweep.key];
   });
   // A typed value can send the vertex far away, and leave what looks like a straight line.
-  const lost = useSessionState((state) => state.lost && !state.sweep);
+  const keyPointsHidden = useSessionState((state) => state.keyPointsHidden && !state.sweep);
   const report = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
     size.set({ width: layout.width, height: layout.height });
   return (
     <View style={[styles.notes, effect !== null && styles.wide]} onLayout={report}>
-      {lost && <FitButton tone="pale" label={graphStrings.showKeyPoints} />}
+      {keyPointsHidden && <FitButton tone="pale" label={graphStrings.showKeyPoints} />}
       {hint && (
         <AlertText style={[styles.note, styles.hint]} maxFontSizeMultiplier={1.5}>
           {hint}

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { equationOf } from '../../../utils/maths/families';
 import { plain } from '../../../utils/maths/notation/notation';
-import { HEADER_GAP } from '../../../utils/maths/scene/legend';
+import { HEADER_GAP } from '../../../utils/maths/view/screen';
 import { TOUCH_SIZE } from '../../../utils/theme';
 import { useLiveProps } from '../session/useLiveProps';
 

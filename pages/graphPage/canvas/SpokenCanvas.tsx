@@ -30,7 +30,7 @@ function spokenParts(graph: Graph): { equations: string; features: string[] } {
 
 /** The canvas in words: its equations, its view, the traced point and the features. */
 export default function SpokenCanvas(): ReactElement {
-  const { plot, look } = useSession();
+  const { plot, moveCamera } = useSession();
   const graph = useSessionState((state) => state.settled);
   const { xMin, xMax, yMin, yMax } = useSessionState((state) => state.view);
   const traced = useSessionState((state) => state.traced);
@@ -44,7 +44,7 @@ export default function SpokenCanvas(): ReactElement {
 
   const zoom = ({ nativeEvent }: AccessibilityActionEvent): void => {
     const camera = plot.camera.get();
-    look(limited({ ...camera, width: camera.width * (nativeEvent.actionName === 'zoomIn' ? 0.5 : 2) }));
+    moveCamera(limited({ ...camera, width: camera.width * (nativeEvent.actionName === 'zoomIn' ? 0.5 : 2) }));
   };
   return (
     <View

@@ -4,7 +4,7 @@ import { type SharedValue, useDerivedValue, useSharedValue } from 'react-native-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Area } from '../../../utils/maths/view/camera';
-import { HEADER_GAP } from '../../../utils/maths/scene/legend';
+import { HEADER_GAP } from '../../../utils/maths/view/screen';
 import type { Stage } from '../../../utils/maths/scene/types';
 import { space, TOUCH_SIZE } from '../../../utils/theme';
 

@@ -7,12 +7,12 @@ import { type Opening, setupOf } from '../../../utils/graphs/graphSetup';
 import { type Camera, project } from '../../../utils/maths/view/camera';
 import type { Graph } from '../../../utils/maths/graph/graph';
 import { isOutOfView } from '../../../utils/maths/view/outOfView';
-import { HEADER_GAP } from '../../../utils/maths/scene/legend';
+import { HEADER_GAP } from '../../../utils/maths/view/screen';
 import type { Stage } from '../../../utils/maths/scene/types';
 import { TOUCH_SIZE } from '../../../utils/theme';
 import type { Session, SessionState } from './session';
 
-const CALM_MS = 250;
+const THROTTLE_MS = 250;
 const HINT_MS = 2500;
 /** Stands in until the page is measured. */
 const UNIT_AREA = { width: 1, height: 1 };
@@ -34,15 +34,15 @@ export function createSession(
   };
   const store = createStore<SessionState>(() => ({
     live: graph,
-    calm: graph,
+    throttled: graph,
     settled: graph,
     view: project(graph.first.preset, camera, UNIT_AREA),
-    lost: false,
+    keyPointsHidden: false,
     traced: null,
     sweep: null,
     hint: null,
   }));
-  let calmTimer: ReturnType<typeof setTimeout> | undefined;
+  let throttleTimer: ReturnType<typeof setTimeout> | undefined;
   let hintTimer: ReturnType<typeof setTimeout> | undefined;
 
   // The sheet changes how much of y is in view, but that is no change by the pupil.
@@ -57,14 +57,14 @@ export function createSession(
     seen = plot.camera.get(),
     traced = plot.traced.get(),
   }): void {
-    clearTimeout(calmTimer);
-    calmTimer = undefined;
+    clearTimeout(throttleTimer);
+    throttleTimer = undefined;
     const view =
       stage.get().width > 0 ? project(shown.first.preset, seen, stage.get()) : store.getState().view;
     // A point under the equation or the buttons is as good as off the screen.
     const yMax = view.yMax - (stage.get().safeTop + HEADER_GAP + TOUCH_SIZE) / view.yScale;
-    const lost = stage.get().width > 0 && isOutOfView(shown, { ...view, yMax });
-    store.setState({ live: shown, calm: shown, settled: shown, view, lost, traced });
+    const keyPointsHidden = stage.get().width > 0 && isOutOfView(shown, { ...view, yMax });
+    store.setState({ live: shown, throttled: shown, settled: shown, view, keyPointsHidden, traced });
     changed ||= fingerprint(shown, seen) !== untouched;
     if (changed) keep(setupOf(shown, view));
   }
@@ -79,10 +79,10 @@ export function createSession(
     store,
     follow: (live) => {
       store.setState({ live });
-      calmTimer ??= setTimeout(() => {
-        calmTimer = undefined;
-        store.setState((state) => ({ calm: state.live, traced: null }));
-      }, CALM_MS);
+      throttleTimer ??= setTimeout(() => {
+        throttleTimer = undefined;
+        store.setState((state) => ({ throttled: state.live, traced: null }));
+      }, THROTTLE_MS);
     },
     settle: () => settleOn({}),
     edit: (change) => {
@@ -92,7 +92,7 @@ export function createSession(
       setGraph(plot, shown);
       settleOn(shown === before ? {} : { shown, traced: null });
     },
-    look: (seen) => {
+    moveCamera: (seen) => {
       plot.camera.set(seen);
       settleOn({ seen });
     },

@@ -11,12 +11,12 @@ export interface SessionState {
   /** Follows every slider step. Select only short strings from it. */
   live: Graph;
   /** Follows a few times a second and at the end of a gesture, for what is slow to render. */
-  calm: Graph;
+  throttled: Graph;
   /** As the last gesture left it. */
   settled: Graph;
   view: Projection;
   /** The curve or its main point was off the screen when the last gesture ended. */
-  lost: boolean;
+  keyPointsHidden: boolean;
   traced: ExactPoint | null;
   sweep: Sweep | null;
   hint: string | null;
@@ -33,7 +33,7 @@ export interface Session {
   /** Changes the graph from a button, stopping any play. */
   edit: (change: (graph: Graph) => Graph) => void;
   /** Moves the view from a button. */
-  look: (camera: Camera) => void;
+  moveCamera: (camera: Camera) => void;
   play: (sweep: Sweep | null) => void;
   showHint: (hint: string) => void;
 }

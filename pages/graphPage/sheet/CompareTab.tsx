@@ -11,7 +11,7 @@ import FitButton from './FitButton';
 
 export default function CompareTab(): ReactElement {
   const { edit } = useSession();
-  const hasSecond = useSessionState((state) => state.calm.second !== null);
+  const hasSecond = useSessionState((state) => state.throttled.second !== null);
   if (!hasSecond) return <FamilyPicker />;
   // The sliders come first, so that they do not move under the finger when the answer changes its length.
   return (

@@ -27,7 +27,7 @@ function factsOf(comparison: Comparison | null): Feature[] {
 }
 
 export default function ComparisonRows(): ReactElement | null {
-  const { first, second } = useSessionState((state) => state.calm);
+  const { first, second } = useSessionState((state) => state.throttled);
   if (!second) return null;
   return (
     <View testID="graph-comparison" style={styles.rows}>

@@ -13,7 +13,7 @@ import FitButton from './FitButton';
 
 export default function FeaturesTab(): ReactElement {
   const stack = useStack();
-  const { preset, params } = useSessionState((state) => state.calm.first);
+  const { preset, params } = useSessionState((state) => state.throttled.first);
   const point = useCatalogue()?.points.find(({ id }) => id === preset.pointId);
   return (
     <View testID="graph-features" style={styles.tab}>

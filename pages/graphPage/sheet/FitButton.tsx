@@ -11,12 +11,12 @@ interface Props {
 }
 
 export default function FitButton({ label = graphStrings.fit, tone = 'white' }: Props): ReactElement {
-  const { plot, look, showHint } = useSession();
+  const { plot, moveCamera, showHint } = useSession();
   function fit(): void {
     const stage = plot.stage.get();
     const camera = fitted(plot.graph.get(), stage, stage.safeTop);
     if (!camera) return showHint(graphStrings.tooFar);
-    look(camera);
+    moveCamera(camera);
   }
   return <PillButton small tone={tone} icon="fit-to-screen-outline" label={label} onPress={fit} />;
 }

@@ -16,8 +16,8 @@ function GraphNote(): ReactElement {
 
 export default function SlidersTab(): ReactElement {
   const { edit } = useSession();
-  const overlay = useSessionState((state) => state.calm.overlay);
-  const pinned = useSessionState((state) => state.calm.pinned !== null);
+  const overlay = useSessionState((state) => state.throttled.overlay);
+  const pinned = useSessionState((state) => state.throttled.pinned !== null);
   return (
     <>
       {/* The sheet grows upwards, so the sliders stay put when the note comes and goes. */}

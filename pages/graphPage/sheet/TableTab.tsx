@@ -29,7 +29,7 @@ function Column({ x, y, label }: { x: string; y: ReactNode; label?: string }): R
 
 /** The textbook's table of values. The canvas marks its points. */
 export default function TableTab(): ReactElement {
-  const { preset, params } = useSessionState((state) => state.calm.first);
+  const { preset, params } = useSessionState((state) => state.throttled.first);
   return (
     <>
       <View testID="graph-table" style={styles.table}>

@@ -3,7 +3,7 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { type SharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { clamp } from '../../../utils/maths/touch/slider';
+import { clamp } from '../../../utils/maths/clamp';
 import { useSession } from '../session/session';
 
 const SLIDE = { duration: 180 };

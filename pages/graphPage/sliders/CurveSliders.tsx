@@ -12,7 +12,7 @@ interface Props {
 
 function CurveSliders({ slot }: Props): ReactElement {
   // By id: on a phone each copy of the graph that crosses from the UI thread has its own preset object.
-  const preset = presetById(useSessionState((state) => state.calm[slot]?.preset.id ?? ''));
+  const preset = presetById(useSessionState((state) => state.throttled[slot]?.preset.id ?? ''));
   return (
     <>
       {preset?.params.map((param, index) => (

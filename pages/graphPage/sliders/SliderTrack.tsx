@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { paramNumber } from '../../../utils/maths/exact/params';
-import { clamp } from '../../../utils/maths/touch/slider';
+import { clamp } from '../../../utils/maths/clamp';
 import { colours, radius, shadows, TOUCH_SIZE } from '../../../utils/theme';
 import { useSession } from '../session/session';
 import { useLiveProps } from '../session/useLiveProps';

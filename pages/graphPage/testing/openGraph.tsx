@@ -6,10 +6,12 @@ import { useGraphStates } from '../../../utils/stores/graphStore';
 import { graphStrings } from '../../../utils/strings/graph';
 import { fixtureContent } from '../../../utils/testing/fixtureContent';
 import { openApp, press } from '../../testing/openApp';
-import Workbench from '../CanvasWithSheet';
+import CanvasWithSheet from '../CanvasWithSheet';
 
 // Jest has no `import()`.
-jest.mock('../loading/loadGraphPage', () => ({ loadGraphPage: async () => jest.requireActual('../GraphPage') }));
+jest.mock('../loading/loadGraphPage', () => ({
+  loadGraphPage: async () => jest.requireActual('../GraphPage'),
+}));
 
 export { press };
 
@@ -24,7 +26,7 @@ export const stored = (presetId) => useGraphStates.getState().states.get(presetI
 /** Jest lays nothing out, so this reports sizes as a phone would. */
 export async function measure() {
   const views = screen
-    .UNSAFE_getByType(Workbench)
+    .UNSAFE_getByType(CanvasWithSheet)
     .findAll(({ type, props }) => typeof type === 'string' && props.onLayout);
   await act(async () =>
     views.forEach((view, index) =>

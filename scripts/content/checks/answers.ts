@@ -62,7 +62,12 @@ export function valuesOf(answer: string, names: Bindings): unknown[] {
 const joined = (parts: Tokens[], separator: string): Tokens => parts.flatMap((part) => [...part, separator]);
 
 export function claimOf(answer: string, names: Bindings): Claim {
-  return parseClaim(joined(alternativesOf(answer, names).map((group) => joined(group, AND)), OR));
+  return parseClaim(
+    joined(
+      alternativesOf(answer, names).map((group) => joined(group, AND)),
+      OR,
+    ),
+  );
 }
 
 /** The answer as a condition on `unknown`. A list of equations or of bare values means any of them. */
@@ -77,7 +82,9 @@ export function conditionOf(answer: string, unknown: string, names: Bindings): C
     const statements = group
       .map((statement) => statement.map((token) => (isRoot(token) ? variable : token)))
       .map((statement) => (hasRelation(statement) ? statement : [variable, '=', ...statement]));
-    const areRoots = statements.every((statement) => splitAt(statement, RELATIONS).between.every((sign) => sign === '='));
+    const areRoots = statements.every((statement) =>
+      splitAt(statement, RELATIONS).between.every((sign) => sign === '='),
+    );
     return joined(statements, areRoots ? OR : AND);
   });
   return parseClaim(joined(groups, OR));
@@ -92,7 +99,9 @@ export function assignmentsOf(answer: string, names: Bindings): Bindings[] {
       for (const statement of group) {
         const isPlace = withoutPointName(statement) !== statement;
         const sides = isPlace ? [statement.slice(0, 1)] : split(statement, '=').slice(0, -1);
-        const targets = sides.map((side) => side.filter((token) => token !== '\\angle')).filter((side) => side.every(isName));
+        const targets = sides
+          .map((side) => side.filter((token) => token !== '\\angle'))
+          .filter((side) => side.every(isName));
         if (!targets.length) throw new Error(`"${spell(statement)}" gives no letter a value`);
         const value = finalValue(statement, assigned, sign);
         if (isPlace && !isPoint(value)) throw new Error(`"${spell(statement)}" is not a point`);

@@ -27,7 +27,8 @@ function falsehoodsOfChain(tokens: Tokens): string[] {
     const holds =
       sign === '\\ne'
         ? truths(rights).some(Boolean)
-        : truths(rights).every(Boolean) || (hasBothSigns(right.amount) && truths([...rights].reverse()).every(Boolean));
+        : truths(rights).every(Boolean) ||
+          (hasBothSigns(right.amount) && truths([...rights].reverse()).every(Boolean));
     const relation = spell([...left.amount, sign, ...right.amount]);
     return holds ? [] : [`"${relation}" is false: its sides are ${show(lefts[0])} and ${show(rights[0])}`];
   });
@@ -44,7 +45,8 @@ function falsehoods(tokens: Tokens): string[] {
 function calculations(text: string): string[] {
   const found: string[] = [];
   for (const { latex, before } of piecesOf(text)) {
-    if (found.length && !before.trim() && /^\s*(=|\\approx)/.test(latex)) found[found.length - 1] += ` ${latex}`;
+    if (found.length && !before.trim() && /^\s*(=|\\approx)/.test(latex))
+      found[found.length - 1] += ` ${latex}`;
     else found.push(latex);
   }
   return found;

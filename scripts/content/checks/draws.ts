@@ -33,7 +33,12 @@ export function drawOnce(conditions: Conditions, seed: number, given: Bindings, 
 }
 
 /** Up to `count` draws that meet `where`, or the only one if nothing is random. Throws if too few do. */
-export function* draws(conditions: Conditions, count: number, given: Bindings = {}, extras?: ExtraHelpers): Generator<Draw> {
+export function* draws(
+  conditions: Conditions,
+  count: number,
+  given: Bindings = {},
+  extras?: ExtraHelpers,
+): Generator<Draw> {
   let accepted = 0;
   let failure = '';
   for (let seed = 0; seed < MOST_TRIES && accepted < count; seed++) {
@@ -52,7 +57,8 @@ export function* draws(conditions: Conditions, count: number, given: Bindings = 
       if (!draw.isRandom()) return;
     } else if (!draw.isRandom()) break;
   }
-  if (accepted < Math.min(count, FEWEST_DRAWS)) throw new Error(`"where" accepts only ${accepted} draws${failure}`);
+  if (accepted < Math.min(count, FEWEST_DRAWS))
+    throw new Error(`"where" accepts only ${accepted} draws${failure}`);
 }
 
 export function describeDraw(names: Bindings): string {

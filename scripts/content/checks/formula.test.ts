@@ -21,8 +21,16 @@ describe.each([
   [r`|a||b|=\left|ab\right|`, r`|a|b=\left|ab\right|`, numbers],
   [r`8a^3\div2a=4a^2`, r`8a^3\div2a=4a^4`, numbers],
   [r`\sqrt[3]{-a}=-\sqrt[3]a`, r`\sqrt{-a}=-\sqrt a`, numbers],
-  [r`\begin{aligned}&(a+b)(a-b)\\&=a^2\\&\quad-b^2\end{aligned}`, r`\begin{aligned}&(a+b)(a-b)\\&=a^2\\&\quad+b^2\end{aligned}`, numbers],
-  [r`|a|=\begin{cases}a,&a>0\\0,&a=0\\-a,&a<0\end{cases}`, r`|a|=\begin{cases}a,&a>0\\1,&a=0\\-a,&a<0\end{cases}`, whole],
+  [
+    r`\begin{aligned}&(a+b)(a-b)\\&=a^2\\&\quad-b^2\end{aligned}`,
+    r`\begin{aligned}&(a+b)(a-b)\\&=a^2\\&\quad+b^2\end{aligned}`,
+    numbers,
+  ],
+  [
+    r`|a|=\begin{cases}a,&a>0\\0,&a=0\\-a,&a<0\end{cases}`,
+    r`|a|=\begin{cases}a,&a>0\\1,&a=0\\-a,&a<0\end{cases}`,
+    whole,
+  ],
   [r`a^0=1\ (a\ne0)`, r`a^0=1`, whole],
   [r`ab=0\Leftrightarrow a=0\text{ 或 }b=0`, r`ab=0\Leftrightarrow a=0\text{ 且 }b=0`, whole],
   [r`DE\parallel BC,\quad DE=\tfrac12BC`, r`DE\parallel BC,\quad DE=\tfrac13BC`, midline],

@@ -20,7 +20,10 @@ const USUAL_DRAWS = 40;
 const MOST_DRAWS = 500;
 
 /** Takes out what `skip` lists, and turns each piece that `means` lists into one token. */
-function markPieces(latex: string, check: FormulaCheck): { tokens: Tokens; meanings: [string, Expression][] } {
+function markPieces(
+  latex: string,
+  check: FormulaCheck,
+): { tokens: Tokens; meanings: [string, Expression][] } {
   const written = tokenise(latex);
   const pieces = [
     ...[check.skip ?? []].flat().map((text) => ({ text, meaning: undefined })),
@@ -31,7 +34,9 @@ function markPieces(latex: string, check: FormulaCheck): { tokens: Tokens; meani
   for (const { text, meaning, tokens: piece } of pieces.sort((a, b) => b.tokens.length - a.tokens.length)) {
     const isLetter = piece.length === 1 && isName(piece[0]) && written.includes(piece[0]);
     if (!isLetter && replacePiece(written, piece, () => []).length === written.length) {
-      throw new Error(`"${meaning === undefined ? 'skip' : 'means'}" lists ${text}, which is not in the LaTeX`);
+      throw new Error(
+        `"${meaning === undefined ? 'skip' : 'means'}" lists ${text}, which is not in the LaTeX`,
+      );
     }
     const token = isLetter ? piece[0] : `#${text}`;
     if (meaning !== undefined) meanings.push([token, meaning]);

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { bind, type Bindings, definitionsSchema, type Expression, expressionSchema, messageOf } from '../expressions';
+import {
+  bind,
+  type Bindings,
+  definitionsSchema,
+  type Expression,
+  expressionSchema,
+  messageOf,
+} from '../expressions';
 import { isPoint } from '../expressions/geometry';
 import { assignmentsOf, claimOf, valuesOf } from './answers';
 import { describeDraw, type Draw, draws } from './draws';
@@ -19,10 +26,14 @@ export const mistakeCheckSchema = z
     satisfies: expressionSchema.optional(),
   })
   .refine(
-    ({ value, solves, satisfies }) => [value, solves, satisfies].filter((key) => key !== undefined).length === 1,
+    ({ value, solves, satisfies }) =>
+      [value, solves, satisfies].filter((key) => key !== undefined).length === 1,
     'needs exactly one of "value", "solves" and "satisfies"',
   )
-  .refine((check) => (check.solves === undefined) === (check.for === undefined), '"solves" and "for" go together')
+  .refine(
+    (check) => (check.solves === undefined) === (check.for === undefined),
+    '"solves" and "for" go together',
+  )
   .refine(
     ({ value }) => value === undefined || [value].flat(2).some((part) => typeof part === 'string'),
     '"value" must be computed from the problem, not repeat the answer',
@@ -43,7 +54,8 @@ const DRAWS = 25;
 
 function valueObjection(answer: string, check: MistakeCheck, { names, compute }: Draw): string | undefined {
   const result = compute(check.value!);
-  if (typeof result === 'string' && result) return answer.includes(result) ? undefined : `it does not say ${result}`;
+  if (typeof result === 'string' && result)
+    return answer.includes(result) ? undefined : `it does not say ${result}`;
   if (result === true) return claimOf(answer, names).objection({ names });
   if (![result].flat(2).every(Number.isFinite)) throw new Error(`"value" gives ${show(result)}`);
   const given = valuesOf(answer, names);
@@ -51,14 +63,20 @@ function valueObjection(answer: string, check: MistakeCheck, { names, compute }:
   const expected = Array.isArray(result) && !(isOneList && typeof result[0] === 'number') ? result : [result];
   const matches = (a: unknown, b: unknown): boolean => areEqual(a, b, undefined, check.within);
   const agrees =
-    given.every((a) => expected.some((b) => matches(a, b))) && expected.every((b) => given.some((a) => matches(a, b)));
+    given.every((a) => expected.some((b) => matches(a, b))) &&
+    expected.every((b) => given.some((a) => matches(a, b)));
   return agrees ? undefined : `it gives ${show(given)}, but the check gives ${show(expected)}`;
 }
 
-function assignmentObjection(answer: string, check: MistakeCheck, { names, compute }: Draw): string | undefined {
+function assignmentObjection(
+  answer: string,
+  check: MistakeCheck,
+  { names, compute }: Draw,
+): string | undefined {
   const assignments = assignmentsOf(answer, names);
   const verdicts = assignments.map((assigned) => compute(check.satisfies!, assigned));
-  if (verdicts.some((verdict) => typeof verdict !== 'boolean')) throw new Error('"satisfies" is not true or false');
+  if (verdicts.some((verdict) => typeof verdict !== 'boolean'))
+    throw new Error('"satisfies" is not true or false');
   return assignments.length && verdicts.every(Boolean) ? undefined : 'its values do not satisfy the check';
 }
 
@@ -68,9 +86,14 @@ export function mistakeProblems(mistake: CheckedMistake, check: MistakeCheck): s
 
   function objectionTo(answer: string): string | undefined {
     const { solves, for: unknown } = check;
-    if (solves !== undefined && unknown) return disagreement(answer, { ...check, solves, for: unknown }, points, problem);
+    if (solves !== undefined && unknown)
+      return disagreement(answer, { ...check, solves, for: unknown }, points, problem);
     for (const draw of draws(check, DRAWS, points, problem.helpers)) {
-      const objection = (check.value === undefined ? assignmentObjection : valueObjection)(answer, check, draw);
+      const objection = (check.value === undefined ? assignmentObjection : valueObjection)(
+        answer,
+        check,
+        draw,
+      );
       if (objection) return objection + (draw.isRandom() ? describeDraw(draw.names) : '');
     }
     return undefined;

@@ -41,10 +41,12 @@ export function readProblem(problem: string): Problem {
     const claim = parseClaim(splitUnit(tokens).amount);
     claims.push(claim);
     const truth: Reading = (names) => !claim.objection({ names });
-    if (!isName(tokens[0]) || tokens[1] !== '=' || claim.chains.length > 1 || tokens.lastIndexOf('=') > 1) return truth;
+    if (!isName(tokens[0]) || tokens[1] !== '=' || claim.chains.length > 1 || tokens.lastIndexOf('=') > 1)
+      return truth;
     // While y has no value, y = 2x + 1 stands for the value that it gives y.
     let value: Reading | undefined;
-    return (names) => (bindingOf(tokens[0]) in names ? truth(names) : (value ??= readValue(tokens.slice(2)))(names));
+    return (names) =>
+      bindingOf(tokens[0]) in names ? truth(names) : (value ??= readValue(tokens.slice(2)))(names);
   }
 
   const helpers = (names: Bindings): Bindings => ({

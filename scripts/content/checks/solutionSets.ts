@@ -47,7 +47,10 @@ export function disagreement(
   for (let seed = 0; seed < 200 && compared < 3; seed++) {
     const drawAt = (x: number): Draw => drawOnce(check, seed, { ...given, [unknown]: x }, problem.helpers);
     const draw = drawAt(0.37);
-    const namesAt = (x: number): Bindings => ({ ...(dependsOnUnknown ? drawAt(x) : draw).names, [unknown]: x });
+    const namesAt = (x: number): Bindings => ({
+      ...(dependsOnUnknown ? drawAt(x) : draw).names,
+      [unknown]: x,
+    });
     const isAllowed = (x: number): boolean => Boolean(draw.compute(check.where ?? true, namesAt(x)));
     const solves = (x: number): boolean => {
       const truth = draw.compute(check.solves, namesAt(x));

@@ -19,7 +19,10 @@ test.each([
   ['[area(A, B, C), angle(B, A, C), dist(B, C)]', [6, 90, 5]],
   ['[median([4, 1, 10, 2]), mean([1, 2, 6])]', [3, 3]],
   ['[chance(pairs(range(1, 6), range(1, 6)), ([p, q]) => p + q === 7)]', [1 / 6]],
-  ['[argmax(x => x * (1 - 3 * x), -9, 9), argmin(x => abs(x - PI), 0, 9), argmax(x => x, 0, 2)]', [1 / 6, Math.PI, 2]],
+  [
+    '[argmax(x => x * (1 - 3 * x), -9, 9), argmin(x => abs(x - PI), 0, 9), argmax(x => x, 0, 2)]',
+    [1 / 6, Math.PI, 2],
+  ],
   ['roots(x => 1 / (x - 1 / 3) - 3, -9, 9)', [2 / 3]],
 ])('%s is %j', (source, expected) => {
   expect(evaluate(source, triangle)).toEqual(expected.map((value) => expect.closeTo(value, 7)));

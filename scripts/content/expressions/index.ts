@@ -48,7 +48,11 @@ export const messageOf = (error: unknown): string => (error as Error).message;
 export function evaluate(expression: Expression, bindings: Bindings, extras: Bindings = {}): unknown {
   const source = sourceOf(expression);
   const find = (name: string): unknown =>
-    Object.hasOwn(bindings, name) ? bindings[name] : Object.hasOwn(extras, name) ? extras[name] : HELPERS.get(name);
+    Object.hasOwn(bindings, name)
+      ? bindings[name]
+      : Object.hasOwn(extras, name)
+        ? extras[name]
+        : HELPERS.get(name);
   const names = namesIn(source).filter((name) => Object.hasOwn(bindings, name) || find(name) !== undefined);
   try {
     return compile(source, names)(...names.map(find));
@@ -58,7 +62,11 @@ export function evaluate(expression: Expression, bindings: Bindings, extras: Bin
 }
 
 /** Adds each definition to `bindings` in order. A key such as `A B C` unpacks a list. */
-export function bind(definitions: Record<string, Expression>, bindings: Bindings, extras?: Bindings): Bindings {
+export function bind(
+  definitions: Record<string, Expression>,
+  bindings: Bindings,
+  extras?: Bindings,
+): Bindings {
   for (const [key, expression] of Object.entries(definitions)) {
     const names = key.trim().split(/[\s,]+/);
     const value = evaluate(expression, bindings, extras);

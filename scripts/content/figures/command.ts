@@ -44,7 +44,8 @@ export class Command {
 
   point(index: number): Point {
     const value = this.value(index);
-    if (!isPoint(value) || !value.every(Number.isFinite)) throw new Error(`${this.words[index]} is not a point`);
+    if (!isPoint(value) || !value.every(Number.isFinite))
+      throw new Error(`${this.words[index]} is not a point`);
     return value;
   }
 

@@ -2,7 +2,7 @@ import { evaluate } from '../expressions';
 import { along, dist, isPoint, type Point } from '../expressions/geometry';
 import { range } from '../expressions/numbers';
 import type { Command } from './command';
-import { around } from './labels';
+import { spotsAround } from './labels';
 import { thinned } from './paths';
 import type { Painter } from './shapes';
 import type { Sheet } from './sheet';
@@ -26,12 +26,16 @@ function tick(sheet: Sheet, at: Point, value: number, side: number): void {
     gap: 4,
     cost: 4 + Math.abs(slide),
   }));
-  const spots = [{ from: at, heading: side, gap: 4, cost: 0 }, ...slid, { from: at, heading: side + 180, gap: 6, cost: 25 }];
+  const spots = [
+    { from: at, heading: side, gap: 4, cost: 0 },
+    ...slid,
+    { from: at, heading: side + 180, gap: 6, cost: 25 },
+  ];
   sheet.labels.push({ latex: String(value), spots, size: 0.79, rank: 0 });
 }
 
 function name(sheet: Sheet, latex: string, from: Point, heading: number): void {
-  const spots = [{ from, heading, gap: 4, cost: 0 }, ...around(from, 6)];
+  const spots = [{ from, heading, gap: 4, cost: 0 }, ...spotsAround(from, 6)];
   sheet.labels.push({ latex, spots, rank: 2 });
 }
 
@@ -48,8 +52,10 @@ const axes: Painter = (command, sheet) => {
   );
   if (!isNamed) name(sheet, 'O', [0, 0], 135);
   if (!command.has('numbered')) return;
-  for (const x of tickValues(xMin, xMax, sheet.scale[0], 15)) if (x) tick(sheet, sheet.place([x, 0]), x, BELOW);
-  for (const y of tickValues(yMin, yMax, sheet.scale[1], 11)) if (y) tick(sheet, sheet.place([0, y]), y, LEFT);
+  for (const x of tickValues(xMin, xMax, sheet.scale[0], 15))
+    if (x) tick(sheet, sheet.place([x, 0]), x, BELOW);
+  for (const y of tickValues(yMin, yMax, sheet.scale[1], 11))
+    if (y) tick(sheet, sheet.place([0, y]), y, LEFT);
 };
 
 const numberline: Painter = (command, sheet) => {

@@ -6,7 +6,7 @@ import { dist, isPoint, type Point } from '../expressions/geometry';
 import { assemble, boundsOf } from './assemble';
 import { Command } from './command';
 import { graphPainters } from './graphs';
-import { around, inkOf, placeLabels } from './labels';
+import { spotsAround, inkOf, placeLabels } from './labels';
 import { markPainters } from './marks';
 import { measure } from './measure';
 import { shapePainters } from './shapes';
@@ -46,7 +46,11 @@ function paint(commands: Command[], names: Bindings, scale: Point): Sheet {
   for (const [name, point] of Object.entries(names)) {
     if (name.startsWith('_') || !isPoint(point)) continue;
     if (!point.every(Number.isFinite)) throw new Error(`the point ${name} does not exist`);
-    sheet.labels.push({ latex: latexOfName(name), spots: around(sheet.place(point), 0, usualSide), rank: 3 });
+    sheet.labels.push({
+      latex: latexOfName(name),
+      spots: spotsAround(sheet.place(point), 0, usualSide),
+      rank: 3,
+    });
   }
   return sheet;
 }
@@ -70,7 +74,9 @@ export function drawFigure(source: FigureSource, typeset: (latex: string) => Typ
   const room: Point = [246, isGraph ? 178 : commands.length > 6 ? 164 : 140];
   for (let attempt = 0; attempt < 12; attempt++) {
     const fits = room.map((length, i) => length / extent[i]);
-    const scale = fits.map((fit) => (source.stretch && Number.isFinite(fit) ? fit : Math.min(...fits))) as Point;
+    const scale = fits.map((fit) =>
+      source.stretch && Number.isFinite(fit) ? fit : Math.min(...fits),
+    ) as Point;
     const sheet = paint(commands, names, scale);
     dotLonePoints(sheet);
     const figure = assemble(sheet, placeLabels(sheet, typeset), source.about);

@@ -17,7 +17,7 @@ export interface PlacedLabel extends Box {
 }
 
 /** Spots all round a point. Square-on ones look tidiest, and `usual` keeps the names along a line to one side. */
-export const around = (from: Point, cost: number = 0, usual: number = 90): Spot[] =>
+export const spotsAround = (from: Point, cost: number = 0, usual: number = 90): Spot[] =>
   range(0, 23).flatMap((i) =>
     [0, 3.5, 7, 11, 15].map((further) => ({
       from,
@@ -28,7 +28,10 @@ export const around = (from: Point, cost: number = 0, usual: number = 90): Spot[
   );
 
 function distanceToBox([x, y]: Point, { centre, half }: Box): number {
-  return Math.hypot(Math.max(0, Math.abs(x - centre[0]) - half[0]), Math.max(0, Math.abs(y - centre[1]) - half[1]));
+  return Math.hypot(
+    Math.max(0, Math.abs(x - centre[0]) - half[0]),
+    Math.max(0, Math.abs(y - centre[1]) - half[1]),
+  );
 }
 
 /** The strokes as points close enough together that no label fits between two. */
@@ -63,7 +66,9 @@ function inkCost(box: Box, ink: Point[]): number {
 }
 
 function overlapCost(box: Box, other: Box): number {
-  const [dx, dy] = [0, 1].map((i) => box.half[i] + other.half[i] + 3 - i - Math.abs(box.centre[i] - other.centre[i]));
+  const [dx, dy] = [0, 1].map(
+    (i) => box.half[i] + other.half[i] + 3 - i - Math.abs(box.centre[i] - other.centre[i]),
+  );
   return dx > 0 && dy > 0 ? 10 + 2 * dx * dy : 0;
 }
 
@@ -82,8 +87,13 @@ export function placeLabels(sheet: Sheet, typeset: (latex: string) => Typeset): 
     return spots.map((spot) => {
       const box = boxAt(spot, half);
       const isOffset = spot.heading !== undefined;
-      const outwards = isOffset ? (dist(box.centre, heart) - dist(spot.from, heart)) / dist(box.centre, spot.from) : 0;
-      return { label: { ...box, latex, typeset: set, size }, cost: spot.cost + inkCost(box, nearby) - 1.5 * outwards };
+      const outwards = isOffset
+        ? (dist(box.centre, heart) - dist(spot.from, heart)) / dist(box.centre, spot.from)
+        : 0;
+      return {
+        label: { ...box, latex, typeset: set, size },
+        cost: spot.cost + inkCost(box, nearby) - 1.5 * outwards,
+      };
     });
   }
 
@@ -92,7 +102,9 @@ export function placeLabels(sheet: Sheet, typeset: (latex: string) => Typeset): 
   for (let pass = 0; pass < 3; pass++) {
     options.forEach((choices, i) => {
       const others = placed.filter((_, k) => k !== i);
-      const costs = choices.map(({ label, cost }) => cost + sum(others.map((other) => overlapCost(label, other))));
+      const costs = choices.map(
+        ({ label, cost }) => cost + sum(others.map((other) => overlapCost(label, other))),
+      );
       placed[i] = choices[costs.indexOf(Math.min(...costs))].label;
     });
   }

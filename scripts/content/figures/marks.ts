@@ -1,7 +1,7 @@
 import { along, angle, direction, dist, mid, type Point, polar, shift } from '../expressions/geometry';
 import { range, sin } from '../expressions/numbers';
 import type { Command } from './command';
-import { around } from './labels';
+import { spotsAround } from './labels';
 import { chainPath, ellipsePath } from './paths';
 import type { Painter } from './shapes';
 import type { Sheet, Spot } from './sheet';
@@ -11,7 +11,8 @@ const corners = (command: Command, sheet: Sheet, count: number): Point[] =>
 
 /** Marks at one vertex get different radii, or they would read as one arc. */
 function earlierAtVertex(command: Command, all: Command[]): Command[] {
-  const isHere = (other: Command): boolean => other.name === 'angle' && dist(other.point(1), command.point(1)) < 1e-9;
+  const isHere = (other: Command): boolean =>
+    other.name === 'angle' && dist(other.point(1), command.point(1)) < 1e-9;
   return all.slice(0, all.indexOf(command)).filter(isHere);
 }
 
@@ -60,22 +61,32 @@ export const markPainters: Record<string, Painter> = {
     const count = command.number(2, 1);
     for (const i of range(1, count)) {
       const centre = polar(mid(a, b), 3.2 * (i - (count + 1) / 2), direction(a, b));
-      sheet.chain([90, -90].map((turn) => polar(centre, 4, direction(a, b) + turn)), 'mark');
+      sheet.chain(
+        [90, -90].map((turn) => polar(centre, 4, direction(a, b) + turn)),
+        'mark',
+      );
     }
   },
   length(command, sheet) {
     const [a, b] = corners(command, sheet, 2);
     const spots = [0.5, 0.42, 0.58, 0.33, 0.67].flatMap((t) =>
       [90, -90].flatMap((turn) =>
-        [3.5, 7].map((gap) => ({ from: along(a, b, t), heading: direction(a, b) + turn, gap, cost: Math.abs(t - 0.5) * 40 + gap / 2 })),
+        [3.5, 7].map((gap) => ({
+          from: along(a, b, t),
+          heading: direction(a, b) + turn,
+          gap,
+          cost: Math.abs(t - 0.5) * 40 + gap / 2,
+        })),
       ),
     );
     sheet.labels.push({ latex: command.quote(), spots, size: 0.93, rank: 2 });
   },
   label(command, sheet) {
     const from = sheet.place(command.point(0));
-    const nudges = [2, 4, 7].flatMap((radius) => range(0, 7).map((i) => ({ from: polar(from, radius, i * 45), cost: 3 + radius })));
-    const spots = [{ from, cost: 0 }, ...nudges, ...around(from, 12)];
+    const nudges = [2, 4, 7].flatMap((radius) =>
+      range(0, 7).map((i) => ({ from: polar(from, radius, i * 45), cost: 3 + radius })),
+    );
+    const spots = [{ from, cost: 0 }, ...nudges, ...spotsAround(from, 12)];
     sheet.labels.push({ latex: command.quote(), spots, size: 0.93, rank: 0 });
   },
 };

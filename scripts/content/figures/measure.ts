@@ -35,14 +35,17 @@ export function measure(commands: Command[], facts: string[], names: Bindings): 
     firstOfKind.set(kind, first);
     if (near(size, first.size, TOLERANCE)) return;
     const [a, b] = [first.command, command].map((one) => show(dist(one.point(0), one.point(1))));
-    throw new Error(`'${first.command.text}' and '${command.text}' disagree: the segments are ${a} and ${b} long`);
+    throw new Error(
+      `'${first.command.text}' and '${command.text}' disagree: the segments are ${a} and ${b} long`,
+    );
   };
 
   for (const command of commands) {
     const degrees = statedAngle(command);
     if (degrees !== undefined) {
       const drawn = angle(command.point(0), command.point(1), command.point(2));
-      if (Math.abs(drawn - degrees) > DEGREES_OFF) throw new Error(`'${command.text}' is drawn as ${show(drawn)}°`);
+      if (Math.abs(drawn - degrees) > DEGREES_OFF)
+        throw new Error(`'${command.text}' is drawn as ${show(drawn)}°`);
     }
     if (command.name !== 'ticks' && command.name !== 'length') continue;
     const length = dist(command.point(0), command.point(1));

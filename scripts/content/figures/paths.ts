@@ -7,7 +7,13 @@ const pair = ([x, y]: Point): string => `${tenth(x)} ${tenth(y)}`;
 export const chainPath = (points: Point[]): string => `M${points.map(pair).join(' ')}`;
 
 /** Points of an ellipse, anticlockwise on a page whose y points down. */
-export const ellipsePoints = (centre: Point, radii: Point, from: number, to: number, steps: number): Point[] =>
+export const ellipsePoints = (
+  centre: Point,
+  radii: Point,
+  from: number,
+  to: number,
+  steps: number,
+): Point[] =>
   range(0, steps).map((step) => {
     const [x, y] = polar([0, 0], 1, from + ((to - from) * step) / steps);
     return [centre[0] + x * radii[0], centre[1] - y * radii[1]];

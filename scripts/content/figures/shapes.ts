@@ -15,7 +15,9 @@ const past = (end: Point, from: Point): Point => polar(end, OVERSHOOT, direction
 function curve(command: Command, sheet: Sheet, radii: Point, from: number, to: number): void {
   const [x, y] = command.point(0);
   const end = to > from + 1e-9 ? to : to + 360;
-  const outline = ellipsePoints([0, 0], radii, from, end, 48).map(([dx, dy]) => sheet.place([x + dx, y - dy]));
+  const outline = ellipsePoints([0, 0], radii, from, end, 48).map(([dx, dy]) =>
+    sheet.place([x + dx, y - dy]),
+  );
   const centre: Point = [x * sheet.scale[0], -y * sheet.scale[1]];
   const path = ellipsePath(centre, [radii[0] * sheet.scale[0], radii[1] * sheet.scale[1]], from, end);
   if (command.name !== 'sector') return sheet.trace(path, outline, command.styles());
@@ -53,7 +55,13 @@ export const shapePainters: Record<string, Painter> = {
   arc,
   sector: arc,
   ellipse: (command, sheet) =>
-    curve(command, sheet, [command.number(1), command.number(2)], command.number(3, 0), command.number(4, 360)),
+    curve(
+      command,
+      sheet,
+      [command.number(1), command.number(2)],
+      command.number(3, 0),
+      command.number(4, 360),
+    ),
   dot: (command, sheet) =>
     placed(command, sheet, 1).forEach((point) => sheet.dot(point, command.has('hollow') ? 'hollow' : 'dot')),
 };

@@ -15,7 +15,11 @@ const point = (id, section, fields) => ({
   ...fields,
 });
 
-export const sampleFigure = () => ({ about: '线段 AB', points: { A: [0, 0], B: [4, 1] }, draw: ['segment A B'] });
+export const sampleFigure = () => ({
+  about: '线段 AB',
+  points: { A: [0, 0], B: [4, 1] },
+  draw: ['segment A B'],
+});
 
 /** The smallest content that passes. Each call gives a copy that a test may spoil. */
 export function sampleContent() {
@@ -73,7 +77,9 @@ export function sampleContent() {
         expressionTemplate: 'y=kx',
         pointId: 'direct',
         defaultViewport: { xMin: -6, xMax: 6, yMin: -6, yMax: 6 },
-        params: [{ key: 'k', label: 'k', min: -5, max: 5, step: 0.1, default: 1, nonZero: true, bounded: true }],
+        params: [
+          { key: 'k', label: 'k', min: -5, max: 5, step: 0.1, default: 1, nonZero: true, bounded: true },
+        ],
       },
     ],
     retired: [],

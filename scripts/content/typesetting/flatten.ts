@@ -85,7 +85,10 @@ export function marksOf(node: LiteElement, outer: string): Mark[] {
     case 'svg':
       return clippedBars(node, transform);
     case 'line':
-      return line(moved(`M${attributes.x1} ${attributes.y1}L${attributes.x2} ${attributes.y2}`, transform), thickness);
+      return line(
+        moved(`M${attributes.x1} ${attributes.y1}L${attributes.x2} ${attributes.y2}`, transform),
+        thickness,
+      );
     case 'rect': {
       const edge = moved(`M${x} ${y}h${width}v${height}h${-width}v${-height}`, transform);
       const isFrame = attributes['data-frame'] || attributes.fill === 'none';

@@ -10,7 +10,12 @@ const EM_PIXELS = 20;
 const MARGIN = 60;
 
 const inUnits = (length: number): number => Math.round(length / UNIT);
-const shrunk = (path: string): string => compact(svgpath(path).scale(1 / UNIT).toString());
+const shrunk = (path: string): string =>
+  compact(
+    svgpath(path)
+      .scale(1 / UNIT)
+      .toString(),
+  );
 
 /** A formula as an SVG that stands alone, without nested SVGs, text or units that phones get wrong. */
 export function renderedSvg({ box, glyphs, rules }: Typeset, outlines: Outlines): string {

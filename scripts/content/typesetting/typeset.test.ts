@@ -8,7 +8,9 @@ import { typesetPieces, typesetWhole } from './typeset';
 const outlines = [];
 const whole = (latex) => typesetWhole(latex, outlines);
 const placed = ({ glyphs }) =>
-  Array.from({ length: glyphs.length / 4 }, (_, i) => glyphs.slice(4 * i, 4 * i + 4)).map(([id, x, y, size]) => ({ id, x, y, size }));
+  Array.from({ length: glyphs.length / 4 }, (_, i) => glyphs.slice(4 * i, 4 * i + 4)).map(
+    ([id, x, y, size]) => ({ id, x, y, size }),
+  );
 const bars = ({ rules }) => rules.split(/(?<=z)/).map((_, i, all) => all.slice(0, i + 1).join(''));
 const glyphCounts = (latex) => typesetPieces(latex, outlines).map((piece) => placed(piece).length);
 
@@ -25,7 +27,9 @@ test('A fraction keeps full-size digits above and below its bar, also in a syste
   const bar = boundsOf(fraction.rules);
   expect(one.y).toBeLessThan(bar.top);
   expect(two.y - 666).toBeGreaterThan(bar.bottom);
-  expect(placed(whole('\\begin{cases}x=\\frac12\\\\y=1\\end{cases}')).filter(({ size }) => size < 100)).toEqual([]);
+  expect(
+    placed(whole('\\begin{cases}x=\\frac12\\\\y=1\\end{cases}')).filter(({ size }) => size < 100),
+  ).toEqual([]);
 });
 
 test('An overline is clipped to its letters', () => {
@@ -37,7 +41,9 @@ test('An overline is clipped to its letters', () => {
 });
 
 test('A table has its frame and inner rules, and a tall brace its two stretched bars', () => {
-  expect(bars(whole('\\begin{array}{|c|c|}\\hline a&b\\\\\\hline c&d\\\\\\hline\\end{array}'))).toHaveLength(6);
+  expect(bars(whole('\\begin{array}{|c|c|}\\hline a&b\\\\\\hline c&d\\\\\\hline\\end{array}'))).toHaveLength(
+    6,
+  );
   expect(bars(whole('\\begin{cases}a\\\\b\\\\c\\\\d\\end{cases}'))).toHaveLength(2);
 });
 
@@ -65,7 +71,17 @@ test('Short maths stays whole, and long maths breaks after relations before it b
   expect(glyphCounts('abcdefgh=-abcdefgh')).toEqual([9, 9]);
 });
 
-const term = fc.constantFrom('x', '12', 'f', 'a^2', '\\frac{x+1}{2}', '\\sqrt{b}', '(x-1)^2', '\\overarc{AB}', 'S_{\\text{侧}}');
+const term = fc.constantFrom(
+  'x',
+  '12',
+  'f',
+  'a^2',
+  '\\frac{x+1}{2}',
+  '\\sqrt{b}',
+  '(x-1)^2',
+  '\\overarc{AB}',
+  'S_{\\text{侧}}',
+);
 const step = fc.tuple(fc.constantFrom('+', '-', '=', '\\le ', '\\times ', ','), term);
 const expression = fc.tuple(term, fc.array(step, { maxLength: 12 })).map((parts) => parts.flat(2).join(''));
 
@@ -84,7 +100,9 @@ test('Pieces laid end to end are the whole, and each holds its ink', () => {
         left += piece.box[0];
         for (const { path, scale } of typesetLayers(piece, outlines)) {
           const ink = boundsOf(path);
-          expect(Math.max(-ink.top * scale - piece.box[1], ink.bottom * scale - piece.box[2])).toBeLessThan(5);
+          expect(Math.max(-ink.top * scale - piece.box[1], ink.bottom * scale - piece.box[2])).toBeLessThan(
+            5,
+          );
           expect(Math.max(-ink.left * scale, ink.right * scale - piece.box[0])).toBeLessThan(120);
         }
       }

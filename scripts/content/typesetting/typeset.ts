@@ -44,7 +44,12 @@ function join(atoms: DrawnAtom[], outlines: string[]): Typeset {
   const glyphs = marks.flatMap((mark) => {
     if ('rule' in mark) return [];
     if (!outlines.includes(mark.outline)) outlines.push(mark.outline);
-    return [outlines.indexOf(mark.outline), Math.round(mark.x - left) || 0, Math.round(mark.y) || 0, mark.size];
+    return [
+      outlines.indexOf(mark.outline),
+      Math.round(mark.x - left) || 0,
+      Math.round(mark.y) || 0,
+      mark.size,
+    ];
   });
   const rules = marks.map((mark) => ('rule' in mark ? mark.rule : '')).join('');
   return {

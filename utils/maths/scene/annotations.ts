@@ -2,12 +2,12 @@
 
 import { type Projection, screenX, screenY } from '../view/camera';
 import { type ExactPoint, pointLabel } from '../exact/points';
-import type { ScreenPoint } from '../view/thin';
+import type { ScreenPoint } from '../view/screen';
 import { markGuide, markPeriod } from './guides';
 import type { KeyFeatures } from './keyPoints';
 import { layoutOf, stroke } from './lettering';
 import { ABOVE_FIRST, AROUND, place, type Side, type Surroundings } from './placement';
-import type { Ink, Label, Stroke, TypeCase } from './types';
+import type { Ink, Label, Stroke, Typesetter } from './types';
 
 export interface Annotations {
   /** Drawn under the curves. */
@@ -31,18 +31,18 @@ export function annotate(
   { marks, points }: KeyFeatures,
   tablePoints: ExactPoint[],
   traced: ExactPoint | null,
-  around: Surroundings,
-  type: TypeCase,
+  surroundings: Surroundings,
+  type: Typesetter,
 ): Annotations {
   const rings = stroke('dots', [], 'paper', DOT_WIDTH + DOT_RING);
   const dots = [rings];
   const dot = (point: ExactPoint, ink: Ink): ScreenPoint | null => {
-    const at = onScreen(around.view, point);
+    const at = onScreen(surroundings.view, point);
     if (!at) return null;
     if (dots[dots.length - 1].ink !== ink) dots.push(stroke('dots', [], ink, DOT_WIDTH));
     dots[dots.length - 1].points.push(at);
     rings.points.push(at);
-    around.taken.push({ left: at.x - 4, top: at.y - 4, right: at.x + 4, bottom: at.y + 4 });
+    surroundings.taken.push({ left: at.x - 4, top: at.y - 4, right: at.x + 4, bottom: at.y + 4 });
     return at;
   };
   const label = (
@@ -51,10 +51,10 @@ export function annotate(
     ink: Ink,
     sides: Side[],
     gap: number,
-  ): Label | null => at && place(around, layoutOf(type, pointLabel(point)), ink, [at], sides, gap);
+  ): Label | null => at && place(surroundings, layoutOf(type, pointLabel(point)), ink, [at], sides, gap);
 
-  const { view, lanes, uprights } = around;
-  around.lanes = lanes.concat(
+  const { view, lanes, uprights } = surroundings;
+  surroundings.lanes = lanes.concat(
     uprights.map((x) => ({ left: x - 1, top: 0, right: x + 1, bottom: view.height })),
   );
 
@@ -64,8 +64,8 @@ export function annotate(
     traced && label(traced, dot(traced, 'coefficient1'), 'coefficient1', ABOVE_FIRST, TRACE_GAP),
   ];
   const bracket = stroke('lines', [], 'guide', 1.2);
-  if (marks.period) labels.push(markPeriod(marks.period, around, type, bracket.points));
-  around.dots = anchors.filter((anchor) => anchor !== null);
+  if (marks.period) labels.push(markPeriod(marks.period, surroundings, type, bracket.points));
+  surroundings.dots = anchors.filter((anchor) => anchor !== null);
   points.forEach((point, index) => {
     const isOrigin = point.x.value === 0 && point.y.value === 0;
     const isTraced = traced?.x.value === point.x.value && traced.y.value === point.y.value;
@@ -75,6 +75,6 @@ export function annotate(
   });
 
   const dashes = stroke('dashedLines', [], 'guide', 1.4);
-  marks.guides.forEach((guide) => labels.push(markGuide(guide, around, type, dashes.points)));
+  marks.guides.forEach((guide) => labels.push(markGuide(guide, surroundings, type, dashes.points)));
   return { guides: [dashes, bracket], dots, labels: labels.filter((placed) => placed !== null) };
 }

@@ -1,11 +1,12 @@
 'worklet';
 
 import { type Projection, screenX, screenY } from '../view/camera';
-import { clamp } from '../touch/slider';
-import { OVERDRAW, type ScreenPoint } from '../view/thin';
+import { clamp } from '../clamp';
+import { OVERDRAW } from '../view/thin';
+import type { ScreenPoint } from '../view/screen';
 import { decimalStep, decimalTicks, piTicks, type Tick } from '../view/ticks';
 import { heightOf, labelAt, layoutOf, overlapsAny, stroke, widthOf } from './lettering';
-import type { Box, Label, Stroke, TypeCase } from './types';
+import type { Box, Label, Stroke, Typesetter } from './types';
 
 export interface Axes {
   strokes: Stroke[];
@@ -50,7 +51,7 @@ function arrow(tail: ScreenPoint, tip: ScreenPoint, dx: number, dy: number): Scr
 }
 
 /** The grid, the axes and their numbers, which stay at the edge when an axis is out of view. */
-export function composeAxes(view: Projection, angular: boolean, safeTop: number, type: TypeCase): Axes {
+export function composeAxes(view: Projection, angular: boolean, safeTop: number, type: Typesetter): Axes {
   const { width, height } = view;
   const { xTicks, yTicks } = ticksOf(view, angular);
   const originX = screenX(view, 0);

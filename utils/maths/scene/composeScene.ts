@@ -8,16 +8,23 @@ import type { MathsFont } from '../notation/layout';
 import { type Numbers, numbersOf } from '../exact/params';
 import { annotate } from './annotations';
 import { composeAxes } from './axes';
-import { asymptoteStroke, CROWDED, crowding, type CurveBuffers, type CurveLook, curveStroke } from './curves';
+import {
+  asymptoteStroke,
+  CROWDED,
+  crowding,
+  type CurveBuffers,
+  type CurveStyle,
+  curveStroke,
+} from './curves';
 import { keyFeaturesOf, tablePointsOf } from './keyPoints';
 import { composeLegend } from './legend';
 import { backing, letter, overlapsAny } from './lettering';
 import { crossesCurve, isCrossed, withElbowRoom } from './placement';
-import type { Layer, SceneInput, Stroke, TypeCase } from './types';
+import type { Layer, SceneInput, Stroke, Typesetter } from './types';
 
 /** What one frame keeps for the next. */
 export interface SceneMemory {
-  type: TypeCase;
+  type: Typesetter;
   parts: Record<string, { needs: unknown[]; value: unknown }>;
   buffers: Record<string, CurveBuffers>;
 }
@@ -38,10 +45,10 @@ function remembered<Part>(memory: SceneMemory, name: string, needs: unknown[], m
 function curveStrokes(input: SceneInput, view: Projection, memory: SceneMemory): Stroke[] {
   const { graph, first, second, trail, stage } = input;
   const { preset } = graph.first;
-  const curve = (name: string, family: FunctionPreset, values: Numbers, look: CurveLook): Stroke =>
+  const curve = (name: string, family: FunctionPreset, values: Numbers, curveStyle: CurveStyle): Stroke =>
     remembered(memory, name, [view, values], () => {
       memory.buffers[name] ??= { segments: [], ends: [] };
-      return curveStroke(family, values, look, view, stage.pixelRatio, memory.buffers[name]);
+      return curveStroke(family, values, curveStyle, view, stage.pixelRatio, memory.buffers[name]);
     });
 
   const strokes = trail
@@ -82,7 +89,7 @@ export function composeScene(input: SceneInput, memory: SceneMemory): Layer[] {
   const origin = axes.origins.find((box) => !crossesCurve(shapes[0], box, view)) ?? axes.origins[0];
   const names = origin ? axes.names.concat(origin) : axes.names;
   const covers = stage.covered.concat(legend.card);
-  const around = {
+  const surroundings = {
     view,
     safeTop: stage.safeTop,
     taken: covers.concat(names),
@@ -92,14 +99,14 @@ export function composeScene(input: SceneInput, memory: SceneMemory): Layer[] {
       .map(({ at }) => screenX(view, at.value)),
     shapes,
   };
-  const { guides, dots, labels } = annotate(features, table, input.traced, around, type);
+  const { guides, dots, labels } = annotate(features, table, input.traced, surroundings, type);
   const hiders = covers.concat(labels.map(withElbowRoom)).filter((box) => overlapsAny(box, axes.lanes));
   const numbers = axes.numbers.filter((label) => !overlapsAny(label, hiders)).concat(names);
   const asymptotes = shapes.map((shape) => asymptoteStroke(shape, view));
   // Crowded curves run through every number, and give way to it.
   const crowded = shapes.some((shape) => crowding(shape, view) < CROWDED);
   const backings = backing(crowded ? numbers.concat(labels) : labels.filter((label) => label.crossed));
-  const crossed = crowded ? [] : numbers.filter((box) => isCrossed(box, around));
+  const crossed = crowded ? [] : numbers.filter((box) => isCrossed(box, surroundings));
   const curves = curveStrokes(input, view, memory);
   return [
     { strokes: axes.strokes.concat(asymptotes, guides, curves, backings, dots), text: [] },

@@ -6,19 +6,20 @@ import { familyOf } from '../families';
 import type { Shape } from '../families/types';
 import type { Numbers } from '../exact/params';
 import { sample, type Segment } from '../sample';
-import { clamp } from '../touch/slider';
-import { OVERDRAW, type ScreenPoint, thin } from '../view/thin';
+import { clamp } from '../clamp';
+import { OVERDRAW, thin } from '../view/thin';
+import type { ScreenPoint } from '../view/screen';
 import { stroke } from './lettering';
 import type { Stroke } from './types';
 
-export type CurveLook = 'curve' | 'second' | 'ghost';
+export type CurveStyle = 'curve' | 'second' | 'ghost';
 
 /** The drawn line stays this close to every sample, in device pixels. */
 const TOLERANCE = 0.48;
 export const FINGER_WIDTH = 44;
 /** Closer together than this, asymptotes have faded away, and dashes would only be noise. */
 export const CROWDED = 18;
-export const CURVE_WIDTHS: Record<CurveLook, number> = { curve: 2.8, second: 2.4, ghost: 1.5 };
+export const CURVE_WIDTHS: Record<CurveStyle, number> = { curve: 2.8, second: 2.4, ghost: 1.5 };
 const THIN = 1.5;
 const THINNEST = 0.4;
 /** A line of fewer device pixels than this is drawn as one. */
@@ -59,7 +60,7 @@ export interface CurveBuffers {
 export function curveStroke(
   preset: FunctionPreset,
   values: Numbers,
-  look: CurveLook,
+  curveStyle: CurveStyle,
   view: Projection,
   pixelRatio: number,
   buffers: CurveBuffers = { segments: [], ends: [] },
@@ -67,13 +68,13 @@ export function curveStroke(
   buffers.segments = sample(preset, values, view, Math.round(view.width * pixelRatio), buffers.segments);
   const ends = thin(buffers.segments, view, TOLERANCE / pixelRatio, buffers.ends);
   const gap = crowding(familyOf(preset).shape(values), view);
-  const width = Math.max(THINNEST, CURVE_WIDTHS[look] * Math.min(1, gap / 12));
-  const points = look === 'second' && gap > CROWDED ? dashed(ends) : ends;
+  const width = Math.max(THINNEST, CURVE_WIDTHS[curveStyle] * Math.min(1, gap / 12));
+  const points = curveStyle === 'second' && gap > CROWDED ? dashed(ends) : ends;
   // Skia draws a path of hairlines in one go. Opacity keeps the ink the same on a coarse screen.
   if (width * pixelRatio < HAIRLINE_LIMIT)
-    return stroke('fineLines', points, look, 0, Math.min(1, width * pixelRatio));
+    return stroke('fineLines', points, curveStyle, 0, Math.min(1, width * pixelRatio));
   // Round ends close the joins. So do square ones, which cost less, and on a thin line their corners do not show.
-  return stroke(gap < CROWDED && width <= THIN ? 'squareLines' : 'roundLines', points, look, width);
+  return stroke(gap < CROWDED && width <= THIN ? 'squareLines' : 'roundLines', points, curveStyle, width);
 }
 
 export function asymptoteStroke(shape: Shape, view: Projection): Stroke {

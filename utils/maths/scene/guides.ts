@@ -3,32 +3,33 @@
 import { screenX, screenY } from '../view/camera';
 import type { Guide, Marks } from '../families/types';
 import { equalsText, shortened } from '../exact/points';
-import { clamp } from '../touch/slider';
-import { OVERDRAW, type ScreenPoint } from '../view/thin';
+import { clamp } from '../clamp';
+import { OVERDRAW } from '../view/thin';
+import type { ScreenPoint } from '../view/screen';
 import { crowding, FINGER_WIDTH } from './curves';
 import { layoutOf } from './lettering';
 import { ABOVE_FIRST, BESIDE, place, type Surroundings } from './placement';
-import type { Label, TypeCase } from './types';
+import type { Label, Typesetter } from './types';
 
 const BRACKET_LIFT = 12;
 
 /** Adds an axis of symmetry or an asymptote to `lines`, and gives its label. */
 export function markGuide(
   guide: Guide,
-  around: Surroundings,
-  type: TypeCase,
+  surroundings: Surroundings,
+  type: Typesetter,
   lines: ScreenPoint[],
 ): Label | null {
-  const { view } = around;
+  const { view } = surroundings;
   const { width, height } = view;
   const at = (guide.axis === 'x' ? screenX : screenY)(view, guide.at.value);
   if (at < 0 || at > (guide.axis === 'x' ? width : height)) return null;
-  if (guide.repeats && crowding(around.shapes[0], view) < FINGER_WIDTH) return null;
+  if (guide.repeats && crowding(surroundings.shapes[0], view) < FINGER_WIDTH) return null;
   const layout = layoutOf(type, equalsText(guide.axis, shortened(guide.at)));
   if (guide.axis === 'y') {
     lines.push({ x: 0, y: at }, { x: width, y: at });
     return place(
-      around,
+      surroundings,
       layout,
       'guide',
       [30, width - 50].map((x) => ({ x, y: at })),
@@ -38,7 +39,7 @@ export function markGuide(
   }
   if (!guide.repeats) lines.push({ x: at, y: 0 }, { x: at, y: height + OVERDRAW });
   return place(
-    around,
+    surroundings,
     layout,
     'guide',
     [0.93, 0.8, 0.3].map((share) => ({ x: at, y: height * share })),
@@ -50,11 +51,11 @@ export function markGuide(
 /** Adds a bracket over one period to `lines`, and gives its label. */
 export function markPeriod(
   period: NonNullable<Marks['period']>,
-  around: Surroundings,
-  type: TypeCase,
+  surroundings: Surroundings,
+  type: Typesetter,
   lines: ScreenPoint[],
 ): Label | null {
-  const { view } = around;
+  const { view } = surroundings;
   const length = period.length.value;
   // The bracket follows the view, a whole period at a time.
   const from = period.from + Math.ceil(((view.xMin + view.xMax) / 2 - period.from) / length - 0.75) * length;
@@ -66,10 +67,10 @@ export function markPeriod(
   const end = Math.min(right, view.width);
   lines.push({ x: start, y }, { x: end, y });
   for (const x of [left, right]) lines.push({ x, y: y - 4 }, { x, y: y + 4 });
-  around.lanes.push({ left: start, top: y - 4, right: end, bottom: y + 4 });
+  surroundings.lanes.push({ left: start, top: y - 4, right: end, bottom: y + 4 });
   const anchor = { x: clamp((start + end) / 2, 40, view.width - 40), y };
   return place(
-    around,
+    surroundings,
     layoutOf(type, equalsText('T', shortened(period.length))),
     'guide',
     [anchor, { x: (anchor.x + end) / 2, y }],

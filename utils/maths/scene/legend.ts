@@ -3,12 +3,11 @@
 import { equationOf } from '../families';
 import { ghostOf, type Graph } from '../graph/graph';
 import type { Notation } from '../notation/notation';
-import { CURVE_WIDTHS, type CurveLook, dashed } from './curves';
+import { HEADER_GAP } from '../view/screen';
+import { CURVE_WIDTHS, type CurveStyle, dashed } from './curves';
 import { heightOf, labelAt, layoutOf, letter, stroke, widthOf } from './lettering';
-import type { Box, Ink, Label, Layer, Stage, Stroke, TypeCase } from './types';
+import type { Box, Ink, Label, Layer, Stage, Stroke, Typesetter } from './types';
 
-/** The legend and the buttons start this far below the status bar, under the arrow of the y-axis. */
-export const HEADER_GAP = 26;
 const MAIN_SIZE = 20;
 const MINOR_SIZE = 15;
 const MAIN_HEIGHT = 44;
@@ -18,21 +17,23 @@ const SWATCH_ROOM = SWATCH_LENGTH + 8;
 
 interface Entry {
   equation: Notation;
-  look: CurveLook;
+  curveStyle: CurveStyle;
   ink: Ink;
 }
 
 function entriesOf(graph: Graph): Entry[] {
   const { first, second } = graph;
   const ghost = ghostOf(graph);
-  const entries: Entry[] = [{ equation: equationOf(first, second ? 'y₁' : 'y'), look: 'curve', ink: 'text' }];
-  if (second) entries.push({ equation: equationOf(second, 'y₂'), look: 'second', ink: 'second' });
-  if (ghost) entries.push({ equation: equationOf(ghost), look: 'ghost', ink: 'axis' });
+  const entries: Entry[] = [
+    { equation: equationOf(first, second ? 'y₁' : 'y'), curveStyle: 'curve', ink: 'text' },
+  ];
+  if (second) entries.push({ equation: equationOf(second, 'y₂'), curveStyle: 'second', ink: 'second' });
+  if (ghost) entries.push({ equation: equationOf(ghost), curveStyle: 'ghost', ink: 'axis' });
   return entries;
 }
 
 /** The equations on a white card. With several curves, each has a sample of its line beside it. */
-export function composeLegend(graph: Graph, stage: Stage, type: TypeCase): Layer & { card: Box } {
+export function composeLegend(graph: Graph, stage: Stage, type: Typesetter): Layer & { card: Box } {
   const entries = entriesOf(graph);
   const indent = entries.length > 1 ? SWATCH_ROOM : 0;
   const room = stage.legendWidth - 2 * PADDING - indent;
@@ -49,7 +50,7 @@ export function composeLegend(graph: Graph, stage: Stage, type: TypeCase): Layer
   const labels: Label[] = [];
   const swatches: Stroke[] = [];
   rows.forEach(({ layout, size, height }, index) => {
-    const { look, ink } = entries[index];
+    const { curveStyle, ink } = entries[index];
     const x = card.left + PADDING;
     const y = card.bottom + height / 2 - (index === 0 ? 0 : 4);
     labels.push(labelAt(layout, size, ink, x + indent, y - heightOf(layout, size) / 2));
@@ -58,7 +59,14 @@ export function composeLegend(graph: Graph, stage: Stage, type: TypeCase): Layer
       { x: x + SWATCH_LENGTH, y },
     ];
     if (indent)
-      swatches.push(stroke('roundLines', look === 'second' ? dashed(line) : line, look, CURVE_WIDTHS[look]));
+      swatches.push(
+        stroke(
+          'roundLines',
+          curveStyle === 'second' ? dashed(line) : line,
+          curveStyle,
+          CURVE_WIDTHS[curveStyle],
+        ),
+      );
     card.bottom += height;
   });
   const { strokes, text } = letter(labels);

@@ -2,8 +2,8 @@
 
 import { BAR_THICKNESS, type Layout, layOut } from '../notation/layout';
 import type { Notation } from '../notation/notation';
-import type { ScreenPoint } from '../view/thin';
-import type { Box, GlyphRun, Ink, Label, Layer, Stroke, TypeCase } from './types';
+import type { ScreenPoint } from '../view/screen';
+import type { Box, GlyphRun, Ink, Label, Layer, Stroke, Typesetter } from './types';
 
 const MOST_LAYOUTS = 400;
 const TONES: Ink[] = ['text', 'coefficient1', 'coefficient2', 'coefficient3', 'coefficient4'];
@@ -27,7 +27,7 @@ export function overlapsAny(box: Box, others: Box[]): boolean {
   return false;
 }
 
-export function layoutOf({ font, layouts }: TypeCase, notation: Notation): Layout {
+export function layoutOf({ font, layouts }: Typesetter, notation: Notation): Layout {
   let layout = layouts.get(notation);
   if (!layout) {
     if (layouts.size >= MOST_LAYOUTS) layouts.clear();

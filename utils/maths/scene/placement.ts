@@ -3,7 +3,7 @@
 import type { Projection } from '../view/camera';
 import type { Shape } from '../families/types';
 import type { Layout } from '../notation/layout';
-import type { ScreenPoint } from '../view/thin';
+import type { ScreenPoint } from '../view/screen';
 import { heightOf, labelAt, overlapsAny, widthOf } from './lettering';
 import type { Box, Ink, Label } from './types';
 
@@ -73,14 +73,14 @@ function misleads(box: Box, anchor: ScreenPoint, dots: ScreenPoint[]): boolean {
 
 /** Puts a label on the freest side of the first anchor that has a free one. Null if there is no room at all. */
 export function place(
-  around: Surroundings,
+  surroundings: Surroundings,
   layout: Layout,
   ink: Ink,
   anchors: ScreenPoint[],
   sides: Side[],
   gap: number,
 ): Label | null {
-  const { view, taken, lanes, shapes } = around;
+  const { view, taken, lanes, shapes } = surroundings;
   const width = widthOf(layout, SIZE);
   const height = heightOf(layout, SIZE);
   let best: Box | null = null;
@@ -91,10 +91,11 @@ export function place(
     const left = anchor.x + side[0] * gap + ((Math.sign(side[0]) - 1) * width) / 2;
     const top = anchor.y + side[1] * gap + ((Math.sign(side[1]) - 1) * height) / 2;
     const box = { left, top, right: left + width, bottom: top + height };
-    if (left < 2 || box.right > view.width - 2 || top < around.safeTop || box.bottom > view.height) continue;
+    if (left < 2 || box.right > view.width - 2 || top < surroundings.safeTop || box.bottom > view.height)
+      continue;
     let cost = overlapsAny(box, lanes) ? LANE_COST : 0;
     for (let s = 0; s < shapes.length; s++) if (crossesCurve(shapes[s], box, view)) cost += CURVE_COST;
-    if (cost < leastCost && !overlapsAny(box, taken) && !misleads(box, anchor, around.dots ?? [])) {
+    if (cost < leastCost && !overlapsAny(box, taken) && !misleads(box, anchor, surroundings.dots ?? [])) {
       best = box;
       leastCost = cost;
     }

@@ -4,7 +4,7 @@ import type { Graph } from '../graph/graph';
 import type { Layout, MathsFont } from '../notation/layout';
 import type { Numbers } from '../exact/params';
 import type { ExactPoint } from '../exact/points';
-import type { ScreenPoint } from '../view/thin';
+import type { ScreenPoint } from '../view/screen';
 
 export interface Box {
   left: number;
@@ -76,7 +76,7 @@ export interface Label extends Box {
 }
 
 /** A font, and the layouts made with it lately. */
-export interface TypeCase {
+export interface Typesetter {
   font: MathsFont;
   layouts: Map<string, Layout>;
 }

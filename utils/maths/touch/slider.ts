@@ -1,6 +1,7 @@
 'worklet';
 
 import type { PresetParam } from '../../../Types';
+import { clamp } from '../clamp';
 import { limitsOf, paramNumber, type ParamValue, valueAtStep } from '../exact/params';
 
 /** How far a finger travels, in points, while a value holds at a whole number. */
@@ -10,10 +11,6 @@ const LARGEST_HOLD_SHARE = 0.3;
 export interface SliderMove {
   value: ParamValue;
   skippedZero: boolean;
-}
-
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
 }
 
 /** The nearest step. Whole numbers get a wider share of the way, and the other steps share the rest. */

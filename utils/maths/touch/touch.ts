@@ -10,7 +10,7 @@ import type { ExactPoint } from '../exact/points';
 import { ratio } from '../exact/ratio';
 import { keyFeaturesOf, tablePointsOf } from '../scene/keyPoints';
 import { heldStep, moveToStep } from './slider';
-import type { ScreenPoint } from '../view/thin';
+import type { ScreenPoint } from '../view/screen';
 import { niceStep } from '../view/ticks';
 
 /** How near a finger must be to take hold of something, and a traced point to snap, in points. */

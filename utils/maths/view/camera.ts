@@ -2,7 +2,7 @@
 
 import type { FunctionPreset, Viewport } from '../../../Types';
 import { familyOf } from '../families';
-import { clamp } from '../touch/slider';
+import { clamp } from '../clamp';
 
 /** What is looked at, in graph units. It does not depend on the screen's shape. */
 export interface Camera {

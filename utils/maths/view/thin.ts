@@ -1,12 +1,8 @@
 'worklet';
 
 import type { Projection } from './camera';
+import type { ScreenPoint } from './screen';
 import type { Segment } from '../sample';
-
-export interface ScreenPoint {
-  x: number;
-  y: number;
-}
 
 /** Lines run this far past the top and the bottom, in points: under the sheet's round corners. */
 export const OVERDRAW = 24;

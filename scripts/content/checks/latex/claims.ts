@@ -90,7 +90,12 @@ export function parseClaim(source: Tokens): Claim {
         split(body, '\\\\').map((row) => {
           const [value, ...conditions] = split(row, '&', ',', '\\quad');
           const test = statement([...before, ...value]);
-          return conditions.length ? provided(conditions.flatMap((part) => [...part, ',']), test) : test;
+          return conditions.length
+            ? provided(
+                conditions.flatMap((part) => [...part, ',']),
+                test,
+              )
+            : test;
         }),
       );
     }
@@ -140,10 +145,17 @@ export function parseClaim(source: Tokens): Claim {
         ? undefined
         : `"${spell(tokens)}" is false: its sides are ${chain.values(setting).map(show).join(' and ')}`;
     if (!hasBothSigns(tokens)) return test;
-    const bySign = [1, -1].map((sign): Test => (setting) => test({ ...setting, sign }));
+    const bySign = [1, -1].map(
+      (sign): Test =>
+        (setting) =>
+          test({ ...setting, sign }),
+    );
     // With ± on both sides it is two identities; with ± on one, a choice.
     if (hasBothSigns(parts[0]) && parts.slice(1).some(hasBothSigns)) return all(bySign);
-    return any(bySign, ['upper', 'lower'].map((sign) => `the ${sign} sign of ${spell(tokens)}`));
+    return any(
+      bySign,
+      ['upper', 'lower'].map((sign) => `the ${sign} sign of ${spell(tokens)}`),
+    );
   }
 
   return { objection: rows(source), chains, cases };

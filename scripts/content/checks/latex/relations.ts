@@ -7,7 +7,9 @@ import { areEqual, isShape, type Setting, show, toNumber } from './values';
 export const hasBothSigns = (tokens: Tokens): boolean => tokens.includes('\\pm') || tokens.includes('\\mp');
 
 const lastPlace = (digits: string): number =>
-  digits.includes('.') ? 10 ** -digits.split('.')[1].length : 10 ** (/(?<=[1-9])0*$/.exec(digits)?.[0].length ?? 0);
+  digits.includes('.')
+    ? 10 ** -digits.split('.')[1].length
+    : 10 ** (/(?<=[1-9])0*$/.exec(digits)?.[0].length ?? 0);
 
 /** How far a value may be from what follows ≈: half of the last place shown. */
 function roundingSlack(rounded: Tokens, value: number): number {
@@ -28,12 +30,20 @@ function shapeOf(value: unknown): Point[] {
 /** The ratio of similarity with vertices matched in order, or NaN. */
 function similarity(first: Point[], second: Point[], tolerance?: number): number {
   if (first.length !== second.length) return NaN;
-  const ratios = first.flatMap((a, i) => first.slice(0, i).map((b, j) => dist(a, b) / dist(second[i], second[j])));
+  const ratios = first.flatMap((a, i) =>
+    first.slice(0, i).map((b, j) => dist(a, b) / dist(second[i], second[j])),
+  );
   return ratios.every((ratio) => near(ratio, ratios[0], tolerance)) ? ratios[0] : NaN;
 }
 
 /** `rightTokens` is the LaTeX of `right`, whose digits say how close ≈ must be. */
-export function relates(left: unknown, sign: string, right: unknown, rightTokens: Tokens, setting: Setting): boolean {
+export function relates(
+  left: unknown,
+  sign: string,
+  right: unknown,
+  rightTokens: Tokens,
+  setting: Setting,
+): boolean {
   const { tolerance } = setting;
   if (sign === '=') return areEqual(left, right, tolerance);
   if (sign === '\\cong') return near(similarity(shapeOf(left), shapeOf(right), tolerance), 1, tolerance);

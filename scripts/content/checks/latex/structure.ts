@@ -61,7 +61,8 @@ export function replacePiece(
   const result: Tokens = [];
   for (let i = 0; i < tokens.length; i++) {
     const [before, after] = [tokens[i - 1], tokens[i + piece.length]];
-    const cutsName = (isCapital(piece[0]) && isCapital(before)) || (isCapital(piece.at(-1)) && isCapital(after));
+    const cutsName =
+      (isCapital(piece[0]) && isCapital(before)) || (isCapital(piece.at(-1)) && isCapital(after));
     if (piece.length && !cutsName && piece.every((token, k) => tokens[i + k] === token)) {
       result.push(...replacement(before, after));
       i += piece.length - 1;
@@ -80,5 +81,7 @@ export function splitUnit(tokens: Tokens): { amount: Tokens; unit: string } {
   const start = tokens[first - 1] === '(' ? first - 1 : first;
   const unit = tokens.slice(start).join('');
   const isUnit = start > 0 && /^\(?("[^"^\\()+-]+(\^\{\d\})?(\\div)?)+\)?$/.test(unit);
-  return isUnit ? { amount: tokens.slice(0, start), unit: unit.replace(/[()]/g, '') } : { amount: tokens, unit: '' };
+  return isUnit
+    ? { amount: tokens.slice(0, start), unit: unit.replace(/[()]/g, '') }
+    : { amount: tokens, unit: '' };
 }

@@ -3,7 +3,11 @@ import { cos, sin, tan } from '../../expressions/numbers';
 import { bindingOf, isCapital, isName, isNumber, isText, spell, type Tokens } from './tokens';
 import { angleNamed, arcNamed, pointsOf, Ratio, type Term, toNumber, valueOfName } from './values';
 
-const TRIGONOMETRY: Record<string, (degrees: number) => number> = { '\\sin': sin, '\\cos': cos, '\\tan': tan };
+const TRIGONOMETRY: Record<string, (degrees: number) => number> = {
+  '\\sin': sin,
+  '\\cos': cos,
+  '\\tan': tan,
+};
 const SUFFIXES: Record<string, number> = { '\\%': 0.01, '"万': 1e4, '"亿': 1e8, '°': 1 };
 const BRACKETS: Record<string, string> = { '(': ')', '[': ']', '{': '}', '\\{': '\\}' };
 const FACTOR_STARTS: Tokens = ['\\frac', '\\sqrt', '\\pi', '\\angle', '\\overarc'];
@@ -18,7 +22,8 @@ const numeric =
 // What a pupil calls meaningless is NaN, of which no relation is true.
 const times = (a: number, b: number): number => a * b;
 const divide = (a: number, b: number): number => (Math.abs(b) < 1e-13 ? NaN : a / b);
-const power = (base: number, exponent: number): number => (base === 0 && exponent <= 0 ? NaN : base ** exponent);
+const power = (base: number, exponent: number): number =>
+  base === 0 && exponent <= 0 ? NaN : base ** exponent;
 function root(index: number, radicand: number): number {
   if (radicand < 0 && radicand > -1e-12) return 0;
   return index % 2 === 1 ? Math.sign(radicand) * Math.abs(radicand) ** (1 / index) : radicand ** (1 / index);
@@ -28,23 +33,29 @@ function root(index: number, radicand: number): number {
 export function parseTerm(tokens: Tokens): Term {
   let at = 0;
   let insideBars = false;
-  const accept = (...choices: Tokens): string | undefined => (choices.includes(tokens[at]) ? tokens[at++] : undefined);
+  const accept = (...choices: Tokens): string | undefined =>
+    choices.includes(tokens[at]) ? tokens[at++] : undefined;
   const follows = (pattern: RegExp): boolean => pattern.test(tokens.slice(at, at + 7).join(' '));
 
   function fail(): never {
     const hint = isText(tokens[at]) ? ': list text under "means" or "skip"' : '';
-    throw new Error(`cannot read ${spell(tokens.slice(at, at + 1)) || 'the end'} in "${spell(tokens)}"${hint}`);
+    throw new Error(
+      `cannot read ${spell(tokens.slice(at, at + 1)) || 'the end'} in "${spell(tokens)}"${hint}`,
+    );
   }
 
   function ratio(): Term {
     const parts = [total()];
     while (accept(':')) parts.push(total());
-    return parts.length === 1 ? parts[0] : (setting) => new Ratio(parts.map((part) => toNumber(part(setting))));
+    return parts.length === 1
+      ? parts[0]
+      : (setting) => new Ratio(parts.map((part) => toNumber(part(setting))));
   }
 
   function total(): Term {
     let term = signed(product);
-    while (['+', '-', '\\pm', '\\mp'].includes(tokens[at])) term = numeric((a, b) => a + b, term, signed(product));
+    while (['+', '-', '\\pm', '\\mp'].includes(tokens[at]))
+      term = numeric((a, b) => a + b, term, signed(product));
     return term;
   }
 
@@ -61,7 +72,7 @@ export function parseTerm(tokens: Tokens): Term {
 
   function product(): Term {
     let term = juxtaposed();
-    for (let sign; (sign = accept('\\times', '\\div')); ) {
+    for (let sign; (sign = accept('\\times', '\\div'));) {
       term = numeric(sign === '\\div' ? divide : times, term, signed(juxtaposed));
     }
     return term;
@@ -83,7 +94,7 @@ export function parseTerm(tokens: Tokens): Term {
 
   function raised(): Term {
     let term = atom();
-    for (let sign; (sign = accept('^', ...Object.keys(SUFFIXES))); ) {
+    for (let sign; (sign = accept('^', ...Object.keys(SUFFIXES)));) {
       const scale = SUFFIXES[sign];
       term = sign === '^' ? numeric(power, term, atom()) : numeric((value) => value * scale, term);
     }
@@ -133,8 +144,13 @@ export function parseTerm(tokens: Tokens): Term {
   }
 
   function named(): Term {
-    const names = isCapital(tokens[at]) && isCapital(tokens[at + 1]) ? [tokens[at++], tokens[at++]] : [tokens[at++]];
-    const factors = names.map((name): Term => (setting) => valueOfName(name, setting));
+    const names =
+      isCapital(tokens[at]) && isCapital(tokens[at + 1]) ? [tokens[at++], tokens[at++]] : [tokens[at++]];
+    const factors = names.map(
+      (name): Term =>
+        (setting) =>
+          valueOfName(name, setting),
+    );
     if (names.length === 1) return factors[0];
     return (setting) =>
       names.some((name) => isPoint(setting.names[bindingOf(name)]))

@@ -49,7 +49,8 @@ const CANONICAL = new Map(
   Object.entries(SYNONYMS).flatMap(([token, others]) => others.split(' ').map((other) => [other, token])),
 );
 
-const IGNORED = /^(\s+|~|\\[\s,;:!]|\\(displaystyle|textstyle|hline|because|therefore|boldsymbol|mathbf|enspace))$/;
+const IGNORED =
+  /^(\s+|~|\\[\s,;:!]|\\(displaystyle|textstyle|hline|because|therefore|boldsymbol|mathbf|enspace))$/;
 const GREEK = /^\\(alpha|beta|gamma|delta|theta|lambda|mu|rho|sigma|phi|varphi|omega|Delta)$/;
 const TEXT = /^\\(?:text|textrm|mathrm|operatorname)\s*\{([^{}]*)\}/;
 const RECURRING = /^(\d+)\.(\d*)((?:\\dot\s*\{?\d\}?)(?:\d*\\dot\s*\{?\d\}?)?)/;
@@ -102,7 +103,8 @@ export function tokenise(latex: string): Tokens {
     const text = take(TEXT);
     if (text) return tokens.push(...textTokens(text[1]));
     const recurring = take(RECURRING);
-    if (recurring) return tokens.push(`${recurring[1]}.${recurring[2]}${recurring[3].replace(/\D/g, '').repeat(16)}`);
+    if (recurring)
+      return tokens.push(`${recurring[1]}.${recurring[2]}${recurring[3].replace(/\D/g, '').repeat(16)}`);
     const lexeme = take(LEXEME)![0];
     const token = CANONICAL.get(lexeme) ?? lexeme;
     if (IGNORED.test(token)) return;
@@ -113,7 +115,8 @@ export function tokenise(latex: string): Tokens {
     if (token === '\\xrightarrow') return readArgument() && tokens.push('\\Rightarrow');
     // In s^2_1 the subscript belongs to the name before the power.
     const owner = tokens.length - (token === '_' && tokens.at(-4) === '^' ? 5 : 1);
-    if (token === "'" && isName(tokens[owner])) return (tokens[owner] = tokens[owner].replace(/(?=_)|$/, 'p'));
+    if (token === "'" && isName(tokens[owner]))
+      return (tokens[owner] = tokens[owner].replace(/(?=_)|$/, 'p'));
     if (token === '_' && isName(tokens[owner])) return (tokens[owner] += `_${spell(readArgument())}`);
     tokens.push(token);
     if (token === '\\sqrt' && take(/^\s*\[/)) tokens.push('[', ...readUntil(']'), ']');

@@ -62,7 +62,8 @@ function pointsNamed(names: string[], setting: Setting): Point[] {
   return names.map((name) => setting.names[name] as Point);
 }
 
-export const pointsOf = (tokens: Tokens, setting: Setting): Point[] => pointsNamed(tokens.map(bindingOf), setting);
+export const pointsOf = (tokens: Tokens, setting: Setting): Point[] =>
+  pointsNamed(tokens.map(bindingOf), setting);
 
 /** S and C of a polygon are its area and perimeter; x and y of a point are its coordinates. */
 function measureBySubscript(token: string, setting: Setting): number {
@@ -89,7 +90,10 @@ export function angleNamed(tokens: Tokens, setting: Setting): number {
   const [, letter, primes] = /^@([ABC])(p*)$/.exec(tokens.join('')) ?? [];
   if (!letter || isPoint(setting.names[`D${primes}`])) throw new UnboundName(`\\angle ${spell(tokens)}`);
   const [first, last] = [...'ABC'.replace(letter, '')];
-  return angleNamed([first, letter, last].map((name) => `@${name}${primes}`), setting);
+  return angleNamed(
+    [first, letter, last].map((name) => `@${name}${primes}`),
+    setting,
+  );
 }
 
 /** The length of the minor arc AB of the circle about O, or of the arc ACB. */

@@ -1,0 +1,5 @@
+'worklet';
+
+export function clamp(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}
