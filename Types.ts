@@ -83,6 +83,9 @@ export interface KnowledgePoint {
   keyPoints: RichText[];
   example: RichText;
   exampleFigure?: Figure;
+  /** A second example, at the level of the entrance exam. */
+  examExample?: RichText;
+  examFigure?: Figure;
   formulaIds: string[];
   graph?: CurveSpec;
 }

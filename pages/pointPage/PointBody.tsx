@@ -40,13 +40,25 @@ export default function PointBody({ entry }: Props): ReactElement {
         {formulas.map((formula) => (
           <FormulaCard key={formula.id} formula={formula} typesetting={typesetting} />
         ))}
-        <SectionHeading title={readingStrings.example} />
-        <WorkedExample point={point} typesetting={typesetting} />
+        <WorkedExample
+          title={readingStrings.example}
+          example={point.example}
+          figure={point.exampleFigure}
+          typesetting={typesetting}
+        />
         {graph && (
           <LinkCard
             title={readingStrings.tryOnGraph}
             leading={<GraphThumbnail curve={graph} size={54} />}
             onPress={() => stack.navigate('Graph', linkTo(graph))}
+          />
+        )}
+        {point.examExample && (
+          <WorkedExample
+            title={readingStrings.examExample}
+            example={point.examExample}
+            figure={point.examFigure}
+            typesetting={typesetting}
           />
         )}
       </AfterFirstFrame>

@@ -1,33 +1,42 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
 
 import Card from '../../components/cards/Card';
+import NumberedRows from '../../components/cards/NumberedRows';
+import ProseCard from '../../components/cards/ProseCard';
+import PillButton from '../../components/controls/PillButton';
+import SectionHeading from '../../components/page/SectionHeading';
 import FigureView from '../../components/typeset/FigureView';
-import RichTextView from '../../components/typeset/RichTextView';
-import type { KnowledgePoint, Typesetting } from '../../Types';
-import { colours, space } from '../../utils/theme';
+import type { Figure, RichText, Typesetting } from '../../Types';
+import { exampleParts } from '../../utils/content/exampleParts';
+import { mistakeStrings } from '../../utils/strings/mistakes';
 
 interface Props {
-  point: KnowledgePoint;
+  title: string;
+  example: RichText;
+  figure?: Figure;
   typesetting: Typesetting;
 }
 
-export default function WorkedExample({ point, typesetting }: Props): ReactElement {
-  const [problem, ...steps] = point.example.split('\n');
+/** The solution waits behind a tap, so that the pupil can try first. */
+export default function WorkedExample({ title, example, figure, typesetting }: Props): ReactElement {
+  const [isSolved, setSolved] = useState(false);
+  const { problem, steps } = exampleParts(example);
+  // A figure that only the solution speaks of would give it away.
+  const figureWaits = example.includes('如图') && !problem.includes('如图');
   return (
-    <Card style={styles.card}>
-      <RichTextView text={problem} typesetting={typesetting} />
-      {point.exampleFigure && <FigureView figure={point.exampleFigure} outlines={typesetting.outlines} />}
-      {steps.length > 0 && (
-        <View style={styles.steps}>
-          <RichTextView text={steps.join('\n')} typesetting={typesetting} />
-        </View>
+    <>
+      <SectionHeading title={title} />
+      <ProseCard text={problem} figure={figureWaits ? undefined : figure} typesetting={typesetting} />
+      {isSolved && figureWaits && figure && (
+        <Card>
+          <FigureView figure={figure} outlines={typesetting.outlines} />
+        </Card>
       )}
-    </Card>
+      {isSolved ? (
+        <NumberedRows rows={steps} typesetting={typesetting} />
+      ) : (
+        <PillButton label={mistakeStrings.showSolution} tone="pale" onPress={() => setSolved(true)} />
+      )}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: space.s },
-  steps: { paddingTop: space.s, borderTopWidth: 1, borderTopColor: colours.divider },
-});

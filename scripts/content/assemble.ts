@@ -49,6 +49,8 @@ function pointsOf({ points, formulas }: Sources, press: Press): KnowledgePoint[]
     keyPoints: source.keyPoints,
     example: source.example,
     exampleFigure: press.figure(source, 'exampleFigure', source.exampleFigure),
+    examExample: source.examExample,
+    examFigure: press.figure(source, 'examFigure', source.examFigure),
     formulaIds: existing(source.formulas, formulas),
     graph: source.graph && { presetId: source.graph.preset, paramValues: source.graph.params },
   }));

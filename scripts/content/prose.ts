@@ -6,9 +6,9 @@ import type { FormulaSource, MistakeSource, PointSource, Sources } from './readS
 /** An item's prose by field name. */
 export type Prose = Record<string, RichText>;
 
-export function proseOfPoint({ definition, keyPoints, example }: PointSource): Prose {
+export function proseOfPoint({ definition, keyPoints, example, examExample = '' }: PointSource): Prose {
   const numbered = keyPoints.map((text, index) => [`keyPoints.${index}`, text]);
-  return { definition, ...Object.fromEntries(numbered), example };
+  return { definition, ...Object.fromEntries(numbered), example, examExample };
 }
 
 export function proseOfFormula({ statement = '', conditions, variables }: FormulaSource): Prose {
@@ -56,10 +56,11 @@ export function missingFigures({ points, formulas, mistakes }: Sources): Problem
       .map((field) => problemAt(place, `${field}: says 如图, but there is no figure`));
   return [
     ...points.flatMap((point) => {
-      const { example, ...rest } = proseOfPoint(point);
+      const { example, examExample, ...rest } = proseOfPoint(point);
       return [
         ...need(point, rest, point.figure),
         ...need(point, { example }, point.exampleFigure ?? point.figure),
+        ...need(point, { examExample }, point.examFigure),
       ];
     }),
     ...formulas.flatMap((formula) =>

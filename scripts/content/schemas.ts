@@ -23,7 +23,7 @@ const itemFields = {
 
 export const pointSchema = z.strictObject({
   ...itemFields,
-  section: text,
+  section: numberAsText,
   title: plain,
   english: plain,
   tag,
@@ -31,6 +31,8 @@ export const pointSchema = z.strictObject({
   keyPoints: z.array(text).min(3).max(6),
   example: text,
   exampleFigure: figureSchema.optional(),
+  examExample: text.optional(),
+  examFigure: figureSchema.optional(),
   formulas: z.array(id).default([]),
   graph: z.strictObject({ preset: id, params: z.record(z.string(), numberAsText).default({}) }).optional(),
 });

@@ -32,9 +32,10 @@ export function sheetCells({ points, formulas, mistakes, typesetting }: ContentB
         renderedSvg + draw(figure),
       ),
     ),
-    ...points.flatMap(({ id, figure, exampleFigure }) => [
+    ...points.flatMap(({ id, figure, exampleFigure, examFigure }) => [
       ...cell(`point ${id}`, draw(figure)),
       ...cell(`point ${id}: example`, draw(exampleFigure)),
+      ...cell(`point ${id}: exam example`, draw(examFigure)),
     ]),
     ...mistakes.flatMap(({ id, figure, solutionFigure }) => [
       ...cell(`mistake ${id}`, draw(figure)),

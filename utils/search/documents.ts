@@ -55,7 +55,7 @@ function pointParts(point: KnowledgePoint, { chapters }: ContentBundle): Parts {
     names: [...point.aliases, point.englishTitle],
     lead: [plainText(point.definition)],
     place: [`${point.section} ${section?.title ?? ''}`, `${chapter.title}，${chapter.englishTitle}`],
-    rest: [...point.keyPoints, point.example].map(plainText),
+    rest: [...point.keyPoints, point.example, point.examExample ?? ''].map(plainText),
   };
 }
 
