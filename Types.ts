@@ -203,7 +203,13 @@ export type PointEntry = Pick<
   'id' | 'chapterId' | 'section' | 'title' | 'englishTitle' | 'tag'
 >;
 export type FormulaEntry = Pick<Formula, 'id' | 'category' | 'name' | 'englishName' | 'latex'>;
-export type MistakeEntry = Pick<MistakeItem, 'id' | 'categoryId' | 'title'>;
+
+/** The catalogue of content 1.0, which is still shown if an update fails, lacks the optional fields. */
+export interface MistakeEntry extends Pick<MistakeItem, 'id' | 'categoryId' | 'title'> {
+  relatedPointIds?: string[];
+  /** The latest chapter among its points: where a pupil has learnt enough to make the mistake. */
+  chapterId?: string;
+}
 
 /** The names and order of all content, small enough to keep in memory. */
 export interface Catalogue {

@@ -11,6 +11,8 @@ import { readingStrings } from '../strings/reading';
 
 export interface SyllabusChapter extends Chapter {
   points: PointEntry[];
+  /** Category by category. */
+  mistakes: MistakeEntry[];
 }
 
 export interface SyllabusTerm {
@@ -53,19 +55,24 @@ function termsOf(chapters: SyllabusChapter[]): SyllabusTerm[] {
 }
 
 export const syllabusOf = computeOnce((catalogue: Catalogue): Syllabus => {
-  const chapters = byId<SyllabusChapter>(catalogue.chapters.map((chapter) => ({ ...chapter, points: [] })));
+  const chapters = byId<SyllabusChapter>(
+    catalogue.chapters.map((chapter) => ({ ...chapter, points: [], mistakes: [] })),
+  );
   const categories = byId<SyllabusCategory>(
     catalogue.mistakeCategories.map((category) => ({ ...category, mistakes: [] })),
   );
   for (const point of catalogue.points) chapters.get(point.chapterId)!.points.push(point);
   for (const mistake of catalogue.mistakes) categories.get(mistake.categoryId)!.mistakes.push(mistake);
+  const mistakes = [...categories.values()].flatMap((category) => category.mistakes);
+  for (const mistake of mistakes)
+    if (mistake.chapterId) chapters.get(mistake.chapterId)!.mistakes.push(mistake);
   return {
     terms: termsOf([...chapters.values()]),
     chapters,
     points: byId(catalogue.points),
     formulas: byId(catalogue.formulas),
     categories,
-    mistakes: byId([...categories.values()].flatMap(({ mistakes }) => mistakes)),
+    mistakes: byId(mistakes),
   };
 });
 

@@ -1,6 +1,6 @@
 import { WRONG_MARK } from './documents';
 import { normalise, NORMALISED_UNIT } from './normalise';
-import type { Query, Term } from './query';
+import { hasTerm, type Query } from './query';
 
 export interface Stretch {
   text: string;
@@ -11,12 +11,9 @@ export interface Stretch {
 const LEAD_IN = 12;
 const SNIPPET_LENGTH = 64;
 
-const has = (normalised: string, term: Term): boolean =>
-  term.some((spelling) => normalised.includes(spelling));
-
 /** The whole phrase where a line has it, so that `y = x` does not light up every x. */
 function spellingsIn(normalised: string, { phrase, terms }: Query): string[] {
-  return has(normalised, phrase) ? phrase : terms.flat();
+  return hasTerm(normalised, phrase) ? phrase : terms.flat();
 }
 
 /** Splits a line into what the query matches and what it does not, keeping the line's own spelling. */
@@ -47,11 +44,11 @@ export function highlight(line: string, query: Query): Stretch[] {
 
 /** The line that best explains a hit: the lead if the title has said it all. */
 function bestLine(title: string, lines: string[], { phrase, terms }: Query): string {
-  const wanted = terms.filter((term) => !has(normalise(title), term));
+  const wanted = terms.filter((term) => !hasTerm(normalise(title), term));
   if (wanted.length === 0) return lines[0];
   const scores = normalise(lines.join('\n'))
     .split('\n')
-    .map((line) => (has(line, phrase) ? Infinity : wanted.filter((term) => has(line, term)).length));
+    .map((line) => (hasTerm(line, phrase) ? Infinity : wanted.filter((term) => hasTerm(line, term)).length));
   return lines[scores.indexOf(Math.max(...scores))];
 }
 

@@ -8,6 +8,10 @@ export const MAX_QUERY_LENGTH = 100;
 /** The normalised spellings of a word. A text has the word if it holds any of them. */
 export type Term = string[];
 
+export function hasTerm(normalised: string, term: Term): boolean {
+  return term.some((spelling) => normalised.includes(spelling));
+}
+
 export interface Query {
   /** All of these must match. None for a query that is empty or too long. */
   terms: Term[];
@@ -80,4 +84,10 @@ export function parseQuery(typed: string): Query {
   const line = isTooLong(typed) ? '' : storableLine(typed);
   const terms = [...new Set(line.split(' '))].map(termOf).filter((term) => term.length > 0);
   return { terms, phrase: termOf(line) };
+}
+
+/** Tells whether a normalised text has every word of what is typed. */
+export function textFilter(typed: string): (normalised: string) => boolean {
+  const { terms } = parseQuery(typed);
+  return (normalised) => !isTooLong(typed) && terms.every((term) => hasTerm(normalised, term));
 }

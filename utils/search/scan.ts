@@ -1,9 +1,9 @@
 import type { SearchDocument, SearchHit } from './documents';
-import type { Query } from './query';
+import { hasTerm, type Query } from './query';
 import { type Condition, MAX_HITS_PER_TYPE, rankConditions } from './ranks';
 
 function holds({ field, terms }: Condition, document: SearchDocument): boolean {
-  return terms.every((term) => term.some((spelling) => document[field].includes(spelling)));
+  return terms.every((term) => hasTerm(document[field], term));
 }
 
 /** The best hits of each type, best first, found without an index. */

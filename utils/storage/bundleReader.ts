@@ -32,7 +32,13 @@ export function catalogueOf(bundle: ContentBundle): Catalogue {
       englishName,
       latex,
     })),
-    mistakes: bundle.mistakes.map(({ id, categoryId, title }) => ({ id, categoryId, title })),
+    mistakes: bundle.mistakes.map(({ id, categoryId, title, relatedPointIds }) => ({
+      id,
+      categoryId,
+      title,
+      relatedPointIds,
+      chapterId: bundle.points.findLast((point) => relatedPointIds.includes(point.id))?.chapterId,
+    })),
   };
 }
 

@@ -6,7 +6,7 @@ import { curveText } from '../graphs/curveText';
 import { type Description, describeItem } from '../content/describeItem';
 import { plainMaths } from '../typeset/plainMaths';
 import { normalise } from '../search/normalise';
-import { isTooLong, parseQuery } from '../search/query';
+import { textFilter } from '../search/query';
 import { graphStrings } from '../strings/graph';
 
 function describeGraph(graph: GraphSetup, name: string): Description {
@@ -36,10 +36,7 @@ const filterTextIn = computeOnce((syllabus: Syllabus) =>
 
 /** Reads what is typed as Search does, over titles, names, notes and equations. */
 export function filterFavourites(syllabus: Syllabus, favourites: Favourite[], typed: string): Favourite[] {
-  if (isTooLong(typed)) return [];
-  const { terms } = parseQuery(typed);
+  const matches = textFilter(typed);
   const textOf = filterTextIn(syllabus);
-  return favourites.filter((favourite) =>
-    terms.every((spellings) => spellings.some((spelling) => textOf(favourite).includes(spelling))),
-  );
+  return favourites.filter((favourite) => matches(textOf(favourite)));
 }
