@@ -94,7 +94,12 @@ describe.each([
       edition: '人教版',
       points: [{ id: 'z' }, { id: 'a' }],
     });
-    expect(catalogue.mistakes[0]).toEqual({ id: 'm1', categoryId: 'signs', title: '易错题 m1' });
+    expect(catalogue.mistakes[0]).toEqual({
+      id: 'm1',
+      categoryId: 'signs',
+      title: '易错题 m1',
+      relatedPointIds: [],
+    });
   });
 
   it('reads a point with its formulas in order, and just the typesetting of both', async () => {
