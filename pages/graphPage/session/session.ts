@@ -2,21 +2,35 @@ import { createContext, useContext } from 'react';
 import { type StoreApi, useStore } from 'zustand';
 
 import type { Plot, Sweep } from '../../../components/Plot/plot';
-import type { Camera, Projection } from '../../../utils/maths/view/camera';
-import type { Graph } from '../../../utils/maths/graph/graph';
+import type { FunctionPreset } from '../../../Types';
+import type { Highlight } from '../../../utils/maths/answers/types';
 import type { ExactPoint } from '../../../utils/maths/exact/points';
+import type { Graph } from '../../../utils/maths/graph/graph';
+import type { Move } from '../../../utils/maths/graph/moves';
+import type { Camera, Projection } from '../../../utils/maths/view/camera';
+
+/** What takes the tabs' place in the sheet while the pupil types. */
+export type Editing =
+  /** A new entry of any kind. */
+  | { kind: 'new' }
+  /** A function, an upright line or a typed point, by its index. */
+  | { kind: 'function' | 'upright' | 'point'; index: number }
+  | { kind: 'throughPoints' };
 
 /** React's copy of the plot. It follows the plot and is never drawn from. */
 export interface SessionState {
-  /** Follows every slider step. Select only short strings from it. */
-  live: Graph;
-  /** Follows a few times a second and at the end of a gesture, for what is slow to render. */
-  throttled: Graph;
+  /** Follows a drag or a play a few times a second, and is exact once it ends. */
+  graph: Graph;
   /** As the last gesture left it. */
   settled: Graph;
   view: Projection;
-  /** The curve or its main point was off the screen when the last gesture ended. */
+  /** A key point that framing would show was off the screen or covered when the last gesture ended. */
   keyPointsHidden: boolean;
+  /** y has its own scale. */
+  stretched: boolean;
+  canUndo: boolean;
+  editing: Editing | null;
+  highlight: Highlight | null;
   traced: ExactPoint | null;
   sweep: Sweep | null;
   hint: string | null;
@@ -26,14 +40,25 @@ export interface SessionState {
 export interface Session {
   plot: Plot;
   store: StoreApi<SessionState>;
-  /** Receives the graph from the UI thread. */
-  follow: (graph: Graph) => void;
+  /** The family whose page this is, and in which the first function stays. Null on the typed canvas. */
+  preset: FunctionPreset | null;
+  /** Receives what a drag or a play has changed on the UI thread. */
+  follow: (moves: Move[]) => void;
   /** Ends a gesture: brings React up to date, and stores the graph if the pupil has changed it. */
   settle: () => void;
-  /** Changes the graph from a button, stopping any play. */
-  edit: (change: (graph: Graph) => Graph) => void;
-  /** Moves the view from a button. */
+  /** Changes the graph from a button, as one step of Undo. `frame` then brings its key points into view. */
+  edit: (change: (graph: Graph) => Graph, options?: { frame?: boolean }) => void;
+  select: (index: number) => void;
+  undo: () => void;
+  /** Opens the editor, or closes it and drops its draft. */
+  setEditing: (editing: Editing | null) => void;
+  /** Draws a draft, framed, without changing `graph`. Null draws `graph` again. */
+  preview: (draft: Graph | null) => void;
+  /** Lights up a part of the figure, until the graph changes. */
+  setHighlight: (highlight: Highlight | null) => void;
   moveCamera: (camera: Camera) => void;
+  frameKeyPoints: () => void;
+  resetView: () => void;
   play: (sweep: Sweep | null) => void;
   showHint: (hint: string) => void;
 }

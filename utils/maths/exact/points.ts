@@ -1,7 +1,8 @@
 'worklet';
 
 import type { Notation } from '../notation/notation';
-import { type Quantity, roundedQuantity } from '../notation/numberText';
+import { type Quantity, quantityOf, roundedQuantity, roundedText } from '../notation/numberText';
+import type { Real } from './real';
 
 export interface ExactPoint {
   x: Quantity;
@@ -11,6 +12,14 @@ export interface ExactPoint {
 /** Characters of one coordinate that still make a tidy label: (−1 − 2√13)/10 does. */
 const LONGEST_LABEL_NUMBER = 14;
 
+export function exactPoint(x: Real, y: Real, decimals: boolean): ExactPoint {
+  return { x: quantityOf(x, decimals), y: quantityOf(y, decimals) };
+}
+
+export function isSamePlace(a: ExactPoint, b: ExactPoint): boolean {
+  return Math.abs(a.x.value - b.x.value) < 1e-9 && Math.abs(a.y.value - b.y.value) < 1e-9;
+}
+
 export function pointText({ x, y }: ExactPoint): Notation {
   return `${x.exact && y.exact ? '' : '≈ '}(${x.text}, ${y.text})`;
 }
@@ -19,11 +28,33 @@ export function equalsText(name: Notation, quantity: Quantity): Notation {
   return `${name} ${quantity.exact ? '=' : '≈'} ${quantity.text}`;
 }
 
-/** The quantity, rounded if its exact form is too long for a label on the canvas. */
-export function shortened(quantity: Quantity): Quantity {
-  return quantity.text.length > LONGEST_LABEL_NUMBER ? roundedQuantity(quantity.value) : quantity;
+/** A surd, or a fraction with a number of four or more digits. */
+function isHardToSize({ text }: Quantity): boolean {
+  return text.includes('√') || (text.includes('{') && /\d{4}/.test(text));
 }
 
-export function pointLabel({ x, y }: ExactPoint): Notation {
-  return pointText({ x: shortened(x), y: shortened(y) });
+/** A number as the tabs give it: followed by its decimal where its size is hard to see. */
+export function quantityFact(quantity: Quantity): Notation {
+  if (!quantity.exact) return `≈ ${quantity.text}`;
+  return isHardToSize(quantity) ? `${quantity.text} ≈ ${roundedText(quantity.value)}` : quantity.text;
+}
+
+/** A point as the tabs give it: (0, √3) ≈ (0, 1.73). */
+export function pointFact(point: ExactPoint): Notation {
+  const { x, y } = point;
+  if (!x.exact || !y.exact || !(isHardToSize(x) || isHardToSize(y))) return pointText(point);
+  return `${pointText(point)} ≈ (${roundedText(x.value)}, ${roundedText(y.value)})`;
+}
+
+/** The quantity for a label on the canvas: rounded if it is too long, or if the equation has a decimal. */
+export function shortened(quantity: Quantity, decimals: boolean): Quantity {
+  const { text } = quantity;
+  const rounds = text.length > LONGEST_LABEL_NUMBER || (decimals && /[{√]/.test(text) && !text.includes('π'));
+  if (!rounds) return quantity;
+  const asDecimal = quantityOf(quantity.real, true);
+  return /[{√]/.test(asDecimal.text) ? roundedQuantity(quantity.value) : asDecimal;
+}
+
+export function pointLabel({ x, y }: ExactPoint, decimals: boolean): Notation {
+  return pointText({ x: shortened(x, decimals), y: shortened(y, decimals) });
 }

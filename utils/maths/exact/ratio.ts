@@ -4,23 +4,37 @@
 export interface Ratio {
   n: bigint;
   d: bigint;
+  /** Keeps a surd from passing for a fraction. */
+  root?: undefined;
 }
 
 export const ZERO: Ratio = { n: 0n, d: 1n };
 export const ONE: Ratio = { n: 1n, d: 1n };
 
+const LARGEST_WHOLE_DOUBLE = 9007199254740991n;
+
 export function gcd(first: bigint, second: bigint): bigint {
   let a = first < 0n ? -first : first;
   let b = second < 0n ? -second : second;
-  while (b > 0n) {
+  while (b > LARGEST_WHOLE_DOUBLE || (b > 0n && a > LARGEST_WHOLE_DOUBLE)) {
     const rest = a % b;
     a = b;
     b = rest;
   }
-  return a;
+  if (b === 0n) return a;
+  // Each step on BigInts allocates, so the rest is done in doubles.
+  let larger = Number(a);
+  let smaller = Number(b);
+  while (smaller > 0) {
+    const rest = larger % smaller;
+    larger = smaller;
+    smaller = rest;
+  }
+  return BigInt(larger);
 }
 
 export function reduced(n: bigint, d: bigint): Ratio {
+  if (d === 1n) return { n, d };
   const divisor = d < 0n ? -gcd(n, d) : gcd(n, d);
   return { n: n / divisor, d: d / divisor };
 }
@@ -29,36 +43,21 @@ export function ratio(n: number, d = 1): Ratio {
   return reduced(BigInt(n), BigInt(d));
 }
 
-export function negated(a: Ratio): Ratio {
-  return { n: -a.n, d: a.d };
+/** A double, rounded to a number of decimal places. */
+export function decimalRatio(value: number, places: number): Ratio {
+  const scale = Math.pow(10, places);
+  return ratio(Math.round(value * scale), scale);
 }
 
-export function plus(a: Ratio, b: Ratio): Ratio {
-  return reduced(a.n * b.d + b.n * a.d, a.d * b.d);
+/** The fraction of anything that has one, such as the rational part of a surd. */
+type Parts = Pick<Ratio, 'n' | 'd'>;
+
+export function ratioSum(a: Parts, b: Parts): Ratio {
+  return a.d === b.d ? reduced(a.n + b.n, a.d) : reduced(a.n * b.d + b.n * a.d, a.d * b.d);
 }
 
-export function minus(a: Ratio, b: Ratio): Ratio {
-  return reduced(a.n * b.d - b.n * a.d, a.d * b.d);
-}
-
-export function times(a: Ratio, b: Ratio): Ratio {
+export function ratioProduct(a: Parts, b: Parts): Ratio {
   return reduced(a.n * b.n, a.d * b.d);
-}
-
-export function over(a: Ratio, b: Ratio): Ratio {
-  return reduced(a.n * b.d, a.d * b.n);
-}
-
-export function signOf(a: Ratio): number {
-  return a.n > 0n ? 1 : a.n < 0n ? -1 : 0;
-}
-
-export function absolute(a: Ratio): Ratio {
-  return a.n < 0n ? negated(a) : a;
-}
-
-export function toNumber(a: Ratio): number {
-  return Number(a.n) / Number(a.d);
 }
 
 export function endsWithinTwoPlaces(a: Ratio): boolean {

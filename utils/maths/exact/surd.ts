@@ -1,31 +1,20 @@
 'worklet';
 
-import {
-  minus,
-  negated,
-  over,
-  plus,
-  type Ratio,
-  ratio,
-  reduced,
-  signOf,
-  times,
-  toNumber,
-  ZERO,
-} from './ratio';
+import { type Ratio, reduced, ZERO } from './ratio';
 
-/** The number p + q√r. It is rational exactly when q is 0. */
+/** The number n/d + root.times·√root.of. Without `root` it is rational. */
 export interface Surd {
-  p: Ratio;
-  q: Ratio;
-  r: bigint;
+  n: bigint;
+  d: bigint;
+  root?: { times: Ratio; of: bigint };
 }
 
 /** Simplifies every radicand below 10⁹ in full. A larger one stays exact, but may keep a square factor. */
 const LARGEST_TRIAL_FACTOR = 1000n;
 
-export function rational(p: Ratio): Surd {
-  return { p, q: ZERO, r: 1n };
+/** p + q√r */
+export function surd(p: Ratio, q: Ratio, r: bigint): Surd {
+  return q.n === 0n ? p : { n: p.n, d: p.d, root: { times: q, of: r } };
 }
 
 function floorRoot(n: bigint): bigint {
@@ -55,65 +44,12 @@ function splitSquare(n: bigint): { outside: bigint; inside: bigint } {
   return root * root === rest ? { outside: outside * root, inside } : { outside, inside: inside * rest };
 }
 
-function squareRoot(square: Ratio): Surd {
+/** For a fraction that is not negative. */
+export function rootOfRatio(square: Ratio): Surd {
+  if (square.n === 0n) return ZERO;
   const top = splitSquare(square.n);
   const bottom = splitSquare(square.d);
   const q = reduced(top.outside, bottom.outside * bottom.inside);
   const r = top.inside * bottom.inside;
-  return r === 1n ? rational(q) : { p: ZERO, q, r };
-}
-
-/** factor·s + offset */
-export function scaledSurd(s: Surd, factor: Ratio, offset: Ratio): Surd {
-  return { p: plus(times(s.p, factor), offset), q: times(s.q, factor), r: s.r };
-}
-
-/** (p + q√r)(p − q√r) */
-function norm({ p, q, r }: Surd): Ratio {
-  return minus(times(p, p), times(times(q, q), { n: r, d: 1n }));
-}
-
-export function surdSign(s: Surd): number {
-  return signOf(signOf(norm(s)) > 0 ? s.p : s.q);
-}
-
-export function surdToNumber(s: Surd): number {
-  const p = toNumber(s.p);
-  const root = toNumber(s.q) * Math.sqrt(Number(s.r));
-  // Two parts that nearly cancel leave little but their rounding errors.
-  return Math.abs(p + root) < Math.abs(p) * 1e-6 ? toNumber(norm(s)) / (p - root) : p + root;
-}
-
-/** ax² + bx + c */
-export interface Polynomial {
-  a: Ratio;
-  b: Ratio;
-  c: Ratio;
-}
-
-export function polynomialAt({ a, b, c }: Polynomial, x: Surd): Surd {
-  const inner = scaledSurd(x, a, b);
-  const crossed = times(times(inner.q, x.q), { n: x.r, d: 1n });
-  return {
-    p: plus(plus(times(inner.p, x.p), crossed), c),
-    q: plus(times(inner.p, x.q), times(inner.q, x.p)),
-    r: x.r,
-  };
-}
-
-export function discriminant({ a, b, c }: Polynomial): Ratio {
-  return minus(times(b, b), times(ratio(4), times(a, c)));
-}
-
-/** The distinct real roots in ascending order. A constant has none, not even 0. */
-export function rootsOf(polynomial: Polynomial): Surd[] {
-  const { a, b, c } = polynomial;
-  if (signOf(a) === 0) return signOf(b) === 0 ? [] : [rational(negated(over(c, b)))];
-  const delta = discriminant(polynomial);
-  if (signOf(delta) < 0) return [];
-  const middle = negated(over(b, plus(a, a)));
-  if (signOf(delta) === 0) return [rational(middle)];
-  const root = squareRoot(delta);
-  const reach = over(ratio(signOf(a), 2), a);
-  return [scaledSurd(root, negated(reach), middle), scaledSurd(root, reach, middle)];
+  return r === 1n ? q : surd(ZERO, q, r);
 }

@@ -1,8 +1,6 @@
 'worklet';
 
-import type { FamilyId, FunctionPreset } from '../../../Types';
-import type { Notation } from '../notation/notation';
-import type { Curve } from '../exact/params';
+import type { FamilyId } from '../../../Types';
 import { inverse } from './inverse';
 import { direct, linear } from './lines';
 import { quadraticGeneral, quadraticVertex } from './quadratics';
@@ -22,10 +20,6 @@ const FAMILIES: Record<FamilyId, Family> = {
 
 export const FAMILY_IDS = Object.keys(FAMILIES) as FamilyId[];
 
-export function familyOf(preset: Pick<FunctionPreset, 'family'>): Family {
-  return FAMILIES[preset.family];
-}
-
-export function equationOf({ preset, params }: Curve, name = 'y'): Notation {
-  return `${name} = ${familyOf(preset).expression(params)}`;
+export function familyOf({ family }: { family: FamilyId }): Family {
+  return FAMILIES[family];
 }

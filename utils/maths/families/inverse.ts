@@ -1,9 +1,10 @@
 'worklet';
 
+import { ratio, ZERO } from '../exact/ratio';
+import { absolute, signOf, toNumber } from '../exact/real';
+import { isDecimal, type Params, usesDecimals } from '../exact/values';
 import { fraction, maths, MINUS, toned } from '../notation/notation';
-import { ratioQuantity } from '../notation/numberText';
-import { type Params, paramText, usesDecimals } from '../exact/params';
-import { absolute, endsWithinTwoPlaces, ratio, signOf, toNumber, ZERO } from '../exact/ratio';
+import { quantityOf, realText } from '../notation/numberText';
 import { exactColumn } from './algebraic';
 import type { Algebraic, Family } from './types';
 
@@ -18,6 +19,7 @@ function reach(size: number, low: number, high: number): number[] {
 
 export const inverse: Family = {
   template: fraction('k', 'x'),
+  leading: 'k',
   algebraic: inverseForm,
   shape: ({ k }) => ({
     at: (x) => k / x,
@@ -29,16 +31,14 @@ export const inverse: Family = {
     },
   }),
   expression: ({ k }) => {
-    const size = absolute(k);
     // A fraction is never stacked on a fraction: 1/3 gives 1/(3x).
-    const body = endsWithinTwoPlaces(k)
-      ? fraction(toned(paramText(size), 1), 'x')
-      : fraction(toned(`${size.n}`, 1), `${toned(`${size.d}`, 1)}x`);
+    const [top, bottom = ''] = realText(absolute(k), isDecimal(k)).replace(/[{}]/g, '').split('|');
+    const body = fraction(toned(top, 1), `${toned(bottom, 1)}x`);
     return toned(signOf(k) < 0 ? MINUS : '', 1) + body;
   },
   marks: ({ k }) => {
     const near = Math.sqrt(Math.abs(toNumber(k)));
-    const at = ratioQuantity(ZERO, false);
+    const at = quantityOf(ZERO, false);
     return {
       xIntercepts: [],
       // Each branch's point nearest to the origin, then room for the branches to flatten.
@@ -57,6 +57,9 @@ export const inverse: Family = {
     { heading: words.headings.quadrants, lines: [words.quadrants(signOf(k) > 0 ? [1, 3] : [2, 4])] },
     { heading: words.headings.trend, lines: [words.trendInEachQuadrant(signOf(k) < 0)] },
     { heading: words.headings.asymptotes, lines: [maths('x = 0') + words.comma + maths('y = 0')] },
-    { heading: words.headings.area, lines: [words.rectangleArea(maths(`|k| = ${paramText(absolute(k))}`))] },
+    {
+      heading: words.headings.area,
+      lines: [words.rectangleArea(maths(`|k| = ${realText(absolute(k), isDecimal(k))}`))],
+    },
   ],
 };

@@ -1,9 +1,10 @@
 'worklet';
 
+import { ratio, ZERO } from '../exact/ratio';
+import { absolute, over, plus, signOf, times } from '../exact/real';
+import { type Numbers, type Params, usesDecimals, valueText } from '../exact/values';
 import { maths, type Notation, type Sentence } from '../notation/notation';
-import { ratioText, sumText, term } from '../notation/numberText';
-import { type Numbers, type Params, paramText, usesDecimals } from '../exact/params';
-import { absolute, over, plus, ratio, signOf, times, ZERO } from '../exact/ratio';
+import { realText, sumText, term } from '../notation/numberText';
 import { exactColumn, interceptMarks, pointList, yAxisFeature } from './algebraic';
 import type { FeatureWords } from './featureWords';
 import type { Algebraic, Family, Feature, Marks, Shape, TableColumn } from './types';
@@ -57,12 +58,12 @@ function lineFeatures(params: Params, words: FeatureWords): Feature[] {
   if (flat || throughOrigin) return features;
   // The legs are |b| and |b/k|.
   const area = absolute(over(times(intercept, intercept), plus(slope, slope)));
-  const areaText = maths(ratioText(area, usesDecimals(params)));
+  const areaText = maths(realText(area, usesDecimals(params)));
   return [...features, { heading: headings.area, lines: [words.triangleArea(areaText)] }];
 }
 
 function lineExpression({ k, b }: Params): Notation {
-  return sumText([term(paramText(k), 'x', 1), term(paramText(b ?? ZERO), '', 2)]);
+  return sumText([term(valueText(k), 'x', 1), term(valueText(b ?? ZERO), '', 2)]);
 }
 
 function lineCaption({ k }: Params, words: FeatureWords): Sentence[] {

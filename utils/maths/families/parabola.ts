@@ -1,57 +1,58 @@
 'worklet';
 
-import { maths, type Notation, type Sentence, untoned } from '../notation/notation';
-import { ratioQuantity, ratioText, roundedText, sumText, surdText, term } from '../notation/numberText';
 import { pointText } from '../exact/points';
-import { negated, over, plus, type Ratio, ratio, signOf, times } from '../exact/ratio';
-import { discriminant, type Polynomial, rootsOf, type Surd, surdToNumber } from '../exact/surd';
+import { discriminant, type Polynomial, rootsOf } from '../exact/polynomial';
+import { ratio } from '../exact/ratio';
+import { isRational, negated, over, plus, type Real, signOf, times, toNumber } from '../exact/real';
+import { maths, type Notation, type Sentence, untoned } from '../notation/notation';
+import { quantityOf, realText, roundedText, sumText, term } from '../notation/numberText';
 import { exactColumn, interceptMarks, move, pointList, yAxisFeature } from './algebraic';
 import type { FeatureWords } from './featureWords';
 import type { Algebraic, Feature, Marks, TableColumn } from './types';
 
-function vertexOf({ a, b, c }: Polynomial): { h: Ratio; k: Ratio } {
+export function vertexOf({ a, b, c }: Polynomial): { h: Real; k: Real } {
   const h = negated(over(b, plus(a, a)));
   return { h, k: plus(c, times(times(b, h), ratio(1, 2))) };
 }
 
 /** x − root, in brackets unless the root is 0. */
-function linearFactor(root: Ratio, decimals: boolean, tone: number): Notation {
+export function linearFactor(root: Real, decimals: boolean, tone: number): Notation {
   return signOf(root) === 0
     ? 'x'
-    : `(${sumText([term('1', 'x'), term(ratioText(negated(root), decimals), '', tone)])})`;
+    : `(${sumText([term('1', 'x'), term(realText(negated(root), decimals), '', tone)])})`;
 }
 
 export function generalForm({ a, b, c }: Polynomial, decimals: boolean): Notation {
   return sumText([
-    term(ratioText(a, decimals), 'x²', 1),
-    term(ratioText(b, decimals), 'x', 2),
-    term(ratioText(c, decimals), '', 3),
+    term(realText(a, decimals), 'x²', 1),
+    term(realText(b, decimals), 'x', 2),
+    term(realText(c, decimals), '', 3),
   ]);
 }
 
 export function vertexForm(polynomial: Polynomial, decimals: boolean): Notation {
   const { h, k } = vertexOf(polynomial);
   return sumText([
-    term(ratioText(polynomial.a, decimals), `${linearFactor(h, decimals, 2)}²`, 1),
-    term(ratioText(k, decimals), '', 3),
+    term(realText(polynomial.a, decimals), `${linearFactor(h, decimals, 2)}²`, 1),
+    term(realText(k, decimals), '', 3),
   ]);
 }
 
 /** Only for two rational roots: with a double root, the vertex form is the factored one. */
 function factoredForms(polynomial: Polynomial, decimals: boolean): Notation[] {
   const roots = rootsOf(polynomial);
-  if (roots.length < 2 || signOf(roots[0].q) !== 0) return [];
-  const factors = roots.map((root) => linearFactor(root.p, decimals, 0));
+  if (roots.length < 2 || !roots.every(isRational)) return [];
+  const factors = roots.map((root) => linearFactor(root, decimals, 0));
   const product = factors[1] === 'x' ? factors[1] + factors[0] : factors[0] + factors[1];
-  return [sumText([term(ratioText(polynomial.a, decimals), product)])];
+  return [sumText([term(realText(polynomial.a, decimals), product)])];
 }
 
 export function parabolaMarks(polynomial: Polynomial, decimals: boolean): Marks {
   const { h, k } = vertexOf(polynomial);
-  const x = ratioQuantity(h, decimals);
+  const x = quantityOf(h, decimals);
   return {
     ...interceptMarks(polynomial, decimals),
-    vertex: { x, y: ratioQuantity(k, decimals) },
+    vertex: { x, y: quantityOf(k, decimals) },
     guides: [{ axis: 'x', at: x }],
   };
 }
@@ -64,15 +65,15 @@ export function parabolaTable(form: Algebraic, decimals: boolean): TableColumn[]
 export function rootCount(polynomial: Polynomial, decimals: boolean, words: FeatureWords): Sentence[] {
   const delta = discriminant(polynomial);
   const comparison = [' < 0', '', ' > 0'][signOf(delta) + 1];
-  return [maths(`Δ = ${ratioText(delta, decimals)}${comparison}`), words.rootCounts[signOf(delta) + 1]];
+  return [maths(`Δ = ${realText(delta, decimals)}${comparison}`), words.rootCounts[signOf(delta) + 1]];
 }
 
-function rootLines(roots: Surd[], decimals: boolean, words: FeatureWords): Sentence[] {
+function rootLines(roots: Real[], decimals: boolean, words: FeatureWords): Sentence[] {
   if (roots.length === 0) return [];
-  if (roots.length === 1) return [maths(`x₁ = x₂ = ${surdText(roots[0], decimals)}`)];
-  const named = roots.map((root, index) => `x${'₁₂'[index]} = ${surdText(root, decimals)}`);
-  if (signOf(roots[0].q) === 0) return [named.map(maths).join(words.comma)];
-  return named.map((text, index) => maths(`${text} ≈ ${roundedText(surdToNumber(roots[index]))}`));
+  if (roots.length === 1) return [maths(`x₁ = x₂ = ${realText(roots[0], decimals)}`)];
+  const named = roots.map((root, index) => `x${'₁₂'[index]} = ${realText(root, decimals)}`);
+  if (roots.every(isRational)) return [named.map(maths).join(words.comma)];
+  return named.map((text, index) => maths(`${text} ≈ ${roundedText(toNumber(roots[index]))}`));
 }
 
 export function parabolaFeatures(
@@ -84,11 +85,11 @@ export function parabolaFeatures(
   const { headings } = words;
   const { h, k } = vertexOf(polynomial);
   const marks = parabolaMarks(polynomial, decimals);
-  const vertex = { x: ratioQuantity(h, decimals), y: ratioQuantity(k, decimals) };
+  const vertex = { x: quantityOf(h, decimals), y: quantityOf(k, decimals) };
   const axis = maths(`x = ${vertex.x.text}`);
   const upwards = signOf(polynomial.a) > 0;
   const forms = [untoned(otherForm), ...factoredForms(polynomial, decimals)];
-  const unshifted = maths(`y = ${sumText([term(ratioText(polynomial.a, decimals), 'x²')])}`);
+  const unshifted = maths(`y = ${sumText([term(realText(polynomial.a, decimals), 'x²')])}`);
   const moves = [...move(h, 'right', 'left', decimals), ...move(k, 'up', 'down', decimals)];
   return [
     {

@@ -1,42 +1,39 @@
 'worklet';
 
+import type { Polynomial } from '../exact/polynomial';
+import { ratio, ZERO } from '../exact/ratio';
+import { plus, times } from '../exact/real';
+import { type Numbers, type Params, usesDecimals, valueText } from '../exact/values';
 import type { Notation } from '../notation/notation';
-import { type Numbers, type Params, usesDecimals } from '../exact/params';
-import { plus, ratio, times, ZERO } from '../exact/ratio';
-import type { Polynomial } from '../exact/surd';
+import { sumText, term } from '../notation/numberText';
 import {
   generalForm,
+  linearFactor,
   parabolaFeatures,
   parabolaMarks,
   parabolaTable,
   rootCount,
   vertexForm,
 } from './parabola';
-import type { Algebraic, Family, Handle } from './types';
+import type { Algebraic, Family, Handle, Shape } from './types';
 
 type Form = (polynomial: Polynomial, decimals: boolean) => Notation;
 
 function quadratic(
   template: Notation,
   expand: (params: Params) => Algebraic,
-  form: Form,
+  shape: Family['shape'],
+  expression: Family['expression'],
   otherForm: Form,
   handle: Handle,
 ): Family {
   return {
     template,
+    leading: 'a',
     algebraic: expand,
     handle,
-    shape: (values) => {
-      'worklet';
-      const { a } = values;
-      const { x: h, y: k } = handle.at(values);
-      return { at: (x) => a * (x - h) * (x - h) + k, vertexX: h };
-    },
-    expression: (params) => {
-      'worklet';
-      return form(expand(params), true);
-    },
+    shape,
+    expression,
     marks: (params) => {
       'worklet';
       return parabolaMarks(expand(params), usesDecimals(params));
@@ -60,6 +57,23 @@ function fromVertex({ a, h, k }: Params): Algebraic {
   return { a, b: times(ratio(-2), times(a, h)), c: plus(times(a, times(h, h)), k), overX: ZERO };
 }
 
+function generalShape({ a, b, c }: Numbers): Shape {
+  return { at: (x) => (a * x + b) * x + c, vertexX: a === 0 ? undefined : -b / (2 * a) };
+}
+
+function vertexShape({ a, h, k }: Numbers): Shape {
+  return { at: (x) => a * (x - h) * (x - h) + k, vertexX: h };
+}
+
+function generalExpression({ a, b, c }: Params): Notation {
+  return sumText([term(valueText(a), 'x²', 1), term(valueText(b), 'x', 2), term(valueText(c), '', 3)]);
+}
+
+function vertexExpression({ a, h, k }: Params): Notation {
+  const squared = `${linearFactor(h, !h.asFraction, 2)}²`;
+  return sumText([term(valueText(a), squared, 1), term(valueText(k), '', 3)]);
+}
+
 const generalVertex: Handle = {
   at: ({ a, b, c }) => ({ x: -b / (2 * a), y: c - (b * b) / (4 * a) }),
   moveTo: (x, y, { a }, snap): Numbers => {
@@ -74,7 +88,14 @@ const statedVertex: Handle = {
 };
 
 export const quadraticGeneral: Family = {
-  ...quadratic('ax² + bx + c', fromGeneral, generalForm, vertexForm, generalVertex),
+  ...quadratic('ax² + bx + c', fromGeneral, generalShape, generalExpression, vertexForm, generalVertex),
   caption: (params, words) => rootCount(fromGeneral(params), usesDecimals(params), words),
 };
-export const quadraticVertex = quadratic('a(x − h)² + k', fromVertex, vertexForm, generalForm, statedVertex);
+export const quadraticVertex = quadratic(
+  'a(x − h)² + k',
+  fromVertex,
+  vertexShape,
+  vertexExpression,
+  generalForm,
+  statedVertex,
+);

@@ -1,34 +1,23 @@
 'worklet';
 
-import { negated, ONE, type Ratio, ratio, times, ZERO } from '../exact/ratio';
-import { rational, scaledSurd, type Surd } from '../exact/surd';
+import { ONE, type Ratio, ratio, ZERO } from '../exact/ratio';
+import { negated, times } from '../exact/real';
+import { type Surd, surd } from '../exact/surd';
 
 /** 'pole' where the function is undefined; null where its value has no short exact form. */
 export type SpecialValue = Surd | 'pole' | null;
 
-function root(factor: Ratio, r: bigint, p: Ratio): Surd {
-  return { p, q: factor, r };
-}
-
 const HALF = ratio(1, 2);
 
 /** From 0 to π/2 in steps of π/12. */
-const SINES: SpecialValue[] = [
-  rational(ZERO),
-  null,
-  rational(HALF),
-  root(HALF, 2n, ZERO),
-  root(HALF, 3n, ZERO),
-  null,
-  rational(ONE),
-];
+const SINES: SpecialValue[] = [ZERO, null, HALF, surd(ZERO, HALF, 2n), surd(ZERO, HALF, 3n), null, ONE];
 const TANGENTS: SpecialValue[] = [
-  rational(ZERO),
-  root(negated(ONE), 3n, ratio(2)),
-  root(ratio(1, 3), 3n, ZERO),
-  rational(ONE),
-  root(ONE, 3n, ZERO),
-  root(ONE, 3n, ratio(2)),
+  ZERO,
+  surd(ratio(2), negated(ONE), 3n),
+  surd(ZERO, ratio(1, 3), 3n),
+  ONE,
+  surd(ZERO, ONE, 3n),
+  surd(ratio(2), ONE, 3n),
   'pole',
 ];
 
@@ -38,7 +27,7 @@ function lookUp(table: SpecialValue[], piMultiple: Ratio, negativeIn: number[]):
   const step = Number(((twelfths.n % 24n) + 24n) % 24n);
   const value = table[Math.min(step % 12, 12 - (step % 12))];
   if (value === null || value === 'pole') return value;
-  return negativeIn.includes(Math.floor(step / 6) + 1) ? scaledSurd(value, negated(ONE), ZERO) : value;
+  return negativeIn.includes(Math.floor(step / 6) + 1) ? negated(value) : value;
 }
 
 export function exactSine(piMultiple: Ratio): SpecialValue {

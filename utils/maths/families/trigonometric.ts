@@ -1,7 +1,8 @@
 'worklet';
 
-import type { Numbers } from '../exact/params';
-import { signOf, ZERO } from '../exact/ratio';
+import { ZERO } from '../exact/ratio';
+import { signOf } from '../exact/real';
+import type { Numbers } from '../exact/values';
 import { exactCosine, exactSine, exactTangent } from './specialAngles';
 import type { Family, Shape } from './types';
 import { waveExpression, waveFeatures, waveMarks, waveTable } from './wave';

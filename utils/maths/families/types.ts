@@ -1,9 +1,10 @@
+import type { Highlight } from '../answers/types';
+import type { ExactPoint } from '../exact/points';
+import type { Polynomial } from '../exact/polynomial';
+import type { Real } from '../exact/real';
+import type { Numbers, Params } from '../exact/values';
 import type { Notation, Sentence } from '../notation/notation';
 import type { Quantity } from '../notation/numberText';
-import type { Numbers, Params } from '../exact/params';
-import type { ExactPoint } from '../exact/points';
-import type { Ratio } from '../exact/ratio';
-import type { Polynomial } from '../exact/surd';
 import type { FeatureWords } from './featureWords';
 
 /** The values first + n·spacing for every whole n. */
@@ -45,12 +46,14 @@ export interface Marks {
 
 /** y = ax² + bx + c + overX/x */
 export interface Algebraic extends Polynomial {
-  overX: Ratio;
+  overX: Real;
 }
 
 export interface Feature {
   heading: string;
   lines: Sentence[];
+  /** What a tap on it lights up. */
+  shows?: Highlight;
 }
 
 export interface TableColumn {
@@ -71,6 +74,8 @@ export interface Family {
   template: Notation;
   /** Measured in radians: ticks in multiples of π, and a limit on how flat zooming out makes it. */
   angular?: boolean;
+  /** The coefficient at whose 0 the curve leaves the family. */
+  leading?: string;
   shape: (values: Numbers) => Shape;
   /** The right-hand side, with each coefficient in its slider's tone. */
   expression: (params: Params) => Notation;

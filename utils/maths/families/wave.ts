@@ -1,19 +1,20 @@
 'worklet';
 
-import { maths, MINUS, type Notation, type Sentence } from '../notation/notation';
-import { multipleText, type Quantity, ratioQuantity, ratioText, sumText, term } from '../notation/numberText';
-import { numbersOf, paramNumber, type Params, paramText, usesDecimals } from '../exact/params';
 import { equalsText } from '../exact/points';
-import { absolute, minus, over, plus, ratio, signOf, toNumber, ZERO } from '../exact/ratio';
+import { ratio, ZERO } from '../exact/ratio';
+import { absolute, minus, over, plus, signOf, toNumber } from '../exact/real';
+import { numbersOf, type Params, usesDecimals, valueNumber, valueText } from '../exact/values';
+import { maths, MINUS, type Notation, type Sentence } from '../notation/notation';
+import { multipleText, type Quantity, quantityOf, realText, sumText, term } from '../notation/numberText';
 import { yAxisFeature } from './algebraic';
 import type { FeatureWords } from './featureWords';
 import type { Feature, Marks, TableColumn } from './types';
-import { heightAt, periodOf, turnsIn, type Wave, xAtAngle, zerosOf } from './waveValues';
+import { angleOf, heightAt, periodOf, turnsIn, type Wave, xAtAngle, zerosOf } from './waveValues';
 
 export function waveExpression(wave: Wave, { A, omega, phi, k }: Params): Notation {
-  const angle = sumText([term(paramText(omega), 'x', 2), term(paramText(phi), '', 3)]);
+  const angle = sumText([term(valueText(omega), 'x', 2), term(valueText(phi), '', 3)]);
   const applied = angle === 'x' ? `${wave.name} x` : `${wave.name}(${angle})`;
-  return sumText([term(paramText(A), applied, 1), term(paramText(k), '', 4)]);
+  return sumText([term(valueText(A), applied, 1), term(valueText(k), '', 4)]);
 }
 
 /** The textbook's five points: the ends and the quarters of one period. */
@@ -31,8 +32,13 @@ export function waveTable(wave: Wave, params: Params, nearX?: number): TableColu
 
 export function waveMarks(wave: Wave, params: Params): Marks {
   const { A, phi, k } = params;
-  const y = heightAt(wave, params, paramNumber(phi), phi.pi || signOf(phi) === 0 ? phi : null);
-  const zero = ratioQuantity(ZERO, false);
+  const y = heightAt(
+    wave,
+    params,
+    valueNumber(phi),
+    phi.pi || signOf(phi) === 0 ? angleOf(params).phi : null,
+  );
+  const zero = quantityOf(ZERO, false);
   const marks: Marks = { xIntercepts: [], yIntercept: y ? { x: zero, y } : undefined, guides: [] };
   if (signOf(A) === 0) return marks;
   // The bracket starts in the period that lies nearest to the origin, however large φ is.
@@ -63,8 +69,11 @@ function phaseShiftFeature(wave: Wave, params: Params, words: FeatureWords): Fea
 }
 
 /** x = first + n · halfTurns · π/ω */
-function repeating(first: Quantity, halfTurns: number, { omega }: Params, words: FeatureWords): Sentence {
-  const text = sumText([term(first.text), term(multipleText(over(ratio(halfTurns), omega), 'nπ'))]);
+function repeating(first: Quantity, halfTurns: number, params: Params, words: FeatureWords): Sentence {
+  const text = sumText([
+    term(first.text),
+    term(multipleText(over(ratio(halfTurns), angleOf(params).omega), 'nπ')),
+  ]);
   return words.everyInteger(maths(equalsText('x', { ...first, text })));
 }
 
@@ -86,11 +95,11 @@ export function waveFeatures(wave: Wave, params: Params, words: FeatureWords): F
 
   const size = absolute(A);
   const decimals = usesDecimals(params);
-  const range = `${ratioText(minus(k, size), decimals)} ≤ y ≤ ${ratioText(plus(k, size), decimals)}`;
+  const range = `${realText(minus(k, size), decimals)} ≤ y ≤ ${realText(plus(k, size), decimals)}`;
   return [
     wave.hasPoles
       ? { heading: headings.asymptotes, lines: [repeating(xAtAngle(params, ratio(1, 2)), 1, params, words)] }
-      : { heading: headings.amplitude, lines: [maths(paramText(size))] },
+      : { heading: headings.amplitude, lines: [maths(realText(size, decimals))] },
     { heading: headings.period, lines: [maths(`T = ${periodOf(wave, params).text}`)] },
     { heading: headings.range, lines: [wave.hasPoles ? words.allNumbers : maths(range)] },
     phaseShiftFeature(wave, params, words),

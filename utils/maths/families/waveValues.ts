@@ -1,18 +1,17 @@
 'worklet';
 
+import { type Ratio, ratio, ZERO } from '../exact/ratio';
+import { absolute, minus, negated, over, plus, signOf, times, toNumber } from '../exact/real';
+import { numbersOf, type Params, usesDecimals, valueNumber } from '../exact/values';
 import {
   multipleText,
   type Quantity,
-  ratioQuantity,
-  ratioText,
+  quantityOf,
+  realText,
   roundedQuantity,
   sumText,
-  surdQuantity,
   term,
 } from '../notation/numberText';
-import { numbersOf, paramNumber, type Params, usesDecimals } from '../exact/params';
-import { absolute, minus, negated, over, type Ratio, ratio, signOf, toNumber, ZERO } from '../exact/ratio';
-import { scaledSurd } from '../exact/surd';
 import type { SpecialValue } from './specialAngles';
 
 /** The f of y = A·f(ωx + φ) + k. */
@@ -26,14 +25,21 @@ export interface Wave {
   hasPoles: boolean;
 }
 
+/** ω and φ, which never hold a square root. */
+export function angleOf({ omega, phi }: Params): { omega: Ratio; phi: Ratio } {
+  return { omega: { n: omega.n, d: omega.d }, phi: { n: phi.n, d: phi.d } };
+}
+
 /** The x at which ωx + φ is the given multiple of π. */
 export function xAtAngle(params: Params, piMultiple: Ratio): Quantity {
-  const { omega, phi } = params;
-  const ofPi = over(phi.pi ? minus(piMultiple, phi) : piMultiple, omega);
-  const rest = phi.pi ? ZERO : negated(over(phi, omega));
+  const { omega, phi } = angleOf(params);
+  const ofPi = over(params.phi.pi ? minus(piMultiple, phi) : piMultiple, omega);
+  const rest = params.phi.pi ? ZERO : negated(over(phi, omega));
+  const value = toNumber(ofPi) * Math.PI + toNumber(rest);
   return {
-    value: toNumber(ofPi) * Math.PI + toNumber(rest),
-    text: sumText([term(multipleText(ofPi, 'π')), term(ratioText(rest, usesDecimals(params)))]),
+    real: signOf(ofPi) === 0 ? rest : value,
+    value,
+    text: sumText([term(multipleText(ofPi, 'π')), term(realText(rest, usesDecimals(params)))]),
     exact: true,
   };
 }
@@ -46,21 +52,22 @@ export function heightAt(
   piMultiple: Ratio | null,
 ): Quantity | null {
   const { A, k } = params;
-  if (signOf(A) === 0) return ratioQuantity(k, true);
+  if (signOf(A) === 0) return quantityOf(k, true);
   const special = piMultiple && wave.exact(piMultiple);
   if (special === 'pole') return null;
-  if (special) return surdQuantity(scaledSurd(special, A, k), usesDecimals(params));
+  if (special) return quantityOf(plus(times(special, A), k), usesDecimals(params));
   return roundedQuantity(toNumber(A) * wave.approximate(angle) + toNumber(k));
 }
 
-export function periodOf(wave: Wave, { omega }: Params): Quantity {
-  const ofPi = over(ratio(wave.hasPoles ? 1 : 2), omega);
-  return { value: toNumber(ofPi) * Math.PI, text: multipleText(ofPi, 'π'), exact: true };
+export function periodOf(wave: Wave, params: Params): Quantity {
+  const ofPi = over(ratio(wave.hasPoles ? 1 : 2), angleOf(params).omega);
+  const value = toNumber(ofPi) * Math.PI;
+  return { real: value, value, text: multipleText(ofPi, 'π'), exact: true };
 }
 
 /** The whole turns in φ, as a multiple of π. Adding them to an angle brings its x near the origin. */
 export function turnsIn({ phi }: Params): number {
-  return 2 * Math.round(paramNumber(phi) / (2 * Math.PI));
+  return 2 * Math.round(valueNumber(phi) / (2 * Math.PI));
 }
 
 /** Where one period of a wave that is not flat meets the x-axis: exactly, if that is at a special angle. */

@@ -1,11 +1,13 @@
 'worklet';
 
 import { fraction, MINUS, type Notation, toned } from './notation';
-import { absolute, endsWithinTwoPlaces, gcd, type Ratio, signOf, toNumber } from '../exact/ratio';
-import { type Surd, surdToNumber } from '../exact/surd';
+import { endsWithinTwoPlaces, gcd, type Ratio } from '../exact/ratio';
+import { absolute, type Real, toNumber } from '../exact/real';
 
 /** A number with the way to write it. */
 export interface Quantity {
+  /** A double for a multiple of π too, which `text` still gives exactly. */
+  real: Real;
   value: number;
   text: Notation;
   /** False when `text` is rounded. */
@@ -18,7 +20,7 @@ export function roundedText(value: number, places = 2): Notation {
   return value < 0 && size > 0 ? MINUS + size : `${size}`;
 }
 
-export function ratioText(value: Ratio, decimals: boolean): Notation {
+function ratioText(value: Ratio, decimals: boolean): Notation {
   const size = absolute(value).n;
   const sign = value.n < 0n ? MINUS : '';
   if (value.d === 1n) return sign + size;
@@ -36,7 +38,7 @@ export function multipleText(factor: Ratio, symbol: Notation): Notation {
 }
 
 export interface Term {
-  /** Signed, as `ratioText` writes it. */
+  /** Signed, as `realText` writes it. */
   coefficient: Notation;
   factor: Notation;
   tone: number;
@@ -51,8 +53,10 @@ export function sumText(terms: Term[]): Notation {
   let text = '';
   for (const { coefficient, factor, tone } of terms) {
     if (coefficient === '0') continue;
-    const negative = coefficient[0] === MINUS;
-    const size = negative ? coefficient.slice(1) : coefficient;
+    // A coefficient that is itself a sum, such as 2 − √3, needs brackets before its factor.
+    const signed = factor !== '' && /^[^{]* /.test(coefficient) ? `(${coefficient})` : coefficient;
+    const negative = signed[0] === MINUS;
+    const size = negative ? signed.slice(1) : signed;
     const shown = size === '1' && factor !== '' ? '' : size;
     if (text === '') text = toned(negative ? MINUS + shown : shown, tone) + factor;
     else text += ` ${negative ? MINUS : '+'} ${toned(shown, tone)}${factor}`;
@@ -60,25 +64,24 @@ export function sumText(terms: Term[]): Notation {
   return text || '0';
 }
 
-export function surdText({ p, q, r }: Surd, decimals: boolean): Notation {
-  if (signOf(q) === 0) return ratioText(p, decimals);
-  if (signOf(p) === 0) return multipleText(q, `√${r}`);
-  const bottom = (p.d * q.d) / gcd(p.d, q.d);
+/** A double is rounded, with no sign of it: a `Quantity` keeps track of that. */
+export function realText(value: Real, decimals: boolean): Notation {
+  if (typeof value === 'number') return roundedText(value);
+  if (!value.root) return ratioText({ n: value.n, d: value.d }, decimals);
+  const { times: q, of } = value.root;
+  if (value.n === 0n) return multipleText(q, `√${of}`);
+  const bottom = (value.d * q.d) / gcd(value.d, q.d);
   const top = sumText([
-    term(ratioText({ n: (p.n * bottom) / p.d, d: 1n }, false)),
-    term(ratioText({ n: (q.n * bottom) / q.d, d: 1n }, false), `√${r}`),
+    term(ratioText({ n: (value.n * bottom) / value.d, d: 1n }, false)),
+    term(ratioText({ n: (q.n * bottom) / q.d, d: 1n }, false), `√${of}`),
   ]);
   return bottom === 1n ? top : fraction(top, `${bottom}`);
 }
 
-export function ratioQuantity(value: Ratio, decimals: boolean): Quantity {
-  return { value: toNumber(value), text: ratioText(value, decimals), exact: true };
-}
-
-export function surdQuantity(value: Surd, decimals: boolean): Quantity {
-  return { value: surdToNumber(value), text: surdText(value, decimals), exact: true };
+export function quantityOf(real: Real, decimals: boolean): Quantity {
+  return { real, value: toNumber(real), text: realText(real, decimals), exact: typeof real !== 'number' };
 }
 
 export function roundedQuantity(value: number): Quantity {
-  return { value, text: roundedText(value), exact: false };
+  return quantityOf(value, true);
 }
