@@ -22,7 +22,7 @@ export interface KeyPoint extends ExactPoint {
 export interface PlacedFigure {
   /** `AB` or `PBC`. */
   name: string;
-  corners: ExactPoint[];
+  corners: KeyPoint[];
   /** Its length or its area. */
   size: Quantity;
   /** The vertical gap (铅垂高): from a moving corner, straight up or down to the line through the other two. */

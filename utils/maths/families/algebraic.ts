@@ -9,12 +9,19 @@ import { quantityOf, realText } from '../notation/numberText';
 import type { Direction, FeatureWords } from './featureWords';
 import type { Algebraic, Feature, Marks, TableColumn } from './types';
 
+export function hasPole({ overX }: Algebraic): boolean {
+  return signOf(overX) !== 0;
+}
+
+/** Null at a pole. */
+export function algebraicAt(form: Algebraic, x: Real): Real | null {
+  if (!hasPole(form)) return polynomialAt(form, x);
+  return signOf(x) === 0 ? null : plus(polynomialAt(form, x), over(form.overX, x));
+}
+
 export function exactColumn(form: Algebraic, x: Real, decimals: boolean): TableColumn {
-  const hasPole = signOf(form.overX) !== 0;
-  const xQuantity = quantityOf(x, decimals);
-  if (hasPole && signOf(x) === 0) return { x: xQuantity, y: null };
-  const y = plus(polynomialAt(form, x), hasPole ? over(form.overX, x) : ZERO);
-  return { x: xQuantity, y: quantityOf(y, decimals) };
+  const y = algebraicAt(form, x);
+  return { x: quantityOf(x, decimals), y: y === null ? null : quantityOf(y, decimals) };
 }
 
 export function interceptMarks(polynomial: Polynomial, decimals: boolean): Marks {

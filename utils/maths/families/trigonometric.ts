@@ -12,6 +12,7 @@ function trigonometric(wave: Wave, shape: (values: Numbers) => Shape): Family {
   return {
     template: `A${wave.name}(ωx + φ) + k`,
     angular: true,
+    wave,
     shape: (values) => {
       'worklet';
       const { A, k } = values;
@@ -75,6 +76,7 @@ const SINE: Wave = {
   approximate: (angle) => Math.sin(angle),
   exact: exactSine,
   anglesWith: (value) => [Math.asin(value), Math.PI - Math.asin(value)],
+  firstTurn: Math.PI / 2,
   hasPoles: false,
 };
 const COSINE: Wave = {
@@ -82,6 +84,7 @@ const COSINE: Wave = {
   approximate: (angle) => Math.cos(angle),
   exact: exactCosine,
   anglesWith: (value) => [-Math.acos(value), Math.acos(value)],
+  firstTurn: 0,
   hasPoles: false,
 };
 const TANGENT: Wave = {
@@ -89,6 +92,7 @@ const TANGENT: Wave = {
   approximate: (angle) => Math.tan(angle),
   exact: exactTangent,
   anglesWith: (value) => [Math.atan(value)],
+  firstTurn: Math.PI / 2,
   hasPoles: true,
 };
 

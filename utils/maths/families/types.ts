@@ -6,6 +6,7 @@ import type { Numbers, Params } from '../exact/values';
 import type { Notation, Sentence } from '../notation/notation';
 import type { Quantity } from '../notation/numberText';
 import type { FeatureWords } from './featureWords';
+import type { Wave } from './waveValues';
 
 /** The values first + n·spacing for every whole n. */
 export interface Lattice {
@@ -81,6 +82,8 @@ export interface Family {
   expression: (params: Params) => Notation;
   /** Null when the curve is not of that form. */
   algebraic: (params: Params) => Algebraic | null;
+  /** The f of a curve y = A·f(ωx + φ) + k. */
+  wave?: Wave;
   marks: (params: Params) => Marks;
   /** The table of values. A periodic family gives the period that holds `nearX`, or else its first. */
   table: (params: Params, nearX?: number) => TableColumn[];

@@ -21,6 +21,8 @@ export interface Wave {
   exact: (piMultiple: Ratio) => SpecialValue;
   /** The angles of one period, in ascending order, at which f has a value that it reaches. */
   anglesWith: (value: number) => number[];
+  /** The angle of a crest or a pole. Another turn or pole follows after each π. */
+  firstTurn: number;
   /** With poles the period is π, from −π/2; without, it is 2π, from 0. */
   hasPoles: boolean;
 }
