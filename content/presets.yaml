@@ -5,7 +5,7 @@
   pointId: linear-function-graph
   defaultViewport: &twelve { xMin: -6, xMax: 6, yMin: -6, yMax: 6 }
   params:
-    - { key: k, label: k, min: -5, max: 5, step: 0.1, default: 1, bounded: true }
+    - { key: k, label: k, min: -5, max: 5, step: 0.1, default: 1 }
     - { key: b, label: b, min: -10, max: 10, step: 0.1, default: 0 }
 - id: direct
   family: direct

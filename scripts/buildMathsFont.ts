@@ -8,9 +8,12 @@ import svgpath from 'svgpath';
 import type { MathsFont } from '../utils/maths/notation/layout';
 import { writeWhole } from './writeWhole';
 
-const UPRIGHT = '0123456789.,+−=≈<>≤()|√Δ';
+const UPRIGHT = '0123456789.,:;?%+−±×⋅/^=≈<>≤≥()|√Δ△∠°′→…';
 const FUNCTION_LETTERS = 'sincota';
-const ITALIC = 'abchknxyAOTπωφ';
+const LATIN = 'abcdefghijklmnopqrstuvwxyz';
+const ITALIC = `${LATIN}${LATIN.toUpperCase()}πωφ`;
+/** Where KaTeX keeps the stroke that turns = into ≠. */
+const NEGATION = '\ue020';
 
 const files = {
   upright: readFileSync(require.resolve('katex/dist/fonts/KaTeX_Main-Regular.ttf')),
@@ -38,6 +41,7 @@ function add(key: string, character: string, italic: boolean): void {
 }
 
 for (const character of UPRIGHT) add(character, character, false);
+add('\\not', NEGATION, false);
 for (const letter of FUNCTION_LETTERS) add(`\\${letter}`, letter, false);
 for (const character of ITALIC) add(character, character, true);
 

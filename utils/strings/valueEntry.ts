@@ -1,7 +1,7 @@
 import type { PresetParam } from '../../Types';
 import { roundedText } from '../maths/notation/numberText';
-import { limitsOf } from '../maths/exact/params';
-import { type EntryFault, LARGEST_DENOMINATOR, LONGEST_ENTRY } from '../maths/entries/typedValue';
+import { LARGEST_VALUE } from '../maths/exact/values';
+import { type EntryFault, limitsOf, LONGEST_VALUE } from '../maths/entries/typedValue';
 import { translated } from './translated';
 
 const lowest = (param: PresetParam): string => roundedText(limitsOf(param).min);
@@ -23,12 +23,14 @@ export const entryStrings = translated<EntryStrings>(
     erase: 'Delete',
     faults: {
       empty: () => 'Type a number first',
-      tooLong: () => `Too long: at most ${LONGEST_ENTRY} characters`,
+      tooLong: () => `Too long: at most ${LONGEST_VALUE} characters`,
       notANumber: ({ takesPi }) => `Not a number. Type it like 2, −0.75 or ${takesPi ? '2π/3' : '1/3'}`,
       mixedNumber: () => 'Type a mixed number as one fraction, like 3/2',
       zeroDenominator: () => 'The denominator cannot be 0',
-      tooFine: () => `The denominator can be at most ${LARGEST_DENOMINATOR} (3 decimal places)`,
+      tooFine: () => `The denominator can be at most ${LARGEST_VALUE} (6 decimal places)`,
       piNotAllowed: () => 'Only φ can contain π',
+      rootNotAllowed: ({ label }) => `${label} cannot contain a square root`,
+      twoRoots: () => 'A graph can hold only one kind of square root',
       zero: ({ label }) => `${label} cannot be 0`,
       outOfRange: (param) => `${param.label} must be between ${lowest(param)} and ${highest(param)}`,
     },
@@ -41,12 +43,14 @@ export const entryStrings = translated<EntryStrings>(
     erase: '删除',
     faults: {
       empty: () => '请先输入一个数',
-      tooLong: () => `太长了，最多 ${LONGEST_ENTRY} 个字符`,
+      tooLong: () => `太长了，最多 ${LONGEST_VALUE} 个字符`,
       notANumber: ({ takesPi }) => `这不是一个数。可以这样输入：2，−0.75，${takesPi ? '2π/3' : '1/3'}`,
       mixedNumber: () => '带分数请化成假分数，如 3/2',
       zeroDenominator: () => '分母不能为 0',
-      tooFine: () => `分母最大为 ${LARGEST_DENOMINATOR}（最多三位小数）`,
+      tooFine: () => `分母最大为 ${LARGEST_VALUE}（最多六位小数）`,
       piNotAllowed: () => '只有 φ 可以含 π',
+      rootNotAllowed: ({ label }) => `${label} 不能含根号`,
+      twoRoots: () => '一个图里只能有一种根号（同类二次根式）',
       zero: ({ label }) => `${label} 不能为 0`,
       outOfRange: (param) => `${param.label} 要在 ${lowest(param)} 到 ${highest(param)} 之间`,
     },

@@ -23,6 +23,10 @@ export interface Value extends Surd {
   reach?: number;
   /** It is this sum at the letters' present values, and follows their sliders. */
   inLetters?: LetterTerm[];
+  /** A letter's value that the pupil typed. Solve keeps it when the points alone are not enough. */
+  given?: true;
+  /** A letter's value that Solve found, with all the letters that it found then: `kb`. */
+  solvedWith?: string;
 }
 
 export type Params = Record<string, Value>;

@@ -1,6 +1,6 @@
 'worklet';
 
-import { FIRST_TONE_MARK, type Notation } from './notation';
+import { FIRST_TONE_MARK, LAST_TONE_MARK, type Notation, SUBSCRIPT_END, SUBSCRIPT_START } from './notation';
 
 /** Lengths are thousandths of an em. */
 export interface GlyphMetrics {
@@ -47,12 +47,12 @@ const SCRIPT_SCALE = 0.7;
 const FRACTION_SCALE = 0.85;
 const FRACTION_PADDING = 70;
 const TALL_BRACKET_SCALE = 1.7;
-const RADICAL_TOP = 780;
-const SCRIPTS: Record<string, { digit: string; y: number }> = {
-  '²': { digit: '2', y: -400 },
-  '₁': { digit: '1', y: 160 },
-  '₂': { digit: '2', y: 160 },
-};
+export const RADICAL_TOP = 780;
+const SUPERSCRIPT_Y = -400;
+const SUBSCRIPT_Y = 160;
+const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+const SUBSCRIPTS = '₀₁₂₃₄₅₆₇₈₉';
+const LOOKALIKES: Record<string, string> = { '-': '−', '·': '⋅', '，': ',', "'": '′' };
 
 interface Pen {
   layout: Layout;
@@ -61,7 +61,8 @@ interface Pen {
 }
 
 function put(pen: Pen, character: string, x: number, y: number, scale: number): number {
-  const glyph = pen.font[character];
+  // An error in a worklet ends the app, so a character that the font lacks is drawn as a question mark.
+  const glyph = pen.font[character] ?? pen.font[LOOKALIKES[character] ?? '?'];
   pen.layout.glyphs.push({ glyph, x, y, scale, tone: pen.tone });
   return x + glyph.advance * scale;
 }
@@ -79,18 +80,27 @@ function setRun(
   for (let i = 0; i < text.length; i++) {
     const character = text[i];
     const code = text.charCodeAt(i);
-    if (code >= FIRST_TONE_MARK) pen.tone = code - FIRST_TONE_MARK;
+    if (code >= FIRST_TONE_MARK && code <= LAST_TONE_MARK) pen.tone = code - FIRST_TONE_MARK;
     else if (character === ' ') x += SPACE * scale;
-    else if (SCRIPTS[character]) {
-      const lift = SCRIPTS[character].y * (tallBrackets && text[i - 1] === ')' ? TALL_BRACKET_SCALE : scale);
-      x = put(pen, SCRIPTS[character].digit, x, y + lift, scale * SCRIPT_SCALE);
+    else if (character === SUBSCRIPT_START) {
+      while (++i < text.length && text[i] !== SUBSCRIPT_END)
+        x = put(pen, text[i], x, y + SUBSCRIPT_Y * scale, scale * SCRIPT_SCALE);
+    } else if (code > 127 && SUPERSCRIPTS.includes(character)) {
+      const lift = SUPERSCRIPT_Y * (tallBrackets && text[i - 1] === ')' ? TALL_BRACKET_SCALE : scale);
+      x = put(pen, `${SUPERSCRIPTS.indexOf(character)}`, x, y + lift, scale * SCRIPT_SCALE);
+    } else if (code > 127 && SUBSCRIPTS.includes(character)) {
+      x = put(pen, `${SUBSCRIPTS.indexOf(character)}`, x, y + SUBSCRIPT_Y * scale, scale * SCRIPT_SCALE);
+    } else if (character === '≠') {
+      put(pen, '\\not', x, y, scale);
+      x = put(pen, '=', x, y, scale);
     } else if (tallBrackets && (character === '(' || character === ')')) {
       x = put(pen, character, x, y + MATHS_AXIS * (TALL_BRACKET_SCALE - 1), TALL_BRACKET_SCALE);
     } else if (character === '√') {
       const from = put(pen, character, x, y, scale);
       x = from;
       while (text[i + 1] >= '0' && text[i + 1] <= '9') x = put(pen, text[++i], x, y, scale);
-      pen.layout.bars.push({ x: from, y: y - RADICAL_TOP * scale, width: x - from, tone: pen.tone });
+      if (x > from)
+        pen.layout.bars.push({ x: from, y: y - RADICAL_TOP * scale, width: x - from, tone: pen.tone });
     } else if (code >= 99 && /^(sin|cos|tan)/.test(text.slice(i, i + 3))) {
       if (i > 0 && text[i - 1] !== ' ') x += (SPACE / 2) * scale;
       for (const letter of text.slice(i, i + 3)) x = put(pen, `\\${letter}`, x, y, scale);
@@ -112,7 +122,7 @@ function setFraction(pen: Pen, top: string, bottom: string, x: number): number {
   const middle = x + FRACTION_PADDING + width / 2;
   pen.layout.bars.push({ x: middle - width / 2, y: -MATHS_AXIS, width, tone: pen.tone });
   setRun(pen, top, middle - topWidth / 2, top.includes('√') ? -520 : -440, FRACTION_SCALE, false);
-  setRun(pen, bottom, middle - bottomWidth / 2, 470, FRACTION_SCALE, false);
+  setRun(pen, bottom, middle - bottomWidth / 2, /[√²]/.test(bottom) ? 560 : 470, FRACTION_SCALE, false);
   return x + width + 2 * FRACTION_PADDING;
 }
 
@@ -124,6 +134,7 @@ export function layOut(notation: Notation, font: MathsFont): Layout {
   for (let open = notation.indexOf('{'); open >= 0; open = notation.indexOf('{', done)) {
     const divider = notation.indexOf('|', open);
     const close = notation.indexOf('}', divider);
+    if (divider < 0 || close < 0) break;
     const x = setRun(pen, notation.slice(done, open), layout.width, 0, 1, tallBrackets);
     layout.width = setFraction(pen, notation.slice(open + 1, divider), notation.slice(divider + 1, close), x);
     layout.ascent = 1220;

@@ -5,29 +5,26 @@ import Icon from '../../../components/controls/Icon';
 import Tappable from '../../../components/controls/Tappable';
 import { entryStrings } from '../../../utils/strings/valueEntry';
 import { colours, radius, typography } from '../../../utils/theme';
+import { ERASE } from './keys';
 
 interface Props {
-  hasPi: boolean;
+  rows: string[][];
   onKey: (character: string) => void;
-  onErase: () => void;
 }
 
-const ERASE = '⌫';
-
 /** A phone's own number pads have no fraction bar, and some have no minus. */
-export default function Keypad({ hasPi, onKey, onErase }: Props): ReactElement {
-  const rows = [`789${ERASE}`, '456/', '123−', hasPi ? '0.π' : '0.'];
+export default function Keypad({ rows, onKey }: Props): ReactElement {
   return (
     <View style={styles.pad}>
       {rows.map((row) => (
-        <View key={row} style={styles.row}>
-          {[...row].map((key) =>
+        <View key={row[0]} style={styles.row}>
+          {row.map((key) =>
             key === ERASE ? (
               <Tappable
                 key={key}
                 aria-label={entryStrings.erase}
                 style={[styles.key, styles.sign]}
-                onPress={onErase}
+                onPress={() => onKey(key)}
               >
                 <Icon name="backspace-outline" size={22} />
               </Tappable>

@@ -3,23 +3,23 @@ import { StyleSheet, TextInput } from 'react-native';
 
 import AlertText from '../../../components/controls/AlertText';
 import Dialog from '../../../components/controls/Dialog';
-import { withParam } from '../../../utils/maths/graph/graph';
-import { readTypedValue } from '../../../utils/maths/entries/typedValue';
+import type { PresetParam } from '../../../Types';
+import { readTypedValue, takesRoot } from '../../../utils/maths/entries/typedValue';
+import type { Value } from '../../../utils/maths/exact/values';
 import { entryStrings } from '../../../utils/strings/valueEntry';
 import { colours, radius, space, TOUCH_SIZE, typography } from '../../../utils/theme';
-import { useSession, useSessionState } from '../session/session';
 import Keypad from './Keypad';
-import { sliderText } from './sliderValue';
-import type { Slider } from './types';
+import { ERASE, numberKeys } from './keys';
 
-interface Props extends Slider {
+interface Props {
+  param: PresetParam;
+  /** The present value, shown until something is typed. */
+  current: string;
+  onValue: (value: Value) => void;
   onClose: () => void;
 }
 
-export default function ValueDialog({ onClose, ...slider }: Props): ReactElement {
-  const { slot, param } = slider;
-  const { edit } = useSession();
-  const current = useSessionState((state) => sliderText(state.live, slider));
+export default function ValueDialog({ param, current, onValue, onClose }: Props): ReactElement {
   const [text, setText] = useState('');
   const [complaint, setComplaint] = useState<string>();
 
@@ -31,7 +31,7 @@ export default function ValueDialog({ onClose, ...slider }: Props): ReactElement
   function confirm(): void {
     const entry = readTypedValue(param, text);
     if ('fault' in entry) return setComplaint(entryStrings.faults[entry.fault](param));
-    edit((graph) => withParam(graph, slot, param.key, entry.value));
+    onValue(entry.value);
     onClose();
   }
 
@@ -53,9 +53,8 @@ export default function ValueDialog({ onClose, ...slider }: Props): ReactElement
       />
       {complaint && <AlertText>{complaint}</AlertText>}
       <Keypad
-        hasPi={param.takesPi === true}
-        onKey={(key) => change(text + key)}
-        onErase={() => change(text.slice(0, -1))}
+        rows={numberKeys(param.takesPi ? 'π' : takesRoot(param) ? '√' : '')}
+        onKey={(key) => change(key === ERASE ? text.slice(0, -1) : text + key)}
       />
     </Dialog>
   );
