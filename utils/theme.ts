@@ -27,8 +27,9 @@ export const plotColours = {
   /** For a grid that is one device pixel wide. */
   hairline: '#c8d1de',
   axis: '#55606f',
-  curve: colours.primary,
-  second: '#c2255c',
+  /** One for each function, in order. */
+  functions: [colours.primary, '#b45309', '#0f766e', '#7c3aed'],
+  shade: colours.yellow,
   ghost: '#8b97a8',
   guide: '#0f766e',
   point: '#364152',
@@ -36,6 +37,8 @@ export const plotColours = {
   /** One for each slider, in order. */
   coefficients: ['#b45309', '#0f766e', '#7c3aed', '#be185d'],
 } as const;
+
+export { FUNCTION_DASHES } from './maths/scene/dashes';
 
 export const gradients = {
   sky: [colours.pale, colours.ground],

@@ -26,6 +26,8 @@ export interface GraphFunction {
   pieces: Piece[];
   /** The entry as it was typed, until a slider changes a coefficient. */
   typed?: string;
+  /** The pieces before a slider first changed one, for Reset. */
+  entered?: Piece[];
 }
 
 /** Which key point a name follows. `owner` and `other` are indices of functions, and `index` counts from the left. */

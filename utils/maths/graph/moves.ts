@@ -36,9 +36,9 @@ export function withMove(graph: Graph, { address, value }: Move): Graph {
     const moved = place.kind === 'moving' ? { ...place, x: value } : place;
     return { ...graph, points: replaced(graph.points, address.point, { name, place: moved }) };
   }
-  const { name, pieces } = graph.functions[address.owner];
+  const { name, pieces, entered } = graph.functions[address.owner];
   const { family, params, range } = pieces[address.piece];
   const piece = { family, params: { ...params, [address.key]: value }, range };
-  const changed = { name, pieces: replaced(pieces, address.piece, piece) };
+  const changed = { name, pieces: replaced(pieces, address.piece, piece), entered: entered ?? pieces };
   return { ...graph, functions: replaced(graph.functions, address.owner, changed) };
 }

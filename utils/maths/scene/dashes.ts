@@ -1,0 +1,35 @@
+'worklet';
+
+import type { ScreenPoint } from '../view/screen';
+
+/** For each function in order, the lengths of ink and of gap in turn: solid, dashed, dotted, dash and dot. */
+export const FUNCTION_DASHES: number[][] = [[], [9, 6], [0.5, 6], [11, 5, 0.5, 5]];
+
+/** Cuts line pairs into dashes that run on across the joins. */
+export function dashed(ends: ScreenPoint[], pattern: number[]): ScreenPoint[] {
+  if (pattern.length === 0) return ends;
+  const dashes: ScreenPoint[] = [];
+  let part = 0;
+  let left = pattern[0];
+  for (let i = 0; i < ends.length; i += 2) {
+    const { x, y } = ends[i];
+    const dx = ends[i + 1].x - x;
+    const dy = ends[i + 1].y - y;
+    const length = Math.sqrt(dx * dx + dy * dy);
+    for (let done = 0; done < length; ) {
+      const until = done + left < length ? done + left : length;
+      if (part % 2 === 0) {
+        const from = done / length;
+        const to = until / length;
+        dashes.push({ x: x + dx * from, y: y + dy * from }, { x: x + dx * to, y: y + dy * to });
+      }
+      left -= until - done;
+      done = until;
+      if (left < 1e-6) {
+        part = (part + 1) % pattern.length;
+        left = pattern[part];
+      }
+    }
+  }
+  return dashes;
+}
