@@ -1,25 +1,32 @@
 'worklet';
 
-import type { FunctionPreset, Viewport } from '../../Types';
-import { familyOf } from './families';
-import type { Shape } from './families/types';
-import type { Numbers } from './exact/params';
-
 /** `[x0, y0, x1, y1, …]` in graph units, from left to right. */
 export type Segment = number[];
+
+/** The device pixels of a view: pixel n is at xMin + n·width. */
+export interface Pixels {
+  xMin: number;
+  width: number;
+}
+
+/**
+ * Adds to a segment the points of the pixels strictly between two x, between which the curve only rises or only
+ * falls. The drawing gives one that leaves out those that would change nothing on the screen.
+ */
+export type PixelPicker = (segment: Segment, at: Shape['at'], from: number, to: number, pixels: Pixels) => void;
 
 /** A branch is trimmed this many viewport heights above and below the view's centre. */
 const CLIP_BAND = 10;
 
-/** The two ends, and between them the point of every pixel, every crest and trough, and the vertex. */
-function sampleBetween(
-  shape: Shape,
-  from: number,
-  to: number,
-  xMin: number,
-  pixel: number,
-  segment: Segment,
-): Segment {
+function everyPixel(segment: Segment, at: Shape['at'], from: number, to: number, { xMin, width }: Pixels): void {
+  for (let index = Math.floor((from - xMin) / width); xMin + index * width < to; index++) {
+    const x = xMin + index * width;
+    if (x > from) segment.push(x, at(x));
+  }
+}
+
+/** The two ends, and between them the pixels' points, every crest and trough, and the vertex. */
+function sampleBetween(shape: Shape, from: number, to: number, pixels: Pixels, pick: PixelPicker): Segment {
   const { at, turns } = shape;
   const spacing = turns ? turns.spacing : Infinity;
   let turn = turns
@@ -27,61 +34,44 @@ function sampleBetween(
     : (shape.vertexX ?? Infinity);
   if (turn <= from) turn += spacing;
 
-  segment[0] = from;
-  segment[1] = at(from);
-  let length = 2;
-  let index = Math.floor((from - xMin) / pixel) + 1;
-  let x = xMin + index * pixel;
-  if (x <= from) x = xMin + ++index * pixel;
-  for (;;) {
+  const segment = [from, at(from)];
+  for (let start = from; start < to; turn += spacing) {
     const stop = turn < to ? turn : to;
-    while (x < stop) {
-      segment[length++] = x;
-      segment[length++] = at(x);
-      x = xMin + ++index * pixel;
-    }
-    segment[length++] = stop;
-    segment[length++] = at(stop);
-    if (stop === to) break;
-    if (x === stop) x = xMin + ++index * pixel;
-    turn += spacing;
+    pick(segment, at, start, stop, pixels);
+    segment.push(stop, at(stop));
+    start = stop;
   }
-  if (segment.length !== length) segment.length = length;
   return segment;
 }
 
-/**
- * The curve as one segment for each branch, with one point for each of `widthPx` device pixels.
- * An earlier result given as `spent` is written over, which Hermes does three times as fast as filling a new list.
- */
+/** The curve as one segment for each branch, with one point for each of `widthPx` device pixels. */
 export function sample(
   preset: Pick<FunctionPreset, 'family'>,
   params: Numbers,
   viewport: Viewport,
   widthPx: number,
-  spent: Segment[] = [],
+  picker?: PixelPicker,
 ): Segment[] {
   const { xMin, xMax, yMin, yMax } = viewport;
   if (!(widthPx > 0 && xMax > xMin)) return [];
   const shape = familyOf(preset).shape(params);
-  const pixel = (xMax - xMin) / widthPx;
-  if (!shape.branches) return [sampleBetween(shape, xMin, xMax, xMin, pixel, spent[0] ?? [])];
+  const pixels = { xMin, width: (xMax - xMin) / widthPx };
+  const pick = picker ?? everyPixel;
+  if (!shape.branches) return [sampleBetween(shape, xMin, xMax, pixels, pick)];
 
   const low = (yMin + yMax) / 2 - CLIP_BAND * (yMax - yMin);
   const high = (yMin + yMax) / 2 + CLIP_BAND * (yMax - yMin);
   const ends = shape.branches(xMin, xMax, low, high);
-  let count = 0;
+  const segments: Segment[] = [];
   for (let i = 0; i < ends.length; i += 2) {
-    const from = ends[i] > xMin ? ends[i] : xMin;
-    const to = ends[i + 1] < xMax ? ends[i + 1] : xMax;
-    if (from >= to) continue;
-    const segment = sampleBetween(shape, from, to, xMin, pixel, spent[count] ?? []);
+    const from = Math.max(ends[i], xMin);
+    const to = Math.min(ends[i + 1], xMax);
+    if (!(from < to)) continue;
+    const segment = sampleBetween(shape, from, to, pixels, pick);
     // Beside a pole, rounding can carry a computed end just past the band.
-    const last = segment.length - 1;
-    segment[1] = segment[1] < low ? low : segment[1] > high ? high : segment[1];
-    segment[last] = segment[last] < low ? low : segment[last] > high ? high : segment[last];
-    spent[count++] = segment;
+    segment[1] = clamp(segment[1], low, high);
+    segment[segment.length - 1] = clamp(segment[segment.length - 1], low, high);
+    segments.push(segment);
   }
-  spent.length = count;
-  return spent;
+  return segments;
 }

@@ -10,7 +10,7 @@ import type { Box, Label, Stroke, Typesetter } from './types';
 
 export interface Axes {
   strokes: Stroke[];
-  /** The letters x and y. */
+  /** The letters of the two axes. */
   names: Label[];
   /** The places that O can take, the usual one first. None if the origin is out of view. */
   origins: Label[];
@@ -23,6 +23,7 @@ const NUMBER_SIZE = 12;
 const NAME_SIZE = 15;
 const CHARACTER_WIDTH = 7;
 const GAP = 4;
+const OWN_SCALE_SPACING = 32;
 const ARROW_LENGTH = 9;
 const ARROW_HALF_WIDTH = 3;
 
@@ -32,9 +33,10 @@ function ticksOf(view: Projection, angular: boolean): { xTicks: Tick[]; yTicks: 
     const yTicks = decimalTicks(yMin, yMax, decimalStep(yMin, yMax, yScale, 0));
     return { xTicks: piTicks(xMin, xMax, xScale, CHARACTER_WIDTH), yTicks };
   }
-  // One step for both axes keeps the grid square.
   const step = decimalStep(xMin, xMax, xScale, CHARACTER_WIDTH);
-  return { xTicks: decimalTicks(xMin, xMax, step), yTicks: decimalTicks(yMin, yMax, step) };
+  // At 1 : 1, one step for both axes keeps the grid square.
+  const yStep = xScale === yScale ? step : stepFor(OWN_SCALE_SPACING, yScale);
+  return { xTicks: decimalTicks(xMin, xMax, step), yTicks: decimalTicks(yMin, yMax, yStep) };
 }
 
 /** A line from `tail` to `tip`, with an arrowhead. One of dx and dy is ±1, and the other 0. */
@@ -51,7 +53,7 @@ function arrow(tail: ScreenPoint, tip: ScreenPoint, dx: number, dy: number): Scr
 }
 
 /** The grid, the axes and their numbers, which stay at the edge when an axis is out of view. */
-export function composeAxes(view: Projection, angular: boolean, safeTop: number, type: Typesetter): Axes {
+export function composeAxes(view: Projection, angular: boolean, { safeTop, medium }: Stage, letters: { x: string; y: string }, type: Typesetter): Axes {
   const { width, height } = view;
   const { xTicks, yTicks } = ticksOf(view, angular);
   const originX = screenX(view, 0);
@@ -64,17 +66,19 @@ export function composeAxes(view: Projection, angular: boolean, safeTop: number,
   const names: Label[] = [];
   if (xAxisShown) {
     lines = arrow({ x: 0, y: originY }, { x: width - 1, y: originY }, 1, 0);
-    names.push(labelAt(layoutOf(type, 'x'), NAME_SIZE, 'text', width - 14, originY - 21));
+    names.push(labelAt(layoutOf(type, letters.x), NAME_SIZE, 'text', width - 14, originY - 21));
   }
   if (yAxisShown) {
     lines = lines.concat(arrow({ x: originX, y: foot }, { x: originX, y: safeTop + 1 }, 0, -1));
-    const name = labelAt(layoutOf(type, 'y'), NAME_SIZE, 'text', originX + 8, safeTop + 2);
+    const name = labelAt(layoutOf(type, letters.y), NAME_SIZE, 'text', originX + 13, safeTop + 2);
     if (!overlapsAny(name, names)) names.push(name);
   }
   const origins = (xAxisShown && yAxisShown ? [-17, 5] : [])
     .map((offset) => labelAt(layoutOf(type, 'O'), NAME_SIZE, 'text', originX + offset, originY + 3))
     .filter((origin) => !overlapsAny(origin, names));
-  const letters = names.concat(origins);
+  const lettered = names.concat(origins);
+  const axes = stroke('lines', lines, 'axis', 1.3);
+  if (medium === 'worksheet') return { strokes: [axes], names, origins, numbers: [], lanes: [] };
 
   const grid: ScreenPoint[] = [];
   const numbers: Label[] = [];
@@ -93,13 +97,13 @@ export function composeAxes(view: Projection, angular: boolean, safeTop: number,
       left,
       rowTop + (rowHeight - heightOf(layout, NUMBER_SIZE)) / 2,
     );
-    if (left >= 0 && label.right <= width && !overlapsAny(label, letters)) numbers.push(label);
+    if (left >= 0 && label.right <= width && !overlapsAny(label, lettered)) numbers.push(label);
   }
 
   const row = { left: 0, top: rowTop - GAP - 1, right: width, bottom: rowTop + rowHeight };
   const axisX = clamp(originX, 0, width);
   const column = { left: axisX - 1, top: 0, right: axisX + 1, bottom: height };
-  const taken = numbers.concat(letters);
+  const taken = numbers.concat(lettered);
   for (const { value, text } of yTicks) {
     const y = screenY(view, value);
     grid.push({ x: 0, y }, { x: width, y });
@@ -108,12 +112,12 @@ export function composeAxes(view: Projection, angular: boolean, safeTop: number,
     const left = clamp(originX - GAP - 1 - labelWidth, GAP, width - GAP - labelWidth);
     const label = labelAt(layout, NUMBER_SIZE, 'axis', left, y - 7);
     const isOrigin = value === 0 && yAxisShown;
-    if (isOrigin || label.top < safeTop || label.bottom > height || overlapsAny(label, taken)) continue;
+    if (isOrigin || label.top < safeTop + HEADER_GAP || label.bottom > height || overlapsAny(label, taken)) continue;
     numbers.push(label);
     column.left = Math.min(column.left, left);
     column.right = Math.max(column.right, label.right);
   }
 
-  const strokes = [stroke('hairlines', grid, 'hairline', 0), stroke('lines', lines, 'axis', 1.3)];
+  const strokes = [stroke('hairlines', grid, 'hairline', 0), axes];
   return { strokes, names, origins, numbers, lanes: [row, column] };
 }

@@ -1,80 +1,77 @@
 'worklet';
 
-import type { FunctionPreset } from '../../../Types';
-import { type Projection, screenX } from '../view/camera';
-import { familyOf } from '../families';
-import type { Shape } from '../families/types';
-import type { Numbers } from '../exact/params';
-import { sample, type Segment } from '../sample';
-import { clamp } from '../clamp';
-import { OVERDRAW, thin } from '../view/thin';
-import type { ScreenPoint } from '../view/screen';
-import { stroke } from './lettering';
-import type { Stroke } from './types';
-
-export type CurveStyle = 'curve' | 'second' | 'ghost';
-
-/** The drawn line stays this close to every sample, in device pixels. */
-const TOLERANCE = 0.48;
 export const FINGER_WIDTH = 44;
 /** Closer together than this, asymptotes have faded away, and dashes would only be noise. */
 export const CROWDED = 18;
-export const CURVE_WIDTHS: Record<CurveStyle, number> = { curve: 2.8, second: 2.4, ghost: 1.5 };
-const THIN = 1.5;
+export const FUNCTION_INKS: Ink[] = ['function0', 'function1', 'function2', 'function3'];
+export const CURVE_WIDTH = 2.8;
+export const GHOST_WIDTH = 1.5;
 const THINNEST = 0.4;
 /** A line of fewer device pixels than this is drawn as one. */
 const HAIRLINE_LIMIT = 2;
-const DASH = 9;
-const DASH_GAP = 6;
+const FAINT = 0.25;
+
+export interface Pen {
+  ink: Ink;
+  width: number;
+  dashes: number[];
+}
+
+export const GHOST_PEN: Pen = { ink: 'ghost', width: GHOST_WIDTH, dashes: [] };
+
+export function functionPen(index: number): Pen {
+  return { ink: FUNCTION_INKS[index], width: CURVE_WIDTH, dashes: FUNCTION_DASHES[index] };
+}
+
+export function drawnCurve(piece: Curve): DrawnCurve {
+  const { family, params } = curveOf(piece);
+  return { family, values: numbersOf(params) };
+}
+
+export function shapeOf(curve: DrawnCurve): Shape {
+  return familyOf(curve).shape(curve.values);
+}
 
 /** The distance in points between neighbouring branches, or from a crest to a trough. */
 export function crowding(shape: Shape, view: Projection): number {
   return ((shape.poles ?? shape.turns)?.spacing ?? Infinity) * view.xScale;
 }
 
-/** Cuts line pairs into dashes that run on across the joins. */
-export function dashed(ends: ScreenPoint[]): ScreenPoint[] {
-  const dashes: ScreenPoint[] = [];
-  let phase = 0;
-  for (let i = 0; i < ends.length; i += 2) {
-    const { x, y } = ends[i];
-    const dx = ends[i + 1].x - x;
-    const dy = ends[i + 1].y - y;
-    const length = Math.sqrt(dx * dx + dy * dy);
-    for (let start = -phase; start < length; start += DASH + DASH_GAP) {
-      const from = Math.max(start, 0) / length;
-      const to = Math.min(start + DASH, length) / length;
-      if (to > from) dashes.push({ x: x + dx * from, y: y + dy * from }, { x: x + dx * to, y: y + dy * to });
-    }
-    phase = (phase + length) % (DASH + DASH_GAP);
-  }
-  return dashes;
-}
-
-/** One curve's lists, which each frame writes over. */
-export interface CurveBuffers {
-  segments: Segment[];
-  ends: ScreenPoint[];
-}
-
-export function curveStroke(
-  preset: FunctionPreset,
-  values: Numbers,
-  curveStyle: CurveStyle,
-  view: Projection,
-  pixelRatio: number,
-  buffers: CurveBuffers = { segments: [], ends: [] },
-): Stroke {
-  buffers.segments = sample(preset, values, view, Math.round(view.width * pixelRatio), buffers.segments);
-  const ends = thin(buffers.segments, view, TOLERANCE / pixelRatio, buffers.ends);
-  const gap = crowding(familyOf(preset).shape(values), view);
-  const width = Math.max(THINNEST, CURVE_WIDTHS[curveStyle] * Math.min(1, gap / 12));
-  const points = curveStyle === 'second' && gap > CROWDED ? dashed(ends) : ends;
+export function curveStroke(curve: DrawnCurve, pen: Pen, view: Projection, pixelRatio: number, from = -Infinity, to = Infinity): Stroke {
+  const outline = outlineOf(curve, view, pixelRatio, from, to);
+  const gap = crowding(shapeOf(curve), view);
+  const width = Math.max(THINNEST, pen.width * Math.min(1, gap / 12));
+  const points = gap > CROWDED ? dashed(outline.ends, pen.dashes) : outline.ends;
   // Skia draws a path of hairlines in one go. Opacity keeps the ink the same on a coarse screen.
-  if (width * pixelRatio < HAIRLINE_LIMIT)
-    return stroke('fineLines', points, curveStyle, 0, Math.min(1, width * pixelRatio));
   // Round ends close the joins. So do square ones, which cost less, and on a thin line their corners do not show.
-  return stroke(gap < CROWDED && width <= THIN ? 'squareLines' : 'roundLines', points, curveStyle, width);
+  const made =
+    width * pixelRatio < HAIRLINE_LIMIT
+      ? stroke('fineLines', points, pen.ink, 0, Math.min(1, width * pixelRatio))
+      : stroke(gap < CROWDED && width <= GHOST_WIDTH ? 'squareLines' : 'roundLines', points, pen.ink, width);
+  made.copies = outline.copies;
+  made.spacing = outline.spacing;
+  return made;
+}
+
+function wholeDots(curve: DrawnCurve, pen: Pen, view: Projection, from: number, to: number): Stroke {
+  const { at } = shapeOf(curve);
+  const points: ScreenPoint[] = [];
+  for (let x = Math.ceil(Math.max(from, view.xMin)); x <= Math.min(to, view.xMax); x++) {
+    const y = screenY(view, at(x));
+    if (y > -OVERDRAW && y < view.height + OVERDRAW) points.push({ x: screenX(view, x), y });
+  }
+  return stroke('dots', points, pen.ink, clamp(0.6 * view.xScale, 2, 6));
+}
+
+/** A piece within its range. With `showsRest`, its curve goes on faintly outside it. */
+export function pieceStrokes(curve: DrawnCurve, range: Range | null, pen: Pen, view: Projection, pixelRatio: number, showsRest: boolean): Stroke[] {
+  if (!range) return [curveStroke(curve, pen, view, pixelRatio)];
+  const { from, to } = spanOf(range);
+  const within = range.wholeOnly ? wholeDots(curve, pen, view, from, to) : curveStroke(curve, pen, view, pixelRatio, from, to);
+  if (!showsRest) return [within];
+  const rest = curveStroke(curve, { ink: pen.ink, width: GHOST_WIDTH, dashes: [] }, view, pixelRatio);
+  // Round ends would overlap, and show as beads through the faint ink.
+  return [{ ...rest, kind: rest.kind === 'roundLines' ? 'lines' : rest.kind, opacity: FAINT * rest.opacity }, within];
 }
 
 export function asymptoteStroke(shape: Shape, view: Projection): Stroke {

@@ -13,19 +13,19 @@ import type { Label, Typesetter } from './types';
 
 const BRACKET_LIFT = 12;
 
-/** Adds an axis of symmetry or an asymptote to `lines`, and gives its label. */
+/** Adds an axis of symmetry, an asymptote or an upright line to `lines`, and gives its label. */
 export function markGuide(
   guide: Guide,
   surroundings: Surroundings,
   type: Typesetter,
   lines: ScreenPoint[],
 ): Label | null {
-  const { view } = surroundings;
+  const { view, letters, decimals } = surroundings;
   const { width, height } = view;
   const at = (guide.axis === 'x' ? screenX : screenY)(view, guide.at.value);
   if (at < 0 || at > (guide.axis === 'x' ? width : height)) return null;
-  if (guide.repeats && crowding(surroundings.shapes[0], view) < FINGER_WIDTH) return null;
-  const layout = layoutOf(type, equalsText(guide.axis, shortened(guide.at)));
+  if (guide.repeats && surroundings.crowding < FINGER_WIDTH) return null;
+  const layout = layoutOf(type, equalsText(letters[guide.axis], shortened(guide.at, decimals)));
   if (guide.axis === 'y') {
     lines.push({ x: 0, y: at }, { x: width, y: at });
     return place(
@@ -71,7 +71,7 @@ export function markPeriod(
   const anchor = { x: clamp((start + end) / 2, 40, view.width - 40), y };
   return place(
     surroundings,
-    layoutOf(type, equalsText('T', shortened(period.length))),
+    layoutOf(type, equalsText('T', shortened(period.length, false))),
     'guide',
     [anchor, { x: (anchor.x + end) / 2, y }],
     ABOVE_FIRST,

@@ -15,16 +15,7 @@ export function stroke(
   width: number,
   opacity = 1,
 ): Stroke {
-  return { kind, points, ink, width, opacity };
-}
-
-export function overlapsAny(box: Box, others: Box[]): boolean {
-  const { left, top, right, bottom } = box;
-  for (let i = 0; i < others.length; i++) {
-    const other = others[i];
-    if (top < other.bottom && other.top < bottom && left < other.right && other.left < right) return true;
-  }
-  return false;
+  return { kind, points, ink, width, opacity, copies: 1, spacing: 0 };
 }
 
 export function layoutOf({ font, layouts }: Typesetter, notation: Notation): Layout {

@@ -18,8 +18,13 @@ export interface Surroundings {
   /** The screen x of each upright guide. */
   uprights: number[];
   shapes: Shape[];
-  /** A dot's label is never nearer to another of these than to its own. */
-  dots?: ScreenPoint[];
+  /** The least distance between a curve's branches or waves, in points. */
+  crowding: number;
+  /** A dot's label is clearly nearer to it than to any other of these. */
+  dots: ScreenPoint[];
+  letters: { x: string; y: string };
+  /** Coordinates are written as decimals. */
+  decimals: boolean;
 }
 
 /** A side of an anchor: the signs of x and y say where, and their sizes how many gaps away. */
@@ -34,6 +39,7 @@ export const BESIDE: Side[] = [[1, 0], [-1, 0]];
 
 const SIZE = 14;
 const ELBOW_ROOM = 5;
+const CLEAR_LEAD = 5;
 const CURVE_COST = 3;
 const LANE_COST = 2;
 
@@ -63,12 +69,12 @@ export function withElbowRoom({ left, top, right, bottom }: Box): Box {
 }
 
 function distance({ left, top, right, bottom }: Box, { x, y }: ScreenPoint): number {
-  return Math.hypot(Math.max(left - x, 0, x - right), Math.max(top - y, 0, y - bottom));
+  return Math.hypot(x < left ? left - x : x > right ? x - right : 0, y < top ? top - y : y > bottom ? y - bottom : 0);
 }
 
 function misleads(box: Box, anchor: ScreenPoint, dots: ScreenPoint[]): boolean {
   const own = distance(box, anchor);
-  return dots.includes(anchor) && dots.some((dot) => distance(box, dot) < own);
+  return dots.includes(anchor) && dots.some((dot) => dot !== anchor && distance(box, dot) < own + CLEAR_LEAD);
 }
 
 /** Puts a label on the freest side of the first anchor that has a free one. Null if there is no room at all. */
@@ -95,7 +101,7 @@ export function place(
       continue;
     let cost = overlapsAny(box, lanes) ? LANE_COST : 0;
     for (let s = 0; s < shapes.length; s++) if (crossesCurve(shapes[s], box, view)) cost += CURVE_COST;
-    if (cost < leastCost && !overlapsAny(box, taken) && !misleads(box, anchor, surroundings.dots ?? [])) {
+    if (cost < leastCost && !overlapsAny(box, taken) && !misleads(box, anchor, surroundings.dots)) {
       best = box;
       leastCost = cost;
     }

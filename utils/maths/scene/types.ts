@@ -6,21 +6,21 @@ import type { Numbers } from '../exact/params';
 import type { ExactPoint } from '../exact/points';
 import type { ScreenPoint } from '../view/screen';
 
-export interface Box {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
-}
-
 /** The free part of the canvas, and what lies over it. */
 export interface Stage extends Area {
   pixelRatio: number;
   /** The height of the status bar. */
   safeTop: number;
-  /** The room for the equations, between the buttons. */
+  /** The room for the equation's card, between the buttons. 0 for none. */
   legendWidth: number;
+  /** The buttons and the caption. */
   covered: Box[];
+  /** What lies over the canvas for a moment, such as a hint. Labels avoid it, but framing does not. */
+  passing: Box[];
+  /** Where the 1 : 1 button is while y has its own scale. */
+  scaleButton: Box | null;
+  /** A saved picture has nothing to drag, and a worksheet gives away no equation or coordinate. */
+  medium: 'screen' | 'picture' | 'worksheet';
 }
 
 export type Ink =
@@ -29,8 +29,8 @@ export type Ink =
   | 'grid'
   | 'hairline'
   | 'axis'
-  | 'curve'
-  | 'second'
+  | `function${0 | 1 | 2 | 3}`
+  | 'shade'
   | 'ghost'
   | 'guide'
   | 'point'
@@ -40,11 +40,14 @@ export type Ink =
 /** Many lines or dots of one look, drawn with one call. Lines are pairs of points. */
 export interface Stroke {
   /** Hairlines and fine lines are one device pixel wide, and only the latter are smoothed. */
-  kind: 'hairlines' | 'fineLines' | 'lines' | 'roundLines' | 'squareLines' | 'dashedLines' | 'dots';
+  kind: 'hairlines' | 'fineLines' | 'lines' | 'roundLines' | 'squareLines' | 'dashedLines' | 'dots' | 'polygon';
   points: ScreenPoint[];
   ink: Ink;
   width: number;
   opacity: number;
+  /** It is drawn this many times, each `spacing` points to the right of the last. */
+  copies: number;
+  spacing: number;
 }
 
 /** Many glyphs of one look, drawn with one call. */
@@ -81,22 +84,30 @@ export interface Typesetter {
   layouts: Map<string, Layout>;
 }
 
-export interface TrailCopy {
-  preset: FunctionPreset;
-  values: Numbers;
-  /** A small number that no other copy in the trail has. */
-  place: number;
+/** A point that a held finger reads off a function. */
+export interface Traced extends ExactPoint {
+  owner: number;
+}
+
+/** A key point that can be seen, at its place on the screen. */
+export interface Dot extends ScreenPoint {
+  point: KeyPoint;
+  draggable: boolean;
+  /** Its label, if there is room for one. */
+  label: Label | null;
 }
 
 export interface SceneInput {
   graph: Graph;
-  /** Where the curves are now, which trails `graph` while they ease. */
-  first: Numbers;
-  second: Numbers | null;
+  /** Where each piece of each function is now, which trails `graph` while they ease. */
+  curves: DrawnCurve[][];
+  /** The curve that "Overlay original" shows. */
+  ghost: Piece[] | null;
   /** Earlier places of a playing curve, oldest first. */
-  trail: TrailCopy[];
+  trail: DrawnCurve[];
   camera: Camera;
   stage: Stage;
   tableShown: boolean;
-  traced: ExactPoint | null;
+  traced: Traced | null;
+  highlight: Highlight | null;
 }

@@ -1,40 +1,29 @@
 'worklet';
 
-import { type Curve, type Numbers, numbersOf, paramNumber } from '../exact/params';
-
 const EASE_MS = 80;
 
-/** A curve on its way to its parameters. */
+/** A function's curves on their way to its parameters. */
 export interface Eased {
-  curve: Curve;
-  shown: Numbers;
+  pieces: Piece[];
+  shown: DrawnCurve[];
   /** The time still to go, in ms. */
   remaining: number;
 }
 
-/** A larger change is a typed value or a quick finger, and easing would only lag behind it. */
-function isOneStep(from: Curve, to: Curve): boolean {
-  return (
-    from.preset.id === to.preset.id &&
-    to.preset.params.every(({ key, step, nonZero }) => {
-      const before = paramNumber(from.params[key]);
-      const after = paramNumber(to.params[key]);
-      return Math.abs(after - before) < 1.5 * step && !(nonZero && before * after < 0);
-    })
-  );
+function between(from: DrawnCurve, to: DrawnCurve, share: number): DrawnCurve {
+  if (from.family !== to.family) return to;
+  const values: Numbers = {};
+  for (const key of Object.keys(to.values)) values[key] = from.values[key] + (to.values[key] - from.values[key]) * share;
+  return { family: to.family, values };
 }
 
-/** The curve `elapsed` ms later. It eases from one slider step to the next, and never through a forbidden 0. */
-export function eased(before: Eased | null, curve: Curve, elapsed: number): Eased {
-  if (before?.curve === curve && before.remaining === 0) return before;
-  const target = numbersOf(curve.params);
-  const duration = before?.curve === curve ? before.remaining : EASE_MS;
-  if (!before || elapsed >= duration || !isOneStep(before.curve, curve))
-    return { curve, shown: target, remaining: 0 };
-
-  const shown: Numbers = {};
-  for (const { key } of curve.preset.params) {
-    shown[key] = before.shown[key] + ((target[key] - before.shown[key]) * elapsed) / duration;
-  }
-  return { curve, shown, remaining: duration - elapsed };
+/** The curves `elapsed` ms later. A change is jumped to, unless it `eases`: it is one step of a slider. */
+export function eased(before: Eased | undefined, pieces: Piece[], eases: boolean, elapsed: number): Eased {
+  const isSame = before?.pieces === pieces;
+  if (isSame && before.remaining === 0) return before;
+  const target = pieces.map(drawnCurve);
+  const duration = isSame ? before.remaining : eases ? EASE_MS : 0;
+  if (elapsed >= duration || before?.shown.length !== target.length) return { pieces, shown: target, remaining: 0 };
+  const shown = target.map((curve, index) => between(before.shown[index], curve, elapsed / duration));
+  return { pieces, shown, remaining: duration - elapsed };
 }

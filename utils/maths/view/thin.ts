@@ -11,33 +11,29 @@ export const OVERDRAW = 24;
  * The visible part of the segments as pairs of line ends in points, within `tolerance` points of every sample.
  *
  * From each anchor it keeps the window of slopes that pass near all samples since, and starts a new line
- * when a sample falls outside that window or the curve turns. An earlier result given as `ends` is written over.
+ * when a sample falls outside that window or the curve turns.
  */
 export function thin(
   segments: Segment[],
   view: Projection,
   tolerance: number,
-  ends: ScreenPoint[] = [],
 ): ScreenPoint[] {
   const { xMin, yMax, xScale, yScale } = view;
   const top = -OVERDRAW;
   const bottom = view.height + OVERDRAW;
   const highest = yMax - top / yScale;
   const lowest = yMax - bottom / yScale;
-  let count = 0;
+  const ends: ScreenPoint[] = [];
 
   // Clipped here, in doubles: Skia's floats lose the slope of a line that ends far off the screen.
   const addLine = (x0: number, y0: number, x1: number, y1: number): void => {
     const from = y0 < top ? top : y0 > bottom ? bottom : y0;
     const to = y1 < top ? top : y1 > bottom ? bottom : y1;
     if (from === to && from !== y0) return;
-    if (count === ends.length) ends.push({ x: 0, y: 0 }, { x: 0, y: 0 });
-    const start = ends[count++];
-    const end = ends[count++];
-    start.x = from === y0 ? x0 : x0 + ((x1 - x0) * (from - y0)) / (y1 - y0);
-    start.y = from;
-    end.x = to === y1 ? x1 : x0 + ((x1 - x0) * (to - y0)) / (y1 - y0);
-    end.y = to;
+    ends.push(
+      { x: from === y0 ? x0 : x0 + ((x1 - x0) * (from - y0)) / (y1 - y0), y: from },
+      { x: to === y1 ? x1 : x0 + ((x1 - x0) * (to - y0)) / (y1 - y0), y: to },
+    );
   };
 
   for (let s = 0; s < segments.length; s++) {
@@ -84,6 +80,5 @@ export function thin(
     }
     addLine(anchorX, anchorY, lastX, lastY);
   }
-  ends.length = count;
   return ends;
 }

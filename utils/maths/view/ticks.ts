@@ -11,8 +11,6 @@ export interface Tick {
 
 /** The least distance between two ticks, in points, whatever their labels. */
 const LEAST_SPACING = 26;
-/** Labels have at most two decimals. */
-const FINEST_STEP = 0.01;
 const LABEL_GAP = 12;
 const PI_DIVISORS = [48, 24, 12, 6, 4, 2, 1];
 
@@ -23,14 +21,24 @@ export function niceStep(least: number): number {
   return (leading <= 1 ? 1 : leading <= 2 ? 2 : leading <= 5 ? 5 : 10) * power;
 }
 
+function placesOf(step: number): number {
+  return Math.max(0, Math.ceil(-Math.log10(step) - 1e-9));
+}
+
+/** The round step that is at least `spacing` points long on an axis drawn at `scale` points a unit. */
+export function stepFor(spacing: number, scale: number): number {
+  return niceStep(spacing / scale);
+}
+
+/** A whole number of round steps, exactly. */
+export function exactMultiple(count: number, step: number): Ratio {
+  return decimalRatio(count * step, placesOf(step));
+}
+
 export function multiplesBetween(step: number, min: number, max: number): number[] {
   const multiples: number[] = [];
   for (let n = Math.ceil(min / step); n * step <= max; n++) multiples.push(n * step);
   return multiples;
-}
-
-function placesOf(step: number): number {
-  return step >= 1 ? 0 : step >= 0.099 ? 1 : 2;
 }
 
 export function decimalTicks(min: number, max: number, step: number): Tick[] {
@@ -51,7 +59,7 @@ function piMultiples(min: number, max: number, top: number, bottom: number): Tic
  */
 export function decimalStep(min: number, max: number, scale: number, characterWidth: number): number {
   const wholeDigits = `${Math.ceil(Math.max(-min, max))}`.length + (min < 0 ? 1 : 0);
-  let step = niceStep(Math.max(LEAST_SPACING / scale, FINEST_STEP));
+  let step = stepFor(LEAST_SPACING, scale);
   for (;;) {
     const places = placesOf(step);
     const room = (wholeDigits + (places > 0 ? places + 0.5 : 0)) * characterWidth + LABEL_GAP;

@@ -1,0 +1,54 @@
+'worklet';
+
+/** Where the axes, the card and the key points are. Frames draw it, and framing tries cameras with it. */
+export interface Arrangement {
+  axes: Axes;
+  /** The letters of the axes, and O. */
+  names: Label[];
+  legend: Layer;
+  covers: Box[];
+  features: ReturnType<typeof keyFeaturesOf>;
+  dots: Dot[];
+  /** Labels that come later keep clear of all this. */
+  surroundings: Surroundings;
+}
+
+export function arrange(input: Pick<SceneInput, 'graph' | 'curves' | 'camera' | 'stage'>, memory: SceneMemory): Arrangement {
+  const { graph, camera, stage } = input;
+  const { type } = memory;
+  const letters = { x: graph.variable, y: selectedFunction(graph)?.name ?? 'y' };
+  const view = remembered(memory, 'view', [camera, stage], () => project(camera, stage));
+  const axes = remembered(memory, 'axes', [view, letters.x, letters.y], () =>
+    composeAxes(view, camera.forWaves, stage, letters, type),
+  );
+  const legend = remembered(memory, 'legend', [graph, stage], () => composeLegend(graph, stage, type));
+  const features = remembered(memory, 'features', [graph], () => keyFeaturesOf(graph));
+  const decimals = remembered(memory, 'decimals', [graph], () => graphUsesDecimals(graph));
+
+  const shapes = input.curves.flat().map(shapeOf);
+  const origin = axes.origins.find((box) => !shapes.some((shape) => crossesCurve(shape, box, view))) ?? axes.origins[0];
+  const names = origin ? axes.names.concat(origin) : axes.names;
+  const covers = stage.covered.concat(stage.passing, legend.card ?? [], (camera.stretch !== 1 && stage.scaleButton) || []);
+  const isWorksheet = stage.medium === 'worksheet';
+  const points = isWorksheet ? features.points.filter(({ name, place }) => name !== '' || place.kind === 'end') : features.points;
+  const dots = visibleDots(graph, points, view, stage.safeTop, covers);
+  const uprights = (features.marks?.guides ?? [])
+    .filter(({ axis }) => axis === 'x')
+    .map(({ at }) => at.value)
+    .concat(graph.uprights.map(valueNumber))
+    .map((x) => screenX(view, x));
+  const surroundings = {
+    view,
+    safeTop: stage.safeTop,
+    taken: covers.concat(names, boxAround(scaleHandleAt(view, stage), 11), dots.map((dot) => boxAround(dot, 4))),
+    lanes: axes.lanes.concat(uprights.map((x) => ({ left: x - 1, top: 0, right: x + 1, bottom: view.height }))),
+    uprights,
+    shapes,
+    crowding: Math.min(...shapes.map((shape) => crowding(shape, view))),
+    dots,
+    letters,
+    decimals,
+  };
+  labelDots(dots, surroundings, isWorksheet, type);
+  return { axes, names, legend, covers, features, dots, surroundings };
+}

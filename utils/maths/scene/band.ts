@@ -1,0 +1,54 @@
+const SIZE = 17;
+const PADDING = 10;
+const ROW_GAP = 6;
+const SWATCH_LENGTH = 26;
+const SWATCH_ROOM = SWATCH_LENGTH + 8;
+
+interface Row {
+  equation: Notation;
+  pen: Pen;
+}
+
+function equationWithRange(pieces: Piece[], variable: string, name: Notation): Notation {
+  const equation = piecesEquation(pieces, variable, name);
+  const range = pieces.length === 1 && pieces[0].range ? rangeText(pieces[0].range) : '';
+  return range === '' ? equation : `${equation}  (${inOwnLetters(range, variable, 'y')})`;
+}
+
+function rowsOf(graph: Graph, ghost: Piece[] | null): Row[] {
+  const rows = graph.functions.map(({ pieces }, index) => ({
+    equation: equationWithRange(pieces, graph.variable, nameOf(graph, index)),
+    pen: functionPen(index),
+  }));
+  if (!ghost) return rows;
+  const equation = untoned(equationWithRange(ghost, graph.variable, selectedFunction(graph)?.name ?? 'y'));
+  return [...rows, { equation, pen: GHOST_PEN }];
+}
+
+/** The equations of a saved picture, in a band at its foot. With several, each has a sample of its line. */
+export function composeBand(graph: Graph, ghost: Piece[] | null, { width, height }: Area, type: Typesetter): { band: Layer; top: number } {
+  const rows = rowsOf(graph, ghost);
+  const indent = rows.length > 1 ? SWATCH_ROOM : 0;
+  const set = rows.map(({ equation, pen }) => {
+    const layout = layoutOf(type, equation);
+    return { pen, layout, size: sizeToFit(layout, width - 2 * PADDING - indent, SIZE) };
+  });
+  const widest = Math.max(...set.map(({ layout, size }) => widthOf(layout, size)));
+  const left = (width - widest - indent) / 2;
+  const top = set.reduce((y, { layout, size }) => y - heightOf(layout, size) - ROW_GAP, height - 2 * PADDING);
+
+  const swatches: Stroke[] = [];
+  let y = top + PADDING + ROW_GAP / 2;
+  const labels = set.map(({ pen, layout, size }) => {
+    const label = labelAt(layout, size, 'text', left + indent, y);
+    const middle = (label.top + label.bottom) / 2;
+    const line = [{ x: left, y: middle }, { x: left + SWATCH_LENGTH, y: middle }];
+    if (indent) swatches.push(stroke('roundLines', dashed(line, pen.dashes), pen.ink, pen.width));
+    y = label.bottom + ROW_GAP;
+    return label;
+  });
+  const { strokes, text } = letter(labels);
+  // The card's round corners lie outside the picture.
+  const card = { left: -width, top, right: 2 * width, bottom: 2 * height };
+  return { band: { card, strokes: strokes.concat(swatches), text }, top };
+}

@@ -1,0 +1,116 @@
+export interface Framing {
+  camera: Camera;
+  /** The key points that it shows, each with its label. */
+  framed: KeyPoint[];
+}
+
+/** Points kept free around the key points, for their labels. A wider margin is tried if they still have no room. */
+const MARGINS = [36, 64];
+const LEAST_ROOM = 40;
+const BUTTON_COLUMN = 44;
+/** The y-intercept and the origin are left out rather than squeeze a parabola's roots into less of the width. */
+const LEAST_ROOT_SHARE = 1 / 6;
+const ORIGIN = { x: 0, y: 0 };
+
+const spotOf = ({ x, y }: KeyPoint): Spot => ({ x: x.value, y: y.value });
+
+/** The part of the canvas that is clear of the card, the buttons and the caption. */
+function roomOn({ width, height, safeTop, legendWidth, covered }: Stage, margin: number): Box {
+  const top = safeTop + (legendWidth > 0 ? HEADER_GAP + CARD_HEIGHT : 0);
+  const foot = Math.min(height, ...covered.filter((box) => box.top > height / 2).map((box) => box.top + margin / 2));
+  const vertical = clamp((foot - top - LEAST_ROOM) / 4, 0, margin);
+  const right = width - (legendWidth > 0 ? BUTTON_COLUMN : 0) - margin;
+  return { left: margin + 12, top: top + vertical, right, bottom: Math.max(foot - vertical, top + vertical + 1) };
+}
+
+/** The key points that a camera shows, each with its label. */
+export function shownPoints(graph: Graph, camera: Camera, stage: Stage, memory: SceneMemory): KeyPoint[] {
+  const curves = remembered(memory, 'curves', [graph], () => curvesOf(graph));
+  const { dots } = arrange({ graph, curves, camera, stage }, memory);
+  return dots.filter(({ point, label }) => label || !needsLabel(point)).map(({ point }) => point);
+}
+
+interface Wish {
+  spot: Spot;
+  /** It must have its dot and its label. Other spots need only be in view. */
+  point?: KeyPoint;
+  /** It gives way to a parabola's roots. */
+  minor: boolean;
+}
+
+/** In the order of their importance. */
+function wishesOf({ marks, points }: Arrangement['features']): Wish[] {
+  const isMinor = (point: KeyPoint): boolean => point.place.kind === 'yIntercept' && point.name === '';
+  const wishes = (list: KeyPoint[]): Wish[] =>
+    list.map((point) => ({ spot: spotOf(point), point: point.outside ? undefined : point, minor: isMinor(point) || point.outside === true }));
+  return [
+    ...wishes(points.filter(({ outside }) => !outside)),
+    ...(marks?.landmarks ?? []).map((spot) => ({ spot, minor: false })),
+    ...wishes(points.filter(({ outside }) => outside)),
+    { spot: ORIGIN, minor: true },
+  ];
+}
+
+/**
+ * A view of the key points, taken in their order as far as they fit and can be labelled. `usual` is kept if it shows
+ * them all. Null if even the first lies beyond the reach of panning.
+ */
+export function framing(graph: Graph, onStage: Stage, memory: SceneMemory, usual?: Camera): Framing | null {
+  const stage = { ...onStage, passing: [] };
+  const features = remembered(memory, 'features', [graph], () => keyFeaturesOf(graph));
+  const [piece] = selectedFunction(graph)?.pieces ?? [];
+  const curve = piece && drawnCurve(piece);
+  const roots = features.marks?.vertex ? features.marks.xIntercepts.map(({ x }) => x.value) : [];
+  const rootSpan = roots.length === 2 ? roots[1] - roots[0] : Infinity;
+
+  const grants = (camera: Camera, wishes: Wish[]): boolean => {
+    const { xMin, xMax, yMin, yMax } = project(camera, stage);
+    if (!wishes.every(({ spot: { x, y } }) => x >= xMin && x <= xMax && y >= yMin && y <= yMax)) return false;
+    const shown = shownPoints(graph, camera, stage, memory);
+    return wishes.every(({ point }) => !point || shown.includes(point));
+  };
+  const squeezes = (camera: Camera): boolean => rootSpan < camera.width * LEAST_ROOT_SHARE;
+  const cameraFor = (wishes: Wish[]): Camera | undefined => {
+    const spots = wishes.map(({ spot }) => spot);
+    const cameras = MARGINS.flatMap((margin) => camerasFor(spots, curve, roomOn(stage, margin), stage));
+    const squeezing = wishes.some(({ minor }) => minor) && wishes.length > 1 ? [] : cameras.filter(squeezes);
+    return [...cameras.filter((camera) => !squeezes(camera)), ...squeezing].find((camera) => grants(camera, wishes));
+  };
+  const result = (camera: Camera, wishes: Wish[]): Framing => ({ camera, framed: wishes.flatMap(({ point }) => point ?? []) });
+
+  const all = wishesOf(features);
+  const isUsual = usual && !squeezes(usual) && !(curve && isNeedle(curve, project(usual, stage))) && grants(usual, all);
+  const whole = isUsual ? usual : cameraFor(all);
+  if (whole) return result(whole, all);
+
+  let best: Framing | null = null;
+  const kept: Wish[] = [];
+  const wishFor = (wish: Wish): boolean => {
+    const camera = cameraFor([...kept, wish]);
+    if (camera) best = result(camera, [...kept, wish]);
+    if (camera) kept.push(wish);
+    return camera !== undefined;
+  };
+  const granted = all.map(wishFor);
+  // Without the origin, the x-axis still gives the heights a meaning.
+  if (!granted[all.length - 1] && kept.length > 0) wishFor({ spot: { x: kept[0].spot.x, y: 0 }, minor: true });
+  return granted[0] || kept.some(({ point }) => point) ? best : null;
+}
+
+/** Whether a key point that framing would show is off the screen, covered or without its label. */
+export function hidesKeyPoints(graph: Graph, camera: Camera, onStage: Stage, memory: SceneMemory): boolean {
+  const stage = { ...onStage, passing: [] };
+  const { points } = remembered(memory, 'features', [graph], () => keyFeaturesOf(graph));
+  // A wave repeats, so none of its points is a main one.
+  const main = camera.forWaves ? points.filter(({ entry }) => entry !== undefined) : points.filter(({ outside }) => !outside);
+  if (main.length === 0) {
+    const view = project(camera, stage);
+    const curves = curvesOf(graph)[graph.selected] ?? [];
+    return curves.length > 0 && curves.every((curve) => outlineOf(curve, view, 1).ends.length === 0);
+  }
+  const shown = shownPoints(graph, camera, stage, memory);
+  const hidden = main.filter((point) => !shown.includes(point));
+  if (hidden.length === 0) return false;
+  const framed = remembered(memory, 'framed', [graph, onStage], () => framing(graph, stage, memory)?.framed);
+  return !framed || framed.some((point) => hidden.includes(point));
+}
