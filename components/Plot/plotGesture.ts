@@ -118,6 +118,10 @@ export function plotGesture(plot: Plot, onSettled: () => void): ComposedGesture 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .maxDistance(TAP_DISTANCE)
+    // Phones count each finger of a quick pinch as a tap.
+    .onTouchesDown(({ numberOfTouches }, tap) => {
+      if (numberOfTouches > 1) tap.fail();
+    })
     .onStart(() => {
       resetView(plot);
       scheduleOnRN(onSettled);

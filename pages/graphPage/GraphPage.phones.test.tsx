@@ -2,7 +2,7 @@ import '../../components/Plot/testing/twoThreads';
 
 import { Picture } from '@shopify/react-native-skia';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 
 import * as surface from '../../components/Plot/useSurface';
 import { PRESET_IDS } from '../../utils/maths/testing/curves';
@@ -22,7 +22,10 @@ import {
 } from './testing/openGraph';
 
 const mockTick = jest.fn(async () => {});
-jest.mock('expo-haptics/src/ExpoHaptics', () => ({ selectionAsync: () => mockTick() }));
+jest.mock('expo-haptics/src/ExpoHaptics', () => ({
+  selectionAsync: () => mockTick('selection'),
+  performHapticsAsync: (kind) => mockTick(kind),
+}));
 jest.mock('../../node_modules/expo-media-library/src/ExpoMediaLibraryNext', () => ({
   Asset: class {},
   Album: class {},
@@ -111,6 +114,22 @@ test('A pinch zooms about the fingers, and does not jump when one of them lifts'
   expect(spoken()).toContain('x from −6 to 6');
 });
 
+test('The two fingers of a quick pinch are no double tap', async () => {
+  await openGraph('direct');
+  expect([1, 2].map(onCanvas('Tap').failsAt)).toEqual([false, true]);
+});
+
+test('Going back in mid-drag, as Android’s edge swipe does, stores the graph', async () => {
+  await openGraph('linear');
+  await drag(onSlider('k'), [onTrack(1), 20], [onTrack(-2) - onTrack(1), 0]);
+  expect(stored('linear')).toBeUndefined();
+  if (Platform.OS === 'android') await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+  else await press('Back');
+  await wait(1000);
+  expect(screen.queryByTestId('graph-canvas')).toBeNull();
+  expect(stored('linear').paramValues).toEqual({ k: '-2', b: '0' });
+});
+
 test('The paper stays under a finger that has gone far before its pan is recognised', async () => {
   await openGraph('direct');
   const pan = onCanvas('Pan');
@@ -131,6 +150,7 @@ test('Dragging a through 0 skips it with a hint, and ticks there and at whole nu
     if (value === 0) expect(screen.getByTestId('value-a')).toHaveTextContent('−0.1');
   }
   expect(heard).toEqual([0, 1, 1, 1, 2, 2, 2]);
+  expect(mockTick).toHaveBeenLastCalledWith(Platform.select({ ios: 'selection', android: 'clock-tick' }));
   expect(screen.getByText('a cannot be 0')).toBeOnTheScreen();
   expect(equation()).toBe('y = −1.5(x − 1)² − 2');
 });

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { onUi } from '../../../components/Plot/testing/uiRuntime';
+import { onUi, toUi } from '../../../components/Plot/testing/uiRuntime';
 
 /** The gesture of a kind, such as `Pan`, that a view is under. Its callbacks run in the UI runtime. */
 export function gestureOn(view, kind) {
@@ -25,6 +25,13 @@ export function gestureOn(view, kind) {
     async start(event, recognised = event) {
       await send(['onBegin'], event);
       await send(['onStart'], recognised);
+    },
+    /** Puts fingers down together, and says whether the gesture gave up at that. */
+    failsAt(numberOfTouches) {
+      let failed = false;
+      const manager = { fail: () => (failed = true) };
+      if (handlers.onTouchesDown) toUi(handlers.onTouchesDown)({ numberOfTouches }, manager);
+      return failed;
     },
     move: (event) => send(['onUpdate', 'onChange'], event),
     end: (event) => send(['onEnd', 'onFinalize'], event),
