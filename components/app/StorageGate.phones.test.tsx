@@ -1,4 +1,5 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createMemoryRepository } from '../../utils/storage/memoryRepository';
@@ -15,11 +16,7 @@ const METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, bottom: 34, left: 0, right: 0 },
 };
-const press = (name) =>
-  act(async () => {
-    fireEvent.press(screen.getByRole('button', { name }));
-    await new Promise((resume) => setTimeout(resume, 10));
-  });
+const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 const launch = (device) =>
   startStores({ contentVersion: '1.0', loadBundle: async () => fixtureContent(), ...device });
 const failing = (message) => () => Promise.reject(new Error(message));
@@ -63,13 +60,24 @@ test('A newer database is explained, and a banner stays while the pupil goes on 
   expect(screen.getByText('Your data is from a newer version')).toBeTruthy();
 });
 
+test('Trouble covers the pages without a Modal, which iOS would drop, and the back button leaves it', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await launch({ open: failing(NEWER_FORMAT) });
+  renderGate();
+  expect(screen.getByText('Your data is from a newer version')).toBeTruthy();
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  expect(screen.queryAllByRole('switch')).toHaveLength(0);
+  act(() => expect(listen.mock.lastCall[1]()).toBe(true));
+  expect(screen.getAllByRole('switch')).toHaveLength(2);
+});
+
 test('Starting afresh says so if it fails, and ends the warning when it works', async () => {
   const openAfresh = jest.fn(async (rows) => createMemoryRepository(rows));
   openAfresh.mockImplementationOnce(failing('database or disk is full'));
   await launch({ open: failing('file is not a database'), openAfresh });
   renderGate();
   await press('Start afresh');
-  expect(screen.getByText(/^Could not save/)).toBeTruthy();
+  expect(await screen.findByText(/^Could not save/)).toBeTruthy();
   await press('Start afresh');
-  expect(screen.queryByText(/damaged|Nothing is being saved/)).toBeNull();
+  await waitFor(() => expect(screen.queryByText(/damaged|Nothing is being saved/)).toBeNull());
 });

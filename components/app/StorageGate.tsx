@@ -1,10 +1,11 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { dismissUpdateFailure, useStorage } from '../../utils/stores/storageStore';
 import { storageStrings } from '../../utils/strings/storage';
 import Banner from './Banner';
+import Overlay from './Overlay';
 import TroubleScreen from './TroubleScreen';
 import WaitingScreen from './WaitingScreen';
 
@@ -17,36 +18,34 @@ export default function StorageGate({ children }: Props): ReactElement {
   const { ready, trouble, updateFailed } = useStorage();
   const [told, setTold] = useState(false);
   if (!ready) return <WaitingScreen />;
+  const explaining = trouble && !told;
+  const carryOn = (): void => setTold(true);
+  // `inert` keeps a browser's Tab key out as well.
+  const outOfReach = explaining && { 'aria-hidden': true, inert: true };
   return (
     <View style={styles.gate}>
-      {trouble && (
-        <Banner
-          message={storageStrings.notSaving}
-          action={storageStrings.why}
-          onPress={() => setTold(false)}
-        />
-      )}
-      {updateFailed && !trouble && (
-        <Banner
-          message={storageStrings.updateFailed}
-          action={storageStrings.dismiss}
-          onPress={dismissUpdateFailure}
-        />
-      )}
-      {/* Its own provider, so that a page under a banner does not leave room for the status bar again. */}
-      <SafeAreaProvider>{children}</SafeAreaProvider>
-      {trouble && !told && (
-        <Modal
-          statusBarTranslucent
-          navigationBarTranslucent
-          aria-label={storageStrings.notSaving}
-          onRequestClose={() => setTold(true)}
-        >
-          {/* A modal is a window of its own, with its own safe area. */}
-          <SafeAreaProvider>
-            <TroubleScreen trouble={trouble} onCarryOn={() => setTold(true)} />
-          </SafeAreaProvider>
-        </Modal>
+      <View {...outOfReach} style={styles.gate}>
+        {trouble && (
+          <Banner
+            message={storageStrings.notSaving}
+            action={storageStrings.why}
+            onPress={() => setTold(false)}
+          />
+        )}
+        {updateFailed && !trouble && (
+          <Banner
+            message={storageStrings.updateFailed}
+            action={storageStrings.dismiss}
+            onPress={dismissUpdateFailure}
+          />
+        )}
+        {/* Its own provider, so that a page under a banner does not leave room for the status bar again. */}
+        <SafeAreaProvider>{children}</SafeAreaProvider>
+      </View>
+      {explaining && (
+        <Overlay label={storageStrings.notSaving} onBack={carryOn}>
+          <TroubleScreen trouble={trouble} onCarryOn={carryOn} />
+        </Overlay>
       )}
     </View>
   );
