@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import ErrorBoundary from './components/app/ErrorBoundary';
 import { loadIconFont } from './components/controls/Icon';
+import TapShield from './components/controls/TapShield';
 import Routes from './components/routes/Routes';
 import StorageGate from './components/app/StorageGate';
 import ToastHost from './components/app/ToastHost';
@@ -33,6 +34,7 @@ export default function App(): ReactElement {
           </StorageGate>
         </ErrorBoundary>
         <ToastHost />
+        <TapShield />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,10 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { commonStrings } from '../../utils/strings/common';
 import { colours, radius, space, typography } from '../../utils/theme';
+import { DialogShown } from './dialogShown';
 import PillButton from './PillButton';
+import TapShield from './TapShield';
 
 interface Props {
   title: string;
@@ -29,12 +31,14 @@ export default function Dialog(props: Props): ReactElement {
     children,
   } = props;
   const insets = useSafeAreaInsets();
+  const [shown, setShown] = useState(false);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      onShow={() => setShown(true)}
       onRequestClose={onCancel}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -45,7 +49,7 @@ export default function Dialog(props: Props): ReactElement {
             <Text role="heading" style={typography.title}>
               {title}
             </Text>
-            {children}
+            <DialogShown value={shown}>{children}</DialogShown>
             <View style={styles.buttons}>
               <PillButton label={cancelLabel} tone="pale" style={styles.button} onPress={onCancel} />
               <PillButton
@@ -58,6 +62,7 @@ export default function Dialog(props: Props): ReactElement {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use, useEffect, useRef } from 'react';
 import { StyleSheet, Text, TextInput, type TextInputProps, View } from 'react-native';
 
 import { favouriteStrings } from '../../utils/strings/favourites';
 import { colours, radius, space, TOUCH_SIZE, typography } from '../../utils/theme';
 import AlertText from './AlertText';
+import { DialogShown } from './dialogShown';
 
 interface Props extends TextInputProps {
   label: string;
@@ -13,7 +14,12 @@ interface Props extends TextInputProps {
 }
 
 /** Text past the limit stays in the field and is reported, since `maxLength` would cut a paste unnoticed. */
-export default function LimitedField({ label, limit, length, ...input }: Props): ReactElement {
+export default function LimitedField({ label, limit, length, autoFocus, ...input }: Props): ReactElement {
+  const field = useRef<TextInput>(null);
+  const shown = use(DialogShown);
+  useEffect(() => {
+    if (autoFocus && shown) field.current?.focus();
+  }, [autoFocus, shown]);
   const over = length > limit;
   return (
     <View style={styles.field}>
@@ -22,6 +28,7 @@ export default function LimitedField({ label, limit, length, ...input }: Props):
         <Text style={over ? styles.error : typography.caption}>{`${length} / ${limit}`}</Text>
       </View>
       <TextInput
+        ref={field}
         aria-label={label}
         placeholderTextColor={colours.muted}
         style={[styles.input, input.multiline && styles.tall, over && styles.refused]}

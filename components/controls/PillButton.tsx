@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { type PressableProps, type StyleProp, StyleSheet, Text, type ViewStyle } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { colours, radius, space, typography } from '../../utils/theme';
 import Icon, { type IconName } from './Icon';
-import Tappable from './Tappable';
+import Tappable, { type TappableProps } from './Tappable';
 
 const TONES = {
   primary: { fill: colours.primary, ink: colours.card },
@@ -12,7 +12,7 @@ const TONES = {
   danger: { fill: colours.red, ink: colours.card },
 };
 
-interface Props extends Omit<PressableProps, 'style' | 'children'> {
+interface Props extends Omit<TappableProps, 'children'> {
   label: string;
   icon?: IconName;
   tone?: keyof typeof TONES;
@@ -20,7 +20,6 @@ interface Props extends Omit<PressableProps, 'style' | 'children'> {
   small?: boolean;
   /** Shares a page's footer, where large text must leave room for the page. */
   inFooter?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 export default function PillButton(props: Props): ReactElement {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { type PressableProps, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colours, radius, shadows } from '../../utils/theme';
 import Icon, { type IconName } from './Icon';
-import Tappable from './Tappable';
+import Tappable, { type TappableProps } from './Tappable';
 
-interface Props extends Omit<PressableProps, 'style' | 'children'> {
+interface Props extends Omit<TappableProps, 'style' | 'children'> {
   icon: IconName;
   label: string;
   colour?: string;

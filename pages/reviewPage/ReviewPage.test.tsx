@@ -49,11 +49,12 @@ test('The solution is hidden until asked for, and hidden again even when an item
 test('A double tap acts on one item, whether or not the next has appeared', async () => {
   await startReview();
   const mastered = screen.getByRole('button', { name: 'Mastered' });
-  await act(async () => [1, 2].forEach(() => fireEvent.press(mastered)));
-  await press('Mastered');
-  await settle();
-  await press('Again');
-  await answer('Again');
+  const tap = (control, timeStamp) =>
+    fireEvent.press(control, { timeStamp, nativeEvent: { pageX: 200, pageY: 780 } });
+  await act(async () => [0, 120].forEach((time) => tap(mastered, time)));
+  await act(async () => tap(mastered, 300));
+  for (const time of [1000, 1200])
+    await act(async () => tap(screen.getByRole('button', { name: 'Again' }), time));
   expect(screen.getByText('2 left')).toBeOnTheScreen();
   expect(current()).toBe('易错题 m3');
 });

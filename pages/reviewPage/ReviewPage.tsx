@@ -10,6 +10,7 @@ import PillButton from '../../components/controls/PillButton';
 import type { PageProps } from '../../utils/screen/navigation';
 import { idsInScope, reviewQueue } from '../../utils/study/reviewQueue';
 import { useFavourites } from '../../utils/stores/favouritesStore';
+import { setMastered } from '../../utils/stores/progressStore';
 import { createReview } from '../../utils/stores/reviewStore';
 import { useSyllabus, useIsMastered } from '../../utils/stores/studyHooks';
 import { mistakeStrings } from '../../utils/strings/mistakes';
@@ -23,7 +24,7 @@ export default function ReviewPage({ route }: PageProps<'Review'>): ReactElement
   const isMastered = useIsMastered();
   const favourites = useWhileShown(useFavourites, (state) => state.favourites);
   const [review] = useState(createReview);
-  const { postponed, repeats, settling, master, again, restart } = useStore(review);
+  const { postponed, repeats, again, restart } = useStore(review);
   if (!syllabus) return <LoadingPage title={mistakeStrings.review} />;
 
   const starredIds = favourites.filter(({ itemType }) => itemType === 'mistake').map(({ itemId }) => itemId);
@@ -44,14 +45,8 @@ export default function ReviewPage({ route }: PageProps<'Review'>): ReactElement
     >
       <ReviewItem key={`${id}/${repeats}`} entry={syllabus.mistakes.get(id)!} syllabus={syllabus} />
       <PageFooter>
-        <PillButton
-          label={mistakeStrings.again}
-          tone="pale"
-          disabled={settling}
-          inFooter
-          onPress={() => again(id)}
-        />
-        <PillButton label={mistakeStrings.mastered} disabled={settling} inFooter onPress={() => master(id)} />
+        <PillButton label={mistakeStrings.again} tone="pale" inFooter onPress={() => again(id)} />
+        <PillButton label={mistakeStrings.mastered} inFooter onPress={() => setMastered(id, true)} />
       </PageFooter>
     </PageFrame>
   );

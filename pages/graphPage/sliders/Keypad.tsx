@@ -25,6 +25,7 @@ export default function Keypad({ hasPi, onKey, onErase }: Props): ReactElement {
             key === ERASE ? (
               <Tappable
                 key={key}
+                repeats
                 aria-label={entryStrings.erase}
                 style={[styles.key, styles.sign]}
                 onPress={onErase}
@@ -34,6 +35,7 @@ export default function Keypad({ hasPi, onKey, onErase }: Props): ReactElement {
             ) : (
               <Tappable
                 key={key}
+                repeats
                 style={[styles.key, '/−π'.includes(key) && styles.sign]}
                 onPress={() => onKey(key)}
               >

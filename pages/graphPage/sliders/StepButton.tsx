@@ -25,6 +25,7 @@ export default function StepButton({ direction, ...slider }: Props): ReactElemen
     <RoundButton
       icon={direction > 0 ? 'plus' : 'minus'}
       label={(direction > 0 ? graphStrings.increase : graphStrings.decrease)(slider.param.label)}
+      repeats
       delayLongPress={HOLD_MS}
       onPress={() => nudge(direction)}
       onLongPress={() => setHeld(true)}
