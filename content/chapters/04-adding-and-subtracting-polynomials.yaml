@@ -7,6 +7,7 @@ english: Adding and subtracting polynomials
 sections:
   '4.1': 整式
   '4.2': 整式的加法与减法
+  专题: 方法与模型
 points:
   - id: monomial
     section: '4.1'
@@ -68,6 +69,18 @@ points:
       已知 $2x^my^3$ 与 $-5x^2y^n$ 是同类项，求 $m^n$。
       $x$ 的指数相同，得 $m=2$；$y$ 的指数相同，得 $n=3$。
       所以 $m^n=2^3=8$。
+    examExample: |-
+      单项式 $3x^{m+1}y^2$ 与 $-5x^4y^n$ 的和仍是单项式，则 $(-n)^m$ 的值是（　　）
+      A．$-8$
+      B．$8$
+      C．$-6$
+      D．$9$
+      解：$\because$ 两个单项式的和仍是单项式，
+      $\therefore$ 它们是同类项，相同字母的指数相同。
+      $\therefore m+1=4$，$n=2$。
+      $\therefore m=3$。
+      $\therefore(-n)^m=(-2)^3=-8$。
+      故选 A。
   - id: combining-like-terms
     section: '4.2'
     title: 合并同类项
@@ -117,7 +130,66 @@ points:
       $=3x^2-x-2x^2+4x-1$
       $=x^2+3x-1$。
       当 $x=-2$ 时，差为 $4-6-1=-3$。
+    examExample: |-
+      已知 $A=2x^2+3xy-2y$，$B=x^2-xy+x$。
+      （1）化简 $A-2B$；
+      （2）当 $x=-1$，$y=2$ 时，求 $A-2B$ 的值；
+      （3）若 $A-2B$ 的值与 $x$ 的取值无关，求 $y$。
+      解：（1）$A-2B$
+      $=(2x^2+3xy-2y)-2(x^2-xy+x)$
+      $=2x^2+3xy-2y-2x^2+2xy-2x$
+      $=5xy-2x-2y$。
+      （2）当 $x=-1$，$y=2$ 时，
+      $5xy-2x-2y=-10+2-4=-12$。
+      （3）$5xy-2x-2y=(5y-2)x-2y$。
+      $\because$ 它的值与 $x$ 的取值无关，
+      $\therefore5y-2=0$，
+      $\therefore y=\frac{2}{5}$。
     formulas: [like-terms-rule, bracket-removal-rule]
+  - id: exploring-patterns
+    section: 专题
+    title: 专题：规律探究
+    english: Exploring patterns
+    aliases: [找规律, 图形规律, 数式规律, 周期规律, 从特殊到一般]
+    definition: 从前几个数或图形中找出数量与序号的关系，写成含 $n$ 的式子，验证后再用它求任意一个，这是从特殊到一般的方法。
+    figure: &exploring-patterns
+      about: 三个图案，中间一排分别有 1、2、3 块深色砖，四周围着一圈白砖
+      draw:
+        - polygon (1,1) (2,1) (2,2) (1,2) shaded
+        - polygon (5,1) (7,1) (7,2) (5,2) shaded
+        - polygon (10,1) (13,1) (13,2) (10,2) shaded
+        - polygon (0,0) (3,0) (3,3) (0,3)
+        - polygon (4,0) (8,0) (8,3) (4,3)
+        - polygon (9,0) (14,0) (14,3) (9,3)
+        - polygon (0,1) (3,1) (3,2) (0,2) thin
+        - polygon (4,1) (8,1) (8,2) (4,2) thin
+        - polygon (9,1) (14,1) (14,2) (9,2) thin
+        - polygon (1,0) (2,0) (2,3) (1,3) thin
+        - polygon (5,0) (7,0) (7,3) (5,3) thin
+        - segment (6,0) (6,3) thin
+        - polygon (10,0) (13,0) (13,3) (10,3) thin
+        - polygon (11,0) (12,0) (12,3) (11,3) thin
+        - label (1.5,-0.8) "n=1"
+        - label (6,-0.8) "n=2"
+        - label (11.5,-0.8) "n=3"
+    keyPoints:
+      - 识别：给出前几个数、等式或图形，问第 $n$ 个，或一个序号很大的。
+      - 道理：图形每次按同样的方式增加，所以能拆成不变的部分和随 $n$ 变化的部分。如图，白砖左右两列共 $6$ 块不变，上下各有 $n$ 块。
+      - 数列先看相邻两项：差不变，式子形如 $dn+b$；商不变，用乘方；差均匀增加，试试 $n^2$ 或 $n(n+1)$。符号、分子、分母分开找。
+      - 循环出现的，用序号除以一个循环的长度，看余数：余几就是循环中的第几个，余 $0$ 是最后一个。
+      - 易错：只凭两项就下结论，或把序号错开一位。写出式子后，用 $n$ 取 $1$，$2$，$3$ 逐个核对。
+    exampleFigure: *exploring-patterns
+    example: |-
+      如图，用深色和白色两种正方形地砖按规律铺图案，第 $n$ 个图案中间有 $n$ 块深色砖。
+      （1）第 $n$ 个图案有多少块白砖？
+      （2）有没有一个图案恰好用 $99$ 块白砖？
+      （3）深色砖每块 $5$ 元，白砖每块 $3$ 元。用含 $n$ 的式子表示第 $n$ 个图案的费用，并求第 $20$ 个图案的费用。
+      解：（1）第 $n$ 个图案有 $3$ 行，每行 $(n+2)$ 块。
+      白砖有 $3(n+2)-n=2n+6$（块）。
+      （2）没有。$2n+6=2(n+3)$，总是偶数，而 $99$ 是奇数。
+      （3）$5n+3(2n+6)=11n+18$（元）。
+      当 $n=20$ 时，$11n+18=238$。
+      答：第 $n$ 个图案要 $(11n+18)$ 元，第 $20$ 个要 $238$ 元。
 formulas:
   - id: like-terms-rule
     category: algebra

@@ -137,6 +137,36 @@ items:
     check:
       value: roots(t => abs(min(shown(2)*t, shown(1)) - max(shown(1) - shown(3)*t, 0)) - shown(4), 0, 8)
 
+  - id: tiered-price-on-whole-amount
+    title: 分段计费中的高价用在哪一段
+    aliases: [阶梯电价, 分段计费]
+    problem: 每月用电不超过 $200$ 千瓦时的部分，每千瓦时 $0.5$ 元；超过的部分，每千瓦时 $0.8$ 元。某月电费是 $180$ 元，用电多少？
+    wrongWork: 电费超过了 $100$ 元，按高价算：$0.8x=180$，$x=225$。
+    wrongAnswer: $225$ 千瓦时
+    errorAnalysis: 高价只针对“超过的部分”，前 $200$ 千瓦时仍按低价。总费用是两段费用的和。
+    correctSolution: |-
+      $200\times0.5=100<180$，所以用电超过 $200$ 千瓦时。
+      设用电 $x$ 千瓦时，则 $100+0.8(x-200)=180$。
+      解得 $x=300$。
+    answer: $300$ 千瓦时
+    points: [comparing-plans-with-equations]
+    check: { value: 'roots(x => min(x, shown(1)) * shown(2) + max(x - shown(1), 0) * shown(3) - shown(4), 0, 1000)' }
+
+  - id: moving-point-distance-as-position
+    title: 动点表示的数与走过的路程
+    aliases: [数轴动点, 动点问题]
+    problem: 数轴上一个点从表示 $-6$ 的位置出发，每秒向右移动 $2$ 个单位长度。几秒后它与原点相距 $4$ 个单位长度？
+    wrongWork: $t$ 秒后它表示 $2t$，由 $2t=4$，得 $t=2$。
+    wrongAnswer: $2$ 秒
+    errorAnalysis: $2t$ 是走过的路程，加上起点才是它表示的数。而且与原点相距 $4$ 的位置有两个，它会先后经过。
+    correctSolution: |-
+      $t$ 秒后它表示 $-6+2t$。
+      在原点左侧时，$-6+2t=-4$，解得 $t=1$。
+      在原点右侧时，$-6+2t=4$，解得 $t=5$。
+    answer: $1$ 秒或 $5$ 秒
+    points: [moving-points-on-number-line]
+    check: { value: 'roots(t => abs(shown(1) + shown(2) * t) - shown(3), 0, 50)' }
+
   - id: substituting-without-brackets
     title: 代入消元时代入一个多项式
     aliases: [代入不加括号, 代入法]

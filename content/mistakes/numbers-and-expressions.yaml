@@ -45,6 +45,46 @@ items:
     answer: $-\frac{3}{4}$
     points: [comparing-rational-numbers]
     check: { value: 'max(shown(1), shown(2))' }
+  - id: non-negative-integers-without-zero
+    title: 找出非负整数
+    aliases: [有理数的分类, 非负整数漏0]
+    problem: 在 $-3$，$0$，$2.5$，$+7$，$-(-4)$ 中，哪些是非负整数？
+    wrongWork: 去掉带负号的 $-3$，$-(-4)$，再去掉小数 $2.5$ 和不是正数的 $0$，只剩 $+7$。
+    wrongAnswer: $7$
+    errorAnalysis: “非负”是不是负数，包括 $0$。另外，判断正负要先化简，$-(-4)$ 虽然带着负号，却是正数。
+    correctSolution: |-
+      先化简：$-(-4)=4$。
+      非负整数是 $0$ 和正整数。
+      所以有 $0$，$+7$，$-(-4)$ 三个。
+    answer: $0$，$+7$，$-(-4)$
+    points: [rational-number-concept, simplifying-multiple-signs]
+    check: { value: 'range(1, 5).map(i => shown(i)).filter(v => v >= 0 && v === round(v))' }
+  - id: minus-outside-absolute-value
+    title: 绝对值符号外面的负号
+    aliases: [多重符号化简, 绝对值与括号混淆]
+    problem: 化简 $-|-8|$。
+    wrongWork: 有两个负号，结果为正，得 $8$。
+    wrongAnswer: $8$
+    errorAnalysis: 把绝对值符号当成了括号。“数负号的个数”只适用于括号；绝对值里面的负号在求绝对值时已经去掉，不能再与外面的抵消。
+    correctSolution: |-
+      先求绝对值：$|-8|=8$。
+      再取相反数：$-|-8|=-8$。
+    answer: $-8$
+    points: [absolute-value, simplifying-multiple-signs]
+    check: { value: shown(1) }
+  - id: closest-to-standard-is-not-smallest
+    title: 哪一个最接近标准
+    aliases: [绝对值的应用, 误差最小]
+    problem: 检测四个排球，超过标准质量的克数记为正，不足的记为负，结果是 $+0.8$，$-1.2$，$-0.5$，$+0.6$。最接近标准质量的球，记录是多少？
+    wrongWork: 误差越小越好，四个数中 $-1.2$ 最小。
+    wrongAnswer: $-1.2$
+    errorAnalysis: 符号只表示偏重还是偏轻，离标准多远要看绝对值。记作 $-1.2$ 的球恰恰是差得最多的。
+    correctSolution: |-
+      四个数的绝对值依次是 $0.8$，$1.2$，$0.5$，$0.6$。
+      $|-0.5|=0.5$ 最小，这个球最接近标准。
+    answer: $-0.5$
+    points: [absolute-value, quantities-with-opposite-meanings]
+    check: { value: 'range(1, 4).map(i => shown(i)).sort((p, q) => abs(p) - abs(q))[0]' }
   - id: splitting-a-negative-mixed-number
     title: 负带分数的拆分
     aliases: [带分数加减, 拆项]
@@ -131,6 +171,20 @@ items:
     answer: $2.7$
     points: [approximate-numbers]
     check: { value: round(shown(1) / shown(2)) * shown(2) }
+  - id: absolute-values-missing-a-case
+    title: 由两个绝对值求两数的和
+    aliases: [分类讨论, 绝对值漏解]
+    problem: 已知 $|a|=3$，$|b|=7$，且 $a>b$，求 $a+b$。
+    wrongWork: 因为 $a>b$，所以 $a$ 取正、$b$ 取负，$a+b=3-7=-4$。
+    wrongAnswer: $-4$
+    errorAnalysis: 较大的数不一定是正数，$-3$ 也大于 $-7$。应先列出四种搭配，再用条件逐一筛选。
+    correctSolution: |-
+      $a=\pm3$，$b=\pm7$。要使 $a>b$，$b$ 只能是 $-7$。
+      当 $a=3$，$b=-7$ 时，$a+b=-4$。
+      当 $a=-3$，$b=-7$ 时，$a+b=-10$。
+    answer: $-4$ 或 $-10$
+    points: [absolute-value-case-analysis]
+    check: { value: 'pairs(range(-9, 9), range(-9, 9)).filter(([a, b]) => [1, 2, 3].every(i => shown(i, { a, b }))).map(([a, b]) => shown(4, { a, b }))' }
   - id: reversing-a-percentage-rise
     title: 已知涨价后的价格列式求原价
     aliases: [列代数式, 单位1]
@@ -158,6 +212,46 @@ items:
     answer: $15$
     points: [value-of-an-expression]
     check: { let: { x: 'int(-5, 5)' }, where: shown(1), value: shown(2) }
+  - id: whole-substitution-sign
+    title: 整体代入时提出负因数
+    aliases: [整体思想, 整体代入符号]
+    problem: 已知 $x-2y=3$，求 $5-2x+4y$ 的值。
+    wrongWork: $2x$ 与 $4y$ 是 $x$ 与 $2y$ 的 $2$ 倍，所以原式 $=5+2\times3=11$。
+    wrongAnswer: $11$
+    errorAnalysis: 只比较了倍数，没有比较符号。$-2x+4y$ 是 $x-2y$ 的 $-2$ 倍。凑出整体后用分配律乘回去，就能发现。
+    correctSolution: |-
+      $5-2x+4y=5-2(x-2y)$
+      $=5-2\times3=-1$。
+    answer: $-1$
+    points: [substituting-a-whole-expression]
+    check: { let: { y: 'real(-5, 5)', x: 2*y + 3 }, where: shown(1), value: shown(2) }
+  - id: pattern-index-off-by-one
+    title: 第 n 个数增加了几次
+    aliases: [找规律, 序号错位]
+    problem: 一列数的前三个是 $5$，$8$，$11$，以后每个都比前一个大 $3$。用含 $n$ 的式子表示第 $n$ 个数。
+    wrongWork: 从 $5$ 开始，每次加 $3$，第 $n$ 个是 $5+3n$。
+    wrongAnswer: $5+3n$
+    errorAnalysis: 第一个数还没有加过，到第 $n$ 个只加了 $(n-1)$ 次。把 $n=1$ 代入错解得 $8$，马上就能看出不对。
+    correctSolution: |-
+      第 $n$ 个数比第一个多 $(n-1)$ 个 $3$，是 $5+3(n-1)$。
+      核对：$5+3\times0=5$，$5+3\times1=8$，$5+3\times2=11$。
+    answer: $5+3(n-1)$
+    points: [expressing-patterns]
+    check: { let: { n: 'int(2, 30)' }, where: 'shown(2) - shown(1) === shown(4) && shown(3) - shown(2) === shown(4)', value: 'range(2, n).reduce(v => v + shown(4), shown(1))' }
+  - id: joining-digits-place-value
+    title: 把两个数拼成一个三位数
+    aliases: [数位, 列代数式]
+    problem: $a$ 是一位数（不为 $0$），$b$ 是两位数。把 $a$ 写在 $b$ 的左边，得到的三位数怎样表示？
+    wrongWork: 左边的数乘 $10$，再加右边的数，得 $10a+b$。
+    wrongAnswer: $10a+b$
+    errorAnalysis: 照搬了两位数的写法。$b$ 占了十位和个位，$a$ 被推到百位上，表示 $a$ 个百。
+    correctSolution: |-
+      $a$ 在百位上，表示 $100a$；$b$ 的大小不变。
+      这个三位数是 $100a+b$。
+      用具体的数核对：$100\times3+45=345$。
+    answer: $100a+b$
+    points: [writing-algebraic-expressions]
+    check: { let: { a: 'int(1, 9)', b: 'int(10, 99)' }, value: "+('' + a + b)" }
   - id: degree-of-a-monomial-with-pi
     title: 含 π 的单项式的次数
     aliases: [单项式的系数和次数]
@@ -204,6 +298,48 @@ items:
     answer: $2a^2-3a+5$
     points: [polynomial-addition-and-subtraction]
     check: { let: { a: 'real(-9, 9)' }, value: shown(1) - shown(2) }
+  - id: trinomial-loses-a-term
+    title: 由“几次几项式”求字母
+    aliases: [二次三项式, 多项式的项数]
+    problem: $x^{|m|}+(m-2)x+5$ 是关于 $x$ 的二次三项式，求 $m$。
+    wrongWork: 次数是 $2$，所以 $|m|=2$，$m=\pm2$。
+    wrongAnswer: $\pm2$
+    errorAnalysis: 只用了“二次”，没有用“三项”。$m=2$ 时一次项的系数是 $0$，式子只剩两项。
+    correctSolution: |-
+      由“二次”，$m$ 的绝对值是 $2$，$m$ 是 $2$ 或 $-2$。
+      由“三项”，$m-2\ne0$。
+      所以 $m=-2$。
+    answer: $-2$
+    points: [polynomial]
+    check: { value: 'range(-6, 6).filter(m => abs(m) === 2 && !near(shown(1, { m, x: 3 }), 3 ** 2 + 5))' }
+  - id: like-terms-exponents-added
+    title: 合并同类项时什么不变
+    aliases: [合并同类项, 指数相加]
+    problem: 化简 $3x^2+4x^2-x$。
+    wrongWork: $3x^2+4x^2=7x^4$，所以原式 $=7x^4-x$。
+    wrongAnswer: $7x^4-x$
+    errorAnalysis: $3$ 个 $x^2$ 加 $4$ 个 $x^2$，是 $7$ 个 $x^2$。变的只是个数（系数），字母和它的指数都不变。
+    correctSolution: |-
+      原式 $=(3+4)x^2-x$
+      $=7x^2-x$。
+      $7x^2$ 与 $-x$ 不是同类项，不能再合并。
+    answer: $7x^2-x$
+    points: [combining-like-terms]
+    check: { let: { x: 'real(2, 5)' }, value: shown(1) }
+  - id: absolute-value-of-a-difference
+    title: 化简含字母的绝对值
+    aliases: [数轴与绝对值化简, 去绝对值加括号]
+    problem: 已知 $a<0<b$，化简 $|b|-|a-b|$。
+    wrongWork: 去掉绝对值符号，原式 $=b-(a-b)=2b-a$。
+    wrongAnswer: $2b-a$
+    errorAnalysis: 把绝对值符号直接换成了括号。要先判断里面整个式子的正负：小数减大数是负数，它的绝对值是它的相反数。
+    correctSolution: |-
+      因为 $b>0$，$a-b<0$，
+      所以 $|b|=b$，$|a-b|=b-a$。
+      原式 $=b-(b-a)=a$。
+    answer: $a$
+    points: [removing-brackets, absolute-value]
+    check: { let: { a: 'real(-9, 9)', b: 'real(-9, 9)' }, where: shown(1), value: shown(2) }
   - id: square-root-of-a-radical
     title: 求带根号的数的平方根
     aliases: [根号16的平方根]
