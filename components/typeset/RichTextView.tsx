@@ -23,6 +23,8 @@ const LINE_GAP = 0.2;
 const PARAGRAPH_GAP = 0.45;
 /** Phones round each run of text up to whole pixels. */
 const USABLE_WIDTH = 0.98;
+/** Android rounds a font's size up to whole pixels, so a hair over one in floating point would wrap a full line. */
+const SIZE_MARGIN = 0.01;
 
 /** All lines share one wrapping row, so that maths keeps its views when the line breaks move. */
 function RichTextView(props: Props): ReactElement {
@@ -34,13 +36,13 @@ function RichTextView(props: Props): ReactElement {
   function draw(run: Run, key: string): ReactElement {
     const gap = run.gap * em;
     if (run.kind === 'source')
-      return <LatexSource key={key} latex={run.text} size={em} colour={colour} gap={gap} />;
+      return <LatexSource key={key} latex={run.text} size={em - SIZE_MARGIN} colour={colour} gap={gap} />;
     if (run.kind === 'words') {
       return (
         <Text
           key={key}
           allowFontScaling={false}
-          style={[styles.words, { fontSize: em, color: colour, marginLeft: gap }]}
+          style={[styles.words, { fontSize: em - SIZE_MARGIN, color: colour, marginLeft: gap }]}
         >
           {run.text}
         </Text>

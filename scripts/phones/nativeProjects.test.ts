@@ -56,6 +56,14 @@ const promises = Object.entries({
       NSPhotoLibrary: expect.stringContaining('your graph'),
     });
   },
+  'iOS has the scene life cycle, without which a build by Xcode 27 dies at launch'(read) {
+    expect(read(`${IOS}/Info.plist`)).toMatch(/UIApplicationSceneManifest[^]*UISceneDelegateClassName/);
+  },
+  'Android’s theme refuses a forced dark mode'(read) {
+    expect(read(`${MAIN}/res/values/styles.xml`)).toMatch(
+      /<style name="AppTheme"((?!<\/style>)[^])*"android:forceDarkAllowed"[^>]*>false</,
+    );
+  },
   'iOS has no entitlements'(read) {
     expect(read(`${IOS}/MathReference.entitlements`)).toContain('<dict/>');
   },
