@@ -47,8 +47,6 @@ export const radius = { chip: 10, row: 15, sheet: 20, pill: 999 } as const;
 
 /** The least size of anything that can be tapped. */
 export const TOUCH_SIZE = 44;
-/** The bar of buttons at the foot of some pages. */
-export const FOOTER_HEIGHT = 64;
 /** On a tablet, pages keep to a column that is easy to read. */
 export const COLUMN_WIDTH = 680;
 /** On a phone narrower than this, pictures shrink to leave room for the words beside them. */

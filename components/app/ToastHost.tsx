@@ -1,63 +1,28 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { colours, COLUMN_WIDTH, FOOTER_HEIGHT, radius, space, typography } from '../../utils/theme';
-import type { ToastAction } from '../../utils/screen/toast';
-import Tappable from '../controls/Tappable';
+import { useToastPlace } from '../../utils/screen/toastPlace';
+import ToastMessage from './ToastMessage';
 
-function Message({
-  text1,
-  props,
-  hide,
-  isVisible,
-}: ToastConfigParams<{ action?: ToastAction }>): ReactElement | null {
-  const { action } = props;
-  if (!isVisible) return null;
+const CONFIG: ToastConfig = {
+  message: ({ isVisible, text1, props, hide }) =>
+    isVisible && <ToastMessage message={text1} action={props.action} onHide={hide} />,
+};
+
+/** Draws the toast over the page's `ToastRoom`, or at the foot of a page that has none. */
+export default function ToastHost(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const room = useToastPlace((state) => state.room);
   return (
-    <View role="alert" style={styles.toast}>
-      <Text style={styles.message}>{text1}</Text>
-      {action && (
-        <Tappable
-          style={styles.action}
-          onPress={() => {
-            hide();
-            action.onPress();
-          }}
-        >
-          <Text style={styles.actionLabel}>{action.label}</Text>
-        </Tappable>
-      )}
+    <View style={[styles.above, room ? { height: room.foot, right: room.clearRight } : { bottom }]}>
+      <Toast config={CONFIG} type="message" position="bottom" bottomOffset={0} avoidKeyboard={false} />
     </View>
   );
 }
 
-const CONFIG = { message: Message };
-
-export default function ToastHost(): ReactElement {
-  const { bottom } = useSafeAreaInsets();
-  return (
-    <Toast config={CONFIG} type="message" position="bottom" bottomOffset={bottom + FOOTER_HEIGHT + space.s} />
-  );
-}
-
 const styles = StyleSheet.create({
-  toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    width: '92%',
-    maxWidth: COLUMN_WIDTH,
-    borderRadius: radius.row,
-    backgroundColor: colours.ink,
-  },
-  message: {
-    ...typography.body,
-    flex: 1,
-    color: colours.card,
-    paddingHorizontal: space.l,
-    paddingVertical: space.m,
-  },
-  action: { justifyContent: 'center', paddingHorizontal: space.l },
-  actionLabel: { ...typography.heading, color: colours.pale },
+  // Clipped, so that the toast does not slide in over the controls below its room.
+  above: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden', pointerEvents: 'box-none' },
 });

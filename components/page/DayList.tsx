@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { type DayGroup, dayTitle } from '../../utils/study/days';
-import { FOOTER_HEIGHT, pagePadding, space } from '../../utils/theme';
+import { pagePadding, space } from '../../utils/theme';
 import { useToday } from '../../utils/study/useToday';
 import FoldHeading from './FoldHeading';
 
@@ -49,7 +49,6 @@ export default function DayList<Item>(props: Props<Item>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The last row can be scrolled clear of the Undo toast.
-  content: { ...pagePadding, paddingTop: 0, paddingBottom: 2 * FOOTER_HEIGHT },
+  content: { ...pagePadding, paddingTop: 0 },
   row: { paddingBottom: space.s },
 });

@@ -1,7 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, use, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colours, space } from '../../utils/theme';
+import { FooterPresence } from './footerPresence';
+import ToastRoom from './ToastRoom';
 
 interface Props {
   /** Buttons, which stay in reach below the scrolling part of a page. */
@@ -9,7 +11,17 @@ interface Props {
 }
 
 export default function PageFooter({ children }: Props): ReactElement {
-  return <View style={styles.footer}>{children}</View>;
+  const tellFrame = use(FooterPresence);
+  useEffect(() => {
+    tellFrame(true);
+    return () => tellFrame(false);
+  }, [tellFrame]);
+  return (
+    <>
+      <ToastRoom />
+      <View style={styles.footer}>{children}</View>
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

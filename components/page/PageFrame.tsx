@@ -1,9 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, Text, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { colours, COLUMN_WIDTH, space, TOUCH_SIZE, typography } from '../../utils/theme';
 import BackButton from '../controls/BackButton';
+import { FooterPresence } from './footerPresence';
+import ToastRoom from './ToastRoom';
 
 interface Props {
   title: string;
@@ -15,6 +17,7 @@ interface Props {
 }
 
 export default function PageFrame({ title, action, hasField = false, children }: Props): ReactElement {
+  const [hasFooter, setHasFooter] = useState(false);
   return (
     <SafeAreaView style={styles.page}>
       <KeyboardAvoidingView behavior="padding" enabled={hasField} style={styles.column}>
@@ -25,7 +28,8 @@ export default function PageFrame({ title, action, hasField = false, children }:
           </Text>
           <View style={styles.action}>{action}</View>
         </View>
-        {children}
+        <FooterPresence value={setHasFooter}>{children}</FooterPresence>
+        {!hasFooter && <ToastRoom />}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );

@@ -11,6 +11,25 @@ export async function axeFindings(page) {
     .flatMap(({ id, nodes }) => nodes.map(({ html, target }) => `${id}: ${target} ${html.slice(0, 80)}`));
 }
 
+/** Runs in the page: the controls of which the toast hides a part that could otherwise be seen. */
+export function underToast(toast) {
+  const overlap = (boxes) =>
+    Math.min(...boxes.map(({ right }) => right)) - Math.max(...boxes.map(({ left }) => left)) > 1 &&
+    Math.min(...boxes.map(({ bottom }) => bottom)) - Math.max(...boxes.map(({ top }) => top)) > 1;
+  const clippers = ({ parentElement: parent }) =>
+    parent
+      ? [...(getComputedStyle(parent).overflowY === 'visible' ? [] : [parent]), ...clippers(parent)]
+      : [];
+  return [
+    ...document.querySelectorAll('button, input, [role=button], [role=tab], [role=switch], [role=slider]'),
+  ]
+    .filter((control) => !toast.contains(control) && control.checkVisibility({ visibilityProperty: true }))
+    .filter((control) =>
+      overlap([toast, control, ...clippers(control)].map((part) => part.getBoundingClientRect())),
+    )
+    .map((control) => control.ariaLabel ?? control.textContent);
+}
+
 /** Runs in the page: what is too small, has no role, is not spoken, or does not fit. */
 export function layoutFindings() {
   const CONTROL = 'button, input, textarea, [role=button], [role=tab], [role=switch], [role=slider]';

@@ -2,9 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import ToastRoom from '../../components/page/ToastRoom';
 import PlotCanvas from '../../components/Plot/PlotCanvas';
 import type { FunctionPreset, RouteParams } from '../../Types';
-import { colours } from '../../utils/theme';
+import { colours, space, TOUCH_SIZE } from '../../utils/theme';
 import CanvasButtons from './canvas/CanvasButtons';
 import CanvasNotes from './canvas/CanvasNotes';
 import { clipped } from './canvas/clipped';
@@ -36,6 +37,7 @@ export default function CanvasWithSheet({ preset, link }: Props): ReactElement {
         <CanvasButtons />
         {page.height > 0 && (
           <Sheet pageHeight={page.height} cover={cover}>
+            <ToastRoom clearRight={TOUCH_SIZE + space.s} />
             <CanvasNotes size={notes} />
           </Sheet>
         )}

@@ -6,6 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import Card from '../../components/cards/Card';
 import Icon from '../../components/controls/Icon';
 import PageScroll from '../../components/page/PageScroll';
+import ToastRoom from '../../components/page/ToastRoom';
 import ReviewButton from '../../components/study/ReviewButton';
 import RoundButton from '../../components/controls/RoundButton';
 import type { PageProps } from '../../utils/screen/navigation';
@@ -49,6 +50,7 @@ export default function HomePage({ navigation }: PageProps<'Home'>): ReactElemen
             <ReviewButton scope="all" />
           </View>
         </PageScroll>
+        <ToastRoom />
       </SafeAreaView>
     </LinearGradient>
   );

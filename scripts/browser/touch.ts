@@ -12,23 +12,31 @@ export function between(from: Spot, to: Spot, share: number): Spot {
   return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
 }
 
+/** The app holds back a touch at the place of the last tap for a moment. Locators wait for that by themselves. */
+export async function unhurried(page: Page): Promise<void> {
+  await page.waitForFunction('!document.querySelector("[data-testid=tap-shield]")');
+}
+
 /** Real touch input with any number of fingers. Playwright's own touchscreen can only tap. */
 export class Touchscreen {
   fingers: Fingers = {};
 
   private readonly session: CDPSession;
 
-  constructor(session: CDPSession) {
+  private readonly page: Page;
+
+  constructor(page: Page, session: CDPSession) {
+    this.page = page;
     this.session = session;
   }
 
   static async of(page: Page): Promise<Touchscreen> {
-    return new Touchscreen(await page.context().newCDPSession(page));
+    return new Touchscreen(page, await page.context().newCDPSession(page));
   }
 
   async down(spot: Spot, finger = 0): Promise<void> {
-    this.fingers[finger] = spot;
-    await this.send('touchStart', this.fingers);
+    if (Object.keys(this.fingers).length === 0) await unhurried(this.page);
+    await this.land(spot, finger);
   }
 
   /** Moves the given fingers in one event. The others stay where they are. */
@@ -58,7 +66,8 @@ export class Touchscreen {
 
   /** Leaves the finger down. The first move leaves with the touch, so that a slow machine sees no hold. */
   async pull(from: Spot, to: Spot, steps?: number): Promise<void> {
-    await Promise.all([this.down(from), this.glide({ 0: to }, steps)]);
+    await unhurried(this.page);
+    await Promise.all([this.land(from), this.glide({ 0: to }, steps)]);
   }
 
   async drag(from: Spot, to: Spot, steps?: number): Promise<void> {
@@ -77,7 +86,13 @@ export class Touchscreen {
 
   /** The events leave together, so that a slow machine cannot turn a tap into a hold. */
   async tap(spot: Spot, times = 1): Promise<void> {
-    await Promise.all(Array.from({ length: times }, () => [this.down(spot), this.up()]).flat());
+    await unhurried(this.page);
+    await Promise.all(Array.from({ length: times }, () => [this.land(spot), this.up()]).flat());
+  }
+
+  private async land(spot: Spot, finger = 0): Promise<void> {
+    this.fingers[finger] = spot;
+    await this.send('touchStart', this.fingers);
   }
 
   private async send(type: 'touchStart' | 'touchMove' | 'touchEnd', fingers: Fingers): Promise<void> {
