@@ -246,6 +246,50 @@ export interface Favourite extends Sequenced {
   name: string;
   note: string;
   graph?: GraphSetup;
+  /** In place of `graph`, stored text that is no graph. It is written back as it was. */
+  garbledGraph?: string;
+}
+
+export interface RemovedFavourite extends Favourite {
+  removedAt: string;
+  /** The item's last title, if a content update took the item away and left only the pupil's note. */
+  retiredTitle?: string;
+}
+
+export interface ItemRef {
+  itemType: ContentType;
+  itemId: string;
+}
+
+/** `unmastered` is the Mastered switch turned off, and `reset` is "Reset mastery". */
+export type Deed =
+  'read' | 'reread' | 'mastered' | 'unmastered' | 'reset' | 'again' | 'remembered' | 'forgot';
+
+export interface LogEntry extends ItemRef, Sequenced {
+  deed: Deed;
+  at: string;
+}
+
+/** What FSRS knows of an item, and the days from one check to the next that follow from it. */
+export interface Memory {
+  stability: number;
+  difficulty: number;
+  gap: number;
+}
+
+/** An item's latest check. */
+export interface Recall extends ItemRef, Memory, Sequenced {
+  checkedAt: string;
+}
+
+/** How often an item was answered Again or forgot. `sequence` is that of the latest time. */
+export interface MissCount extends ItemRef, Sequenced {
+  count: number;
+}
+
+export interface Setting {
+  key: 'reachedChapter' | 'clockSetBack' | 'wipePending';
+  value: string;
 }
 
 export interface ReadMark extends Sequenced {
@@ -305,10 +349,11 @@ export type RouteParams = {
   MistakeCategories: undefined;
   MistakeCategory: { id: string };
   Mistake: { id: string };
-  /** `all`, `favourites`, or a mistake category's id. */
-  Review: { scope: string };
+  /** The scopes are in `utils/study/reviewScope.ts`. `upTo` leaves out what comes after that chapter. */
+  Review: { scope: string; upTo?: string };
   Search: undefined;
   Favourites: undefined;
+  RecentlyRemoved: undefined;
   Progress: undefined;
   Settings: undefined;
   NotFound: undefined;
