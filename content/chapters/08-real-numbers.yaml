@@ -56,6 +56,18 @@ points:
       求 $\sqrt{19}$ 的整数部分和小数部分。
       因为 $16<19<25$，所以 $4<\sqrt{19}<5$。
       整数部分是 $4$，小数部分是 $\sqrt{19}-4$。
+    examExample: |-
+      （1）$\sqrt{29}$ 在哪两个相邻的整数之间？
+      （2）设 $7-\sqrt{29}$ 的整数部分是 $a$，小数部分是 $b$，求 $a$，$b$；
+      （3）比较 $\frac{\sqrt{29}-1}{4}$ 与 $1$ 的大小。
+      解：（1）$\because25<29<36$，
+      $\therefore5<\sqrt{29}<6$，它在 $5$ 与 $6$ 之间。
+      （2）从 $7$ 中减去一个 $5$ 与 $6$ 之间的数，得
+      $1<7-\sqrt{29}<2$。
+      $\therefore a=1$，
+      $b=7-\sqrt{29}-1=6-\sqrt{29}$。
+      （3）$\because\sqrt{29}>5$，$\therefore\sqrt{29}-1>4$。
+      $\therefore\frac{\sqrt{29}-1}{4}>1$。
     formulas: [comparing-square-roots]
   - id: sum-of-non-negative-numbers
     section: '8.1'
@@ -89,6 +101,17 @@ points:
       求 $-\frac{27}{64}$ 的立方根。
       因为 $\left(-\frac{3}{4}\right)^3=-\frac{27}{64}$，
       所以 $\sqrt[3]{-\frac{27}{64}}=-\frac{3}{4}$。
+    examExample: |-
+      正数 $m$ 的两个平方根是 $3a+1$ 和 $a-9$，$b-3$ 的立方根是 $-2$。
+      （1）求 $a$，$b$，$m$；
+      （2）求 $m+3b+a$ 的平方根。
+      解：（1）$\because$ 正数的两个平方根互为相反数，
+      $\therefore(3a+1)+(a-9)=0$，解得 $a=2$。
+      $\therefore m=(3a+1)^2=7^2=49$。
+      $\because b-3$ 的立方根是 $-2$，
+      $\therefore b-3=(-2)^3$，解得 $b=-5$。
+      （2）$m+3b+a=49-15+2=36$。
+      $\therefore$ 它的平方根是 $\pm6$。
     formulas: [cube-root-properties]
   - id: irrational-numbers
     section: '8.3'
@@ -146,6 +169,24 @@ points:
       计算 $|\sqrt{3}-2|+\sqrt[3]{-8}+2\sqrt{3}$。
       因为 $\sqrt{3}<2$，所以 $|\sqrt{3}-2|=2-\sqrt{3}$。
       原式 $=2-\sqrt{3}-2+2\sqrt{3}=\sqrt{3}$。
+    examExample: |-
+      如图，数轴上点 $A$ 表示 $-\sqrt{2}$，把它向右移动 $3$ 个单位长度到点 $B$，点 $B$ 表示的数是 $m$。
+      （1）求 $m$；
+      （2）求 $|m-2|+|m-1|+\sqrt[3]{-27}$ 的值。
+      解：（1）$m=-\sqrt{2}+3=3-\sqrt{2}$。
+      （2）$\because1<\sqrt{2}<2$，$\therefore1<m<2$。
+      $\therefore|m-2|=2-m=\sqrt{2}-1$，
+      $|m-1|=m-1=2-\sqrt{2}$。
+      原式 $=\sqrt{2}-1+2-\sqrt{2}-3$
+      $=-2$。
+    examFigure:
+      about: 数轴上点 A 表示负根号 2，点 B 在它右边 3 个单位长度处
+      points: { _A: '[-sqrt(2), 0]', _B: '[3 - sqrt(2), 0]' }
+      draw:
+        - numberline -2 3
+        - dot _A _B accent
+        - label (-1.41,0.4) "A"
+        - label (1.59,0.4) "B"
     formulas: [absolute-value-by-cases]
 formulas:
   - id: square-roots-of-a-number

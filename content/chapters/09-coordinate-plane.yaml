@@ -93,6 +93,17 @@ points:
       点 $P$ 在第四象限，到 $x$ 轴的距离是 $2$，到 $y$ 轴的距离是 $5$，求它的坐标。
       $|y|=2$，$|x|=5$。
       第四象限内 $x>0$，$y<0$，所以坐标是 $(5,-2)$。
+    examExample: |-
+      已知点 $P(2m-6,m+3)$，分别根据下列条件求它的坐标。
+      （1）点 $P$ 在 $y$ 轴上；
+      （2）点 $P$ 到两条坐标轴的距离相等。
+      解：（1）$\because y$ 轴上的点横坐标为 $0$，
+      $\therefore2m-6=0$，解得 $m=3$。
+      $\therefore$ 点 $P$ 的坐标是 $(0,6)$。
+      （2）横、纵坐标相等或互为相反数。
+      相等时，$2m-6=m+3$，解得 $m=9$；
+      互为相反数时，$(2m-6)+(m+3)=0$，解得 $m=1$。
+      $\therefore$ 点 $P$ 的坐标是 $(12,12)$ 或 $(-4,4)$。
     formulas: [point-to-axis-distance]
 
   - id: lines-parallel-to-axes
@@ -173,6 +184,23 @@ points:
         - polygon (0,0) A B shaded accent
         - axes -1 5 -1 4 numbered
         - segment (4,0) (4,3) (0,3) dashed thin
+    examExample: |-
+      如图，四边形的顶点是 $A(-2,0)$，$B(4,0)$，$C(3,4)$，$D(0,2)$。
+      （1）求四边形 $ABCD$ 的面积；
+      （2）点 $P$ 在 $y$ 轴上，三角形 $ABP$ 与三角形 $ABC$ 的面积相等，求点 $P$ 的坐标。
+      解：（1）过点 $C$ 作 $CE\perp x$ 轴，垂足为 $E$。
+      则 $OA=2$，$OD=2$，$OE=3$，$CE=4$，$BE=1$。
+      四边形被分成两个直角三角形和一个梯形，面积是
+      $\frac{2\times2}{2}+\frac{(2+4)\times3}{2}+\frac{1\times4}{2}=13$。
+      （2）$AB=4-(-2)=6$，三角形 $ABC$ 的面积是 $\frac{1}{2}\times6\times4=12$。
+      设点 $P$ 的纵坐标是 $p$，则
+      $\frac{1}{2}\times6\times|p|=12$，
+      解得 $p=\pm4$。
+      $\therefore$ 点 $P$ 的坐标是 $(0,4)$ 或 $(0,-4)$。
+    examFigure:
+      about: 坐标系中的四边形 ABCD，A、B 在 x 轴上，D 在 y 轴上，CE 垂直于 x 轴
+      points: { O: [0, 0], A: [-2, 0], B: [4, 0], C: [3, 4], D: [0, 2], E: [3, 0] }
+      draw: [axes -3 5 -1 5, polygon A B C D accent, segment C E dashed, right C E O]
     formulas: [axis-parallel-segment-length]
 
   - id: locating-by-coordinates
@@ -258,6 +286,20 @@ points:
         - segment Ap Bp accent
         - arrow A Ap dashed thin
         - arrow B Bp dashed thin
+    examExample: |-
+      如图，三角形的顶点是 $A(-4,1)$，$B(-2,-2)$，$C(-1,3)$。平移后，它内部的点 $(a,b)$ 移到 $(a+5,b-1)$，得到三角形 $A'B'C'$。
+      （1）说出平移的方法，写出 $A'$，$B'$，$C'$ 的坐标；
+      （2）求三角形 $A'B'C'$ 的面积。
+      解：（1）横坐标加 $5$，纵坐标减 $1$，即向右平移 $5$ 个单位长度，再向下平移 $1$ 个单位长度。
+      $\therefore A'(1,0)$，$B'(3,-3)$，$C'(4,2)$。
+      （2）平移不改变面积。把三角形 $ABC$ 补成宽 $3$、高 $5$ 的长方形，再减去三个直角三角形：
+      $3\times5-\frac{2\times3}{2}-\frac{1\times5}{2}-\frac{3\times2}{2}$
+      $=6.5$。
+      $\therefore$ 三角形 $A'B'C'$ 的面积是 $6.5$。
+    examFigure:
+      about: 坐标系中的三角形 ABC，三个顶点都在 y 轴左侧
+      points: { A: [-4, 1], B: [-2, -2], C: [-1, 3] }
+      draw: [axes -5 4 -3 4, polygon A B C accent, dot A B C]
     formulas: [point-translation-rule]
 
   - id: midpoint-in-coordinates

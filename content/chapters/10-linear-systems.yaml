@@ -9,6 +9,7 @@ sections:
   '10.2': 消元——解二元一次方程组
   '10.3': 实际问题与二元一次方程组
   '10.4': 三元一次方程组的解法（选学）
+  专题: 方法与模型
 points:
   - id: linear-equation-in-two-unknowns
     section: '10.1'
@@ -76,6 +77,19 @@ points:
       第二个方程两边乘 $2$，得 $4x-2y=6$。
       与第一个方程相加，得 $7x=14$，$x=2$。
       代入得 $y=1$，所以解是 $\begin{cases}x=2\\y=1\end{cases}$
+    examExample: |-
+      （1）解方程组 $\begin{cases}\frac{x+1}{3}-\frac{y}{2}=1\\3x+4y=23\end{cases}$
+      （2）利用（1）的结果，解方程组
+      $\begin{cases}2(a+b)-3(a-b)=4\\3(a+b)+4(a-b)=23\end{cases}$
+      解：（1）第一个方程去分母、整理，得 $2x-3y=4$。
+      两边乘 $4$，得 $8x-12y=16$。
+      第二个方程两边乘 $3$，得 $9x+12y=69$。
+      两式相加，得 $17x=85$，$x=5$。
+      代入第二个方程，得 $15+4y=23$，$y=2$。
+      $\therefore$ 方程组的解是 $\begin{cases}x=5\\y=2\end{cases}$
+      （2）把 $a+b$，$a-b$ 分别看作 $x$，$y$，就是（1）中整理后的方程组。
+      $\therefore a+b=5$，$a-b=2$。
+      两式相加、相减，得 $\begin{cases}a=3.5\\b=1.5\end{cases}$
     formulas: [adding-equations, sum-and-difference-formula]
 
   - id: systems-as-a-whole
@@ -93,6 +107,17 @@ points:
       方程组 $\begin{cases}2x+y=m\\x+2y=5\end{cases}$ 的解满足 $x+y=4$，求 $m$。
       两式相加，得 $3(x+y)=m+5$。
       所以 $m+5=12$，$m=7$。
+    examExample: |-
+      已知 $\begin{cases}x=2\\y=-1\end{cases}$ 是方程组 $\begin{cases}ax+by=7\\bx+ay=-2\end{cases}$ 的解，则 $(a+b)(a-b)$ 的值是（　　）
+      A．$5$
+      B．$9$
+      C．$15$
+      D．$45$
+      解：把解代入方程组，得 $\begin{cases}2a-b=7\\2b-a=-2\end{cases}$
+      两式相加，得 $a+b=5$。
+      两式相减，得 $3a-3b=9$，即 $a-b=3$。
+      $\therefore(a+b)(a-b)=5\times3=15$。
+      故选 C。
     formulas: [adding-equations]
 
   - id: modelling-with-systems
@@ -110,6 +135,19 @@ points:
       笼中有鸡和兔，共 $20$ 个头、$56$ 只脚。鸡、兔各有几只？
       设鸡 $x$ 只、兔 $y$ 只，则 $\begin{cases}x+y=20\\2x+4y=56\end{cases}$
       解得 $x=12$，$y=8$。鸡有 $12$ 只，兔有 $8$ 只。
+    examExample: |-
+      都装满时，$2$ 辆大货车和 $3$ 辆小货车一次运货 $17$ 吨，$3$ 辆大货车和 $1$ 辆小货车一次运货 $15$ 吨。
+      （1）每辆大、小货车一次各运多少吨？
+      （2）有 $34$ 吨货要一次运完，两种车都用，且每辆都装满，有哪几种派车方案？
+      解：（1）设每辆大货车运 $x$ 吨，小货车运 $y$ 吨，则
+      $\begin{cases}2x+3y=17\\3x+y=15\end{cases}$
+      解得 $\begin{cases}x=4\\y=3\end{cases}$
+      答：每辆大货车运 $4$ 吨，小货车运 $3$ 吨。
+      （2）设派大货车 $a$ 辆，小货车 $b$ 辆，则
+      $4a+3b=34$，即 $b=\frac{34-4a}{3}$。
+      $\because a$，$b$ 都是正整数，
+      $\therefore a$ 只能取 $1$，$4$，$7$，相应的 $b$ 是 $10$，$6$，$2$。
+      答：有三种方案：$1$ 辆大车和 $10$ 辆小车，$4$ 辆大车和 $6$ 辆小车，$7$ 辆大车和 $2$ 辆小车。
 
   - id: current-and-wind-problems
     section: '10.3'
@@ -159,6 +197,42 @@ points:
       第一、三个方程相加，得 $3x+2y=7$。
       与 $x-y=-1$ 联立，解得 $x=1$，$y=2$。
       代入第一个方程，得 $z=3$。
+
+  - id: equations-with-a-parameter
+    section: 专题
+    title: 专题：含参数的方程（组）
+    english: Equations and systems with a parameter
+    aliases: [含参, 含参方程, 含参方程组, 消参, 同解问题]
+    definition: 方程（组）中除未知数以外的字母叫作参数。先把参数当作已知数解出未知数，再把结果代入附加的条件，就得到只含参数的方程。
+    figure:
+      about: k 取 0、1、2 时，例题中方程组的解对应三个点，它们在同一条直线上
+      draw:
+        - axes -3 5 -0.5 6
+        - segment (-2.6,2.2) (4.6,5.8) dashed thin
+        - dot (-1,3) (1,4) (3,5) accent
+        - label (-1.5,3.6) "k=0"
+        - label (1.6,3.4) "k=1"
+        - label (3.6,4.4) "k=2"
+    keyPoints:
+      - 识别：题目说“关于 $x$，$y$ 的方程组”，式中另有字母，并给出解满足的条件，如互为相反数、是整数、与另一个方程同解。
+      - 道理：参数每取一个值，方程组就有一个相应的解，附加条件的作用是从中挑出一个。图中把例题在 $k$ 取 $0$，$1$，$2$ 时的解画成了点。
+      - 能整体加减出条件中的式子，就不必分别求解；问“无论参数取何值”，就把参数消去。
+      - 求整数解时，把解写成分子是整数的分数，让分母取遍分子的正、负因数。
+      - 易错：未知数的系数含参数时，不能直接去除。$ax=b$ 中，若 $a$ 是 $0$，则 $b$ 不是 $0$ 时无解，$b$ 是 $0$ 时有无数个解。
+    example: |-
+      已知关于 $x$，$y$ 的方程组
+      $\begin{cases}2x+y=5k+1\\x-y=k-4\end{cases}$
+      （1）用含 $k$ 的式子表示 $x$，$y$；
+      （2）若它的解满足 $x+y=8$，求 $k$；
+      （3）说明无论 $k$ 取何值，$x-2y$ 的值都不变。
+      解：（1）两式相加，得 $3x=6k-3$。
+      $\therefore x=2k-1$。
+      代入第二个方程，得 $y=k+3$。
+      （2）由条件，$(2k-1)+(k+3)=8$。
+      解得 $k=2$。
+      （3）$x-2y=(2k-1)-2(k+3)=-7$。
+      结果不含 $k$，$\therefore$ 它的值总是 $-7$。
+    formulas: [adding-equations, linear-equation-solution]
 
 formulas:
   - id: adding-equations

@@ -8,6 +8,7 @@ sections:
   '11.1': 不等式
   '11.2': 一元一次不等式
   '11.3': 一元一次不等式组
+  专题: 方法与模型
 points:
   - id: inequality-concept
     section: '11.1'
@@ -62,6 +63,17 @@ points:
       已知 $a>b$，比较 $1-2a$ 与 $1-2b$。
       两边乘 $-2$，方向改变，得 $-2a<-2b$。
       两边加 $1$，方向不变，得 $1-2a<1-2b$。
+    examExample: |-
+      已知 $a<b$，下列不等式一定成立的是（　　）
+      A．$a-3>b-3$
+      B．$ac^2<bc^2$
+      C．$5-2a>5-2b$
+      D．$a^2<b^2$
+      解：A．两边减 $3$，方向不变，应是 $a-3<b-3$。
+      B．$c$ 是 $0$ 时两边相等，不成立。
+      C．两边乘 $-2$，方向改变，得 $-2a>-2b$；再加 $5$，得 $5-2a>5-2b$，成立。
+      D．有反例：$-3<1$，但 $(-3)^2>1^2$。
+      故选 C。
     formulas: [inequality-addition-property, inequality-positive-multiple, inequality-negative-multiple, inequality-transitivity]
 
   - id: comparing-by-difference
@@ -102,6 +114,17 @@ points:
         - numberline -5 1
         - segment (-3,0) (-3,0.6) (1.2,0.6) accent
         - dot (-3,0) accent
+    examExample: |-
+      已知不等式 $\frac{2x+1}{3}-\frac{3x-2}{2}\ge-2$。
+      （1）解这个不等式；
+      （2）若它的最大整数解是方程 $2x-a=3$ 的解，求 $a$。
+      解：（1）去分母，得 $2(2x+1)-3(3x-2)\ge-12$。
+      去括号，得 $4x+2-9x+6\ge-12$。
+      移项、合并同类项，得 $-5x\ge-20$。
+      两边除以 $-5$，不等号改变方向，得 $x\le4$。
+      （2）解集中最大的整数是 $4$。
+      代入方程，得 $2\times4-a=3$。
+      解得 $a=5$。
     formulas: [inequality-negative-multiple]
 
   - id: modelling-with-inequalities
@@ -119,6 +142,20 @@ points:
       设买 $x$ 本，则 $12+4x\le50$。
       解得 $x\le9.5$。
       $x$ 是整数，所以最多买 $9$ 本。
+    examExample: |-
+      商店购进 $100$ 件外套，每件进价 $120$ 元，标价 $180$ 元。
+      （1）按标价出售，至少卖出多少件才能收回全部成本？
+      （2）按标价卖出 $40$ 件后，余下的打折卖完。要使总利润不少于 $3840$ 元，最低可以打几折？
+      解：总成本是 $120\times100=12000$（元）。
+      （1）设卖出 $x$ 件，则 $180x\ge12000$。
+      解得 $x\ge\frac{200}{3}$。
+      $\because x$ 是整数，$\therefore x$ 最小是 $67$。
+      答：至少卖出 $67$ 件。
+      （2）设打 $y$ 折，则每件卖 $18y$ 元。
+      $180\times40+60\times18y-12000\ge3840$。
+      整理，得 $1080y\ge8640$。
+      解得 $y\ge8$。
+      答：最低可以打八折。
 
   - id: system-of-inequalities
     section: '11.3'
@@ -145,6 +182,17 @@ points:
         - segment (2,0) (2,0.5) (-3.2,0.5) accent
         - dot (-1,0) hollow accent
         - dot (2,0) accent
+    examExample: |-
+      已知不等式组 $\begin{cases}3(x-1)<5x+1\\\frac{x+1}{2}\ge2x-4\end{cases}$
+      （1）求它的解集；
+      （2）求它的所有整数解的和。
+      解：（1）由 $3(x-1)<5x+1$，
+      得 $-2x<4$，即 $x>-2$。
+      由 $\frac{x+1}{2}\ge2x-4$，
+      得 $x+1\ge4x-8$，即 $x\le3$。
+      $\therefore$ 不等式组的解集是 $-2<x\le3$。
+      （2）整数解是 $-1$，$0$，$1$，$2$，$3$。
+      它们的和是 $-1+0+1+2+3=5$。
     formulas: [inequality-system-solution-rules]
 
   - id: integer-solutions-of-inequalities
@@ -179,6 +227,83 @@ points:
       $a=2$ 时只有一个整数解，不行；$a=3$ 时恰有两个，可以。
       所以 $2<a\le3$。
     formulas: [inequality-system-solution-rules]
+
+  - id: inequality-systems-with-a-parameter
+    section: 专题
+    title: 专题：含参数的不等式（组）
+    english: Inequality systems with a parameter
+    aliases: [含参, 含参不等式, 恰有几个整数解, 不等式组有解无解, 端点检验]
+    definition: 参数使解集的一个界点可以在数轴上移动。先确定这个界点落在哪两个数之间，再单独检验两端，最后解出参数的范围。
+    figure:
+      about: 解集的右端固定在 4，左端是空心的，落在 1 与 2 之间时，解集恰好包含 2、3、4 三个整数
+      draw:
+        - polygon (1.4,0) (4,0) (4,0.5) (1.4,0.5) shaded thin
+        - numberline 0 5
+        - segment (1.4,0) (1.4,0.8) (5.2,0.8) accent
+        - segment (4,0) (4,0.5) (-0.2,0.5) accent
+        - dot (2,0) (3,0) (4,0)
+        - dot (1.4,0) hollow accent
+        - label (1.4,1.3) "\frac{a-1}{2}"
+    keyPoints:
+      - 识别：不等式（组）中另有字母，已知解集、有解、无解或整数解的个数，求这个字母。
+      - 道理：界点移动时，只有越过另一个界点或某个整数，解的情况才会改变，所以只需盯住这几个位置。
+      - 步骤：解出各不等式；画数轴，写出应包含的整数；定界点的范围；检验两端；解关于参数的不等式。
+      - 如图，左界点是空心的：它落在 $1$ 上，$1$ 仍不是解，可以；落在 $2$ 上，$2$ 就不是解了，不行。
+      - 易错：把界点的范围直接当成参数的范围；照抄原不等式的等号。未知数的系数含参数时，还要先判断它的正负。
+    example: |-
+      已知关于 $x$ 的不等式组 $\begin{cases}3x-2\le x+6\\2x+1>a\end{cases}$
+      （1）若解集是 $-1<x\le4$，求 $a$；
+      （2）若它无解，求 $a$ 的取值范围；
+      （3）若它恰有 $3$ 个整数解，求 $a$ 的取值范围。
+      解：由 $3x-2\le x+6$，得 $x\le4$。
+      由 $2x+1>a$，得 $x>\frac{a-1}{2}$。
+      （1）由题意，$\frac{a-1}{2}=-1$，解得 $a=-1$。
+      （2）两个解集没有公共部分。界点都是 $4$ 时，也没有公共部分。
+      $\therefore\frac{a-1}{2}\ge4$，解得 $a\ge9$。
+      （3）三个整数解只能是 $2$，$3$，$4$。
+      左界点可以是 $1$，不能是 $2$，
+      $\therefore1\le\frac{a-1}{2}<2$。
+      解得 $3\le a<5$。
+    formulas: [inequality-system-solution-rules]
+
+  - id: choosing-a-plan
+    section: 专题
+    title: 专题：选择方案
+    english: Choosing the best plan
+    aliases: [方案选择, 方案设计, 最省钱的方案, 购买方案, 租车方案]
+    definition: 用方程（组）求出单价等基本的量，用不等式（组）圈出数量的范围，范围内的每个整数就是一种方案，再比较各方案的费用。
+    figure:
+      about: 数轴上从 12 到 14 的一段，其中的三个整数各对应一种方案
+      draw:
+        - polygon (12,0) (14,0) (14,0.4) (12,0.4) shaded thin
+        - numberline 10 16
+        - segment (12,0) (12,0.8) (16.2,0.8) accent
+        - segment (14,0) (14,0.4) (9.8,0.4) accent
+        - dot (12,0) (13,0) (14,0) accent
+        - label (15,1.2) "\text{数量要求}"
+        - label (10.8,0.8) "\text{经费限制}"
+    keyPoints:
+      - 识别：两种物品（或车辆）搭配，有“不超过”“不少于”等限制，问有几种方案、哪种最省。
+      - 道理：总数一定时，一种的数量定了，整个方案就定了。如图，每个限制截去数轴的一侧，只剩下有限个整数。
+      - 方案少，就逐个算出费用；方案多，就把费用写成一个式子，看数量每增加 $1$，费用是增还是减，再取范围的一端。
+      - 比较两家商店的优惠时，分别列出费用，按“大于、等于、小于”三种情况回答。
+      - 易错：漏掉一个限制，或把非整数的界点四舍五入。作答时，每种方案要把两种物品的数量都写出来。
+    example: |-
+      学校买 $2$ 个篮球和 $3$ 个足球要 $340$ 元，买 $4$ 个篮球和 $1$ 个足球要 $380$ 元。
+      （1）求两种球的单价；
+      （2）现要买两种球共 $30$ 个，经费不超过 $2080$ 元，且篮球不少于足球的 $\frac{2}{3}$。有哪几种方案？哪种最省钱？
+      解：（1）设篮球每个 $x$ 元，足球每个 $y$ 元，则
+      $\begin{cases}2x+3y=340\\4x+y=380\end{cases}$
+      解得 $\begin{cases}x=80\\y=60\end{cases}$
+      答：篮球每个 $80$ 元，足球每个 $60$ 元。
+      （2）设买篮球 $m$ 个，则
+      $\begin{cases}80m+60(30-m)\le2080\\m\ge\frac{2}{3}(30-m)\end{cases}$
+      解得 $12\le m\le14$。
+      $\because m$ 是整数，$\therefore$ 有三种方案：
+      篮球 $12$ 个，足球 $18$ 个，$80\times12+60\times18=2040$（元）；
+      篮球 $13$ 个，足球 $17$ 个，$80\times13+60\times17=2060$（元）；
+      篮球 $14$ 个，足球 $16$ 个，$80\times14+60\times16=2080$（元）。
+      答：买 $12$ 个篮球、$18$ 个足球最省钱。
 
 formulas:
   - id: inequality-addition-property

@@ -8,6 +8,7 @@ sections:
   '16.1': 幂的运算
   '16.2': 整式的乘法
   '16.3': 乘法公式
+  专题: 方法与模型
 points:
   - id: multiplying-powers-with-same-base
     section: '16.1'
@@ -57,6 +58,17 @@ points:
       计算 $(-2x^2y)^3$。
       原式 $=(-2)^3\cdot(x^2)^3\cdot y^3$
       $=-8x^6y^3$。
+    examExample: |-
+      下列运算正确的是（　　）
+      A．$a^3+a^4=a^7$
+      B．$a^3\cdot a^4=a^{12}$
+      C．$(-a^3)^4=-a^{12}$
+      D．$(-2a^2b)^3=-8a^6b^3$
+      解：A．$a^3$ 与 $a^4$ 不是同类项，不能合并。
+      B．同底数幂相乘，指数相加：$a^3\cdot a^4=a^7$。
+      C．偶数个负号相乘得正：$(-a^3)^4=a^{12}$。
+      D．每个因式分别乘方：$(-2)^3\cdot(a^2)^3\cdot b^3=-8a^6b^3$，正确。
+      故选 D。
     formulas: [power-of-a-product]
   - id: using-power-laws-backwards
     section: '16.1'
@@ -119,6 +131,16 @@ points:
       计算 $(2x-1)(x+3)$。
       原式 $=2x^2+6x-x-3$
       $=2x^2+5x-3$。
+    examExample: |-
+      $(x^2+mx-3)(2x+n)$ 的展开式中不含 $x^2$ 项，常数项是 $-12$。
+      （1）求 $m$，$n$；
+      （2）求展开式中 $x$ 的系数。
+      解：（1）$(x^2+mx-3)(2x+n)$
+      $=2x^3+nx^2+2mx^2+mnx-6x-3n$
+      $=2x^3+(2m+n)x^2+(mn-6)x-3n$。
+      由题意，得 $\begin{cases}2m+n=0\\-3n=-12\end{cases}$
+      解得 $\begin{cases}m=-2\\n=4\end{cases}$
+      （2）$x$ 的系数是 $mn-6=-8-6=-14$。
     formulas: [polynomial-product, product-of-linear-binomials]
   - id: dividing-powers-with-same-base
     section: '16.2'
@@ -183,6 +205,16 @@ points:
       计算 $(-2x+y)(-2x-y)$。
       相同的项是 $-2x$，互为相反数的项是 $y$ 与 $-y$。
       原式 $=(-2x)^2-y^2=4x^2-y^2$。
+    examExample: |-
+      用乘法公式计算：
+      （1）$499^2-497\times501$；
+      （2）$(3a-2)(9a^2+4)(3a+2)$。
+      解：（1）原式 $=499^2-(499-2)\times(499+2)$
+      $=499^2-(499^2-4)$
+      $=4$。
+      （2）原式 $=(3a-2)(3a+2)(9a^2+4)$
+      $=(9a^2-4)(9a^2+4)$
+      $=81a^4-16$。
     formulas: [difference-of-squares]
   - id: squaring-a-binomial
     section: '16.3'
@@ -214,6 +246,18 @@ points:
       计算 $(3x-2y)^2$。
       原式 $=(3x)^2-2\cdot3x\cdot2y+(2y)^2$
       $=9x^2-12xy+4y^2$。
+    examExample: |-
+      已知 $M=[(2x+y)(2x-y)-(2x-3y)^2]\div(2y)$。
+      （1）化简 $M$；
+      （2）当 $x=\frac{1}{2}$，$y=-1$ 时，求 $M$ 的值。
+      解：（1）先算中括号里面：
+      $(2x+y)(2x-y)-(2x-3y)^2$
+      $=4x^2-y^2-(4x^2-12xy+9y^2)$
+      $=12xy-10y^2$。
+      $\therefore M=(12xy-10y^2)\div(2y)$
+      $=6x-5y$。
+      （2）当 $x=\frac{1}{2}$，$y=-1$ 时，
+      $M=6\times\frac{1}{2}-5\times(-1)=8$。
     formulas: [square-of-a-sum, square-of-a-difference]
   - id: rearranging-perfect-squares
     section: '16.3'
@@ -230,6 +274,18 @@ points:
       已知 $a+b=7$，$ab=10$，求 $a^2+b^2$ 和 $a-b$。
       $a^2+b^2=7^2-2\times10=29$。
       $(a-b)^2=7^2-4\times10=9$，所以 $a-b=\pm3$。
+    examExample: |-
+      （1）已知 $a+b=6$，$a^2+b^2=20$，求 $ab$ 和 $(a-b)^2$；
+      （2）已知 $(9-x)(x-4)=3$，求 $(9-x)^2+(x-4)^2$。
+      解：（1）$\because(a+b)^2=a^2+b^2+2ab$，
+      $\therefore36=20+2ab$，$ab=8$。
+      $\therefore(a-b)^2=a^2+b^2-2ab$
+      $=20-16=4$。
+      （2）设 $m=9-x$，$n=x-4$，
+      则 $m+n=5$，$mn=3$。
+      $\therefore m^2+n^2=(m+n)^2-2mn$
+      $=25-6=19$。
+      即所求的值是 $19$。
     formulas: [sum-of-squares-from-sum-and-product, squared-difference-from-sum-and-product]
   - id: adding-brackets
     section: '16.3'
@@ -248,6 +304,43 @@ points:
       $=x^2-(y-2)^2$
       $=x^2-y^2+4y-4$。
     formulas: [bracket-insertion-rule, square-of-a-trinomial]
+  - id: substituting-and-lowering-degree
+    section: 专题
+    title: 专题：整体代入与降次
+    english: Substituting a whole and lowering the degree
+    aliases: [整体代入, 整体思想, 降次法, 条件求值, 设而不求]
+    definition: 已知一个等式而字母的值不易求出时，把所求的式子化简，凑出已知的整体再代入；式子的次数较高，就用已知等式把高次项逐步换成低次项。
+    figure:
+      about: 已知 x 的平方等于 x 加 3，x 的立方先换成 x 的平方加 3x，再换成 4x 加 3
+      draw:
+        - label (0,0) "x^3"
+        - arrow (0.7,0) (2.7,0) accent
+        - label (4,0) "x^2+3x"
+        - arrow (5.3,0) (7.3,0) accent
+        - label (8.5,0) "4x+3"
+        - label (4,1.3) "x^2\text{ 换成 }x+3"
+        - label (0,-0.9) "\text{三次}"
+        - label (4,-0.9) "\text{二次}"
+        - label (8.5,-0.9) "\text{一次}"
+    keyPoints:
+      - 识别：条件是 $x^2-x-3=0$ 这样不易解或解不出唯一值的等式，要求的却是另一个式子的值。
+      - 道理：相等的式子可以互相替换。把条件写成 $x^2-x=3$，用来整体代入；写成 $x^2=x+3$，用来降次。
+      - 如图，从高次项中分出一个 $x^2$ 换掉，每换一次，次数就降低 $1$，直到含字母的项抵消。
+      - 先化简再找倍数关系。化简后仍凑不出整体，多半是前面算错了。
+      - 易错：移项得到整体的值时忘记变号；替换时不加括号，$x\cdot x^2$ 应换成 $x(x+3)$。
+    example: |-
+      已知 $x^2-x-3=0$，求下列各式的值：
+      （1）$(2x-1)^2-(x+2)(x-2)+x$；
+      （2）$x^3-4x+7$。
+      解：（1）原式 $=4x^2-4x+1-(x^2-4)+x$
+      $=3x^2-3x+5$
+      $=3(x^2-x)+5$。
+      $\because x^2-x=3$，
+      $\therefore$ 原式 $=3\times3+5=14$。
+      （2）$\because x^2=x+3$，
+      $\therefore x^3=x(x+3)=x^2+3x$
+      $=4x+3$。
+      $\therefore$ 原式 $=4x+3-4x+7=10$。
 formulas:
   - id: product-of-powers
     category: algebra

@@ -7,6 +7,7 @@ english: Factorisation
 sections:
   '17.1': 用提公因式法分解因式
   '17.2': 用公式法分解因式
+  专题: 方法与模型
 points:
   - id: factorisation-concept
     section: '17.1'
@@ -70,6 +71,16 @@ points:
       分解因式：$9x^2-(x+1)^2$。
       原式 $=[3x+(x+1)][3x-(x+1)]$
       $=(4x+1)(2x-1)$。
+    examExample: |-
+      设 $n$ 是整数，$M=(2n+3)^2-(2n-1)^2$。
+      （1）求证：$M$ 能被 $8$ 整除；
+      （2）$M$ 能被 $16$ 整除吗？说明理由。
+      解：（1）两个底数的和是 $4n+2$，差是 $4$。由平方差公式，
+      $M=4(4n+2)=8(2n+1)$。
+      $\because n$ 是整数，$\therefore2n+1$ 是整数。
+      $\therefore M$ 能被 $8$ 整除。
+      （2）不能。$M\div16=\frac{2n+1}{2}$。
+      $\because2n+1$ 是奇数，$\therefore$ 商不是整数。
     formulas: [factored-difference-of-squares]
   - id: factoring-a-perfect-square
     section: '17.2'
@@ -103,6 +114,18 @@ points:
       原式 $=2x(x^4-16)$
       $=2x(x^2+4)(x^2-4)$
       $=2x(x^2+4)(x+2)(x-2)$。
+    examExample: |-
+      分解因式：
+      （1）$-3a^3+12a^2b-12ab^2$；
+      （2）$x^2(m-n)+25(n-m)$；
+      （3）$(x^2+9)^2-36x^2$。
+      解：（1）原式 $=-3a(a^2-4ab+4b^2)$
+      $=-3a(a-2b)^2$。
+      （2）原式 $=x^2(m-n)-25(m-n)$
+      $=(m-n)(x^2-25)$
+      $=(m-n)(x+5)(x-5)$。
+      （3）原式 $=(x^2+9+6x)(x^2+9-6x)$
+      $=(x+3)^2(x-3)^2$。
     formulas: [common-factor-rule, factored-difference-of-squares, factored-perfect-square]
   - id: cross-multiplication-factoring
     section: '17.2'
@@ -133,6 +156,48 @@ points:
       交叉相乘再相加得 $-5x$，正好是一次项。
       所以原式 $=(x-3)(2x+1)$。
     formulas: [cross-method-rule]
+  - id: factoring-by-grouping
+    section: 专题
+    title: 专题：分组分解法
+    english: Factoring by grouping
+    aliases: [分组分解, 二二分组, 三一分组, 四项式的因式分解]
+    tag: extension
+    definition: 多项式的各项没有公因式，也不能直接用公式时，先把它分成几组分别分解，使组与组之间又能提公因式或用公式，这种方法叫作分组分解法。
+    figure:
+      about: 面积为 am、an、bm、bn 的四个小长方形，先拼成上下两条，再拼成一个大长方形
+      draw:
+        - polygon (0,1.5) (6,1.5) (6,3.8) (0,3.8) shaded
+        - polygon (0,0) (6,0) (6,3.8) (0,3.8)
+        - segment (3.7,0) (3.7,3.8) dashed
+        - label (1.85,2.65) "am"
+        - label (4.85,2.65) "an"
+        - label (1.85,0.75) "bm"
+        - label (4.85,0.75) "bn"
+        - label (1.85,4.2) "m"
+        - label (4.85,4.2) "n"
+        - label (-0.4,2.65) "a"
+        - label (-0.4,0.75) "b"
+    keyPoints:
+      - 识别：多项式有四项或更多，整体提不出公因式。
+      - 道理：如图，四块先拼成一样长的两条，再拼成一块，就是 $a(m+n)+b(m+n)=(a+b)(m+n)$。
+      - “二二分组”：两组各自分解后，出现相同的因式。“三一分组”：三项组成完全平方式，再与剩下的一项用平方差公式。
+      - 分组的目的是下一步还能分解；做不下去，就换一种分法。
+      - 易错：括号前添负号时忘记变号；各组分解完就停笔，而这时整个式子还是和，不是积。
+    example: |-
+      （1）分解因式：$x^2-y^2-3x+3y$；
+      （2）分解因式：$a^2-9+4b^2-4ab$；
+      （3）三角形的三边长 $a$，$b$，$c$ 满足 $a^2-b^2+ac-bc=0$，判断它的形状。
+      解：（1）原式 $=(x^2-y^2)-(3x-3y)$
+      $=(x+y)(x-y)-3(x-y)$
+      $=(x-y)(x+y-3)$。
+      （2）原式 $=(a^2-4ab+4b^2)-9$
+      $=(a-2b)^2-3^2$
+      $=(a-2b+3)(a-2b-3)$。
+      （3）由已知，$(a+b)(a-b)+c(a-b)=0$，
+      即 $(a-b)(a+b+c)=0$。
+      $\because a+b+c>0$，$\therefore a=b$。
+      $\therefore$ 它是等腰三角形。
+    formulas: [common-factor-rule, factored-difference-of-squares, factored-perfect-square]
 formulas:
   - id: common-factor-rule
     category: algebra

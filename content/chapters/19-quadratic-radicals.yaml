@@ -8,6 +8,7 @@ sections:
   '19.1': 二次根式及其性质
   '19.2': 二次根式的乘法与除法
   '19.3': 二次根式的加法与减法
+  专题: 方法与模型
 points:
   - id: quadratic-radical-concept
     section: '19.1'
@@ -24,6 +25,16 @@ points:
       $x$ 满足什么条件时，$\frac{\sqrt{x+2}}{x-1}$ 在实数范围内有意义？
       需要 $x+2\ge0$，并且 $x-1\ne0$。
       所以 $x\ge-2$ 且 $x\ne1$。
+    examExample: |-
+      实数 $x$，$y$ 满足 $y=\sqrt{x-5}+\sqrt{10-2x}+4$。
+      （1）求 $x$，$y$；
+      （2）一个等腰三角形的两边长是 $x$，$y$，求它的周长。
+      解：（1）两个被开方数都不能是负数，
+      $\therefore\begin{cases}x-5\ge0\\10-2x\ge0\end{cases}$
+      $\therefore x=5$，从而 $y=4$。
+      （2）腰长为 $5$ 时，$5+4>5$，能组成三角形，周长是 $5+5+4=14$；
+      腰长为 $4$ 时，$4+4>5$，也能组成三角形，周长是 $4+4+5=13$。
+      $\therefore$ 周长是 $13$ 或 $14$。
   - id: properties-of-radicals
     section: '19.1'
     title: 二次根式的性质
@@ -39,6 +50,18 @@ points:
       已知 $x<2$，化简 $\sqrt{x^2-4x+4}$。
       原式 $=\sqrt{(x-2)^2}=|x-2|$。
       因为 $x-2<0$，所以原式 $=2-x$。
+    examExample: |-
+      已知 $1<a<3$，化简 $\sqrt{a^2-6a+9}+(\sqrt{a-1})^2$ 的结果是（　　）
+      A．$2a-4$
+      B．$2$
+      C．$4-2a$
+      D．$-2$
+      解：$\because1<a<3$，
+      $\therefore a-3<0$，$a-1>0$。
+      原式 $=\sqrt{(a-3)^2}+(a-1)$
+      $=|a-3|+a-1$
+      $=3-a+a-1=2$。
+      故选 B。
     formulas: [square-of-a-radical, radical-of-a-square]
   - id: multiplying-radicals
     section: '19.2'
@@ -134,6 +157,16 @@ points:
       计算 $(\sqrt{3}+\sqrt{2})^2-\sqrt{24}$。
       原式 $=3+2\sqrt{6}+2-2\sqrt{6}$
       $=5$。
+    examExample: |-
+      已知 $x=\sqrt{5}+2$，$y=\sqrt{5}-2$，求：
+      （1）$x^2-xy+y^2$；
+      （2）$\frac{y}{x}-\frac{x}{y}$。
+      解：由已知，$x+y=2\sqrt{5}$，$y-x=-4$，
+      $xy=(\sqrt{5})^2-2^2=1$。
+      （1）$x^2-xy+y^2=(x+y)^2-3xy$
+      $=(2\sqrt{5})^2-3=17$。
+      （2）$\frac{y}{x}-\frac{x}{y}=\frac{(y+x)(y-x)}{xy}$
+      $=2\sqrt{5}\times(-4)=-8\sqrt{5}$。
     formulas: [difference-of-squares, square-of-a-sum, combining-like-radicals]
   - id: rationalising-with-a-conjugate
     section: '19.3'
@@ -152,6 +185,37 @@ points:
       原式 $=\frac{4(\sqrt{5}+1)}{(\sqrt{5}-1)(\sqrt{5}+1)}$
       $=\frac{4(\sqrt{5}+1)}{5-1}=\sqrt{5}+1$。
     formulas: [conjugate-rationalising-rule]
+  - id: mixed-real-number-calculation
+    section: 专题
+    title: 专题：实数的混合运算
+    english: Mixed calculation with real numbers
+    aliases: [实数混合运算, 中考计算题, 零次幂负指数绝对值]
+    definition: 一个算式里同时有零指数幂、负整数指数幂、绝对值和根式时，先以加号、减号为界分段，把每一段单独化简，再合并。
+    figure:
+      about: 数轴上根号 3 在 1 的右边，两点间的距离是根号 3 减 1
+      draw:
+        - numberline 0 3
+        - dot (1,0) (1.732,0) accent
+        - segment (1,0) (1,0.25) (1.732,0.25) (1.732,0) accent
+        - label (1.72,-0.17) "\sqrt{3}"
+        - label (1.37,0.45) "|1-\sqrt{3}|=\sqrt{3}-1"
+    keyPoints:
+      - 识别：几种不同的运算用加减号连成一串，常是试卷的第一道解答题。
+      - 道理：加减是最后一级运算，各段互不影响。第一步把每段的结果都写出来，既便于检查，也能得到步骤分。
+      - 幂：底数不为 $0$ 时，$a^0=1$，$a^{-n}=\frac{1}{a^n}$。根式：化成最简，并化去分母中的根号。
+      - 绝对值：先比大小，再用大的减小的，如图。最后有理数与有理数合并，被开方数相同的根式合并。
+      - 易错：负指数不表示负数；$-1^4=-1$，而 $(-1)^4=1$；绝对值前面是减号时，去掉绝对值符号后要先加括号。
+    example: |-
+      计算：
+      （1）$(\pi-3)^0+\left(-\frac{1}{2}\right)^{-2}-\sqrt{12}-|1-\sqrt{3}|$；
+      （2）$(\sqrt{2}-1)^2+\frac{4}{\sqrt{2}}-\sqrt[3]{-8}-1^4$。
+      解：（1）原式 $=1+4-2\sqrt{3}-(\sqrt{3}-1)$
+      $=5-2\sqrt{3}-\sqrt{3}+1$
+      $=6-3\sqrt{3}$。
+      （2）原式 $=(3-2\sqrt{2})+2\sqrt{2}-(-2)-1$
+      $=3+2-1$
+      $=4$。
+    formulas: [zero-power, negative-power, combining-like-radicals]
 formulas:
   - id: square-of-a-radical
     category: algebra

@@ -167,6 +167,20 @@ items:
     points: [moving-points-on-number-line]
     check: { value: 'roots(t => abs(shown(1) + shown(2) * t) - shown(3), 0, 50)' }
 
+  - id: equal-distances-to-axes
+    title: 由“到两轴的距离相等”列方程
+    aliases: [点到坐标轴的距离, 坐标漏解]
+    problem: 点 $(a+1,3a-5)$ 到两条坐标轴的距离相等，求 $a$。
+    wrongWork: 由 $a+1=3a-5$，得 $a=3$。
+    wrongAnswer: $3$
+    errorAnalysis: 距离是坐标的绝对值。绝对值相等的两个数，还可能互为相反数，这时点在第二或第四象限。
+    correctSolution: |-
+      横、纵坐标相等时，$a+1=3a-5$，解得 $a=3$。
+      互为相反数时，$(a+1)+(3a-5)=0$，解得 $a=1$。
+    answer: $1$ 或 $3$
+    points: [distance-to-axes]
+    check: { value: 'range(-20, 20).filter(a => abs(shown(1, { a })[0]) === abs(shown(1, { a })[1]))' }
+
   - id: substituting-without-brackets
     title: 代入消元时代入一个多项式
     aliases: [代入不加括号, 代入法]
@@ -233,6 +247,35 @@ items:
     points: [current-and-wind-problems]
     check:
       value: pairs(range(1, 40), range(1, 20)).filter(p => shown(2)*(p[0] + p[1]) === shown(1) && shown(3)*(p[0] - p[1]) === shown(1)).map(p => p[1])
+
+  - id: misread-coefficient-wrong-equation
+    title: 看错系数得到的解还能用吗
+    aliases: [看错系数, 错解问题]
+    problem: 解由 $ax+y=7$ 和 $x+by=5$ 组成的方程组时，甲只看错了 $a$，得 $x=1$，$y=2$；乙只看错了 $b$，得 $x=2$，$y=1$。求原来的 $a$，$b$。
+    wrongWork: 把甲的解代入第一个方程，得 $a=5$；把乙的解代入第二个方程，得 $b=3$。
+    wrongAnswer: $a=5$，$b=3$
+    errorAnalysis: 这样求出的是两人看错后的系数。甲看错了第一个方程，他的解只能代入没看错的第二个方程；乙正好相反。
+    correctSolution: |-
+      把甲的解代入第二个方程，得 $1+2b=5$，$b=2$。
+      把乙的解代入第一个方程，得 $2a+1=7$，$a=3$。
+    answer: $a=3$，$b=2$
+    points: [systems-as-a-whole]
+    check: { satisfies: 'shown(2, { b, x: shown(4), y: shown(5) }) && shown(1, { a, x: shown(7), y: shown(8) })' }
+
+  - id: integer-solution-negative-divisors
+    title: 方程的解是整数，求参数
+    aliases: [含参方程, 整数解, 漏负因数]
+    problem: 关于 $x$ 的方程 $kx=x+3$ 的解是整数，求整数 $k$。
+    wrongWork: $x=\frac{3}{k-1}$，所以 $k-1$ 是 $1$ 或 $3$，$k$ 是 $2$ 或 $4$。
+    wrongAnswer: $2$ 或 $4$
+    errorAnalysis: 整数包括负整数，分母还可以是 $-1$ 和 $-3$。题目说“正整数解”时，才只取正的。
+    correctSolution: |-
+      整理，得 $(k-1)x=3$。$k$ 是 $1$ 时方程无解。
+      $k\ne1$ 时，$x=\frac{3}{k-1}$。
+      $k-1$ 可以是 $-3$，$-1$，$1$，$3$。
+    answer: $-2$，$0$，$2$ 或 $4$
+    points: [equations-with-a-parameter]
+    check: { value: 'range(-12, 12).filter(k => range(-12, 12).some(x => shown(2, { k, x })))' }
 
   - id: inequality-direction-not-reversed
     title: 解不等式的最后一步
@@ -355,6 +398,37 @@ items:
     answer: $0<a\le1$
     points: [inequalities-with-parameters]
     check: { solves: 'range(-50, 50).filter(x => shown(2, { x })).length === shown(3)', for: a }
+
+  - id: plan-ignores-a-limit
+    title: 最省钱的租车方案
+    aliases: [选择方案, 方案设计, 漏掉限制条件]
+    problem: $250$ 人去研学，要租 $7$ 辆车。大车每辆可坐 $45$ 人，租金 $500$ 元；小车每辆可坐 $30$ 人，租金 $360$ 元。最少要花多少元？
+    wrongWork: 设租大车 $x$ 辆，由 $45x+30(7-x)\ge250$ 得 $x\ge2\frac{2}{3}$。大车越少越省，取整数部分 $2$，花 $2800$ 元。
+    wrongAnswer: $2800$ 元
+    errorAnalysis: $2$ 不在解集内，这样只有 $240$ 个座位。方案先要可行，再比较费用；取整的方向由不等号决定。
+    correctSolution: |-
+      设租大车 $x$ 辆，则 $45x+30(7-x)\ge250$。
+      解得 $x\ge\frac{8}{3}$，整数 $x$ 最小是 $3$。
+      每把一辆小车换成大车，就多花 $140$ 元，所以租 $3$ 辆大车、$4$ 辆小车最省。
+      $500\times3+360\times4=2940$（元）。
+    answer: $2940$ 元
+    points: [choosing-a-plan]
+    check: { value: 'min(...range(0, shown(2)).filter(x => shown(3) * x + shown(5) * (shown(2) - x) >= shown(1)).map(x => shown(4) * x + shown(6) * (shown(2) - x)))' }
+
+  - id: discount-on-the-excess-only
+    title: 两家商店的优惠哪个合算
+    aliases: [选择方案, 超出部分打折]
+    problem: 同样的商品，甲店全部按标价的 $90\%$ 收费；乙店不超过 $200$ 元的部分不优惠，超出的部分按 $70\%$ 收费。标价总额 $x$（元）在什么范围时，去乙店更省钱？
+    wrongWork: 超过 $200$ 元后，乙店七折，甲店九折，所以 $x>200$ 时乙店省钱。
+    wrongAnswer: $x>200$
+    errorAnalysis: 乙店只对超出的部分打折，前 $200$ 元比甲店多付了 $20$ 元，要再买一些才能补回来。比较方案要比总费用，不能只比折扣。
+    correctSolution: |-
+      不超过 $200$ 元时，只有甲店优惠，乙店不会更省。
+      超过 $200$ 元时，由 $200+0.7(x-200)<0.9x$，
+      得 $-0.2x<-60$，解得 $x>300$。
+    answer: $x>300$
+    points: [choosing-a-plan, modelling-with-inequalities]
+    check: { solves: 'x > 0 && min(x, shown(2)) + shown(3) * max(x - shown(2), 0) < shown(1) * x - 1e-9', for: x }
 
   - id: extraneous-root-kept
     title: 解分式方程的完整过程

@@ -412,6 +412,19 @@ items:
     answer: $3$
     points: [operations-on-real-numbers, estimating-square-roots]
     check: { value: shown(1) }
+  - id: fractional-part-after-subtraction
+    title: 减去一个无理数后的小数部分
+    aliases: [整数部分与小数部分, 无理数的估算]
+    problem: 求 $6-\sqrt{7}$ 的小数部分。
+    wrongWork: $\sqrt{7}$ 的整数部分是 $2$，所以 $6-\sqrt{7}$ 的整数部分是 $4$，小数部分是 $2-\sqrt{7}$。
+    wrongAnswer: $2-\sqrt{7}$
+    errorAnalysis: 减去的数比 $2$ 大，差就比 $4$ 小。要先估计整个式子的范围；小数部分不会是负数，错解却小于 $0$。
+    correctSolution: |-
+      因为 $2<\sqrt{7}<3$，所以 $3<6-\sqrt{7}<4$，整数部分是 $3$。
+      小数部分是 $6-\sqrt{7}-3=3-\sqrt{7}$。
+    answer: $3-\sqrt{7}$
+    points: [estimating-square-roots]
+    check: { value: shown(1) % 1 }
   - id: mixing-up-exponent-laws
     title: 指数该相加还是相乘
     aliases: [幂的运算, 同底数幂与幂的乘方混淆]
@@ -496,6 +509,20 @@ items:
     answer: $9a^2-12a+4$
     points: [squaring-a-binomial]
     check: { let: { a: 'real(-9, 9)' }, value: shown(1) }
+  - id: subtracting-a-product-of-polynomials
+    title: 减号后面的两个多项式相乘
+    aliases: [整式混合运算, 展开不加括号]
+    problem: 化简 $(x+3)^2-(x+1)(x-4)$。
+    wrongWork: 原式 $=x^2+6x+9-x^2-3x-4=3x+5$。
+    wrongAnswer: $3x+5$
+    errorAnalysis: 减去的是整个乘积，错解只给它的第一项变了号。展开和去括号要分成两步写。
+    correctSolution: |-
+      原式 $=x^2+6x+9-(x^2-3x-4)$
+      $=x^2+6x+9-x^2+3x+4$
+      $=9x+13$。
+    answer: $9x+13$
+    points: [polynomial-times-polynomial, squaring-a-binomial]
+    check: { let: { x: 'real(1, 9)' }, value: shown(1) }
   - id: opposite-factors-in-factoring
     title: 公因式互为相反数
     aliases: [提公因式变号, 因式分解]
@@ -551,6 +578,33 @@ items:
     answer: $\frac{1}{2}(x-2)^2$
     points: [factoring-completely, factorisation-concept]
     check: { let: { x: 'real(-9, 9)' }, value: shown(1) }
+  - id: common-factor-leaves-one
+    title: 某一项恰好就是公因式
+    aliases: [提公因式漏1, 漏项]
+    problem: 分解因式：$6a^2b-9ab^2+3ab$。
+    wrongWork: 提出 $3ab$ 后第三项没有了，原式 $=3ab(2a-3b)$。
+    wrongAnswer: $3ab(2a-3b)$
+    errorAnalysis: 提公因式是做除法，不是做减法，$3ab$ 除以自己得 $1$。原式有三项，括号里也应有三项。
+    correctSolution: |-
+      原式 $=3ab\cdot2a-3ab\cdot3b+3ab\cdot1$
+      $=3ab(2a-3b+1)$。
+    answer: $3ab(2a-3b+1)$
+    points: [taking-out-a-common-factor]
+    check: { let: { a: 'real(1, 9)', b: 'real(1, 9)' }, value: shown(1) }
+  - id: grouping-without-sign-change
+    title: 分组时括号前是负号
+    aliases: [分组分解, 添括号变号]
+    problem: 分解因式：$x^2-y^2+4y-4$。
+    wrongWork: 原式 $=x^2-(y+2)^2=(x+y+2)(x-y-2)$。
+    wrongAnswer: $(x+y+2)(x-y-2)$
+    errorAnalysis: 把后三项放进带负号的括号，每一项都要变号，$+4y$ 应变成 $-4y$。把结果乘开，就能发现一次项的符号不对。
+    correctSolution: |-
+      原式 $=x^2-(y^2-4y+4)$
+      $=x^2-(y-2)^2$
+      $=(x+y-2)(x-y+2)$。
+    answer: $(x+y-2)(x-y+2)$
+    points: [factoring-by-grouping]
+    check: { let: { x: 'real(1, 9)', y: 'real(1, 9)' }, value: shown(1) }
   - id: zero-fraction-without-checking
     title: 分式的值为零时求字母
     aliases: [分式值为0, 忽略分母]
@@ -720,4 +774,32 @@ items:
       原式 $=2\sqrt{2}+3\sqrt{2}=5\sqrt{2}$。
     answer: $5\sqrt{2}$
     points: [adding-and-subtracting-radicals]
+    check: { value: shown(1) }
+  - id: radical-sum-squared
+    title: 两个二次根式的差的平方
+    aliases: [二次根式的混合运算, 漏中间项]
+    problem: 计算 $(2\sqrt{3}-\sqrt{2})^2$。
+    wrongWork: 平方与根号抵消，原式 $=12-2=10$。
+    wrongAnswer: $10$
+    errorAnalysis: 把差的平方算成了平方的差。带根号的数同样要用完全平方公式，中间项一般仍带根号。
+    correctSolution: |-
+      原式 $=(2\sqrt{3})^2-2\times2\sqrt{3}\times\sqrt{2}+(\sqrt{2})^2$
+      $=12-4\sqrt{6}+2$
+      $=14-4\sqrt{6}$。
+    answer: $14-4\sqrt{6}$
+    points: [mixed-operations-with-radicals]
+    check: { value: shown(1) }
+  - id: minus-before-absolute-value-with-radical
+    title: 混合运算中减去一个绝对值
+    aliases: [实数的混合运算, 去绝对值不加括号]
+    problem: 计算 $\sqrt{8}-|\sqrt{2}-3|+\left(\frac{1}{3}\right)^{-1}$。
+    wrongWork: 原式 $=2\sqrt{2}-3-\sqrt{2}+3=\sqrt{2}$。
+    wrongAnswer: $\sqrt{2}$
+    errorAnalysis: 绝对值化成 $3-\sqrt{2}$ 没有错，但它是一个整体，前面有减号，必须先加括号。
+    correctSolution: |-
+      原式 $=2\sqrt{2}-(3-\sqrt{2})+3$
+      $=2\sqrt{2}-3+\sqrt{2}+3$
+      $=3\sqrt{2}$。
+    answer: $3\sqrt{2}$
+    points: [mixed-real-number-calculation]
     check: { value: shown(1) }

@@ -125,6 +125,19 @@ items:
     answer: $7$ 组
     points: [frequency-table, histogram]
     check: { value: 'range(1, 20).find(k => shown(1) + k * shown(3) > shown(2))' }
+  - id: count-paired-with-wrong-share
+    title: 由两幅统计图求总人数
+    aliases: [条形图与扇形图, 双统计图]
+    problem: 一次调查的结果分为甲、乙、丙三类。条形图中只画出了甲 $18$ 人、乙 $30$ 人，扇形图中只标出了丙占 $40\%$。共调查了多少人？
+    wrongWork: 用已知的人数除以已知的百分比：$(18+30)\div40\%=120$。
+    wrongAnswer: $120$ 人
+    errorAnalysis: 相除的人数和百分比必须属于同一部分。$48$ 人是甲、乙两类的，$40\%$ 却是丙的。
+    correctSolution: |-
+      甲、乙两类共占 $1-40\%=60\%$。
+      总人数是 $(18+30)\div60\%=80$。
+    answer: $80$ 人
+    points: [reading-paired-charts]
+    check: { value: 'roots(n => shown(1) + shown(2) + n * shown(3) - n, 1, 500)' }
   - id: averaging-two-averages
     title: 两个班合起来的平均分
     aliases: [平均数的平均数, 加权平均数]
