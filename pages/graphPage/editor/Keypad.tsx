@@ -22,6 +22,7 @@ export default function Keypad({ rows, onKey }: Props): ReactElement {
             key === ERASE ? (
               <Tappable
                 key={key}
+                repeats
                 aria-label={entryStrings.erase}
                 style={[styles.key, styles.sign]}
                 onPress={() => onKey(key)}
@@ -31,6 +32,7 @@ export default function Keypad({ rows, onKey }: Props): ReactElement {
             ) : (
               <Tappable
                 key={key}
+                repeats
                 style={[styles.key, '/−π'.includes(key) && styles.sign]}
                 onPress={() => onKey(key)}
               >
