@@ -69,9 +69,23 @@ function outerStops(part: Part, end: RangeEnd | null | undefined, x: number, sid
   return [wholeStop(part, x === 0 && part.form && hasPole(part.form) ? -side : x, 'end')];
 }
 
+/** A wave at whole numbers has no pattern, so each is a stop, if they are this few. */
+const MOST_WHOLE_STOPS = 32;
+
+/** False if its least and greatest height may lie between its stops. */
+export function hasAllStops({ wave, range }: Part): boolean {
+  const { from, to } = spanOf(range);
+  return !wave || !range?.wholeOnly || to - from <= MOST_WHOLE_STOPS;
+}
+
 /** Between the ends. A pole gives two stops, and a branch ends with the first of them. */
 function innerStops(part: Part): Stop[] {
   const atPole = (x: Quantity): Stop[] => [-1, 1].map((side) => stopAt(part, x, 'limit', false, side));
+  if (!part.form && part.range?.wholeOnly) {
+    const { from, to } = spanOf(part.range);
+    const length = hasAllStops(part) ? to - from : 0;
+    return Array.from({ length }, (_, index) => wholeStop(part, from + index, 'extreme'));
+  }
   if (!part.form) {
     const xs = repeatsIn(part.range, part.params, [part.wave.firstTurn], Math.PI);
     return xs.flatMap((x) => (part.wave.hasPoles ? atPole(x) : [stopAt(part, x, 'extreme', true, 0)]));

@@ -7,7 +7,7 @@ import { vertexOf } from '../families/parabola';
 import type { Marks } from '../families/types';
 import { isInRange, spanOf } from '../graph/ranges';
 import { quantityOf } from '../notation/numberText';
-import { boundOf, branchesOf, quantityOrder } from './branches';
+import { boundOf, branchesOf, hasAllStops, quantityOrder } from './branches';
 import { xsAtHeight } from './meetings';
 import { heightOf, isUnrestricted, type Part, pointAt } from './parts';
 import type { KeyPoint } from './types';
@@ -43,7 +43,7 @@ function vertexOutside(parts: Part[]): Found[] {
 
 function restrictedPoints(parts: Part[], owner: number): KeyPoint[] {
   const branches = parts.flatMap((part) => branchesOf(part));
-  const bounds = [boundOf(branches, 1), boundOf(branches, -1)];
+  const bounds = parts.every(hasAllStops) ? [boundOf(branches, 1), boundOf(branches, -1)] : [];
   const stops = branches.flatMap(({ stops: own, isFlat }) =>
     own.map(({ x, y, kind, reached }) => ({
       x,

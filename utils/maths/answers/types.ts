@@ -1,6 +1,8 @@
 import type { ExactPoint } from '../exact/points';
 import type { Place } from '../graph/graph';
+import type { Sentence } from '../notation/notation';
 import type { Quantity } from '../notation/numberText';
+import type { Topic } from './words';
 
 /** A dot on the canvas. */
 export interface KeyPoint extends ExactPoint {
@@ -38,4 +40,21 @@ export interface Highlight {
   stretches?: { owner: number; from: number; to: number }[];
   /** Outlines, such as a triangle with the axes. */
   polygons?: ExactPoint[][];
+}
+
+export interface Fact {
+  lines: Sentence[];
+  /** What a tap on it lights up. */
+  shows?: Highlight;
+  /** One for each line, which is then tapped on its own: how it is read from the figure, and where. */
+  readings?: { how: Sentence; shows: Highlight }[];
+  /** Under such lines, until one is tapped. */
+  note?: Sentence;
+}
+
+export type Facts = Partial<Record<Topic, Fact>>;
+
+/** A row of a tab. */
+export interface Feature extends Fact {
+  heading: string;
 }

@@ -39,6 +39,10 @@ export function quantityFact(quantity: Quantity): Notation {
   return isHardToSize(quantity) ? `${quantity.text} ≈ ${roundedText(quantity.value)}` : quantity.text;
 }
 
+export function equalsFact(name: Notation, quantity: Quantity): Notation {
+  return `${name} ${quantity.exact ? '= ' : ''}${quantityFact(quantity)}`;
+}
+
 /** A point as the tabs give it: (0, √3) ≈ (0, 1.73). */
 export function pointFact(point: ExactPoint): Notation {
   const { x, y } = point;

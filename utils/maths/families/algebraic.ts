@@ -1,13 +1,14 @@
 'worklet';
 
+import type { Fact } from '../answers/types';
+import type { FeatureWords, Move } from '../answers/words';
 import { type ExactPoint, pointFact } from '../exact/points';
 import { type Polynomial, polynomialAt, rootsOf } from '../exact/polynomial';
 import { ZERO } from '../exact/ratio';
 import { absolute, over, plus, type Real, signOf } from '../exact/real';
-import { maths, type Sentence } from '../notation/notation';
-import { quantityOf, realText } from '../notation/numberText';
-import type { Direction, FeatureWords } from './featureWords';
-import type { Algebraic, Feature, Marks, TableColumn } from './types';
+import { maths, MINUS, type Sentence } from '../notation/notation';
+import { type Quantity, quantityOf, realText } from '../notation/numberText';
+import type { Algebraic, Marks, TableColumn } from './types';
 
 export function hasPole({ overX }: Algebraic): boolean {
   return signOf(overX) !== 0;
@@ -37,17 +38,22 @@ export function pointList(points: ExactPoint[], words: FeatureWords): Sentence {
   return points.map((point) => maths(pointFact(point))).join(words.comma) || words.none;
 }
 
-export function yAxisFeature({ yIntercept }: Marks, words: FeatureWords): Feature {
-  return { heading: words.headings.yAxis, lines: [pointList(yIntercept ? [yIntercept] : [], words)] };
+export function pointsFact(points: ExactPoint[], words: FeatureWords): Fact {
+  return { lines: [pointList(points, words)], shows: points.length > 0 ? { points } : undefined };
 }
 
-export function move(
-  distance: Real,
-  forwards: Direction,
-  backwards: Direction,
-  decimals: boolean,
-): { direction: Direction; distance: Sentence }[] {
-  if (signOf(distance) === 0) return [];
-  const direction = signOf(distance) > 0 ? forwards : backwards;
-  return [{ direction, distance: maths(realText(absolute(distance), decimals)) }];
+/** A shift in words: none, or one across and one up or down. */
+export function movesOf(across: Quantity, up: Quantity): Move[] {
+  const along = (by: Quantity, forwards: Move['direction'], backwards: Move['direction']): Move[] => {
+    if (by.value === 0) return [];
+    // A multiple of π has only its text.
+    const size =
+      by.exact && typeof by.real === 'number'
+        ? by.text.replace(MINUS, '')
+        : realText(absolute(by.real), by.text.includes('.'));
+    return [
+      { direction: by.value > 0 ? forwards : backwards, distance: maths(by.exact ? size : `≈ ${size}`) },
+    ];
+  };
+  return along(across, 'right', 'left').concat(along(up, 'up', 'down'));
 }

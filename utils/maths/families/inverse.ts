@@ -1,8 +1,9 @@
 'worklet';
 
+import { type ExactPoint, exactPoint, quantityFact } from '../exact/points';
 import { ratio, ZERO } from '../exact/ratio';
-import { absolute, signOf, toNumber } from '../exact/real';
-import { isDecimal, type Params, usesDecimals } from '../exact/values';
+import { absolute, over, signOf, toNumber } from '../exact/real';
+import { isDecimal, type Params, usesDecimals, type Value } from '../exact/values';
 import { fraction, maths, MINUS, toned } from '../notation/notation';
 import { quantityOf, realText } from '../notation/numberText';
 import { exactColumn } from './algebraic';
@@ -15,6 +16,18 @@ function inverseForm({ k }: Params): Algebraic {
 /** The distances from the y-axis at which a branch with y = size/distance lies between two heights. */
 function reach(size: number, low: number, high: number): number[] {
   return high <= 0 ? [] : [size / high, low > 0 ? size / low : Infinity];
+}
+
+/** One that is nearly a square, with a corner at a whole x. */
+function sampleRectangle(k: Value): ExactPoint[] {
+  const x = ratio(Math.ceil(Math.sqrt(Math.abs(toNumber(k)))));
+  const corners = [
+    [ZERO, ZERO],
+    [x, ZERO],
+    [x, over(k, x)],
+    [ZERO, over(k, x)],
+  ];
+  return corners.map((corner) => exactPoint(corner[0], corner[1], isDecimal(k)));
 }
 
 export const inverse: Family = {
@@ -53,13 +66,12 @@ export const inverse: Family = {
     [-6, -4, -3, -2, -1, 0, 1, 2, 3, 4, 6].map((x) =>
       exactColumn(inverseForm(params), ratio(x), usesDecimals(params)),
     ),
-  features: ({ k }, words) => [
-    { heading: words.headings.quadrants, lines: [words.quadrants(signOf(k) > 0 ? [1, 3] : [2, 4])] },
-    { heading: words.headings.trend, lines: [words.trendInEachQuadrant(signOf(k) < 0)] },
-    { heading: words.headings.asymptotes, lines: [maths('x = 0') + words.comma + maths('y = 0')] },
-    {
-      heading: words.headings.area,
-      lines: [words.rectangleArea(maths(`|k| = ${realText(absolute(k), isDecimal(k))}`))],
+  facts: ({ k }, words) => ({
+    trend: { lines: [words.trendInEachQuadrant(signOf(k) < 0)] },
+    asymptotes: { lines: [maths('x = 0') + words.comma + maths('y = 0')] },
+    area: {
+      lines: [words.rectangleArea(maths(`|k| = ${quantityFact(quantityOf(absolute(k), isDecimal(k)))}`))],
+      shows: { polygons: [sampleRectangle(k)] },
     },
-  ],
+  }),
 };

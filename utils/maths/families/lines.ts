@@ -1,13 +1,15 @@
 'worklet';
 
+import type { Facts } from '../answers/types';
+import type { FeatureWords } from '../answers/words';
+import { exactPoint, quantityFact } from '../exact/points';
 import { ratio, ZERO } from '../exact/ratio';
-import { absolute, over, plus, signOf, times } from '../exact/real';
+import { absolute, negated, over, signOf, times } from '../exact/real';
 import { type Numbers, type Params, usesDecimals, valueText } from '../exact/values';
 import { maths, type Notation, type Sentence } from '../notation/notation';
-import { realText, sumText, term } from '../notation/numberText';
-import { exactColumn, interceptMarks, pointList, yAxisFeature } from './algebraic';
-import type { FeatureWords } from './featureWords';
-import type { Algebraic, Family, Feature, Marks, Shape, TableColumn } from './types';
+import { quantityOf, sumText, term } from '../notation/numberText';
+import { exactColumn, interceptMarks } from './algebraic';
+import type { Algebraic, Family, Marks, Shape, TableColumn } from './types';
 
 function lineForm({ k, b }: Params): Algebraic {
   return { a: ZERO, b: k, c: b ?? ZERO, overX: ZERO };
@@ -25,41 +27,20 @@ function lineTable(params: Params): TableColumn[] {
   return [-3, -2, -1, 0, 1, 2, 3].map((x) => exactColumn(lineForm(params), ratio(x), usesDecimals(params)));
 }
 
-function quadrantsCrossed(slope: number, intercept: number): number[] {
-  const crossed = [
-    slope > 0 || intercept > 0,
-    slope < 0 || intercept > 0,
-    slope > 0 || intercept < 0,
-    slope < 0 || intercept < 0,
-  ];
-  return [1, 2, 3, 4].filter((quadrant) => crossed[quadrant - 1]);
-}
-
-function lineFeatures(params: Params, words: FeatureWords): Feature[] {
-  const { headings } = words;
+function lineFacts(params: Params, words: FeatureWords): Facts {
   const { b: slope, c: intercept } = lineForm(params);
-  const marks = lineMarks(params);
-  const flat = signOf(slope) === 0;
-  const throughOrigin = signOf(intercept) === 0;
-  const features: Feature[] = [
-    flat
-      ? { heading: headings.kind, lines: [words.constant] }
-      : { heading: headings.trend, lines: [words.trend(signOf(slope) > 0)] },
-    {
-      heading: headings.quadrants,
-      lines: [words.quadrants(quadrantsCrossed(signOf(slope), signOf(intercept)))],
+  if (signOf(slope) === 0) return { kind: { lines: [words.constant] } };
+  if (signOf(intercept) === 0) return {};
+  const decimals = usesDecimals(params);
+  const root = negated(over(intercept, slope));
+  const area = quantityOf(times(absolute(times(root, intercept)), ratio(1, 2)), decimals);
+  const corners = [exactPoint(root, ZERO, decimals), exactPoint(ZERO, intercept, decimals)];
+  return {
+    area: {
+      lines: [words.triangleArea(maths(quantityFact(area)))],
+      shows: { points: corners, polygons: [[exactPoint(ZERO, ZERO, false), ...corners]] },
     },
-    {
-      heading: headings.xAxis,
-      lines: [flat && throughOrigin ? words.wholeAxis : pointList(marks.xIntercepts, words)],
-    },
-    yAxisFeature(marks, words),
-  ];
-  if (flat || throughOrigin) return features;
-  // The legs are |b| and |b/k|.
-  const area = absolute(over(times(intercept, intercept), plus(slope, slope)));
-  const areaText = maths(realText(area, usesDecimals(params)));
-  return [...features, { heading: headings.area, lines: [words.triangleArea(areaText)] }];
+  };
 }
 
 function lineExpression({ k, b }: Params): Notation {
@@ -85,7 +66,7 @@ export const direct: Family = {
   algebraic: lineForm,
   marks: lineMarks,
   table: lineTable,
-  features: lineFeatures,
+  facts: lineFacts,
   caption: lineCaption,
 };
 

@@ -6,15 +6,8 @@ import { plus, times } from '../exact/real';
 import { type Numbers, type Params, usesDecimals, valueText } from '../exact/values';
 import type { Notation } from '../notation/notation';
 import { sumText, term } from '../notation/numberText';
-import {
-  generalForm,
-  linearFactor,
-  parabolaFeatures,
-  parabolaMarks,
-  parabolaTable,
-  rootCount,
-  vertexForm,
-} from './parabola';
+import { generalForm, linearFactor, parabolaMarks, parabolaTable, vertexForm } from './parabola';
+import { parabolaFacts, rootCount } from './parabolaFacts';
 import type { Algebraic, Family, Handle, Shape } from './types';
 
 type Form = (polynomial: Polynomial, decimals: boolean) => Notation;
@@ -42,9 +35,9 @@ function quadratic(
       'worklet';
       return parabolaTable(expand(params), usesDecimals(params));
     },
-    features: (params, words) => {
+    facts: (params, words) => {
       const decimals = usesDecimals(params);
-      return parabolaFeatures(expand(params), otherForm(expand(params), decimals), decimals, words);
+      return parabolaFacts(expand(params), otherForm(expand(params), decimals), decimals, words);
     },
   };
 }

@@ -5,7 +5,8 @@ import { signOf } from '../exact/real';
 import type { Numbers } from '../exact/values';
 import { exactCosine, exactSine, exactTangent } from './specialAngles';
 import type { Family, Shape } from './types';
-import { waveExpression, waveFeatures, waveMarks, waveTable } from './wave';
+import { waveExpression, waveMarks, waveTable } from './wave';
+import { waveFacts } from './waveFacts';
 import type { Wave } from './waveValues';
 
 function trigonometric(wave: Wave, shape: (values: Numbers) => Shape): Family {
@@ -34,7 +35,7 @@ function trigonometric(wave: Wave, shape: (values: Numbers) => Shape): Family {
       'worklet';
       return waveTable(wave, params, nearX);
     },
-    features: (params, words) => waveFeatures(wave, params, words),
+    facts: (params, words) => waveFacts(wave, params, words),
     caption: ({ A }, words) => (signOf(A) === 0 ? [words.constant] : []),
   };
 }

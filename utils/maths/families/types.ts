@@ -1,11 +1,11 @@
-import type { Highlight } from '../answers/types';
+import type { Facts } from '../answers/types';
 import type { ExactPoint } from '../exact/points';
 import type { Polynomial } from '../exact/polynomial';
 import type { Real } from '../exact/real';
 import type { Numbers, Params } from '../exact/values';
 import type { Notation, Sentence } from '../notation/notation';
 import type { Quantity } from '../notation/numberText';
-import type { FeatureWords } from './featureWords';
+import type { FeatureWords } from '../answers/words';
 import type { Wave } from './waveValues';
 
 /** The values first + n·spacing for every whole n. */
@@ -50,13 +50,6 @@ export interface Algebraic extends Polynomial {
   overX: Real;
 }
 
-export interface Feature {
-  heading: string;
-  lines: Sentence[];
-  /** What a tap on it lights up. */
-  shows?: Highlight;
-}
-
 export interface TableColumn {
   x: Quantity;
   /** Null at a pole. */
@@ -87,7 +80,8 @@ export interface Family {
   marks: (params: Params) => Marks;
   /** The table of values. A periodic family gives the period that holds `nearX`, or else its first. */
   table: (params: Params, nearX?: number) => TableColumn[];
-  features: (params: Params, words: FeatureWords) => Feature[];
+  /** What is special to the family, for a curve with no range. */
+  facts: (params: Params, words: FeatureWords) => Facts;
   /** Short lines that stay on the canvas. */
   caption?: (params: Params, words: FeatureWords) => Sentence[];
   handle?: Handle;

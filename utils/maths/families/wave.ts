@@ -1,14 +1,11 @@
 'worklet';
 
-import { equalsText } from '../exact/points';
 import { ratio, ZERO } from '../exact/ratio';
-import { absolute, minus, over, plus, signOf, toNumber } from '../exact/real';
-import { numbersOf, type Params, usesDecimals, valueNumber, valueText } from '../exact/values';
-import { maths, MINUS, type Notation, type Sentence } from '../notation/notation';
-import { multipleText, type Quantity, quantityOf, realText, sumText, term } from '../notation/numberText';
-import { yAxisFeature } from './algebraic';
-import type { FeatureWords } from './featureWords';
-import type { Feature, Marks, TableColumn } from './types';
+import { absolute, minus, plus, signOf, toNumber } from '../exact/real';
+import { numbersOf, type Params, valueNumber, valueText } from '../exact/values';
+import type { Notation } from '../notation/notation';
+import { quantityOf, sumText, term } from '../notation/numberText';
+import type { Marks, TableColumn } from './types';
 import { angleOf, heightAt, periodOf, turnsIn, type Wave, xAtAngle, zerosOf } from './waveValues';
 
 export function waveExpression(wave: Wave, { A, omega, phi, k }: Params): Notation {
@@ -56,54 +53,4 @@ export function waveMarks(wave: Wave, params: Params): Marks {
       { x: start.value + length.value, y: toNumber(minus(k, absolute(A))) },
     ],
   };
-}
-
-function phaseShiftFeature(wave: Wave, params: Params, words: FeatureWords): Feature {
-  const heading = words.headings.phaseShift;
-  if (signOf(params.phi) === 0) return { heading, lines: [words.none] };
-  const shift = xAtAngle(params, ZERO);
-  const unshifted = maths(`y = ${waveExpression(wave, { ...params, phi: ZERO })}`);
-  const distance = maths(shift.text.replace(MINUS, ''));
-  const moved = words.shift(unshifted, [{ direction: shift.value > 0 ? 'right' : 'left', distance }]);
-  return { heading, lines: [maths(`${MINUS}{φ|ω} = ${shift.text}`), moved] };
-}
-
-/** x = first + n · halfTurns · π/ω */
-function repeating(first: Quantity, halfTurns: number, params: Params, words: FeatureWords): Sentence {
-  const text = sumText([
-    term(first.text),
-    term(multipleText(over(ratio(halfTurns), angleOf(params).omega), 'nπ')),
-  ]);
-  return words.everyInteger(maths(equalsText('x', { ...first, text })));
-}
-
-function xAxisFeature(wave: Wave, params: Params, words: FeatureWords): Feature {
-  const heading = words.headings.xAxis;
-  const centred = signOf(params.k) === 0;
-  if (signOf(params.A) === 0) return { heading, lines: [centred ? words.wholeAxis : words.none] };
-  const zeros = zerosOf(wave, params);
-  if (centred || wave.hasPoles) return { heading, lines: [repeating(zeros[0], 1, params, words)] };
-  const lines = zeros.map((zero) => repeating(zero, 2, params, words));
-  return { heading, lines: lines.length > 0 ? lines : [words.none] };
-}
-
-export function waveFeatures(wave: Wave, params: Params, words: FeatureWords): Feature[] {
-  const { headings } = words;
-  const { A, k } = params;
-  const intercepts = [xAxisFeature(wave, params, words), yAxisFeature(waveMarks(wave, params), words)];
-  if (signOf(A) === 0) return [{ heading: headings.kind, lines: [words.constant] }, ...intercepts];
-
-  const size = absolute(A);
-  const decimals = usesDecimals(params);
-  const range = `${realText(minus(k, size), decimals)} ≤ y ≤ ${realText(plus(k, size), decimals)}`;
-  return [
-    wave.hasPoles
-      ? { heading: headings.asymptotes, lines: [repeating(xAtAngle(params, ratio(1, 2)), 1, params, words)] }
-      : { heading: headings.amplitude, lines: [maths(realText(size, decimals))] },
-    { heading: headings.period, lines: [maths(`T = ${periodOf(wave, params).text}`)] },
-    { heading: headings.range, lines: [wave.hasPoles ? words.allNumbers : maths(range)] },
-    phaseShiftFeature(wave, params, words),
-    ...intercepts,
-    { heading: headings.unit, lines: [words.radians] },
-  ];
 }
