@@ -69,6 +69,9 @@ export interface CurveSpec {
   paramValues: Record<string, string>;
 }
 
+/** What a lesson opens on the canvas: one family's curve, or entries joined by `;` as a pupil would type them. */
+export type GraphLink = CurveSpec | { entries: string };
+
 export interface KnowledgePoint {
   id: string;
   chapterId: string;
@@ -87,7 +90,8 @@ export interface KnowledgePoint {
   examExample?: RichText;
   examFigure?: Figure;
   formulaIds: string[];
-  graph?: CurveSpec;
+  graph?: GraphLink;
+  examGraph?: GraphLink;
 }
 
 export type FormulaCategory = 'algebra' | 'geometry' | 'function' | 'trig' | 'statistics';
@@ -224,12 +228,14 @@ export interface Catalogue {
 }
 
 /** Everything on the canvas that is stored with a graph. */
-export interface GraphSetup extends CurveSpec {
+export interface GraphSetup {
+  /** The family whose page it was on, or `typed`. */
+  presetId: string;
   viewport: Viewport;
-  second: CurveSpec | null;
-  /** The pinned curve's parameters. Without them the ghost is the family's default curve. */
-  pinned: Record<string, string> | null;
-  overlay: boolean;
+  /** The length of a unit of y, in units of x. */
+  stretch: number;
+  /** A `Graph` with its numbers as text. Only `utils/graphs/storedGraph.ts` looks inside. */
+  graph: object;
 }
 
 export type FavouriteType = ContentType | 'graph';
@@ -338,8 +344,11 @@ export interface LoadedFormulas {
 export type RouteParams = {
   Home: undefined;
   Graphs: undefined;
-  /** Other keys are parameter values as typed, `width`, or `favourite` with a starred graph's id. */
-  Graph: { presetId: string } & Record<string, string | undefined>;
+  /**
+   * Without `presetId`, the typed canvas. Other keys are parameter values as typed, `width`, `q` with entries,
+   * `favourite` with a starred graph's id, and `start`, which opens the editor: `type` or `points`.
+   */
+  Graph: Record<string, string | undefined> | undefined;
   Grades: undefined;
   Term: { gradeId: number; term: number };
   Chapter: { id: string };

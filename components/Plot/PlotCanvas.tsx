@@ -15,21 +15,24 @@ interface Props {
   plot: Plot;
   /** False while another page covers this one. */
   active: boolean;
-  onSettled: () => void;
+  events: PlotEvents;
   /** Laid over the canvas, for a screen reader. */
   children: ReactNode;
 }
 
 const brushes = makeBrushes();
 
-function PlotCanvas({ plot, active, onSettled, children }: Props): ReactElement {
+function PlotCanvas({ plot, active, events, children }: Props): ReactElement {
   const { view, present } = useSurface();
   const reducedMotion = useReducedMotion();
   const frames = useSharedValue<FrameState | null>(null);
+  const { graph, draft, camera, stage, sweep, tableShown, traced, highlight } = plot;
+
+  const { onSettled } = events;
 
   useAnimatedReaction(
-    // Runs whenever any shared value of the plot changes.
-    () => plot,
+    // Runs whenever anything that is drawn changes.
+    () => [graph, draft, camera, stage, sweep, tableShown, traced, highlight],
     () => {
       if (!active) return;
       const state = frames.get() ?? freshFrameState(mathsFont);
@@ -49,7 +52,7 @@ function PlotCanvas({ plot, active, onSettled, children }: Props): ReactElement 
   );
   useWheel(target, onWheel);
 
-  const gesture = useMemo(() => plotGesture(plot, onSettled), [plot, onSettled]);
+  const gesture = useMemo(() => plotGesture(plot, frames, events), [plot, frames, events]);
   return (
     <GestureDetector gesture={gesture}>
       <View ref={target} collapsable={false} style={StyleSheet.absoluteFill}>

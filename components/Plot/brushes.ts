@@ -24,8 +24,12 @@ export interface Brushes {
 
 const HALO_WIDTH = 3;
 
-const { coefficients, ...plainInks } = plotColours;
+const { coefficients, functions, ...plainInks } = plotColours;
 const INKS: Record<Ink, string> = {
+  function0: functions[0],
+  function1: functions[1],
+  function2: functions[2],
+  function3: functions[3],
   ...plainInks,
   paper: colours.card,
   text: colours.ink,
@@ -34,6 +38,9 @@ const INKS: Record<Ink, string> = {
   coefficient3: coefficients[2],
   coefficient4: coefficients[3],
 };
+
+/** For a worksheet, which is copied in black and white. Curves still differ by their dashes. */
+const BLACK_INKS = Object.keys(INKS).map((ink) => [ink, { paper: '#ffffff', shade: '#999999' }[ink] ?? '#000000']);
 
 function pen(cap: StrokeCap): SkPaint {
   const paint = Skia.Paint();
@@ -48,7 +55,7 @@ function fontFrom(base64: string): SkFont {
   return Skia.Font(typeface);
 }
 
-export function makeBrushes(): Brushes {
+export function makeBrushes(inBlack = false): Brushes {
   const dashedLines = pen(StrokeCap.Butt);
   dashedLines.setPathEffect(Skia.PathEffect.MakeDash([6, 4]));
   // Without smoothing, Skia draws lines of width 0 in one go.
@@ -67,13 +74,14 @@ export function makeBrushes(): Brushes {
       squareLines: pen(StrokeCap.Square),
       dashedLines,
       dots: pen(StrokeCap.Round),
+      polygon: Skia.Paint(),
     },
     fill: Skia.Paint(),
     halo,
     upright: fontFrom(fonts.upright),
     italic: fontFrom(fonts.italic),
     inks: Object.fromEntries(
-      Object.entries(INKS).map(([ink, colour]) => [ink, Skia.Color(colour)]),
+      (inBlack ? BLACK_INKS : Object.entries(INKS)).map(([ink, colour]) => [ink, Skia.Color(colour)]),
     ) as Brushes['inks'],
   };
 }

@@ -24,8 +24,7 @@ export interface FrameState {
   requested: boolean;
   /** The time of the last frame, if more motion was to follow it. */
   lastTime: number | null;
-  first: Eased | null;
-  second: Eased | null;
+  functions: Eased[];
   playback: Playback | null;
   memory: SceneMemory;
 }
@@ -34,8 +33,7 @@ export function freshFrameState(font: MathsFont): FrameState {
   return {
     requested: false,
     lastTime: null,
-    first: null,
-    second: null,
+    functions: [],
     playback: null,
     memory: freshMemory(font),
   };
@@ -49,12 +47,10 @@ export function drawFrame(
 ): boolean {
   const stride = state.lastTime === null ? FRAME_MS : now - state.lastTime;
   state.playback = played(plot, state.playback, stride);
-  const graph = plot.graph.get();
-  const first = eased(state.first, graph.first, reducedMotion ? Infinity : stride);
-  const second = graph.second && eased(state.second, graph.second, reducedMotion ? Infinity : stride);
-  const moving = state.playback !== null || first.remaining > 0 || (second !== null && second.remaining > 0);
-  state.first = first;
-  state.second = second;
+  const graph = plot.draft.get() ?? plot.graph.get();
+  const eases = !reducedMotion && plot.step.get()?.eases === true;
+  state.functions = graph.functions.map(({ pieces }, index) => eased(state.functions[index], pieces, eases, stride));
+  const moving = state.playback !== null || state.functions.some(({ remaining }) => remaining > 0);
   state.lastTime = moving ? now : null;
 
   const stage = plot.stage.get();
@@ -62,12 +58,13 @@ export function drawFrame(
   const input = {
     graph,
     stage,
-    first: first.shown,
-    second: second && second.shown,
+    curves: state.functions.map(({ shown }) => shown),
+    ghost: remembered(state.memory, 'ghostPieces', [graph.pinned, graph.overlay, selectedFunction(graph)?.pieces[0].family], () => ghostOf(graph, plot.presets)),
     trail: state.playback ? state.playback.trail : [],
     camera: plot.camera.get(),
     tableShown: plot.tableShown.get(),
     traced: plot.traced.get(),
+    highlight: plot.highlight.get(),
   };
   const layers = composeScene(input, state.memory);
   present((canvas) => paintScene(canvas, layers, brushes));

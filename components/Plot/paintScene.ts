@@ -32,27 +32,32 @@ function paintCard(
   canvas.drawRRect({ rect, rx: CARD_RADIUS, ry: CARD_RADIUS }, fill);
 }
 
-function paintAsPath(canvas: SkCanvas, ends: ScreenPoint[], paint: SkPaint): void {
-  const commands: number[][] = [];
-  for (let i = 0; i < ends.length; i += 2) {
-    const { x, y } = ends[i];
-    if (i === 0 || x !== ends[i - 1].x || y !== ends[i - 1].y) commands.push([PathVerb.Move, x, y]);
-    commands.push([PathVerb.Line, ends[i + 1].x, ends[i + 1].y]);
-  }
+function paintPath(canvas: SkCanvas, commands: number[][], paint: SkPaint): void {
   const path = Skia.Path.MakeFromCmds(commands);
   if (!path) return;
   canvas.drawPath(path, paint);
   path.dispose();
 }
 
+function lineCommands(ends: ScreenPoint[]): number[][] {
+  const commands: number[][] = [];
+  for (let i = 0; i < ends.length; i += 2) {
+    const { x, y } = ends[i];
+    if (i === 0 || x !== ends[i - 1].x || y !== ends[i - 1].y) commands.push([PathVerb.Move, x, y]);
+    commands.push([PathVerb.Line, ends[i + 1].x, ends[i + 1].y]);
+  }
+  return commands;
+}
+
 function paintStroke(
   canvas: SkCanvas,
-  { kind, points, ink, width, opacity }: Stroke,
+  { kind, points: ends, ink, width, opacity, copies, spacing }: Stroke,
   brushes: Brushes,
   settings: Settings,
 ): void {
   // On a phone an empty list throws.
-  if (points.length === 0) return;
+  if (ends.length === 0) return;
+  const points = allLines({ ends, copies, spacing });
   const paint = brushes.strokes[kind];
   // Setting a colour also makes it opaque.
   if (changes(settings, kind, ink)) {
@@ -61,7 +66,8 @@ function paintStroke(
   }
   if (changes(settings, `${kind}Opacity`, opacity)) paint.setAlphaf(opacity);
   if (changes(settings, `${kind}Width`, width)) paint.setStrokeWidth(width);
-  if (kind === 'fineLines') paintAsPath(canvas, points, paint);
+  if (kind === 'fineLines') paintPath(canvas, lineCommands(points), paint);
+  else if (kind === 'polygon') paintPath(canvas, points.map(({ x, y }, index) => [index === 0 ? PathVerb.Move : PathVerb.Line, x, y]), paint);
   else canvas.drawPoints(kind === 'dots' ? PointMode.Points : PointMode.Lines, points, paint);
 }
 

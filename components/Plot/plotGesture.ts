@@ -1,63 +1,30 @@
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
-import { makeMutable } from 'react-native-reanimated';
+import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { panned, zoomed } from '../../utils/maths/view/camera';
-import type { CurveSlot, Graph } from '../../utils/maths/graph/graph';
-import type { ScreenPoint } from '../../utils/maths/view/screen';
-import { curveNear, handleNear, tracedPoint, withHandleAt } from '../../utils/maths/touch/touch';
-import { type Plot, resetView, setGraph, viewOf } from './plot';
-
-/** Where the finger and the handle were when it took hold, and the graph as it was then. */
-interface HandleGrip {
-  on: 'handle';
-  finger: ScreenPoint;
-  handle: ScreenPoint;
-  before: Graph;
+/** These run on the JS thread. */
+export interface PlotEvents {
+  /** A gesture has ended. */
+  onSettled: () => void;
+  onDoubleTap: () => void;
+  onDotTap: (point: KeyPoint) => void;
+  onCurveTap: (owner: number) => void;
 }
 
-/** What the finger has hold of. */
-type Grip = { on: 'paper' } | HandleGrip | { on: 'curve'; slot: CurveSlot };
-
-const PAPER: Grip = { on: 'paper' };
 const HOLD_MS = 400;
 const SLOP = 4;
-/** A finger slips this far in a tap or a hold, which must not change a typed equation. */
-const HANDLE_SLOP = 12;
 const TAP_DISTANCE = 24;
+/** A single tap waits this long to see whether it is half of a double one. */
+const DOUBLE_TAP_MS = 320;
 
 export function zoomBy(plot: Plot, factor: number, x: number, y: number): void {
   'worklet';
-  plot.camera.set(zoomed(plot.graph.get().first.preset, plot.camera.get(), plot.stage.get(), factor, x, y));
+  plot.camera.set(zoomed(plot.camera.get(), plot.stage.get(), factor, x, y));
 }
 
-function gripAt(plot: Plot, x: number, y: number): Grip {
-  'worklet';
-  const before = plot.graph.get();
-  const handle = plot.sweep.get() ? null : handleNear(before.first, viewOf(plot), x, y);
-  return handle ? { on: 'handle', finger: { x, y }, handle, before } : PAPER;
-}
-
-function dragHandle(plot: Plot, { finger, handle, before }: HandleGrip, to: ScreenPoint): void {
-  'worklet';
-  const graph = plot.graph.get();
-  const dx = to.x - finger.x;
-  const dy = to.y - finger.y;
-  if (graph === before && Math.hypot(dx, dy) < HANDLE_SLOP) return;
-  setGraph(plot, withHandleAt(graph, viewOf(plot), handle.x + dx, handle.y + dy));
-}
-
-function drag(plot: Plot, grip: Grip, to: { x: number; y: number; changeX: number; changeY: number }): void {
-  'worklet';
-  const graph = plot.graph.get();
-  if (grip.on === 'curve') plot.traced.set(tracedPoint(graph, grip.slot, viewOf(plot), to.x));
-  else if (grip.on === 'handle') dragHandle(plot, grip, to);
-  else
-    plot.camera.set(panned(graph.first.preset, plot.camera.get(), plot.stage.get(), to.changeX, to.changeY));
-}
-
-/** Drag, pinch, hold to trace and double-tap. `onSettled` runs on the JS thread when one of them ends. */
-export function plotGesture(plot: Plot, onSettled: () => void): ComposedGesture {
+/** Drag, pinch, hold to trace, tap and double-tap. */
+export function plotGesture(plot: Plot, frames: SharedValue<FrameState | null>, events: PlotEvents): ComposedGesture {
+  const { onSettled, onDoubleTap, onDotTap, onCurveTap } = events;
   const grip = makeMutable<Grip>(PAPER);
   /** Where the finger came down. Null once a second one has. */
   const landing = makeMutable<ScreenPoint | null>(null);
@@ -68,7 +35,7 @@ export function plotGesture(plot: Plot, onSettled: () => void): ComposedGesture 
     .minDistance(SLOP)
     .onBegin(({ x, y }) => {
       plot.traced.set(null);
-      grip.set(gripAt(plot, x, y));
+      grip.set(gripAt(plot, frames.get()?.memory.dots ?? [], x, y));
       landing.set({ x, y });
     })
     .onTouchesDown(({ numberOfTouches }) => {
@@ -77,19 +44,11 @@ export function plotGesture(plot: Plot, onSettled: () => void): ComposedGesture 
     // A pan leaves out the way that the finger went before it was recognised, which is long for a quick one.
     .onStart(({ x, y, translationX, translationY }) => {
       const from = landing.get();
-      if (!from) return;
-      drag(plot, grip.get(), {
-        x,
-        y,
-        changeX: x - translationX - from.x,
-        changeY: y - translationY - from.y,
-      });
+      if (from) drag(plot, grip.get(), { x, y, changeX: x - translationX - from.x, changeY: y - translationY - from.y });
     })
     .onChange((event) => {
-      const held = grip.get();
-      if (event.numberOfPointers > 1) {
-        // It was the start of a pinch, and no edit.
-        if (held.on === 'handle') setGraph(plot, held.before);
+      if (event.numberOfPointers > 1 && grip.get().on !== 'paper') {
+        letGo(plot, grip.get());
         grip.set(PAPER);
       }
       drag(plot, grip.get(), event);
@@ -108,24 +67,37 @@ export function plotGesture(plot: Plot, onSettled: () => void): ComposedGesture 
     .minDuration(HOLD_MS)
     .maxDistance(2 * SLOP)
     .onStart(({ x, y, numberOfPointers }) => {
-      const slot = numberOfPointers > 1 ? null : curveNear(plot.graph.get(), viewOf(plot), x, y);
-      // A finger that rests on a handle is about to drag it.
-      if (!slot || grip.get().on === 'handle') return;
-      grip.set({ on: 'curve', slot });
+      const held = grip.get();
+      // A moving point already reads its curve, so a finger that rests on it keeps it.
+      if (numberOfPointers > 1 || plot.draft.get() || held.on === 'scale' || (held.on === 'dot' && held.point !== null)) return;
+      const owner = functionNear(plot.graph.get(), viewOf(plot), x, y);
+      if (owner === null) return;
+      grip.set({ on: 'curve', owner });
       drag(plot, grip.get(), { x, y, changeX: 0, changeY: 0 });
     });
 
   const doubleTap = Gesture.Tap()
+    .withTestId('double-tap')
     .numberOfTaps(2)
+    .maxDelay(DOUBLE_TAP_MS)
     .maxDistance(TAP_DISTANCE)
     // Phones count each finger of a quick pinch as a tap.
     .onTouchesDown(({ numberOfTouches }, tap) => {
       if (numberOfTouches > 1) tap.fail();
     })
-    .onStart(() => {
-      resetView(plot);
-      scheduleOnRN(onSettled);
+    .onStart(() => scheduleOnRN(onDoubleTap));
+
+  const tap = Gesture.Tap()
+    .withTestId('tap')
+    .maxDuration(HOLD_MS - 50)
+    .maxDistance(SLOP)
+    .onStart(({ x, y }) => {
+      if (!landing.get() || plot.draft.get()) return;
+      const dot = dotNear(frames.get()?.memory.dots ?? [], x, y);
+      const owner = dot ? null : functionNear(plot.graph.get(), viewOf(plot), x, y);
+      if (dot) scheduleOnRN(onDotTap, dot.point);
+      else if (owner !== null) scheduleOnRN(onCurveTap, owner);
     });
 
-  return Gesture.Simultaneous(pan, pinch, hold, doubleTap);
+  return Gesture.Simultaneous(pan, pinch, hold, Gesture.Exclusive(doubleTap, tap));
 }

@@ -1,33 +1,31 @@
 import { Skia } from '@shopify/react-native-skia';
 
-import { mathsFont } from '../../utils/typeset/liveMaths';
-import { atRest, type StillScene } from '../../utils/maths/scene/atRest';
-import { composeScene, freshMemory } from '../../utils/maths/scene/composeScene';
-import { type Brushes, makeBrushes } from './brushes';
-import { paintScene } from './paintScene';
+/** Every picture has this shape, in points, and is 1080 by 1620 pixels. */
+const PAGE = { width: 400, height: 600 };
+const PIXEL_RATIO = 2.7;
 
-const LEAST_WIDTH_PX = 1080;
-const SIDE_MARGIN = 12;
+const brushes: { picture?: Brushes; worksheet?: Brushes } = {};
 
-let brushes: Brushes | undefined;
+/** All that the screen shows and no buttons, over a band with the equations unless it is for a worksheet. */
+export function composePicture(shown: StillScene, medium: keyof typeof brushes): Layer[] {
+  const { graph, ghost, camera } = shown;
+  const memory = freshMemory(mathsFont);
+  const hasBand = medium === 'picture' && graph.functions.length > 0;
+  const { band, top: height } = hasBand ? composeBand(graph, ghost, PAGE, memory.type) : { band: [], top: PAGE.height };
+  const stage = { width: PAGE.width, height, pixelRatio: PIXEL_RATIO, safeTop: 0, legendWidth: 0, covered: [], passing: [], scaleButton: null, medium };
+  const widening = Math.max(1, shown.stage.height / shown.stage.width / (height / PAGE.width));
+  const extras = medium === 'worksheet' ? { tableShown: false, traced: null, highlight: null } : {};
+  const input = atRest({ ...shown, ...extras, stage, camera: { ...camera, width: camera.width * widening } });
+  return composeScene(input, memory).concat(band);
+}
 
-/** The graph as it is on the screen, without the buttons, and never wider than it is tall. */
-export function renderPng(shown: StillScene): Uint8Array {
-  const { width } = shown.stage;
-  const height = Math.max(shown.stage.height, width);
-  const pixelRatio = Math.max(2, LEAST_WIDTH_PX / width);
-  const input = atRest({
-    ...shown,
-    stage: { width, height, pixelRatio, safeTop: 0, legendWidth: width - 2 * SIDE_MARGIN, covered: [] },
-  });
-
-  const surface = Skia.Surface.Make(Math.round(width * pixelRatio), Math.round(height * pixelRatio));
+export function renderPng(shown: StillScene, medium: keyof typeof brushes): Uint8Array {
+  const surface = Skia.Surface.Make(Math.round(PAGE.width * PIXEL_RATIO), Math.round(PAGE.height * PIXEL_RATIO));
   if (!surface) throw new Error('No memory for the image');
   try {
-    brushes ??= makeBrushes();
     const canvas = surface.getCanvas();
-    canvas.scale(pixelRatio, pixelRatio);
-    paintScene(canvas, composeScene(input, freshMemory(mathsFont)), brushes);
+    canvas.scale(PIXEL_RATIO, PIXEL_RATIO);
+    paintScene(canvas, composePicture(shown, medium), (brushes[medium] ??= makeBrushes(medium === 'worksheet')));
     surface.flush();
     const image = surface.makeImageSnapshot();
     const bytes = image.encodeToBytes();

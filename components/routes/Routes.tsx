@@ -35,7 +35,7 @@ const ADDRESSES: LinkingOptions<RouteParams> = {
     screens: {
       Home: '',
       Graphs: 'graphs',
-      Graph: 'graph/:presetId',
+      Graph: 'graph/:presetId?',
       Grades: 'chapters',
       Term: { path: 'grade/:gradeId/term/:term', parse: { gradeId: Number, term: Number } },
       Chapter: 'chapter/:id',

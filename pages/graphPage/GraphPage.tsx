@@ -1,15 +1,8 @@
 import type { ReactElement } from 'react';
 
-import NotFoundScreen from '../../components/app/NotFoundScreen';
-import { presetById } from '../../utils/graphs/curveSpec';
-import type { PageProps } from '../../utils/screen/navigation';
-import CanvasWithSheet from './CanvasWithSheet';
-
 export default function GraphPage({ route }: PageProps<'Graph'>): ReactElement {
-  const preset = presetById(route.params.presetId);
-  return preset ? (
-    <CanvasWithSheet key={preset.id} preset={preset} link={route.params} />
-  ) : (
-    <NotFoundScreen />
-  );
+  const address = route.params ?? {};
+  const preset = address.presetId === undefined ? null : presetById(address.presetId);
+  if (preset === undefined) return <NotFoundScreen />;
+  return <CanvasWithSheet key={JSON.stringify(address)} preset={preset} address={address} />;
 }

@@ -1,78 +1,46 @@
-import type { FunctionPreset, GraphSetup, Viewport } from '../../Types';
-import { curveOf, paramValuesOf, specOf } from './curveSpec';
-import { type Camera, cameraOf, limited } from '../maths/view/camera';
-import type { Graph } from '../maths/graph/graph';
-import { defaultCurve, paramNumber } from '../maths/exact/params';
-import { readTypedValue } from '../maths/entries/typedValue';
-import { entryStrings } from '../strings/valueEntry';
+/** The typed canvas is remembered under this id, like a family under its preset's. */
+export const TYPED_CANVAS = 'typed';
+const TYPED_VIEW: Viewport = { xMin: -6, xMax: 6, yMin: -6, yMax: 6 };
 
 /** What the canvas opens with. */
 export interface Opening {
   graph: Graph;
-  camera: Camera;
+  /** Null if it is to be framed on its key points. */
+  camera: Camera | null;
 }
 
-const VIEW_WIDTH = { key: 'width', label: 'width', min: 0, max: 0, step: 1, default: 0 };
-
-export function defaultOpening(preset: FunctionPreset): Opening {
-  const graph = { first: defaultCurve(preset), second: null, pinned: null, overlay: false };
-  return { graph, camera: cameraOf(preset.defaultViewport) };
+export function presetById(id: string | undefined): FunctionPreset | undefined {
+  return contentSummary.presets.find((preset) => preset.id === id);
 }
 
-export function setupOf({ first, second, pinned, overlay }: Graph, view: Viewport): GraphSetup {
-  const { xMin, xMax, yMin, yMax } = view;
-  return {
-    ...specOf(first),
-    viewport: { xMin, xMax, yMin, yMax },
-    second: second && specOf(second),
-    pinned: pinned && paramValuesOf(pinned),
-    overlay,
-  };
+export function hasWaves(graph: Graph): boolean {
+  const piece = graph.functions[0]?.pieces[0];
+  return piece !== undefined && familyOf(piece).angular === true;
 }
 
-function isViewport(viewport: Viewport | undefined): viewport is Viewport {
-  if (!viewport) return false;
+/** The default view of a graph's first family. */
+export function usualCamera(graph: Graph): Camera {
+  const piece = graph.functions[0]?.pieces[0];
+  const preset = piece && presetOf(contentSummary.presets, piece.family);
+  return cameraOf(preset?.defaultViewport ?? TYPED_VIEW, hasWaves(graph));
+}
+
+export function defaultOpening(preset: FunctionPreset | null): Opening {
+  const graph = preset ? graphOf(defaultCurve(preset)) : EMPTY_GRAPH;
+  return { graph, camera: usualCamera(graph) };
+}
+
+export function setupOf(presetId: string, graph: Graph, camera: Camera, area: Area): GraphSetup {
+  const { xMin, xMax, yMin, yMax } = project(camera, area);
+  return { presetId, viewport: { xMin, xMax, yMin, yMax }, stretch: camera.stretch, graph: storedGraph(graph) };
+}
+
+/** Null if the graph cannot be read. One whose view alone cannot is framed. */
+export function storedOpening(setup: GraphSetup): Opening | null {
+  const graph = readStoredGraph(setup);
+  if (!graph) return null;
+  const { viewport, stretch } = setup;
   const { xMin, xMax, yMin, yMax } = viewport;
-  return [xMin, xMax, yMin, yMax].every(Number.isFinite) && xMin < xMax;
-}
-
-/** Each part of a stored graph that is invalid falls back to its default. */
-export function storedOpening(preset: FunctionPreset, setup: GraphSetup | undefined): Opening {
-  const defaults = defaultOpening(preset);
-  if (!setup) return defaults;
-  const read = (paramValues: GraphSetup['pinned']): Graph['second'] =>
-    paramValues ? curveOf({ presetId: preset.id, paramValues }) : null;
-  return {
-    graph: {
-      first: read(setup.paramValues) ?? defaults.graph.first,
-      second: setup.second?.paramValues ? curveOf(setup.second) : null,
-      pinned: read(setup.pinned)?.params ?? null,
-      overlay: setup.overlay === true,
-    },
-    camera: isViewport(setup.viewport) ? cameraOf(setup.viewport) : defaults.camera,
-  };
-}
-
-/** A link's values are read like typed ones. Null if it has none. */
-export function linkedOpening(
-  preset: FunctionPreset,
-  link: Record<string, string | undefined>,
-): (Opening & { complaints: string[] }) | null {
-  const { graph, camera } = defaultOpening(preset);
-  const complaints: string[] = [];
-  let hasValues = false;
-  for (const [key, text = ''] of Object.entries(link)) {
-    const param = [...preset.params, VIEW_WIDTH].find(
-      (known) => known.key.toLowerCase() === key.toLowerCase(),
-    );
-    if (!param) continue;
-    hasValues = true;
-    const entry = readTypedValue(param, String(text));
-    if ('fault' in entry)
-      complaints.push(entryStrings.badLink(param.label, entryStrings.faults[entry.fault](param)));
-    else if (param !== VIEW_WIDTH) graph.first.params[param.key] = entry.value;
-    else if (entry.value.n > 0n) camera.width = paramNumber(entry.value);
-    else complaints.push(entryStrings.badLink(param.label, entryStrings.badWidth));
-  }
-  return hasValues ? { graph, camera: limited(camera), complaints } : null;
+  const isView = [xMin, xMax, yMin, yMax, stretch].every(Number.isFinite) && xMin < xMax && stretch > 0;
+  return { graph, camera: isView ? cameraOf(viewport, hasWaves(graph), stretch) : null };
 }

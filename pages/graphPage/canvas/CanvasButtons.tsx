@@ -2,33 +2,32 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import BackButton from '../../../components/controls/BackButton';
-import RoundButton from '../../../components/controls/RoundButton';
-import { cameraOf } from '../../../utils/maths/view/camera';
-import { HEADER_GAP } from '../../../utils/maths/view/screen';
-import { graphStrings } from '../../../utils/strings/graph';
-import { space } from '../../../utils/theme';
-import GraphStar from './GraphStar';
-import SaveImageButton from '../saving/SaveImageButton';
-import { useSession } from '../session/session';
-
 function CanvasButtons(): ReactElement {
-  const { plot, moveCamera } = useSession();
+  const { preset, edit, setEditing, resetView, undo } = useSession();
   const top = useSafeAreaInsets().top + HEADER_GAP;
-  const recentre = (): void => moveCamera(cameraOf(plot.graph.get().first.preset.defaultViewport));
+  const editing = useSessionState((state) => state.editing !== null);
+  const canUndo = useSessionState((state) => state.canUndo || state.sweep !== null);
+
+  function startAfresh(): void {
+    edit(() => EMPTY_GRAPH, { frame: true });
+    setEditing({ kind: 'new' });
+  }
+
   return (
     <View style={[styles.buttons, { top }]}>
-      <BackButton floating />
       <View style={styles.column}>
-        <GraphStar />
-        <SaveImageButton />
-        <RoundButton
-          floating
-          icon="image-filter-center-focus"
-          label={graphStrings.recentre}
-          onPress={recentre}
-        />
+        <BackButton floating />
+        {!editing && !preset && <RoundButton floating icon="file-plus-outline" label={graphStrings.newProblem} onPress={startAfresh} />}
       </View>
+      {!editing && <EquationButton />}
+      {!editing && (
+        <View style={styles.column}>
+          <GraphStar />
+          <SaveImageButton />
+          <RoundButton floating icon="image-filter-center-focus" label={graphStrings.recentre} onPress={resetView} />
+          {canUndo && <RoundButton floating icon="undo" label={graphStrings.undo} onPress={undo} />}
+        </View>
+      )}
     </View>
   );
 }
@@ -45,5 +44,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  column: { gap: space.s },
+  column: { gap: space.s, pointerEvents: 'box-none' },
 });

@@ -9,17 +9,15 @@ import { colours, radius, shadows, space, typography } from '../../../utils/them
 import { useSessionState } from '../session/session';
 import { useLiveProps } from '../session/useLiveProps';
 
-function captionOf({ first }: Graph): string {
-  return plainSentence(familyOf(first.preset).caption?.(first.params, featureWords).join('\n') ?? '');
-}
-
 /** "constant function", or Δ with the number of roots. */
 export default function Caption(): ReactElement | null {
-  const shown = useSessionState((state) => captionOf(state.live) !== '');
-  const text = useLiveProps((graph) => ({ children: captionOf(graph) }));
-  return shown ? (
-    <Text testID="graph-caption" style={styles.caption} maxFontSizeMultiplier={1.3} {...text} />
-  ) : null;
+  const caption = useSessionState((state) => captionOf(state.graph, featureWords));
+  if (caption === '') return null;
+  return (
+    <Text testID="graph-caption" style={styles.caption} maxFontSizeMultiplier={1.3}>
+      {caption}
+    </Text>
+  );
 }
 
 const styles = StyleSheet.create({

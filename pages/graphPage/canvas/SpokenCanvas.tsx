@@ -1,59 +1,61 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
-import { limited } from '../../../utils/maths/view/camera';
-import { equationOf, familyOf } from '../../../utils/maths/families';
-import { ghostOf, type Graph } from '../../../utils/maths/graph/graph';
-import { plain, plainSentence } from '../../../utils/maths/notation/notation';
-import { roundedText } from '../../../utils/maths/notation/numberText';
-import { pointText } from '../../../utils/maths/exact/points';
-import { featureWords } from '../../../utils/strings/features';
-import { graphStrings } from '../../../utils/strings/graph';
-import { useSession, useSessionState } from '../session/session';
+/** What each action multiplies the view's width and its stretch by. */
+const ACTIONS = {
+  zoomIn: { width: 0.5, stretch: 1 },
+  zoomOut: { width: 2, stretch: 1 },
+  stretch: { width: 1, stretch: 2 },
+  squeeze: { width: 1, stretch: 0.5 },
+};
+type Action = keyof typeof ACTIONS;
+const ACTION_LIST = (Object.keys(ACTIONS) as Action[]).map((name) => ({ name, label: graphStrings[name] }));
 
-const ZOOM_ACTIONS = [
-  { name: 'zoomIn', label: graphStrings.zoomIn },
-  { name: 'zoomOut', label: graphStrings.zoomOut },
-];
-
-function spokenParts(graph: Graph): { equations: string; features: string[] } {
-  const { first, second } = graph;
-  const curves = [first, second, ghostOf(graph)].filter((curve) => curve !== null);
-  const features = familyOf(first.preset).features(first.params, featureWords);
-  return {
-    equations: curves.map((curve) => plain(equationOf(curve))).join('; '),
-    features: features.map(
-      ({ heading, lines }) => `${heading}: ${plainSentence(lines.join(featureWords.comma))}`,
-    ),
-  };
+function spokenEquations(graph: Graph): string {
+  const ghost = ghostOf(graph, contentSummary.presets);
+  const ghosts = ghost ? [equationWithRange(ghost, graph.variable, selectedFunction(graph)?.name ?? 'y')] : [];
+  return [...equationsIn(graph), ...ghosts].map(plain).join('; ');
 }
 
-/** The canvas in words: its equations, its view, the traced point and the features. */
+function spokenFacts(graph: Graph): string[] {
+  const points = keyFeaturesOf(graph).points.filter(({ entry }) => entry !== undefined);
+  return [
+    ...points.map((point) => point.name + plain(pointText(point))),
+    ...[...featuresOf(graph, featureWords), ...comparisonsOf(graph, featureWords)].map(({ heading, lines }) =>
+      plainSentence(`${heading}: ${lines.join(featureWords.comma)}`),
+    ),
+  ];
+}
+
+/** The canvas in words: its equations, its view, the traced point, the named points and the facts. */
 export default function SpokenCanvas(): ReactElement {
   const { plot, moveCamera } = useSession();
   const graph = useSessionState((state) => state.settled);
   const { xMin, xMax, yMin, yMax } = useSessionState((state) => state.view);
   const traced = useSessionState((state) => state.traced);
-  const { equations, features } = useMemo(() => spokenParts(graph), [graph]);
+  // The facts can wait for the frame that shows the change.
+  const known = useDeferredValue<Graph | null>(graph, null);
+  const facts = useMemo(() => (known ? spokenFacts(known) : []), [known]);
   const label = [
-    graphStrings.spokenGraph(equations),
+    graphStrings.spokenGraph(spokenEquations(graph)),
     graphStrings.spokenView(roundedText(xMin), roundedText(xMax), roundedText(yMin), roundedText(yMax)),
     ...(traced ? [graphStrings.spokenTrace(plain(pointText(traced)))] : []),
-    ...features,
+    ...facts,
   ].join('. ');
 
-  const zoom = ({ nativeEvent }: AccessibilityActionEvent): void => {
+  function act({ nativeEvent }: AccessibilityActionEvent): void {
+    const { width, stretch } = ACTIONS[nativeEvent.actionName as Action];
     const camera = plot.camera.get();
-    moveCamera(limited({ ...camera, width: camera.width * (nativeEvent.actionName === 'zoomIn' ? 0.5 : 2) }));
-  };
+    moveCamera(withStretch({ ...camera, width: camera.width * width }, plot.stage.get(), camera.stretch * stretch));
+  }
   return (
     <View
       testID="graph-canvas"
       accessible
       role="img"
       aria-label={label}
-      accessibilityActions={ZOOM_ACTIONS}
-      onAccessibilityAction={zoom}
+      accessibilityActions={ACTION_LIST}
+      onAccessibilityAction={act}
       style={StyleSheet.absoluteFill}
     />
   );

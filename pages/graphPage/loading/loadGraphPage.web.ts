@@ -6,5 +6,5 @@ import type { PageProps } from '../../../utils/screen/navigation';
 export async function loadGraphPage(): Promise<{ default: ComponentType<PageProps<'Graph'>> }> {
   const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb');
   await LoadSkiaWeb({ locateFile: (file: string) => `/${file}` });
-  return import('./rehearsedGraphPage.web');
+  return import('../GraphPage');
 }

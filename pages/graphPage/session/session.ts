@@ -45,9 +45,11 @@ export interface Session {
   /** Receives what a drag or a play has changed on the UI thread. */
   follow: (moves: Move[]) => void;
   /** Ends a gesture: brings React up to date, and stores the graph if the pupil has changed it. */
-  settle: () => void;
-  /** Changes the graph from a button, as one step of Undo. `frame` then brings its key points into view. */
-  edit: (change: (graph: Graph) => Graph, options?: { frame?: boolean }) => void;
+  settle: (joins?: boolean) => void;
+  /** The sheet or the caption has come to rest at a new size. */
+  restage: () => void;
+  /** Changes the graph from a button, as one step of Undo unless it `joins` the last. `frame` shows its key points. */
+  edit: (change: (graph: Graph) => Graph, options?: { frame?: boolean; joins?: boolean }) => void;
   select: (index: number) => void;
   undo: () => void;
   /** Opens the editor, or closes it and drops its draft. */

@@ -3,61 +3,58 @@ import { AppState } from 'react-native';
 import { type SharedValue, useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { FunctionPreset, RouteParams } from '../../../Types';
-import { linkedOpening, type Opening, storedOpening } from '../../../utils/graphs/graphSetup';
-import type { Stage } from '../../../utils/maths/scene/types';
-import { useStack } from '../../../utils/screen/navigation';
-import { useFavourites } from '../../../utils/stores/favouritesStore';
-import { showToast } from '../../../utils/screen/toast';
-import { createSession } from './createSession';
-import { keepGraph, lastGraph } from './lastGraphs';
-import type { Session } from './session';
-
-function openingFor(preset: FunctionPreset, link: RouteParams['Graph']): Opening & { complaints?: string[] } {
-  const starred = useFavourites
-    .getState()
-    .favourites.find(({ itemId, graph }) => itemId === link.favourite && graph?.presetId === preset.id);
-  if (starred) return storedOpening(preset, starred.graph);
-  return linkedOpening(preset, link) ?? storedOpening(preset, lastGraph(preset.id));
+/** A graph from a favourite, a lesson or a link. It is a scratch copy, and replaces nothing that is remembered. */
+function scratchOpening(preset: FunctionPreset | null, address: GraphAddress): LinkedOpening | null {
+  const starred = useFavourites.getState().favourites.find(({ itemId }) => itemId === address.favourite)?.graph;
+  const opening = starred && storedOpening(starred);
+  return opening ? { ...opening, complaints: [] } : linkedOpening(preset, address);
 }
 
-export function useGraphSession(
-  preset: FunctionPreset,
-  link: RouteParams['Graph'],
-  stage: SharedValue<Stage>,
-): Session {
+function rememberedOpening(preset: FunctionPreset | null): Opening {
+  const setup = lastGraph(preset?.id ?? TYPED_CANVAS);
+  return (setup && storedOpening(setup)) ?? defaultOpening(preset);
+}
+
+function openSession(preset: FunctionPreset | null, address: GraphAddress, stage: SharedValue<Stage>): { session: Session; complaints: string[] } {
+  const scratch = scratchOpening(preset, address);
+  const opening = scratch ?? rememberedOpening(preset);
+  const session = createSession(preset, opening, stage, scratch ? () => {} : (setup) => void keepGraph(setup));
+  if (address.start === 'points') session.setEditing({ kind: 'throughPoints' });
+  else if (isEmpty(opening.graph) && !scratch) session.setEditing({ kind: 'new' });
+  return { session, complaints: scratch?.complaints ?? [] };
+}
+
+export function useGraphSession(preset: FunctionPreset | null, address: GraphAddress, stage: SharedValue<Stage>): Session {
   const stack = useStack();
-  const [opening] = useState(() => openingFor(preset, link));
-  const [session] = useState(() => {
-    let hasLink = Object.keys(link).length > 1;
-    return createSession(opening, stage, (setup) => {
-      void keepGraph(setup);
-      // A reload should now show the pupil's own graph, not the link's.
-      if (hasLink && stack.isFocused()) stack.replaceParams({ presetId: preset.id });
-      hasLink = false;
-    });
-  });
+  const [{ session, complaints }] = useState(() => openSession(preset, address, stage));
 
   useEffect(() => {
-    if (opening.complaints?.length) showToast(opening.complaints.join('\n'));
-  }, [opening]);
+    if (complaints.length > 0) showToast(complaints.join('\n'));
+  }, [complaints]);
 
-  const { follow, settle } = session;
-  const { graph, sweep } = session.plot;
+  const { follow, settle, restage } = session;
+  const { step, sweep } = session.plot;
   useAnimatedReaction(
-    () => graph.get(),
-    (next, before) => {
-      if (before) scheduleOnRN(follow, next);
+    () => step.get(),
+    (last) => {
+      if (last) scheduleOnRN(follow, last.moves);
     },
-    [graph, follow],
+    [step, follow],
   );
-  // Once the page is measured, and whenever a play has really stopped: it may take one more step after the tap.
   useAnimatedReaction(
-    () => stage.get().width > 0 && sweep.get() === null,
-    (atRest, before) => {
-      if (atRest && !before) scheduleOnRN(settle);
+    () => stage.get().width,
+    (width, before) => {
+      if (width > 0 && width !== before) scheduleOnRN(restage);
     },
-    [stage, sweep, settle],
+    [stage, restage],
+  );
+  // Whenever a play has really stopped: it may take one more step after the tap.
+  useAnimatedReaction(
+    () => sweep.get() === null,
+    (atRest, before) => {
+      if (atRest && before === false) scheduleOnRN(settle, true);
+    },
+    [sweep, settle],
   );
 
   useEffect(() => {

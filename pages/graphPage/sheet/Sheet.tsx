@@ -1,5 +1,4 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
@@ -30,33 +29,46 @@ const BODIES = {
   table: <TableTab />,
   compare: <CompareTab />,
 };
+const CHIPS = <EntryChips />;
+const EDITOR = <EntryEditor />;
 type Tab = keyof typeof BODIES;
 const TABS = (Object.keys(BODIES) as Tab[]).map((key) => ({ key, label: graphStrings.tabs[key] }));
 const LARGEST_SHARE = 0.5;
+/** The keypad needs more, and leaves a strip of the canvas. */
+const EDITOR_SHARE = 0.76;
 /** Half of a tablet would be mostly empty. */
 const LARGEST_HEIGHT = 480;
 /** The grab bar's target starts above the sheet, so that the sheet need not be taller for it. */
 const GRAB_DEPTH = TOUCH_SIZE - NOTES_LIFT;
 
 export default function Sheet({ pageHeight, cover, children }: Props): ReactElement {
-  const { plot, play } = useSession();
+  const { plot, store, play, setHighlight } = useSession();
+  const editing = useSessionState((state) => state.editing !== null);
   const [tab, setTab] = useState<Tab>('sliders');
   const [header, setHeader] = useState(GRAB_DEPTH + TOUCH_SIZE + space.xs);
-  const [content, setContent] = useState<number | null>(null);
   const { bottom } = useSafeAreaInsets();
-  const tallest = Math.min(LARGEST_HEIGHT, Math.round(pageHeight * LARGEST_SHARE));
-  // These two grow and shrink with the numbers, and the canvas must not bob during a drag.
-  const steady = tab === 'features' || tab === 'compare';
-  const full = steady ? tallest : content && Math.min(tallest, Math.round(header + content));
+  const share = editing ? pageHeight * EDITOR_SHARE : Math.min(LARGEST_HEIGHT, pageHeight * LARGEST_SHARE);
+  const tallest = Math.round(share);
+  const { content, onContentLayout } = useContentHeight();
+  const full = content && Math.min(tallest, Math.round(header + content));
   const { open, setOpen, bodyShown, drag } = useSheetMotion(cover, header + bottom + space.xs, full);
-  const position = useAnimatedStyle(
-    () => ({ transform: [{ translateY: tallest - cover.get() }] }),
-    [tallest],
+  const position = useAnimatedStyle(() => ({ transform: [{ translateY: tallest - cover.get() }] }), [tallest]);
+
+  useEffect(() => plot.tableShown.set(tab === 'table' && !editing), [editing, plot, tab]);
+  useEffect(
+    () =>
+      store.subscribe((state, before) => {
+        if (state.editing === before.editing) return;
+        setOpen(true);
+        // Solve and the letters' sliders are what comes next.
+        if (coefficientLetters(selectedFunction(state.settled)?.pieces ?? []).length > 0) setTab('sliders');
+      }),
+    [setOpen, store],
   );
 
   function select(next: Tab): void {
     play(null);
-    plot.tableShown.set(next === 'table');
+    setHighlight(null);
     setTab(next);
     setOpen(true);
   }
@@ -65,36 +77,30 @@ export default function Sheet({ pageHeight, cover, children }: Props): ReactElem
     <Animated.View style={[styles.carriage, position]}>
       <View style={styles.seeThrough}>{children}</View>
       <View style={[styles.seeThrough, { height: NOTES_LIFT + tallest }]}>
-        <LinearGradient testID="graph-sheet" colors={gradients.tile} style={styles.sheet} />
+        <View testID="graph-sheet" style={styles.sheet} />
         <GestureDetector gesture={drag}>
-          <View
-            collapsable={false}
-            style={styles.header}
-            onLayout={(event) => setHeader(event.nativeEvent.layout.height - NOTES_LIFT)}
-          >
-            <Tappable
-              aria-label={open ? graphStrings.collapse : graphStrings.expand}
-              style={styles.grab}
-              onPress={() => setOpen(!open)}
-            >
+          <View collapsable={false} style={styles.header} onLayout={(event) => setHeader(event.nativeEvent.layout.height - NOTES_LIFT)}>
+            <Tappable aria-label={open ? graphStrings.collapse : graphStrings.expand} style={styles.grab} onPress={() => setOpen(!open)}>
               <View style={styles.bar} />
             </Tappable>
-            <View style={styles.column}>
-              <UnderlineTabs onBlue tabs={TABS} current={tab} onSelect={select} />
-            </View>
+            {!editing && (
+              <View style={styles.column}>
+                <UnderlineTabs onBlue tabs={TABS} current={tab} onSelect={select} />
+              </View>
+            )}
           </View>
         </GestureDetector>
-        {bodyShown && (
-          <ScrollView key={tab} keyboardShouldPersistTaps="handled">
+        {/* What has been typed stays when the sheet is shut. */}
+        {(bodyShown || editing) && (
+          <ScrollView key={editing ? 'editor' : tab} keyboardShouldPersistTaps="handled">
             {/* A keypad opened while the sheet shuts would go with it. */}
             <View
               aria-hidden={!open}
               style={[styles.column, styles.body, !open && styles.inert, { paddingBottom: bottom + space.s }]}
-              onLayout={(event) =>
-                event.nativeEvent.layout.height > 0 && setContent(event.nativeEvent.layout.height)
-              }
+              onLayout={onContentLayout}
             >
-              {BODIES[tab]}
+              {editing ? EDITOR : CHIPS}
+              {!editing && BODIES[tab]}
             </View>
           </ScrollView>
         )}
@@ -110,6 +116,9 @@ const styles = StyleSheet.create({
   sheet: {
     ...StyleSheet.absoluteFill,
     top: NOTES_LIFT,
+    // It reaches past the foot, which a sheet that is shrinking has not come down to yet.
+    bottom: -LARGEST_HEIGHT,
+    backgroundColor: colours.primary,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },

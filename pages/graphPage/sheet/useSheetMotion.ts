@@ -20,7 +20,7 @@ interface SheetMotion {
 
 /** Slides the sheet between a strip and its full height. */
 export function useSheetMotion(cover: SharedValue<number>, strip: number, full: number | null): SheetMotion {
-  const { settle } = useSession();
+  const { restage } = useSession();
   const [open, setOpen] = useState(true);
   const [dragging, setDragging] = useState(false);
   const [shut, setShut] = useState(false);
@@ -30,14 +30,14 @@ export function useSheetMotion(cover: SharedValue<number>, strip: number, full: 
     const target = open ? full : strip;
     const arrive = (): void => {
       setShut(!open);
-      settle();
+      restage();
     };
     const slide = withTiming(target, SLIDE, (finished) => {
       // The view is read a frame later, once the stage has followed the sheet.
       if (finished) requestAnimationFrame(() => scheduleOnRN(arrive));
     });
     cover.set(cover.get() === 0 ? target : slide);
-  }, [cover, dragging, full, open, settle, strip]);
+  }, [cover, dragging, full, open, restage, strip]);
 
   const drag = useMemo(() => {
     const highest = full ?? strip;

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 
-import RoundButton from '../../../components/controls/RoundButton';
-import { graphStrings } from '../../../utils/strings/graph';
-import { colours } from '../../../utils/theme';
-import { useSession, useSessionState } from '../session/session';
-import type { Slider } from './types';
+interface Props {
+  slider: Slider;
+}
 
-export default function PlayButton({ slot, param: { key, label } }: Slider): ReactElement {
+export default function PlayButton({ slider }: Props): ReactElement {
   const { play } = useSession();
-  const playing = useSessionState(({ sweep }) => sweep?.slot === slot && sweep.key === key);
+  const { address } = slider;
+  const track = useTrack(slider);
+  const playing = useSessionState(({ sweep }) => sweep !== null);
   return (
     <RoundButton
       icon={playing ? 'pause' : 'play'}
       colour={colours.primary}
-      label={(playing ? graphStrings.pause : graphStrings.play)(label)}
-      onPress={() => play(playing ? null : { slot, key })}
+      label={(playing ? graphStrings.pause : graphStrings.play)(track.label)}
+      onPress={() => play(playing ? null : { address, track })}
     />
   );
 }

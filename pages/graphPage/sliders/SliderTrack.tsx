@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedProps, useAnimatedStyle, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
 import { paramNumber } from '../../../utils/maths/exact/params';
 import { clamp } from '../../../utils/maths/clamp';
@@ -14,44 +14,39 @@ import type { Slider } from './types';
 import { useSliderMoves } from './useSliderMoves';
 import { THUMB_RADIUS, useTrackGesture } from './useTrackGesture';
 
-/** Apart from the track, so that a step renders nothing but this one view. */
-function SpokenValue(slider: Slider): ReactElement {
-  const { param } = slider;
-  const value = useLiveProps((graph) => ({
-    'aria-valuetext': sliderText(graph, slider),
-    ...sliderNumber(paramNumber(sliderValue(graph, slider))),
-  }));
-  const { nudge } = useSliderMoves(slider);
-  return (
-    <View
-      testID={`slider-${param.key}`}
-      accessible
-      aria-label={param.label}
-      {...value}
-      {...sliderRole(param, nudge)}
-      style={styles.span}
-    />
-  );
+interface Props {
+  slider: Slider;
+  onTouched: () => void;
 }
 
-export default function SliderTrack(slider: Slider): ReactElement {
-  const { slot, param, colour } = slider;
+/** The thumb and the spoken value follow each step on the UI thread, with no render. */
+export default function SliderTrack({ slider, onTouched }: Props): ReactElement {
+  const { address, colour } = slider;
   const { graph } = useSession().plot;
+  const track = useTrack(slider);
+  const { nudge } = useSliderMoves(slider);
   const length = useSharedValue(0);
-  const gesture = useTrackGesture(slider, length);
+  const gesture = useTrackGesture(slider, length, onTouched);
+  const value = useDerivedValue(() => valueAt(graph.get(), address) ?? ZERO, [graph, address]);
+  const { min, max } = track;
   const position = useAnimatedStyle(() => {
-    const value = graph.get()[slot]?.params[param.key];
-    const share = value ? clamp((paramNumber(value) - param.min) / (param.max - param.min), 0, 1) : 0;
+    const share = clamp((valueNumber(value.get()) - min) / (max - min), 0, 1);
     return { transform: [{ translateX: share * length.get() }] };
-  });
+  }, [min, max]);
+  const spoken = useAnimatedProps(() => spokenValue(plain(valueText(value.get())), valueNumber(value.get())));
+
+  function adjust(direction: number): void {
+    onTouched();
+    nudge(direction);
+  }
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} style={styles.track}>
         <View style={styles.rail} onLayout={({ nativeEvent }) => length.set(nativeEvent.layout.width)}>
-          {param.min < 0 && <View style={styles.zero} />}
+          {min < 0 && <View style={styles.zero} />}
         </View>
         <Animated.View style={[styles.thumb, { backgroundColor: colour }, position]} />
-        <SpokenValue {...slider} />
+        <Animated.View testID={`slider-${track.key}`} accessible aria-label={track.label} animatedProps={spoken} {...sliderRole(track, adjust)} style={styles.span} />
       </View>
     </GestureDetector>
   );

@@ -5,20 +5,21 @@ import { graphStrings } from '../../../utils/strings/graph';
 import type { Slider } from './types';
 import { useSliderMoves } from './useSliderMoves';
 
-interface Props extends Slider {
+interface Props {
+  slider: Slider;
   direction: 1 | -1;
 }
 
 const HOLD_MS = 400;
 const REPEAT_MS = 90;
 
-export default function StepButton({ direction, ...slider }: Props): ReactElement {
+export default function StepButton({ slider, direction }: Props): ReactElement {
   const { nudge } = useSliderMoves(slider);
   const [held, setHeld] = useState(false);
   useEffect(() => {
     if (!held) return;
     nudge(direction);
-    const repeat = setInterval(() => nudge(direction), REPEAT_MS);
+    const repeat = setInterval(() => nudge(direction, true), REPEAT_MS);
     return () => clearInterval(repeat);
   }, [direction, held, nudge]);
   return (

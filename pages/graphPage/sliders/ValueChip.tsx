@@ -10,45 +10,57 @@ import { sliderText } from './sliderValue';
 import type { Slider } from './types';
 import ValueDialog from './ValueDialog';
 
-function ValueText(slider: Slider): ReactElement {
-  const text = useLiveProps((graph) => ({ children: sliderText(graph, slider) }));
+interface Props {
+  slider: Slider;
+  onTouched: () => void;
+}
+
+function ValueText({ slider: { address, param } }: Pick<Props, 'slider'>): ReactElement {
+  const text = useSessionState(({ graph }) => plain(valueText(valueAt(graph, address) ?? ZERO)));
   return (
-    <Text
-      testID={`value-${slider.param.key}`}
-      style={[styles.chip, slider.param.takesPi && styles.long]}
-      maxFontSizeMultiplier={1.5}
-      {...text}
-    />
+    <Text testID={`value-${param.key}`} numberOfLines={1} style={[styles.chip, text.length > 6 && styles.long, text.length > 9 && styles.longest]} maxFontSizeMultiplier={1.2}>
+      {text}
+    </Text>
   );
 }
 
-export default function ValueChip(slider: Slider): ReactElement {
-  const { play } = useSession();
+export default function ValueChip({ slider, onTouched }: Props): ReactElement {
+  const { plot, store, play, edit, showHint } = useSession();
+  const { address, param } = slider;
   const [typing, setTyping] = useState(false);
+
   function startTyping(): void {
     play(null);
+    onTouched();
     setTyping(true);
   }
+
+  function apply(typed: Value): void {
+    const reach = reachFor(param, typed);
+    const value: Value = { ...typed, ...(reach && { reach }), ...('letter' in address && { given: true }) };
+    const fault = graphFault(withMove(store.getState().settled, { address, value }), plot.presets);
+    if (fault) showHint(faultText(fault));
+    else edit((graph) => withMove(graph, { address, value }));
+  }
+
   return (
     <>
-      <Tappable
-        aria-label={graphStrings.typeValue(slider.param.label)}
-        style={styles.target}
-        onPress={startTyping}
-      >
-        <ValueText {...slider} />
+      <Tappable aria-label={graphStrings.typeValue(param.label)} style={styles.target} onPress={startTyping}>
+        <ValueText slider={slider} />
       </Tappable>
-      {typing && <ValueDialog {...slider} onClose={() => setTyping(false)} />}
+      {typing && (
+        <ValueDialog param={param} current={plain(valueText(valueAt(store.getState().settled, address) ?? ZERO))} onValue={apply} onClose={() => setTyping(false)} />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center' },
-  // Wide enough for every step, so that the track keeps its length during a drag.
+  // One width for every value, so that the track keeps its length during a drag.
   chip: {
     ...typography.body,
-    minWidth: 58,
+    width: 72,
     paddingHorizontal: 2,
     lineHeight: 32,
     textAlign: 'center',
@@ -57,4 +69,5 @@ const styles = StyleSheet.create({
     backgroundColor: colours.chip,
   },
   long: { fontSize: 13 },
+  longest: { fontSize: 10 },
 });

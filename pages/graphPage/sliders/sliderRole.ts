@@ -5,11 +5,6 @@ import type { LiveProps } from '../session/useLiveProps';
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-/** A phone takes only whole numbers as `aria-valuenow`, so it gets the value as text alone. */
-export function sliderNumber(_value: number): LiveProps {
-  return {};
-}
-
 /** How a screen reader adjusts a slider. */
 export function sliderRole(_param: PresetParam, nudge: (direction: number) => void): ViewProps {
   return {

@@ -6,10 +6,6 @@ import type { LiveProps } from '../session/useLiveProps';
 
 const DIRECTIONS: Record<string, number> = { ArrowRight: 1, ArrowUp: 1, ArrowLeft: -1, ArrowDown: -1 };
 
-export function sliderNumber(value: number): LiveProps {
-  return { 'aria-valuenow': value };
-}
-
 export function sliderRole(param: PresetParam, nudge: (direction: number) => void): ViewProps {
   const onKeyDown = (event: KeyboardEvent): void => {
     if (!DIRECTIONS[event.key]) return;

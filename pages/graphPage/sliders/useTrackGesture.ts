@@ -16,8 +16,9 @@ const SCROLL_SLOP = 8;
 /** The touch area passes each end of the track by this much, as the thumb does. */
 export const THUMB_RADIUS = 11;
 
-export function useTrackGesture(slider: Slider, length: SharedValue<number>): ComposedGesture {
-  const { slot, param } = slider;
+export function useTrackGesture(slider: Slider, length: SharedValue<number>, onTouched: () => void): ComposedGesture {
+  const { address } = slider;
+  const track = useTrack(slider);
   const { plot, play, settle } = useSession();
   const { announce } = useSliderMoves(slider);
 
@@ -25,28 +26,26 @@ export function useTrackGesture(slider: Slider, length: SharedValue<number>): Co
     const lastStep = makeMutable(NaN);
     const moveTo = (x: number): void => {
       'worklet';
-      const graph = plot.graph.get();
-      const curve = graph[slot];
-      const step = stepOnTrack(param, x - THUMB_RADIUS, length.get());
+      const step = stepOnTrack(track, x - THUMB_RADIUS, length.get());
       // While the finger rests on a forbidden 0, the value stays on the side that it skipped to.
-      if (!curve || step === lastStep.get() || Number.isNaN(step)) return;
+      if (step === lastStep.get() || Number.isNaN(step)) return;
       lastStep.set(step);
-      const move = moveToStep(param, curve.params[param.key], step);
-      setGraph(plot, withParam(graph, slot, param.key, move.value));
+      const move = slideTo(plot, { address, track }, step);
+      if (!move) return;
       // A quick finger passes 0 between two events, and should still learn why it cannot stop there.
-      const skipped =
-        move.skippedZero || (param.nonZero === true && move.value.n * curve.params[param.key].n < 0n);
-      if (skipped || isNotable(move)) scheduleOnRN(announce, skipped);
+      const skipped = move.skippedZero || (track.nonZero === true && signOf(move.value) * signOf(move.from) < 0);
+      if (skipped || isNotable(move, track)) scheduleOnRN(announce, skipped);
     };
     const takeHold = (x: number): void => {
       'worklet';
       if (plot.sweep.get()) scheduleOnRN(play, null);
       plot.sweep.set(null);
+      scheduleOnRN(onTouched);
       lastStep.set(NaN);
       moveTo(x);
     };
     const drag = Gesture.Pan()
-      .withTestId(`drag-${slot}-${param.key}`)
+      .withTestId(`drag-${track.key}`)
       .activeOffsetX([-SLOP, SLOP])
       .failOffsetY([-SCROLL_SLOP, SCROLL_SLOP])
       .onStart(({ x }) => takeHold(x))
@@ -60,5 +59,5 @@ export function useTrackGesture(slider: Slider, length: SharedValue<number>): Co
       });
     // The tap is first, so that on the web it measures the page before the drag has changed it.
     return Gesture.Race(tap, drag);
-  }, [announce, length, param, play, plot, settle, slot]);
+  }, [address, announce, length, onTouched, play, plot, settle, track]);
 }

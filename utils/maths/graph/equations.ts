@@ -54,3 +54,10 @@ export function piecesEquation(pieces: Piece[], variable: string, name: Notation
 export function equationOf(graph: Graph, index: number): Notation {
   return piecesEquation(graph.functions[index].pieces, graph.variable, nameOf(graph, index));
 }
+
+/** For a list, where a single piece has its range too. */
+export function equationWithRange(pieces: Piece[], variable: string, name: Notation): Notation {
+  const equation = piecesEquation(pieces, variable, name);
+  const range = pieces.length === 1 && pieces[0].range ? rangeText(pieces[0].range) : '';
+  return range === '' ? equation : `${equation} (${inOwnLetters(range, variable, 'y')})`;
+}

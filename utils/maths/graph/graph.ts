@@ -104,3 +104,7 @@ export function selectedFunction(graph: Graph): GraphFunction | undefined {
 export function replaced<Item>(items: Item[], index: number, item: Item): Item[] {
   return items.map((old, at) => (at === index ? item : old));
 }
+
+export function isEmpty({ functions, uprights, points }: Graph): boolean {
+  return functions.length + uprights.length + points.length === 0;
+}

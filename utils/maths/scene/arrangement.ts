@@ -7,7 +7,7 @@ export interface Arrangement {
   names: Label[];
   legend: Layer;
   covers: Box[];
-  features: ReturnType<typeof keyFeaturesOf>;
+  features: KeyFeatures;
   dots: Dot[];
   /** Labels that come later keep clear of all this. */
   surroundings: Surroundings;

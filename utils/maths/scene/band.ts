@@ -9,12 +9,6 @@ interface Row {
   pen: Pen;
 }
 
-function equationWithRange(pieces: Piece[], variable: string, name: Notation): Notation {
-  const equation = piecesEquation(pieces, variable, name);
-  const range = pieces.length === 1 && pieces[0].range ? rangeText(pieces[0].range) : '';
-  return range === '' ? equation : `${equation}  (${inOwnLetters(range, variable, 'y')})`;
-}
-
 function rowsOf(graph: Graph, ghost: Piece[] | null): Row[] {
   const rows = graph.functions.map(({ pieces }, index) => ({
     equation: equationWithRange(pieces, graph.variable, nameOf(graph, index)),

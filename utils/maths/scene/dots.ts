@@ -40,8 +40,8 @@ export function needsLabel({ x, y, name }: KeyPoint): boolean {
 }
 
 function labelText(point: KeyPoint, decimals: boolean): Notation {
-  const { place, name } = point;
-  const coordinates = pointLabel(point, decimals || (place.kind === 'moving' && isDecimal(place.x)));
+  const { place, name, x } = point;
+  const coordinates = pointLabel(point, decimals || (place.kind === 'moving' && x.text.includes('.')));
   return name !== '' && coordinates[0] === '≈' ? `${name} ${coordinates}` : name + coordinates;
 }
 

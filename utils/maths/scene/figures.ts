@@ -41,9 +41,9 @@ export function drawFigure({ name, corners, size, gap }: PlacedFigure, surroundi
 }
 
 /** The rectangle between a point of y = k/x and the axes, whose area is always |k|. */
-export function drawRectangle(point: ExactPoint, k: Value, surroundings: Surroundings, type: Typesetter): Drawing {
+export function drawRectangle(point: ExactPoint, k: Real, surroundings: Surroundings, type: Typesetter): Drawing {
   const { x, y } = point;
   const zero = quantityOf(ZERO, false);
   const corners = [point, { x, y: zero }, { x: zero, y: zero }, { x: zero, y }];
-  return drawFigure({ name: '', corners, size: quantityOf(absolute(k), isDecimal(k)) }, surroundings, type);
+  return drawFigure({ name: '', corners, size: quantityOf(absolute(k), surroundings.decimals) }, surroundings, type);
 }

@@ -55,7 +55,6 @@ export function slideMoves(graph: Graph, index: number, view: Projection, finger
   const place = graph.points[index]?.place;
   if (place?.kind !== 'moving') return [];
   const { n, d, root, pi } = withinRange(graph.functions[place.owner].pieces, roundX(graphPoint(view, fingerX, 0).x, view, true));
-  // A half reads best as a fraction, as the exam's answers have it.
-  const value: Value = d === 2n && !graphUsesDecimals(graph) ? { n, d, root, pi, asFraction: true } : { n, d, root, pi };
+  const value = { n, d, root, pi };
   return pointOn(graph, place.owner, valueReal(value)) ? [{ address: { point: index }, value }] : [];
 }

@@ -39,7 +39,7 @@ interface Wish {
 }
 
 /** In the order of their importance. */
-function wishesOf({ marks, points }: Arrangement['features']): Wish[] {
+function wishesOf({ marks, points }: KeyFeatures): Wish[] {
   const isMinor = (point: KeyPoint): boolean => point.place.kind === 'yIntercept' && point.name === '';
   const wishes = (list: KeyPoint[]): Wish[] =>
     list.map((point) => ({ spot: spotOf(point), point: point.outside ? undefined : point, minor: isMinor(point) || point.outside === true }));

@@ -1,0 +1,16 @@
+import { memo, type ReactElement } from 'react';
+
+interface Props {
+  setup: GraphSetup;
+  size: number;
+}
+
+/** A square has less room for y than the screen had, so a view with its own y scale is squeezed into it whole. */
+function StoredThumbnail({ setup, size }: Props): ReactElement {
+  const { graph = null, camera } = storedOpening(setup) ?? {};
+  const { yMin, yMax } = setup.viewport;
+  const squeezed = camera && camera.stretch !== 1 && !camera.forWaves && yMax > yMin;
+  return <GraphThumbnail graph={graph} size={size} camera={squeezed ? { ...camera, stretch: camera.width / (yMax - yMin) } : camera} />;
+}
+
+export default memo(StoredThumbnail);

@@ -1,0 +1,10 @@
+import { type ReactElement, useState } from 'react';
+
+/** A starred graph's name and note. They stay when a slider makes it another graph, so that no row moves. */
+export default function GraphNote(): ReactElement {
+  const id = useSessionState((state) => graphId(state.settled));
+  const isStarred = useFavourite('graph', id) !== undefined;
+  const [shownId, setShownId] = useState(id);
+  if (isStarred && shownId !== id) setShownId(id);
+  return <FavouriteNote itemType="graph" itemId={shownId} />;
+}

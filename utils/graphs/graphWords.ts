@@ -1,0 +1,23 @@
+/** Each function's equation with its range, and then each upright line. */
+export function equationsIn(graph: Graph): Notation[] {
+  return [
+    ...graph.functions.map(({ pieces }, index) => equationWithRange(pieces, graph.variable, nameOf(graph, index))),
+    ...graph.uprights.map((at) => `${graph.variable} = ${valueText(at)}`),
+  ];
+}
+
+/** What a graph is called: its equations, or its points if it has none. */
+export function headlinesOf(graph: Graph): Notation[] {
+  const equations = equationsIn(graph);
+  if (equations.length > 0 || graph.points.length === 0) return equations;
+  return [keyFeaturesOf(graph).points.map((point) => point.name + pointText(point)).join(', ')];
+}
+
+/** A stored graph's equations in plain text, and its family's name. Null if it cannot be read. */
+export function storedGraphWords(setup: GraphSetup): { equations: string[]; kind: string } | null {
+  const graph = readStoredGraph(setup);
+  if (!graph) return null;
+  const [first] = graph.functions;
+  const kind = first?.pieces.length === 1 ? graphStrings.families[first.pieces[0].family] : graphStrings.title;
+  return { equations: headlinesOf(graph).map(plain), kind };
+}
