@@ -351,7 +351,7 @@ formulas:
     category: algebra
     name: 数轴上两点间的距离
     english: Distance on the number line
-    aliases: [数轴距离公式, 数轴动点, 动点问题]
+    aliases: [数轴距离公式]
     statement: 数轴上两点间的距离，等于它们所表示的数的差的绝对值。
     latex: d=|a-b|
     conditions: 两点在同一条数轴上，谁左谁右都可以。
@@ -373,7 +373,7 @@ formulas:
     category: algebra
     name: 分配律
     english: Distributive law
-    aliases: [乘法分配律, 乘法分配率]
+    aliases: [乘法分配律]
     statement: 一个数乘两个数的和，等于用它分别乘这两个数，再把积相加。
     latex: a(b+c)=ab+ac
     conditions: 对任意数都成立；不能套用到 $a\div(b+c)$。

@@ -70,7 +70,7 @@ points:
     section: '3.1'
     title: 用代数式表示规律
     english: Expressing patterns
-    aliases: [找规律, 规律探究, 第n个, 火柴棒问题]
+    aliases: [找规律, 第n个, 火柴棒问题]
     definition: 观察一列数或图形中不变的部分和随序号变化的部分，把第 $n$ 个的数量写成含 $n$ 的代数式，就表示出了它们的规律。
     figure: &expressing-patterns
       about: 用火柴棒摆成一排的 1 个、2 个和 3 个正方形

@@ -85,7 +85,7 @@ points:
     section: '4.2'
     title: 合并同类项
     english: Combining like terms
-    aliases: [同类项合并, 合并同类相]
+    aliases: [同类项合并]
     definition: 把多项式中的同类项合成一项，叫作合并同类项。合并时把系数相加，字母连同它的指数不变。
     keyPoints:
       - 依据是把分配律反过来用：$3x+5x=(3+5)x$。

@@ -81,7 +81,7 @@ points:
     section: '5.2'
     title: 移项
     english: Moving terms across the equals sign
-    aliases: [移项变号, 移项法则, 过桥变号, 移项要变号, 移向]
+    aliases: [移项变号, 移项法则, 过桥变号, 移项要变号]
     definition: 把等式一边的某一项改变符号后移到另一边，叫作移项。
     keyPoints:
       - 移项其实是在等式两边同时减去这一项，所以它到另一边后符号相反。
@@ -205,7 +205,7 @@ points:
     section: '5.3'
     title: 行程问题
     english: Distance, speed and time problems
-    aliases: [相遇问题, 追及问题, 追击问题, 环形跑道, 火车过桥]
+    aliases: [相遇问题, 追及问题, 环形跑道, 火车过桥]
     definition: 匀速运动中，路程等于速度乘时间。行程问题的方程通常来自几段路程之间的和差关系。
     keyPoints:
       - 相向而行到相遇，两人的路程之和等于原来的距离。
@@ -480,7 +480,7 @@ formulas:
     category: algebra
     name: 追及问题的关系式
     english: Catching up
-    aliases: [追及公式, 追击公式, 速度差]
+    aliases: [追及公式, 速度差]
     statement: 速度之差乘追上所用的时间，等于开始追时的距离。
     latex: (v_1-v_2)t=s
     conditions: 两者沿同一条路线匀速同向而行，快者在后，$v_1>v_2$。

@@ -29,7 +29,7 @@ points:
     section: '8.1'
     title: 算术平方根
     english: The principal square root
-    aliases: [算数平方根, 根号, sqrt, √, 平方根和算术平方根的区别]
+    aliases: [根号, sqrt, √, 平方根和算术平方根的区别]
     definition: 正数 $a$ 的正的平方根叫作 $a$ 的算术平方根，记作 $\sqrt{a}$。规定 $0$ 的算术平方根是 $0$。
     keyPoints:
       - 面积为 $a$ 的正方形，边长就是 $\sqrt{a}$。

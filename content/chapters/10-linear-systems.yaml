@@ -48,7 +48,7 @@ points:
     section: '10.2'
     title: 代入消元法
     english: Solving by substitution
-    aliases: [代入法, 带入消元法, 消元思想]
+    aliases: [代入法, 消元思想]
     definition: 把一个方程中的一个未知数用含另一个未知数的式子表示，再代入另一个方程，消去一个未知数后求解，这种方法叫作代入消元法，简称代入法。
     keyPoints:
       - 把未知数的个数由多化少、逐一解决，这就是消元思想。

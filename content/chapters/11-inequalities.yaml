@@ -80,7 +80,7 @@ points:
     section: '11.1'
     title: 用求差法比较大小
     english: Comparing by subtraction
-    aliases: [作差法, 做差法, 作差比较]
+    aliases: [作差法, 作差比较]
     definition: 两个数或式子的大小可以由它们的差来判断：$a-b$ 是正数时 $a>b$，是 $0$ 时 $a=b$，是负数时 $a<b$。
     keyPoints:
       - 依据是不等式的性质：在 $a-b>0$ 的两边加 $b$，就得到 $a>b$。

@@ -517,6 +517,7 @@ formulas:
     name: 三项和的平方
     english: Square of a trinomial
     aliases: [三项完全平方公式, (a+b+c)²]
+    tag: extension
     statement: 三个数的和的平方，等于它们的平方和加上每两个数乘积的 $2$ 倍。
     latex: \begin{aligned}&(a+b+c)^2\\&=a^2+b^2+c^2+2ab+2bc+2ca\end{aligned}
     conditions: $a$，$b$，$c$ 可以是任意数或整式；把 $a+b$ 看成整体，用两次完全平方公式即得。

@@ -13,7 +13,7 @@ points:
     section: '17.1'
     title: 因式分解的概念
     english: What factorisation is
-    aliases: [分解因式, 因式, factoring, factorization, factorise, factorize, 因试分解]
+    aliases: [分解因式, 因式, factoring, factorization, factorise, factorize]
     definition: 把一个多项式化成几个整式的乘积的形式，叫作这个多项式的因式分解，也叫作把这个多项式分解因式。
     keyPoints:
       - 因式分解与整式乘法是方向相反的变形：一个把和化成积，一个把积化成和。

@@ -230,7 +230,7 @@ points:
     section: '18.5'
     title: 分式方程的增根与无解
     english: Extraneous roots and equations with no solution
-    aliases: [增根, 分式方程无解, 含参数的分式方程, 分式方程增根, 曾根]
+    aliases: [增根, 分式方程无解, 含参数的分式方程, 分式方程增根]
     definition: 去分母所得整式方程的解，如果使最简公分母为 $0$，就不是原分式方程的解，通常称它为增根。
     keyPoints:
       - 增根满足整式方程，却使原方程没有意义。它来自两边同乘了一个值为 $0$ 的式子。

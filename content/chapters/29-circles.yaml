@@ -8,12 +8,13 @@ sections:
   '29.1': 圆的有关概念
   '29.2': 圆的有关性质
   '29.3': 弧长和扇形面积
+  专题: 方法与模型
 points:
   - id: circle-definition
     section: '29.1'
     title: 圆的定义
     english: What a circle is
-    aliases: [圆心, 半径, 同心圆, 等圆, 定点定长, 四点共圆]
+    aliases: [圆心, 半径, 同心圆, 等圆, 定点定长]
     definition: 在一个平面内，线段 $OA$ 绕固定的端点 $O$ 旋转一周，另一个端点 $A$ 形成的图形叫作圆，记作 $\odot O$。点 $O$ 叫作圆心，线段 $OA$ 叫作半径。
     figure:
       about: 以 O 为圆心、OA 为半径的圆
@@ -27,8 +28,10 @@ points:
       - “圆”指的是那条封闭曲线，不包括内部，圆心不在圆上。
     example: |-
       如图，矩形 $ABCD$ 的对角线交于点 $O$。求证：四个顶点在同一个圆上。
-      矩形的对角线相等且互相平分，所以 $OA=OB=OC=OD$。
-      因此四个顶点都在以 $O$ 为圆心、$OA$ 为半径的圆上。
+      证明：$\because$ 四边形 $ABCD$ 是矩形，
+      $\therefore AC=BD$，$OA=OC=\frac{1}{2}AC$，$OB=OD=\frac{1}{2}BD$（矩形的对角线相等且互相平分）。
+      $\therefore OA=OB=OC=OD$。
+      $\therefore$ 四个顶点都在以 $O$ 为圆心、$OA$ 为半径的圆上。
     exampleFigure:
       about: 矩形 ABCD 的四个顶点都在以对角线交点 O 为圆心的圆上
       points: { O: [0, 0], A: [-4, 2.4], B: [-4, -2.4], C: [4, -2.4], D: [4, 2.4] }
@@ -50,9 +53,11 @@ points:
       - 在同圆或等圆中，能够互相重合的弧叫作等弧。只是长度相等的两条弧不一定是等弧。
       - 一条弧只对一条弦，一条弦却对着两条弧。
     example: |-
-      如图，$AB$ 是 $\odot O$ 的直径，$AC$ 是不过圆心的弦。说明 $AB>AC$。
-      连接 $OC$。在 $\triangle AOC$ 中，$OA+OC>AC$。
-      因为 $OC=OB$，所以 $OA+OB>AC$，即 $AB>AC$。
+      如图，$AB$ 是 $\odot O$ 的直径，$AC$ 是不过圆心的弦。求证：$AB>AC$。
+      证明：连接 $OC$。
+      在 $\triangle AOC$ 中，$OA+OC>AC$（三角形两边的和大于第三边）。
+      $\because OC=OB$（同圆的半径相等），
+      $\therefore OA+OB>AC$，即 $AB>AC$。
     exampleFigure: *chords-and-arcs-figure
   - id: point-and-circle-position
     section: '29.1'
@@ -129,38 +134,66 @@ points:
       - 反面要写全：“大于”的反面是“小于或等于”，“至少有一个”的反面是“一个也没有”，“至多有一个”的反面是“至少有两个”。
       - 被否定的只是结论，已知条件保持不变。
     example: |-
-      求证：过同一条直线上的三个点不能作圆。
-      假设能作一个圆，那么圆心既在第一、二两点连线的垂直平分线上，又在第二、三两点连线的垂直平分线上。
-      于是过圆心有两条不同的直线与已知直线垂直。
-      这与“在同一平面内，过一点有且只有一条直线与已知直线垂直”矛盾，所以不能作圆。
+      点 $A$，$B$，$C$ 是直线 $l$ 上不同的三点。求证：过这三点不能作圆。
+      证明：假设过这三点能作一个圆，圆心为 $P$。
+      $\because PA=PB$，$PB=PC$，
+      $\therefore$ 点 $P$ 既在 $AB$ 的垂直平分线上，又在 $BC$ 的垂直平分线上。
+      $\because AB$，$BC$ 的中点不同，
+      $\therefore$ 过点 $P$ 有两条不同的直线与 $l$ 垂直。
+      这与“在同一平面内，过一点有且只有一条直线与已知直线垂直”矛盾。
+      $\therefore$ 假设不成立，过这三点不能作圆。
   - id: perpendicular-diameter
     section: '29.2'
     title: 垂径定理
     english: The diameter perpendicular to a chord
-    aliases: [垂直于弦的直径, 垂经定理, 圆的对称性, 知二推三, 垂径定理的推论]
+    aliases: [垂直于弦的直径, 圆的对称性, 知二推三, 垂径定理的推论]
     definition: 垂直于弦的直径平分这条弦，并且平分这条弦所对的两条弧。
     figure: &perpendicular-diameter
       about: 圆 O 的直径 CD 垂直于弦 AB，垂足为 E
       points: { O: [0, 0], A: [-4, -3], B: [4, -3], C: [0, 5], D: [0, -5], E: [0, -3] }
-      draw: [circle O A, segment A B accent, segment C D, segment O A dashed, right B E C, ticks A E 1, ticks E B 1, dot O]
+      draw: [circle O A, segment A B accent, segment C D, segment A O B dashed, right B E C, ticks A E 1, ticks E B 1, dot O]
     keyPoints:
-      - 圆是轴对称图形，任何一条直径所在的直线都是对称轴。沿直径 $CD$ 对折，点 $A$ 与点 $B$ 重合，就得到这个定理。
-      - 定理中的“直径”可以换成半径，或任何经过圆心的直线。
+      - 圆是轴对称图形，任何一条直径所在的直线都是对称轴。定理中的“直径”可以换成半径，或任何经过圆心的直线。
+      - |-
+        证明：如图，直径 $CD\perp AB$ 于点 $E$，连接 $OA$，$OB$。（$AB$ 也是直径时，$E$ 就是圆心，同样被平分。）
+        $\because OA=OB$，$OE\perp AB$，
+        $\therefore AE=BE$（三线合一）。
+        $\therefore$ 沿 $CD$ 对折时，两个半圆重合，点 $A$ 与点 $B$ 重合。
+        $\therefore\overarc{AC}=\overarc{BC}$，$\overarc{AD}=\overarc{BD}$。
       - 推论：平分弦（不是直径）的直径垂直于弦，并且平分弦所对的两条弧。
       - 弦的垂直平分线一定经过圆心，可以用来找圆心。
       - 推论中“不是直径”不能省：任意两条直径都互相平分，却不一定垂直。
     example: |-
       如图，直径 $CD\perp AB$ 于点 $E$，$CD=10$，$OE=3$，求弦 $AB$ 的长。
-      连接 $OA$，则 $OA=5$。
-      $AE=\sqrt{5^2-3^2}=4$。
-      由垂径定理，$AB=2AE=8$。
+      解：连接 $OA$，则 $OA=\frac{1}{2}CD=5$。
+      在直角三角形 $OAE$ 中，$AE=\sqrt{5^2-3^2}=4$。
+      $\because$ 直径 $CD\perp AB$，
+      $\therefore AB=2AE=8$（垂径定理）。
     exampleFigure: *perpendicular-diameter
+    examExample: |-
+      如图，$AB$ 是 $\odot O$ 的直径，弦 $CD\perp AB$ 于点 $E$，$CD=8$，$BE=2$。
+      （1）求 $\odot O$ 的半径；
+      （2）作 $OF\perp AC$ 于点 $F$，求 $OF$ 的长。
+      解：（1）连接 $OC$，设半径为 $r$，则 $OE=r-2$。
+      $\because$ 直径 $AB\perp CD$，
+      $\therefore CE=\frac{1}{2}CD=4$（垂径定理）。
+      在直角三角形 $OCE$ 中，$r^2=(r-2)^2+4^2$。
+      解得 $r=5$，即半径是 $5$。
+      （2）$AE=10-2=8$，
+      $AC=\sqrt{8^2+4^2}=4\sqrt{5}$。
+      $\because OF\perp AC$，
+      $\therefore AF=\frac{1}{2}AC=2\sqrt{5}$（垂径定理）。
+      $\therefore OF=\sqrt{5^2-(2\sqrt{5})^2}=\sqrt{5}$。
+    examFigure:
+      about: 圆 O 的直径 AB 垂直于弦 CD，垂足为 E，OF 垂直于弦 AC
+      points: { O: [0, 0], A: [-5, 0], B: [5, 0], C: [3, 4], D: [3, -4], E: [3, 0], F: 'foot(O, A, C)' }
+      draw: [circle O A, segment B A C D, segment O F accent, segment O C dashed, right C E B, right O F A, dot O]
     formulas: [perpendicular-diameter-theorem, chord-bisecting-diameter-corollary]
   - id: chord-length-and-arch-height
     section: '29.2'
     title: 弦长、弦心距与拱高
     english: Chord length and arch height
-    aliases: [垂径定理的应用, 赵州桥, 拱桥问题, 弓形高, 圆材埋壁, 水管问题, 玄长]
+    aliases: [垂径定理的应用, 赵州桥, 拱桥问题, 弓形高, 圆材埋壁, 水管问题]
     definition: 圆心到弦的距离叫作弦心距，弧的中点到这条弧所对弦的距离叫作拱高（弓形高）。弦不是直径时，半径、弦心距和弦的一半组成直角三角形。
     figure: &chord-length-and-arch-height-figure
       about: 圆弧形桥拱 AB，圆心为 O，半径 OC 垂直于 AB，垂足为 D
@@ -173,11 +206,38 @@ points:
       - 直角边是弦的一半，不是整条弦。
       - 两条平行弦可能在圆心的同侧，也可能在两侧，没有图时要分类。
     example: |-
-      如图，圆弧形桥拱的圆心为 $O$，跨度 $AB=24$ 米，拱高 $CD=8$ 米，求半径。
-      设半径为 $r$ 米，则 $OD=r-8$，$AD=12$。
-      由勾股定理，$r^2=12^2+(r-8)^2$。
-      解得 $r=13$，即半径为 $13$ 米。
+      如图，圆弧形桥拱的圆心为 $O$，$C$ 是 $\overarc{AB}$ 的中点，$OC$ 交 $AB$ 于点 $D$。跨度 $AB=24$ 米，拱高 $CD=8$ 米，求半径。
+      解：设半径为 $r$ 米，则 $OD=r-8$。
+      $\because C$ 是 $\overarc{AB}$ 的中点，$OC$ 是半径，
+      $\therefore OC\perp AB$，$AD=\frac{1}{2}AB=12$（垂径定理的推论）。
+      在直角三角形 $OAD$ 中，由勾股定理，
+      $r^2=12^2+(r-8)^2$。
+      解得 $r=13$。
+      答：桥拱的半径是 $13$ 米。
     exampleFigure: *chord-length-and-arch-height-figure
+    examExample: |-
+      如图是一根水平放置的圆形排水管的截面，圆心为 $O$。水面宽 $AB=30$ cm，水最深处是 $5$ cm。
+      （1）求排水管的半径；
+      （2）雨后水面宽变为 $48$ cm，水面上升了多少？
+      解：（1）连接 $OA$，作半径 $OD\perp AB$ 于点 $C$。
+      则 $AC=\frac{1}{2}AB=15$（垂径定理），$CD=5$。
+      设半径为 $r$ cm，则 $r^2=15^2+(r-5)^2$。
+      解得 $r=25$。
+      答：半径是 $25$ cm。
+      （2）原来圆心到水面的距离 $OC=25-5=20$。
+      现在圆心到水面的距离是 $\sqrt{25^2-24^2}=7$。
+      水面在圆心下方时，上升 $20-7=13$（cm）；
+      水面在圆心上方时，上升 $20+7=27$（cm）。
+      答：水面上升了 $13$ cm 或 $27$ cm。
+    examFigure:
+      about: 圆形排水管的截面，水面 AB 在圆心 O 的下方，半径 OD 垂直于 AB，垂足为 C
+      points: { O: [0, 0], A: [-15, -20], B: [15, -20], C: [0, -20], D: [0, -25] }
+      draw:
+        - polygon A (-11.6,-22.14) (-7.91,-23.72) (-4,-24.68) (0,-25) (4,-24.68) (7.91,-23.72) (11.6,-22.14) B shaded thin
+        - circle O A
+        - segment A B accent
+        - segment A O D dashed
+        - dot O
     formulas: [chord-length-formula]
   - id: arcs-chords-central-angles
     section: '29.2'
@@ -205,25 +265,77 @@ points:
     section: '29.2'
     title: 圆周角定理
     english: Inscribed angles
-    aliases: [圆周角, 圆周角与圆心角, 园周角]
+    aliases: [圆周角, 圆周角与圆心角]
     definition: 顶点在圆上，并且两边都与圆相交的角叫作圆周角。一条弧所对的圆周角等于它所对的圆心角的一半。
-    figure: &inscribed-angle
-      about: 圆 O 中，弧 AB 所对的圆周角 ACB 和圆心角 AOB
-      points: { O: [0, 0], A: 'polar(O, 3, 220)', B: 'polar(O, 3, 320)', C: 'polar(O, 3, 105)' }
-      draw: [circle O A, arc O A B accent, segment A C B, segment A O B accent, angle A C B, angle A O B 2]
+    figure:
+      about: 圆心 O 分别在圆周角 ACB 的一条边上、内部和外部的三种情况，后两种作出了直径 CD
+      points: { _O: [0, 0], _A: 'polar(_O, 3, 270)', _B: 'polar(_O, 3, 335)', _C: 'polar(_O, 3, 90)', _P: [7.4, 0], _E: 'polar(_P, 3, 215)', _F: 'polar(_P, 3, 325)', _G: 'polar(_P, 3, 90)', _Q: [14.8, 0], _H: 'polar(_Q, 3, 315)', _I: 'polar(_Q, 3, 5)', _J: 'polar(_Q, 3, 90)' }
+      draw:
+        - circle _O 3 thin
+        - circle _P 3 thin
+        - circle _Q 3 thin
+        - segment _A _C _B
+        - segment _O _B accent
+        - segment _E _G _F
+        - segment _E _P _F accent
+        - segment _G (7.4,-3) dashed
+        - segment _H _J _I
+        - segment _H _Q _I accent
+        - segment _J (14.8,-3) dashed
+        - label (0,3.8) "C"
+        - label (0,-3.8) "A"
+        - label (3.1,-2.1) "B"
+        - label (-0.8,0) "O"
+        - label (7.4,3.8) "C"
+        - label (4.6,-2.5) "A"
+        - label (10.3,-2.5) "B"
+        - label (7.4,-3.8) "D"
+        - label (6.75,0.45) "O"
+        - label (14.8,3.8) "C"
+        - label (17.5,-2.8) "A"
+        - label (18.6,0.3) "B"
+        - label (14.8,-3.8) "D"
+        - label (14,0) "O"
     keyPoints:
-      - 证明时分圆心在角的一边上、在角的内部、在角的外部三种情况，后两种都通过作直径化为第一种。
-      - 使用时先找角所对的弧，再找这条弧所对的另一个角。
-      - 一条弧只对一个圆心角，却对着无数个圆周角。
+      - |-
+        证明分三种情况。圆心在角的一条边上时（左图）：
+        $\because OB=OC$，$\therefore\angle B=\angle C$（等边对等角）。
+        $\because\angle AOB=\angle B+\angle C$（三角形外角的性质），
+        $\therefore\angle ACB=\frac{1}{2}\angle AOB$。
+      - |-
+        圆心在角的内部时（中图），作直径 $CD$。由第一种情况，
+        $\angle ACD=\frac{1}{2}\angle AOD$，$\angle BCD=\frac{1}{2}\angle BOD$。
+        两式相加，得 $\angle ACB=\frac{1}{2}\angle AOB$。
+      - 圆心在角的外部时（右图），同样作直径 $CD$，上面两式仍成立。两式相减，得 $\angle ACB=\frac{1}{2}\angle AOB$。
+      - 使用时先找角所对的弧，再找这条弧所对的另一个角。一条弧只对一个圆心角，却对着无数个圆周角。
       - 一条弦对着两条弧，所以弦所对的圆周角有两类，它们互补。
     example: |-
       如图，点 $A$，$B$，$C$ 在 $\odot O$ 上，$\angle OAB=40^\circ$，求 $\angle ACB$。
-      因为 $OA=OB$，所以 $\angle OBA=40^\circ$，$\angle AOB=100^\circ$。
-      $\angle ACB=\frac12\angle AOB=50^\circ$。
+      解：$\because OA=OB$，
+      $\therefore\angle OBA=\angle OAB=40^\circ$（等边对等角）。
+      $\therefore\angle AOB=180^\circ-2\times40^\circ=100^\circ$。
+      $\therefore\angle ACB=\frac12\angle AOB=50^\circ$（圆周角定理）。
     exampleFigure:
       about: 三角形 ABC 内接于圆 O，角 OAB 等于 40 度
       points: { O: [0, 0], A: 'polar(O, 3, 220)', B: 'polar(O, 3, 320)', C: 'polar(O, 3, 105)' }
       draw: [circle O A, polygon A B C, segment A O B accent, angle O A B "40^\circ"]
+    examExample: |-
+      如图，$\odot O$ 的半径 $OC$ 垂直于弦 $AB$，点 $D$ 在优弧 $AB$ 上，$\angle ADC=28^\circ$，则 $\angle OBA$ 等于（　　）
+      A．$28^\circ$
+      B．$34^\circ$
+      C．$56^\circ$
+      D．$62^\circ$
+      解：连接 $OA$。
+      $\angle AOC=2\angle ADC=56^\circ$（圆周角定理）。
+      $\because$ 半径 $OC\perp AB$，
+      $\therefore\overarc{AC}=\overarc{BC}$（垂径定理）。
+      $\therefore\angle BOC=\angle AOC=56^\circ$。
+      $\therefore\angle OBA=90^\circ-56^\circ=34^\circ$。
+      故选 B。
+    examFigure:
+      about: 圆 O 的半径 OC 垂直于弦 AB，点 D 在优弧上，角 ADC 等于 28 度
+      points: { O: [0, 0], A: 'polar(O, 3, 214)', B: 'polar(O, 3, 326)', C: [0, -3], D: 'polar(O, 3, 125)', _E: 'mid(A, B)' }
+      draw: [circle O A, segment A B O C, segment A D C accent, angle A D C "28^\circ", right B _E O, dot O]
     formulas: [inscribed-angle-theorem]
   - id: inscribed-angle-corollaries
     section: '29.2'
@@ -242,9 +354,30 @@ points:
       - “同弧”不能换成“同弦”：顶点在弦两侧的两个圆周角互补，不一定相等。
     example: |-
       如图，$AB$ 是 $\odot O$ 的直径，$\angle ABC=55^\circ$，求 $\angle CDB$。
-      $AB$ 是直径，所以 $\angle ACB=90^\circ$，$\angle CAB=35^\circ$。
-      $\angle CDB$ 与 $\angle CAB$ 都对着 $\overarc{BC}$，所以 $\angle CDB=35^\circ$。
+      解：$\because AB$ 是直径，
+      $\therefore\angle ACB=90^\circ$（直径所对的圆周角是直角）。
+      $\therefore\angle CAB=90^\circ-55^\circ=35^\circ$。
+      $\therefore\angle CDB=\angle CAB=35^\circ$（同弧所对的圆周角相等）。
     exampleFigure: *inscribed-angle-corollaries-figure
+    examExample: |-
+      如图，在 $\triangle ABC$ 中，$AB=AC$，以 $AB$ 为直径的 $\odot O$ 交 $BC$ 于点 $D$，交 $AC$ 于点 $E$。
+      （1）求证：$BD=DE$；
+      （2）若 $AB=10$，$BC=4\sqrt{5}$，求 $BE$ 的长。
+      解：（1）连接 $AD$。
+      $\because AB$ 是直径，
+      $\therefore\angle ADB=90^\circ$（直径所对的圆周角是直角）。
+      又 $\because AB=AC$，
+      $\therefore\angle BAD=\angle CAD$，$BD=CD$（三线合一）。
+      $\therefore\overarc{BD}=\overarc{DE}$，$\therefore BD=DE$。
+      （2）$BD=\frac{1}{2}BC=2\sqrt{5}$，
+      $AD=\sqrt{10^2-(2\sqrt{5})^2}=4\sqrt{5}$。
+      $\because AB$ 是直径，$\therefore BE\perp AC$。
+      由三角形的面积，$AC\cdot BE=BC\cdot AD$。
+      $\therefore BE=\frac{4\sqrt{5}\times4\sqrt{5}}{10}=8$。
+    examFigure:
+      about: 等腰三角形 ABC，以腰 AB 为直径的圆交底边于 D，交另一腰于 E
+      points: { B: [0, 0], C: '[4 * sqrt(5), 0]', A: 'apex(B, C, 10, 10)', O: 'mid(A, B)', D: 'mid(B, C)', E: 'foot(B, A, C)' }
+      draw: [circle O A, polygon A B C, segment B E D accent, segment A D dashed, dot O]
     formulas: [same-arc-angles-equal, angle-in-semicircle]
   - id: cyclic-quadrilateral
     section: '29.2'
@@ -257,7 +390,10 @@ points:
       points: { O: [0, 0], A: 'polar(O, 3, 125)', B: 'polar(O, 3, 220)', C: 'polar(O, 3, 320)', D: 'polar(O, 3, 20)', E: 'along(B, C, 1.4)' }
       draw: [circle O A, polygon A B C D, segment C E, angle B A D accent, angle D C E accent, dot O]
     keyPoints:
-      - 一组对角所对的两条弧合起来是整个圆，所以这两个角的和是 $360^\circ$ 的一半。
+      - |-
+        证明：如图，$\angle BAD$ 对着 $\overarc{BCD}$，$\angle BCD$ 对着 $\overarc{BAD}$。
+        $\because$ 这两条弧所对的圆心角合起来是一个周角，
+        $\therefore\angle BAD+\angle BCD=\frac{1}{2}\times360^\circ=180^\circ$（圆周角定理）。
       - 它的任何一个外角，等于与这个外角相邻的内角的对角，如图中 $\angle DCE=\angle BAD$。
       - 圆内接平行四边形的对角既相等又互补，所以一定是矩形。
       - 四个顶点必须都在圆上。有一个顶点是圆心的四边形，不能用这个性质。
@@ -266,12 +402,31 @@ points:
       设这两个角为 $4x$ 和 $5x$，则 $4x+5x=180^\circ$，$x=20^\circ$。
       所以 $\angle BCD=100^\circ$，$\angle DCE=80^\circ$。
     exampleFigure: *cyclic-quadrilateral
+    examExample: |-
+      如图，四边形 $ABCD$ 内接于 $\odot O$，点 $E$ 在 $BC$ 的延长线上，$CD$ 平分 $\angle ACE$。
+      （1）求证：$DA=DB$；
+      （2）若 $\angle ACB=60^\circ$，$AB=6$，求 $\triangle ABD$ 的面积。
+      解：（1）$\because$ 四边形 $ABCD$ 内接于 $\odot O$，
+      $\therefore\angle DAB+\angle BCD=180^\circ$。
+      又 $\because\angle DCE+\angle BCD=180^\circ$，
+      $\therefore\angle DAB=\angle DCE$。
+      $\because\angle DBA=\angle DCA$（同弧所对的圆周角相等），
+      $\angle DCA=\angle DCE$（角平分线的定义），
+      $\therefore\angle DAB=\angle DBA$。
+      $\therefore DA=DB$（等角对等边）。
+      （2）$\because\angle ADB=\angle ACB=60^\circ$，$DA=DB$，
+      $\therefore\triangle ABD$ 是等边三角形，高是 $\sqrt{6^2-3^2}=3\sqrt{3}$。
+      $\therefore S_{\triangle ABD}=\frac{1}{2}\times6\times3\sqrt{3}=9\sqrt{3}$。
+    examFigure:
+      about: 圆内接四边形 ABCD 和它的两条对角线，E 在 BC 的延长线上，CD 平分角 ACE
+      points: { O: [0, 0], A: 'polar(O, 2 * sqrt(3), 115)', B: 'rotate(A, O, 120)', C: 'rotate(B, O, 70)', D: 'rotate(B, O, 120)', E: 'along(B, C, 1.7)' }
+      draw: [circle O A, polygon A B C D, segment A C E, segment B D, angle A C D, angle D C E, dot O]
     formulas: [cyclic-quadrilateral-opposite-angles]
   - id: arc-length
     section: '29.3'
     title: 弧长
     english: Arc length
-    aliases: [弧的长度, 弯道长度, 展直长度, 点经过的路径长, 孤长]
+    aliases: [弧的长度, 弯道长度, 展直长度, 点经过的路径长]
     definition: 在半径为 $R$ 的圆中，$n^\circ$ 的圆心角所对的弧长是圆周长的 $\frac{n}{360}$，即 $l=\frac{n\pi R}{180}$。
     figure: &arc-length
       about: 半径为 R、圆心角为 n 度的弧 AB，弧长为 l
@@ -286,6 +441,22 @@ points:
       一条弧的长是 $4\pi$，所对的圆心角是 $120^\circ$，求半径。
       由弧长公式，$\frac{120\pi R}{180}=4\pi$。
       解得 $R=6$。
+    examExample: |-
+      如图，在 $\triangle ABC$ 中，$\angle ACB=90^\circ$，$\angle BAC=30^\circ$，$BC=2$。把它绕点 $C$ 逆时针旋转，得到 $\triangle DEC$，点 $B$ 的对应点 $E$ 恰好落在边 $AB$ 上。
+      （1）求旋转角的度数；
+      （2）求点 $A$ 经过的路径长。
+      解：（1）由旋转，$CE=CB$。
+      又 $\because\angle ABC=90^\circ-30^\circ=60^\circ$，
+      $\therefore\triangle BCE$ 是等边三角形。
+      $\therefore$ 旋转角 $\angle BCE=60^\circ$。
+      （2）$\because\angle BAC=30^\circ$，$\therefore AB=2BC=4$。
+      $\therefore AC=\sqrt{4^2-2^2}=2\sqrt{3}$。
+      点 $A$ 的路径是以 $C$ 为圆心、圆心角为 $60^\circ$ 的弧，长为
+      $\frac{60\pi\times2\sqrt{3}}{180}=\frac{2\sqrt{3}\pi}{3}$。
+    examFigure:
+      about: 直角三角形 ABC 绕直角顶点 C 旋转到三角形 DEC，点 E 在 AB 上，点 A 沿圆弧到达 D
+      points: { C: [0, 0], B: [2, 0], A: '[0, 2 * sqrt(3)]', D: 'rotate(A, C, 60)', E: 'rotate(B, C, 60)' }
+      draw: [polygon A B C, polygon D E C accent, arc C A D dashed]
     formulas: [arc-length-formula, circle-circumference-and-area]
   - id: sector-area
     section: '29.3'
@@ -332,7 +503,7 @@ points:
     section: '29.3'
     title: 圆锥的侧面展开图
     english: The net of a cone
-    aliases: [圆锥的侧面积, 圆锥的全面积, 圆锥表面积, 母线, 扇形围成圆锥, 圆椎, 园锥]
+    aliases: [圆锥的侧面积, 圆锥的全面积, 圆锥表面积, 母线, 扇形围成圆锥]
     definition: 连接圆锥顶点和底面圆周上任意一点的线段叫作圆锥的母线。沿一条母线剪开并展平，圆锥的侧面是一个扇形，它的半径等于母线长，弧长等于底面圆的周长。
     figure: &cone-net
       about: 底面半径为 r、母线长为 l 的圆锥，和它的侧面展开所得的扇形，弧长为 2πr
@@ -348,7 +519,195 @@ points:
       圆锥的底面半径为 $3$，高为 $4$，求侧面积和侧面展开图的圆心角。
       母线长为 $\sqrt{3^2+4^2}=5$，侧面积为 $\pi\times3\times5=15\pi$。
       由 $\frac{n\pi\times5}{180}=2\pi\times3$，得 $n=216$，圆心角为 $216^\circ$。
+    examExample: |-
+      一个圆锥的底面半径是 $2$，母线长是 $6$。
+      （1）求侧面展开图的圆心角和圆锥的全面积；
+      （2）从底面圆周上的一点出发，沿侧面绕一圈回到这一点，最短的路线有多长？
+      解：（1）设圆心角为 $n^\circ$。弧长等于底面周长，
+      $\therefore\frac{n\pi\times6}{180}=2\pi\times2$。
+      解得 $n=120$，圆心角是 $120^\circ$。
+      全面积是 $\pi\times2\times6+\pi\times2^2=16\pi$。
+      （2）沿过这一点的母线剪开，这一点成为扇形的弧的两个端点。
+      两点之间线段最短，所求路线就是这条弧所对的弦。
+      半径与弦的夹角是 $30^\circ$，$\therefore$ 弦心距是 $3$。
+      $\therefore$ 最短路线的长是 $2\sqrt{6^2-3^2}=6\sqrt{3}$。
     formulas: [cone-surface-area, cone-net-angle]
+  - id: auxiliary-lines-in-circles
+    section: 专题
+    title: 专题：圆中的辅助线
+    english: Auxiliary lines in a circle
+    aliases: [圆的辅助线, 连半径作垂线, 见直径连直角, 弧的中点]
+    definition: 圆中添辅助线，是为了把弦、弧、直径这些条件，转化成等腰三角形或直角三角形中的边和角。
+    figure:
+      about: 三种辅助线：向弦作垂线并连半径，连出直径所对的直角，连接圆心与弧的中点
+      points: { _O: [0, 0], _P: [6, 0], _Q: [12, 0], _C: 'polar(_P, 2.5, 65)' }
+      draw:
+        - circle _O 2.5 thin
+        - circle _P 2.5 thin
+        - circle _Q 2.5 thin
+        - segment (-2,-1.5) (2,-1.5)
+        - segment (-2,-1.5) _O (0,-1.5) dashed accent
+        - right _O (0,-1.5) (2,-1.5)
+        - segment (3.5,0) (8.5,0)
+        - segment (3.5,0) _C (8.5,0) dashed accent
+        - right (3.5,0) _C (8.5,0)
+        - segment (10,1.5) (14,1.5)
+        - segment _Q (12,2.5) dashed accent
+        - right _Q (12,1.5) (14,1.5)
+        - dot _O _P _Q (12,2.5)
+        - label (0,-3.4) "\text{弦}"
+        - label (6,-3.4) "\text{直径}"
+        - label (12,-3.4) "\text{弧的中点}"
+    keyPoints:
+      - 识别：条件分散在弦、弧和角上，图中却没有现成的三角形把它们连起来。
+      - 有弦求长度：连半径，作弦心距（左图）。垂径定理给出半弦，勾股定理给出方程。
+      - 有直径：连出它所对的圆周角（中图），得到直角。已知圆周角求半径时，可以自己作一条直径。
+      - 有弧的中点：把它与圆心连起来（右图），这条半径垂直平分弧所对的弦；与圆上别的点连起来，则得到相等的圆周角。
+      - 易错：一条辅助线只能按一个要求来作，其余性质要证明。不能写“连接 $OC$，使 $OC\perp AD$”。
+    exampleFigure:
+      about: AB 是圆 O 的直径，C 是弧 AD 的中点，CE 垂直于 AB，OC 交 AD 于 F
+      points: { O: [0, 0], A: [-5, 0], B: [5, 0], C: [-3, 4], D: 'reflect(A, O, C)', E: [-3, 0], F: 'mid(A, D)' }
+      draw: [circle O A, segment B A D, segment C E accent, segment O C dashed, segment B D dashed, right C E A, dot O]
+    example: |-
+      如图，$AB$ 是 $\odot O$ 的直径，$C$ 是劣弧 $\overarc{AD}$ 的中点，$CE\perp AB$ 于点 $E$。
+      （1）求证：$AD=2CE$；
+      （2）若 $AE=2$，$AD=8$，求 $BD$ 的长。
+      解：（1）连接 $OC$，交 $AD$ 于点 $F$。
+      $\because C$ 是 $\overarc{AD}$ 的中点，
+      $\therefore OC\perp AD$，$AD=2AF$（垂径定理的推论）。
+      在 $\triangle AOF$ 和 $\triangle COE$ 中，
+      $\angle AFO=\angle CEO=90^\circ$，
+      $\angle AOF=\angle COE$，$OA=OC$，
+      $\therefore\triangle AOF\cong\triangle COE$（AAS）。
+      $\therefore AF=CE$，$\therefore AD=2CE$。
+      （2）由（1），$CE=4$。设半径为 $r$。
+      在直角三角形 $COE$ 中，$r^2=(r-2)^2+4^2$。
+      解得 $r=5$，$\therefore AB=10$。
+      连接 $BD$。$\because AB$ 是直径，$\therefore\angle ADB=90^\circ$。
+      $\therefore BD=\sqrt{10^2-8^2}=6$。
+    formulas: [perpendicular-diameter-theorem, angle-in-semicircle]
+  - id: finding-shaded-areas
+    section: 专题
+    title: 专题：阴影面积的求法
+    english: Finding shaded areas
+    aliases: [阴影面积, 阴影部分面积, 等积变形, 割补法, 和差法]
+    definition: 边界含有圆弧的图形，先连半径找出弧所在的扇形，再用和差、割补或等积变形，把它化成扇形和三角形。
+    figure:
+      about: 半圆中弦 CD 平行于直径 AB，把阴影的顶点从 A 移到圆心 O，阴影就变成面积相等的扇形 COD
+      points: { O: [0, 0], A: [-4, 0], B: [4, 0], C: 'polar(O, 4, 120)', D: 'polar(O, 4, 60)' }
+      draw:
+        - polygon A C (-1.46,3.72) (-0.89,3.9) (-0.3,3.99) (0.3,3.99) (0.89,3.9) (1.46,3.72) D shaded
+        - arc O B A
+        - segment A B
+        - segment C D thin
+        - segment C O D dashed accent
+      facts: [CD \parallel AB]
+    keyPoints:
+      - 识别：阴影的边界有圆弧，它本身却不是扇形，没有公式可以直接用。
+      - 和差：把弧的两端与圆心连起来，写出“阴影 = 哪几块相加 − 哪几块”，再逐块计算。
+      - 等积变形：如图，$CD\parallel AB$，$\triangle ACD$ 与 $\triangle OCD$ 同底等高，所以阴影与扇形 $COD$ 面积相等。
+      - 割补：旋转、对称得到的全等部分可以搬动。几个图形重叠时，把它们的面积相加，重叠部分就被算了两次。
+      - 易错：把两条线段加一段弧围成的图形都当作扇形。只有顶点是这段弧的圆心时才是；圆心角也要推出来，不能凭眼看。
+    exampleFigure:
+      about: 圆心角为直角的扇形 AOB，C 是 OA 的中点，CD 垂直于 OA，CD 的两侧各有一块阴影
+      points: { O: [0, 0], A: [4, 0], B: [0, 4], C: [2, 0], D: 'polar(O, 4, 60)' }
+      draw:
+        - polygon C A (3.96,0.6) (3.82,1.18) (3.6,1.74) (3.3,2.25) (2.93,2.72) (2.49,3.13) D shaded
+        - polygon C D (1.37,3.76) (0.69,3.94) B shaded
+        - segment B O A
+        - segment O D A dashed thin
+        - right D C A
+        - label (2.65,1.05) "S_1"
+        - label (1.05,3.05) "S_2"
+    example: |-
+      如图，扇形 $AOB$ 中，$\angle AOB=90^\circ$，$OA=4$。$C$ 是 $OA$ 的中点，$CD\perp OA$，交 $\overarc{AB}$ 于点 $D$。
+      （1）求 $CA$，$CD$ 与 $\overarc{AD}$ 围成的面积 $S_1$；
+      （2）求 $CB$，$CD$ 与 $\overarc{BD}$ 围成的面积 $S_2$。
+      解：（1）连接 $OD$，$AD$。
+      $\because CD$ 垂直平分 $OA$，$\therefore AD=OD=OA$。
+      $\therefore\triangle AOD$ 是等边三角形，$\angle AOD=60^\circ$。
+      $CD=\sqrt{4^2-2^2}=2\sqrt{3}$。
+      从扇形 $AOD$ 中减去 $\triangle OCD$，得
+      $S_1=\frac{60\pi\times4^2}{360}-\frac{1}{2}\times2\times2\sqrt{3}$
+      $=\frac{8\pi}{3}-2\sqrt{3}$。
+      （2）从扇形 $AOB$ 中减去 $\triangle OBC$ 和 $S_1$，得
+      $S_2=4\pi-\frac{1}{2}\times2\times4-\left(\frac{8\pi}{3}-2\sqrt{3}\right)$
+      $=\frac{4\pi}{3}+2\sqrt{3}-4$。
+    formulas: [sector-area-formula]
+  - id: four-concyclic-points
+    section: 专题
+    title: 专题：四点共圆
+    english: Four points on one circle
+    aliases: [四点共圆, 共斜边的直角三角形, 对角互补模型, 辅助圆]
+    tag: extension
+    definition: 四个点在同一个圆上，叫作四点共圆。证出共圆以后，就能用圆周角定理和圆内接四边形的性质转移角。
+    figure:
+      about: 直角三角形 ACB 和 ADB 有公共斜边 AB，四个顶点到斜边中点 O 的距离相等
+      points: { O: [0, 0], A: [-3, 0], B: [3, 0], C: 'polar(O, 3, 115)', D: 'polar(O, 3, 305)' }
+      draw: [circle O A dashed, polygon A C B D, segment A B, segment C O D accent, right A C B, right A D B, dot O]
+    keyPoints:
+      - 识别：两个直角对着同一条线段；四边形有一组对角互补；一条线段同侧有两个相等的角对着它。
+      - 道理：如图，直角三角形斜边上的中线等于斜边的一半，所以 $OA=OB=OC=OD$，四点在以 $AB$ 为直径的圆上。
+      - 不是直角时，过其中三点作圆。第四点若在圆内，它对这条弦的张角就比圆周角大，在圆外就比圆周角小，所以它只能在圆上。
+      - “对角互补”“同侧等角”这两个判定超出课标要求。解答题中最稳妥的写法，是证明四点到同一点的距离相等。
+      - 易错：两个角在线段的同侧要相等，在两侧要互补，不能用反；没有证明共圆，不能先用“同弧所对的圆周角相等”。
+    exampleFigure:
+      about: 锐角三角形 ABC 的两条高 BD 和 CE，O 是 BC 的中点
+      points: { B: [0, 0], C: [6, 0], A: 'meet(B, polar(B, 1, 68), C, polar(C, 1, 128))', D: 'foot(B, A, C)', E: 'foot(C, A, B)', O: 'mid(B, C)' }
+      draw: [polygon A B C, segment B D, segment C E, segment D E accent, segment D O E dashed, right B D C, right B E C]
+    example: |-
+      如图，$BD$，$CE$ 是锐角 $\triangle ABC$ 的高。
+      （1）求证：$B$，$C$，$D$，$E$ 四点共圆；
+      （2）若 $\angle BAC=60^\circ$，$BC=6$，求 $DE$ 的长。
+      解：（1）取 $BC$ 的中点 $O$，连接 $OD$，$OE$。
+      $\because\angle BDC=\angle BEC=90^\circ$，
+      $\therefore OD=OE=\frac{1}{2}BC$（直角三角形斜边上的中线等于斜边的一半）。
+      $\therefore OB=OC=OD=OE$。
+      $\therefore$ 四点都在以 $BC$ 为直径的 $\odot O$ 上。
+      （2）在直角三角形 $ABD$ 中，
+      $\angle ABD=90^\circ-60^\circ=30^\circ$。
+      $\therefore\angle DOE=2\angle EBD=60^\circ$（圆周角定理）。
+      又 $\because OD=OE$，
+      $\therefore\triangle ODE$ 是等边三角形。
+      $\therefore DE=OD=3$。
+    formulas: [same-arc-angles-equal, cyclic-quadrilateral-opposite-angles]
+  - id: hidden-circles
+    section: 专题
+    title: 专题：隐圆与最值
+    english: Hidden circles and extreme distances
+    aliases: [隐圆, 隐形圆, 定弦定角, 定点定长, 点圆最值, 一箭穿心]
+    tag: extension
+    definition: 题目没有画圆，动点却始终在一个圆上运动。把这个圆找出来，求线段的最值就变成了求一个定点到圆上各点的最近或最远距离。
+    figure:
+      about: 角 APB 总是直角，点 P 在以 AB 为直径的圆上；圆外的点 C 与圆心的连线交圆于最近点 M
+      points: { O: [0, 0], A: [-3, 0], B: [3, 0], P: 'polar(O, 3, 105)', C: 'polar(O, 6.2, 35)', M: 'polar(O, 3, 35)' }
+      draw: [circle O A dashed, polygon A P B, right A P B, segment O C accent, segment P C thin, dot O M C]
+    keyPoints:
+      - 识别“定点定长”：动点到一个定点的距离不变，常见于折叠和旋转。这个定点就是圆心。
+      - 识别“定弦定角”：动点对一条定线段的张角不变。张角是直角时，这条线段就是直径；是其他定角时，动点在以它为弦的圆弧上。
+      - 道理：如图，总有 $OP+PC\ge OC$，而半径 $OP$ 和 $OC$ 都不变，所以点 $P$ 落在线段 $OC$ 上（点 $M$ 处）时 $PC$ 最短。
+      - 定点在圆外，到圆心的距离是 $d$，半径是 $r$，则最近是 $d-r$，最远是 $d+r$。
+      - 易错：动点往往只走过一段弧，要确认取得最值的位置在这段弧上；求出 $d$ 以后别忘了减去半径。
+    exampleFigure:
+      about: 矩形 ABCD 内的点 P 在以 AB 为直径的半圆上，O 是 AB 的中点，E 是 BC 的中点
+      points: { A: [0, 0], B: [6, 0], C: [6, 4], D: [0, 4], O: [3, 0], P: 'polar(O, 3, 100)', E: [6, 2] }
+      draw: [polygon A B C D, segment A P B, segment P C accent, right A P B, arc O B A dashed thin, segment P O C dashed thin, dot O E]
+    example: |-
+      如图，矩形 $ABCD$ 中，$AB=6$，$BC=4$。
+      （1）$P$ 是矩形内的动点，$\angle APB=90^\circ$，求 $CP$ 的最小值；
+      （2）$E$ 是 $BC$ 的中点，$F$ 是边 $AB$ 上的动点。沿 $EF$ 折叠，点 $B$ 落在点 $G$ 处，求 $DG$ 的最小值。
+      解：（1）取 $AB$ 的中点 $O$，连接 $OP$，$OC$。
+      $\because\angle APB=90^\circ$，$\therefore OP=\frac{1}{2}AB=3$。
+      $\therefore$ 点 $P$ 在以 $AB$ 为直径的半圆上。
+      $OC=\sqrt{3^2+4^2}=5$。
+      $\because CP\ge OC-OP$，点 $P$ 在线段 $OC$ 上时取等号，这时它在矩形内，
+      $\therefore CP$ 的最小值是 $5-3=2$。
+      （2）由折叠，$EG=EB=2$。
+      $\therefore$ 点 $G$ 在以 $E$ 为圆心、$2$ 为半径的圆上。
+      $DE=\sqrt{6^2+2^2}=2\sqrt{10}$。
+      当 $EF$ 平分 $\angle BED$ 时，点 $G$ 落在线段 $DE$ 上，$DG$ 最短。
+      $\therefore DG$ 的最小值是 $2\sqrt{10}-2$。
+    formulas: [angle-in-semicircle, point-circle-criterion]
 formulas:
   - id: point-circle-criterion
     category: geometry
@@ -394,7 +753,7 @@ formulas:
     category: geometry
     name: 垂径定理
     english: Perpendicular diameter theorem
-    aliases: [垂直于弦的直径, 垂经定理]
+    aliases: [垂直于弦的直径]
     statement: 垂直于弦的直径平分这条弦，并且平分这条弦所对的两条弧。
     latex: \begin{gathered}CD\perp AB\Rightarrow AE=BE,\\\overarc{AC}=\overarc{BC},\quad\overarc{AD}=\overarc{BD}\end{gathered}
     conditions: $CD$ 是 $\odot O$ 的直径，$AB$ 是弦，垂足为 $E$。$AB$ 也是直径时结论仍成立。
@@ -453,7 +812,10 @@ formulas:
     latex: \angle ACB=\frac{1}{2}\angle AOB
     conditions: 两个角对着同一条弧 $\overarc{AB}$，点 $C$ 在圆上且不在这条弧上。这条弧是优弧时，圆心角要取大于 $180^\circ$ 的那个角。
     variables: { '\angle ACB': 弧所对的圆周角, '\angle AOB': 同一条弧所对的圆心角 }
-    figure: *inscribed-angle
+    figure:
+      about: 圆 O 中，弧 AB 所对的圆周角 ACB 和圆心角 AOB
+      points: { O: [0, 0], A: 'polar(O, 3, 220)', B: 'polar(O, 3, 320)', C: 'polar(O, 3, 105)' }
+      draw: [circle O A, arc O A B accent, segment A C B, segment A O B accent, angle A C B, angle A O B 2]
     check:
       let: { O: '[0, 0]', t: 'real(10, 175)', A: 'polar(O, real(1, 9), 0)', B: 'rotate(A, O, t)', C: 'rotate(A, O, real(t + 5, 355))' }
   - id: same-arc-angles-equal
@@ -500,7 +862,7 @@ formulas:
     category: geometry
     name: 圆的周长和面积
     english: Circumference and area of a circle
-    aliases: [圆周长公式, 圆面积公式, 圆周率, 派, 园的面积]
+    aliases: [圆周长公式, 圆面积公式, 圆周率, 派]
     latex: C=2\pi R,\quad S=\pi R^2
     conditions: $R>0$。题目没有要求取近似值时，结果保留 $\pi$。
     variables: { C: 圆的周长, S: 圆的面积, R: 圆的半径 }

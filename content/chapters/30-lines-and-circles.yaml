@@ -8,6 +8,7 @@ sections:
   '30.1': 直线与圆
   '30.2': 三角形的内切圆
   '30.3': 正多边形与圆
+  专题: 方法与模型
 points:
   - id: line-and-circle-position
     section: '30.1'
@@ -45,6 +46,21 @@ points:
       以点 $(3,-4)$ 为圆心、$4$ 为半径的圆，与两条坐标轴各是什么位置关系？
       圆心到 $x$ 轴的距离是 $4$，等于半径，圆与 $x$ 轴相切。
       圆心到 $y$ 轴的距离是 $3$，小于半径，圆与 $y$ 轴相交。
+    examExample: |-
+      如图，在 $\triangle ABC$ 中，$\angle ACB=90^\circ$，$AC=15$，$BC=20$。以 $C$ 为圆心、$r$ 为半径作圆。
+      （1）$r$ 为何值时，圆与直线 $AB$ 相切？
+      （2）圆与线段 $AB$ 只有一个公共点，求 $r$ 的取值范围。
+      解：（1）作 $CD\perp AB$ 于点 $D$。
+      $AB=\sqrt{15^2+20^2}=25$。
+      由三角形的面积，$CD=\frac{15\times20}{25}=12$。
+      $\therefore$ 半径是 $12$ 时，圆与直线 $AB$ 相切。
+      （2）相切时，切点 $D$ 在线段 $AB$ 上，符合题意。
+      相交时，要点 $A$ 在圆内，而点 $B$ 在圆上或圆外。
+      $\therefore r=12$ 或 $15<r\le20$。
+    examFigure:
+      about: 直角三角形 ABC，CD 是斜边 AB 上的高
+      points: { C: [0, 0], A: [0, 15], B: [20, 0], D: 'foot(C, A, B)' }
+      draw: [polygon A B C, segment C D dashed, right C D B, length A C "15", length C B "20"]
     formulas: [line-circle-criterion]
   - id: tangent-test
     section: '30.1'
@@ -62,10 +78,33 @@ points:
       - 不知道直线与圆有没有公共点：过圆心作直线的垂线段，证明它等于半径。
       - “经过半径的外端”和“垂直于这条半径”缺一不可。
     example: |-
-      如图，点 $A$ 在 $\odot O$ 上，$OA=3$，$AP=4$，$OP=5$。求证：$AP$ 是切线。
-      因为 $3^2+4^2=5^2$，所以 $\angle OAP=90^\circ$。
-      $AP$ 经过半径 $OA$ 的外端且与它垂直，所以是 $\odot O$ 的切线。
+      如图，点 $A$ 在 $\odot O$ 上，$OA=3$，$AP=4$，$OP=5$。求证：$AP$ 是 $\odot O$ 的切线。
+      证明：$\because OA^2+AP^2=3^2+4^2=25$，$OP^2=25$，
+      $\therefore OA^2+AP^2=OP^2$。
+      $\therefore\angle OAP=90^\circ$（勾股定理的逆定理）。
+      又 $\because OA$ 是 $\odot O$ 的半径，
+      $\therefore AP$ 是 $\odot O$ 的切线（切线的判定定理）。
     exampleFigure: *tangent
+    examExample: |-
+      如图，在 $\triangle ABC$ 中，$\angle ACB=90^\circ$，以 $AC$ 为直径的 $\odot O$ 交 $AB$ 于点 $D$，$E$ 是 $BC$ 的中点。
+      （1）求证：$DE$ 是 $\odot O$ 的切线；
+      （2）若 $OA=4$，$DE=3$，求 $CD$ 的长。
+      解：（1）连接 $OD$，$CD$。
+      $\because AC$ 是直径，$\therefore\angle ADC=\angle BDC=90^\circ$。
+      $\because E$ 是斜边 $BC$ 的中点，
+      $\therefore DE=CE$，$\therefore\angle EDC=\angle ECD$。
+      $\because OD=OC$，$\therefore\angle ODC=\angle OCD$。
+      $\therefore\angle ODE=\angle ECD+\angle OCD=90^\circ$。
+      又 $\because OD$ 是半径，
+      $\therefore DE$ 是 $\odot O$ 的切线（切线的判定定理）。
+      （2）$AC=2OA=8$，$BC=2DE=6$。
+      $\therefore AB=\sqrt{8^2+6^2}=10$。
+      由三角形的面积，$AB\cdot CD=AC\cdot BC$。
+      $\therefore CD=\frac{8\times6}{10}=4.8$。
+    examFigure:
+      about: 直角三角形 ABC，以直角边 AC 为直径的圆交斜边于 D，E 是 BC 的中点
+      points: { C: [0, 0], A: [-8, 0], B: [0, 6], O: 'mid(A, C)', D: 'foot(C, A, B)', E: 'mid(B, C)' }
+      draw: [circle O A, polygon A B C, segment D E accent, segment O D C dashed, dot O]
     formulas: [tangent-test-theorem]
   - id: tangent-property
     section: '30.1'
@@ -78,16 +117,45 @@ points:
       points: { O: [0, 0], P: [5, 0], A: 'apex(O, P, 3, 4)', B: [3, 0] }
       draw: [circle O A, segment A O P, ray P A accent, right O A P, dot O B]
     keyPoints:
+      - |-
+        证明（反证法）：假设切线 $PA$ 与半径 $OA$ 不垂直。
+        $\because$ 垂线段最短，
+        $\therefore$ 圆心到 $PA$ 的距离小于半径 $OA$，直线与圆相交。
+        这与相切矛盾，$\therefore OA\perp PA$。
       - 见到切线，先连接圆心和切点，得到直角，再用勾股定理或两锐角互余。
       - 过圆心且垂直于切线的直线必过切点；过切点且垂直于切线的直线必过圆心。
       - 性质由相切推垂直，判定由垂直推相切，方向相反。
       - 直角的顶点是切点，圆心与圆外一点的连线是斜边。
     example: |-
       如图，$PA$ 切 $\odot O$ 于点 $A$，$PO$ 交圆于点 $B$，$PA=4$，$PB=2$，求半径。
-      设半径为 $r$，则 $OP=r+2$。
-      因为 $OA\perp PA$，所以 $r^2+4^2=(r+2)^2$。
-      解得 $r=3$。
+      解：设半径为 $r$，则 $OP=r+2$。
+      $\because PA$ 切 $\odot O$ 于点 $A$，
+      $\therefore OA\perp PA$（切线的性质定理）。
+      由勾股定理，$r^2+4^2=(r+2)^2$。
+      解得 $r=3$，即半径是 $3$。
     exampleFigure: *tangent-property-figure
+    examExample: |-
+      如图，$AB$ 是 $\odot O$ 的直径，过圆上一点 $C$ 的切线交 $AB$ 的延长线于点 $P$。
+      （1）求证：$\angle PCB=\angle CAB$；
+      （2）若 $CA=CP$，$PB=2$，求 $PC$ 的长。
+      解：（1）连接 $OC$。
+      $\because PC$ 是切线，
+      $\therefore\angle PCB+\angle OCB=90^\circ$（切线的性质定理）。
+      $\because AB$ 是直径，
+      $\therefore\angle CAB+\angle OBC=90^\circ$。
+      $\because OB=OC$，$\therefore\angle OCB=\angle OBC$。
+      $\therefore\angle PCB=\angle CAB$（等角的余角相等）。
+      （2）$\because CA=CP$，$\therefore\angle CAB=\angle CPO$。
+      $\therefore\angle COP=2\angle CAB=2\angle CPO$。
+      又 $\because\angle COP+\angle CPO=90^\circ$，
+      $\therefore\angle CPO=30^\circ$，$OP=2OC$。
+      $\therefore OC=OB=PB=2$，$OP=4$。
+      $\therefore PC=\sqrt{4^2-2^2}=2\sqrt{3}$。
+    examFigure:
+      about: AB 是圆 O 的直径，过点 C 的切线交 AB 的延长线于 P
+      points: { O: [0, 0], A: [-2, 0], B: [2, 0], P: [4, 0], C: 'polar(O, 2, 60)' }
+      draw: [circle O A, segment P A C B, ray P C accent, segment O C dashed, dot O]
+      facts: [OC \perp PC]
     formulas: [tangent-radius-perpendicular]
   - id: tangent-lengths
     section: '30.1'
@@ -101,7 +169,12 @@ points:
       points: { O: [0, 0], P: [6, 0], A: 'polar(O, 3, 60)', B: 'polar(O, 3, -60)' }
       draw: [circle O A, segment A P B accent, segment A O B, segment O P dashed, right O A P, right O B P, ticks P A 1, ticks P B 1]
     keyPoints:
-      - 图中两个直角三角形有公共的斜边和相等的直角边，由 HL 可证它们全等。
+      - |-
+        证明：如图，$\because PA$，$PB$ 是切线，
+        $\therefore\angle OAP=\angle OBP=90^\circ$。
+        在直角三角形 $OAP$ 和 $OBP$ 中，$OP$ 是公共的斜边，$OA=OB$，
+        $\therefore\triangle OAP\cong\triangle OBP$（HL）。
+        $\therefore PA=PB$，$\angle APO=\angle BPO$。
       - $OP$ 垂直平分两个切点的连线 $AB$，并且 $\angle APB+\angle AOB=180^\circ$。
       - 图中有多条切线时，把从同一点出发的两条切线长配成一对，常能整体求出周长。
       - 切线是直线，不能度量；切线长是线段的长。
@@ -128,9 +201,12 @@ points:
       - 过圆外一点有两条切线，过圆上一点只有一条，过圆内一点没有切线。
       - 把直尺靠着圆边“比”出一条线不是尺规作图，必须先作出切点。
     example: |-
-      如图，说明 $PA$ 为什么是 $\odot O$ 的切线。
-      $OP$ 是 $\odot M$ 的直径，点 $A$ 在 $\odot M$ 上，所以 $\angle OAP=90^\circ$。
-      又 $OA$ 是 $\odot O$ 的半径，所以 $PA$ 是切线。
+      如图，以 $OP$ 为直径的 $\odot M$ 交 $\odot O$ 于点 $A$。求证：$PA$ 是 $\odot O$ 的切线。
+      证明：连接 $OA$。
+      $\because OP$ 是 $\odot M$ 的直径，点 $A$ 在 $\odot M$ 上，
+      $\therefore\angle OAP=90^\circ$（直径所对的圆周角是直角）。
+      又 $\because OA$ 是 $\odot O$ 的半径，
+      $\therefore PA$ 是 $\odot O$ 的切线（切线的判定定理）。
     exampleFigure: *constructing-tangents-figure
   - id: incircle-and-incentre
     section: '30.2'
@@ -152,6 +228,27 @@ points:
       $\angle IBC=30^\circ$，$\angle ICB=25^\circ$。
       $\angle BIC=180^\circ-30^\circ-25^\circ=125^\circ$。
     exampleFigure: *incentre
+    examExample: |-
+      如图，$I$ 是 $\triangle ABC$ 的内心，$AI$ 的延长线交三角形的外接圆于点 $D$。
+      （1）求证：$DB=DI$；
+      （2）若 $\angle BAC=90^\circ$，$BC=8$，求 $DI$ 的长。
+      解：（1）连接 $BI$。$\because I$ 是内心，
+      $\therefore\angle BAD=\angle CAD$，$\angle ABI=\angle CBI$。
+      $\because\angle CBD=\angle CAD$（同弧所对的圆周角相等），
+      $\therefore\angle CBD=\angle BAD$。
+      $\because\angle DIB=\angle BAD+\angle ABI$，
+      $\angle DBI=\angle CBD+\angle CBI$，
+      $\therefore\angle DIB=\angle DBI$。
+      $\therefore DB=DI$（等角对等边）。
+      （2）连接 $CD$。$\because\angle BAC=90^\circ$，
+      $\therefore BC$ 是直径，$\angle BDC=90^\circ$。
+      $\because\angle BAD=\angle CAD$，$\therefore DB=DC$。
+      由勾股定理，$2DB^2=BC^2=64$。
+      $\therefore DI=DB=4\sqrt{2}$。
+    examFigure:
+      about: 三角形 ABC 和它的外接圆，内心 I 在弦 AD 上
+      points: { _O: [0, 0], B: [-4, 0], C: [4, 0], A: 'polar(_O, 4, 112)', I: 'incentre(A, B, C)', D: [0, -4] }
+      draw: [circle _O B, polygon A B C, segment A D B accent, segment B I dashed, segment C D dashed, dot I]
     formulas: [angle-between-two-bisectors]
   - id: constructing-incircle
     section: '30.2'
@@ -212,6 +309,22 @@ points:
       边心距 $r=\sqrt{4^2-2^2}=2\sqrt3$。
       面积为 $\frac12\times24\times2\sqrt3=24\sqrt3$。
     exampleFigure: *regular-hexagon
+    examExample: |-
+      如图，$AB$ 是 $\odot O$ 的内接正方形的一边，点 $C$ 在劣弧 $\overarc{AB}$ 上，$AC$ 是内接正六边形的一边。若 $BC$ 是内接正 $n$ 边形的一边，则 $n$ 等于（　　）
+      A．$8$
+      B．$10$
+      C．$12$
+      D．$24$
+      解：连接 $OA$，$OB$，$OC$。
+      $\angle AOB=\frac{360^\circ}{4}=90^\circ$，
+      $\angle AOC=\frac{360^\circ}{6}=60^\circ$。
+      $\therefore\angle BOC=90^\circ-60^\circ=30^\circ$。
+      $\therefore n=\frac{360}{30}=12$。
+      故选 C。
+    examFigure:
+      about: 圆 O 中的弦 AB、AC 和 BC，点 C 在劣弧 AB 上
+      points: { O: [0, 0], A: 'polar(O, 3, 135)', B: 'polar(O, 3, 45)', C: 'polar(O, 3, 75)' }
+      draw: [circle O A thin, polygon A B C accent, segment A O B dashed, segment O C dashed, dot O]
     formulas: [regular-polygon-central-angle, regular-polygon-apothem-and-area]
   - id: constructing-regular-polygons
     section: '30.3'
@@ -234,6 +347,129 @@ points:
       正方形的边与两条半径组成等腰直角三角形，边长为 $\sqrt{2^2+2^2}=2\sqrt2$。
       正六边形的边长等于半径，是 $2$。
     formulas: [regular-polygon-central-angle]
+  - id: proving-a-tangent
+    section: 专题
+    title: 专题：切线的证明
+    english: Proving that a line is a tangent
+    aliases: [证切线, 连半径证垂直, 作垂直证半径, 切线的辅助线]
+    definition: 证明切线有两条路：已知直线经过圆上一点，就“连半径，证垂直”；不知道有没有公共点，就“作垂直，证半径”。
+    figure:
+      about: 左图直线经过圆上一点，连出半径后要证垂直；右图从圆心作出垂线段，要证它等于半径
+      points: { _O: [0, 2], _P: [7, 2] }
+      draw:
+        - circle _O 2
+        - circle _P 2
+        - segment (-2.8,0) (2.8,0)
+        - segment (4.2,0) (9.8,0)
+        - segment _O (0,0) dashed accent
+        - segment _P (7,0) dashed accent
+        - right _P (7,0) (9,0)
+        - dot _O _P (0,0)
+        - label (-0.4,1.1) "r"
+        - label (6.6,1.1) "d"
+        - label (0,-0.9) "\text{连半径，证垂直}"
+        - label (7,-0.9) "\text{作垂直，证半径}"
+    keyPoints:
+      - 识别：先看题目有没有说直线上的某一点在圆上，由此选路，不能凭图形看起来相切。
+      - 道理：相切就是“圆心到直线的距离等于半径”，其中有垂直、等于半径两件事。辅助线先保证一件，再证另一件。
+      - 证垂直的常用办法：证半径平行于已知的垂线；用等角代换凑出 $90^\circ$；证它与一个直角三角形全等；用勾股定理的逆定理。
+      - 证垂线段等于半径，常用角平分线的性质、全等三角形或面积。
+      - 易错：证完之前就把那一点叫作“切点”，是循环论证；下结论前漏写“是半径”，条件就不全。
+    exampleFigure:
+      about: 等腰三角形 ABC，以腰 AB 为直径的圆交底边于 D，DE 垂直于 AC，DF 垂直于 AB
+      points: { B: [0, 0], C: [8, 0], A: [4, 6], O: 'mid(A, B)', D: 'mid(B, C)', E: 'foot(D, A, C)', F: 'foot(D, A, B)' }
+      draw: [circle O A, polygon A B C, segment D E accent, right D E C, segment O D A dashed, segment D F dashed, dot O]
+    example: |-
+      如图，在 $\triangle ABC$ 中，$AB=AC$，以 $AB$ 为直径的 $\odot O$ 交 $BC$ 于点 $D$，$DE\perp AC$ 于点 $E$。求证：
+      （1）$DE$ 是 $\odot O$ 的切线；
+      （2）以 $D$ 为圆心、$DE$ 为半径的圆与 $AB$ 相切。
+      证明：（1）连接 $OD$。
+      $\because OB=OD$，$\therefore\angle ODB=\angle ABC$。
+      $\because AB=AC$，$\therefore\angle ACB=\angle ABC$。
+      $\therefore\angle ODB=\angle ACB$，
+      $\therefore OD\parallel AC$（同位角相等，两直线平行）。
+      $\because DE\perp AC$，$\therefore DE\perp OD$。
+      又 $\because OD$ 是半径，$\therefore DE$ 是 $\odot O$ 的切线。
+      （2）连接 $AD$，作 $DF\perp AB$ 于点 $F$。
+      $\because AB$ 是直径，$\therefore AD\perp BC$。
+      又 $\because AB=AC$，
+      $\therefore AD$ 平分 $\angle BAC$（三线合一）。
+      $\therefore DF=DE$（角平分线的性质）。
+      圆心 $D$ 到 $AB$ 的距离等于半径，$\therefore$ 这个圆与 $AB$ 相切。
+    formulas: [tangent-test-theorem, line-circle-criterion]
+  - id: circle-long-question
+    section: 专题
+    title: 专题：圆的综合题
+    english: The long question on circles
+    aliases: [圆综, 圆综合, 圆的大题, 圆的证明与计算, 圆压轴题]
+    definition: 圆的综合题通常先证一个位置或数量关系，再求线段的长。证明靠角的转移，计算靠把已知和未知集中到一个直角三角形里。
+    figure:
+      about: 切线、过切点的半径、被半径垂直平分的弦和直径所对的直角，围出一个矩形
+      points: { _O: [0, 0], _A: [-5, 0], _B: [5, 0], _C: [-1.4, 4.8], _D: [3, 4], _E: 'foot(_D, _A, _C)', _F: 'mid(_B, _C)' }
+      draw: [polygon _C _E _D _F shaded, arc _O _B _A, polygon _A _B _C, segment _O _D, ray _E _D accent, right _A _C _B, right _O _F _B, right _C _E _D, dot _O]
+    keyPoints:
+      - 识别：一幅图里同时有直径、切线、弧的中点或角平分线，分两三问，先证后算。
+      - 先把条件逐个翻译：直径给直角，切线给直角，弧的中点给等角和垂直，两条半径给等腰三角形。
+      - 道理：这些直角常凑在一起。如图，三个直角围出矩形，圆外的线段就被搬到圆内，成为半弦和拱高。
+      - 求长度时设半径为 $r$，用勾股定理列方程；圆心是直径的中点，留意中位线。学过相似和锐角三角函数后，还可以列比例式。
+      - 易错：前一问证出的结论后面可以用，但某一问里“若……”给的条件只属于那一问。
+    exampleFigure:
+      about: AB 是圆 O 的直径，D 是弧 BC 的中点，DE 垂直于 AC 的延长线，OD 交 BC 于 F
+      points: { O: [0, 0], A: [-5, 0], B: [5, 0], C: [-1.4, 4.8], D: [3, 4], E: 'foot(D, A, C)', F: 'mid(B, C)' }
+      draw: [circle O A, segment B A E, segment E D accent, segment A D thin, segment B C dashed, segment O D dashed, right A E D, dot O]
+    example: |-
+      如图，$AB$ 是 $\odot O$ 的直径，点 $C$ 在圆上，$D$ 是劣弧 $\overarc{BC}$ 的中点，$DE\perp AC$，交 $AC$ 的延长线于点 $E$。
+      （1）求证：$DE$ 是 $\odot O$ 的切线；
+      （2）求证：$AB=AC+2CE$；
+      （3）若 $DE=4$，$CE=2$，求半径和 $AD$ 的长。
+      解：（1）连接 $BC$，$OD$，交于点 $F$。
+      $\because D$ 是 $\overarc{BC}$ 的中点，
+      $\therefore OD\perp BC$，$BF=CF$（垂径定理的推论）。
+      $\because AB$ 是直径，$\therefore\angle ACB=\angle ECB=90^\circ$。
+      又 $\because\angle CED=90^\circ$，
+      $\therefore$ 四边形 $CEDF$ 是矩形，$DE\perp OD$。
+      $\because OD$ 是半径，$\therefore DE$ 是 $\odot O$ 的切线。
+      （2）$\because OA=OB$，$BF=CF$，
+      $\therefore AC=2OF$（三角形的中位线定理）。
+      由矩形 $CEDF$，得 $CE=DF$。
+      $\therefore AB=2OD=2OF+2DF=AC+2CE$。
+      （3）$BF=CF=DE=4$，$DF=CE=2$。
+      设半径为 $r$。在直角三角形 $OBF$ 中，
+      $r^2=(r-2)^2+4^2$，解得 $r=5$。
+      由（2），$AC=10-2\times2=6$，$\therefore AE=8$。
+      $\therefore AD=\sqrt{8^2+4^2}=4\sqrt{5}$。
+    formulas: [tangent-test-theorem, perpendicular-diameter-theorem, angle-in-semicircle]
+  - id: new-definitions-with-circles
+    section: 专题
+    title: 专题：坐标系中的新定义
+    english: New definitions in the coordinate plane
+    aliases: [新定义, 新定义压轴题, 新定义与圆, 临界位置]
+    definition: 题目给满足某种条件的点起一个新名字。先把定义化成“点到定点的距离”这样熟悉的条件，画出所有这种点组成的区域，再研究图形与区域的位置关系。
+    figure:
+      about: 半径为 5 的圆中，长为 6 的弦都与半径为 4 的同心圆相切，这些弦扫过两圆之间的圆环
+      points: { O: [0, 0], _A: [-3, 4], _B: [3, 4], _M: [0, 4], _C: 'rotate(_A, O, 130)', _D: 'rotate(_B, O, 130)', _E: 'rotate(_A, O, 235)', _F: 'rotate(_B, O, 235)' }
+      draw: [circle O 5, circle O 4 dashed, segment _A _B accent, segment _C _D accent, segment _E _F accent, segment _M O _B thin, right O _M _A, length O _M "4", length O _B "5", dot O]
+    keyPoints:
+      - 识别：“给出如下定义”之后有两三问，从判断几个具体的点，到求字母的取值范围，常是试卷的最后一题。
+      - 用第一问的点试一试，找出定义真正限制的是哪个量。与圆有关时，多半是点到圆心的距离。
+      - 道理：区域一旦画出，新名字就没有用了。如图，定长的弦绕圆心转一周，扫过一个圆环。
+      - “存在这样的点”是图形与区域有公共点，“所有点都是”是图形全在区域内。范围的两端，出现在相切或端点落在边界上的时候。
+      - 易错：把线段当成直线；漏掉对称的另一侧；没有单独检验临界位置能否取等号。
+    example: |-
+      在平面直角坐标系中，$\odot O$ 以原点为圆心，半径为 $5$。如果 $\odot O$ 有一条长为 $6$ 的弦经过点 $P$（可以是端点），就称 $P$ 为“定弦点”。
+      （1）$(3,0)$，$(3,3)$，$(4,4)$ 中，哪个是定弦点？
+      （2）点 $(m,3)$ 是定弦点，求 $m$ 的取值范围；
+      （3）直线 $y=-x+b$（$b>0$）与两坐标轴交于点 $A$，$B$，线段 $AB$ 上存在定弦点，求 $b$ 的取值范围。
+      解：长为 $6$ 的弦，弦心距是 $\sqrt{5^2-3^2}=4$，弦上各点到圆心的距离取遍 $4$ 到 $5$。弦可以绕圆心任意旋转，
+      $\therefore P$ 是定弦点，就是 $4\le OP\le5$。
+      （1）三点到原点的距离依次是 $3$，$3\sqrt{2}$，$4\sqrt{2}$。
+      只有 $4<3\sqrt{2}<5$，$\therefore(3,3)$ 是定弦点。
+      （2）由 $16\le m^2+9\le25$，得 $7\le m^2\le16$。
+      $\therefore-4\le m\le-\sqrt{7}$ 或 $\sqrt{7}\le m\le4$。
+      （3）$\triangle AOB$ 是等腰直角三角形。线段 $AB$ 上的点到原点的距离，最大是 $b$（端点），最小是 $\frac{\sqrt{2}}{2}b$（中点）。
+      线段与圆环有公共点，要 $b\ge4$ 且 $\frac{\sqrt{2}}{2}b\le5$。
+      $\therefore4\le b\le5\sqrt{2}$。
+    formulas: [chord-length-formula, line-circle-criterion]
 formulas:
   - id: line-circle-criterion
     category: geometry

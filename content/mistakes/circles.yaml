@@ -245,6 +245,107 @@ items:
     answer: $3$
     points: [cone-lateral-net]
     check: { value: 'roots(r => PI * r * shown(1) - shown(2) / 360 * PI * shown(1) ** 2, 0.1, 12)' }
+  - id: shaded-region-is-not-a-sector
+    title: 顶点不在圆心的“扇形”
+    aliases: [阴影面积, 假扇形]
+    problem: 如图，$AB$ 是半圆 $O$ 的直径，$AB=4$，$\angle BAC=30^\circ$。求 $AB$，$AC$ 与 $\overarc{BC}$ 围成的阴影部分的面积。
+    figure:
+      about: 半圆中，直径 AB、弦 AC 与弧 BC 围成阴影，角 BAC 等于 30 度
+      points: { O: [0, 0], A: [-2, 0], B: [2, 0], C: 'polar(O, 2, 60)' }
+      draw:
+        - polygon A B (1.98,0.3) (1.91,0.59) (1.8,0.87) (1.65,1.13) (1.47,1.36) (1.25,1.56) C shaded
+        - arc O B A
+        - angle B A C "30^\circ"
+        - dot O
+    wrongWork: 阴影是半径为 $4$、圆心角为 $30^\circ$ 的扇形，面积是 $\frac{30\pi\times4^2}{360}=\frac{4\pi}{3}$。
+    wrongAnswer: $\frac{4\pi}{3}$
+    errorAnalysis: 这段弧的圆心是 $O$，不是 $A$，$AB$ 与 $AC$ 也不相等，阴影不是扇形。见到弧，先把它的两端与真正的圆心连起来。
+    correctSolution: |-
+      连接 $OC$，则 $\angle BOC=2\angle BAC=60^\circ$。
+      扇形 $BOC$ 的面积是 $\frac{60\pi\times2^2}{360}=\frac{2\pi}{3}$。
+      点 $C$ 到 $AB$ 的距离是 $\sqrt{2^2-1^2}=\sqrt{3}$，
+      $S_{\triangle AOC}=\frac{1}{2}\times2\times\sqrt{3}=\sqrt{3}$。
+      阴影面积是两者之和。
+    answer: $\frac{2\pi}{3}+\sqrt{3}$
+    points: [finding-shaded-areas, sector-area]
+    check: { where: 'shown(3) && shown(4)', value: 'area(A, ...range(0, 600).map(i => rotate(B, O, angle(B, O, C) * i / 600)))', within: 0.0001 }
+  - id: overlap-of-two-sectors
+    title: 两个扇形重叠部分的面积
+    aliases: [阴影面积, 叶形面积, 容斥]
+    problem: 如图，正方形的边长是 $4$。分别以一组相对的顶点为圆心、边长为半径，在正方形内画弧，求两弧之间阴影部分的面积。
+    figure:
+      about: 正方形内两段四分之一圆弧围成一片叶形阴影
+      draw:
+        - polygon (4,0) (3.95,0.63) (3.8,1.24) (3.56,1.82) (3.24,2.35) (2.83,2.83) (2.35,3.24) (1.82,3.56) (1.24,3.8) (0.63,3.95) (0,4) (0.05,3.37) (0.2,2.76) (0.44,2.18) (0.76,1.65) (1.17,1.17) (1.65,0.76) (2.18,0.44) (2.76,0.2) (3.37,0.05) shaded
+        - polygon (0,0) (4,0) (4,4) (0,4)
+        - length (0,0) (4,0) "4"
+    wrongWork: 用扇形减去三角形：$\frac{90\pi\times4^2}{360}-\frac{1}{2}\times4\times4=4\pi-8$。
+    wrongAnswer: $4\pi-8$
+    errorAnalysis: 扇形减去三角形只得到一个弓形，而阴影被对角线分成了两个弓形。列式前先在图上指出每一项是哪一块。
+    correctSolution: |-
+      连接两弧的公共端点，阴影被分成两个全等的弓形。
+      每个弓形的面积是 $\frac{90\pi\times4^2}{360}-\frac{1}{2}\times4\times4=4\pi-8$。
+      阴影面积是 $2(4\pi-8)=8\pi-16$。
+    answer: $8\pi-16$
+    points: [finding-shaded-areas, circular-segment-and-shaded-area]
+    check: { value: '2 * (PI * shown(1) ** 2 / 4) - shown(1) ** 2' }
+  - id: swept-area-of-a-segment
+    title: 线段旋转时扫过的面积
+    aliases: [阴影面积, 扫过的面积, 扇环]
+    problem: 点 $B$ 在线段 $OA$ 上，$OA=6$，$OB=2$。把 $OA$ 绕点 $O$ 旋转 $90^\circ$，求线段 $AB$ 扫过的面积。
+    wrongWork: $AB=4$，扫过的面积是 $\frac{90\pi\times4^2}{360}=4\pi$。
+    wrongAnswer: $4\pi$
+    errorAnalysis: 线段绕自己的端点转，扫过的才是扇形。这里两个端点各画出一条以 $O$ 为圆心的弧，扫过的是两个扇形之差，而平方的差不等于差的平方。
+    correctSolution: |-
+      用大扇形减去小扇形：
+      $\frac{90\pi\times6^2}{360}-\frac{90\pi\times2^2}{360}=8\pi$。
+    solutionFigure:
+      about: 线段 AB 绕点 O 旋转 90 度，扫过两条同心圆弧之间的部分
+      points: { O: [0, 0], A: [6, 0], B: [2, 0] }
+      draw:
+        - polygon B A (5.93,0.94) (5.71,1.85) (5.35,2.72) (4.85,3.53) (4.24,4.24) (3.53,4.85) (2.72,5.35) (1.85,5.71) (0.94,5.93) (0,6) (0,2) (0.31,1.98) (0.62,1.9) (0.91,1.78) (1.18,1.62) (1.41,1.41) (1.62,1.18) (1.78,0.91) (1.9,0.62) (1.98,0.31) shaded
+        - segment B O (0,2) dashed
+        - segment A B accent
+        - right B O (0,2)
+    answer: $8\pi$
+    points: [finding-shaded-areas]
+    check: { let: { O: '[0, 0]', A: '[6, 0]', B: '[2, 0]' }, where: 'shown(3) && shown(4)', value: 'dist(A, B) * 2 * PI * dist(O, mid(A, B)) * shown(7) / 360' }
+  - id: hidden-circle-nearest-point
+    title: 隐圆上离定点最近的位置
+    aliases: [隐圆, 点圆最值, 定弦定角]
+    problem: 如图，正方形 $ABCD$ 的边长是 $4$，点 $P$ 在正方形内，$\angle APB=90^\circ$。求 $CP$ 的最小值。
+    figure:
+      about: 正方形 ABCD 内有一点 P，角 APB 是直角
+      points: { A: [0, 0], B: [4, 0], C: [4, 4], D: [0, 4], P: 'polar([2, 0], 2, 115)' }
+      draw: [polygon A B C D, segment A P B, segment P C accent, right A P B]
+    wrongWork: 点 $P$ 在正方形的中心时最高，离点 $C$ 最近，$CP=2\sqrt{2}$。
+    wrongAnswer: $2\sqrt{2}$
+    errorAnalysis: 凭感觉挑了一个特殊位置。点 $P$ 在以 $AB$ 为直径的半圆上，最近点在点 $C$ 与圆心的连线上，不是半圆的最高点。
+    correctSolution: |-
+      取 $AB$ 的中点 $O$，则 $OP=\frac{1}{2}AB=2$。
+      $OC=\sqrt{2^2+4^2}=2\sqrt{5}$。
+      点 $P$ 在线段 $OC$ 上时 $CP$ 最短，是 $2\sqrt{5}-2$。
+    answer: $2\sqrt{5}-2$
+    points: [hidden-circles]
+    check: { where: 'shown(4) && near(dist(A, B), shown(2))', value: 'min(...range(1, 1799).map(i => dist(C, polar(mid(A, B), shown(2) / 2, i / 10))))', within: 0.0001 }
+  - id: concyclic-centre-mistaken
+    title: 三条相等的线段藏着一个圆
+    aliases: [隐圆, 定点定长, 辅助圆]
+    problem: 如图，$AB=AC=AD$，$\angle BAC=50^\circ$，求 $\angle BDC$。
+    figure:
+      about: 从点 A 出发的三条线段 AB、AC、AD 相等，角 BAC 等于 50 度
+      points: { A: [0, 0], B: 'polar(A, 4, 215)', C: 'polar(A, 4, 265)', D: 'polar(A, 4, 345)' }
+      draw: [polygon A B C D, segment A C, segment B D accent, angle B A C "50^\circ"]
+    wrongWork: 两个角都对着 $BC$，由四点共圆，$\angle BDC=\angle BAC=50^\circ$。
+    wrongAnswer: $50^\circ$
+    errorAnalysis: 四点共圆没有根据。共圆的是 $B$，$C$，$D$ 三点，点 $A$ 是圆心，所以 $\angle BAC$ 是圆心角，不是圆周角。
+    correctSolution: |-
+      $\because AB=AC=AD$，
+      $\therefore$ 点 $B$，$C$，$D$ 在以 $A$ 为圆心的圆上。
+      $\therefore\angle BDC=\frac{1}{2}\angle BAC=25^\circ$（圆周角定理）。
+    answer: $25^\circ$
+    points: [four-concyclic-points, hidden-circles]
+    check: { where: 'shown(1) && shown(2)', value: 'angle(B, D, C)' }
   - id: point-distance-is-not-line-distance
     title: 直线上一点到圆心的距离等于半径
     aliases: [直线与圆的位置关系, 公共点个数]
@@ -303,9 +404,11 @@ items:
     errorAnalysis: 说“切点”就已经承认了相切，这是用结论证明结论。题目没有给出 $PB$ 与圆的公共点，应当先作垂直，再证垂线段等于半径。
     correctSolution: |-
       连接 $OC$，过点 $O$ 作 $OD\perp PB$，垂足为 $D$。
-      $PA$ 是切线，所以 $OC\perp PA$。
-      点 $O$ 在角平分线上，所以 $OD=OC$。
-      圆心到 $PB$ 的距离等于半径，所以 $PB$ 与 $\odot O$ 相切。
+      $\because PA$ 与 $\odot O$ 相切于点 $C$，
+      $\therefore OC\perp PA$（切线的性质定理）。
+      又 $\because PO$ 平分 $\angle APB$，$OD\perp PB$，
+      $\therefore OD=OC$（角平分线的性质）。
+      $\therefore$ 圆心到 $PB$ 的距离等于半径，$PB$ 与 $\odot O$ 相切。
     solutionFigure:
       about: OC 垂直于 PA，OD 垂直于 PB，OD 等于 OC
       points: { P: [0, 0], O: [5, 0], A: 'polar(P, 7.5, 26)', B: 'polar(P, 7.5, -26)', C: 'foot(O, P, A)', D: 'foot(O, P, B)' }
@@ -357,3 +460,53 @@ items:
     answer: $4\sqrt3$ 毫米
     points: [regular-polygon-and-circle]
     check: { value: 'shown(1) * dist([1, 0], polar([0, 0], 1, 60)) / dist(polar([0, 0], 1, 60), polar([0, 0], 1, -60))' }
+  - id: circle-meets-segment-once
+    title: 圆与线段只有一个公共点
+    aliases: [圆与斜边, 线段与直线, 相切漏解]
+    problem: 直角三角形的两条直角边长是 $6$ 和 $8$。以直角顶点为圆心、$r$ 为半径的圆与斜边只有一个公共点，求 $r$ 的取值范围。
+    wrongWork: 只有一个公共点就是相切，$r$ 等于斜边上的高，$r=4.8$。
+    wrongAnswer: $r=4.8$
+    errorAnalysis: 斜边是线段。圆与它所在的直线相交时，可能有一个交点落在线段外，这时也只有一个公共点。
+    correctSolution: |-
+      斜边长是 $10$，斜边上的高是 $\frac{6\times8}{10}=4.8$，这时圆与斜边相切。
+      半径超过 $6$，斜边较近的端点就进入圆内，只剩一个公共点。
+      半径超过 $8$，整条斜边都在圆内，没有公共点。
+    answer: $r=4.8$ 或 $6<r\le8$
+    points: [line-and-circle-position]
+    check: { solves: 'near(r, dist([0, 0], foot([0, 0], [shown(1), 0], [0, shown(2)]))) || (r > shown(1) && r <= shown(2))', for: r }
+  - id: incircle-radius-to-bisector-foot
+    title: 作内切圆时怎样定半径
+    aliases: [尺规作图, 作三角形的内切圆]
+    problem: 如图，已作出 $\triangle ABC$ 的两条角平分线 $AD$，$BE$，交于点 $I$。接下来怎样作出内切圆？
+    figure:
+      about: 三角形 ABC 的角平分线 AD 和 BE 交于点 I
+      points: { B: [0, 0], C: [8, 0], A: [0.8, 4.4], I: 'incentre(A, B, C)', D: 'meet(A, I, B, C)', E: 'meet(B, I, A, C)' }
+      draw: [polygon A B C, segment A D thin, segment B E thin, dot I]
+    wrongWork: 点 $D$ 在边 $BC$ 上，所以以 $I$ 为圆心、$ID$ 为半径作圆。
+    wrongAnswer: 以 $ID$ 为半径作圆
+    errorAnalysis: 半径是圆心到边的距离，要用垂线段。只有 $AB=AC$ 时角平分线 $AD$ 才垂直于 $BC$，否则 $ID$ 比半径长，作出的圆与三边都相交。
+    correctSolution: |-
+      用尺规过点 $I$ 作 $BC$ 的垂线，垂足为 $H$。
+      以 $I$ 为圆心、$IH$ 为半径作圆。
+      $\because$ 点 $I$ 到三边的距离都等于 $IH$（角平分线的性质），
+      $\therefore$ 这个圆与三边都相切。
+    solutionFigure:
+      about: IH 垂直于 BC，以 IH 为半径的圆内切于三角形，切点 H 与点 D 不重合
+      points: { B: [0, 0], C: [8, 0], A: [0.8, 4.4], I: 'incentre(A, B, C)', D: 'meet(A, I, B, C)', H: 'foot(I, B, C)' }
+      draw: [polygon A B C, segment A D thin, circle I H accent, segment I H dashed, right I H B, dot I]
+    answer: 先作 $IH\perp BC$ 于点 $H$，以 $IH$ 为半径作圆
+    points: [constructing-incircle]
+  - id: point-on-either-arc-between-tangents
+    title: 两条切线与圆上的一个动点
+    aliases: [双切线, 优弧劣弧, 圆周角漏解]
+    problem: 从圆外一点引圆的两条切线，夹角是 $50^\circ$，切点是 $A$，$B$。$C$ 是圆上不同于 $A$，$B$ 的一点，求 $\angle ACB$。
+    wrongWork: 两条半径的夹角是 $130^\circ$，所以 $\angle ACB=65^\circ$。
+    wrongAnswer: $65^\circ$
+    errorAnalysis: 题目没有图，也没说点 $C$ 在哪条弧上。习惯把它画在优弧上，就漏掉了劣弧上的情形。
+    correctSolution: |-
+      切线垂直于过切点的半径，所以两条半径的夹角是 $360^\circ-2\times90^\circ-50^\circ=130^\circ$。
+      点 $C$ 在优弧上时，所求的角是 $130^\circ\div2=65^\circ$。
+      点 $C$ 在劣弧上时，所求的角是 $180^\circ-65^\circ=115^\circ$。
+    answer: $65^\circ$ 或 $115^\circ$
+    points: [tangent-property, cyclic-quadrilateral]
+    check: { value: '[10, 270].map(t => angle([1, 0], polar([0, 0], 1, t), polar([0, 0], 1, 180 - shown(1))))' }

@@ -734,3 +734,48 @@ items:
     points: [area-problems-with-quadratics]
     check:
       value: roots(t => area([t, t], [shown(1) - t, t], [shown(1) - t, shown(2) - t], [t, shown(2) - t]) - shown(3), 0, shown(2) / 2)
+
+  - id: equation-may-be-linear
+    title: “方程有实数根”没说是几次方程
+    aliases: [二次项系数含字母, 分类讨论]
+    problem: 关于 $x$ 的方程 $kx^2-4x+2=0$ 有实数根，求 $k$ 的取值范围。
+    wrongWork: 由 $k\ne0$ 且 $16-8k\ge0$，得 $k\le2$ 且 $k\ne0$。
+    wrongAnswer: $k\le2$ 且 $k\ne0$
+    errorAnalysis: 题目既没说“一元二次方程”，也没说“两个实数根”，二次项系数可以是 $0$。这时不能用判别式，要直接解。
+    correctSolution: |-
+      $k$ 是 $0$ 时，方程是 $-4x+2=0$，有实数根 $\frac{1}{2}$。
+      $k$ 不是 $0$ 时，由 $16-8k\ge0$，得 $k\le2$。
+      两种情况合起来，$k\le2$。
+    answer: $k\le2$
+    points: [discriminant]
+    check: { solves: 'k === 0 ? shown(2, { k, x: 0.5 }) : [1, -1].some(s => 4 - 2 * k >= 0 && shown(2, { k, x: (2 + s * sqrt(4 - 2 * k)) / k }))', for: k }
+
+  - id: fence-longer-than-wall
+    title: 靠墙围矩形，两个正根都能要吗
+    aliases: [篱笆问题, 墙长限制, 根的取舍]
+    problem: 靠一面长 $10$ 米的墙，用 $20$ 米篱笆围成面积为 $48$ 平方米的矩形（靠墙的一边不用篱笆）。与墙垂直的一边长多少米？
+    wrongWork: 由 $x(20-2x)=48$，得 $x=4$ 或 $x=6$，都是正数，都符合题意。
+    wrongAnswer: $4$ 米或 $6$ 米
+    errorAnalysis: 列方程时没有用到墙长，它是留给检验的条件。与墙平行的一边不能比墙还长。
+    correctSolution: |-
+      设这一边长 $x$ 米，则 $x(20-2x)=48$。
+      解得 $x_1=4$，$x_2=6$。
+      $20-2\times4=12>10$，舍去；$20-2\times6=8<10$，符合。
+    answer: $6$ 米
+    points: [area-problems-with-quadratics]
+    check: { value: 'roots(x => x * (shown(2) - 2 * x) - shown(3), 0, 10).filter(x => shown(2) - 2 * x <= shown(1))' }
+
+  - id: completing-square-forgets-factor
+    title: 配方求最小值时的常数
+    aliases: [配方求最值, 括号外的系数]
+    problem: 求 $3x^2-12x+7$ 的最小值。
+    wrongWork: 原式 $=3(x^2-4x+4)-4+7=3(x-2)^2+3$，最小值是 $3$。
+    wrongAnswer: $3$
+    errorAnalysis: 括号里加的 $4$ 还要乘括号外的 $3$，实际上加了 $12$，所以应减去 $12$。
+    correctSolution: |-
+      原式 $=3(x^2-4x+4)-12+7$
+      $=3(x-2)^2-5$。
+      平方不小于 $0$，所以 $x$ 取 $2$ 时有最小值 $-5$。
+    answer: $-5$
+    points: [uses-of-completing-the-square]
+    check: { value: 'min(...range(-40, 40).map(i => shown(1, { x: i / 4 })))' }

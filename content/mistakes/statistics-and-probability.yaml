@@ -332,6 +332,19 @@ items:
     check:
       let: { groups: '[range(1, 2), range(3, 6)].map(g => g.map(i => shown(i)))' }
       value: sum(groups.flatMap(g => g.map(v => (v - mean(g)) ** 2)))
+  - id: class-midpoints-not-weighted
+    title: 由频数分布求平均数
+    aliases: [组中值, 分组数据的平均数]
+    problem: 抽查一些学生的上学用时：$0$ 到 $10$ 分钟的有 $4$ 人，$10$ 到 $20$ 分钟的有 $10$ 人，$20$ 到 $30$ 分钟的有 $6$ 人（每组含左端点，不含右端点）。用组中值估计平均用时。
+    wrongWork: 三个组中值是 $5$，$15$，$25$，平均用时是 $\frac{5+15+25}{3}=15$（分钟）。
+    wrongAnswer: $15$ 分钟
+    errorAnalysis: 组中值代表的是这一组的每一个人，各组人数不同，就要以频数为权。除以的应是总人数，不是组数。
+    correctSolution: |-
+      三个组中值是 $5$，$15$，$25$，权是 $4$，$10$，$6$。
+      $\frac{5\times4+15\times10+25\times6}{4+10+6}=16$（分钟）。
+    answer: $16$ 分钟
+    points: [mean-of-grouped-data]
+    check: { value: 'mean([1, 4, 7].flatMap(i => range(1, shown(i + 2)).map(() => (shown(i) + shown(i + 1)) / 2)))' }
   - id: expecting-a-coin-to-even-out
     title: 连续出现正面之后
     aliases: [赌徒谬误, 概率的意义]
@@ -444,3 +457,31 @@ items:
     answer: $0.9$
     points: [estimating-probability-by-frequency]
     check: { value: (shown(2) + shown(4) + shown(6)) / (shown(1) + shown(3) + shown(5)), within: 0.05 }
+  - id: boys-and-girls-as-two-kinds
+    title: 选出一男一女的概率
+    aliases: [统计与概率综合, 等可能的结果, 不编号]
+    problem: 从 $2$ 名男生和 $3$ 名女生中随机选两人，求恰好是一男一女的概率。
+    wrongWork: 结果有男男、男女、女男、女女四种，一男一女占两种，概率是 $\frac{1}{2}$。
+    wrongAnswer: $\frac{1}{2}$
+    errorAnalysis: 照搬了抛两枚硬币。男、女人数不同，选走一人后人数又会变，这四种结果不是等可能的，要给五个人编号再列举。
+    correctSolution: |-
+      按先后选两人，共有 $5\times4=20$ 种等可能的结果。
+      先男后女、先女后男各有 $2\times3=6$ 种。
+      概率是 $\frac{6+6}{20}=\frac{3}{5}$。
+    answer: $\frac{3}{5}$
+    points: [statistics-with-probability]
+    check: { let: { people: 'range(1, shown(1) + shown(2))' }, value: 'chance(pairs(people, people).filter(([p, q]) => p !== q), ([p, q]) => (p <= shown(1)) !== (q <= shown(1)))' }
+  - id: estimate-ignores-added-balls
+    title: 放入另一种球后估计原有的球数
+    aliases: [用频率估计概率, 估计球的个数]
+    problem: 袋中有一些白球。放入 $6$ 个只有颜色不同的红球后，多次有放回地摸球，摸到红球的频率稳定在 $0.2$ 附近。估计白球的个数。
+    wrongWork: $6\div0.2=30$，白球约有 $30$ 个。
+    wrongAnswer: $30$ 个
+    errorAnalysis: 概率是红球数与总球数的比，不是红球数与白球数的比。$30$ 里面包括后放入的红球。
+    correctSolution: |-
+      估计摸到红球的概率是 $0.2$。
+      总球数约是 $6\div0.2=30$。
+      白球约有 $30-6=24$（个）。
+    answer: $24$ 个
+    points: [estimating-probability-by-frequency]
+    check: { value: 'roots(x => shown(1) / (x + shown(1)) - shown(2), 0, 200)' }
