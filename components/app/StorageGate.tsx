@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { dismissUpdateFailure, useStorage } from '../../utils/stores/storageStore';
+import { dismissNotice, dismissUpdateFailure, useStorage } from '../../utils/stores/storageStore';
 import { storageStrings } from '../../utils/strings/storage';
 import Banner from './Banner';
 import Overlay from './Overlay';
@@ -15,7 +15,7 @@ interface Props {
 
 /** Holds the pages back until the user's rows are loaded, and says so whenever storage is not working. */
 export default function StorageGate({ children }: Props): ReactElement {
-  const { ready, trouble, updateFailed } = useStorage();
+  const { ready, trouble, updateFailed, notice } = useStorage();
   const [told, setTold] = useState(false);
   if (!ready) return <WaitingScreen />;
   const explaining = trouble && !told;
@@ -39,6 +39,7 @@ export default function StorageGate({ children }: Props): ReactElement {
             onPress={dismissUpdateFailure}
           />
         )}
+        {notice && <Banner message={notice} action={storageStrings.dismiss} onPress={dismissNotice} />}
         {/* Its own provider, so that a page under a banner does not leave room for the status bar again. */}
         <SafeAreaProvider>{children}</SafeAreaProvider>
       </View>

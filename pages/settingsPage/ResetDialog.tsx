@@ -4,8 +4,11 @@ import { Text } from 'react-native';
 import Dialog from '../../components/controls/Dialog';
 import { useFavourites } from '../../utils/stores/favouritesStore';
 import { useGraphStates } from '../../utils/stores/graphStore';
-import { resetAllProgress, useProgress } from '../../utils/stores/progressStore';
+import { useProgress } from '../../utils/stores/progressStore';
 import { useRecentQueries } from '../../utils/stores/recentQueriesStore';
+import { useRemovedFavourites } from '../../utils/stores/removedFavourites';
+import { resetAllProgress } from '../../utils/stores/resetStore';
+import { useStorage } from '../../utils/stores/storageStore';
 import { settingsStrings } from '../../utils/strings/settings';
 import { typography } from '../../utils/theme';
 import { showToast } from '../../utils/screen/toast';
@@ -20,11 +23,15 @@ export default function ResetDialog({ onClose }: Props): ReactElement {
   const { reads, mastery } = useProgress();
   const { states } = useGraphStates();
   const { queries } = useRecentQueries();
+  const { removed } = useRemovedFavourites();
+  const { setAside } = useStorage();
   const { counts } = settingsStrings;
 
   async function reset(): Promise<void> {
     onClose();
-    if (await resetAllProgress()) showToast(settingsStrings.resetDone);
+    const outcome = await resetAllProgress();
+    if (outcome === 'failed') return;
+    showToast(outcome === 'wiped' ? settingsStrings.resetDone : settingsStrings.resetUnfinished);
   }
 
   return (
@@ -42,6 +49,8 @@ export default function ResetDialog({ onClose }: Props): ReactElement {
       <FactRow label={counts.mastered} value={[...mastery.values()].filter((row) => row.mastered).length} />
       <FactRow label={counts.graphStates} value={states.size} />
       <FactRow label={counts.queries} value={queries.length} />
+      {removed.length > 0 && <FactRow label={counts.removed} value={removed.length} />}
+      {setAside > 0 && <FactRow label={counts.setAside} value={setAside} />}
     </Dialog>
   );
 }

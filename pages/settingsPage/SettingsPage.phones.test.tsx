@@ -47,6 +47,7 @@ test('The reset lists what it would delete, and Cancel deletes nothing', async (
     'Mistakes mastered: 1',
     'Graph settings: 1',
     'Recent searches: 1',
+    'Recently removed: 1',
   ]);
   await press('Cancel');
   expect(await allRows(repository)).toEqual(SOME_ROWS);

@@ -11,10 +11,14 @@ import {
   allRows,
   favourite,
   graphState,
+  logEntry,
   mastery,
+  missCount,
   NO_USER_ROWS,
   readMark,
+  recall,
   recentQuery,
+  removed,
   SOME_ROWS,
 } from './testing/fixtureRows';
 import { nodeConnection } from './testing/nodeConnection';
@@ -145,17 +149,66 @@ describe.each([
       favourites: SOME_ROWS.favourites.slice(0, 2),
       reads: [readMark('p2', 6)],
       mastery: [mastery('m2', 9, false)],
+      log: SOME_ROWS.log.filter(({ itemId }) => itemId !== 'p1' && itemId !== 'm1'),
+      removed: [...SOME_ROWS.removed, expect.objectContaining({ itemId: 'p1' })],
     });
     expect(await repository.readItem('point', 'p1')).toBeNull();
   });
 
-  it('deletes the graphs of a family that is gone', async () => {
+  it('keeps the graphs of a family that is gone', async () => {
     const graph = fixtureGraph('1', { presetId: 'cubic' });
     const rows = {
       favourites: [favourite('graph', 'cubic()', 1, { graph })],
       graphStates: [graphState(graph)],
     };
-    expect(await update(rows, {})).toEqual(NO_USER_ROWS);
+    expect(await update(rows, {})).toEqual({ ...NO_USER_ROWS, ...rows });
+  });
+
+  it('keeps the notes of items that are gone under their old titles, through later updates too', async () => {
+    const rows = {
+      favourites: [favourite('formula', 'f1', 1, { note: '甲' }), favourite('point', 'p2', 2)],
+      removed: [removed('mistake', 'm1', 3, { note: '乙' }), removed('mistake', 'm2', 4)],
+    };
+    const nothing = { points: [], formulas: [], mistakes: [] };
+    const after = await update(rows, nothing);
+    expect(after.favourites).toEqual([]);
+    expect(after.removed.map(({ retiredTitle, note }) => [retiredTitle, note])).toEqual([
+      ['公式 f1', '甲'],
+      ['易错题 m1', '乙'],
+    ]);
+    await repository.importContent(fixtureContent({ contentVersion: '3', ...nothing }));
+    expect(await allRows(repository)).toEqual(after);
+    await repository.importContent(fixtureContent({ contentVersion: '4' }));
+    expect((await allRows(repository)).removed[1]).toEqual(rows.removed[0]);
+  });
+
+  it('moves the log, the checks and the removed favourites along with their ids', async () => {
+    const rows = await update(
+      {
+        removed: [removed('mistake', 'a', 1, { note: '甲' })],
+        log: [logEntry('mistake', 'a', 'again', 2), logEntry('point', 'a', 'read', 3)],
+        recalls: [recall('mistake', 'a', 5), recall('mistake', 'm1', 4)],
+        misses: [missCount('mistake', 'a', 2, 6), missCount('mistake', 'm1', 3, 7)],
+      },
+      { retired: [{ type: 'mistake', id: 'a', successor: 'm1' }] },
+    );
+    expect(rows).toEqual({
+      ...NO_USER_ROWS,
+      removed: [removed('mistake', 'm1', 1, { note: '甲' })],
+      log: [logEntry('mistake', 'm1', 'again', 2)],
+      recalls: [recall('mistake', 'm1', 5)],
+      misses: [missCount('mistake', 'm1', 5, 7)],
+    });
+  });
+
+  it('reads the end of the log, a stretch of time, or one item, the latest first', async () => {
+    await repository.write({ put: SOME_ROWS });
+    const read = async (query) => (await repository.readLog(query)).map(({ sequence }) => sequence);
+    const [from, until] = [6, 12].map((day) => logEntry('', '', '', day).at);
+    expect(await read({ latest: 3 })).toEqual([13, 12, 8]);
+    expect(await read({ from, until })).toEqual([8, 6]);
+    expect(await read({ itemType: 'point', itemId: 'p2' })).toEqual([6]);
+    expect(await read({ itemType: 'formula', itemId: 'p2' })).toEqual([]);
   });
 
   it('follows a chain of successors, within one type', async () => {

@@ -6,7 +6,10 @@ export const NEWER_FORMAT = 'the database has a newer format than this app';
 /** The drivers pass on SQLite's and the browser's messages, but no error codes. */
 const SIGNS: [Trouble, RegExp][] = [
   ['newer', new RegExp(NEWER_FORMAT)],
-  ['damaged', /malformed|not a database|unsupported file format|no such (table|column)|already exists/i],
+  [
+    'damaged',
+    /malformed|not a database|unsupported file format|no such (table|column)|already exists|JSON cannot hold/i,
+  ],
   ['inUse', /database is locked|NoModificationAllowedError|Access Handle/i],
 ];
 

@@ -1,11 +1,28 @@
-import type { Favourite, FavouriteType, GraphState, Mastery, ReadMark, RecentQuery } from '../../Types';
+import type {
+  Favourite,
+  GraphState,
+  LogEntry,
+  Mastery,
+  MissCount,
+  ReadMark,
+  Recall,
+  RecentQuery,
+  RemovedFavourite,
+  Setting,
+} from '../../Types';
+import { itemKey } from '../study/itemKey';
 
 export interface UserRow {
   favourites: Favourite;
+  removed: RemovedFavourite;
   reads: ReadMark;
   mastery: Mastery;
+  log: LogEntry;
+  recalls: Recall;
+  misses: MissCount;
   graphStates: GraphState;
   queries: RecentQuery;
+  settings: Setting;
 }
 
 export type UserTable = keyof UserRow;
@@ -19,27 +36,22 @@ export interface Change {
   put?: Partial<UserRows>;
 }
 
-export const USER_TABLES: UserTable[] = ['favourites', 'reads', 'mastery', 'graphStates', 'queries'];
-
-export function favouriteKey(itemType: FavouriteType, itemId: string): string {
-  return `${itemType}:${itemId}`;
-}
-
 export const KEY_OF: { [Table in UserTable]: (row: UserRow[Table]) => string } = {
-  favourites: (row) => favouriteKey(row.itemType, row.itemId),
+  favourites: itemKey,
+  removed: itemKey,
   reads: (row) => row.pointId,
   mastery: (row) => row.mistakeId,
+  log: (row) => `${row.sequence}:${row.itemType}`,
+  recalls: itemKey,
+  misses: itemKey,
   graphStates: (row) => row.presetId,
   queries: (row) => row.query,
+  settings: (row) => row.key,
 };
 
-export const NO_ROWS: KeyedRows = {
-  favourites: new Map(),
-  reads: new Map(),
-  mastery: new Map(),
-  graphStates: new Map(),
-  queries: new Map(),
-};
+export const USER_TABLES = Object.keys(KEY_OF) as UserTable[];
+
+export const NO_ROWS = Object.fromEntries(USER_TABLES.map((table) => [table, new Map()])) as KeyedRows;
 
 function changedTable<Table extends UserTable>(
   table: Table,

@@ -9,7 +9,7 @@ import {
   removeFavourite,
   useFavourites,
 } from './favouritesStore';
-import { resetAllProgress } from './progressStore';
+import { resetAllProgress } from './resetStore';
 
 const shown = () => useFavourites.getState().favourites;
 const ids = () => shown().map(({ itemId }) => itemId);

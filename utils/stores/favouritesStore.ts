@@ -1,9 +1,11 @@
-import type { CurveSpec, Favourite, FavouriteType, GraphSetup } from '../../Types';
+import type { CurveSpec, Favourite, FavouriteType, GraphSetup, RemovedFavourite } from '../../Types';
+import { itemKey } from '../study/itemKey';
+import { mergeFavourites } from '../study/mergeFavourites';
 import { storableLine, storableText } from '../study/storableText';
-import { favouriteKey, newestFirst } from '../storage/userRows';
+import { newestFirst } from '../storage/userRows';
 import { storageStrings } from '../strings/storage';
 import { showToast, type ToastAction } from '../screen/toast';
-import { leftBehindBy, noteRemoval, noteRestored, undoableRemovals } from './removedFavourites';
+import { noteRemoval, undoableRemovals, wasJustRemoved } from './removedFavourites';
 import { inTurn, nextSequence, useUserRows, viewOfRows, writeThrough } from './userData';
 
 export const NAME_LIMIT = 40;
@@ -14,7 +16,7 @@ export const useFavourites = viewOfRows(['favourites'], (rows) => ({
 }));
 
 export function useFavourite(itemType: FavouriteType, itemId: string): Favourite | undefined {
-  return useUserRows((rows) => rows.favourites.get(favouriteKey(itemType, itemId)));
+  return useUserRows((rows) => rows.favourites.get(itemKey({ itemType, itemId })));
 }
 
 function curveId({ presetId, paramValues }: CurveSpec): string {
@@ -28,13 +30,19 @@ export function graphFavouriteId(setup: GraphSetup): string {
 }
 
 function stored(itemType: FavouriteType, itemId: string): Favourite | undefined {
-  return useUserRows.getState().favourites.get(favouriteKey(itemType, itemId));
+  return useUserRows.getState().favourites.get(itemKey({ itemType, itemId }));
 }
 
-async function putBack(favourites: Favourite[], retry?: ToastAction): Promise<boolean> {
-  const written = await writeThrough({ put: { favourites } }, retry);
-  if (written) noteRestored(favourites);
-  return written;
+/** A content update can move a removed favourite onto an item that has a star. */
+function withWordsOf<Row extends Favourite>(row: Row, other: Favourite | undefined): Row {
+  return other ? mergeFavourites([row, { ...row, name: other.name, note: other.note }]) : row;
+}
+
+function putBack(removed: RemovedFavourite[], retry?: ToastAction): Promise<boolean> {
+  const favourites = removed.map(({ removedAt, retiredTitle, ...row }) =>
+    withWordsOf(row, stored(row.itemType, row.itemId)),
+  );
+  return writeThrough({ remove: { removed }, put: { favourites } }, retry);
 }
 
 const UNDO: ToastAction = {
@@ -42,14 +50,19 @@ const UNDO: ToastAction = {
   onPress: () => inTurn(() => putBack(undoableRemovals(), UNDO)),
 };
 
+/** An earlier star's name and note come back. One that was tapped off a moment ago gets its place back too. */
 function star(itemType: FavouriteType, itemId: string, graph?: GraphSetup): Promise<boolean> {
-  const fresh = { createdAt: new Date().toISOString(), sequence: nextSequence(), name: '', note: '' };
-  const earlier = leftBehindBy(favouriteKey(itemType, itemId));
-  return putBack([{ itemType, itemId, ...fresh, ...earlier, ...(graph && { graph }) }]);
+  const fresh = { itemType, itemId, createdAt: new Date().toISOString(), sequence: nextSequence(), graph };
+  const earlier = useUserRows.getState().removed.get(itemKey(fresh));
+  if (!earlier) return writeThrough({ put: { favourites: [{ ...fresh, name: '', note: '' }] } });
+  return putBack([{ ...earlier, ...(wasJustRemoved(earlier) ? graph && { graph } : fresh) }]);
 }
 
 async function unstar(favourite: Favourite, title: string): Promise<boolean> {
-  if (!(await writeThrough({ remove: { favourites: [favourite] } }))) return false;
+  const earlier = useUserRows.getState().removed.get(itemKey(favourite));
+  const removed = withWordsOf({ ...favourite, removedAt: new Date().toISOString() }, earlier);
+  if (!(await writeThrough({ remove: { favourites: [favourite] }, put: { removed: [removed] } })))
+    return false;
   noteRemoval(favourite);
   const count = undoableRemovals().length;
   showToast(count > 1 ? storageStrings.removedMany(count) : storageStrings.removed(title), UNDO);
@@ -64,6 +77,14 @@ export function removeFavourite(itemType: FavouriteType, itemId: string, title: 
   return inTurn(async () => {
     const favourite = stored(itemType, itemId);
     return favourite === undefined || unstar(favourite, title);
+  });
+}
+
+/** Puts a removed favourite back in its old place. */
+export function restoreFavourite(itemType: FavouriteType, itemId: string): Promise<boolean> {
+  return inTurn(async () => {
+    const removed = useUserRows.getState().removed.get(itemKey({ itemType, itemId }));
+    return removed !== undefined && removed.retiredTitle === undefined && putBack([removed]);
   });
 }
 

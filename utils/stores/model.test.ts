@@ -14,8 +14,9 @@ import { startTestStores } from '../testing/startTestStores';
 import { watchToasts } from '../testing/watchToasts';
 import { addFavourite, editFavourite, flipStar, removeFavourite, useFavourites } from './favouritesStore';
 import { storeGraphState, useGraphStates } from './graphStore';
-import { markRead, resetAllProgress, resetMastery, setMastered, useProgress } from './progressStore';
+import { markRead, resetMastery, setMastered, useProgress } from './progressStore';
 import { forgetQueries, rememberQuery, useRecentQueries } from './recentQueriesStore';
+import { resetAllProgress } from './resetStore';
 import { studyModel } from './testing/studyModel';
 
 const WEIGHTS = {

@@ -1,7 +1,8 @@
-import type { ReadMark } from '../../Types';
-import { USER_TABLES } from '../storage/userRows';
-import { forgetRemovals } from './removedFavourites';
-import { commit, inTurn, nextSequence, viewOfRows, writeThrough } from './userData';
+import type { LogEntry, Mastery, ReadMark } from '../../Types';
+import type { Change } from '../storage/userRows';
+import { dayOf } from '../study/days';
+import { newEntry, readLog } from './studyLog';
+import { commit, nextSequence, viewOfRows } from './userData';
 
 function lastOpened(reads: Map<string, ReadMark>): string | null {
   let last: ReadMark | undefined;
@@ -16,33 +17,58 @@ export const useProgress = viewOfRows(['reads', 'mastery'], ({ reads, mastery })
   lastPointId: lastOpened(reads),
 }));
 
+const isToday = (moment: string): boolean => dayOf(moment) === dayOf(Date.now());
+
+/** A point enters the log at most once a day, however often it is opened. */
 export function markRead(pointId: string): Promise<boolean> {
-  return commit(({ reads }) => {
-    if (useProgress.getState().lastPointId === pointId) return null;
-    const visit = nextSequence();
-    const first = reads.get(pointId) ?? { pointId, firstReadAt: new Date().toISOString(), sequence: visit };
-    return { put: { reads: [{ ...first, lastVisit: visit }] } };
+  const item = { itemType: 'point', itemId: pointId } as const;
+  return commit(async ({ reads }) => {
+    const mark = reads.get(pointId);
+    if (!mark) {
+      const entry = newEntry(item, 'read');
+      const { at, sequence } = entry;
+      return { put: { log: [entry], reads: [{ pointId, firstReadAt: at, sequence, lastVisit: sequence }] } };
+    }
+    const logged = (await readLog(item)).some(
+      ({ deed, at }) => ['read', 'reread'].includes(deed) && isToday(at),
+    );
+    if (logged && useProgress.getState().lastPointId === pointId) return null;
+    const log = logged ? [] : [newEntry(item, 'reread')];
+    return { put: { log, reads: [{ ...mark, lastVisit: nextSequence() }] } };
   });
 }
 
+/** The row that an entry which decides a mastery leaves. */
+export function masteryAfter({ itemId, deed, at, sequence }: LogEntry): Mastery {
+  return { mistakeId: itemId, mastered: deed === 'mastered', updatedAt: at, sequence };
+}
+
+/** Null unless the mistake's last entry is the opposite decision, made today. */
+function takeBackSlip([last, ...earlier]: LogEntry[], mastered: boolean): Change | null {
+  if (last?.deed !== (mastered ? 'unmastered' : 'mastered') || !isToday(last.at)) return null;
+  const before = earlier.find(({ deed }) => deed !== 'again' && deed !== 'remembered');
+  // A log that was salvaged or merged may not lead back to the state that is asked for.
+  if ((before?.deed === 'mastered') !== mastered) return null;
+  const restored = before && before.deed !== 'reset' ? [masteryAfter(before)] : [];
+  return { remove: { log: [last], mastery: [masteryAfter(last)] }, put: { mastery: restored } };
+}
+
+/** The Mastered switch. Turning it back on the same day leaves the history and the checks as they were. */
 export function setMastered(mistakeId: string, mastered: boolean): Promise<boolean> {
-  return commit(({ mastery }) => {
+  const item = { itemType: 'mistake', itemId: mistakeId } as const;
+  return commit(async ({ mastery }) => {
     if ((mastery.get(mistakeId)?.mastered ?? false) === mastered) return null;
-    const row = { mistakeId, mastered, updatedAt: new Date().toISOString(), sequence: nextSequence() };
-    return { put: { mastery: [row] } };
+    const takingBack = takeBackSlip(await readLog(item), mastered);
+    if (takingBack) return takingBack;
+    const entry = newEntry(item, mastered ? 'mastered' : 'unmastered');
+    return { put: { log: [entry], mastery: [masteryAfter(entry)] } };
   });
 }
 
 export function resetMastery(mistakeIds: string[]): Promise<boolean> {
-  return commit(({ mastery }) => ({
-    remove: { mastery: mistakeIds.flatMap((id) => mastery.get(id) ?? []) },
-  }));
-}
-
-export function resetAllProgress(): Promise<boolean> {
-  return inTurn(async () => {
-    const written = await writeThrough({ clear: USER_TABLES });
-    if (written) forgetRemovals();
-    return written;
+  return commit(({ mastery }) => {
+    const rows = [...new Set(mistakeIds)].flatMap((id) => mastery.get(id) ?? []);
+    const log = rows.map(({ mistakeId }) => newEntry({ itemType: 'mistake', itemId: mistakeId }, 'reset'));
+    return { remove: { mastery: rows }, put: { log } };
   });
 }

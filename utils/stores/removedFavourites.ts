@@ -1,9 +1,17 @@
-import type { Favourite } from '../../Types';
-import { KEY_OF } from '../storage/userRows';
+import type { Favourite, RemovedFavourite } from '../../Types';
 import { DECIDING_MS } from '../screen/toast';
+import { dayOf } from '../study/days';
+import { itemKey } from '../study/itemKey';
+import { daysLeft } from '../study/removalDays';
+import { commit, useUserRows, viewOfRows } from './userData';
 
-/** Kept until the app closes, so that starring an item again brings its name and note back. */
-const removed = new Map<string, Favourite>();
+/** The latest removal first. */
+export const useRemovedFavourites = viewOfRows(['removed'], (rows) => ({
+  removed: [...rows.removed.values()].sort(
+    (a, b) => Date.parse(b.removedAt) - Date.parse(a.removedAt) || b.sequence - a.sequence,
+  ),
+}));
+
 /** The run of removals that one Undo takes back: each came while the toast of the last was showing. */
 let run = new Set<string>();
 let runEnds = 0;
@@ -11,30 +19,24 @@ let runEnds = 0;
 export function noteRemoval(favourite: Favourite): void {
   if (performance.now() > runEnds) run = new Set();
   runEnds = performance.now() + DECIDING_MS;
-  run.add(KEY_OF.favourites(favourite));
-  removed.set(KEY_OF.favourites(favourite), favourite);
+  run.add(itemKey(favourite));
 }
 
-export function undoableRemovals(): Favourite[] {
-  return [...run].flatMap((key) => removed.get(key) ?? []);
+export function undoableRemovals(): RemovedFavourite[] {
+  return [...run].flatMap((key) => useUserRows.getState().removed.get(key) ?? []);
 }
 
-/** A star that was tapped off a moment ago gets its place back too. */
-export function leftBehindBy(key: string): Partial<Favourite> {
-  const favourite = removed.get(key);
-  if (!favourite) return {};
-  const { name, note, createdAt, sequence } = favourite;
-  return run.has(key) && performance.now() <= runEnds ? { name, note, createdAt, sequence } : { name, note };
+export function wasJustRemoved(favourite: Favourite): boolean {
+  return run.has(itemKey(favourite)) && performance.now() <= runEnds;
 }
 
-export function noteRestored(favourites: Favourite[]): void {
-  for (const key of favourites.map(KEY_OF.favourites)) {
-    removed.delete(key);
-    run.delete(key);
-  }
-}
-
-export function forgetRemovals(): void {
-  removed.clear();
+export function endRunOfRemovals(): void {
   run.clear();
+}
+
+export function dropExpiredRemovals(): Promise<boolean> {
+  return commit(({ removed }) => {
+    const expired = [...removed.values()].filter((row) => daysLeft(row, dayOf(Date.now())) < 0);
+    return expired.length > 0 ? { remove: { removed: expired } } : null;
+  });
 }

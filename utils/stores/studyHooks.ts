@@ -1,9 +1,13 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
+import type { LogEntry } from '../../Types';
 import { type Syllabus, syllabusOf } from '../content/syllabus';
 import { useWhileShown } from '../screen/useWhileShown';
+import type { LogQuery } from '../storage/repository';
 import { useCatalogue } from './contentStore';
 import { useProgress } from './progressStore';
+import { readLog } from './studyLog';
+import { useUserRows } from './userData';
 
 /** Null until the catalogue has loaded. */
 export function useSyllabus(): Syllabus | null {
@@ -19,4 +23,20 @@ export function useIsRead(): (pointId: string) => boolean {
 export function useIsMastered(): (mistakeId: string) => boolean {
   const mastery = useWhileShown(useProgress, (state) => state.mastery);
   return useMemo(() => (mistakeId) => mastery.get(mistakeId)?.mastered ?? false, [mastery]);
+}
+
+/** The latest answer to arrive, with its query. `query` must keep its identity between renders. */
+export function useLog<Query extends LogQuery>(
+  query: Query,
+): { query: Query; entries: LogEntry[] } | undefined {
+  const written = useWhileShown(useUserRows, (rows) => rows.log);
+  const [answer, setAnswer] = useState<{ query: Query; entries: LogEntry[] }>();
+  useEffect(() => {
+    let isLatest = true;
+    void readLog(query).then((entries) => isLatest && setAnswer({ query, entries }));
+    return () => {
+      isLatest = false;
+    };
+  }, [query, written]);
+  return answer;
 }

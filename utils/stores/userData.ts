@@ -2,6 +2,7 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
 import type { ContentBundle } from '../../Types';
 import { createQueue } from '../scheduling/queue';
+import { countOrphanedNotes } from '../storage/followContent';
 import { createMemoryRepository } from '../storage/memoryRepository';
 import type { Repository } from '../storage/repository';
 import { troubleFrom } from '../storage/trouble';
@@ -18,7 +19,10 @@ import { storageStrings } from '../strings/storage';
 import { showToast, type ToastAction } from '../screen/toast';
 import { useStorage } from './storageStore';
 
-/** What the repository holds, row for row. Every store of user data is a view of this one. */
+/**
+ * What the repository holds, row for row, but of the log only what was written lately: `studyLog.ts` reads the
+ * rest. Every store of user data is a view of this one.
+ */
 export const useUserRows = create<KeyedRows>(() => NO_ROWS);
 
 /** An action decides what to write only when its turn comes, so it sees the result of every earlier tap. */
@@ -27,15 +31,20 @@ export const inTurn = createQueue();
 let repository = createMemoryRepository();
 let lastSequence = 0;
 
+export function currentRepository(): Repository {
+  return repository;
+}
+
 export function nextSequence(): number {
   return ++lastSequence;
 }
 
 /** Makes `next`, which holds `rows`, the repository that the stores show and write to. */
 export function adoptRepository(next: Repository, rows: Partial<UserRows>): void {
-  const { favourites = [], reads = [], mastery = [], queries = [] } = rows;
-  const sequences = [...favourites, ...mastery, ...queries].map((row) => row.sequence);
-  lastSequence = [...sequences, ...reads.map((row) => row.lastVisit)].reduce((a, b) => Math.max(a, b), 0);
+  lastSequence = Object.values(rows)
+    .flat()
+    .map((row) => ('lastVisit' in row ? row.lastVisit : 'sequence' in row ? row.sequence : 0))
+    .reduce((a, b) => Math.max(a, b), 0);
   repository = next;
   useUserRows.setState(applyChange(NO_ROWS, { put: rows }));
 }
@@ -57,7 +66,10 @@ export async function importThrough(bundle: ContentBundle): Promise<Repository> 
   await target.importContent(bundle, (transact) =>
     inTurn(async () => {
       if (target !== repository) throw new Error('the database was given up during the import');
-      showChange(await transact());
+      const moves = await transact();
+      showChange(moves);
+      const orphaned = countOrphanedNotes(moves);
+      if (orphaned > 0) useStorage.setState({ notice: storageStrings.notesKept(orphaned) });
     }),
   );
   return target;
@@ -77,9 +89,9 @@ export async function writeThrough(change: Change, retry?: ToastAction): Promise
 }
 
 /** `plan` gives null when there is nothing to do. Resolves false if the write failed. */
-export function commit(plan: (rows: KeyedRows) => Change | null): Promise<boolean> {
+export function commit(plan: (rows: KeyedRows) => Change | null | Promise<Change | null>): Promise<boolean> {
   return inTurn(async () => {
-    const change = plan(useUserRows.getState());
+    const change = await plan(useUserRows.getState());
     return change === null || writeThrough(change);
   });
 }

@@ -11,6 +11,10 @@ export const storageStrings = translated(
     nameTooLong: (limit: number) => `A name can have at most ${limit} characters.`,
     noteTooLong: (limit: number) => `A note can have at most ${limit} characters.`,
     updateFailed: 'Content update failed; using previous version',
+    notesKept: (count: number) =>
+      `The content update withdrew ${count === 1 ? 'an item' : `${count} items`} that you had starred. Your notes are in Favourites, under Recently removed.`,
+    carriedOver: (favourites: number, read: number, mastered: number) =>
+      `Brought over: ${favourites} starred, ${read} read, ${mastered} mastered`,
     dismiss: 'Dismiss',
     notSaving: 'Nothing is being saved',
     why: 'Details',
@@ -46,6 +50,9 @@ export const storageStrings = translated(
     nameTooLong: (limit) => `名称最多 ${limit} 个字。`,
     noteTooLong: (limit) => `笔记最多 ${limit} 个字。`,
     updateFailed: '内容更新失败，正在使用之前的版本',
+    notesKept: (count) => `内容更新后，你收藏的 ${count} 项已下架。笔记保留在“我的收藏”的“最近移除”里。`,
+    carriedOver: (favourites, read, mastered) =>
+      `已找回：收藏 ${favourites} 项，已读 ${read} 个，已掌握 ${mastered} 题`,
     dismiss: '知道了',
     notSaving: '收藏和进度不会被保存',
     why: '详情',

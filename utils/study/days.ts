@@ -9,7 +9,7 @@ export interface DayGroup<Item> {
   items: Item[];
 }
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 export function dayOf(moment: string | number): Day {
   const local = new Date(moment);

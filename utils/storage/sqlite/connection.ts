@@ -5,6 +5,8 @@ export interface Connection {
   exec(script: string): Promise<void>;
   run(sql: string, values: SqlValue[]): Promise<void>;
   all<Row>(sql: string, values?: SqlValue[]): Promise<Row[]>;
+  /** Closes the file and deletes it. */
+  discard(): Promise<void>;
 }
 
 /** Every statement is a round trip to another thread, so rows travel many at a time. */
@@ -28,10 +30,15 @@ export async function putRows(db: Connection, target: string, rows: SqlValue[][]
 }
 
 /** For many short rows: the driver hands over one text far sooner than a value for each cell. */
-export async function selectAsJson<Row>(db: Connection, columns: string[], table: string): Promise<Row[]> {
+export async function selectAsJson<Row>(
+  db: Connection,
+  columns: string[],
+  table: string,
+  values: SqlValue[] = [],
+): Promise<Row[]> {
   const fields = columns.map((column) => `'${column}', ${column}`).join();
   const select = `SELECT json_group_array(json_object(${fields})) AS json FROM ${table}`;
-  const [{ json }] = await db.all<{ json: string }>(select);
+  const [{ json }] = await db.all<{ json: string }>(select, values);
   return JSON.parse(json);
 }
 

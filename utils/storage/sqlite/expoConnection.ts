@@ -1,9 +1,9 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import type { Connection, SqlValue } from './connection';
 import { afterHandOver } from './handOver';
 
-/** The connection is never closed by the app. */
+/** The app never closes the database that is in use. */
 export async function connectWithExpo(fileName: string): Promise<Connection> {
   // By default a close, as on a reload, finalizes FTS5's own statements too, which is a use after free.
   const db = await afterHandOver(() =>
@@ -24,5 +24,9 @@ export async function connectWithExpo(fileName: string): Promise<Connection> {
     exec: (script) => db.execAsync(script),
     run: async (sql, values) => void (await all(sql, values)),
     all,
+    async discard() {
+      await db.closeAsync();
+      await deleteDatabaseAsync(fileName);
+    },
   };
 }

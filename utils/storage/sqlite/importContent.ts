@@ -1,9 +1,9 @@
-import type { ContentBundle } from '../../../Types';
+import type { Catalogue, ContentBundle } from '../../../Types';
 import { isLaterVersion } from '../../content/contentVersion';
 import { followContent } from '../followContent';
 import type { Change } from '../userRows';
 import { type Connection, inTransaction } from './connection';
-import { prepareContentTables } from './contentTables';
+import { contentTables, prepareContentTables } from './contentTables';
 import { prepareSearchTables } from './searchTables';
 import { changeUserTables, readUserTable } from './userTables';
 
@@ -15,14 +15,34 @@ async function refuseOlderContent(db: Connection, bundle: ContentBundle): Promis
   }
 }
 
-async function moveUserRows(db: Connection, bundle: ContentBundle): Promise<Change> {
+/** It only lends titles, and an import is what mends one that cannot be parsed. */
+async function previousCatalogue(db: Connection): Promise<Catalogue | null> {
+  try {
+    return await contentTables(db).catalogue();
+  } catch (error) {
+    if (error instanceof SyntaxError) return null;
+    throw error;
+  }
+}
+
+const ON_NO_CONTENT = 'WHERE NOT EXISTS (SELECT 1 FROM content_item WHERE type = itemType AND id = itemId)';
+
+/** For use once the content has been replaced. */
+async function moveUserRows(
+  db: Connection,
+  bundle: ContentBundle,
+  previous: Catalogue | null,
+): Promise<Change> {
   const rows = {
     favourites: await readUserTable(db, 'favourites'),
+    removed: await readUserTable(db, 'removed'),
     reads: await readUserTable(db, 'reads'),
     mastery: await readUserTable(db, 'mastery'),
-    graphStates: await readUserTable(db, 'graphStates'),
+    log: await readUserTable(db, 'log', ON_NO_CONTENT),
+    recalls: await readUserTable(db, 'recalls'),
+    misses: await readUserTable(db, 'misses'),
   };
-  const moves = followContent(rows, bundle);
+  const moves = followContent(rows, bundle, previous);
   await changeUserTables(db, moves);
   return moves;
 }
@@ -34,9 +54,10 @@ export async function prepareImport(db: Connection, bundle: ContentBundle): Prom
   return async () => {
     const moves = await inTransaction(db, async () => {
       await refuseOlderContent(db, bundle);
+      const previous = await previousCatalogue(db);
       await replaceContent();
       await replaceSearch();
-      return moveUserRows(db, bundle);
+      return moveUserRows(db, bundle, previous);
     });
     // Or the next launch and its first star would work through the whole log. The import stands either way.
     await db.exec('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => undefined);

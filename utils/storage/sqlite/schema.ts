@@ -29,8 +29,37 @@ const FORMAT_1 = `
   ) STRICT;
 `;
 
+const FORMAT_2 = `
+  CREATE TABLE removed_favourite (
+    itemType TEXT NOT NULL, itemId TEXT NOT NULL, createdAt TEXT NOT NULL, sequence INTEGER NOT NULL,
+    name TEXT NOT NULL, note TEXT NOT NULL, graph TEXT, removedAt TEXT NOT NULL, retiredTitle TEXT,
+    PRIMARY KEY (itemType, itemId)
+  ) STRICT;
+  CREATE TABLE study_log (
+    sequence INTEGER NOT NULL, itemType TEXT NOT NULL, itemId TEXT NOT NULL, deed TEXT NOT NULL, at TEXT NOT NULL,
+    PRIMARY KEY (sequence, itemType)
+  ) STRICT;
+  CREATE INDEX study_log_by_time ON study_log (at);
+  CREATE INDEX study_log_by_item ON study_log (itemType, itemId);
+  CREATE TABLE recall (
+    itemType TEXT NOT NULL, itemId TEXT NOT NULL, checkedAt TEXT NOT NULL, sequence INTEGER NOT NULL,
+    stability REAL NOT NULL, difficulty REAL NOT NULL, gap INTEGER NOT NULL,
+    PRIMARY KEY (itemType, itemId)
+  ) STRICT;
+  CREATE TABLE miss_count (
+    itemType TEXT NOT NULL, itemId TEXT NOT NULL, count INTEGER NOT NULL, sequence INTEGER NOT NULL,
+    PRIMARY KEY (itemType, itemId)
+  ) STRICT;
+  CREATE TABLE setting (key TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT;
+
+  INSERT OR IGNORE INTO study_log
+    SELECT sequence, 'point', pointId, 'read', firstReadAt FROM read_mark
+    UNION ALL SELECT sequence, 'mistake', mistakeId, 'mastered', updatedAt FROM mastery WHERE mastered = 1
+    ORDER BY sequence;
+`;
+
 /** Entry n takes a file from format n to format n + 1. Once released, an entry never changes. */
-export const MIGRATIONS = [FORMAT_1];
+export const MIGRATIONS = [FORMAT_1, FORMAT_2];
 
 /** 0 for a file that has never been used. */
 export async function formatOf(db: Connection): Promise<number> {
@@ -41,10 +70,12 @@ export async function formatOf(db: Connection): Promise<number> {
   return user_version;
 }
 
-/** Gives the script that brings the file up to date, to run in one transaction. A newer file is left alone. */
+/** Gives the script that brings the file up to date, to run in one transaction. A newer or damaged one is left alone. */
 export async function pendingMigration(db: Connection, migrations: string[]): Promise<string | null> {
   const format = await formatOf(db);
   if (format > migrations.length) throw new Error(NEWER_FORMAT);
   if (format === migrations.length) return null;
+  const [{ quick_check }] = await db.all<{ quick_check: string }>('PRAGMA quick_check(1)');
+  if (quick_check !== 'ok') throw new Error(`the database is malformed: ${quick_check}`);
   return [...migrations.slice(format), `PRAGMA user_version = ${migrations.length}`].join(';');
 }

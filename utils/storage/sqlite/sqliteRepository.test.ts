@@ -2,7 +2,7 @@ import { copyFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { fixtureContent, fixturePoint } from '../../testing/fixtureContent';
-import { allRows, favourite, SOME_ROWS } from '../testing/fixtureRows';
+import { allRows, favourite, FORMAT_1_ROWS, SOME_ROWS } from '../testing/fixtureRows';
 import { nodeConnection, temporaryDevice } from '../testing/nodeConnection';
 import { USER_TABLES } from '../userRows';
 import { MIGRATIONS } from './schema';
@@ -79,15 +79,25 @@ test('Rows that cannot be understood are passed over and kept, also through an i
   const { db, repository } = await faultyDatabase();
   db.raw.exec(`
     INSERT INTO favourite VALUES
-      ('graph', 'cut', '2026-01-01', 20, '', '', '{"presetId":'), ('graph', 'null', '2026-01-01', 21, '', '', NULL),
       ('point', 'p2', 'never', 22, '', '', NULL), ('video', 'v', '2026-01-01', 23, '', '', NULL);
     INSERT INTO graph_state VALUES ('sine', '[]', '2026-01-01');
     INSERT INTO read_mark VALUES ('p3', '', 24, 24);
     INSERT INTO mastery VALUES ('m3', 1, '?', 25);
+    INSERT INTO study_log VALUES (26, 'point', 'p3', 'sang', '2026-01-01');
+    INSERT INTO recall VALUES ('point', 'p1', '2026-01-01', 27, -1, 0, 3);
   `);
   await repository.importContent(fixtureContent({ contentVersion: '2' }));
   expect(await allRows(repository)).toEqual(SOME_ROWS);
-  expect(db.raw.prepare('SELECT count(*) FROM favourite').pluck().get()).toBe(8);
+  expect(db.raw.prepare('SELECT count(*) FROM favourite').pluck().get()).toBe(6);
+});
+
+test('A star whose graph is garbled is listed, and takes a note with its text left as it was', async () => {
+  const { db, repository } = await faultyDatabase();
+  db.raw.exec(`UPDATE favourite SET graph = '{"presetId":' WHERE itemType = 'graph'`);
+  const row = (await repository.readRows('favourites')).find(({ itemType }) => itemType === 'graph');
+  expect([row.name, row.graph]).toEqual(['作业第 3 题', undefined]);
+  await repository.write({ put: { favourites: [{ ...row, note: '新' }] } });
+  expect(db.raw.prepare("SELECT graph FROM favourite WHERE note = '新'").pluck().get()).toBe('{"presetId":');
 });
 
 describe('A migration', () => {
@@ -130,24 +140,31 @@ describe('A file', () => {
     expect(statSync(device.path('study-1.db-wal')).size).toBe(0);
   });
 
-  it('of format 1 opens whole and takes new rows', async () => {
-    copyFileSync(join(__dirname, '../testing/format-1.db'), device.path());
+  it.each([
+    [1, FORMAT_1_ROWS],
+    [2, SOME_ROWS],
+  ])('of format %i opens whole and takes new rows', async (format, rows) => {
+    copyFileSync(join(__dirname, `../testing/format-${format}.db`), device.path());
     const repository = await device.launch().open();
-    expect(await allRows(repository)).toEqual(SOME_ROWS);
+    expect(await allRows(repository)).toEqual(rows);
     expect((await repository.readCatalogue()).points.map(({ id }) => id)).toEqual(['p1', 'p2', 'p3']);
     expect((await repository.readItem('point', 'p1')).formulas.map(({ name }) => name)).toEqual([
       '公式 f2',
       '公式 f1',
     ]);
-    await repository.write({ put: { favourites: [favourite('point', 'p2', 11)] } });
+    await repository.write({ put: { favourites: [favourite('point', 'p2', 20)] } });
     await repository.importContent(UPDATE);
-    expect((await allRows(repository)).favourites.map(({ itemId }) => itemId)).toEqual(['f1', 'p9']);
+    expect((await allRows(repository)).favourites.map(({ itemId }) => itemId)).toEqual([
+      'f1',
+      'linear(b=0,k=-1/3)',
+      'p9',
+    ]);
   });
 
-  it('of format 1, once opened, has the same tables as a new one', async () => {
+  it.each([1, 2])('of format %i, once opened, has the same tables as a new one', async (format) => {
     const schema = ({ raw }) =>
       raw.prepare('SELECT sql FROM sqlite_schema ORDER BY name').pluck().all().join();
-    copyFileSync(join(__dirname, '../testing/format-1.db'), device.path());
+    copyFileSync(join(__dirname, `../testing/format-${format}.db`), device.path());
     await (await device.launch().open()).importContent(UPDATE);
     const fresh = nodeConnection();
     await (await openSqliteRepository(fresh)).importContent(UPDATE);

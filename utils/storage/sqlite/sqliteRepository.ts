@@ -7,7 +7,7 @@ import { contentTables } from './contentTables';
 import { prepareImport } from './importContent';
 import { MIGRATIONS, pendingMigration } from './schema';
 import { createSearch } from './searchTables';
-import { changeUserTables, readUserTable } from './userTables';
+import { changeUserTables, readLogTable, readUserTable } from './userTables';
 
 /**
  * A commit reaches the disk before it is acknowledged; iOS needs `fullfsync` for that. Large pages, and a cache
@@ -44,6 +44,10 @@ export async function openSqliteRepository(db: Connection, options: Options = {}
   let search = createSearch(db);
   return {
     readRows: (table) => queue(() => readUserTable(db, table)),
+    readLog: (query) => queue(() => readLogTable(db, query)),
+    countSetAside: async () => 0,
+    // Deleted text lingers in free pages, in the gaps within pages, and in the write-ahead log.
+    wipeTraces: () => queue(() => db.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')),
     write: (change) => queue(() => inTransaction(db, () => changeUserTables(db, change))),
     async importContent(bundle, takeTurn = (transact) => transact()) {
       const transact = await prepareImport(db, bundle);

@@ -1,79 +1,44 @@
-import type { GraphSetup } from '../../../Types';
-import { type Change, USER_TABLES, type UserRow, type UserTable } from '../userRows';
+import type { LogEntry } from '../../../Types';
+import type { LogQuery } from '../repository';
+import { type Change, newestFirst, USER_TABLES, type UserRow, type UserTable } from '../userRows';
 import { batches, type Connection, placeholders, putRows, selectAsJson, type SqlValue } from './connection';
-
-type Stored = Record<string, SqlValue>;
-
-/** Columns are named as the row's fields. `revive` throws on a row that cannot be understood. */
-interface Layout<Row> {
-  name: string;
-  key: (keyof Row & string)[];
-  rest: (keyof Row & string)[];
-  revive: (stored: Stored) => Partial<Row>;
-}
-
-function date(text: SqlValue): string {
-  if (Number.isNaN(Date.parse(text as string))) throw new Error('not a date');
-  return text as string;
-}
-
-/** The values in it are checked by the canvas, which knows their ranges. */
-function graphSetup(json: SqlValue): GraphSetup {
-  const setup: Partial<GraphSetup> = JSON.parse(json as string);
-  if (!setup.presetId || !setup.paramValues || !setup.viewport) throw new Error('not a graph');
-  return setup as GraphSetup;
-}
-
-const LAYOUTS: { [Table in UserTable]: Layout<UserRow[Table]> } = {
-  favourites: {
-    name: 'favourite',
-    key: ['itemType', 'itemId'],
-    rest: ['createdAt', 'sequence', 'name', 'note', 'graph'],
-    revive: ({ itemType, createdAt, graph }) => {
-      if (!['point', 'formula', 'mistake', 'graph'].includes(itemType as string))
-        throw new Error('not a type');
-      return { createdAt: date(createdAt), graph: itemType === 'graph' ? graphSetup(graph) : undefined };
-    },
-  },
-  reads: {
-    name: 'read_mark',
-    key: ['pointId'],
-    rest: ['firstReadAt', 'sequence', 'lastVisit'],
-    revive: ({ firstReadAt }) => ({ firstReadAt: date(firstReadAt) }),
-  },
-  mastery: {
-    name: 'mastery',
-    key: ['mistakeId'],
-    rest: ['mastered', 'updatedAt', 'sequence'],
-    revive: ({ mastered, updatedAt }) => ({ mastered: mastered === 1, updatedAt: date(updatedAt) }),
-  },
-  graphStates: {
-    name: 'graph_state',
-    key: ['presetId'],
-    rest: ['setup', 'updatedAt'],
-    revive: ({ setup }) => ({ setup: graphSetup(setup) }),
-  },
-  queries: { name: 'recent_query', key: ['query'], rest: ['usedAt', 'sequence'], revive: () => ({}) },
-};
+import { type Layout, LAYOUTS, type Stored } from './layouts';
 
 function toSql(field: unknown): SqlValue {
   if (typeof field === 'boolean') return Number(field);
   return typeof field === 'object' ? JSON.stringify(field) : ((field as SqlValue | undefined) ?? null);
 }
 
+/** `clauses`, such as a WHERE, choose among the rows. */
 export async function readUserTable<Table extends UserTable>(
   db: Connection,
   table: Table,
+  clauses = '',
+  values: SqlValue[] = [],
 ): Promise<UserRow[Table][]> {
   const { name, key, rest, revive }: Layout<UserRow[Table]> = LAYOUTS[table];
-  const rows = await selectAsJson<Stored>(db, [...key, ...rest], name);
+  const rows = await selectAsJson<Stored>(
+    db,
+    [...key, ...rest],
+    `(SELECT * FROM ${name} ${clauses})`,
+    values,
+  );
   return rows.flatMap((stored) => {
     try {
-      return [Object.assign(stored, revive(stored)) as unknown as UserRow[Table]];
+      return [Object.assign(stored, revive?.(stored)) as unknown as UserRow[Table]];
     } catch {
       return [];
     }
   });
+}
+
+/** Each kind of query has an index, so its cost does not grow with the log. */
+export async function readLogTable(db: Connection, query: LogQuery): Promise<LogEntry[]> {
+  const read = async (clauses: string, values: SqlValue[]): Promise<LogEntry[]> =>
+    newestFirst(await readUserTable(db, 'log', clauses, values));
+  if ('latest' in query) return read('ORDER BY sequence DESC LIMIT ?', [query.latest]);
+  if ('from' in query) return read('WHERE at >= ? AND at < ?', [query.from, query.until]);
+  return read('WHERE itemType = ? AND itemId = ?', [query.itemType, query.itemId]);
 }
 
 async function changeTable<Table extends UserTable>(
@@ -81,9 +46,9 @@ async function changeTable<Table extends UserTable>(
   table: Table,
   change: Change,
 ): Promise<void> {
-  const { name, key, rest }: Layout<UserRow[Table]> = LAYOUTS[table];
+  const { name, key, rest, store }: Layout<UserRow[Table]> = LAYOUTS[table];
   const cells = (rows: UserRow[Table][] = [], columns: typeof key): SqlValue[][] =>
-    rows.map((row) => columns.map((column) => toSql(row[column])));
+    rows.map((row) => columns.map((column) => toSql(store?.(row)[column] ?? row[column])));
   if (change.clear?.includes(table)) await db.exec(`DELETE FROM ${name}`);
   for (const batch of batches(cells(change.remove?.[table], key))) {
     await db.run(

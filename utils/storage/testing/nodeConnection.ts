@@ -10,8 +10,14 @@ import { databaseFiles } from '../sqlite/databaseFiles';
 /** Real SQLite, with FTS5, behind the app's `Connection`. `raw` is for a test to look or meddle. */
 export function nodeConnection(path = ':memory:'): Connection & { raw: Sqlite.Database } {
   const raw = new Sqlite(path, { timeout: 0 });
+  // As expo-sqlite is, so that salvaging may relax the checks on a schema.
+  raw.unsafeMode();
   return {
     raw,
+    async discard() {
+      raw.close();
+      if (!raw.memory) rmSync(path);
+    },
     exec: async (script) => void raw.exec(script),
     run: async (sql, values) => void raw.prepare(sql).run(values),
     // Copied, since Jest tells the driver's objects from its own.
@@ -36,7 +42,9 @@ export function temporaryDevice() {
     launch() {
       quit();
       return databaseFiles(async (fileName) =>
-        open.set(fileName, nodeConnection(join(folder, fileName))).get(fileName),
+        open
+          .set(fileName, nodeConnection(fileName === ':memory:' ? fileName : join(folder, fileName)))
+          .get(fileName),
       );
     },
     discard() {

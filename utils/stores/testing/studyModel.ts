@@ -47,7 +47,7 @@ export function studyModel() {
     forgetQueries: () => void (state.queries = []),
     reset: clear,
     wait: () => run.clear(),
-    relaunch: forget,
+    relaunch: () => run.clear(),
     /** Every item numbered `from` becomes the one numbered `to`, or goes if there is none. */
     retire(from, to) {
       const moved = (id) => (new RegExp(`^(\\w+:)?[pfm]${from}$`).test(id) ? to && id.replace(from, to) : id);
