@@ -765,17 +765,17 @@ items:
     points: [area-problems-with-quadratics]
     check: { value: 'roots(x => x * (shown(2) - 2 * x) - shown(3), 0, 10).filter(x => shown(2) - 2 * x <= shown(1))' }
 
-  - id: completing-square-forgets-factor
-    title: 配方求最小值时的常数
-    aliases: [配方求最值, 括号外的系数]
-    problem: 求 $3x^2-12x+7$ 的最小值。
-    wrongWork: 原式 $=3(x^2-4x+4)-4+7=3(x-2)^2+3$，最小值是 $3$。
-    wrongAnswer: $3$
-    errorAnalysis: 括号里加的 $4$ 还要乘括号外的 $3$，实际上加了 $12$，所以应减去 $12$。
+  - id: expression-divided-like-an-equation
+    title: 给式子配方时能除以系数吗
+    aliases: [配方求最值, 式子与方程混淆]
+    problem: 求 $3x^2-12x+18$ 的最小值。
+    wrongWork: 各项除以 $3$，得 $x^2-4x+6=(x-2)^2+2$，最小值是 $2$。
+    wrongAnswer: $2$
+    errorAnalysis: 方程两边同除以一个数，解不变；式子没有“两边”，除以 $3$ 后值就变了。二次项系数只能提到括号外。
     correctSolution: |-
-      原式 $=3(x^2-4x+4)-12+7$
-      $=3(x-2)^2-5$。
-      平方不小于 $0$，所以 $x$ 取 $2$ 时有最小值 $-5$。
-    answer: $-5$
+      原式 $=3(x^2-4x+6)$
+      $=3(x-2)^2+6$。
+      平方不小于 $0$，所以 $x$ 取 $2$ 时有最小值 $6$。
+    answer: $6$
     points: [uses-of-completing-the-square]
     check: { value: 'min(...range(-40, 40).map(i => shown(1, { x: i / 4 })))' }
