@@ -257,8 +257,10 @@ points:
       - 圆心角加倍，弧也加倍，但弦不加倍。
     example: |-
       如图，在 $\odot O$ 中，$AB=CD$，$\angle AOB=70^\circ$，求 $\angle OCD$。
-      等弦所对的圆心角相等，所以 $\angle COD=70^\circ$。
-      因为 $OC=OD$，所以 $\angle OCD=\frac{180^\circ-70^\circ}{2}=55^\circ$。
+      解：$\because AB=CD$，
+      $\therefore\angle COD=\angle AOB=70^\circ$（同圆中，等弦所对的圆心角相等）。
+      $\because OC=OD$，
+      $\therefore\angle OCD=\frac{180^\circ-70^\circ}{2}=55^\circ$。
     exampleFigure: *equal-central-angles
     formulas: [central-angle-chord-theorem]
   - id: inscribed-angle
@@ -299,8 +301,8 @@ points:
     keyPoints:
       - |-
         证明分三种情况。圆心在角的一条边上时（左图）：
-        $\because OB=OC$，$\therefore\angle B=\angle C$（等边对等角）。
-        $\because\angle AOB=\angle B+\angle C$（三角形外角的性质），
+        $\because OB=OC$，$\therefore\angle OBC=\angle ACB$（等边对等角）。
+        $\because\angle AOB=\angle OBC+\angle ACB$（三角形外角的性质），
         $\therefore\angle ACB=\frac{1}{2}\angle AOB$。
       - |-
         圆心在角的内部时（中图），作直径 $CD$。由第一种情况，
@@ -348,6 +350,7 @@ points:
       points: { O: [0, 0], A: [-3, 0], B: [3, 0], C: 'polar(O, 3, 70)', D: 'polar(O, 3, 235)' }
       draw: [circle O A, polygon A B C, segment C D B accent, right A C B, angle C A B, angle C D B, dot O]
     keyPoints:
+      - 两个推论都来自圆周角定理：同弧所对的圆周角，都等于同一个圆心角的一半；半圆所对的圆心角是 $180^\circ$，一半就是 $90^\circ$。
       - 所对的弧不变，顶点在圆的其余部分上移动时，圆周角的大小不变，可以借此把角“搬”到便于计算的位置。
       - 见到直径，就把圆上一点与它的两端连起来，得到直角三角形；见到 $90^\circ$ 的圆周角，就找出直径。
       - 在同圆或等圆中，相等的圆周角所对的弧也相等。
@@ -398,9 +401,12 @@ points:
       - 圆内接平行四边形的对角既相等又互补，所以一定是矩形。
       - 四个顶点必须都在圆上。有一个顶点是圆心的四边形，不能用这个性质。
     example: |-
-      如图，四边形 $ABCD$ 内接于 $\odot O$，$\angle BAD:\angle BCD=4:5$，求 $\angle DCE$。
-      设这两个角为 $4x$ 和 $5x$，则 $4x+5x=180^\circ$，$x=20^\circ$。
-      所以 $\angle BCD=100^\circ$，$\angle DCE=80^\circ$。
+      如图，四边形 $ABCD$ 内接于 $\odot O$，点 $E$ 在 $BC$ 的延长线上，$\angle BAD:\angle BCD=4:5$，求 $\angle DCE$。
+      解：设这两个角为 $4x$ 和 $5x$。
+      $\because$ 四边形 $ABCD$ 内接于 $\odot O$，
+      $\therefore4x+5x=180^\circ$（圆内接四边形的对角互补）。
+      解得 $x=20^\circ$，$\therefore\angle BCD=100^\circ$。
+      $\therefore\angle DCE=180^\circ-100^\circ=80^\circ$。
     exampleFigure: *cyclic-quadrilateral
     examExample: |-
       如图，四边形 $ABCD$ 内接于 $\odot O$，点 $E$ 在 $BC$ 的延长线上，$CD$ 平分 $\angle ACE$。

@@ -180,8 +180,10 @@ points:
       - 切线是直线，不能度量；切线长是线段的长。
     example: |-
       如图，$PA$，$PB$ 分别切 $\odot O$ 于点 $A$，$B$，$\angle APB=60^\circ$，半径为 $3$，求 $PB$。
-      $PO$ 平分 $\angle APB$，所以 $\angle OPB=30^\circ$，$OP=2OB=6$。
-      $PB=\sqrt{6^2-3^2}=3\sqrt3$。
+      解：$\because PA$，$PB$ 是切线，
+      $\therefore OB\perp PB$，$\angle OPB=\frac{1}{2}\angle APB=30^\circ$（切线长定理）。
+      $\therefore OP=2OB=6$。
+      $\therefore PB=\sqrt{6^2-3^2}=3\sqrt3$。
     exampleFigure: *two-tangents
     formulas: [tangent-length-theorem]
   - id: constructing-tangents
@@ -224,9 +226,11 @@ points:
       - 见到内心，就把它与顶点连起来，得到角平分线。
       - 内心到三边等距，外心到三个顶点等距；只有等边三角形的内心与外心重合。
     example: |-
-      如图，$I$ 是内心，$\angle ABC=60^\circ$，$\angle ACB=50^\circ$，求 $\angle BIC$。
-      $\angle IBC=30^\circ$，$\angle ICB=25^\circ$。
-      $\angle BIC=180^\circ-30^\circ-25^\circ=125^\circ$。
+      如图，$I$ 是 $\triangle ABC$ 的内心，$\angle ABC=60^\circ$，$\angle ACB=50^\circ$，求 $\angle BIC$。
+      解：$\because I$ 是内心，
+      $\therefore BI$，$CI$ 分别平分 $\angle ABC$，$\angle ACB$。
+      $\therefore\angle IBC=30^\circ$，$\angle ICB=25^\circ$。
+      $\therefore\angle BIC=180^\circ-30^\circ-25^\circ=125^\circ$。
     exampleFigure: *incentre
     examExample: |-
       如图，$I$ 是 $\triangle ABC$ 的内心，$AI$ 的延长线交三角形的外接圆于点 $D$。
