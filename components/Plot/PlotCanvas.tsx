@@ -7,7 +7,7 @@ import { mathsFont } from '../../utils/typeset/liveMaths';
 import { makeBrushes } from './brushes';
 import { type FrameState, freshFrameState, requestFrame } from './frames';
 import type { Plot } from './plot';
-import { plotGesture, zoomBy } from './plotGesture';
+import { type PlotEvents, plotGesture, zoomBy } from './plotGesture';
 import { useSurface } from './useSurface';
 import { useWheel } from './useWheel';
 

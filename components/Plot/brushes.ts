@@ -9,6 +9,7 @@ import {
 } from '@shopify/react-native-skia';
 
 import fonts from '../../assets/maths-fonts.json';
+
 import type { Ink, Stroke } from '../../utils/maths/scene/types';
 import { colours, plotColours } from '../../utils/theme';
 
@@ -40,7 +41,10 @@ const INKS: Record<Ink, string> = {
 };
 
 /** For a worksheet, which is copied in black and white. Curves still differ by their dashes. */
-const BLACK_INKS = Object.keys(INKS).map((ink) => [ink, { paper: '#ffffff', shade: '#999999' }[ink] ?? '#000000']);
+const BLACK_INKS = Object.keys(INKS).map((ink) => [
+  ink,
+  { paper: '#ffffff', shade: '#999999' }[ink] ?? '#000000',
+]);
 
 function pen(cap: StrokeCap): SkPaint {
   const paint = Skia.Paint();

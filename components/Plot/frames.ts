@@ -1,8 +1,11 @@
 'worklet';
 
-import { type Eased, eased } from '../../utils/maths/touch/easing';
+import { selectedFunction } from '../../utils/maths/graph/graph';
+import { ghostOf } from '../../utils/maths/graph/presets';
 import type { MathsFont } from '../../utils/maths/notation/layout';
-import { composeScene, freshMemory, type SceneMemory } from '../../utils/maths/scene/composeScene';
+import { composeScene } from '../../utils/maths/scene/composeScene';
+import { freshMemory, remembered, type SceneMemory } from '../../utils/maths/scene/memory';
+import { type Eased, eased } from '../../utils/maths/touch/easing';
 import type { Brushes } from './brushes';
 import { paintScene } from './paintScene';
 import { type Playback, played } from './playback';
@@ -49,7 +52,9 @@ export function drawFrame(
   state.playback = played(plot, state.playback, stride);
   const graph = plot.draft.get() ?? plot.graph.get();
   const eases = !reducedMotion && plot.step.get()?.eases === true;
-  state.functions = graph.functions.map(({ pieces }, index) => eased(state.functions[index], pieces, eases, stride));
+  state.functions = graph.functions.map(({ pieces }, index) =>
+    eased(state.functions[index], pieces, eases, stride),
+  );
   const moving = state.playback !== null || state.functions.some(({ remaining }) => remaining > 0);
   state.lastTime = moving ? now : null;
 
@@ -59,7 +64,12 @@ export function drawFrame(
     graph,
     stage,
     curves: state.functions.map(({ shown }) => shown),
-    ghost: remembered(state.memory, 'ghostPieces', [graph.pinned, graph.overlay, selectedFunction(graph)?.pieces[0].family], () => ghostOf(graph, plot.presets)),
+    ghost: remembered(
+      state.memory,
+      'ghostPieces',
+      [graph.pinned, graph.overlay, selectedFunction(graph)?.pieces[0].family],
+      () => ghostOf(graph, plot.presets),
+    ),
     trail: state.playback ? state.playback.trail : [],
     camera: plot.camera.get(),
     tableShown: plot.tableShown.get(),

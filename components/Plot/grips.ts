@@ -1,5 +1,14 @@
 'worklet';
 
+import type { Graph } from '../../utils/maths/graph/graph';
+import { scaleHandleAt } from '../../utils/maths/scene/scaleHandle';
+import type { Dot } from '../../utils/maths/scene/types';
+import { dotNear, handleMoves, REACH } from '../../utils/maths/touch/grabbing';
+import { slideMoves, tracedPoint } from '../../utils/maths/touch/tracing';
+import { type Camera, panned, withStretch } from '../../utils/maths/view/camera';
+import type { ScreenPoint } from '../../utils/maths/view/screen';
+import { makeMoves, type Plot, setGraph, viewOf } from './plot';
+
 /** Where the finger and the dot were when it took hold, and the graph as it was then. */
 interface DotGrip {
   on: 'dot';
@@ -26,9 +35,16 @@ const STRETCH_TRAVEL = { up: 25, down: 130 };
 export function gripAt(plot: Plot, dots: Dot[], x: number, y: number): Grip {
   const finger = { x, y };
   const scale = scaleHandleAt(viewOf(plot), plot.stage.get());
-  if (Math.hypot(scale.x - x, scale.y - y) <= REACH) return { on: 'scale', finger, before: plot.camera.get() };
+  if (Math.hypot(scale.x - x, scale.y - y) <= REACH)
+    return { on: 'scale', finger, before: plot.camera.get() };
   const isBusy = plot.sweep.get() !== null || plot.draft.get() !== null;
-  const dot = isBusy ? null : dotNear(dots.filter(({ draggable }) => draggable), x, y);
+  const dot = isBusy
+    ? null
+    : dotNear(
+        dots.filter(({ draggable }) => draggable),
+        x,
+        y,
+      );
   if (!dot) return PAPER;
   const point = dot.point.place.kind === 'moving' ? (dot.point.entry ?? null) : null;
   return { on: 'dot', finger, dot: { x: dot.x, y: dot.y }, point, before: plot.graph.get() };
@@ -45,7 +61,8 @@ function dragDot(plot: Plot, { finger, dot, point, before }: DotGrip, to: Screen
 export function drag(plot: Plot, grip: Grip, to: ScreenPoint & { changeX: number; changeY: number }): void {
   if (grip.on === 'curve') plot.traced.set(tracedPoint(plot.graph.get(), grip.owner, viewOf(plot), to.x));
   else if (grip.on === 'dot') dragDot(plot, grip, to);
-  else if (grip.on === 'paper') plot.camera.set(panned(plot.camera.get(), plot.stage.get(), to.changeX, to.changeY));
+  else if (grip.on === 'paper')
+    plot.camera.set(panned(plot.camera.get(), plot.stage.get(), to.changeX, to.changeY));
   else {
     const rise = grip.finger.y - to.y;
     const factor = Math.exp(rise / (rise > 0 ? STRETCH_TRAVEL.up : STRETCH_TRAVEL.down));

@@ -2,8 +2,9 @@
 
 import { PathVerb, PointMode, type SkCanvas, Skia, type SkPaint } from '@shopify/react-native-skia';
 
-import type { Box, GlyphRun, Layer, Stroke } from '../../utils/maths/scene/types';
-import type { ScreenPoint } from '../../utils/maths/view/screen';
+import type { GlyphRun, Layer, Stroke } from '../../utils/maths/scene/types';
+import { allLines } from '../../utils/maths/view/outline';
+import type { Box, ScreenPoint } from '../../utils/maths/view/screen';
 import type { Brushes } from './brushes';
 
 const CARD_RADIUS = 15;
@@ -67,7 +68,12 @@ function paintStroke(
   if (changes(settings, `${kind}Opacity`, opacity)) paint.setAlphaf(opacity);
   if (changes(settings, `${kind}Width`, width)) paint.setStrokeWidth(width);
   if (kind === 'fineLines') paintPath(canvas, lineCommands(points), paint);
-  else if (kind === 'polygon') paintPath(canvas, points.map(({ x, y }, index) => [index === 0 ? PathVerb.Move : PathVerb.Line, x, y]), paint);
+  else if (kind === 'polygon')
+    paintPath(
+      canvas,
+      points.map(({ x, y }, index) => [index === 0 ? PathVerb.Move : PathVerb.Line, x, y]),
+      paint,
+    );
   else canvas.drawPoints(kind === 'dots' ? PointMode.Points : PointMode.Lines, points, paint);
 }
 

@@ -1,5 +1,13 @@
 'worklet';
 
+import { valueNumber } from '../../utils/maths/exact/values';
+import { selectedFunction } from '../../utils/maths/graph/graph';
+import { valueAt } from '../../utils/maths/graph/moves';
+import { drawnCurve } from '../../utils/maths/scene/curves';
+import { sweepStep } from '../../utils/maths/touch/slider';
+import type { DrawnCurve } from '../../utils/maths/view/outline';
+import { type Plot, slideTo, type Sweep } from './plot';
+
 const TRAIL_LENGTH = 3;
 const COPY_EVERY_MS = 350;
 /** After a stall the sweep goes on from where it was. */

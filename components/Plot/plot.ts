@@ -2,6 +2,16 @@
 
 import type { SharedValue } from 'react-native-reanimated';
 
+import type { FunctionPreset } from '../../Types';
+import type { Highlight } from '../../utils/maths/answers/types';
+import type { Move } from '../../utils/maths/answers/words';
+import type { Value } from '../../utils/maths/exact/values';
+import type { Graph } from '../../utils/maths/graph/graph';
+import { type Address, valueAt, withMove } from '../../utils/maths/graph/moves';
+import type { Stage, Traced } from '../../utils/maths/scene/types';
+import { isOneStep, moveToStep, type SliderMove, type Track } from '../../utils/maths/touch/slider';
+import { type Camera, project, type Projection } from '../../utils/maths/view/camera';
+
 /** A number that is playing. */
 export interface Sweep {
   address: Address;
@@ -50,7 +60,11 @@ export function makeMoves(plot: Plot, moves: Move[], eases: boolean): void {
 }
 
 /** Moves a slider's number to a step of its track. Null if the number is gone. */
-export function slideTo(plot: Plot, { address, track }: Sweep, steps: number): (SliderMove & { from: Value }) | null {
+export function slideTo(
+  plot: Plot,
+  { address, track }: Sweep,
+  steps: number,
+): (SliderMove & { from: Value }) | null {
   const from = valueAt(plot.graph.get(), address);
   if (!from) return null;
   const { value, skippedZero } = moveToStep(track, from, steps);

@@ -2,6 +2,14 @@ import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { KeyPoint } from '../../utils/maths/answers/types';
+import { dotNear, functionNear } from '../../utils/maths/touch/grabbing';
+import { zoomed } from '../../utils/maths/view/camera';
+import type { ScreenPoint } from '../../utils/maths/view/screen';
+import type { FrameState } from './frames';
+import { drag, type Grip, gripAt, letGo, PAPER } from './grips';
+import { type Plot, viewOf } from './plot';
+
 /** These run on the JS thread. */
 export interface PlotEvents {
   /** A gesture has ended. */
@@ -23,7 +31,11 @@ export function zoomBy(plot: Plot, factor: number, x: number, y: number): void {
 }
 
 /** Drag, pinch, hold to trace, tap and double-tap. */
-export function plotGesture(plot: Plot, frames: SharedValue<FrameState | null>, events: PlotEvents): ComposedGesture {
+export function plotGesture(
+  plot: Plot,
+  frames: SharedValue<FrameState | null>,
+  events: PlotEvents,
+): ComposedGesture {
   const { onSettled, onDoubleTap, onDotTap, onCurveTap } = events;
   const grip = makeMutable<Grip>(PAPER);
   /** Where the finger came down. Null once a second one has. */
@@ -44,7 +56,13 @@ export function plotGesture(plot: Plot, frames: SharedValue<FrameState | null>, 
     // A pan leaves out the way that the finger went before it was recognised, which is long for a quick one.
     .onStart(({ x, y, translationX, translationY }) => {
       const from = landing.get();
-      if (from) drag(plot, grip.get(), { x, y, changeX: x - translationX - from.x, changeY: y - translationY - from.y });
+      if (from)
+        drag(plot, grip.get(), {
+          x,
+          y,
+          changeX: x - translationX - from.x,
+          changeY: y - translationY - from.y,
+        });
     })
     .onChange((event) => {
       if (event.numberOfPointers > 1 && grip.get().on !== 'paper') {
@@ -69,7 +87,13 @@ export function plotGesture(plot: Plot, frames: SharedValue<FrameState | null>, 
     .onStart(({ x, y, numberOfPointers }) => {
       const held = grip.get();
       // A moving point already reads its curve, so a finger that rests on it keeps it.
-      if (numberOfPointers > 1 || plot.draft.get() || held.on === 'scale' || (held.on === 'dot' && held.point !== null)) return;
+      if (
+        numberOfPointers > 1 ||
+        plot.draft.get() ||
+        held.on === 'scale' ||
+        (held.on === 'dot' && held.point !== null)
+      )
+        return;
       const owner = functionNear(plot.graph.get(), viewOf(plot), x, y);
       if (owner === null) return;
       grip.set({ on: 'curve', owner });

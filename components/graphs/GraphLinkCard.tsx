@@ -1,5 +1,13 @@
 import { type ReactElement, useMemo } from 'react';
 
+import type { GraphLink } from '../../Types';
+import { presetById } from '../../utils/graphs/graphSetup';
+import { addressOf, linkedOpening } from '../../utils/graphs/links';
+import { useStack } from '../../utils/screen/navigation';
+import { readingStrings } from '../../utils/strings/reading';
+import LinkCard from '../cards/LinkCard';
+import GraphThumbnail from './GraphThumbnail';
+
 interface Props {
   link: GraphLink;
 }

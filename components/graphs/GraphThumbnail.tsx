@@ -2,6 +2,12 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { usualCamera } from '../../utils/graphs/graphSetup';
+import type { Graph } from '../../utils/maths/graph/graph';
+import { thumbnailCamera, thumbnailOf } from '../../utils/maths/scene/thumbnail';
+import type { Camera } from '../../utils/maths/view/camera';
+import { colours, plotColours, radius } from '../../utils/theme';
+
 interface Props {
   /** Null gives an empty frame, for a stored graph that cannot be read. */
   graph: Graph | null;
@@ -20,9 +26,22 @@ function GraphThumbnail({ graph, size, camera }: Props): ReactElement {
         <Svg {...area} fill="none" strokeLinecap="round">
           <Path d={paths.grid} stroke={plotColours.grid} />
           <Path d={paths.axes} stroke={plotColours.axis} strokeWidth={0.8} />
-          {paths.figures !== '' && <Path d={paths.figures} stroke={plotColours.point} strokeWidth={0.8} fill={plotColours.shade} fillOpacity={0.5} />}
+          {paths.figures !== '' && (
+            <Path
+              d={paths.figures}
+              stroke={plotColours.point}
+              strokeWidth={0.8}
+              fill={plotColours.shade}
+              fillOpacity={0.5}
+            />
+          )}
           {paths.curves.map((curve, index) => (
-            <Path key={index} d={curve} stroke={plotColours.functions[index]} strokeWidth={index === 0 ? 1.8 : 1.3} />
+            <Path
+              key={index}
+              d={curve}
+              stroke={plotColours.functions[index]}
+              strokeWidth={index === 0 ? 1.8 : 1.3}
+            />
           ))}
           {paths.dots !== '' && <Path d={paths.dots} stroke={plotColours.point} strokeWidth={4} />}
         </Svg>

@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
 
+import type { GraphSetup } from '../../Types';
+import { headlinesOf } from '../../utils/graphs/graphWords';
+import { readStoredGraph } from '../../utils/graphs/storedGraph';
+import { maths } from '../../utils/maths/notation/notation';
+import SentenceView from '../typeset/SentenceView';
+
 interface Props {
   setup: GraphSetup;
   size?: number;
@@ -9,7 +15,10 @@ export default function StoredEquations({ setup, size }: Props): ReactElement {
   const graph = readStoredGraph(setup);
   return (
     <>
-      {graph && headlinesOf(graph).map((equation, index) => <SentenceView key={index} sentence={maths(equation)} size={size} />)}
+      {graph &&
+        headlinesOf(graph).map((equation, index) => (
+          <SentenceView key={index} sentence={maths(equation)} size={size} />
+        ))}
     </>
   );
 }

@@ -1,5 +1,9 @@
 import { memo, type ReactElement } from 'react';
 
+import type { GraphSetup } from '../../Types';
+import { storedOpening } from '../../utils/graphs/graphSetup';
+import GraphThumbnail from './GraphThumbnail';
+
 interface Props {
   setup: GraphSetup;
   size: number;
@@ -10,7 +14,13 @@ function StoredThumbnail({ setup, size }: Props): ReactElement {
   const { graph = null, camera } = storedOpening(setup) ?? {};
   const { yMin, yMax } = setup.viewport;
   const squeezed = camera && camera.stretch !== 1 && !camera.forWaves && yMax > yMin;
-  return <GraphThumbnail graph={graph} size={size} camera={squeezed ? { ...camera, stretch: camera.width / (yMax - yMin) } : camera} />;
+  return (
+    <GraphThumbnail
+      graph={graph}
+      size={size}
+      camera={squeezed ? { ...camera, stretch: camera.width / (yMax - yMin) } : camera}
+    />
+  );
 }
 
 export default memo(StoredThumbnail);

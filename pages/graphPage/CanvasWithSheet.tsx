@@ -2,6 +2,22 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import ToastRoom from '../../components/page/ToastRoom';
+import PlotCanvas from '../../components/Plot/PlotCanvas';
+import type { PlotEvents } from '../../components/Plot/plotGesture';
+import type { FunctionPreset } from '../../Types';
+import type { GraphAddress } from '../../utils/graphs/links';
+import { withNamedPoint } from '../../utils/maths/graph/naming';
+import { colours } from '../../utils/theme';
+import CanvasButtons from './canvas/CanvasButtons';
+import CanvasNotes from './canvas/CanvasNotes';
+import SpokenCanvas from './canvas/SpokenCanvas';
+import { BUTTON_COLUMN } from './canvas/stageLayout';
+import { useStage } from './canvas/useStage';
+import { type Session, SessionContext } from './session/session';
+import { useGraphSession } from './session/useGraphSession';
+import Sheet from './sheet/Sheet';
+
 interface Props {
   /** Null for the typed canvas. */
   preset: FunctionPreset | null;

@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
 
+import NotFoundScreen from '../../components/app/NotFoundScreen';
+import { presetById } from '../../utils/graphs/graphSetup';
+import type { PageProps } from '../../utils/screen/navigation';
+import CanvasWithSheet from './CanvasWithSheet';
+
 export default function GraphPage({ route }: PageProps<'Graph'>): ReactElement {
   const address = route.params ?? {};
   const preset = address.presetId === undefined ? null : presetById(address.presetId);

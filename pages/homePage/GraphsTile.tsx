@@ -2,14 +2,16 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
-import GraphThumbnail from '../../components/graphs/GraphThumbnail';
 import Tappable from '../../components/controls/Tappable';
-import type { CurveSpec } from '../../Types';
+import GraphThumbnail from '../../components/graphs/GraphThumbnail';
+import { usualCamera } from '../../utils/graphs/graphSetup';
+import { ratio } from '../../utils/maths/exact/ratio';
+import { graphOf } from '../../utils/maths/graph/graph';
 import { useStack } from '../../utils/screen/navigation';
 import { homeStrings } from '../../utils/strings/home';
 import { colours, gradients, NARROW_WIDTH, radius, space, typography } from '../../utils/theme';
 
-const PARABOLA: CurveSpec = { presetId: 'quadratic-vertex', paramValues: { a: '1', h: '1', k: '-2' } };
+const PARABOLA = graphOf({ family: 'quadratic-vertex', params: { a: ratio(1), h: ratio(1), k: ratio(-2) } });
 
 export default function GraphsTile(): ReactElement {
   const stack = useStack();
@@ -33,7 +35,11 @@ export default function GraphsTile(): ReactElement {
           </Text>
           <Text style={styles.hint}>{homeStrings.graphsHint}</Text>
         </View>
-        <GraphThumbnail curve={PARABOLA} size={width < NARROW_WIDTH ? 72 : 104} />
+        <GraphThumbnail
+          graph={PARABOLA}
+          camera={usualCamera(PARABOLA)}
+          size={width < NARROW_WIDTH ? 72 : 104}
+        />
       </LinearGradient>
     </Tappable>
   );

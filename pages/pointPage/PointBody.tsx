@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 
-import AfterFirstFrame from '../../components/page/AfterFirstFrame';
-import FavouriteNote from '../../components/study/FavouriteNote';
-import FormulaCard from '../../components/lesson/FormulaCard';
-import GraphThumbnail from '../../components/graphs/GraphThumbnail';
-import ItemHeading from '../../components/lesson/ItemHeading';
-import LinkCard from '../../components/cards/LinkCard';
 import NumberedRows from '../../components/cards/NumberedRows';
-import PageScroll from '../../components/page/PageScroll';
 import ProseCard from '../../components/cards/ProseCard';
+import GraphLinkCard from '../../components/graphs/GraphLinkCard';
+import FormulaCard from '../../components/lesson/FormulaCard';
+import ItemHeading from '../../components/lesson/ItemHeading';
+import AfterFirstFrame from '../../components/page/AfterFirstFrame';
+import PageScroll from '../../components/page/PageScroll';
 import SectionHeading from '../../components/page/SectionHeading';
+import FavouriteNote from '../../components/study/FavouriteNote';
 import type { PointEntry } from '../../Types';
-import { linkTo } from '../../utils/graphs/curveSpec';
 import { useStack } from '../../utils/screen/navigation';
 import { useContentItem } from '../../utils/stores/contentStore';
 import { readingStrings } from '../../utils/strings/reading';
@@ -27,7 +25,6 @@ export default function PointBody({ entry }: Props): ReactElement {
   const heading = <ItemHeading title={entry.title} subtitle={entry.englishTitle} tag={entry.tag} />;
   if (!loaded) return <PageScroll>{heading}</PageScroll>;
   const { item: point, formulas, typesetting } = loaded;
-  const { graph } = point;
   return (
     <PageScroll>
       {heading}
@@ -46,13 +43,7 @@ export default function PointBody({ entry }: Props): ReactElement {
           figure={point.exampleFigure}
           typesetting={typesetting}
         />
-        {graph && (
-          <LinkCard
-            title={readingStrings.tryOnGraph}
-            leading={<GraphThumbnail curve={graph} size={54} />}
-            onPress={() => stack.navigate('Graph', linkTo(graph))}
-          />
-        )}
+        {point.graph && <GraphLinkCard link={point.graph} />}
         {point.examExample && (
           <WorkedExample
             title={readingStrings.examExample}
@@ -61,6 +52,7 @@ export default function PointBody({ entry }: Props): ReactElement {
             typesetting={typesetting}
           />
         )}
+        {point.examGraph && <GraphLinkCard link={point.examGraph} />}
       </AfterFirstFrame>
     </PageScroll>
   );

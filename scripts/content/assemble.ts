@@ -14,6 +14,11 @@ import { allProse } from './prose';
 import type { ChapterSource, Sources } from './readSources';
 import { renderedSvg } from './typesetting/renderedSvg';
 
+function graphLinkOf(link: PointSource['graph']): GraphLink | undefined {
+  if (link?.entries) return { entries: link.entries };
+  return link?.preset ? { presetId: link.preset, paramValues: link.params } : undefined;
+}
+
 function firstOfEachId<Item extends Place>(items: Item[]): Item[] {
   return items.filter((item) => items.find(({ id }) => id === item.id) === item);
 }
@@ -52,7 +57,8 @@ function pointsOf({ points, formulas }: Sources, press: Press): KnowledgePoint[]
     examExample: source.examExample,
     examFigure: press.figure(source, 'examFigure', source.examFigure),
     formulaIds: existing(source.formulas, formulas),
-    graph: source.graph && { presetId: source.graph.preset, paramValues: source.graph.params },
+    graph: graphLinkOf(source.graph),
+    examGraph: graphLinkOf(source.examGraph),
   }));
 }
 

@@ -1,4 +1,6 @@
-import { readValue } from '../../utils/maths/entries/typedValue';
+import { withEntries } from '../../utils/maths/entries/applyEntry';
+import { readTypedValue } from '../../utils/maths/entries/typedValue';
+import { EMPTY_GRAPH } from '../../utils/maths/graph/graph';
 import { type Place, type Problem, problemAt } from './problems';
 import type { PointSource, Sources } from './readSources';
 
@@ -20,18 +22,20 @@ function unknownLinks(place: Place, field: string, ids: string[], targets: Place
   });
 }
 
-function graphProblems(point: PointSource, { presets }: Sources): Problem[] {
-  if (!point.graph) return [];
-  const { preset: presetId, params } = point.graph;
+function graphProblems(point: PointSource, field: 'graph' | 'examGraph', { presets }: Sources): Problem[] {
+  const { preset: presetId, params = {}, entries } = point[field] ?? {};
+  if (entries) {
+    const { faults } = withEntries(EMPTY_GRAPH, entries, presets);
+    return faults.map((fault) => problemAt(point, `${field}.entries: the canvas refuses them (${fault.kind})`));
+  }
+  if (!presetId) return [];
   const preset = presets.find(({ id }) => id === presetId);
-  if (!preset) return unknownLinks(point, 'graph.preset', [presetId], presets);
+  if (!preset) return unknownLinks(point, `${field}.preset`, [presetId], presets);
   return Object.entries(params).flatMap(([key, text]) => {
     const param = preset.params.find((candidate) => candidate.key === key);
-    if (!param) return [problemAt(point, `graph.params: ${presetId} has no parameter ${key}`)];
-    const entry = readValue(param, text);
-    return 'fault' in entry
-      ? [problemAt(point, `graph.params: ${key} cannot be ${text} (${entry.fault})`)]
-      : [];
+    if (!param) return [problemAt(point, `${field}.params: ${presetId} has no parameter ${key}`)];
+    const entry = readTypedValue(param, text);
+    return 'fault' in entry ? [problemAt(point, `${field}.params: ${key} cannot be ${text} (${entry.fault})`)] : [];
   });
 }
 
@@ -67,7 +71,8 @@ export function linkProblems(sources: Sources): Problem[] {
     ...repeats(categories, 'order'),
     ...chapterProblems(sources),
     ...points.flatMap((point) => unknownLinks(point, 'formulas', point.formulas, formulas)),
-    ...points.flatMap((point) => graphProblems(point, sources)),
+    ...points.flatMap((point) => graphProblems(point, 'graph', sources)),
+    ...points.flatMap((point) => graphProblems(point, 'examGraph', sources)),
     ...formulas.filter(({ id }) => !listed.has(id)).map((formula) => problemAt(formula, 'no point lists it')),
     ...mistakes.flatMap((mistake) => unknownLinks(mistake, 'points', mistake.points, points)),
     ...presets.flatMap((preset) => unknownLinks(preset, 'pointId', [preset.pointId], points)),

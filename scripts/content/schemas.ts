@@ -14,6 +14,11 @@ const plain = text.refine((value) => !/[$\\\n]/.test(value), 'must be one line o
 const tag = z.enum(['optional', 'extension']).optional();
 const numberAsText = z.union([text, z.number().transform(String)]);
 
+const graphLink = z
+  .strictObject({ preset: id.optional(), params: z.record(z.string(), numberAsText).default({}), entries: text.optional() })
+  .refine(({ preset, entries }) => (preset === undefined) !== (entries === undefined), 'needs a preset or entries, not both')
+  .optional();
+
 const itemFields = {
   id,
   aliases: z.array(numberAsText.pipe(plain)).default([]),
@@ -34,7 +39,8 @@ export const pointSchema = z.strictObject({
   examExample: text.optional(),
   examFigure: figureSchema.optional(),
   formulas: z.array(id).default([]),
-  graph: z.strictObject({ preset: id, params: z.record(z.string(), numberAsText).default({}) }).optional(),
+  graph: graphLink,
+  examGraph: graphLink,
 });
 
 export const formulaSchema = z.strictObject({

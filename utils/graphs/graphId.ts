@@ -1,15 +1,27 @@
+import type { Value } from '../maths/exact/values';
+import type { Graph, Piece, Place } from '../maths/graph/graph';
+import { storedText } from './storedValue';
+
 const byText = (a: string, b: string): number => (a < b ? -1 : 1);
 
 function valueId(value: Value): string {
   if (!value.inLetters) return storedText(value);
   const terms = value.inLetters.map(({ coefficient, powers }) =>
-    [storedText(coefficient), ...Object.entries(powers).map(([name, power]) => `${name}^${power}`).sort(byText)].join('*'),
+    [
+      storedText(coefficient),
+      ...Object.entries(powers)
+        .map(([name, power]) => `${name}^${power}`)
+        .sort(byText),
+    ].join('*'),
   );
   return `<${terms.sort(byText).join(' ')}>`;
 }
 
 function assignments(values: Record<string, Value>): string {
-  return Object.keys(values).sort().map((key) => `${key}=${valueId(values[key])}`).join(',');
+  return Object.keys(values)
+    .sort()
+    .map((key) => `${key}=${valueId(values[key])}`)
+    .join(',');
 }
 
 function pieceId({ family, params, range }: Piece): string {

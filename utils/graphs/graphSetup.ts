@@ -1,3 +1,11 @@
+import type { FunctionPreset, GraphSetup, Viewport } from '../../Types';
+import { contentSummary } from '../content/bundledContent';
+import { familyOf } from '../maths/families';
+import { EMPTY_GRAPH, type Graph, graphOf } from '../maths/graph/graph';
+import { defaultCurve, presetOf } from '../maths/graph/presets';
+import { type Area, type Camera, cameraOf, project } from '../maths/view/camera';
+import { readStoredGraph, storedGraph } from './storedGraph';
+
 /** The typed canvas is remembered under this id, like a family under its preset's. */
 export const TYPED_CANVAS = 'typed';
 const TYPED_VIEW: Viewport = { xMin: -6, xMax: 6, yMin: -6, yMax: 6 };
@@ -32,7 +40,12 @@ export function defaultOpening(preset: FunctionPreset | null): Opening {
 
 export function setupOf(presetId: string, graph: Graph, camera: Camera, area: Area): GraphSetup {
   const { xMin, xMax, yMin, yMax } = project(camera, area);
-  return { presetId, viewport: { xMin, xMax, yMin, yMax }, stretch: camera.stretch, graph: storedGraph(graph) };
+  return {
+    presetId,
+    viewport: { xMin, xMax, yMin, yMax },
+    stretch: camera.stretch,
+    graph: storedGraph(graph),
+  };
 }
 
 /** Null if the graph cannot be read. One whose view alone cannot is framed. */

@@ -1,7 +1,19 @@
+import type { GraphSetup } from '../../Types';
+import { keyFeaturesOf } from '../maths/answers/keyPoints';
+import { pointText } from '../maths/exact/points';
+import { valueText } from '../maths/exact/values';
+import { equationWithRange, nameOf } from '../maths/graph/equations';
+import type { Graph } from '../maths/graph/graph';
+import { type Notation, plain } from '../maths/notation/notation';
+import { graphStrings } from '../strings/graph';
+import { readStoredGraph } from './storedGraph';
+
 /** Each function's equation with its range, and then each upright line. */
 export function equationsIn(graph: Graph): Notation[] {
   return [
-    ...graph.functions.map(({ pieces }, index) => equationWithRange(pieces, graph.variable, nameOf(graph, index))),
+    ...graph.functions.map(({ pieces }, index) =>
+      equationWithRange(pieces, graph.variable, nameOf(graph, index)),
+    ),
     ...graph.uprights.map((at) => `${graph.variable} = ${valueText(at)}`),
   ];
 }
@@ -10,7 +22,11 @@ export function equationsIn(graph: Graph): Notation[] {
 export function headlinesOf(graph: Graph): Notation[] {
   const equations = equationsIn(graph);
   if (equations.length > 0 || graph.points.length === 0) return equations;
-  return [keyFeaturesOf(graph).points.map((point) => point.name + pointText(point)).join(', ')];
+  return [
+    keyFeaturesOf(graph)
+      .points.map((point) => point.name + pointText(point))
+      .join(', '),
+  ];
 }
 
 /** A stored graph's equations in plain text, and its family's name. Null if it cannot be read. */
@@ -18,6 +34,7 @@ export function storedGraphWords(setup: GraphSetup): { equations: string[]; kind
   const graph = readStoredGraph(setup);
   if (!graph) return null;
   const [first] = graph.functions;
-  const kind = first?.pieces.length === 1 ? graphStrings.families[first.pieces[0].family] : graphStrings.title;
+  const kind =
+    first?.pieces.length === 1 ? graphStrings.families[first.pieces[0].family] : graphStrings.title;
   return { equations: headlinesOf(graph).map(plain), kind };
 }

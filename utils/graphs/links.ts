@@ -1,3 +1,15 @@
+import type { FunctionPreset, GraphLink, GraphSetup, PresetParam, RouteParams } from '../../Types';
+import { contentSummary } from '../content/bundledContent';
+import { readTypedValue } from '../maths/entries/typedValue';
+import { signOf } from '../maths/exact/real';
+import { valueNumber, valueText } from '../maths/exact/values';
+import { EMPTY_GRAPH, graphOf } from '../maths/graph/graph';
+import { defaultCurve } from '../maths/graph/presets';
+import { plain } from '../maths/notation/notation';
+import { limited } from '../maths/view/camera';
+import { entryStrings } from '../strings/valueEntry';
+import { type Opening, presetById } from './graphSetup';
+
 export type GraphAddress = NonNullable<RouteParams['Graph']>;
 
 export interface LinkedOpening extends Opening {
@@ -11,7 +23,10 @@ const VIEW_WIDTH: PresetParam = { key: 'width', label: 'width', min: 0, max: 0, 
 export function addressOf(link: GraphLink): GraphAddress {
   if ('entries' in link) return { q: link.entries };
   const preset = presetById(link.presetId);
-  const defaults = Object.entries(preset ? defaultCurve(preset).params : {}).map(([key, value]) => [key, plain(valueText(value))]);
+  const defaults = Object.entries(preset ? defaultCurve(preset).params : {}).map(([key, value]) => [
+    key,
+    plain(valueText(value)),
+  ]);
   return { presetId: link.presetId, ...Object.fromEntries(defaults), ...link.paramValues };
 }
 
@@ -28,7 +43,8 @@ function paramNamed(params: PresetParam[], name: string): PresetParam | undefine
 
 /** An address's entries and values are read like typed ones. Null if it has none. */
 export function linkedOpening(preset: FunctionPreset | null, address: GraphAddress): LinkedOpening | null {
-  const typed = !preset && address.q !== undefined ? withEntries(EMPTY_GRAPH, address.q, contentSummary.presets) : null;
+  const typed =
+    !preset && address.q !== undefined ? withEntries(EMPTY_GRAPH, address.q, contentSummary.presets) : null;
   const curve = preset && defaultCurve(preset);
   const complaints = typed?.faults.map(faultText) ?? [];
   let width: number | null = null;
@@ -38,7 +54,8 @@ export function linkedOpening(preset: FunctionPreset | null, address: GraphAddre
     if (!param) continue;
     isLink = true;
     const entry = readTypedValue(param, String(text));
-    if ('fault' in entry) complaints.push(entryStrings.badLink(param.label, entryStrings.faults[entry.fault](param)));
+    if ('fault' in entry)
+      complaints.push(entryStrings.badLink(param.label, entryStrings.faults[entry.fault](param)));
     else if (curve && param !== VIEW_WIDTH) curve.params[param.key] = entry.value;
     else if (signOf(entry.value) > 0) width = valueNumber(entry.value);
     else complaints.push(entryStrings.badLink(param.label, entryStrings.badWidth));

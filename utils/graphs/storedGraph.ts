@@ -1,7 +1,36 @@
+import type { GraphSetup } from '../../Types';
+import { keyFeaturesOf } from '../maths/answers/keyPoints';
+import type { Value } from '../maths/exact/values';
+import { expressionOf } from '../maths/graph/equations';
+import {
+  type Graph,
+  type GraphFunction,
+  MOST_FIGURES,
+  MOST_FUNCTIONS,
+  MOST_PIECES,
+  MOST_POINTS,
+  MOST_UPRIGHTS,
+  type Piece,
+  type Place,
+  type RangeEnd,
+} from '../maths/graph/graph';
+import { lettersIn, valuesIn } from '../maths/graph/letters';
+import { computeOnce } from '../scheduling/computeOnce';
+import { readStoredText, storedText } from './storedValue';
+
 /** Parsed JSON. The readers below throw on a part that is missing or of the wrong kind. */
 type Stored = Record<string, never>;
 
-const PLACE_KINDS = ['vertex', 'xIntercept', 'yIntercept', 'end', 'extreme', 'intersection', 'upright', 'moving'];
+const PLACE_KINDS = [
+  'vertex',
+  'xIntercept',
+  'yIntercept',
+  'end',
+  'extreme',
+  'intersection',
+  'upright',
+  'moving',
+];
 
 /** A graph as JSON. A number is its text, or a record with its text if more is known about it. */
 export function storedGraph(graph: Graph): object {
@@ -35,7 +64,10 @@ function readValue(stored: Stored): Value {
   const value: Value = { ...known, ...readStoredText(number) };
   ensure(value.reach === undefined || value.reach > 0);
   if (!inLetters) return value;
-  const terms = list(inLetters, Infinity, ({ coefficient, powers }) => ({ coefficient: readValue(coefficient), powers }));
+  const terms = list(inLetters, Infinity, ({ coefficient, powers }) => ({
+    coefficient: readValue(coefficient),
+    powers,
+  }));
   ensure(terms.every(({ powers }) => Object.values<number>(powers).every((power) => Math.abs(power) < 100)));
   return { ...value, inLetters: terms };
 }
@@ -50,7 +82,11 @@ function readEnd(stored: Stored | null): RangeEnd | null {
 
 function readPiece({ family, params, range }: Stored): Piece {
   const { from, to, wholeOnly } = (range ?? {}) as Stored;
-  const piece = { family, params: readValues(params), range: range ? { from: readEnd(from), to: readEnd(to), wholeOnly } : null };
+  const piece = {
+    family,
+    params: readValues(params),
+    range: range ? { from: readEnd(from), to: readEnd(to), wholeOnly } : null,
+  };
   // Throws if the family is unknown or a coefficient is missing.
   expressionOf(piece);
   return piece;
@@ -84,7 +120,10 @@ function read(stored: Stored): Graph {
     functions,
     selected: functions[stored.selected] ? stored.selected : 0,
     uprights: list(stored.uprights, MOST_UPRIGHTS, readValue),
-    points: list(stored.points, MOST_POINTS, ({ name, place }) => ({ name: text(name), place: readPlace(place, functions.length) })),
+    points: list(stored.points, MOST_POINTS, ({ name, place }) => ({
+      name: text(name),
+      place: readPlace(place, functions.length),
+    })),
     figures: list(stored.figures, MOST_FIGURES, text),
     letters: readValues(stored.letters ?? {}),
     pinned: stored.pinned ? readPieces(stored.pinned) : null,
@@ -97,8 +136,9 @@ function read(stored: Stored): Graph {
 }
 
 /** The graph exactly as it was stored, whatever the presets now are. Null if it cannot be read. */
-export const readStoredGraph = computeOnce(({ graph }: GraphSetup): Graph | null => {
+export const readStoredGraph = computeOnce(({ graph, viewport }: GraphSetup): Graph | null => {
   try {
+    ensure('xMin' in viewport);
     return read(graph as Stored);
   } catch {
     return null;

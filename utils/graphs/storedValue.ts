@@ -1,5 +1,10 @@
+import { reduced } from '../maths/exact/ratio';
+import { surd } from '../maths/exact/surd';
+import type { Value } from '../maths/exact/values';
+
 /** `-1/3`, `2π/3`, or `1/2+-3/4√3` for 1/2 − (3/4)√3. */
-const NUMBER = /^(-?\d{1,60})(π?)(?:\/([1-9]\d{0,60}))?(?:\+(-?\d{1,60})(?:\/([1-9]\d{0,60}))?√([1-9]\d{0,60}))?$/;
+const NUMBER =
+  /^(-?\d{1,60})(π?)(?:\/([1-9]\d{0,60}))?(?:\+(-?\d{1,60})(?:\/([1-9]\d{0,60}))?√([1-9]\d{0,60}))?$/;
 
 /** The one spelling of a number in the database and in a star's id. */
 export function storedText({ n, d, pi, root }: Value): string {

@@ -1,5 +1,11 @@
 'worklet';
 
+import type { FunctionPreset, Viewport } from '../../Types';
+import { clamp } from './clamp';
+import type { Numbers } from './exact/values';
+import { familyOf } from './families';
+import type { Shape } from './families/types';
+
 /** `[x0, y0, x1, y1, …]` in graph units, from left to right. */
 export type Segment = number[];
 
@@ -13,12 +19,24 @@ export interface Pixels {
  * Adds to a segment the points of the pixels strictly between two x, between which the curve only rises or only
  * falls. The drawing gives one that leaves out those that would change nothing on the screen.
  */
-export type PixelPicker = (segment: Segment, at: Shape['at'], from: number, to: number, pixels: Pixels) => void;
+export type PixelPicker = (
+  segment: Segment,
+  at: Shape['at'],
+  from: number,
+  to: number,
+  pixels: Pixels,
+) => void;
 
 /** A branch is trimmed this many viewport heights above and below the view's centre. */
 const CLIP_BAND = 10;
 
-function everyPixel(segment: Segment, at: Shape['at'], from: number, to: number, { xMin, width }: Pixels): void {
+function everyPixel(
+  segment: Segment,
+  at: Shape['at'],
+  from: number,
+  to: number,
+  { xMin, width }: Pixels,
+): void {
   for (let index = Math.floor((from - xMin) / width); xMin + index * width < to; index++) {
     const x = xMin + index * width;
     if (x > from) segment.push(x, at(x));

@@ -2,6 +2,17 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import BackButton from '../../../components/controls/BackButton';
+import RoundButton from '../../../components/controls/RoundButton';
+import { EMPTY_GRAPH } from '../../../utils/maths/graph/graph';
+import { HEADER_GAP } from '../../../utils/maths/view/screen';
+import { graphStrings } from '../../../utils/strings/graph';
+import { space } from '../../../utils/theme';
+import SaveImageButton from '../saving/SaveImageButton';
+import { useSession, useSessionState } from '../session/session';
+import EquationButton from './EquationButton';
+import GraphStar from './GraphStar';
+
 function CanvasButtons(): ReactElement {
   const { preset, edit, setEditing, resetView, undo } = useSession();
   const top = useSafeAreaInsets().top + HEADER_GAP;
@@ -17,14 +28,26 @@ function CanvasButtons(): ReactElement {
     <View style={[styles.buttons, { top }]}>
       <View style={styles.column}>
         <BackButton floating />
-        {!editing && !preset && <RoundButton floating icon="file-plus-outline" label={graphStrings.newProblem} onPress={startAfresh} />}
+        {!editing && !preset && (
+          <RoundButton
+            floating
+            icon="file-plus-outline"
+            label={graphStrings.newProblem}
+            onPress={startAfresh}
+          />
+        )}
       </View>
       {!editing && <EquationButton />}
       {!editing && (
         <View style={styles.column}>
           <GraphStar />
           <SaveImageButton />
-          <RoundButton floating icon="image-filter-center-focus" label={graphStrings.recentre} onPress={resetView} />
+          <RoundButton
+            floating
+            icon="image-filter-center-focus"
+            label={graphStrings.recentre}
+            onPress={resetView}
+          />
           {canUndo && <RoundButton floating icon="undo" label={graphStrings.undo} onPress={undo} />}
         </View>
       )}

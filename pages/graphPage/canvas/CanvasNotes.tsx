@@ -3,6 +3,17 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
+import AlertText from '../../../components/controls/AlertText';
+import PillButton from '../../../components/controls/PillButton';
+import SentenceView from '../../../components/typeset/SentenceView';
+import type { Area } from '../../../utils/maths/view/camera';
+import { graphStrings } from '../../../utils/strings/graph';
+import { colours, radius, shadows, space, typography } from '../../../utils/theme';
+import { type SessionState, useSession, useSessionState } from '../session/session';
+import Caption from './Caption';
+import { NO_OVERLAYS, notesInset, type Overlays } from './stageLayout';
+import TrueScaleButton from './TrueScaleButton';
+
 interface Props {
   /** Told the room that the notes take, so that no label is drawn under them. */
   overlays: SharedValue<Overlays>;
@@ -15,7 +26,10 @@ function playingEffect({ sweep, settled }: SessionState): string | undefined {
   return coefficientEffects[settled.functions[owner].pieces[piece].family][key];
 }
 
-const sizeOf = ({ nativeEvent: { layout } }: LayoutChangeEvent): Area => ({ width: layout.width, height: layout.height });
+const sizeOf = ({ nativeEvent: { layout } }: LayoutChangeEvent): Area => ({
+  width: layout.width,
+  height: layout.height,
+});
 
 /** At the foot of the canvas: a hint, an offer, what the playing coefficient does or else the caption, and 1 : 1. */
 export default function CanvasNotes({ overlays, pageHeight }: Props): ReactElement {
@@ -39,9 +53,19 @@ export default function CanvasNotes({ overlays, pageHeight }: Props): ReactEleme
   return (
     <View style={[styles.foot, { paddingRight: notesInset(pageHeight) }]}>
       <View style={styles.words}>
-        <View style={[styles.notes, effect !== undefined && styles.wide]} onLayout={(event) => setNotes(sizeOf(event))}>
+        <View
+          style={[styles.notes, effect !== undefined && styles.wide]}
+          onLayout={(event) => setNotes(sizeOf(event))}
+        >
           {offersKeyPoints && !editing && (
-            <PillButton small tone="pale" icon="fit-to-screen-outline" label={graphStrings.showKeyPoints} style={styles.spaced} onPress={frameKeyPoints} />
+            <PillButton
+              small
+              tone="pale"
+              icon="fit-to-screen-outline"
+              label={graphStrings.showKeyPoints}
+              style={styles.spaced}
+              onPress={frameKeyPoints}
+            />
           )}
           {hint && (
             <AlertText style={[styles.note, styles.hint]} maxFontSizeMultiplier={1.5}>
@@ -64,7 +88,13 @@ export default function CanvasNotes({ overlays, pageHeight }: Props): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  foot: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs, paddingLeft: space.s, pointerEvents: 'box-none' },
+  foot: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: space.xs,
+    paddingLeft: space.s,
+    pointerEvents: 'box-none',
+  },
   words: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
   notes: { maxWidth: '100%', alignItems: 'flex-start', pointerEvents: 'box-none' },
   caption: { maxWidth: '100%', pointerEvents: 'none' },

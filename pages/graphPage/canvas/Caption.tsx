@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import { familyOf } from '../../../utils/maths/families';
-import type { Graph } from '../../../utils/maths/graph/graph';
-import { plainSentence } from '../../../utils/maths/notation/notation';
+import { captionOf } from '../../../utils/maths/answers/captions';
 import { featureWords } from '../../../utils/strings/features';
 import { colours, radius, shadows, space, typography } from '../../../utils/theme';
 import { useSessionState } from '../session/session';
-import { useLiveProps } from '../session/useLiveProps';
 
 /** "constant function", or Δ with the number of roots. */
 export default function Caption(): ReactElement | null {

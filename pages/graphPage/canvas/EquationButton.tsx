@@ -2,6 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 
+import Tappable from '../../../components/controls/Tappable';
+import { plain } from '../../../utils/maths/notation/notation';
+import { cardEquation } from '../../../utils/maths/scene/legend';
+import { CARD_HEIGHT } from '../../../utils/maths/view/screen';
+import { graphStrings } from '../../../utils/strings/graph';
+import { useSession, useSessionState } from '../session/session';
+import { spokenLabel } from './spokenProps';
+
 const LiveTappable = Animated.createAnimatedComponent(Tappable);
 
 /** Skia draws the equation. This lies over it, to edit it and for a screen reader. */
@@ -15,7 +23,15 @@ export default function EquationButton(): ReactElement | null {
     const { functions, selected } = store.getState().settled;
     setEditing({ kind: functions.length > 0 ? 'function' : 'upright', index: selected });
   }
-  return <LiveTappable testID="graph-equation" accessibilityHint={graphStrings.editEquation} animatedProps={spoken} style={styles.card} onPress={edit} />;
+  return (
+    <LiveTappable
+      testID="graph-equation"
+      accessibilityHint={graphStrings.editEquation}
+      animatedProps={spoken}
+      style={styles.card}
+      onPress={edit}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

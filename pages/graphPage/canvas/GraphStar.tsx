@@ -1,5 +1,13 @@
 import type { ReactElement } from 'react';
 
+import StarButton from '../../../components/study/StarButton';
+import { graphId } from '../../../utils/graphs/graphId';
+import { setupOf, TYPED_CANVAS } from '../../../utils/graphs/graphSetup';
+import { headlinesOf } from '../../../utils/graphs/graphWords';
+import { isEmpty } from '../../../utils/maths/graph/graph';
+import { plain } from '../../../utils/maths/notation/notation';
+import { useSession, useSessionState } from '../session/session';
+
 export default function GraphStar(): ReactElement {
   const { plot, preset } = useSession();
   const graph = useSessionState((state) => state.settled);

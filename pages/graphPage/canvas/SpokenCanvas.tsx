@@ -1,6 +1,19 @@
 import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
+import { contentSummary } from '../../../utils/content/bundledContent';
+import { keyFeaturesOf } from '../../../utils/maths/answers/keyPoints';
+import { pointText } from '../../../utils/maths/exact/points';
+import { equationWithRange } from '../../../utils/maths/graph/equations';
+import { type Graph, selectedFunction } from '../../../utils/maths/graph/graph';
+import { ghostOf } from '../../../utils/maths/graph/presets';
+import { plain, plainSentence } from '../../../utils/maths/notation/notation';
+import { roundedText } from '../../../utils/maths/notation/numberText';
+import { withStretch } from '../../../utils/maths/view/camera';
+import { featureWords } from '../../../utils/strings/features';
+import { graphStrings } from '../../../utils/strings/graph';
+import { useSession, useSessionState } from '../session/session';
+
 /** What each action multiplies the view's width and its stretch by. */
 const ACTIONS = {
   zoomIn: { width: 0.5, stretch: 1 },
@@ -13,7 +26,9 @@ const ACTION_LIST = (Object.keys(ACTIONS) as Action[]).map((name) => ({ name, la
 
 function spokenEquations(graph: Graph): string {
   const ghost = ghostOf(graph, contentSummary.presets);
-  const ghosts = ghost ? [equationWithRange(ghost, graph.variable, selectedFunction(graph)?.name ?? 'y')] : [];
+  const ghosts = ghost
+    ? [equationWithRange(ghost, graph.variable, selectedFunction(graph)?.name ?? 'y')]
+    : [];
   return [...equationsIn(graph), ...ghosts].map(plain).join('; ');
 }
 
@@ -46,7 +61,9 @@ export default function SpokenCanvas(): ReactElement {
   function act({ nativeEvent }: AccessibilityActionEvent): void {
     const { width, stretch } = ACTIONS[nativeEvent.actionName as Action];
     const camera = plot.camera.get();
-    moveCamera(withStretch({ ...camera, width: camera.width * width }, plot.stage.get(), camera.stretch * stretch));
+    moveCamera(
+      withStretch({ ...camera, width: camera.width * width }, plot.stage.get(), camera.stretch * stretch),
+    );
   }
   return (
     <View

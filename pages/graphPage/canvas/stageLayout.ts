@@ -1,5 +1,10 @@
 'worklet';
 
+import type { Stage } from '../../../utils/maths/scene/types';
+import type { Area } from '../../../utils/maths/view/camera';
+import { HEADER_GAP } from '../../../utils/maths/view/screen';
+import { space, TOUCH_SIZE } from '../../../utils/theme';
+
 /** The notes float this far above the sheet, clear of numbers at the canvas's foot. */
 export const NOTES_LIFT = 26;
 export const BUTTON_COLUMN = TOUCH_SIZE + space.s + space.xs;
@@ -18,7 +23,11 @@ export interface Overlays {
   editing: boolean;
 }
 
-export const NO_OVERLAYS: Overlays = { caption: { width: 0, height: 0 }, notes: { width: 0, height: 0 }, editing: false };
+export const NO_OVERLAYS: Overlays = {
+  caption: { width: 0, height: 0 },
+  notes: { width: 0, height: 0 },
+  editing: false,
+};
 
 /** How far from the right edge the notes end. */
 export function notesInset(pageHeight: number): number {
@@ -38,9 +47,13 @@ export function stageOn(page: Page, cover: number, { caption, notes, editing }: 
   const height = Math.max(1, page.height - cover);
   const top = safeTop + HEADER_GAP;
   const foot = height - NOTES_LIFT;
-  const covered = [{ left: 0, top, right: BUTTON_COLUMN, bottom: top + (editing ? 1 : page.leftButtons) * BUTTON_PITCH }];
-  if (!editing) covered.push({ left: width - BUTTON_COLUMN, top, right: width, bottom: top + BUTTONS * BUTTON_PITCH });
-  if (caption.height > 0) covered.push({ left: 0, top: foot - caption.height, right: space.s + caption.width, bottom: foot });
+  const covered = [
+    { left: 0, top, right: BUTTON_COLUMN, bottom: top + (editing ? 1 : page.leftButtons) * BUTTON_PITCH },
+  ];
+  if (!editing)
+    covered.push({ left: width - BUTTON_COLUMN, top, right: width, bottom: top + BUTTONS * BUTTON_PITCH });
+  if (caption.height > 0)
+    covered.push({ left: 0, top: foot - caption.height, right: space.s + caption.width, bottom: foot });
   const notesFoot = foot - caption.height;
   const right = width - notesInset(page.height);
   return {
@@ -51,8 +64,13 @@ export function stageOn(page: Page, cover: number, { caption, notes, editing }: 
     safeTop,
     legendWidth: editing ? 0 : width - 2 * BUTTON_COLUMN,
     covered,
-    passing: notes.height > 0 ? [{ left: 0, top: notesFoot - notes.height, right: space.s + notes.width, bottom: notesFoot }] : [],
-    scaleButton: editing ? null : { left: right - SCALE_BUTTON_WIDTH, top: foot - TOUCH_SIZE, right, bottom: foot },
+    passing:
+      notes.height > 0
+        ? [{ left: 0, top: notesFoot - notes.height, right: space.s + notes.width, bottom: notesFoot }]
+        : [],
+    scaleButton: editing
+      ? null
+      : { left: right - SCALE_BUTTON_WIDTH, top: foot - TOUCH_SIZE, right, bottom: foot },
     medium: 'screen',
   };
 }

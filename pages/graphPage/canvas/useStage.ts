@@ -3,6 +3,10 @@ import { type LayoutChangeEvent, PixelRatio } from 'react-native';
 import { type SharedValue, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { Stage } from '../../../utils/maths/scene/types';
+import type { Area } from '../../../utils/maths/view/camera';
+import { NO_OVERLAYS, type Overlays, stageOn } from './stageLayout';
+
 interface Measured {
   stage: SharedValue<Stage>;
   page: Area;
@@ -29,7 +33,8 @@ export function useStage(isTypedCanvas: boolean): Measured {
   const onPageLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     const { width, height } = layout;
     // On the web a page under another measures 0.
-    if (width > 0 && height > 0 && (width !== page.width || height !== page.height)) setPage({ width, height });
+    if (width > 0 && height > 0 && (width !== page.width || height !== page.height))
+      setPage({ width, height });
   };
   return { stage, page, onPageLayout, cover, overlays };
 }

@@ -1,6 +1,16 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { Linking, Text } from 'react-native';
 
+import Dialog from '../../../components/controls/Dialog';
+import { renderPng } from '../../../components/Plot/renderPng';
+import { TYPED_CANVAS } from '../../../utils/graphs/graphSetup';
+import { ghostOf } from '../../../utils/maths/graph/presets';
+import { showToast } from '../../../utils/screen/toast';
+import { graphStrings } from '../../../utils/strings/graph';
+import { typography } from '../../../utils/theme';
+import { useSession } from '../session/session';
+import { saveToPhotos } from './photoLibrary';
+
 interface Saving {
   save: (medium: 'picture' | 'worksheet') => Promise<void>;
   /** The message about photo access, while it is shown. */
@@ -44,7 +54,12 @@ export function useSaving(): Saving {
   }
 
   const refusal = (
-    <Dialog title={graphStrings.notSaved} confirmLabel={graphStrings.openSettings} onConfirm={openSettings} onCancel={() => setDenied(false)}>
+    <Dialog
+      title={graphStrings.notSaved}
+      confirmLabel={graphStrings.openSettings}
+      onConfirm={openSettings}
+      onCancel={() => setDenied(false)}
+    >
       <Text style={typography.body}>{graphStrings.photoAccess}</Text>
     </Dialog>
   );

@@ -1,5 +1,12 @@
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 
+import type { Plot, Step, Sweep } from '../../../components/Plot/plot';
+import { contentSummary } from '../../../utils/content/bundledContent';
+import type { Highlight } from '../../../utils/maths/answers/types';
+import type { Graph } from '../../../utils/maths/graph/graph';
+import type { Stage, Traced } from '../../../utils/maths/scene/types';
+import type { Camera } from '../../../utils/maths/view/camera';
+
 export function createPlot(graph: Graph, camera: Camera, stage: SharedValue<Stage>): Plot {
   return {
     presets: contentSummary.presets,

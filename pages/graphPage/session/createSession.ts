@@ -1,6 +1,20 @@
 import type { SharedValue } from 'react-native-reanimated';
 import { createStore } from 'zustand';
 
+import { setGraph, type Sweep } from '../../../components/Plot/plot';
+import type { FunctionPreset, GraphSetup } from '../../../Types';
+import { type Opening, setupOf, TYPED_CANVAS, usualCamera } from '../../../utils/graphs/graphSetup';
+import type { Graph } from '../../../utils/maths/graph/graph';
+import { thumbnailCamera } from '../../../utils/maths/scene/thumbnail';
+import type { Stage } from '../../../utils/maths/scene/types';
+import { type Camera, project } from '../../../utils/maths/view/camera';
+import { graphStrings } from '../../../utils/strings/graph';
+import { createPlot } from './createPlot';
+import { createFollower } from './follower';
+import { createHistory, differs } from './history';
+import type { Editing, Session, SessionState } from './session';
+import { createViewfinder } from './viewfinder';
+
 const HINT_MS = 2500;
 
 /** On a phone a write from this thread lands a moment later, so whoever has just written passes the new values. */
@@ -14,7 +28,12 @@ interface Written {
 }
 
 /** `keep` is given each state that the pupil has changed. */
-export function createSession(preset: FunctionPreset | null, opening: Opening, stage: SharedValue<Stage>, keep: (setup: GraphSetup) => void): Session {
+export function createSession(
+  preset: FunctionPreset | null,
+  opening: Opening,
+  stage: SharedValue<Stage>,
+  keep: (setup: GraphSetup) => void,
+): Session {
   const firstCamera = opening.camera ?? thumbnailCamera(opening.graph, usualCamera(opening.graph));
   const plot = createPlot(opening.graph, firstCamera, stage);
   const viewfinder = createViewfinder(stage);
@@ -62,7 +81,12 @@ export function createSession(preset: FunctionPreset | null, opening: Opening, s
     if (isTouched && !editing) keep(setupOf(preset?.id ?? TYPED_CANVAS, graph, camera, viewfinder.area()));
   }
 
-  function settle({ graph = plot.graph.get(), camera = plot.camera.get(), joins = false, cameraBefore }: Written): void {
+  function settle({
+    graph = plot.graph.get(),
+    camera = plot.camera.get(),
+    joins = false,
+    cameraBefore,
+  }: Written): void {
     const { settled } = store.getState();
     const isChanged = differs(graph, settled);
     if (isChanged) history.record({ graph: settled, camera: cameraBefore }, joins);
@@ -137,7 +161,8 @@ export function createSession(preset: FunctionPreset | null, opening: Opening, s
     settle: (joins) => settle({ joins }),
     restage: () => {
       const graph = draft ?? store.getState().settled;
-      const reframes = followsSheet && (isFramingDue || draft !== null || viewfinder.hides(graph, settledCamera));
+      const reframes =
+        followsSheet && (isFramingDue || draft !== null || viewfinder.hides(graph, settledCamera));
       isFramingDue &&= draft !== null;
       if (reframes) publish(store.getState().settled, aim(viewfinder.framed(graph)));
       else if (!store.getState().sweep) settle({});

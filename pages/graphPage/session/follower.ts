@@ -1,5 +1,8 @@
 import type { StoreApi } from 'zustand';
 
+import type { Move } from '../../../utils/maths/answers/words';
+import type { SessionState } from './session';
+
 /** How often React hears of a drag. A slider changes two short texts, and a dot may change a whole tab. */
 const SLIDER_MS = 80;
 const DOT_MS = 200;
@@ -18,8 +21,15 @@ export function createFollower(store: StoreApi<SessionState>): Follower {
   function show(): void {
     const moves = waiting;
     waiting = null;
-    timer = moves ? setTimeout(show, moves.length > 1 || 'point' in moves[0].address ? DOT_MS : SLIDER_MS) : undefined;
-    if (moves) store.setState(({ graph }) => ({ graph: moves.reduce(withMove, graph), traced: null, highlight: null }));
+    timer = moves
+      ? setTimeout(show, moves.length > 1 || 'point' in moves[0].address ? DOT_MS : SLIDER_MS)
+      : undefined;
+    if (moves)
+      store.setState(({ graph }) => ({
+        graph: moves.reduce(withMove, graph),
+        traced: null,
+        highlight: null,
+      }));
   }
 
   return {

@@ -1,3 +1,7 @@
+import { storedGraph } from '../../../utils/graphs/storedGraph';
+import type { Graph } from '../../../utils/maths/graph/graph';
+import type { Camera } from '../../../utils/maths/view/camera';
+
 /** What Undo goes back to. A step that moved the view has the earlier view too. */
 export interface Snapshot {
   graph: Graph;

@@ -1,5 +1,13 @@
 import type { SharedValue } from 'react-native-reanimated';
 
+import { usualCamera } from '../../../utils/graphs/graphSetup';
+import type { Graph } from '../../../utils/maths/graph/graph';
+import { freshMemory } from '../../../utils/maths/scene/memory';
+import type { Stage } from '../../../utils/maths/scene/types';
+import type { Area, Camera } from '../../../utils/maths/view/camera';
+import { framing, hidesKeyPoints } from '../../../utils/maths/view/framing';
+import { mathsFont } from '../../../utils/typeset/liveMaths';
+
 /** Framing for one visit to the canvas, on the stage as it is at each call. */
 export interface Viewfinder {
   /** The usual view if it shows the key points, and else one that does. Null if they are out of reach. */

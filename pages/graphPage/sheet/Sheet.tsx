@@ -6,14 +6,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Tappable from '../../../components/controls/Tappable';
 import UnderlineTabs from '../../../components/controls/UnderlineTabs';
+import { selectedFunction } from '../../../utils/maths/graph/graph';
+import { coefficientLetters } from '../../../utils/maths/graph/letters';
 import { graphStrings } from '../../../utils/strings/graph';
-import { colours, COLUMN_WIDTH, gradients, radius, space, TOUCH_SIZE } from '../../../utils/theme';
-import { useSession } from '../session/session';
-import { NOTES_LIFT } from '../canvas/useStage';
+import { colours, COLUMN_WIDTH, radius, space, TOUCH_SIZE } from '../../../utils/theme';
+import { NOTES_LIFT } from '../canvas/stageLayout';
+import { useSession, useSessionState } from '../session/session';
 import CompareTab from './CompareTab';
 import FeaturesTab from './FeaturesTab';
 import SlidersTab from './SlidersTab';
 import TableTab from './TableTab';
+import { useContentHeight } from './useContentHeight';
 import { useSheetMotion } from './useSheetMotion';
 
 interface Props {
@@ -52,7 +55,10 @@ export default function Sheet({ pageHeight, cover, children }: Props): ReactElem
   const { content, onContentLayout } = useContentHeight();
   const full = content && Math.min(tallest, Math.round(header + content));
   const { open, setOpen, bodyShown, drag } = useSheetMotion(cover, header + bottom + space.xs, full);
-  const position = useAnimatedStyle(() => ({ transform: [{ translateY: tallest - cover.get() }] }), [tallest]);
+  const position = useAnimatedStyle(
+    () => ({ transform: [{ translateY: tallest - cover.get() }] }),
+    [tallest],
+  );
 
   useEffect(() => plot.tableShown.set(tab === 'table' && !editing), [editing, plot, tab]);
   useEffect(
@@ -79,8 +85,16 @@ export default function Sheet({ pageHeight, cover, children }: Props): ReactElem
       <View style={[styles.seeThrough, { height: NOTES_LIFT + tallest }]}>
         <View testID="graph-sheet" style={styles.sheet} />
         <GestureDetector gesture={drag}>
-          <View collapsable={false} style={styles.header} onLayout={(event) => setHeader(event.nativeEvent.layout.height - NOTES_LIFT)}>
-            <Tappable aria-label={open ? graphStrings.collapse : graphStrings.expand} style={styles.grab} onPress={() => setOpen(!open)}>
+          <View
+            collapsable={false}
+            style={styles.header}
+            onLayout={(event) => setHeader(event.nativeEvent.layout.height - NOTES_LIFT)}
+          >
+            <Tappable
+              aria-label={open ? graphStrings.collapse : graphStrings.expand}
+              style={styles.grab}
+              onPress={() => setOpen(!open)}
+            >
               <View style={styles.bar} />
             </Tappable>
             {!editing && (

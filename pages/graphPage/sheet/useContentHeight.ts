@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
+import { useSessionState } from '../session/session';
+
 interface ContentHeight {
   /** Null until it has been measured. */
   content: number | null;

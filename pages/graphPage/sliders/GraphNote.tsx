@@ -1,5 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
+import FavouriteNote from '../../../components/study/FavouriteNote';
+import { graphId } from '../../../utils/graphs/graphId';
+import { useFavourite } from '../../../utils/stores/favouritesStore';
+import { useSessionState } from '../session/session';
+
 /** A starred graph's name and note. They stay when a slider makes it another graph, so that no row moves. */
 export default function GraphNote(): ReactElement {
   const id = useSessionState((state) => graphId(state.settled));

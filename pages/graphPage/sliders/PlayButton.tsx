@@ -1,5 +1,12 @@
 import type { ReactElement } from 'react';
 
+import RoundButton from '../../../components/controls/RoundButton';
+import { graphStrings } from '../../../utils/strings/graph';
+import { colours } from '../../../utils/theme';
+import { useSession, useSessionState } from '../session/session';
+import type { Slider } from './slidersOf';
+import { useTrack } from './useTrack';
+
 interface Props {
   slider: Slider;
 }

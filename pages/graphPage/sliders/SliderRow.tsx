@@ -1,6 +1,14 @@
 import { memo, type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import Tappable from '../../../components/controls/Tappable';
+import NotationView from '../../../components/typeset/NotationView';
+import { graphStrings } from '../../../utils/strings/graph';
+import { colours, radius } from '../../../utils/theme';
+import type { Slider } from './slidersOf';
+import SliderTrack from './SliderTrack';
+import ValueChip from './ValueChip';
+
 interface Props {
   slider: Slider;
   index: number;
@@ -26,7 +34,13 @@ function SliderRow({ slider, index, active, onActivate }: Props): ReactElement {
 export default memo(SliderRow);
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 6, borderRadius: radius.row, backgroundColor: colours.card },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: 6,
+    borderRadius: radius.row,
+    backgroundColor: colours.card,
+  },
   active: { boxShadow: `0 0 0 2.5px ${colours.pale}` },
   letter: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,17 +1,25 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedProps, useAnimatedStyle, useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedProps,
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+} from 'react-native-reanimated';
 
-import { paramNumber } from '../../../utils/maths/exact/params';
 import { clamp } from '../../../utils/maths/clamp';
+import { ZERO } from '../../../utils/maths/exact/ratio';
+import { valueNumber, valueText } from '../../../utils/maths/exact/values';
+import { valueAt } from '../../../utils/maths/graph/moves';
+import { plain } from '../../../utils/maths/notation/notation';
 import { colours, radius, shadows, TOUCH_SIZE } from '../../../utils/theme';
+import { spokenValue } from '../canvas/spokenProps';
 import { useSession } from '../session/session';
-import { useLiveProps } from '../session/useLiveProps';
-import { sliderNumber, sliderRole } from './sliderRole';
-import { sliderText, sliderValue } from './sliderValue';
-import type { Slider } from './types';
+import { sliderRole } from './sliderRole';
+import type { Slider } from './slidersOf';
 import { useSliderMoves } from './useSliderMoves';
+import { useTrack } from './useTrack';
 import { THUMB_RADIUS, useTrackGesture } from './useTrackGesture';
 
 interface Props {
@@ -46,7 +54,14 @@ export default function SliderTrack({ slider, onTouched }: Props): ReactElement 
           {min < 0 && <View style={styles.zero} />}
         </View>
         <Animated.View style={[styles.thumb, { backgroundColor: colour }, position]} />
-        <Animated.View testID={`slider-${track.key}`} accessible aria-label={track.label} animatedProps={spoken} {...sliderRole(track, adjust)} style={styles.span} />
+        <Animated.View
+          testID={`slider-${track.key}`}
+          accessible
+          aria-label={track.label}
+          animatedProps={spoken}
+          {...sliderRole(track, adjust)}
+          style={styles.span}
+        />
       </View>
     </GestureDetector>
   );

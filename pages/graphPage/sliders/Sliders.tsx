@@ -1,11 +1,19 @@
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 
+import { selectedFunction } from '../../../utils/maths/graph/graph';
+import { useSession, useSessionState } from '../session/session';
+import SliderRow from './SliderRow';
+import { type Slider, slidersOf } from './slidersOf';
+import StepperRow from './StepperRow';
+
 /** The selected function's sliders, and the row that steps or plays one of them. */
 export default function Sliders(): ReactElement {
   const { plot, store, play } = useSession();
   const [chosenPiece, setPiece] = useState(0);
   const [chosen, setChosen] = useState(0);
-  const piece = useSessionState(({ settled }) => Math.min(chosenPiece, (selectedFunction(settled)?.pieces.length ?? 1) - 1));
+  const piece = useSessionState(({ settled }) =>
+    Math.min(chosenPiece, (selectedFunction(settled)?.pieces.length ?? 1) - 1),
+  );
   // As text, so that the rows and their gestures are made anew only when they really differ.
   const listed = useSessionState(({ settled }) => JSON.stringify(slidersOf(settled, plot.presets, piece)));
   const sliders = useMemo((): Slider[] => JSON.parse(listed), [listed]);
@@ -20,7 +28,13 @@ export default function Sliders(): ReactElement {
   return (
     <>
       {sliders.map((slider, index) => (
-        <SliderRow key={index} slider={slider} index={index} active={sliders.length > 1 && index === active} onActivate={activate} />
+        <SliderRow
+          key={index}
+          slider={slider}
+          index={index}
+          active={sliders.length > 1 && index === active}
+          onActivate={activate}
+        />
       ))}
       <StepperRow slider={sliders[active]} piece={piece} onPiece={setPiece} />
     </>

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 
 import RoundButton from '../../../components/controls/RoundButton';
 import { graphStrings } from '../../../utils/strings/graph';
-import type { Slider } from './types';
+import type { Slider } from './slidersOf';
 import { useSliderMoves } from './useSliderMoves';
 
 interface Props {

@@ -2,13 +2,16 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import Tappable from '../../../components/controls/Tappable';
+import { ZERO } from '../../../utils/maths/exact/ratio';
+import { type Value, valueText } from '../../../utils/maths/exact/values';
+import { valueAt, withMove } from '../../../utils/maths/graph/moves';
+import { plain } from '../../../utils/maths/notation/notation';
+import { reachFor } from '../../../utils/maths/touch/slider';
 import { graphStrings } from '../../../utils/strings/graph';
 import { colours, radius, typography } from '../../../utils/theme';
-import { useSession } from '../session/session';
-import { useLiveProps } from '../session/useLiveProps';
-import { sliderText } from './sliderValue';
-import type { Slider } from './types';
-import ValueDialog from './ValueDialog';
+import ValueDialog from '../editor/ValueDialog';
+import { useSession, useSessionState } from '../session/session';
+import type { Slider } from './slidersOf';
 
 interface Props {
   slider: Slider;
@@ -18,7 +21,12 @@ interface Props {
 function ValueText({ slider: { address, param } }: Pick<Props, 'slider'>): ReactElement {
   const text = useSessionState(({ graph }) => plain(valueText(valueAt(graph, address) ?? ZERO)));
   return (
-    <Text testID={`value-${param.key}`} numberOfLines={1} style={[styles.chip, text.length > 6 && styles.long, text.length > 9 && styles.longest]} maxFontSizeMultiplier={1.2}>
+    <Text
+      testID={`value-${param.key}`}
+      numberOfLines={1}
+      style={[styles.chip, text.length > 6 && styles.long, text.length > 9 && styles.longest]}
+      maxFontSizeMultiplier={1.2}
+    >
       {text}
     </Text>
   );
@@ -49,7 +57,12 @@ export default function ValueChip({ slider, onTouched }: Props): ReactElement {
         <ValueText slider={slider} />
       </Tappable>
       {typing && (
-        <ValueDialog param={param} current={plain(valueText(valueAt(store.getState().settled, address) ?? ZERO))} onValue={apply} onClose={() => setTyping(false)} />
+        <ValueDialog
+          param={param}
+          current={plain(valueText(valueAt(store.getState().settled, address) ?? ZERO))}
+          onValue={apply}
+          onClose={() => setTyping(false)}
+        />
       )}
     </>
   );

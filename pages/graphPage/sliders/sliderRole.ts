@@ -1,7 +1,6 @@
 import type { ViewProps } from 'react-native';
 
 import type { PresetParam } from '../../../Types';
-import type { LiveProps } from '../session/useLiveProps';
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 

@@ -2,7 +2,6 @@ import type { KeyboardEvent } from 'react';
 import type { ViewProps } from 'react-native';
 
 import type { PresetParam } from '../../../Types';
-import type { LiveProps } from '../session/useLiveProps';
 
 const DIRECTIONS: Record<string, number> = { ArrowRight: 1, ArrowUp: 1, ArrowLeft: -1, ArrowDown: -1 };
 

@@ -1,5 +1,14 @@
 import { useMemo } from 'react';
 
+import { valueNumber } from '../../../utils/maths/exact/values';
+import { valueAt, withMove } from '../../../utils/maths/graph/moves';
+import { nudged, type SliderMove, type Track } from '../../../utils/maths/touch/slider';
+import { entryStrings } from '../../../utils/strings/valueEntry';
+import { useSession } from '../session/session';
+import { hapticTick } from './haptics';
+import type { Slider } from './slidersOf';
+import { useTrack } from './useTrack';
+
 interface SliderMoves {
   /** The tick at a whole number, and the tick and the hint at the skip over 0. */
   announce: (skippedZero: boolean) => void;
@@ -23,14 +32,17 @@ export function useSliderMoves(slider: Slider): SliderMoves {
       if (skippedZero) showHint(entryStrings.faults.zero(track));
     };
     const nudge = (direction: number, joins = false): void =>
-      edit((graph) => {
-        const from = valueAt(graph, address);
-        if (!from) return graph;
-        const move = nudged(track, from, direction);
-        const next = move.value === from ? graph : withMove(graph, { address, value: move.value });
-        if (next !== graph && isNotable(move, track)) announce(move.skippedZero);
-        return next;
-      }, { joins });
+      edit(
+        (graph) => {
+          const from = valueAt(graph, address);
+          if (!from) return graph;
+          const move = nudged(track, from, direction);
+          const next = move.value === from ? graph : withMove(graph, { address, value: move.value });
+          if (next !== graph && isNotable(move, track)) announce(move.skippedZero);
+          return next;
+        },
+        { joins },
+      );
     return { announce, nudge };
   }, [address, edit, showHint, track]);
 }

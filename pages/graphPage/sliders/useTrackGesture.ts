@@ -3,12 +3,13 @@ import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { setGraph } from '../../../components/Plot/plot';
-import { withParam } from '../../../utils/maths/graph/graph';
-import { moveToStep, stepOnTrack } from '../../../utils/maths/touch/slider';
+import { slideTo } from '../../../components/Plot/plot';
+import { signOf } from '../../../utils/maths/exact/real';
+import { stepOnTrack } from '../../../utils/maths/touch/slider';
 import { useSession } from '../session/session';
-import type { Slider } from './types';
+import type { Slider } from './slidersOf';
 import { isNotable, useSliderMoves } from './useSliderMoves';
+import { useTrack } from './useTrack';
 
 /** Sideways movement that starts a drag. Vertical movement is left to the sheet's scrolling. */
 const SLOP = 4;
@@ -16,7 +17,11 @@ const SCROLL_SLOP = 8;
 /** The touch area passes each end of the track by this much, as the thumb does. */
 export const THUMB_RADIUS = 11;
 
-export function useTrackGesture(slider: Slider, length: SharedValue<number>, onTouched: () => void): ComposedGesture {
+export function useTrackGesture(
+  slider: Slider,
+  length: SharedValue<number>,
+  onTouched: () => void,
+): ComposedGesture {
   const { address } = slider;
   const track = useTrack(slider);
   const { plot, play, settle } = useSession();
@@ -33,7 +38,8 @@ export function useTrackGesture(slider: Slider, length: SharedValue<number>, onT
       const move = slideTo(plot, { address, track }, step);
       if (!move) return;
       // A quick finger passes 0 between two events, and should still learn why it cannot stop there.
-      const skipped = move.skippedZero || (track.nonZero === true && signOf(move.value) * signOf(move.from) < 0);
+      const skipped =
+        move.skippedZero || (track.nonZero === true && signOf(move.value) * signOf(move.from) < 0);
       if (skipped || isNotable(move, track)) scheduleOnRN(announce, skipped);
     };
     const takeHold = (x: number): void => {

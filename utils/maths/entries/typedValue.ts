@@ -1,6 +1,6 @@
 import type { PresetParam } from '../../../Types';
 import { signOf } from '../exact/real';
-import { LARGEST_VALUE, type Value, valueNumber } from '../exact/values';
+import { limitsOf, type Value, valueNumber } from '../exact/values';
 import { attempt, type Cause } from './faults';
 import { respell } from './spelling';
 import { readNumber } from './sumValues';
@@ -28,11 +28,6 @@ const FAULTS: Partial<Record<Cause, EntryFault>> = {
   tooLarge: 'outOfRange',
   twoRoots: 'twoRoots',
 };
-
-/** The least and the greatest value that can be typed. */
-export function limitsOf({ bounded, min, max }: PresetParam): { min: number; max: number } {
-  return bounded ? { min, max } : { min: -LARGEST_VALUE, max: LARGEST_VALUE };
-}
 
 export function isWithinLimits(param: PresetParam, value: Value): boolean {
   const { min, max } = limitsOf(param);

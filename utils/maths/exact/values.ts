@@ -1,6 +1,6 @@
 'worklet';
 
-import type { FamilyId } from '../../../Types';
+import type { FamilyId, PresetParam } from '../../../Types';
 import type { Notation } from '../notation/notation';
 import { multipleText, type Quantity, realText } from '../notation/numberText';
 import { endsWithinTwoPlaces } from './ratio';
@@ -39,6 +39,10 @@ export interface Curve {
 
 /** The limit on a typed value's size, and on its denominator. */
 export const LARGEST_VALUE = 1_000_000;
+
+export function limitsOf({ bounded, min, max }: PresetParam): { min: number; max: number } {
+  return bounded ? { min, max } : { min: -LARGEST_VALUE, max: LARGEST_VALUE };
+}
 
 export function valueNumber(value: Value): number {
   return toNumber(value) * (value.pi ? Math.PI : 1);

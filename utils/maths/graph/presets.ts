@@ -1,5 +1,12 @@
 'worklet';
 
+import type { FamilyId, FunctionPreset, PresetParam } from '../../../Types';
+import type { Curve, Params } from '../exact/values';
+import { familyOf } from '../families';
+import { valueAtStep } from '../touch/slider';
+import { functionOf, type Graph, type Piece, selectedFunction } from './graph';
+import { lettersIn, valuesIn } from './letters';
+
 const LETTER = { min: -10, max: 10, step: 0.1, default: 1 };
 
 /** Undefined if the content no longer has the family: its graphs are still drawn, without sliders. */
@@ -27,7 +34,8 @@ export function letterParam(graph: Graph, presets: FunctionPreset[], name: strin
     for (const piece of pieces) {
       const own = familyOf(piece).angular ? (presetOf(presets, piece.family)?.params ?? []) : [];
       for (const param of own)
-        if (param.bounded && lettersIn([piece.params[param.key]]).includes(name)) return { ...param, key: name, label: name };
+        if (param.bounded && lettersIn([piece.params[param.key]]).includes(name))
+          return { ...param, key: name, label: name };
     }
   }
   const nonZero = valuesIn(graph).some(({ inLetters }) => inLetters?.some(({ powers }) => powers[name] < 0));

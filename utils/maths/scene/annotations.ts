@@ -1,5 +1,23 @@
 'worklet';
 
+import { type ExactPoint, pointLabel } from '../exact/points';
+import { signOf } from '../exact/real';
+import { valueQuantity } from '../exact/values';
+import { familyOf } from '../families';
+import type { Marks } from '../families/types';
+import type { Graph } from '../graph/graph';
+import { pieceAt } from '../graph/ranges';
+import { screenPoint } from '../view/camera';
+import type { Arrangement } from './arrangement';
+import { FUNCTION_INKS } from './curves';
+import { dotStrokes, plainDots } from './dots';
+import { drawFigure, type Drawing, drawRectangle } from './figures';
+import { markGuide, markPeriod } from './guides';
+import { drawHighlight } from './highlights';
+import { layoutOf, stroke } from './lettering';
+import { ABOVE_FIRST, place, type Surroundings } from './placement';
+import type { Label, SceneInput, Stroke, Traced, Typesetter } from './types';
+
 export interface Annotations {
   /** Drawn under the curves. */
   under: Stroke[];
@@ -12,7 +30,14 @@ const TRACE_GAP = 26;
 
 function drawTrace(traced: Traced, graph: Graph, surroundings: Surroundings, type: Typesetter): Drawing {
   const layout = layoutOf(type, pointLabel(traced, surroundings.decimals));
-  const label = place(surroundings, layout, 'coefficient1', [screenPoint(surroundings.view, traced)], ABOVE_FIRST, TRACE_GAP);
+  const label = place(
+    surroundings,
+    layout,
+    'coefficient1',
+    [screenPoint(surroundings.view, traced)],
+    ABOVE_FIRST,
+    TRACE_GAP,
+  );
   const piece = pieceAt(graph.functions[traced.owner]?.pieces ?? [], traced.x.real);
   const k = piece && familyOf(piece).algebraic(piece.params)?.overX;
   if (!k || signOf(k) === 0) return { strokes: [], labels: [label] };
@@ -20,23 +45,38 @@ function drawTrace(traced: Traced, graph: Graph, surroundings: Surroundings, typ
   return { strokes, labels: labels.concat(label) };
 }
 
-function drawGuides(graph: Graph, marks: Marks | null, surroundings: Surroundings, type: Typesetter): Drawing {
+function drawGuides(
+  graph: Graph,
+  marks: Marks | null,
+  surroundings: Surroundings,
+  type: Typesetter,
+): Drawing {
   const uprights = stroke('lines', [], 'point', 2);
   const bracket = stroke('lines', [], 'guide', 1.2);
   const dashes = stroke('dashedLines', [], 'guide', 1.4);
-  const labels = graph.uprights.map((at) => markGuide({ axis: 'x', at: valueQuantity(at) }, surroundings, type, uprights.points));
+  const labels = graph.uprights.map((at) =>
+    markGuide({ axis: 'x', at: valueQuantity(at) }, surroundings, type, uprights.points),
+  );
   if (marks?.period) labels.push(markPeriod(marks.period, surroundings, type, bracket.points));
   marks?.guides.forEach((guide) => labels.push(markGuide(guide, surroundings, type, dashes.points)));
   return { strokes: [dashes, bracket, uprights], labels };
 }
 
 /** Dots, figures, guides and the labels that there is room for. */
-export function annotate(input: SceneInput, { features, dots, surroundings }: Arrangement, tablePoints: ExactPoint[], type: Typesetter): Annotations {
+export function annotate(
+  input: SceneInput,
+  { features, dots, surroundings }: Arrangement,
+  tablePoints: ExactPoint[],
+  type: Typesetter,
+): Annotations {
   const { graph, stage, traced, highlight } = input;
   const { view } = surroundings;
   const isWorksheet = stage.medium === 'worksheet';
   const drawings: Drawing[] = [];
-  let dotted = plainDots(tablePoints.map((point) => screenPoint(view, point)), FUNCTION_INKS[graph.selected]);
+  let dotted = plainDots(
+    tablePoints.map((point) => screenPoint(view, point)),
+    FUNCTION_INKS[graph.selected],
+  );
   dotted = dotted.concat(dotStrokes(dots, stage.medium === 'screen'));
   if (traced) {
     drawings.push(drawTrace(traced, graph, surroundings, type));
@@ -50,7 +90,9 @@ export function annotate(input: SceneInput, { features, dots, surroundings }: Ar
   features.figures.forEach((figure) => drawings.push(drawFigure(figure, surroundings, type)));
   drawings.push(drawGuides(graph, isWorksheet ? null : features.marks, surroundings, type));
 
-  const labels = dots.map(({ label }) => label).concat(isWorksheet ? [] : drawings.flatMap((drawing) => drawing.labels));
+  const labels = dots
+    .map(({ label }) => label)
+    .concat(isWorksheet ? [] : drawings.flatMap((drawing) => drawing.labels));
   return {
     under: drawings.flatMap(({ strokes }) => strokes),
     dots: dotted,

@@ -1,5 +1,20 @@
 'worklet';
 
+import { type KeyFeatures, keyFeaturesOf } from '../answers/keyPoints';
+import { valueNumber } from '../exact/values';
+import { graphUsesDecimals } from '../graph/equations';
+import { selectedFunction } from '../graph/graph';
+import { project, screenX } from '../view/camera';
+import { type Box, boxAround } from '../view/screen';
+import { type Axes, composeAxes } from './axes';
+import { shapeOf } from './curves';
+import { labelDots, visibleDots } from './dots';
+import { composeLegend } from './legend';
+import { remembered, type SceneMemory } from './memory';
+import { crossesCurve, type Surroundings } from './placement';
+import { scaleHandleAt } from './scaleHandle';
+import type { Dot, Label, Layer, SceneInput } from './types';
+
 /** Where the axes, the card and the key points are. Frames draw it, and framing tries cameras with it. */
 export interface Arrangement {
   axes: Axes;
@@ -13,7 +28,10 @@ export interface Arrangement {
   surroundings: Surroundings;
 }
 
-export function arrange(input: Pick<SceneInput, 'graph' | 'curves' | 'camera' | 'stage'>, memory: SceneMemory): Arrangement {
+export function arrange(
+  input: Pick<SceneInput, 'graph' | 'curves' | 'camera' | 'stage'>,
+  memory: SceneMemory,
+): Arrangement {
   const { graph, camera, stage } = input;
   const { type } = memory;
   const letters = { x: graph.variable, y: selectedFunction(graph)?.name ?? 'y' };
@@ -26,11 +44,18 @@ export function arrange(input: Pick<SceneInput, 'graph' | 'curves' | 'camera' | 
   const decimals = remembered(memory, 'decimals', [graph], () => graphUsesDecimals(graph));
 
   const shapes = input.curves.flat().map(shapeOf);
-  const origin = axes.origins.find((box) => !shapes.some((shape) => crossesCurve(shape, box, view))) ?? axes.origins[0];
+  const origin =
+    axes.origins.find((box) => !shapes.some((shape) => crossesCurve(shape, box, view))) ?? axes.origins[0];
   const names = origin ? axes.names.concat(origin) : axes.names;
-  const covers = stage.covered.concat(stage.passing, legend.card ?? [], (camera.stretch !== 1 && stage.scaleButton) || []);
+  const covers = stage.covered.concat(
+    stage.passing,
+    legend.card ?? [],
+    (camera.stretch !== 1 && stage.scaleButton) || [],
+  );
   const isWorksheet = stage.medium === 'worksheet';
-  const points = isWorksheet ? features.points.filter(({ name, place }) => name !== '' || place.kind === 'end') : features.points;
+  const points = isWorksheet
+    ? features.points.filter(({ name, place }) => name !== '' || place.kind === 'end')
+    : features.points;
   const dots = visibleDots(graph, points, view, stage.safeTop, covers);
   const uprights = (features.marks?.guides ?? [])
     .filter(({ axis }) => axis === 'x')
@@ -40,8 +65,14 @@ export function arrange(input: Pick<SceneInput, 'graph' | 'curves' | 'camera' | 
   const surroundings = {
     view,
     safeTop: stage.safeTop,
-    taken: covers.concat(names, boxAround(scaleHandleAt(view, stage), 11), dots.map((dot) => boxAround(dot, 4))),
-    lanes: axes.lanes.concat(uprights.map((x) => ({ left: x - 1, top: 0, right: x + 1, bottom: view.height }))),
+    taken: covers.concat(
+      names,
+      boxAround(scaleHandleAt(view, stage), 11),
+      dots.map((dot) => boxAround(dot, 4)),
+    ),
+    lanes: axes.lanes.concat(
+      uprights.map((x) => ({ left: x - 1, top: 0, right: x + 1, bottom: view.height })),
+    ),
     uprights,
     shapes,
     crowding: Math.min(...shapes.map((shape) => crowding(shape, view))),

@@ -1,12 +1,12 @@
 'worklet';
 
-import { type Projection, screenX, screenY } from '../view/camera';
 import { clamp } from '../clamp';
+import { type Projection, screenX, screenY } from '../view/camera';
+import { type Box, HEADER_GAP, overlapsAny, type ScreenPoint } from '../view/screen';
 import { OVERDRAW } from '../view/thin';
-import type { ScreenPoint } from '../view/screen';
-import { decimalStep, decimalTicks, piTicks, type Tick } from '../view/ticks';
-import { heightOf, labelAt, layoutOf, overlapsAny, stroke, widthOf } from './lettering';
-import type { Box, Label, Stroke, Typesetter } from './types';
+import { decimalStep, decimalTicks, piTicks, stepFor, type Tick } from '../view/ticks';
+import { heightOf, labelAt, layoutOf, stroke, widthOf } from './lettering';
+import type { Label, Stage, Stroke, Typesetter } from './types';
 
 export interface Axes {
   strokes: Stroke[];
@@ -53,7 +53,13 @@ function arrow(tail: ScreenPoint, tip: ScreenPoint, dx: number, dy: number): Scr
 }
 
 /** The grid, the axes and their numbers, which stay at the edge when an axis is out of view. */
-export function composeAxes(view: Projection, angular: boolean, { safeTop, medium }: Stage, letters: { x: string; y: string }, type: Typesetter): Axes {
+export function composeAxes(
+  view: Projection,
+  angular: boolean,
+  { safeTop, medium }: Stage,
+  letters: { x: string; y: string },
+  type: Typesetter,
+): Axes {
   const { width, height } = view;
   const { xTicks, yTicks } = ticksOf(view, angular);
   const originX = screenX(view, 0);
@@ -112,7 +118,8 @@ export function composeAxes(view: Projection, angular: boolean, { safeTop, mediu
     const left = clamp(originX - GAP - 1 - labelWidth, GAP, width - GAP - labelWidth);
     const label = labelAt(layout, NUMBER_SIZE, 'axis', left, y - 7);
     const isOrigin = value === 0 && yAxisShown;
-    if (isOrigin || label.top < safeTop + HEADER_GAP || label.bottom > height || overlapsAny(label, taken)) continue;
+    if (isOrigin || label.top < safeTop + HEADER_GAP || label.bottom > height || overlapsAny(label, taken))
+      continue;
     numbers.push(label);
     column.left = Math.min(column.left, left);
     column.right = Math.max(column.right, label.right);

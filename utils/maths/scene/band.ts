@@ -1,3 +1,13 @@
+import { equationWithRange, nameOf } from '../graph/equations';
+import { type Graph, type Piece, selectedFunction } from '../graph/graph';
+import { type Notation, untoned } from '../notation/notation';
+import type { Area } from '../view/camera';
+import { functionPen, GHOST_PEN, type Pen } from './curves';
+import { dashed } from './dashes';
+import { sizeToFit } from './legend';
+import { heightOf, labelAt, layoutOf, letter, stroke, widthOf } from './lettering';
+import type { Layer, Stroke, Typesetter } from './types';
+
 const SIZE = 17;
 const PADDING = 10;
 const ROW_GAP = 6;
@@ -20,7 +30,12 @@ function rowsOf(graph: Graph, ghost: Piece[] | null): Row[] {
 }
 
 /** The equations of a saved picture, in a band at its foot. With several, each has a sample of its line. */
-export function composeBand(graph: Graph, ghost: Piece[] | null, { width, height }: Area, type: Typesetter): { band: Layer; top: number } {
+export function composeBand(
+  graph: Graph,
+  ghost: Piece[] | null,
+  { width, height }: Area,
+  type: Typesetter,
+): { band: Layer; top: number } {
   const rows = rowsOf(graph, ghost);
   const indent = rows.length > 1 ? SWATCH_ROOM : 0;
   const set = rows.map(({ equation, pen }) => {
@@ -36,7 +51,10 @@ export function composeBand(graph: Graph, ghost: Piece[] | null, { width, height
   const labels = set.map(({ pen, layout, size }) => {
     const label = labelAt(layout, size, 'text', left + indent, y);
     const middle = (label.top + label.bottom) / 2;
-    const line = [{ x: left, y: middle }, { x: left + SWATCH_LENGTH, y: middle }];
+    const line = [
+      { x: left, y: middle },
+      { x: left + SWATCH_LENGTH, y: middle },
+    ];
     if (indent) swatches.push(stroke('roundLines', dashed(line, pen.dashes), pen.ink, pen.width));
     y = label.bottom + ROW_GAP;
     return label;

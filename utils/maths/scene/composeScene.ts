@@ -1,5 +1,30 @@
 'worklet';
 
+import { tablePointsOf } from '../answers/table';
+import type { Graph } from '../graph/graph';
+import type { Projection } from '../view/camera';
+import type { DrawnCurve } from '../view/outline';
+import { overlapsAny } from '../view/screen';
+import { annotate } from './annotations';
+import { arrange } from './arrangement';
+import {
+  asymptoteStroke,
+  CROWDED,
+  crowding,
+  curveStroke,
+  drawnCurve,
+  FUNCTION_INKS,
+  functionPen,
+  GHOST_PEN,
+  pieceStrokes,
+  shapeOf,
+} from './curves';
+import { backing, letter } from './lettering';
+import { remembered, type SceneMemory } from './memory';
+import { isCrossed, withElbowRoom } from './placement';
+import { scaleHandleStrokes } from './scaleHandle';
+import type { Layer, SceneInput, Stroke } from './types';
+
 export type StillScene = Omit<SceneInput, 'curves' | 'trail'>;
 
 export function curvesOf({ functions }: Graph): DrawnCurve[][] {
@@ -11,23 +36,38 @@ export function atRest(scene: StillScene): SceneInput {
   return { ...scene, curves: curvesOf(scene.graph), trail: [] };
 }
 
-function curveStrokes({ graph, curves, ghost, trail, stage }: SceneInput, view: Projection, memory: SceneMemory): Stroke[] {
+function curveStrokes(
+  { graph, curves, ghost, trail, stage }: SceneInput,
+  view: Projection,
+  memory: SceneMemory,
+): Stroke[] {
   const { pixelRatio, medium } = stage;
   const copies = trail
     // Copies of a crowded curve would only fill its gaps.
     .filter((copy) => crowding(shapeOf(copy), view) > CROWDED)
     .map((copy, index) => ({
-      ...remembered(memory, `trail${index}`, [view, copy], () => curveStroke(copy, GHOST_PEN, view, pixelRatio)),
+      ...remembered(memory, `trail${index}`, [view, copy], () =>
+        curveStroke(copy, GHOST_PEN, view, pixelRatio),
+      ),
       opacity: (0.8 * (index + 1)) / trail.length,
     }));
   const ghosts = remembered(memory, 'ghost', [view, ghost], () =>
-    (ghost ?? []).flatMap((piece) => pieceStrokes(drawnCurve(piece), piece.range, GHOST_PEN, view, pixelRatio, false)),
+    (ghost ?? []).flatMap((piece) =>
+      pieceStrokes(drawnCurve(piece), piece.range, GHOST_PEN, view, pixelRatio, false),
+    ),
   );
   // Later functions lie on top, so that their dashes still show where they follow an earlier one.
   const functions = graph.functions.flatMap(({ pieces }, owner) =>
     remembered(memory, FUNCTION_INKS[owner], [view, pieces, curves[owner]], () =>
       pieces.flatMap(({ range }, index) =>
-        pieceStrokes(curves[owner][index], range, functionPen(owner), view, pixelRatio, medium !== 'worksheet'),
+        pieceStrokes(
+          curves[owner][index],
+          range,
+          functionPen(owner),
+          view,
+          pixelRatio,
+          medium !== 'worksheet',
+        ),
       ),
     ),
   );
@@ -41,7 +81,9 @@ export function composeScene(input: SceneInput, memory: SceneMemory): Layer[] {
   const { axes, names, legend, covers, surroundings } = arrangement;
   const { view, shapes } = surroundings;
   memory.dots = arrangement.dots;
-  const table = remembered(memory, 'table', [graph, tableShown], () => (tableShown ? tablePointsOf(graph) : []));
+  const table = remembered(memory, 'table', [graph, tableShown], () =>
+    tableShown ? tablePointsOf(graph) : [],
+  );
   const { under, dots, labels } = annotate(input, arrangement, table, memory.type);
 
   const hiders = covers.concat(labels.map(withElbowRoom)).filter((box) => overlapsAny(box, axes.lanes));

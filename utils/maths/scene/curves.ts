@@ -1,5 +1,20 @@
 'worklet';
 
+import { clamp } from '../clamp';
+import { type Curve, numbersOf } from '../exact/values';
+import { familyOf } from '../families';
+import type { Shape } from '../families/types';
+import { curveOf } from '../graph/equations';
+import type { Range } from '../graph/graph';
+import { spanOf } from '../graph/ranges';
+import { type Projection, screenX, screenY } from '../view/camera';
+import { type DrawnCurve, outlineOf } from '../view/outline';
+import type { ScreenPoint } from '../view/screen';
+import { OVERDRAW } from '../view/thin';
+import { dashed, FUNCTION_DASHES } from './dashes';
+import { stroke } from './lettering';
+import type { Ink, Stroke } from './types';
+
 export const FINGER_WIDTH = 44;
 /** Closer together than this, asymptotes have faded away, and dashes would only be noise. */
 export const CROWDED = 18;
@@ -37,7 +52,14 @@ export function crowding(shape: Shape, view: Projection): number {
   return ((shape.poles ?? shape.turns)?.spacing ?? Infinity) * view.xScale;
 }
 
-export function curveStroke(curve: DrawnCurve, pen: Pen, view: Projection, pixelRatio: number, from = -Infinity, to = Infinity): Stroke {
+export function curveStroke(
+  curve: DrawnCurve,
+  pen: Pen,
+  view: Projection,
+  pixelRatio: number,
+  from = -Infinity,
+  to = Infinity,
+): Stroke {
   const outline = outlineOf(curve, view, pixelRatio, from, to);
   const gap = crowding(shapeOf(curve), view);
   const width = Math.max(THINNEST, pen.width * Math.min(1, gap / 12));
@@ -64,14 +86,26 @@ function wholeDots(curve: DrawnCurve, pen: Pen, view: Projection, from: number, 
 }
 
 /** A piece within its range. With `showsRest`, its curve goes on faintly outside it. */
-export function pieceStrokes(curve: DrawnCurve, range: Range | null, pen: Pen, view: Projection, pixelRatio: number, showsRest: boolean): Stroke[] {
+export function pieceStrokes(
+  curve: DrawnCurve,
+  range: Range | null,
+  pen: Pen,
+  view: Projection,
+  pixelRatio: number,
+  showsRest: boolean,
+): Stroke[] {
   if (!range) return [curveStroke(curve, pen, view, pixelRatio)];
   const { from, to } = spanOf(range);
-  const within = range.wholeOnly ? wholeDots(curve, pen, view, from, to) : curveStroke(curve, pen, view, pixelRatio, from, to);
+  const within = range.wholeOnly
+    ? wholeDots(curve, pen, view, from, to)
+    : curveStroke(curve, pen, view, pixelRatio, from, to);
   if (!showsRest) return [within];
   const rest = curveStroke(curve, { ink: pen.ink, width: GHOST_WIDTH, dashes: [] }, view, pixelRatio);
   // Round ends would overlap, and show as beads through the faint ink.
-  return [{ ...rest, kind: rest.kind === 'roundLines' ? 'lines' : rest.kind, opacity: FAINT * rest.opacity }, within];
+  return [
+    { ...rest, kind: rest.kind === 'roundLines' ? 'lines' : rest.kind, opacity: FAINT * rest.opacity },
+    within,
+  ];
 }
 
 export function asymptoteStroke(shape: Shape, view: Projection): Stroke {

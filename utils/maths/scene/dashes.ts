@@ -16,7 +16,7 @@ export function dashed(ends: ScreenPoint[], pattern: number[]): ScreenPoint[] {
     const dx = ends[i + 1].x - x;
     const dy = ends[i + 1].y - y;
     const length = Math.sqrt(dx * dx + dy * dy);
-    for (let done = 0; done < length; ) {
+    for (let done = 0; done < length;) {
       const until = done + left < length ? done + left : length;
       if (part % 2 === 0) {
         const from = done / length;

@@ -1,5 +1,18 @@
 'worklet';
 
+import type { KeyPoint } from '../answers/types';
+import { pointLabel } from '../exact/points';
+import { numbersOf } from '../exact/values';
+import { familyOf } from '../families';
+import type { Handle } from '../families/types';
+import { type Graph, selectedFunction } from '../graph/graph';
+import type { Notation } from '../notation/notation';
+import { type Projection, screenPoint, screenX, screenY } from '../view/camera';
+import { type Box, boxAround, overlapsAny, type ScreenPoint } from '../view/screen';
+import { layoutOf, stroke } from './lettering';
+import { AROUND, type Surroundings } from './placement';
+import type { Dot, Ink, Stroke, Typesetter } from './types';
+
 const DOT_WIDTH = 8;
 const RING_WIDTH = 11;
 const HOLE_WIDTH = 4.5;
@@ -12,12 +25,19 @@ const LABEL_GAP = 6;
 /** The handle of the selected function, unless letters or pieces leave a drag no one meaning. */
 export function handleOf(graph: Graph): Handle | undefined {
   const pieces = selectedFunction(graph)?.pieces;
-  if (pieces?.length !== 1 || Object.values(pieces[0].params).some(({ inLetters }) => inLetters)) return undefined;
+  if (pieces?.length !== 1 || Object.values(pieces[0].params).some(({ inLetters }) => inLetters))
+    return undefined;
   return familyOf(pieces[0]).handle;
 }
 
 /** The key points that are on the screen and under nothing. */
-export function visibleDots(graph: Graph, points: KeyPoint[], view: Projection, safeTop: number, covers: Box[]): Dot[] {
+export function visibleDots(
+  graph: Graph,
+  points: KeyPoint[],
+  view: Projection,
+  safeTop: number,
+  covers: Box[],
+): Dot[] {
   const handle = handleOf(graph)?.at(numbersOf(graph.functions[graph.selected].pieces[0].params));
   const handleX = handle ? screenX(view, handle.x) : NaN;
   const handleY = handle ? screenY(view, handle.y) : NaN;
@@ -27,9 +47,11 @@ export function visibleDots(graph: Graph, points: KeyPoint[], view: Projection, 
     const { x, y } = screenPoint(view, point);
     if (point.outside || !(x >= 0 && x <= view.width && y >= safeTop && y <= view.height)) continue;
     let isHidden = overlapsAny(boxAround({ x, y }, DOT_WIDTH / 2), covers);
-    for (let j = 0; j < dots.length; j++) isHidden ||= Math.hypot(dots[j].x - x, dots[j].y - y) < LEAST_DISTANCE;
+    for (let j = 0; j < dots.length; j++)
+      isHidden ||= Math.hypot(dots[j].x - x, dots[j].y - y) < LEAST_DISTANCE;
     const isHandle = Math.abs(handleX - x) + Math.abs(handleY - y) < 0.01;
-    if (!isHidden) dots.push({ x, y, point, draggable: isHandle || point.place.kind === 'moving', label: null });
+    if (!isHidden)
+      dots.push({ x, y, point, draggable: isHandle || point.place.kind === 'moving', label: null });
   }
   return dots;
 }
@@ -46,7 +68,12 @@ function labelText(point: KeyPoint, decimals: boolean): Notation {
 }
 
 /** Gives each dot the label that there is room for, the most important first. */
-export function labelDots(dots: Dot[], surroundings: Surroundings, namesOnly: boolean, type: Typesetter): void {
+export function labelDots(
+  dots: Dot[],
+  surroundings: Surroundings,
+  namesOnly: boolean,
+  type: Typesetter,
+): void {
   for (let i = 0; i < dots.length; i++) {
     const dot = dots[i];
     if (!needsLabel(dot.point) || (namesOnly && dot.point.name === '')) continue;
@@ -63,10 +90,26 @@ export function plainDots(points: ScreenPoint[], ink: Ink): Stroke[] {
 export function dotStrokes(dots: Dot[], showsHalos: boolean): Stroke[] {
   const isStressed = ({ point }: Dot): boolean => point.stressed === true || point.place.kind === 'moving';
   return [
-    stroke('dots', dots.filter((dot) => showsHalos && dot.draggable), 'vertex', HALO_WIDTH, HALO_OPACITY),
+    stroke(
+      'dots',
+      dots.filter((dot) => showsHalos && dot.draggable),
+      'vertex',
+      HALO_WIDTH,
+      HALO_OPACITY,
+    ),
     stroke('dots', dots, 'paper', RING_WIDTH),
-    stroke('dots', dots.filter((dot) => !isStressed(dot)), 'point', DOT_WIDTH),
+    stroke(
+      'dots',
+      dots.filter((dot) => !isStressed(dot)),
+      'point',
+      DOT_WIDTH,
+    ),
     stroke('dots', dots.filter(isStressed), 'vertex', DOT_WIDTH),
-    stroke('dots', dots.filter(({ point }) => point.hollow), 'paper', HOLE_WIDTH),
+    stroke(
+      'dots',
+      dots.filter(({ point }) => point.hollow),
+      'paper',
+      HOLE_WIDTH,
+    ),
   ];
 }

@@ -1,5 +1,16 @@
 'worklet';
 
+import type { PlacedFigure } from '../answers/types';
+import { equalsText, type ExactPoint, shortened } from '../exact/points';
+import { ZERO } from '../exact/ratio';
+import { absolute, type Real } from '../exact/real';
+import { quantityOf } from '../notation/numberText';
+import { type Projection, screenPoint } from '../view/camera';
+import type { ScreenPoint } from '../view/screen';
+import { layoutOf, stroke } from './lettering';
+import { place, type Side, type Surroundings } from './placement';
+import type { Label, Stroke, Typesetter } from './types';
+
 const SHADE_OPACITY = 0.35;
 /** Skia's floats are still finer than a pixel at this distance from the screen, in points. */
 const FARTHEST_CORNER = 1e5;
@@ -32,18 +43,34 @@ export function polygonStrokes(corners: ExactPoint[], view: Projection): Stroke[
   return [stroke('polygon', points, 'shade', 0, SHADE_OPACITY), stroke('lines', sides, 'point', 1.1)];
 }
 
-export function drawFigure({ name, corners, size, gap }: PlacedFigure, surroundings: Surroundings, type: Typesetter): Drawing {
+export function drawFigure(
+  { name, corners, size, gap }: PlacedFigure,
+  surroundings: Surroundings,
+  type: Typesetter,
+): Drawing {
   const { view, decimals } = surroundings;
   const strokes = polygonStrokes(corners, view);
   if (gap) strokes.push(stroke('dashedLines', onScreen([gap.from, gap.to], view), 'point', 1.1));
   const layout = layoutOf(type, equalsText(corners.length > 2 ? 'S' : name, shortened(size, decimals)));
-  return { strokes, labels: [place(surroundings, layout, 'text', middleOf(onScreen(corners, view)), ON_TOP, 8)] };
+  return {
+    strokes,
+    labels: [place(surroundings, layout, 'text', middleOf(onScreen(corners, view)), ON_TOP, 8)],
+  };
 }
 
 /** The rectangle between a point of y = k/x and the axes, whose area is always |k|. */
-export function drawRectangle(point: ExactPoint, k: Real, surroundings: Surroundings, type: Typesetter): Drawing {
+export function drawRectangle(
+  point: ExactPoint,
+  k: Real,
+  surroundings: Surroundings,
+  type: Typesetter,
+): Drawing {
   const { x, y } = point;
   const zero = quantityOf(ZERO, false);
   const corners = [point, { x, y: zero }, { x: zero, y: zero }, { x: zero, y }];
-  return drawFigure({ name: '', corners, size: quantityOf(absolute(k), surroundings.decimals) }, surroundings, type);
+  return drawFigure(
+    { name: '', corners, size: quantityOf(absolute(k), surroundings.decimals) },
+    surroundings,
+    type,
+  );
 }

@@ -1,12 +1,12 @@
 'worklet';
 
-import { screenX, screenY } from '../view/camera';
-import type { Guide, Marks } from '../families/types';
-import { equalsText, shortened } from '../exact/points';
 import { clamp } from '../clamp';
-import { OVERDRAW } from '../view/thin';
+import { equalsText, shortened } from '../exact/points';
+import type { Guide, Marks } from '../families/types';
+import { screenX, screenY } from '../view/camera';
 import type { ScreenPoint } from '../view/screen';
-import { crowding, FINGER_WIDTH } from './curves';
+import { OVERDRAW } from '../view/thin';
+import { FINGER_WIDTH } from './curves';
 import { layoutOf } from './lettering';
 import { ABOVE_FIRST, BESIDE, place, type Surroundings } from './placement';
 import type { Label, Typesetter } from './types';

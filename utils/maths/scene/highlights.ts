@@ -1,5 +1,17 @@
 'worklet';
 
+import type { Highlight } from '../answers/types';
+import { pointLabel } from '../exact/points';
+import { spanOf } from '../graph/ranges';
+import { screenPoint, screenX } from '../view/camera';
+import type { ScreenPoint } from '../view/screen';
+import { OVERDRAW } from '../view/thin';
+import { curveStroke, type Pen } from './curves';
+import { type Drawing, polygonStrokes } from './figures';
+import { layoutOf, stroke } from './lettering';
+import { AROUND, place, type Surroundings } from './placement';
+import type { SceneInput, Typesetter } from './types';
+
 const GLOW_WIDTH = 11;
 const POINT_GLOW_WIDTH = 26;
 const GLOW_PEN: Pen = { ink: 'shade', width: GLOW_WIDTH, dashes: [] };
@@ -15,7 +27,14 @@ export function drawHighlight(
   const glows = stretches.flatMap(({ owner, from, to }) =>
     (curves[owner] ?? []).map((curve, piece) => {
       const span = spanOf(graph.functions[owner].pieces[piece].range);
-      return curveStroke(curve, GLOW_PEN, view, stage.pixelRatio, Math.max(from, span.from), Math.min(to, span.to));
+      return curveStroke(
+        curve,
+        GLOW_PEN,
+        view,
+        stage.pixelRatio,
+        Math.max(from, span.from),
+        Math.min(to, span.to),
+      );
     }),
   );
   const lines = uprights.flatMap(({ value }) => [
@@ -32,6 +51,10 @@ export function drawHighlight(
   });
   const strokes = polygons
     .flatMap((corners) => polygonStrokes(corners, view))
-    .concat(glows, stroke('lines', lines, 'shade', GLOW_WIDTH, 0.6), stroke('dots', lit, 'shade', POINT_GLOW_WIDTH));
+    .concat(
+      glows,
+      stroke('lines', lines, 'shade', GLOW_WIDTH, 0.6),
+      stroke('dots', lit, 'shade', POINT_GLOW_WIDTH),
+    );
   return { strokes, labels, dots };
 }

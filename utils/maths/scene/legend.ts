@@ -1,5 +1,14 @@
 'worklet';
 
+import { valueText } from '../exact/values';
+import { equationOf } from '../graph/equations';
+import { type Graph, selectedFunction } from '../graph/graph';
+import type { Layout } from '../notation/layout';
+import type { Notation } from '../notation/notation';
+import { CARD_HEIGHT, HEADER_GAP, type ScreenPoint } from '../view/screen';
+import { heightOf, labelAt, layoutOf, letter, stroke, widthOf } from './lettering';
+import type { Layer, Stage, Stroke, Typesetter } from './types';
+
 const LARGEST_SIZE = 20;
 const PADDING = 12;
 const PENCIL_ROOM = 20;
@@ -34,9 +43,16 @@ export function composeLegend(graph: Graph, stage: Stage, type: Typesetter): Lay
   const size = sizeToFit(layout, stage.legendWidth - 2 * PADDING - PENCIL_ROOM, LARGEST_SIZE);
   const width = widthOf(layout, size) + 2 * PADDING + PENCIL_ROOM;
   const top = stage.safeTop + HEADER_GAP;
-  const card = { left: (stage.width - width) / 2, top, right: (stage.width + width) / 2, bottom: top + CARD_HEIGHT };
+  const card = {
+    left: (stage.width - width) / 2,
+    top,
+    right: (stage.width + width) / 2,
+    bottom: top + CARD_HEIGHT,
+  };
   const middle = top + CARD_HEIGHT / 2;
-  const { strokes, text } = letter([labelAt(layout, size, 'text', card.left + PADDING, middle - heightOf(layout, size) / 2)]);
+  const { strokes, text } = letter([
+    labelAt(layout, size, 'text', card.left + PADDING, middle - heightOf(layout, size) / 2),
+  ]);
   strokes.push(pencil(card.right - PADDING - 12, middle - 6));
   return { card, strokes, text };
 }

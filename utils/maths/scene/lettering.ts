@@ -3,7 +3,7 @@
 import { BAR_THICKNESS, type Layout, layOut } from '../notation/layout';
 import type { Notation } from '../notation/notation';
 import type { ScreenPoint } from '../view/screen';
-import type { Box, GlyphRun, Ink, Label, Layer, Stroke, Typesetter } from './types';
+import type { GlyphRun, Ink, Label, Layer, Stroke, Typesetter } from './types';
 
 const MOST_LAYOUTS = 400;
 const TONES: Ink[] = ['text', 'coefficient1', 'coefficient2', 'coefficient3', 'coefficient4'];

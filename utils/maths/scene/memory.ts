@@ -1,5 +1,9 @@
 'worklet';
 
+import type { Part } from '../answers/parts';
+import type { MathsFont } from '../notation/layout';
+import type { Dot, Typesetter } from './types';
+
 /** What one frame keeps for the next. */
 export interface SceneMemory {
   type: Typesetter;
@@ -13,7 +17,12 @@ export function freshMemory(font: MathsFont): SceneMemory {
 }
 
 /** The part from the last frame, if what it needs is the same. */
-export function remembered<Part>(memory: SceneMemory, name: string, needs: unknown[], make: () => Part): Part {
+export function remembered<Part>(
+  memory: SceneMemory,
+  name: string,
+  needs: unknown[],
+  make: () => Part,
+): Part {
   const known = memory.parts[name];
   let isSame = known !== undefined;
   for (let i = 0; isSame && i < needs.length; i++) isSame = needs[i] === known.needs[i];

@@ -1,11 +1,11 @@
 'worklet';
 
-import type { Projection } from '../view/camera';
 import type { Shape } from '../families/types';
 import type { Layout } from '../notation/layout';
-import type { ScreenPoint } from '../view/screen';
-import { heightOf, labelAt, overlapsAny, widthOf } from './lettering';
-import type { Box, Ink, Label } from './types';
+import type { Projection } from '../view/camera';
+import { type Box, overlapsAny, type ScreenPoint } from '../view/screen';
+import { heightOf, labelAt, widthOf } from './lettering';
+import type { Ink, Label } from './types';
 
 /** What a label has to keep clear of. */
 export interface Surroundings {
@@ -69,7 +69,10 @@ export function withElbowRoom({ left, top, right, bottom }: Box): Box {
 }
 
 function distance({ left, top, right, bottom }: Box, { x, y }: ScreenPoint): number {
-  return Math.hypot(x < left ? left - x : x > right ? x - right : 0, y < top ? top - y : y > bottom ? y - bottom : 0);
+  return Math.hypot(
+    x < left ? left - x : x > right ? x - right : 0,
+    y < top ? top - y : y > bottom ? y - bottom : 0,
+  );
 }
 
 function misleads(box: Box, anchor: ScreenPoint, dots: ScreenPoint[]): boolean {

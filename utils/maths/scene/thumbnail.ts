@@ -1,3 +1,15 @@
+import { keyFeaturesOf } from '../answers/keyPoints';
+import { valueNumber } from '../exact/values';
+import type { Graph, Piece } from '../graph/graph';
+import { spanOf } from '../graph/ranges';
+import { type Camera, project, type Projection, screenPoint, screenX, screenY } from '../view/camera';
+import { camerasFor } from '../view/fitting';
+import { allLines, outlineOf } from '../view/outline';
+import type { ScreenPoint } from '../view/screen';
+import { multiplesBetween, stepFor } from '../view/ticks';
+import { curvesOf } from './composeScene';
+import { drawnCurve } from './curves';
+
 /** A small picture of a graph, as SVG path data. */
 export interface Thumbnail {
   grid: string;
@@ -31,7 +43,9 @@ function piecePath(piece: Piece, view: Projection): string {
 export function thumbnailOf(graph: Graph, camera: Camera, size: number): Thumbnail {
   const view = project(camera, { width: size, height: size });
   const { points, figures } = graph.points.length > 0 ? keyFeaturesOf(graph) : { points: [], figures: [] };
-  const outlines = figures.map(({ corners }) => `M${corners.map((corner) => at(screenPoint(view, corner))).join('L')}Z`);
+  const outlines = figures.map(
+    ({ corners }) => `M${corners.map((corner) => at(screenPoint(view, corner))).join('L')}Z`,
+  );
   return {
     grid: rulings(
       view,
@@ -41,7 +55,9 @@ export function thumbnailOf(graph: Graph, camera: Camera, size: number): Thumbna
     axes: rulings(view, [0], [0]),
     curves: graph.functions.map(({ pieces }) => pieces.map((piece) => piecePath(piece, view)).join('')),
     figures: rulings(view, graph.uprights.map(valueNumber), []) + outlines.join(''),
-    dots: points.flatMap((point) => (point.entry === undefined ? [] : `M${at(screenPoint(view, point))}h0`)).join(''),
+    dots: points
+      .flatMap((point) => (point.entry === undefined ? [] : `M${at(screenPoint(view, point))}h0`))
+      .join(''),
   };
 }
 
@@ -49,10 +65,15 @@ export function thumbnailOf(graph: Graph, camera: Camera, size: number): Thumbna
 export function thumbnailCamera(graph: Graph, usual: Camera): Camera {
   const area = { width: 1, height: 1 };
   const room = { left: MARGIN, top: MARGIN, right: 1 - MARGIN, bottom: 1 - MARGIN };
-  const spots = [...keyFeaturesOf(graph).points.map(({ x, y }) => ({ x: x.value, y: y.value })), { x: 0, y: 0 }];
+  const spots = [
+    ...keyFeaturesOf(graph).points.map(({ x, y }) => ({ x: x.value, y: y.value })),
+    { x: 0, y: 0 },
+  ];
   const { xMin, xMax, yMin, yMax } = project(usual, area);
   if (spots.every(({ x, y }) => x > xMin && x < xMax && y > yMin && y < yMax)) return usual;
   const curve = curvesOf(graph)[graph.selected]?.[0];
-  const cameras = spots.flatMap((_, leftOut) => camerasFor(spots.slice(0, spots.length - leftOut), curve, room, area));
+  const cameras = spots.flatMap((_, leftOut) =>
+    camerasFor(spots.slice(0, spots.length - leftOut), curve, room, area),
+  );
   return cameras[0] ?? usual;
 }

@@ -1,10 +1,10 @@
-import type { FunctionPreset } from '../../../Types';
-import type { Area, Camera } from '../view/camera';
-import type { Graph } from '../graph/graph';
-import type { Layout, MathsFont } from '../notation/layout';
-import type { Numbers } from '../exact/params';
+import type { Highlight, KeyPoint } from '../answers/types';
 import type { ExactPoint } from '../exact/points';
-import type { ScreenPoint } from '../view/screen';
+import type { Graph, Piece } from '../graph/graph';
+import type { Layout, MathsFont } from '../notation/layout';
+import type { Area, Camera } from '../view/camera';
+import type { DrawnCurve } from '../view/outline';
+import type { Box, ScreenPoint } from '../view/screen';
 
 /** The free part of the canvas, and what lies over it. */
 export interface Stage extends Area {
@@ -40,7 +40,8 @@ export type Ink =
 /** Many lines or dots of one look, drawn with one call. Lines are pairs of points. */
 export interface Stroke {
   /** Hairlines and fine lines are one device pixel wide, and only the latter are smoothed. */
-  kind: 'hairlines' | 'fineLines' | 'lines' | 'roundLines' | 'squareLines' | 'dashedLines' | 'dots' | 'polygon';
+  kind:
+    'hairlines' | 'fineLines' | 'lines' | 'roundLines' | 'squareLines' | 'dashedLines' | 'dots' | 'polygon';
   points: ScreenPoint[];
   ink: Ink;
   width: number;

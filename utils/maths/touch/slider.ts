@@ -1,5 +1,12 @@
 'worklet';
 
+import type { PresetParam } from '../../../Types';
+import { clamp } from '../clamp';
+import { decimalRatio, ratio } from '../exact/ratio';
+import { times } from '../exact/real';
+import { LARGEST_VALUE, limitsOf, type Value, valueNumber } from '../exact/values';
+import { niceStep } from '../view/ticks';
+
 /** How far a finger travels, in points, while a value holds at a whole number. */
 const HOLD_LENGTH = 8;
 const LARGEST_HOLD_SHARE = 0.3;
@@ -18,16 +25,16 @@ export interface SliderMove {
   skippedZero: boolean;
 }
 
-export function limitsOf(param: PresetParam): { min: number; max: number } {
-  return param.bounded ? param : { min: -LARGEST_VALUE, max: LARGEST_VALUE };
-}
-
 /** The round half-length of a track that holds a value. Undefined while the preset's own does. */
 export function reachFor(param: PresetParam, value: Value): number | undefined {
   const number = valueNumber(value);
   if (number >= param.min - 1e-9 && number <= param.max + 1e-9) return value.reach;
-  const needed = param.takesPi ? Math.ceil(Math.abs(number) / Math.PI) * Math.PI : niceStep(Math.abs(number) * 1.1);
-  return value.reach !== undefined && value.reach >= Math.abs(number) - 1e-9 ? value.reach : Math.min(needed, Math.max(LARGEST_VALUE, Math.abs(number)));
+  const needed = param.takesPi
+    ? Math.ceil(Math.abs(number) / Math.PI) * Math.PI
+    : niceStep(Math.abs(number) * 1.1);
+  return value.reach !== undefined && value.reach >= Math.abs(number) - 1e-9
+    ? value.reach
+    : Math.min(needed, Math.max(LARGEST_VALUE, Math.abs(number)));
 }
 
 export function trackOf(param: PresetParam, reach: number | undefined): Track {
@@ -68,18 +75,23 @@ export function stepOnTrack(track: Track, x: number, length: number): number {
 /** A forbidden 0 is skipped in the direction of travel. */
 export function moveToStep(track: Track, from: Value, steps: number): SliderMove {
   const skippedZero = steps === 0 && track.nonZero === true;
-  const allowed = skippedZero ? -Math.sign(valueNumber(from)) || 1 : clampedStep(track, steps, limitsOf(track));
+  const allowed = skippedZero
+    ? -Math.sign(valueNumber(from)) || 1
+    : clampedStep(track, steps, limitsOf(track));
   return { value: valueAtStep(track, allowed), skippedZero };
 }
 
 /** The next step up or down. It stops at the end of the track. */
 export function nudged(wide: Track, from: Value, direction: number): SliderMove {
   const size = Math.abs(valueNumber(from));
-  const isFine = !wide.takesPi && !wide.bounded && wide.reach === undefined && size > 0 && size < wide.step - 1e-9;
+  const isFine =
+    !wide.takesPi && !wide.bounded && wide.reach === undefined && size > 0 && size < wide.step - 1e-9;
   const track = isFine ? { ...wide, step: FINE_STEP } : wide;
   const position = valueNumber(from) / track.step;
   const next = direction > 0 ? Math.floor(position + 1e-6) + 1 : Math.ceil(position - 1e-6) - 1;
-  return clampedStep(track, next, track) === next ? moveToStep(track, from, next) : { value: from, skippedZero: false };
+  return clampedStep(track, next, track) === next
+    ? moveToStep(track, from, next)
+    : { value: from, skippedZero: false };
 }
 
 /** A larger change is a quick finger, and easing would only lag behind it. Nothing eases through a forbidden 0. */

@@ -1,5 +1,21 @@
 'worklet';
 
+import { keyFeaturesOf } from '../answers/keyPoints';
+import { pointOn } from '../answers/parts';
+import { tablePointsOf } from '../answers/table';
+import type { Move } from '../answers/words';
+import { clamp } from '../clamp';
+import { type ExactPoint, shortened } from '../exact/points';
+import { type Ratio, ratio } from '../exact/ratio';
+import { toNumber } from '../exact/real';
+import { isDecimal, type Value, valueNumber, valueQuantity, valueReal } from '../exact/values';
+import { familyOf } from '../families';
+import type { Graph, Piece } from '../graph/graph';
+import { pieceAt, spanOf } from '../graph/ranges';
+import type { Traced } from '../scene/types';
+import { graphPoint, type Projection } from '../view/camera';
+import { exactMultiple, stepFor } from '../view/ticks';
+
 /** How near a finger must be for a point to snap, in points. */
 const SNAP = 7;
 /** Rounder x that hold a finger, and the least distance between two of them, in points. */
@@ -36,7 +52,10 @@ export function tracedPoint(graph: Graph, owner: number, view: Projection, finge
   const [nearest] = keyPoints
     .concat(familyOf(pieces[0]).angular ? tablePointsOf(own, x) : [])
     .filter((point) => Math.abs(point.x.value - x) * view.xScale <= SNAP)
-    .filter((point) => Math.abs((pointOn(graph, owner, point.x.real)?.y.value ?? NaN) - point.y.value) * view.yScale < 0.01)
+    .filter(
+      (point) =>
+        Math.abs((pointOn(graph, owner, point.x.real)?.y.value ?? NaN) - point.y.value) * view.yScale < 0.01,
+    )
     .sort((a, b) => Math.abs(a.x.value - x) - Math.abs(b.x.value - x));
   // A key point wins unless a whole x is clearly closer, so that both can be reached.
   if (nearest && Math.abs(nearest.x.value - x) <= Math.abs(x - Math.round(x)) + 2 / view.xScale)
@@ -54,7 +73,10 @@ export function tracedPoint(graph: Graph, owner: number, view: Projection, finge
 export function slideMoves(graph: Graph, index: number, view: Projection, fingerX: number): Move[] {
   const place = graph.points[index]?.place;
   if (place?.kind !== 'moving') return [];
-  const { n, d, root, pi } = withinRange(graph.functions[place.owner].pieces, roundX(graphPoint(view, fingerX, 0).x, view, true));
+  const { n, d, root, pi } = withinRange(
+    graph.functions[place.owner].pieces,
+    roundX(graphPoint(view, fingerX, 0).x, view, true),
+  );
   const value = { n, d, root, pi };
   return pointOn(graph, place.owner, valueReal(value)) ? [{ address: { point: index }, value }] : [];
 }

@@ -1,5 +1,10 @@
 'worklet';
 
+import type { Viewport } from '../../../Types';
+import { clamp } from '../clamp';
+import type { ExactPoint } from '../exact/points';
+import type { ScreenPoint } from './screen';
+
 /** What is looked at, in graph units. It does not depend on the screen's shape. */
 export interface Camera {
   x: number;

@@ -1,3 +1,19 @@
+import { clamp } from '../clamp';
+import { familyOf } from '../families';
+import { shapeOf } from '../scene/curves';
+import {
+  type Area,
+  type Camera,
+  graphPoint,
+  limited,
+  NARROWEST_VIEW,
+  project,
+  type Projection,
+  WIDEST_VIEW,
+} from './camera';
+import type { DrawnCurve } from './outline';
+import type { Box } from './screen';
+
 /** A place in graph units. */
 export interface Spot {
   x: number;
@@ -19,7 +35,14 @@ function span(values: number[]): { middle: number; length: number } {
 }
 
 /** The camera that has `centre` in the middle of `room`, at scales in points a unit. */
-function centredIn(room: Box, area: Area, centre: Spot, xScale: number, stretch: number, forWaves: boolean): Camera {
+function centredIn(
+  room: Box,
+  area: Area,
+  centre: Spot,
+  xScale: number,
+  stretch: number,
+  forWaves: boolean,
+): Camera {
   const scaled = limited({ x: 0, y: 0, width: area.width / xScale, stretch, forWaves });
   const at = graphPoint(project(scaled, area), (room.left + room.right) / 2, (room.top + room.bottom) / 2);
   return limited({ ...scaled, x: centre.x - at.x, y: centre.y - at.y });
@@ -28,7 +51,9 @@ function centredIn(room: Box, area: Area, centre: Spot, xScale: number, stretch:
 export function isNeedle(curve: DrawnCurve, view: Projection): boolean {
   const { at, branches, turns } = shapeOf(curve);
   if (branches || turns) return false;
-  const heights = Array.from({ length: PROBES }, (_, probe) => at(view.xMin + ((probe + 0.5) * (view.xMax - view.xMin)) / PROBES));
+  const heights = Array.from({ length: PROBES }, (_, probe) =>
+    at(view.xMin + ((probe + 0.5) * (view.xMax - view.xMin)) / PROBES),
+  );
   return heights.filter((y) => y >= view.yMin && y <= view.yMax).length < NEEDLE * PROBES;
 }
 
@@ -39,7 +64,9 @@ function withRoomToOpen(spots: Spot[], curve: DrawnCurve | undefined): Spot[] {
   const x = span(spots.map((spot) => spot.x));
   const y = span(spots.map((spot) => spot.y));
   const beside = (middle: number, reach: number): Spot[] =>
-    [middle - reach, middle + reach].map((place) => ({ x: place, y: at(place) })).filter((spot) => Number.isFinite(spot.y));
+    [middle - reach, middle + reach]
+      .map((place) => ({ x: place, y: at(place) }))
+      .filter((spot) => Number.isFinite(spot.y));
   if (y.length === 0) return [...spots, ...beside(x.middle, Math.max(x.length, ROOMY_WIDTH) / 2)];
   if (vertexX === undefined || Math.abs(vertexX - x.middle) > x.length / 2 + 1e-9) return spots;
   const reach = Math.sqrt(y.length / 3 / Math.abs(at(vertexX + 1) - at(vertexX)));
@@ -64,12 +91,23 @@ export function camerasFor(spots: Spot[], curve: DrawnCurve | undefined, room: B
 
   const wider = withRoomToOpen(spots, curve);
   const [wideX, wideY] = [span(wider.map((spot) => spot.x)), span(wider.map((spot) => spot.y))];
-  const ownX = clamp(wideX.length > 0 ? roomWidth / wideX.length : roomyScale, leastScale, area.width / NARROWEST_VIEW);
+  const ownX = clamp(
+    wideX.length > 0 ? roomWidth / wideX.length : roomyScale,
+    leastScale,
+    area.width / NARROWEST_VIEW,
+  );
   const unit = project({ x: 0, y: 0, width: area.width / ownX, stretch: 1, forWaves }, area).yScale;
   const stretch = wideY.length > 0 ? roomHeight / wideY.length / unit : 1;
   const ownScale = centredIn(room, area, { x: wideX.middle, y: wideY.middle }, ownX, stretch, forWaves);
 
   const isLopsided = y.length > 0 && (stretch > LOPSIDED || stretch < 1 / LOPSIDED) && tight < roomyScale;
-  const sound = isLopsided ? [] : trueScale.filter((camera) => !curve || !isNeedle(curve, project(camera, area)));
-  return [...sound.slice(0, 1), ...(isLopsided || sound.length < trueScale.length ? [ownScale, ...trueScale] : [...sound.slice(1), ownScale])];
+  const sound = isLopsided
+    ? []
+    : trueScale.filter((camera) => !curve || !isNeedle(curve, project(camera, area)));
+  return [
+    ...sound.slice(0, 1),
+    ...(isLopsided || sound.length < trueScale.length
+      ? [ownScale, ...trueScale]
+      : [...sound.slice(1), ownScale]),
+  ];
 }

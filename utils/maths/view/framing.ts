@@ -1,3 +1,18 @@
+import { type KeyFeatures, keyFeaturesOf } from '../answers/keyPoints';
+import type { KeyPoint } from '../answers/types';
+import { clamp } from '../clamp';
+import { type Graph, selectedFunction } from '../graph/graph';
+import { arrange } from '../scene/arrangement';
+import { curvesOf } from '../scene/composeScene';
+import { drawnCurve } from '../scene/curves';
+import { needsLabel } from '../scene/dots';
+import { remembered, type SceneMemory } from '../scene/memory';
+import type { Stage } from '../scene/types';
+import { type Camera, project } from './camera';
+import { camerasFor, isNeedle, type Spot } from './fitting';
+import { outlineOf } from './outline';
+import { type Box, CARD_HEIGHT, HEADER_GAP } from './screen';
+
 export interface Framing {
   camera: Camera;
   /** The key points that it shows, each with its label. */
@@ -17,10 +32,18 @@ const spotOf = ({ x, y }: KeyPoint): Spot => ({ x: x.value, y: y.value });
 /** The part of the canvas that is clear of the card, the buttons and the caption. */
 function roomOn({ width, height, safeTop, legendWidth, covered }: Stage, margin: number): Box {
   const top = safeTop + (legendWidth > 0 ? HEADER_GAP + CARD_HEIGHT : 0);
-  const foot = Math.min(height, ...covered.filter((box) => box.top > height / 2).map((box) => box.top + margin / 2));
+  const foot = Math.min(
+    height,
+    ...covered.filter((box) => box.top > height / 2).map((box) => box.top + margin / 2),
+  );
   const vertical = clamp((foot - top - LEAST_ROOM) / 4, 0, margin);
   const right = width - (legendWidth > 0 ? BUTTON_COLUMN : 0) - margin;
-  return { left: margin + 12, top: top + vertical, right, bottom: Math.max(foot - vertical, top + vertical + 1) };
+  return {
+    left: margin + 12,
+    top: top + vertical,
+    right,
+    bottom: Math.max(foot - vertical, top + vertical + 1),
+  };
 }
 
 /** The key points that a camera shows, each with its label. */
@@ -42,7 +65,11 @@ interface Wish {
 function wishesOf({ marks, points }: KeyFeatures): Wish[] {
   const isMinor = (point: KeyPoint): boolean => point.place.kind === 'yIntercept' && point.name === '';
   const wishes = (list: KeyPoint[]): Wish[] =>
-    list.map((point) => ({ spot: spotOf(point), point: point.outside ? undefined : point, minor: isMinor(point) || point.outside === true }));
+    list.map((point) => ({
+      spot: spotOf(point),
+      point: point.outside ? undefined : point,
+      minor: isMinor(point) || point.outside === true,
+    }));
   return [
     ...wishes(points.filter(({ outside }) => !outside)),
     ...(marks?.landmarks ?? []).map((spot) => ({ spot, minor: false })),
@@ -74,12 +101,18 @@ export function framing(graph: Graph, onStage: Stage, memory: SceneMemory, usual
     const spots = wishes.map(({ spot }) => spot);
     const cameras = MARGINS.flatMap((margin) => camerasFor(spots, curve, roomOn(stage, margin), stage));
     const squeezing = wishes.some(({ minor }) => minor) && wishes.length > 1 ? [] : cameras.filter(squeezes);
-    return [...cameras.filter((camera) => !squeezes(camera)), ...squeezing].find((camera) => grants(camera, wishes));
+    return [...cameras.filter((camera) => !squeezes(camera)), ...squeezing].find((camera) =>
+      grants(camera, wishes),
+    );
   };
-  const result = (camera: Camera, wishes: Wish[]): Framing => ({ camera, framed: wishes.flatMap(({ point }) => point ?? []) });
+  const result = (camera: Camera, wishes: Wish[]): Framing => ({
+    camera,
+    framed: wishes.flatMap(({ point }) => point ?? []),
+  });
 
   const all = wishesOf(features);
-  const isUsual = usual && !squeezes(usual) && !(curve && isNeedle(curve, project(usual, stage))) && grants(usual, all);
+  const isUsual =
+    usual && !squeezes(usual) && !(curve && isNeedle(curve, project(usual, stage))) && grants(usual, all);
   const whole = isUsual ? usual : cameraFor(all);
   if (whole) return result(whole, all);
 
@@ -93,7 +126,8 @@ export function framing(graph: Graph, onStage: Stage, memory: SceneMemory, usual
   };
   const granted = all.map(wishFor);
   // Without the origin, the x-axis still gives the heights a meaning.
-  if (!granted[all.length - 1] && kept.length > 0) wishFor({ spot: { x: kept[0].spot.x, y: 0 }, minor: true });
+  if (!granted[all.length - 1] && kept.length > 0)
+    wishFor({ spot: { x: kept[0].spot.x, y: 0 }, minor: true });
   return granted[0] || kept.some(({ point }) => point) ? best : null;
 }
 
@@ -102,7 +136,9 @@ export function hidesKeyPoints(graph: Graph, camera: Camera, onStage: Stage, mem
   const stage = { ...onStage, passing: [] };
   const { points } = remembered(memory, 'features', [graph], () => keyFeaturesOf(graph));
   // A wave repeats, so none of its points is a main one.
-  const main = camera.forWaves ? points.filter(({ entry }) => entry !== undefined) : points.filter(({ outside }) => !outside);
+  const main = camera.forWaves
+    ? points.filter(({ entry }) => entry !== undefined)
+    : points.filter(({ outside }) => !outside);
   if (main.length === 0) {
     const view = project(camera, stage);
     const curves = curvesOf(graph)[graph.selected] ?? [];

@@ -1,5 +1,13 @@
 'worklet';
 
+import type { FamilyId } from '../../../Types';
+import type { Numbers } from '../exact/values';
+import { familyOf } from '../families';
+import { type PixelPicker, sample } from '../sample';
+import type { Projection } from './camera';
+import type { ScreenPoint } from './screen';
+import { OVERDRAW, thin } from './thin';
+
 /** The drawn line stays this close to every point of `sample`, in device pixels. */
 const TOLERANCE = 0.48;
 /** The part of it that is spent on leaving pixels out. Joining the rest into long lines takes the remainder. */
@@ -45,11 +53,24 @@ function visiblePixels({ xScale, yScale, yMin, yMax }: Projection, tolerance: nu
   };
 }
 
-function linesBetween(curve: DrawnCurve, view: Projection, pixelRatio: number, from: number, to: number, density: number): ScreenPoint[] {
+function linesBetween(
+  curve: DrawnCurve,
+  view: Projection,
+  pixelRatio: number,
+  from: number,
+  to: number,
+  density: number,
+): ScreenPoint[] {
   const tolerance = TOLERANCE / pixelRatio;
   const viewport = { xMin: from, xMax: to, yMin: view.yMin, yMax: view.yMax };
   const widthPx = Math.ceil((to - from) * view.xScale * pixelRatio * density - 1e-6);
-  const segments = sample(curve, curve.values, viewport, widthPx, visiblePixels(view, tolerance * PICKING_SHARE));
+  const segments = sample(
+    curve,
+    curve.values,
+    viewport,
+    widthPx,
+    visiblePixels(view, tolerance * PICKING_SHARE),
+  );
   return thin(segments, view, tolerance * (1 - PICKING_SHARE));
 }
 
@@ -67,7 +88,13 @@ export interface DrawnCurve {
 }
 
 /** The visible part of a curve between two x. */
-export function outlineOf(curve: DrawnCurve, view: Projection, pixelRatio: number, from = -Infinity, to = Infinity): Outline {
+export function outlineOf(
+  curve: DrawnCurve,
+  view: Projection,
+  pixelRatio: number,
+  from = -Infinity,
+  to = Infinity,
+): Outline {
   const { xMin, xMax } = view;
   const { turns, poles } = familyOf(curve).shape(curve.values);
   const period = turns ? 2 * turns.spacing : poles ? poles.spacing : Infinity;

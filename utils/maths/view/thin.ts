@@ -1,8 +1,8 @@
 'worklet';
 
+import type { Segment } from '../sample';
 import type { Projection } from './camera';
 import type { ScreenPoint } from './screen';
-import type { Segment } from '../sample';
 
 /** Lines run this far past the top and the bottom, in points: under the sheet's round corners. */
 export const OVERDRAW = 24;
@@ -13,11 +13,7 @@ export const OVERDRAW = 24;
  * From each anchor it keeps the window of slopes that pass near all samples since, and starts a new line
  * when a sample falls outside that window or the curve turns.
  */
-export function thin(
-  segments: Segment[],
-  view: Projection,
-  tolerance: number,
-): ScreenPoint[] {
+export function thin(segments: Segment[], view: Projection, tolerance: number): ScreenPoint[] {
   const { xMin, yMax, xScale, yScale } = view;
   const top = -OVERDRAW;
   const bottom = view.height + OVERDRAW;

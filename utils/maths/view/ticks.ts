@@ -1,8 +1,8 @@
 'worklet';
 
+import { decimalRatio, type Ratio, ratio } from '../exact/ratio';
 import type { Notation } from '../notation/notation';
 import { multipleText, roundedText } from '../notation/numberText';
-import { ratio } from '../exact/ratio';
 
 export interface Tick {
   value: number;

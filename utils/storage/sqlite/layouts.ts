@@ -1,4 +1,5 @@
 import type { Deed, Favourite, GraphSetup } from '../../../Types';
+import { fromFormatOne } from '../formatOneGraph';
 import type { UserRow, UserTable } from '../userRows';
 import type { SqlValue } from './connection';
 
@@ -31,7 +32,8 @@ const oneOf = <Word>(words: readonly Word[], text: SqlValue): Word =>
 /** What is in it is checked by the canvas. */
 function graphSetup(json: SqlValue): GraphSetup {
   const setup = JSON.parse(json as string);
-  return valid(setup, typeof setup === 'object' && setup !== null && !Array.isArray(setup));
+  valid(setup, typeof setup === 'object' && setup !== null && !Array.isArray(setup));
+  return 'paramValues' in setup ? fromFormatOne(setup) : setup;
 }
 
 /** A star outlives its graph, since it may have a name and a note. */
