@@ -4,7 +4,6 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import type { FunctionPreset } from '../../Types';
 import type { Highlight } from '../../utils/maths/answers/types';
-import type { Move } from '../../utils/maths/answers/words';
 import type { Value } from '../../utils/maths/exact/values';
 import type { Graph } from '../../utils/maths/graph/graph';
 import { type Address, valueAt, withMove } from '../../utils/maths/graph/moves';

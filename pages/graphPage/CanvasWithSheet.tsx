@@ -11,6 +11,7 @@ import { withNamedPoint } from '../../utils/maths/graph/naming';
 import { colours } from '../../utils/theme';
 import CanvasButtons from './canvas/CanvasButtons';
 import CanvasNotes from './canvas/CanvasNotes';
+import { clipped } from './canvas/clipped';
 import SpokenCanvas from './canvas/SpokenCanvas';
 import { BUTTON_COLUMN } from './canvas/stageLayout';
 import { useStage } from './canvas/useStage';

@@ -10,7 +10,6 @@ import PageScroll from '../../components/page/PageScroll';
 import SectionHeading from '../../components/page/SectionHeading';
 import FavouriteNote from '../../components/study/FavouriteNote';
 import type { PointEntry } from '../../Types';
-import { useStack } from '../../utils/screen/navigation';
 import { useContentItem } from '../../utils/stores/contentStore';
 import { readingStrings } from '../../utils/strings/reading';
 import WorkedExample from './WorkedExample';
@@ -20,7 +19,6 @@ interface Props {
 }
 
 export default function PointBody({ entry }: Props): ReactElement {
-  const stack = useStack();
   const loaded = useContentItem('point', entry.id);
   const heading = <ItemHeading title={entry.title} subtitle={entry.englishTitle} tag={entry.tag} />;
   if (!loaded) return <PageScroll>{heading}</PageScroll>;

@@ -2,6 +2,7 @@ import type {
   Chapter,
   ContentBundle,
   Formula,
+  GraphLink,
   KnowledgePoint,
   MistakeItem,
   Typeset,
@@ -11,7 +12,7 @@ import { mathsIn } from '../../utils/typeset/richText';
 import type { Press } from './press';
 import type { Place } from './problems';
 import { allProse } from './prose';
-import type { ChapterSource, Sources } from './readSources';
+import type { ChapterSource, PointSource, Sources } from './readSources';
 import { renderedSvg } from './typesetting/renderedSvg';
 
 function graphLinkOf(link: PointSource['graph']): GraphLink | undefined {

@@ -8,7 +8,7 @@ import { defaultCurve } from '../maths/graph/presets';
 import { plain } from '../maths/notation/notation';
 import { limited } from '../maths/view/camera';
 import { entryStrings } from '../strings/valueEntry';
-import { type Opening, presetById } from './graphSetup';
+import { type Opening, presetById, usualCamera } from './graphSetup';
 
 export type GraphAddress = NonNullable<RouteParams['Graph']>;
 

@@ -1,4 +1,4 @@
-import type { CurveSpec, Favourite, FavouriteType, GraphSetup, RemovedFavourite } from '../../Types';
+import type { Favourite, FavouriteType, GraphSetup, RemovedFavourite } from '../../Types';
 import { itemKey } from '../study/itemKey';
 import { mergeFavourites } from '../study/mergeFavourites';
 import { storableLine, storableText } from '../study/storableText';
@@ -17,16 +17,6 @@ export const useFavourites = viewOfRows(['favourites'], (rows) => ({
 
 export function useFavourite(itemType: FavouriteType, itemId: string): Favourite | undefined {
   return useUserRows((rows) => rows.favourites.get(itemKey({ itemType, itemId })));
-}
-
-function curveId({ presetId, paramValues }: CurveSpec): string {
-  const keys = Object.keys(paramValues).sort();
-  return `${presetId}(${keys.map((key) => `${key}=${paramValues[key]}`).join(',')})`;
-}
-
-/** The view is no part of it: panning does not make another graph. */
-export function graphFavouriteId(setup: GraphSetup): string {
-  return setup.second ? `${curveId(setup)};${curveId(setup.second)}` : curveId(setup);
 }
 
 function stored(itemType: FavouriteType, itemId: string): Favourite | undefined {

@@ -1,5 +1,4 @@
 import type { FamilyId } from '../../Types';
-import type { Comparison } from '../maths/answers/compare';
 import { translated } from './translated';
 
 export const graphStrings = translated(
@@ -52,19 +51,6 @@ export const graphStrings = translated(
     pause: (name: string) => `Pause ${name}`,
     undefinedValue: 'undefined',
     traceHint: 'Hold a finger on the curve, then slide, to read any point.',
-    addSecond: 'Add a second curve',
-    removeSecond: 'Remove second curve',
-    intersections: 'Meet at',
-    relations: {
-      identical: 'The two curves are identical',
-      parallel: 'The lines are parallel and never meet',
-      apart: 'The curves never meet',
-      tangent: 'Tangent: they touch at one point',
-    } satisfies Record<Exclude<Comparison['relation'], 'crossing'>, string>,
-    or: 'or',
-    everyX: 'every $x$',
-    noX: 'no $x$',
-    onlyDrawn: 'This pair is only drawn: it does not lead to a linear or quadratic equation.',
     spokenGraph: (equation: string) => `Graph of ${equation}`,
     spokenTrace: (point: string) => `Traced point ${point}`,
     spokenView: (xMin: string, xMax: string, yMin: string, yMax: string) =>
@@ -119,19 +105,6 @@ export const graphStrings = translated(
     pause: (name) => `暂停演示 ${name}`,
     undefinedValue: '无意义',
     traceHint: '按住图象再滑动，可以读出任意一点的坐标。',
-    addSecond: '再画一个函数',
-    removeSecond: '去掉第二个函数',
-    intersections: '交点',
-    relations: {
-      identical: '两个图象重合',
-      parallel: '两条直线平行，没有交点',
-      apart: '两个图象没有交点',
-      tangent: '相切，只有一个公共点',
-    },
-    or: '或',
-    everyX: '$x$ 取任意实数',
-    noX: '没有这样的 $x$',
-    onlyDrawn: '这两个函数联立后不是一次或二次方程，只画出图象。',
     spokenGraph: (equation) => `${equation} 的图象`,
     spokenTrace: (point) => `当前的点 ${point}`,
     spokenView: (xMin, xMax, yMin, yMax) => `x 从 ${xMin} 到 ${xMax}，y 从 ${yMin} 到 ${yMax}`,

@@ -1,7 +1,7 @@
 import type { PresetParam } from '../../Types';
 import { roundedText } from '../maths/notation/numberText';
-import { LARGEST_VALUE } from '../maths/exact/values';
-import { type EntryFault, limitsOf, LONGEST_VALUE } from '../maths/entries/typedValue';
+import { LARGEST_VALUE, limitsOf } from '../maths/exact/values';
+import { type EntryFault, LONGEST_VALUE } from '../maths/entries/typedValue';
 import { translated } from './translated';
 
 const lowest = (param: PresetParam): string => roundedText(limitsOf(param).min);

@@ -7,6 +7,7 @@ import AlertText from '../../../components/controls/AlertText';
 import PillButton from '../../../components/controls/PillButton';
 import SentenceView from '../../../components/typeset/SentenceView';
 import type { Area } from '../../../utils/maths/view/camera';
+import { coefficientEffects } from '../../../utils/strings/coefficients';
 import { graphStrings } from '../../../utils/strings/graph';
 import { colours, radius, shadows, space, typography } from '../../../utils/theme';
 import { type SessionState, useSession, useSessionState } from '../session/session';

@@ -2,6 +2,9 @@ import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
 import { contentSummary } from '../../../utils/content/bundledContent';
+import { equationsIn } from '../../../utils/graphs/graphWords';
+import { comparisonsOf } from '../../../utils/maths/answers/comparisons';
+import { featuresOf } from '../../../utils/maths/answers/features';
 import { keyFeaturesOf } from '../../../utils/maths/answers/keyPoints';
 import { pointText } from '../../../utils/maths/exact/points';
 import { equationWithRange } from '../../../utils/maths/graph/equations';

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand';
 
-import type { Move } from '../../../utils/maths/answers/words';
+import { withMove } from '../../../utils/maths/graph/moves';
 import type { SessionState } from './session';
 
 /** How often React hears of a drag. A slider changes two short texts, and a dot may change a whole tab. */

@@ -3,7 +3,6 @@ import { type StoreApi, useStore } from 'zustand';
 
 import type { Plot, Sweep } from '../../../components/Plot/plot';
 import type { FunctionPreset } from '../../../Types';
-import type { Part } from '../../../utils/maths/answers/parts';
 import type { Highlight } from '../../../utils/maths/answers/types';
 import type { ExactPoint } from '../../../utils/maths/exact/points';
 import type { Graph } from '../../../utils/maths/graph/graph';

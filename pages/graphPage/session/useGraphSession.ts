@@ -10,6 +10,7 @@ import { isEmpty } from '../../../utils/maths/graph/graph';
 import type { Stage } from '../../../utils/maths/scene/types';
 import { useStack } from '../../../utils/screen/navigation';
 import { showToast } from '../../../utils/screen/toast';
+import { useFavourites } from '../../../utils/stores/favouritesStore';
 import { createSession } from './createSession';
 import { keepGraph, lastGraph } from './lastGraphs';
 import type { Session } from './session';

@@ -2,6 +2,7 @@ import type { FunctionPreset } from '../../../Types';
 import { ONE } from '../exact/ratio';
 import { type Graph, type GraphFunction, replaced } from './graph';
 import { coefficientLetters, withLetters } from './letters';
+import { defaultCurve } from './presets';
 
 /**
  * The selected function as it was entered, with its letters at 1. On a family's page the first function goes back to

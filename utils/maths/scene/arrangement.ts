@@ -7,7 +7,7 @@ import { selectedFunction } from '../graph/graph';
 import { project, screenX } from '../view/camera';
 import { type Box, boxAround } from '../view/screen';
 import { type Axes, composeAxes } from './axes';
-import { shapeOf } from './curves';
+import { crowding, shapeOf } from './curves';
 import { labelDots, visibleDots } from './dots';
 import { composeLegend } from './legend';
 import { remembered, type SceneMemory } from './memory';

@@ -10,7 +10,7 @@ import type { Notation } from '../notation/notation';
 import { type Projection, screenPoint, screenX, screenY } from '../view/camera';
 import { type Box, boxAround, overlapsAny, type ScreenPoint } from '../view/screen';
 import { layoutOf, stroke } from './lettering';
-import { AROUND, type Surroundings } from './placement';
+import { AROUND, place, type Surroundings } from './placement';
 import type { Dot, Ink, Stroke, Typesetter } from './types';
 
 const DOT_WIDTH = 8;

@@ -44,7 +44,7 @@ export function polygonStrokes(corners: ExactPoint[], view: Projection): Stroke[
 }
 
 export function drawFigure(
-  { name, corners, size, gap }: PlacedFigure,
+  { name, corners, size, gap }: Omit<PlacedFigure, 'corners'> & { corners: ExactPoint[] },
   surroundings: Surroundings,
   type: Typesetter,
 ): Drawing {

@@ -1,6 +1,5 @@
 'worklet';
 
-import type { Part } from '../answers/parts';
 import type { MathsFont } from '../notation/layout';
 import type { Dot, Typesetter } from './types';
 

@@ -1,7 +1,6 @@
 'worklet';
 
 import type { FunctionPreset } from '../../../Types';
-import type { Move } from '../answers/words';
 import { numbersOf, type Value, valueNumber } from '../exact/values';
 import type { Graph, Piece } from '../graph/graph';
 import { presetOf } from '../graph/presets';
