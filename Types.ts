@@ -202,7 +202,11 @@ export type PointEntry = Pick<
   KnowledgePoint,
   'id' | 'chapterId' | 'section' | 'title' | 'englishTitle' | 'tag'
 >;
-export type FormulaEntry = Pick<Formula, 'id' | 'category' | 'name' | 'englishName' | 'latex'>;
+
+export interface FormulaEntry extends Pick<Formula, 'id' | 'category' | 'name' | 'englishName' | 'latex'> {
+  /** The first chapter among its points. The catalogue of content 1.0 lacks it. */
+  chapterId?: string;
+}
 
 /** The catalogue of content 1.0, which is still shown if an update fails, lacks the optional fields. */
 export interface MistakeEntry extends Pick<MistakeItem, 'id' | 'categoryId' | 'title'> {

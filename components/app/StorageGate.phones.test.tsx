@@ -80,4 +80,7 @@ test('Starting afresh says so if it fails, and ends the warning when it works', 
   expect(await screen.findByText(/^Could not save/)).toBeTruthy();
   await press('Start afresh');
   await waitFor(() => expect(screen.queryByText(/damaged|Nothing is being saved/)).toBeNull());
+  expect(screen.getByText('Brought over: 0 starred, 0 read, 0 mastered')).toBeTruthy();
+  await press('Dismiss');
+  expect(screen.queryByText(/^Brought over/)).toBeNull();
 });

@@ -5,11 +5,12 @@ import type { ContentType } from '../../Types';
 import { colours, radius } from '../../utils/theme';
 import Icon, { type IconName } from '../controls/Icon';
 
-const ICONS: Record<ContentType | 'favourite', IconName> = {
+const ICONS: Record<ContentType | 'favourite' | 'unreadable', IconName> = {
   point: 'book-open-variant',
   formula: 'square-root',
   mistake: 'alert-circle-outline',
   favourite: 'star',
+  unreadable: 'image-broken-variant',
 };
 
 interface Props {

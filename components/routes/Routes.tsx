@@ -16,6 +16,7 @@ import MistakeCategoryPage from '../../pages/MistakeCategoryPage';
 import MistakePage from '../../pages/MistakePage';
 import PointPage from '../../pages/pointPage/PointPage';
 import ProgressPage from '../../pages/progressPage/ProgressPage';
+import RecentlyRemovedPage from '../../pages/favouritesPage/RecentlyRemovedPage';
 import ReviewPage from '../../pages/reviewPage/ReviewPage';
 import SearchPage from '../../pages/searchPage/SearchPage';
 import SettingsPage from '../../pages/settingsPage/SettingsPage';
@@ -48,6 +49,7 @@ const ADDRESSES: LinkingOptions<RouteParams> = {
       Review: 'review/:scope',
       Search: 'search',
       Favourites: 'favourites',
+      RecentlyRemoved: 'favourites/removed',
       Progress: 'progress',
       Settings: 'settings',
       NotFound: '*',
@@ -79,6 +81,7 @@ export default function Routes(): ReactElement {
         <Stack.Screen name="Review" component={ReviewPage} />
         <Stack.Screen name="Search" component={SearchPage} />
         <Stack.Screen name="Favourites" component={FavouritesPage} />
+        <Stack.Screen name="RecentlyRemoved" component={RecentlyRemovedPage} />
         <Stack.Screen name="Progress" component={ProgressPage} />
         <Stack.Screen name="Settings" component={SettingsPage} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} />

@@ -1,53 +1,45 @@
 import { memo, type ReactElement, useCallback } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Card from '../../components/cards/Card';
-import GraphThumbnail from '../../components/graphs/GraphThumbnail';
 import RoundButton from '../../components/controls/RoundButton';
 import Tappable from '../../components/controls/Tappable';
-import TypeIcon from '../../components/lesson/TypeIcon';
 import type { Favourite } from '../../Types';
 import type { Syllabus } from '../../utils/content/syllabus';
-import { describeFavourite } from '../../utils/study/favouriteText';
+import { linkToStarred } from '../../utils/graphs/starredGraph';
+import { describeFavourite, graphOf } from '../../utils/study/favouriteText';
 import { ITEM_ROUTES, useStack } from '../../utils/screen/navigation';
 import { removeFavourite } from '../../utils/stores/favouritesStore';
 import { favouriteStrings } from '../../utils/strings/favourites';
-import { colours, NARROW_WIDTH, space } from '../../utils/theme';
+import { colours, space } from '../../utils/theme';
+import FavouritePicture from './FavouritePicture';
 import FavouriteWords from './FavouriteWords';
 import SwipeToRemove from './SwipeToRemove';
 
 interface Props {
   favourite: Favourite;
   syllabus: Syllabus;
+  filter: string;
   onEdit: (favourite: Favourite) => void;
 }
 
-function FavouriteRow({ favourite, syllabus, onEdit }: Props): ReactElement {
+function FavouriteRow({ favourite, syllabus, filter, onEdit }: Props): ReactElement {
   const stack = useStack();
-  const pictureSize = useWindowDimensions().width < NARROW_WIDTH ? 52 : 72;
   const { itemType, itemId, graph } = favourite;
   const { title, place } = describeFavourite(syllabus, favourite);
   const remove = useCallback(() => removeFavourite(itemType, itemId, title), [itemType, itemId, title]);
-  const open = (): void =>
-    itemType === 'graph'
-      ? stack.navigate('Graph', { presetId: graph!.presetId, favourite: itemId })
-      : stack.navigate(ITEM_ROUTES[itemType], { id: itemId });
+  function open(): void {
+    if (itemType !== 'graph') stack.navigate(ITEM_ROUTES[itemType], { id: itemId });
+    else if (graphOf(favourite)) stack.navigate('Graph', linkToStarred(graph!, itemId));
+    else onEdit(favourite);
+  }
   return (
     <SwipeToRemove onRemove={remove}>
       {(swiping) => (
         <Card testID="favourite-row" style={styles.card}>
           <Tappable style={styles.opener} onPress={swiping ? undefined : open}>
-            {itemType === 'graph' ? (
-              <GraphThumbnail
-                curve={graph!}
-                second={graph!.second}
-                viewport={graph!.viewport}
-                size={pictureSize}
-              />
-            ) : (
-              <TypeIcon type={itemType} size={pictureSize} />
-            )}
-            <FavouriteWords favourite={favourite} title={title} place={place} />
+            <FavouritePicture favourite={favourite} />
+            <FavouriteWords favourite={favourite} title={title} place={place} filter={filter} />
           </Tappable>
           <View>
             <RoundButton

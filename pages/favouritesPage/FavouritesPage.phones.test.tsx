@@ -52,6 +52,41 @@ test('The filter reads titles, names, notes and equations, however they are type
   }
 });
 
+test('The filter shows its matches in a day that was folded, with the part of a long note that matched', async () => {
+  await openFavourites([point('p1', { note: `${'先读题。'.repeat(100)}别忘了检验` }), point('p2')]);
+  await press(/^Today/);
+  expect(titles()).toEqual([]);
+  await type('Filter favourites', '检验');
+  expect(titles()).toEqual(['知识点 p1']);
+  expect(screen.getByText(/^Note: ….{0,24}别忘了检验$/)).toBeOnTheScreen();
+  expect(screen.getByTestId('match')).toHaveTextContent('检验');
+});
+
+test('A graph that cannot be read is listed as unreadable, with its name, and stays stored', async () => {
+  const repository = await openFavourites([
+    graph('1', { name: '作业', graph: fixtureGraph('1', { presetId: 'cubic' }) }),
+    graph('2', { graph: {} }),
+    graph('3', { graph: undefined, garbledGraph: '{' }),
+  ]);
+  await press('Group by chapter');
+  await type('Filter favourites', 'unreadable');
+  expect(titles()).toEqual(['作业', 'Graph', 'Graph']);
+  expect(screen.getAllByText(/^Unreadable/)).toHaveLength(3);
+  expect(await repository.readRows('favourites')).toHaveLength(3);
+});
+
+test('Recently removed puts a favourite back in its place, with its note', async () => {
+  await openFavourites([point('p3'), point('p2', { note: '先配方' }), point('p1')]);
+  expect(screen.queryByText('Recently removed')).toBeNull();
+  await press('Remove 知识点 p2');
+  await press('Recently removed');
+  expect(screen.getByTestId('removed-row')).toHaveTextContent(/30 more days.*先配方/);
+  await press('Restore 知识点 p2');
+  await press('Back');
+  expect(titles()).toEqual(['知识点 p3', '知识点 p2', '知识点 p1']);
+  expect(screen.getByText('Note: 先配方')).toBeOnTheScreen();
+});
+
 test('A clock that was set back leaves the newest first', async () => {
   await openFavourites([
     point('p3', { createdAt: daysAgo(1) }),

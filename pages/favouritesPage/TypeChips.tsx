@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
-import PillButton from '../../components/controls/PillButton';
+import Tappable from '../../components/controls/Tappable';
 import type { Favourite, FavouriteType } from '../../Types';
 import { favouriteStrings } from '../../utils/strings/favourites';
-import { shadows, space } from '../../utils/theme';
+import { colours, radius, shadows, space, typography } from '../../utils/theme';
 
 export type Chip = FavouriteType | 'all';
 
@@ -14,36 +14,47 @@ interface Props {
   onSelect: (chip: Chip) => void;
 }
 
+/** Each count lies under its name, so that all five fit the narrowest phone. */
 export default function TypeChips({ favourites, current, onSelect }: Props): ReactElement {
   const counts = { all: favourites.length, point: 0, formula: 0, mistake: 0, graph: 0 };
   for (const { itemType } of favourites) counts[itemType]++;
   return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
-    >
+    <View role="tablist" style={styles.chips}>
       {(Object.keys(counts) as Chip[]).map((chip) => (
-        <PillButton
+        <Tappable
           key={chip}
           role="tab"
           aria-selected={chip === current}
-          label={`${favouriteStrings.chips[chip]} ${counts[chip]}`}
-          tone={chip === current ? 'pale' : 'white'}
-          small
-          style={styles.chip}
+          aria-label={`${favouriteStrings.chips[chip]} ${counts[chip]}`}
+          style={[styles.chip, chip === current && styles.current]}
           onPress={() => onSelect(chip)}
-        />
+        >
+          <Text style={styles.name}>{favouriteStrings.chips[chip]}</Text>
+          <Text style={styles.count}>{counts[chip]}</Text>
+        </Tappable>
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  chip: { paddingHorizontal: 10, ...shadows.card },
-  chips: { gap: 6, paddingHorizontal: space.l, paddingVertical: space.xs },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.xs,
+    paddingHorizontal: space.l,
+    paddingVertical: space.xs,
+  },
+  chip: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 2,
+    borderRadius: radius.row,
+    backgroundColor: colours.card,
+    ...shadows.card,
+  },
+  current: { backgroundColor: colours.pale },
+  name: { ...typography.caption, color: colours.ink },
+  count: { ...typography.caption, fontWeight: '700', color: colours.ink },
 });

@@ -27,3 +27,9 @@ test('Home does no work while it is covered, and is up to date when it is back o
   expect(stripLabel()).toBe('Progress: 1 of 3 points read, 0 of 3 mastered, 0 starred');
   expect(screen.getByRole('button', { name: 'Continue reading' })).toHaveTextContent(/知识点 p2/);
 });
+
+test("The strip's count of favourites opens Favourites", async () => {
+  await openApp();
+  await press('0 starred');
+  expect(screen.getByText('Star items to keep them here.')).toBeOnTheScreen();
+});

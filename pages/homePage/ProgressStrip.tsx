@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Card from '../../components/cards/Card';
 import Icon from '../../components/controls/Icon';
+import Tappable from '../../components/controls/Tappable';
 import { useStack } from '../../utils/screen/navigation';
 import { useFavourites } from '../../utils/stores/favouritesStore';
 import { useSyllabus, useIsMastered, useIsRead } from '../../utils/stores/studyHooks';
@@ -23,24 +24,34 @@ export default function ProgressStrip(): ReactElement {
   const [readText, masteredText] = [read, mastered].map(({ done, total }) =>
     syllabus ? readingStrings.outOf(done, total) : UNKNOWN,
   );
+  const labels = [homeStrings.progressLabel(readText, masteredText), homeStrings.starredLabel(starred)];
   return (
-    <Card
-      testID="progress-strip"
-      aria-label={homeStrings.stripLabel(readText, masteredText, starred)}
-      style={styles.strip}
-      onPress={() => stack.navigate('Progress')}
-    >
-      <View style={styles.figures}>
-        <StripFigure label={homeStrings.pointsRead} {...read} />
-        <StripFigure label={homeStrings.mastered} {...mastered} />
-        <StripFigure label={favouriteStrings.favourites} done={starred} />
+    <Card style={styles.card}>
+      <View testID="progress-strip" role="group" aria-label={labels.join(', ')} style={styles.strip}>
+        <Tappable aria-label={labels[0]} style={styles.progress} onPress={() => stack.navigate('Progress')}>
+          <View style={styles.figures}>
+            <StripFigure label={homeStrings.pointsRead} {...read} />
+            <StripFigure label={homeStrings.mastered} {...mastered} />
+          </View>
+          <Icon name="chevron-right" size={20} colour={colours.muted} />
+        </Tappable>
+        <Tappable aria-label={labels[1]} style={styles.starred} onPress={() => stack.navigate('Favourites')}>
+          <StripFigure label={favouriteStrings.favourites} done={starred} />
+        </Tappable>
       </View>
-      <Icon name="chevron-right" size={20} colour={colours.muted} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.m },
+  card: { padding: 0 },
+  strip: { flexDirection: 'row' },
+  progress: { flex: 1, flexDirection: 'row', alignItems: 'center', padding: space.m, paddingRight: 2 },
+  figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  starred: {
+    paddingVertical: space.m,
+    paddingHorizontal: space.s,
+    borderLeftWidth: 1,
+    borderLeftColor: colours.divider,
+  },
 });

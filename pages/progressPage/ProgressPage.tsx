@@ -9,6 +9,7 @@ import { useProgress } from '../../utils/stores/progressStore';
 import { useSyllabus } from '../../utils/stores/studyHooks';
 import { progressStrings } from '../../utils/strings/progress';
 import { studyEvents } from '../../utils/study/studyHistory';
+import { useToday } from '../../utils/study/useToday';
 import { useWhileShown } from '../../utils/screen/useWhileShown';
 import MasteryByCategory from './MasteryByCategory';
 import ReadingByTerm from './ReadingByTerm';
@@ -24,9 +25,10 @@ export default function ProgressPage(): ReactElement {
   const [tab, setTab] = useState(TABS[0].key);
   const syllabus = useSyllabus();
   const { reads, mastery, lastPointId } = useWhileShown(useProgress, (state) => state);
+  const today = useToday();
   const history = useMemo(
-    () => groupByDay(studyEvents(reads.values(), mastery.values()), ({ at }) => at),
-    [reads, mastery],
+    () => groupByDay(studyEvents(reads.values(), mastery.values()), ({ at }) => at, today),
+    [reads, mastery, today],
   );
   if (!syllabus) return <LoadingPage title={progressStrings.progress} />;
   return (

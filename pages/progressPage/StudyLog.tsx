@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import DayList from '../../components/page/DayList';
+import FoldingList from '../../components/page/FoldingList';
 import EmptyNotice from '../../components/page/EmptyNotice';
 import LinkCard from '../../components/cards/LinkCard';
 import TypeIcon from '../../components/lesson/TypeIcon';
 import type { Syllabus } from '../../utils/content/syllabus';
-import type { DayGroup } from '../../utils/study/days';
+import type { Group } from '../../utils/study/days';
 import { describeItem } from '../../utils/content/describeItem';
 import { ITEM_ROUTES, useStack } from '../../utils/screen/navigation';
 import { mistakeStrings } from '../../utils/strings/mistakes';
@@ -14,7 +14,7 @@ import { readingStrings } from '../../utils/strings/reading';
 import type { StudyEvent } from '../../utils/study/studyHistory';
 
 interface Props {
-  history: DayGroup<StudyEvent>[];
+  history: Group<StudyEvent>[];
   syllabus: Syllabus;
 }
 
@@ -23,7 +23,7 @@ const DEEDS = { point: readingStrings.read, mistake: mistakeStrings.mastered };
 export default function StudyLog({ history, syllabus }: Props): ReactElement {
   const stack = useStack();
   return (
-    <DayList
+    <FoldingList
       groups={history}
       keyOf={({ type, id }) => `${type}:${id}`}
       empty={<EmptyNotice icon="history" message={progressStrings.noHistory} />}

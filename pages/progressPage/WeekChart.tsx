@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import Card from '../../components/cards/Card';
-import type { DayGroup } from '../../utils/study/days';
+import type { Group } from '../../utils/study/days';
 import { progressStrings } from '../../utils/strings/progress';
 import { type StudyEvent, weekOf } from '../../utils/study/studyHistory';
 import { radius, space, typography } from '../../utils/theme';
@@ -10,7 +10,7 @@ import { useToday } from '../../utils/study/useToday';
 import DayBar, { SERIES } from './DayBar';
 
 interface Props {
-  history: DayGroup<StudyEvent>[];
+  history: Group<StudyEvent>[];
 }
 
 /** A single point read should not fill the chart. */

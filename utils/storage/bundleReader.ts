@@ -25,12 +25,13 @@ export function catalogueOf(bundle: ContentBundle): Catalogue {
       englishTitle,
       tag,
     })),
-    formulas: bundle.formulas.map(({ id, category, name, englishName, latex }) => ({
+    formulas: bundle.formulas.map(({ id, category, name, englishName, latex, relatedPointIds }) => ({
       id,
       category,
       name,
       englishName,
       latex,
+      chapterId: bundle.points.find((point) => relatedPointIds.includes(point.id))?.chapterId,
     })),
     mistakes: bundle.mistakes.map(({ id, categoryId, title, relatedPointIds }) => ({
       id,

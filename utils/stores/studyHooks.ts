@@ -1,11 +1,14 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import type { LogEntry } from '../../Types';
+import type { LogEntry, RemovedFavourite } from '../../Types';
 import { type Syllabus, syllabusOf } from '../content/syllabus';
 import { useWhileShown } from '../screen/useWhileShown';
 import type { LogQuery } from '../storage/repository';
+import { daysLeft } from '../study/removalDays';
+import { useToday } from '../study/useToday';
 import { useCatalogue } from './contentStore';
 import { useProgress } from './progressStore';
+import { useRemovedFavourites } from './removedFavourites';
 import { readLog } from './studyLog';
 import { useUserRows } from './userData';
 
@@ -23,6 +26,13 @@ export function useIsRead(): (pointId: string) => boolean {
 export function useIsMastered(): (mistakeId: string) => boolean {
   const mastery = useWhileShown(useProgress, (state) => state.mastery);
   return useMemo(() => (mistakeId) => mastery.get(mistakeId)?.mastered ?? false, [mastery]);
+}
+
+/** Without those that have expired since the launch. */
+export function useRemoved(): RemovedFavourite[] {
+  const removed = useWhileShown(useRemovedFavourites, (state) => state.removed);
+  const today = useToday();
+  return useMemo(() => removed.filter((row) => daysLeft(row, today) >= 0), [removed, today]);
 }
 
 /** The latest answer to arrive, with its query. `query` must keep its identity between renders. */

@@ -3,9 +3,9 @@ import { calendarStrings } from '../strings/calendar';
 /** A date on the device's calendar, counted from 1 January 1970. A day of 23 or 25 hours still counts 1. */
 export type Day = number;
 
-export interface DayGroup<Item> {
+export interface Group<Item> {
   key: string;
-  day: Day;
+  title: string;
   items: Item[];
 }
 
@@ -36,8 +36,8 @@ export function dayTitle(day: Day, today: Day): string {
 }
 
 /** Groups neighbours and never reorders, so after the clock was set back a day can have two groups. */
-export function groupByDay<Item>(items: Item[], momentOf: (item: Item) => string): DayGroup<Item>[] {
-  const groups: DayGroup<Item>[] = [];
+export function groupByDay<Item>(items: Item[], momentOf: (item: Item) => string, today: Day): Group<Item>[] {
+  const groups: (Group<Item> & { day: Day })[] = [];
   const groupsOfDay = new Map<Day, number>();
   for (const item of items) {
     const day = dayOf(momentOf(item));
@@ -46,7 +46,7 @@ export function groupByDay<Item>(items: Item[], momentOf: (item: Item) => string
     else {
       const earlier = groupsOfDay.get(day) ?? 0;
       groupsOfDay.set(day, earlier + 1);
-      groups.push({ key: `${day}/${earlier}`, day, items: [item] });
+      groups.push({ key: `${day}/${earlier}`, title: dayTitle(day, today), day, items: [item] });
     }
   }
   return groups;

@@ -1,26 +1,30 @@
-import type { Favourite, GraphSetup } from '../../Types';
-import { contentSummary } from '../content/bundledContent';
+import type { Favourite } from '../../Types';
 import { computeOnce } from '../scheduling/computeOnce';
 import type { Syllabus } from '../content/syllabus';
-import { curveText } from '../graphs/curveText';
+import { readStarredGraph, type StarredGraph } from '../graphs/starredGraph';
 import { type Description, describeItem } from '../content/describeItem';
 import { plainMaths } from '../typeset/plainMaths';
 import { normalise } from '../search/normalise';
 import { textFilter } from '../search/query';
-import { graphStrings } from '../strings/graph';
+import { favouriteStrings } from '../strings/favourites';
 
-function describeGraph(graph: GraphSetup, name: string): Description {
-  const { family } = contentSummary.presets.find(({ id }) => id === graph.presetId)!;
-  return { title: name || curveText(graph), place: graphStrings.families[family] };
+/** Null for a graph that cannot be read, and for the other types. */
+export function graphOf({ graph }: Favourite): StarredGraph | null {
+  return graph ? readStarredGraph(graph) : null;
 }
 
 export function describeFavourite(syllabus: Syllabus, favourite: Favourite): Description {
-  const { itemType, itemId, graph, name } = favourite;
-  return itemType === 'graph' ? describeGraph(graph!, name) : describeItem(syllabus, itemType, itemId);
+  const { itemType, itemId, name } = favourite;
+  if (itemType !== 'graph') return describeItem(syllabus, itemType, itemId);
+  const graph = graphOf(favourite);
+  return graph
+    ? { title: name || graph.equations[0], place: graph.place }
+    : { title: name || favouriteStrings.aGraph, place: favouriteStrings.unreadable };
 }
 
-function equationsOf(syllabus: Syllabus, { itemType, itemId, graph }: Favourite): string[] {
-  if (graph) return graph.second ? [curveText(graph), curveText(graph.second)] : [curveText(graph)];
+function equationsOf(syllabus: Syllabus, favourite: Favourite): string[] {
+  const { itemType, itemId } = favourite;
+  if (itemType === 'graph') return graphOf(favourite)?.equations ?? [];
   return itemType === 'formula' ? [plainMaths(syllabus.formulas.get(itemId)?.latex ?? '')] : [];
 }
 

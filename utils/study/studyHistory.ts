@@ -1,5 +1,5 @@
 import type { Mastery, ReadMark } from '../../Types';
-import { type Day, type DayGroup, weekdayOf } from './days';
+import { type Day, dayOf, type Group, weekdayOf } from './days';
 
 export interface StudyEvent {
   type: 'point' | 'mistake';
@@ -25,11 +25,11 @@ export function studyEvents(reads: Iterable<ReadMark>, mastery: Iterable<Mastery
 }
 
 /** Monday to Sunday of the week that holds `today`. */
-export function weekOf(today: Day, history: DayGroup<StudyEvent>[]): DayOfWeek[] {
+export function weekOf(today: Day, history: Group<StudyEvent>[]): DayOfWeek[] {
   const monday = today - weekdayOf(today);
   return Array.from({ length: 7 }, (_, weekday) => {
     const day = monday + weekday;
-    const events = history.flatMap((group) => (group.day === day ? group.items : []));
+    const events = history.flatMap((group) => (dayOf(group.items[0].at) === day ? group.items : []));
     const read = events.filter(({ type }) => type === 'point').length;
     return { day, read, mastered: events.length - read };
   });

@@ -1,23 +1,22 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { type DayGroup, dayTitle } from '../../utils/study/days';
+import type { Group } from '../../utils/study/days';
 import { pagePadding, space } from '../../utils/theme';
-import { useToday } from '../../utils/study/useToday';
 import FoldHeading from './FoldHeading';
 
 interface Props<Item> {
-  groups: DayGroup<Item>[];
+  groups: Group<Item>[];
   keyOf: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
   header?: ReactElement;
   empty: ReactElement;
+  onEndReached?: () => void;
 }
 
-/** A virtualised list in day groups that fold away. */
-export default function DayList<Item>(props: Props<Item>): ReactElement {
-  const { groups, keyOf, renderRow, header, empty } = props;
-  const today = useToday();
+/** A virtualised list in groups that fold away. */
+export default function FoldingList<Item>(props: Props<Item>): ReactElement {
+  const { groups, keyOf, renderRow, header, empty, onEndReached } = props;
   const [folded, setFolded] = useState<Record<string, boolean>>({});
   const sections = useMemo(
     () => groups.map((group) => ({ ...group, data: folded[group.key] ? [] : group.items })),
@@ -28,9 +27,9 @@ export default function DayList<Item>(props: Props<Item>): ReactElement {
       sections={sections}
       keyExtractor={keyOf}
       renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
-      renderSectionHeader={({ section: { key, day, items } }) => (
+      renderSectionHeader={({ section: { key, title, items } }) => (
         <FoldHeading
-          title={dayTitle(day, today)}
+          title={title}
           count={String(items.length)}
           open={!folded[key]}
           onPress={() => setFolded({ ...folded, [key]: !folded[key] })}
@@ -38,6 +37,7 @@ export default function DayList<Item>(props: Props<Item>): ReactElement {
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
+      onEndReached={onEndReached}
       stickySectionHeadersEnabled={false}
       initialNumToRender={8}
       maxToRenderPerBatch={6}
