@@ -1,23 +1,64 @@
 import { type Cache, cached } from './cache';
-import { checkArithmetic, checkFormula, checkMistake } from './checks';
+import {
+  checkArithmetic,
+  checkFormula,
+  checkMistake,
+  checkWorking,
+  type Passage,
+  unusedExceptions,
+} from './checks';
+import { passagesOfMistake, passagesOfPoint } from './passages';
 import { type Place, type Problem, problemAt } from './problems';
-import { proseOfFormula, proseOfPoint } from './prose';
-import type { Sources } from './readSources';
+import { type Prose, proseOfFormula, proseOfPoint } from './prose';
+import type { FormulaSource, MistakeSource, PointSource, Sources } from './readSources';
+
+/** Each field gives its wrong arithmetic, or else the first slip in its working. */
+function fieldFaults(
+  item: Parameters<typeof checkWorking>[1],
+  prose: Prose,
+  passages: Record<string, Passage> = {},
+): string[] {
+  return Object.entries(prose).flatMap(([field, text]) => {
+    const wrong = checkArithmetic(text, item.untrue);
+    const causes = wrong.length || !passages[field] ? wrong : checkWorking(passages[field], item);
+    return causes.slice(0, 1).map((cause) => `${field}: ${cause}`);
+  });
+}
+
+export function pointFaults(point: PointSource): string[] {
+  const prose = proseOfPoint(point);
+  return [
+    ...fieldFaults(point, prose, passagesOfPoint(point)),
+    ...unusedExceptions(Object.values(prose), point),
+  ];
+}
+
+export function formulaFaults(formula: FormulaSource): string[] {
+  const prose = { latex: `$${formula.latex}$`, ...proseOfFormula(formula) };
+  const wrong = checkFormula(formula).map((cause) => `check: ${cause}`);
+  return wrong.length
+    ? wrong
+    : [...fieldFaults(formula, prose), ...unusedExceptions(Object.values(prose), formula)];
+}
+
+export function mistakeFaults(mistake: MistakeSource): string[] {
+  const { problem, correctSolution, answer } = mistake;
+  const wrong = checkMistake(mistake).map((cause) => `check: ${cause}`);
+  if (wrong.length) return wrong;
+  return [
+    ...fieldFaults(mistake, { correctSolution, answer }, passagesOfMistake(mistake)),
+    ...unusedExceptions([problem, correctSolution, answer], mistake),
+  ];
+}
 
 export function mathsProblems({ points, formulas, mistakes }: Sources, cache: Cache): Problem[] {
-  const checked = <Item extends Place>(item: Item, check: (item: Item) => string[]): Problem[] =>
-    cached(cache, ['check', item], () => check(item)).map((cause) => problemAt(item, `check: ${cause}`));
-  const arithmetic = (item: Place & { untrue: string[] }, texts: string[]): Problem[] =>
-    checkArithmetic(texts, item.untrue).map((cause) => problemAt(item, cause));
+  const checked = <Item extends Place>(items: Item[], faultsOf: (item: Item) => string[]): Problem[] =>
+    items.flatMap((item) =>
+      cached(cache, ['check', item], () => faultsOf(item)).map((cause) => problemAt(item, cause)),
+    );
   return [
-    ...points.flatMap((point) => arithmetic(point, Object.values(proseOfPoint(point)))),
-    ...formulas.flatMap((formula) => [
-      ...checked(formula, checkFormula),
-      ...arithmetic(formula, [`$${formula.latex}$`, ...Object.values(proseOfFormula(formula))]),
-    ]),
-    ...mistakes.flatMap((mistake) => [
-      ...checked(mistake, checkMistake),
-      ...arithmetic(mistake, [mistake.correctSolution, mistake.answer]),
-    ]),
+    ...checked(points, pointFaults),
+    ...checked(formulas, formulaFaults),
+    ...checked(mistakes, mistakeFaults),
   ];
 }

@@ -21,8 +21,15 @@ const itemFields = {
   untrue: z.array(text).default([]),
 };
 
+/** Pieces of LaTeX that the check of the working cannot follow. */
+const workingFields = {
+  unchecked: z.array(text).default([]),
+  assumed: z.array(text).default([]),
+};
+
 export const pointSchema = z.strictObject({
   ...itemFields,
+  ...workingFields,
   section: numberAsText,
   title: plain,
   english: plain,
@@ -52,6 +59,7 @@ export const formulaSchema = z.strictObject({
 
 export const mistakeSchema = z.strictObject({
   ...itemFields,
+  ...workingFields,
   title: plain,
   problem: text,
   wrongWork: text,

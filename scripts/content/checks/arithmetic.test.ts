@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { checkArithmetic } from '.';
+import { checkArithmetic, unusedExceptions } from '.';
 
 const r = String.raw;
 
@@ -18,24 +18,24 @@ test.each([
   ['原式 $=2+3$\n$=5$', '原式 $=2+3$\n$=6$'],
   [r`$x=\tan45^\circ=1$`, r`$x=\tan60^\circ=1$`],
 ])('%s is true and %s is not', (right, wrong) => {
-  expect(checkArithmetic([right], [])).toEqual([]);
-  expect(checkArithmetic([wrong], [])).toHaveLength(1);
+  expect(checkArithmetic(right, [])).toEqual([]);
+  expect(checkArithmetic(wrong, [])).toHaveLength(1);
 });
 
 test('letters and changes of unit are left alone', () => {
-  expect(checkArithmetic([r`$x+1=3$，$1\,\text{m}=100\,\text{cm}$，$\angle1=30^\circ$`], [])).toEqual([]);
+  expect(checkArithmetic(r`$x+1=3$，$1\,\text{m}=100\,\text{cm}$，$\angle1=30^\circ$`, [])).toEqual([]);
 });
 
 test('a falsehood may be listed, but only one that is in the text', () => {
-  expect(checkArithmetic(['得 $0=1$，矛盾。'], ['0 = 1'])).toEqual([]);
-  expect(checkArithmetic(['$1=1$'], ['0=1'])[0]).toMatch(/not in the checked text/);
+  expect(checkArithmetic('得 $0=1$，矛盾。', ['0 = 1'])).toEqual([]);
+  expect(unusedExceptions(['$1=1$'], { untrue: ['0=1'] })[0]).toMatch(/not in the checked text/);
 });
 
 test('signs, brackets and precedence agree with integer arithmetic', () => {
   const whole = fc.integer({ min: -99, max: 99 });
   fc.assert(
     fc.property(whole, whole, whole, (a, b, c) => {
-      const sum = (result) => [r`$${a}-(${b})\times(${c})^2=${result}$`];
+      const sum = (result) => r`$${a}-(${b})\times(${c})^2=${result}$`;
       expect(checkArithmetic(sum(a - b * c * c), [])).toEqual([]);
       expect(checkArithmetic(sum(a - b * c * c + 1), [])).toHaveLength(1);
     }),

@@ -1,3 +1,4 @@
+import { isListed } from './exceptions';
 import { hasBothSigns, relates } from './latex/relations';
 import { AND, ARROWS, OR, RELATIONS, split, splitAt, splitUnit, statementRows } from './latex/structure';
 import { parseTerm } from './latex/terms';
@@ -52,19 +53,8 @@ function calculations(text: string): string[] {
   return found;
 }
 
-export function arithmeticProblems(texts: string[], untrue: string[]): string[] {
-  const squeeze = (latex: string): string => latex.replace(/[\s$]/g, '');
-  const wrong = texts
-    .flatMap(calculations)
-    .flatMap((latex) => falsehoods(tokenise(latex)).map((reason) => ({ latex, reason })));
-  const excuses = (excuse: string, latex: string): boolean => squeeze(latex).includes(squeeze(excuse));
-  const written = texts.flatMap(calculations);
-  return [
-    ...wrong
-      .filter(({ latex }) => !untrue.some((excuse) => excuses(excuse, latex)))
-      .map(({ latex, reason }) => `in $${latex}$, ${reason}`),
-    ...untrue
-      .filter((excuse) => !squeeze(excuse) || !written.some((latex) => excuses(excuse, latex)))
-      .map((excuse) => `"untrue" lists ${excuse}, which is not in the checked text`),
-  ];
+export function arithmeticProblems(text: string, untrue: string[]): string[] {
+  return calculations(text)
+    .filter((latex) => !isListed(latex, untrue))
+    .flatMap((latex) => falsehoods(tokenise(latex)).map((reason) => `in $${latex}$, ${reason}`));
 }

@@ -1,8 +1,12 @@
 import { messageOf } from '../expressions';
 import { arithmeticProblems } from './arithmetic';
+import type { Exceptions } from './exceptions';
 import { type FormulaCheck, formulaProblems } from './formula';
 import { type CheckedMistake, mistakeProblems } from './mistake';
+import { followWorking, type Passage } from './working';
 
+export type { Passage };
+export { unusedExceptions } from './exceptions';
 export { formulaCheckSchema } from './formula';
 export { mistakeCheckSchema } from './mistake';
 
@@ -24,6 +28,13 @@ export function checkMistake(mistake: CheckedMistake): string[] {
   return check ? problemsOf(() => mistakeProblems(mistake, check)) : [];
 }
 
-export function checkArithmetic(texts: string[], untrue: string[]): string[] {
-  return problemsOf(() => arithmeticProblems(texts, untrue));
+export function checkArithmetic(text: string, untrue: string[]): string[] {
+  return problemsOf(() => arithmeticProblems(text, untrue));
+}
+
+export function checkWorking(passage: Passage, exceptions: Exceptions): string[] {
+  return problemsOf(() => {
+    followWorking(passage, exceptions);
+    return [];
+  });
 }

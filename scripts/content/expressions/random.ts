@@ -9,7 +9,7 @@ export interface Dice {
 }
 
 /** The random functions of a check. The same seed gives the same values on every machine. */
-export function seededDice(seed: number): Dice {
+export function seededDice(seed: number | string): Dice {
   let rolls = 0;
   let bytes: Buffer;
   const unit = (): number => {

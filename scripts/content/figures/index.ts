@@ -18,6 +18,7 @@ export const figureSchema = z.strictObject({
   draw: z.array(z.string()).min(1),
   facts: z.array(z.string()).optional(),
   stretch: z.boolean().optional(),
+  sketch: z.boolean().optional(),
 });
 
 export type FigureSource = z.infer<typeof figureSchema>;

@@ -15,9 +15,9 @@ const FACTOR_STARTS: Tokens = ['\\frac', '\\sqrt', '\\pi', '\\angle', '\\overarc
 export const isFunction = (token: string): boolean => token in TRIGONOMETRY;
 
 const numeric =
-  (operation: (...values: number[]) => number, ...terms: Term[]): Term =>
+  (operation: (a: number, b: number) => number, first: Term, second?: Term): Term =>
   (setting) =>
-    operation(...terms.map((term) => toNumber(term(setting))));
+    operation(toNumber(first(setting)), second ? toNumber(second(setting)) : NaN);
 
 // What a pupil calls meaningless is NaN, of which no relation is true.
 const times = (a: number, b: number): number => a * b;
@@ -155,7 +155,7 @@ export function parseTerm(tokens: Tokens): Term {
     return (setting) =>
       names.some((name) => isPoint(setting.names[bindingOf(name)]))
         ? pointsOf(names, setting)
-        : numeric(times, ...factors)(setting);
+        : numeric(times, factors[0], factors[1])(setting);
   }
 
   function atom(): Term {
