@@ -151,7 +151,7 @@ points:
     definition: 两条直线被第三条直线所截，如果同位角相等，或内错角相等，或同旁内角互补，那么这两条直线平行。
     figure: &transversal
       about: 直线 AB、CD 被直线 EF 所截，角 1 与角 2 是同位角，角 3 与角 2 是内错角，角 4 与角 2 是同旁内角
-      points: { A: [-2, 2.6], B: [4.5, 2.6], C: [-2, 0], D: [4.5, 0], _Q: [0.4, 0], _P: [2, 2.6], E: 'along(_Q, _P, 1.5)', F: 'along(_Q, _P, -0.35)' }
+      points: { A: [-2, 2.6], B: [4.5, 2.6], C: [-2, 0], D: [4.5, 0], _Q: [0.4, 0], _P: 'polar(_Q, 2.6 / sin(58), 58)', E: 'along(_Q, _P, 1.5)', F: 'along(_Q, _P, -0.35)' }
       draw: [segment A B, segment C D, segment E F, angle B _P E "1", angle D _Q _P "2" accent, angle A _P _Q "3", angle _Q _P B "4"]
     keyPoints:
       - “同位角相等，两直线平行”是基本事实，另两种方法可以借助对顶角、邻补角由它推出。

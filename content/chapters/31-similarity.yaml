@@ -139,7 +139,7 @@ points:
       $DE=6\times\frac{2}{5}=2.4$。
     exampleFigure: &a-shape
       about: 三角形 ABC，点 D、E 分别在 AB、AC 上，DE 平行于 BC
-      points: { A: [2, 4], B: [0, 0], C: [5.5, 0], D: 'along(A, B, 0.4)', E: 'along(A, C, 0.4)' }
+      points: { A: [3, 4], B: [0, 0], C: [6, 0], D: 'along(A, B, 0.4)', E: 'along(A, C, 0.4)' }
       draw: [polygon A B C, segment D E accent]
     formulas: [parallel-gives-similar-triangle]
   - id: similarity-by-three-sides
