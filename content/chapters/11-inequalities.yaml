@@ -184,15 +184,24 @@ points:
         - dot (2,0) accent
     examExample: |-
       已知不等式组 $\begin{cases}3(x-1)<5x+1\\\frac{x+1}{2}\ge2x-4\end{cases}$
-      （1）求它的解集；
+      （1）求它的解集，并在数轴上表示；
       （2）求它的所有整数解的和。
       解：（1）由 $3(x-1)<5x+1$，
       得 $-2x<4$，即 $x>-2$。
       由 $\frac{x+1}{2}\ge2x-4$，
       得 $x+1\ge4x-8$，即 $x\le3$。
-      $\therefore$ 不等式组的解集是 $-2<x\le3$。
+      $\therefore$ 不等式组的解集是 $-2<x\le3$，如图。
       （2）整数解是 $-1$，$0$，$1$，$2$，$3$。
       它们的和是 $-1+0+1+2+3=5$。
+    examFigure:
+      about: 数轴上从空心的 -2 向右、从实心的 3 向左的两个解集，中间部分重叠
+      draw:
+        - polygon (-2,0) (3,0) (3,0.5) (-2,0.5) shaded thin
+        - numberline -3 4
+        - segment (-2,0) (-2,0.9) (4.2,0.9) accent
+        - segment (3,0) (3,0.5) (-3.2,0.5) accent
+        - dot (-2,0) hollow accent
+        - dot (3,0) accent
     formulas: [inequality-system-solution-rules]
 
   - id: integer-solutions-of-inequalities

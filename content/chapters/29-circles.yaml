@@ -216,10 +216,10 @@ points:
       答：桥拱的半径是 $13$ 米。
     exampleFigure: *chord-length-and-arch-height-figure
     examExample: |-
-      如图是一根水平放置的圆形排水管的截面，圆心为 $O$。水面宽 $AB=30$ cm，水最深处是 $5$ cm。
+      一根水平放置的排水管，截面是 $\odot O$。水面宽 $AB=30$ cm，水最深处是 $5$ cm。
       （1）求排水管的半径；
       （2）雨后水面宽变为 $48$ cm，水面上升了多少？
-      解：（1）连接 $OA$，作半径 $OD\perp AB$ 于点 $C$。
+      解：（1）如图，连接 $OA$，作半径 $OD\perp AB$ 于点 $C$。
       则 $AC=\frac{1}{2}AB=15$（垂径定理），$CD=5$。
       设半径为 $r$ cm，则 $r^2=15^2+(r-5)^2$。
       解得 $r=25$。

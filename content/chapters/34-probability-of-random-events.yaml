@@ -273,7 +273,7 @@ points:
     english: Statistics and probability in one question
     aliases: [统计概率大题, 一男一女的概率, 选两人的概率]
     definition: 这类题先由统计数据求出各类的人数，再从其中一类里随机选人。前半用“数量、总数、百分比”的关系，后半用列表或树状图。
-    figure:
+    figure: &statistics-with-probability
       about: 从一名男生和三名女生中先后选两人的树状图，共有 12 条路径，其中 6 条是一男一女
       draw:
         - segment (1,3.3) (5.8,4.5) (4.2,3.3) thin
@@ -308,6 +308,7 @@ points:
       - 选两人是不放回的抽取：$n$ 个人按先后顺序，共有 $n(n-1)$ 种结果。
       - 完整的解答有三部分：图或表；“共有几种等可能的结果，其中符合条件的有几种”；概率。
       - 易错：让同一个人被选两次；总数区分了先后，数“一男一女”时却只数先男后女。
+    exampleFigure: *statistics-with-probability
     example: |-
       学校随机抽取部分学生参加安全知识测试，成绩分为四等。良好的有 $18$ 人，占 $36\%$；合格的有 $22$ 人，待提高的有 $6$ 人，其余为优秀。
       （1）求抽取的人数和优秀的人数；
@@ -316,7 +317,7 @@ points:
       解：（1）抽取了 $18\div36\%=50$（人）。
       优秀的有 $50-18-22-6=4$（人）。
       （2）$1500\times\frac{18+4}{50}=660$，估计约有 $660$ 人。
-      （3）记男生为 $A$，三名女生为 $B$，$C$，$D$，画出本页开头的树状图。
+      （3）记男生为 $A$，三名女生为 $B$，$C$，$D$，画树状图如图。
       共有 $12$ 种等可能的结果，其中一男一女的有 $6$ 种。
       $\therefore$ 所求概率是 $\frac{6}{12}=\frac{1}{2}$。
     formulas: [total-from-a-part, classical-probability, outcome-count-without-replacement]
