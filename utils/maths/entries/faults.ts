@@ -33,6 +33,7 @@ export type Cause =
   | 'piecesOverlap'
   | 'tooManyPieces'
   | 'badPoint'
+  | 'nameTaken'
   | 'badFigure'
   | 'unknownPoint'
   | 'tooManyFunctions'

@@ -1,0 +1,81 @@
+import type { FamilyId, FunctionPreset } from '../../../Types';
+import type { Value } from '../exact/values';
+import { familyOf } from '../families';
+import { type GraphFunction, MOST_PIECES, type Piece } from '../graph/graph';
+import { outerParts, splitAtCommas } from './brackets';
+import { parseEquation, solvedFor, subjectOf, withPlainName } from './equation';
+import { refuse } from './faults';
+import { readCurve } from './readCurve';
+import { CONDITION, type LetterCondition, readConditions } from './readRange';
+import { valueOf } from './sumValues';
+
+export interface Setting {
+  presets: FunctionPreset[];
+  preferred: FamilyId | null;
+  /** The graph's variable, or null while nothing depends on it. */
+  variable: string | null;
+  /** The graph's coefficients. */
+  letters: string[];
+}
+
+export type EquationEntry =
+  /** `variable` is null for a constant without a range. */
+  | { kind: 'function'; function: GraphFunction; variable: string | null; conditions: LetterCondition[] }
+  | { kind: 'upright'; at: Value }
+  | { kind: 'letter'; name: string; value: Value };
+
+/** Each piece's expression, with the conditions that follow it in brackets or after commas. */
+function splitPieces(text: string): { expression: string; conditions: string[] }[] {
+  const unwrapped = outerParts(text).map((part) =>
+    part.length > 1 && CONDITION.test(part) ? `,${part.slice(1, -1)},` : part,
+  );
+  const pieces: ReturnType<typeof splitPieces> = [];
+  for (const item of splitAtCommas(unwrapped.join('')).filter(Boolean)) {
+    if (!CONDITION.test(item)) pieces.push({ expression: withPlainName(item), conditions: [] });
+    else if (item.includes('=')) refuse('badRange');
+    else (pieces.at(-1) ?? refuse('inequality')).conditions.push(item);
+  }
+  if (pieces.length > MOST_PIECES) refuse('tooManyPieces');
+  return pieces.length > 0 ? pieces : refuse('empty');
+}
+
+/** x, or t when there is no x. Beside a function of x, though, y = t is a level line with a slider. */
+function variableOf(text: string, { variable, letters }: Setting): string {
+  const bare = text.replace(/tan/g, '');
+  if (bare.includes('x') || !bare.includes('t')) return 'x';
+  if (bare.startsWith('t=')) return variable === 't' ? 't' : 'x';
+  return variable === 'x' && (letters.includes('t') || /^y[^+−]*=|^[^=]*$/.test(bare)) && !/[<≤>≥]/.test(bare)
+    ? 'x'
+    : 't';
+}
+
+export function readEquation(text: string, setting: Setting): EquationEntry {
+  const typed = splitPieces(text);
+  const variable = variableOf(text, setting);
+  const first = parseEquation(typed[0].expression, 'y');
+  const hasRange = typed.length > 1 || typed[0].conditions.length > 0;
+  const isConstant = !hasRange && !first.letters.includes(variable);
+  if (isConstant && !text.includes('=') && (first.letters.length > 1 || text.includes('y')))
+    refuse('notAnEntry');
+  const name = subjectOf(first, variable);
+  if (name === variable) {
+    if (hasRange || isConstant) refuse('notAFunction');
+    return { kind: 'upright', at: valueOf(solvedFor(first, name, variable), true) };
+  }
+  if (isConstant && first.letters.length === 1 && setting.letters.includes(name))
+    return { kind: 'letter', name, value: valueOf(solvedFor(first, name, variable)) };
+
+  const conditions: LetterCondition[] = [];
+  const pieces = typed.map((piece): Piece => {
+    const equation = parseEquation(piece.expression, name);
+    const curve = readCurve(solvedFor(equation, name, variable), equation.parts, { ...setting, variable });
+    const { range, onLetters } = readConditions(piece.conditions, variable, familyOf(curve).angular === true);
+    if (!range && typed.length > 1) refuse('pieceWithoutRange');
+    if (onLetters.some(({ letter }) => letter === name || !equation.letters.includes(letter)))
+      refuse('badRange');
+    conditions.push(...onLetters);
+    return { ...curve, range };
+  });
+  const read = { name, pieces, typed: text };
+  return { kind: 'function', function: read, variable: isConstant ? null : variable, conditions };
+}
