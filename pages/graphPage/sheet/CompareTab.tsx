@@ -1,33 +1,37 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
-import PillButton from '../../../components/controls/PillButton';
-import { graphStrings } from '../../../utils/strings/graph';
-import { useSession, useSessionState } from '../session/session';
-import CurveSliders from '../sliders/CurveSliders';
+import { comparisonsOf } from '../../../utils/maths/answers/comparisons';
+import { featureWords } from '../../../utils/strings/features';
+import { toolStrings } from '../../../utils/strings/graphTools';
+import { useSessionState } from '../session/session';
 import ChipRow from './ChipRow';
-import ComparisonRows from './ComparisonRows';
-import FamilyPicker from './FamilyPicker';
+import FactList from './FactList';
 import FitButton from './FitButton';
+import SheetNote from './SheetNote';
+import FamilyPicker from './tools/FamilyPicker';
+import ToolList from './tools/ToolList';
+import { useTool } from './tools/openTool';
 
-export default function CompareTab(): ReactElement {
-  const { edit } = useSession();
-  const hasSecond = useSessionState((state) => state.throttled.second !== null);
-  if (!hasSecond) return <FamilyPicker />;
-  // The sliders come first, so that they do not move under the finger when the answer changes its length.
-  return (
+export default function CompareTab(): ReactElement | null {
+  const graph = useSessionState((state) => state.graph);
+  const features = useMemo(() => comparisonsOf(graph, featureWords), [graph]);
+  const tool = useTool();
+  if (features.length > 0) {
+    return (
+      <>
+        <FactList testID="graph-comparison" features={features} />
+        <ChipRow>
+          <FitButton />
+        </ChipRow>
+      </>
+    );
+  }
+  // With nothing to compare, the tab offers the ways to get something, unless one of them is open above it.
+  return tool ? null : (
     <>
-      <CurveSliders slot="second" />
-      <ComparisonRows />
-      <ChipRow>
-        <FitButton />
-        <PillButton
-          small
-          tone="white"
-          icon="close"
-          label={graphStrings.removeSecond}
-          onPress={() => edit((graph) => ({ ...graph, second: null }))}
-        />
-      </ChipRow>
+      <ToolList />
+      <SheetNote>{toolStrings.addSecond}</SheetNote>
+      <FamilyPicker />
     </>
   );
 }

@@ -1,45 +1,41 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useMemo } from 'react';
 
-import PillButton from '../../../components/controls/PillButton';
-import { familyOf } from '../../../utils/maths/families';
+import { contentSummary } from '../../../utils/content/bundledContent';
+import { featuresOf } from '../../../utils/maths/answers/features';
+import { selectedFunction } from '../../../utils/maths/graph/graph';
+import { presetOf } from '../../../utils/maths/graph/presets';
 import { useStack } from '../../../utils/screen/navigation';
 import { useCatalogue } from '../../../utils/stores/contentStore';
 import { featureWords } from '../../../utils/strings/features';
+import { toolStrings } from '../../../utils/strings/graphTools';
 import { useSessionState } from '../session/session';
 import ChipRow from './ChipRow';
-import FactRow from './FactRow';
+import FactList from './FactList';
 import FitButton from './FitButton';
+import SheetNote from './SheetNote';
+import ToolButton from './tools/ToolButton';
 
 export default function FeaturesTab(): ReactElement {
   const stack = useStack();
-  const { preset, params } = useSessionState((state) => state.throttled.first);
-  const point = useCatalogue()?.points.find(({ id }) => id === preset.pointId);
+  const graph = useSessionState((state) => state.graph);
+  const features = useMemo(() => featuresOf(graph, featureWords), [graph]);
+  const piece = selectedFunction(graph)?.pieces[0];
+  const pointId = piece && presetOf(contentSummary.presets, piece.family)?.pointId;
+  const point = useCatalogue()?.points.find(({ id }) => id === pointId);
+  if (!piece) return <SheetNote>{toolStrings.noFunction}</SheetNote>;
   return (
-    <View testID="graph-features" style={styles.tab}>
-      {familyOf(preset)
-        .features(params, featureWords)
-        .map((feature) => (
-          <FactRow key={feature.heading} {...feature} />
-        ))}
+    <>
+      <FactList testID="graph-features" features={features} />
       <ChipRow>
         <FitButton />
         {point && (
-          <PillButton
-            small
-            tone="white"
+          <ToolButton
             icon="book-open-variant"
             label={point.title}
-            style={styles.link}
             onPress={() => stack.push('Point', { id: point.id })}
           />
         )}
       </ChipRow>
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  tab: { gap: 6 },
-  link: { flexShrink: 1 },
-});

@@ -1,84 +1,55 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 
-import NotationView from '../../../components/typeset/NotationView';
-import { familyOf } from '../../../utils/maths/families';
-import { plain } from '../../../utils/maths/notation/notation';
-import type { Quantity } from '../../../utils/maths/notation/numberText';
-import { graphStrings } from '../../../utils/strings/graph';
-import { colours, radius, space, typography } from '../../../utils/theme';
-import { useSessionState } from '../session/session';
+import { lookUp, type Question } from '../../../utils/maths/answers/lookUp';
+import { tableOf } from '../../../utils/maths/answers/table';
+import { nameOf } from '../../../utils/maths/graph/equations';
+import { selectedFunction } from '../../../utils/maths/graph/graph';
+import { isWave } from '../../../utils/maths/graph/transforms';
+import { featureWords } from '../../../utils/strings/features';
+import { toolStrings } from '../../../utils/strings/graphTools';
+import { useSession, useSessionState } from '../session/session';
+import ChipRow from './ChipRow';
+import FactList from './FactList';
+import SheetNote from './SheetNote';
+import NumberButton from './tools/NumberButton';
+import ValueTable from './ValueTable';
 
-const CELL_HEIGHT = 48;
-
-function cellText({ exact, text }: Quantity): string {
-  return exact ? text : `≈ ${text}`;
-}
-
-function Column({ x, y, label }: { x: string; y: ReactNode; label?: string }): ReactElement {
-  const height = CELL_HEIGHT * Math.min(useWindowDimensions().fontScale, 1.5);
-  return (
-    <View accessible role="img" aria-label={label} aria-hidden={!label} style={styles.column}>
-      <View style={[styles.cell, styles.upper, { height }]}>
-        <NotationView notation={x} />
-      </View>
-      <View style={[styles.cell, { height }]}>{y}</View>
-    </View>
-  );
-}
-
-/** The textbook's table of values. The canvas marks its points. */
+/** The textbook's table of values, whose points the canvas marks, and the answer to a typed x or y. */
 export default function TableTab(): ReactElement {
-  const { preset, params } = useSessionState((state) => state.throttled.first);
+  const { setHighlight } = useSession();
+  const graph = useSessionState((state) => state.graph);
+  const [question, setQuestion] = useState<Question>();
+  const selected = selectedFunction(graph);
+  const answer = useMemo(
+    () => (question && selected ? lookUp(graph, question, featureWords) : null),
+    [graph, question, selected],
+  );
+  useEffect(() => {
+    if (answer) setHighlight(answer.shows ?? null);
+  }, [answer, setHighlight]);
+
+  if (!selected) return <SheetNote>{toolStrings.noFunction}</SheetNote>;
+  const letters = { x: graph.variable, y: nameOf(graph, graph.selected) };
   return (
     <>
-      <View testID="graph-table" style={styles.table}>
-        <View style={styles.names}>
-          <Column x="x" y={<NotationView notation="y" />} />
-        </View>
-        <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.columns}>
-          {familyOf(preset)
-            .table(params)
-            .map(({ x, y }, index) => (
-              <Column
-                key={index}
-                x={x.text}
-                y={
-                  y ? (
-                    <NotationView notation={cellText(y)} />
-                  ) : (
-                    <Text style={typography.caption}>{graphStrings.undefinedValue}</Text>
-                  )
-                }
-                label={`x = ${plain(x.text)}, y ${y ? plain(y.exact ? `= ${y.text}` : cellText(y)) : graphStrings.undefinedValue}`}
-              />
-            ))}
-        </ScrollView>
-      </View>
-      <Text style={styles.hint}>{graphStrings.traceHint}</Text>
+      <ValueTable variable={letters.x} name={letters.y} columns={tableOf(graph)} />
+      <ChipRow>
+        {(['x', 'y'] as const).map((given) => (
+          <NumberButton
+            key={given}
+            icon="pencil-outline"
+            label={toolStrings.given(letters[given])}
+            asksFor={letters[given]}
+            takesPi={given === 'x' && isWave(selected.pieces)}
+            onValue={(value) => setQuestion({ given, value })}
+          />
+        ))}
+      </ChipRow>
+      {answer ? (
+        <FactList testID="graph-look-up" features={[{ ...answer, shows: undefined }]} />
+      ) : (
+        <SheetNote>{toolStrings.traceHint}</SheetNote>
+      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  table: {
-    flexDirection: 'row',
-    overflow: 'hidden',
-    borderRadius: radius.row,
-    backgroundColor: colours.card,
-  },
-  names: { backgroundColor: colours.cell },
-  columns: { flexGrow: 1 },
-  column: { flexGrow: 1, borderRightWidth: 1, borderRightColor: colours.divider },
-  cell: { minWidth: 36, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 5 },
-  upper: { borderBottomWidth: 1, borderBottomColor: colours.divider },
-  // The foot of the sheet is too light for white words.
-  hint: {
-    ...typography.small,
-    color: colours.card,
-    paddingHorizontal: space.s,
-    paddingVertical: space.xs,
-    borderRadius: radius.chip,
-    backgroundColor: colours.primary,
-  },
-});
