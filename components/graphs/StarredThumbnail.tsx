@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { GraphSetup } from '../../Types';
+import { storedOpening } from '../../utils/graphs/graphSetup';
 import GraphThumbnail from './GraphThumbnail';
 
 interface Props {
@@ -8,6 +9,18 @@ interface Props {
   size: number;
 }
 
-export default function StarredThumbnail({ setup, size }: Props): ReactElement {
-  return <GraphThumbnail curve={setup} second={setup.second} viewport={setup.viewport} size={size} />;
+/** A square has less room for y than the screen had, so a view with its own y scale is squeezed into it whole. */
+function StarredThumbnail({ setup, size }: Props): ReactElement {
+  const { graph = null, camera } = storedOpening(setup) ?? {};
+  const { yMin, yMax } = setup.viewport;
+  const squeezed = camera && camera.stretch !== 1 && !camera.forWaves && yMax > yMin;
+  return (
+    <GraphThumbnail
+      graph={graph}
+      size={size}
+      camera={squeezed ? { ...camera, stretch: camera.width / (yMax - yMin) } : camera}
+    />
+  );
 }
+
+export default memo(StarredThumbnail);

@@ -28,13 +28,3 @@ export function headlinesOf(graph: Graph): Notation[] {
       .join(', '),
   ];
 }
-
-/** A stored graph's equations in plain text, and its family's name. Null if it cannot be read. */
-export function storedGraphWords(setup: GraphSetup): { equations: string[]; kind: string } | null {
-  const graph = readStoredGraph(setup);
-  if (!graph) return null;
-  const [first] = graph.functions;
-  const kind =
-    first?.pieces.length === 1 ? graphStrings.families[first.pieces[0].family] : graphStrings.title;
-  return { equations: headlinesOf(graph).map(plain), kind };
-}

@@ -30,11 +30,6 @@ export function addressOf(link: GraphLink): GraphAddress {
   return { presetId: link.presetId, ...Object.fromEntries(defaults), ...link.paramValues };
 }
 
-/** A starred graph opens on its family's page, or on the typed canvas if it has none. */
-export function favouriteAddress(itemId: string, { presetId }: GraphSetup): GraphAddress {
-  return presetById(presetId) ? { presetId, favourite: itemId } : { favourite: itemId };
-}
-
 function paramNamed(params: PresetParam[], name: string): PresetParam | undefined {
   // NFKC also makes ϕ and φ one letter.
   const asked = name.normalize('NFKC').trim().toLowerCase();

@@ -1,8 +1,6 @@
 import type { GraphSetup, RouteParams } from '../../Types';
 import { computeOnce } from '../scheduling/computeOnce';
 import { graphStrings } from '../strings/graph';
-import { curveOf } from './curveSpec';
-import { curveText } from './curveText';
 
 /** What a list says of a stored graph. */
 export interface StarredGraph {
@@ -15,12 +13,15 @@ export interface StarredGraph {
 
 /** Null unless every part of it can be read. */
 export const readStarredGraph = computeOnce((setup: GraphSetup): StarredGraph | null => {
-  const specs = setup.second ? [setup, setup.second] : [setup];
-  if (!setup.viewport || !specs.every((spec) => spec.paramValues && curveOf(spec))) return null;
-  const { family, pointId } = curveOf(setup)!.preset;
-  return { equations: specs.map(curveText), place: graphStrings.families[family], pointId };
+  const graph = readStoredGraph(setup);
+  if (!graph || isEmpty(graph)) return null;
+  const pieces = graph.functions[0]?.pieces ?? [];
+  const place = pieces.length === 1 ? graphStrings.families[pieces[0].family] : graphStrings.title;
+  const pointId = presetOf(contentSummary.presets, pieces[0]?.family)?.pointId;
+  return { equations: headlinesOf(graph).map(plain), place, pointId };
 });
 
-export function linkToStarred(setup: GraphSetup, favouriteId: string): RouteParams['Graph'] {
-  return { presetId: setup.presetId, favourite: favouriteId };
+/** A starred graph opens on its family's page, or on the typed canvas if it has none. */
+export function linkToStarred({ presetId }: GraphSetup, favourite: string): RouteParams['Graph'] {
+  return presetById(presetId) ? { presetId, favourite } : { favourite };
 }

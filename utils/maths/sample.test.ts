@@ -6,12 +6,12 @@ import { sample } from './sample';
 import {
   between,
   FORMULAS,
-  nearCameras,
   numbersIn,
   PRESET_IDS,
   QUADRATICS,
   typedCurves,
 } from './testing/curves';
+import { nearCameras } from './testing/scenes';
 
 const views = fc.tuple(nearCameras, between(0.5, 2)).map(([{ x, y, width }, shape]) => {
   const height = Math.min(width, 24) * shape;

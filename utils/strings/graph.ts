@@ -49,8 +49,6 @@ export const graphStrings = translated(
     typeValue: (name: string) => `Type a value for ${name}`,
     play: (name: string) => `Play ${name}`,
     pause: (name: string) => `Pause ${name}`,
-    undefinedValue: 'undefined',
-    traceHint: 'Hold a finger on the curve, then slide, to read any point.',
     spokenGraph: (equation: string) => `Graph of ${equation}`,
     spokenTrace: (point: string) => `Traced point ${point}`,
     spokenView: (xMin: string, xMax: string, yMin: string, yMax: string) =>
@@ -103,8 +101,6 @@ export const graphStrings = translated(
     typeValue: (name) => `输入 ${name} 的数值`,
     play: (name) => `演示 ${name} 的变化`,
     pause: (name) => `暂停演示 ${name}`,
-    undefinedValue: '无意义',
-    traceHint: '按住图象再滑动，可以读出任意一点的坐标。',
     spokenGraph: (equation) => `${equation} 的图象`,
     spokenTrace: (point) => `当前的点 ${point}`,
     spokenView: (xMin, xMax, yMin, yMax) => `x 从 ${xMin} 到 ${xMax}，y 从 ${yMin} 到 ${yMax}`,

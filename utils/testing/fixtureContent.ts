@@ -48,11 +48,13 @@ export const fixtureMistake = (id, fields = {}) => ({
 
 export const fixtureGraph = (k = '2', fields = {}) => ({
   presetId: 'linear',
-  paramValues: { k, b: '0' },
   viewport: { xMin: -6, xMax: 6, yMin: -6, yMax: 6 },
-  second: null,
-  pinned: null,
-  overlay: false,
+  stretch: 1,
+  graph: {
+    functions: [{ name: 'y', pieces: [{ family: 'linear', params: { k, b: '0' }, range: null }] }],
+    pinned: null,
+    overlay: false,
+  },
   ...fields,
 });
 

@@ -1,19 +1,29 @@
 import fc from 'fast-check';
 
-import { project } from '../view/camera';
-import { plain } from '../notation/notation';
+
+import { contentSummary } from '../../content/bundledContent';
+import { mathsFont } from '../../typeset/liveMaths';
 import { pointText } from '../exact/points';
-import { between, curve, FORMULAS, graphOf, nearCameras, numbersIn, slidCurves } from '../testing/curves';
-import { shownEquation } from '../testing/shown';
-import { curveNear, handleNear, tracedPoint, withHandleAt } from './touch';
+import { valueText } from '../exact/values';
+import { equationOf } from '../graph/equations';
+import { graphOf } from '../graph/graph';
+import { withMove } from '../graph/moves';
+import { plain } from '../notation/notation';
+import { arrange } from '../scene/arrangement';
+import { freshMemory } from '../scene/memory';
+import { between, curve, FORMULAS, numbersIn, slidCurves } from '../testing/curves';
+import { cameraAt, nearCameras, PHONE, sceneOf, typedGraph, withMovingPoint } from '../testing/scenes';
+import { project } from '../view/camera';
+import { dotNear, functionNear, handleMoves } from './grabbing';
+import { slideMoves, tracedPoint } from './tracing';
 
 // 30 points to a unit, with the origin at (180, 300).
 const AREA = { width: 360, height: 600 };
-const view = project(curve('linear').preset, { x: 0, y: 0, width: 12 }, AREA);
+const view = project(cameraAt(0, 0, 12), AREA);
 const at = (x, y = 0) => [180 + 30 * x, 300 - 30 * y];
 
-function readout(graph, x, slot = 'first') {
-  const point = tracedPoint(graph, slot, view, at(x)[0]);
+function readout(graph, x, owner = 0) {
+  const point = tracedPoint(graph, owner, view, at(x)[0]);
   return point && plain(pointText(point));
 }
 
@@ -33,21 +43,19 @@ test.each([
 });
 
 test('Tracing the second curve reads that curve, and snaps to where the two meet', () => {
-  const graph = graphOf(curve('linear', { k: '2', b: '-1' }), {
-    second: curve('linear', { k: '-1', b: '3' }),
-  });
-  expect([readout(graph, -2, 'second'), readout(graph, 1.4, 'second')]).toEqual(['(−2, 5)', '(4/3, 5/3)']);
-  expect([at(-2, 5), at(2, 3), at(4, 3)].map((finger) => curveNear(graph, view, ...finger))).toEqual([
-    'second',
-    'first',
+  const graph = typedGraph('y=2x-1;y=-x+3');
+  expect([readout(graph, -2, 1), readout(graph, 1.4, 1)]).toEqual(['(−2, 5)', '(4/3, 5/3)']);
+  expect([at(-2, 5), at(2, 3), at(4, 3)].map((finger) => functionNear(graph, view, ...finger))).toEqual([
+    1,
+    0,
     null,
   ]);
 });
 
 test('A steep curve can be held, though no sample of it is near the finger', () => {
   const steep = graphOf(curve('direct', { k: '1000' }));
-  expect([curveNear(steep, view, ...at(0.31, 5)), curveNear(steep, view, ...at(1, 5))]).toEqual([
-    'first',
+  expect([functionNear(steep, view, ...at(0.31, 5)), functionNear(steep, view, ...at(1, 5))]).toEqual([
+    0,
     null,
   ]);
 });
@@ -56,7 +64,7 @@ test('A traced point is on the curve and near the finger', () => {
   fc.assert(
     fc.property(slidCurves(), nearCameras, between(0, 360), (spec, camera, finger) => {
       const traced = curve(...spec);
-      const point = tracedPoint(graphOf(traced), 'first', project(traced.preset, camera, AREA), finger);
+      const point = tracedPoint(graphOf(traced), 0, project(camera, AREA), finger);
       fc.pre(point !== null);
       const y = FORMULAS[spec[0]](numbersIn(spec), point.x.value);
       expect(Math.abs(point.y.value - y)).toBeLessThan(1e-6 * (1 + Math.abs(y)));
@@ -66,11 +74,26 @@ test('A traced point is on the curve and near the finger', () => {
   );
 });
 
+test('A trace keeps to the range, and to whole numbers where only they count', () => {
+  expect([readout(typedGraph('y=2x(1≤x≤3)'), 4.4), readout(typedGraph('y=2x(x≥0，x为整数)'), 1.4)]).toEqual(['(3, 6)', '(1, 2)']);
+});
+
+function grabbed(entries, finger, covered = []) {
+  const stage = { ...PHONE, ...AREA, safeTop: 0, covered };
+  const { dots } = arrange(sceneOf(typedGraph(entries), cameraAt(0, 0, 12), stage), freshMemory(mathsFont));
+  const dot = dotNear(dots.filter(({ draggable }) => draggable), ...finger);
+  return dot && [dot.x, dot.y];
+}
+
 test('A vertex or a y-intercept is taken hold of within a thumb’s reach, and other curves have no handle', () => {
-  expect(handleNear(curve('quadratic-general'), view, ...at(1.5, -4.3))).toEqual({ x: 210, y: 420 });
-  expect(handleNear(curve('quadratic-general'), view, ...at(2, -4))).toBeNull();
-  expect(handleNear(curve('linear', { b: '2' }), view, ...at(0, 2))).toEqual({ x: 180, y: 240 });
-  for (const id of ['direct', 'inverse', 'sine']) expect(handleNear(curve(id), view, ...at(0, 0))).toBeNull();
+  expect([grabbed('y=x²-2x-3', at(1.5, -4.3)), grabbed('y=x²-2x-3', at(2, -4))]).toEqual([[210, 420], null]);
+  expect(grabbed('y=x+2', at(0, 2))).toEqual([180, 240]);
+  for (const entries of ['y=2x', 'y=2/x', 'y=sinx', 'y=x²+bx']) expect(grabbed(entries, at(0, 0))).toBeNull();
+});
+
+test('A dot that is covered, or outside the range, cannot be taken hold of', () => {
+  expect(grabbed('y=x+2', at(0, 2), [{ left: 170, top: 230, right: 220, bottom: 280 }])).toBeNull();
+  expect(grabbed('y=x+2(x≥1)', at(0, 2))).toBeNull();
 });
 
 test.each([
@@ -79,7 +102,12 @@ test.each([
   ['quadratic-general', { a: '-1/3' }, 'y = −(1/3)x² − 2x − 4'],
   ['linear', { k: '1/3' }, 'y = (1/3)x − 1'],
 ])('Dragging the handle of %s %j to about (−3, −1) gives %s', (id, values, equation) => {
-  expect(shownEquation(withHandleAt(graphOf(curve(id, values)), view, ...at(-3.02, -0.95)).first)).toBe(
-    equation,
-  );
+  const graph = graphOf(curve(id, values));
+  const moves = handleMoves(graph, contentSummary.presets, view, ...at(-3.02, -0.95));
+  expect(plain(equationOf(moves.reduce(withMove, graph), 0))).toBe(equation);
+});
+
+test('A moving point snaps to round x, and stays on its curve', () => {
+  const slid = (entries, x) => slideMoves(withMovingPoint(typedGraph(entries)), 0, view, at(x)[0]).map(({ value }) => plain(valueText(value)));
+  expect([slid('y=x²', 1.55), slid('y=x²', 1.27), slid('y=x²(0≤x≤2)', 5), slid('y=2/x', 0.01)]).toEqual([['1.5'], ['1.3'], ['2'], []]);
 });

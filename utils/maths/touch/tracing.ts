@@ -18,13 +18,14 @@ import { exactMultiple, stepFor } from '../view/ticks';
 /** How near a finger must be for a point to snap, in points. */
 const SNAP = 7;
 /** Rounder x that hold a finger, and the least distance between two of them, in points. */
-const ROUND_SPACING = 18;
+const ROUND_SPACING = 14;
 const FINE_SPACING = 2;
 
 /** The round x nearest to a finger: a whole number or a half if one is near, and else a fine step. */
 function roundX(x: number, { xScale }: Projection, holdsAtHalves: boolean): Ratio {
   const coarse = Math.max(stepFor(ROUND_SPACING, xScale), holdsAtHalves ? 0.5 : 1);
-  const isNear = Math.abs(x - Math.round(x / coarse) * coarse) * xScale <= SNAP;
+  const hold = holdsAtHalves ? Math.min(SNAP, (coarse * xScale) / 6) : SNAP;
+  const isNear = Math.abs(x - Math.round(x / coarse) * coarse) * xScale <= hold;
   const step = isNear ? coarse : Math.max(0.01, stepFor(FINE_SPACING, xScale));
   return exactMultiple(Math.round(x / step), step);
 }
