@@ -146,7 +146,7 @@ test('The sheet drags down to a strip and back, and the view stays centred above
 });
 
 test('Fit brings a far vertex and both roots into view', async ({ page }) => {
-  const canvas = await Canvas.open(page, 'quadratic-vertex?a=-1&h=30&k=25');
+  const canvas = await Canvas.open(page, 'quadratic-vertex?a=-1&h=30&k=25&width=12');
   await canvas.tab('Features');
   await canvas.still();
   await canvas.button('Fit').tap();

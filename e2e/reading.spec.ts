@@ -129,7 +129,7 @@ test('An unknown id shows "not found", with a way home, and marks nothing as rea
 });
 
 test('"Try it on the graph" opens the canvas with the parameters of the point', async ({ page }) => {
-  const point = content.points.find(({ graph }) => /^-?[2-5]$/.test(graph?.paramValues.k));
+  const point = content.points.find(({ graph }) => /^-?[2-5]$/.test(graph?.paramValues?.k));
   await page.goto(`/point/${point.id}`);
   await row(page, 'Try it on the graph').click();
   await expect(byId(page, 'slider-k')).toHaveAttribute('aria-valuenow', point.graph.paramValues.k);

@@ -6,7 +6,7 @@ import type { FunctionPreset } from '../../Types';
 import type { Highlight } from '../../utils/maths/answers/types';
 import type { Value } from '../../utils/maths/exact/values';
 import type { Graph } from '../../utils/maths/graph/graph';
-import { type Address, valueAt, withMove } from '../../utils/maths/graph/moves';
+import { type Address, type Move, valueAt, withMove } from '../../utils/maths/graph/moves';
 import type { Stage, Traced } from '../../utils/maths/scene/types';
 import { isOneStep, moveToStep, type SliderMove, type Track } from '../../utils/maths/touch/slider';
 import { type Camera, project, type Projection } from '../../utils/maths/view/camera';

@@ -4,10 +4,12 @@ import { Picture } from '@shopify/react-native-skia';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 
+import { traffic } from '../../components/Plot/testing/uiRuntime';
 import * as surface from '../../components/Plot/useSurface';
 import { PRESET_IDS } from '../../utils/maths/testing/curves';
+import { familyGraph, typedGraph } from '../../utils/maths/testing/scenes';
 import { useFavourites } from '../../utils/stores/favouritesStore';
-import { fixtureGraph } from '../../utils/testing/fixtureContent';
+import { countCommits } from './testing/countCommits';
 import { drag, gestureOn, onCanvas, onSlider } from './testing/fingers';
 import {
   equation,
@@ -15,7 +17,10 @@ import {
   openGraph,
   openTab,
   PART,
+  liveProps,
+  setupFor,
   stored,
+  storedEquations,
   typeValue,
   press,
   wait,
@@ -67,7 +72,7 @@ test.each(PRESET_IDS)('The %s page shows every tab, and a second curve, with no 
   await press('Direct proportion');
   await wait();
   expect(screen.getByTestId('graph-comparison')).toBeOnTheScreen();
-  expect([picture() === before, stored(id).second.presetId]).toEqual([false, 'direct']);
+  expect([picture() === before, storedEquations(id)[1]]).toEqual([false, expect.stringMatching(/^y₂ = −?x$/)]);
 });
 
 test('A slider drag and a pan draw frame after frame with no React render of the canvas, and rest draws none', async () => {
@@ -88,14 +93,80 @@ test('A slider drag and a pan draw frame after frame with no React render of the
   }
   expect(renders).not.toHaveBeenCalled();
   expect(equation()).toBe('y = 2x');
+  expect(storedEquations('linear')).toEqual(['y = 2x']);
   expect(stored('linear')).toMatchObject({
-    paramValues: { k: '2' },
     viewport: { xMin: expect.closeTo(-8), xMax: expect.closeTo(4) },
   });
 
   const atRest = picture();
   await wait(5000);
   expect(picture() === atRest).toBe(true);
+});
+
+test('Sixty steps of a slider send the JS thread their moves alone, and React commits a few times', async () => {
+  await openGraph('quadratic-general', setupFor(typedGraph('y=x²-2x-3;y=x+1;y=2/x;A(1,2);B(3,4)')));
+  const pan = onSlider('a');
+  await pan.start({ x: onTrack(-4.9) });
+  await wait();
+  const commits = countCommits();
+  traffic.bytes = 0;
+  for (let step = 1; step <= 60; step++) await pan.move({ x: onTrack(step % 2 ? 2.5 : 2.7) });
+  // The graph alone is over 600 bytes, and a commit for each step would make 60.
+  expect(traffic.bytes / 60).toBeLessThan(100);
+  expect([commits() > 0, commits() <= 14]).toEqual([true, true]);
+  expect(equation()).toBe('y₁ = 2.7x² − 2x − 3');
+});
+
+test('Undo takes back a drag, a play and a reset, one at a time', async () => {
+  await openGraph('linear');
+  const pan = onSlider('k');
+  await drag(pan, [onTrack(1), 20], [onTrack(3) - onTrack(1), 0]);
+  await pan.end();
+  await press('Play k');
+  await wait(500);
+  await press('Pause k');
+  await wait();
+  const played = equation();
+  await press('Reset parameters');
+  const seen = [];
+  for (let undone = 0; undone < 3; undone++) {
+    await press('Undo');
+    await wait();
+    seen.push(equation());
+  }
+  expect(seen).toEqual([played, 'y = 3x', 'y = x']);
+  expect([played === 'y = 3x', screen.queryByRole('button', { name: 'Undo' })]).toEqual([false, null]);
+});
+
+test('A hold beside the y-intercept traces, and leaves the line as it was', async () => {
+  await openGraph('linear', setupFor(typedGraph('y=x+2')));
+  const [x, y] = onScreen(0.4, 2.4);
+  const pan = onCanvas('Pan');
+  await pan.start({ x, y });
+  await onCanvas('LongPress').start({ x, y });
+  await pan.move({ x: x + 52, y: y - 52, translationX: 52, translationY: -52 });
+  await pan.end();
+  expect([equation(), spoken()]).toEqual(['y = x + 2', expect.stringContaining('Traced point (2, 4)')]);
+});
+
+test('A tap names a key point, and the name follows a slider', async () => {
+  await openGraph('quadratic-vertex');
+  const [x, y] = onScreen(1, -2);
+  await onCanvas('Pan').start({ x, y });
+  await onCanvas('tap').start({ x, y });
+  await wait();
+  await typeValue('h', '3');
+  expect(spoken()).toContain('A(3, −2)');
+});
+
+test('The handle at the tip of the y-axis gives y its own scale, and 1 : 1 leads back', async () => {
+  await openGraph('direct');
+  const pan = onCanvas('Pan');
+  await drag(pan, [195, 12], [0, 130]);
+  await pan.end();
+  expect([stored('direct').stretch, spoken()]).toEqual([expect.closeTo(1 / Math.E), expect.stringContaining('x from −6 to 6')]);
+  await press('1 : 1');
+  expect([stored('direct').stretch, screen.queryByText('1 : 1')]).toEqual([1, null]);
 });
 
 test('A pinch zooms about the fingers, and does not jump when one of them lifts', async () => {
@@ -110,13 +181,13 @@ test('A pinch zooms about the fingers, and does not jump when one of them lifts'
   await pinch.end();
   expect(spoken()).toContain('x from −2 to 4');
 
-  await onCanvas('Tap').start();
+  await onCanvas('double-tap').start();
   expect(spoken()).toContain('x from −6 to 6');
 });
 
 test('The two fingers of a quick pinch are no double tap', async () => {
   await openGraph('direct');
-  expect([1, 2].map(onCanvas('Tap').failsAt)).toEqual([false, true]);
+  expect([1, 2].map(onCanvas('double-tap').failsAt)).toEqual([false, true]);
 });
 
 test('Going back in mid-drag, as Android’s edge swipe does, stores the graph', async () => {
@@ -127,7 +198,7 @@ test('Going back in mid-drag, as Android’s edge swipe does, stores the graph',
   else await press('Back');
   await wait(1000);
   expect(screen.queryByTestId('graph-canvas')).toBeNull();
-  expect(stored('linear').paramValues).toEqual({ k: '-2', b: '0' });
+  expect(storedEquations('linear')).toEqual(['y = −2x']);
 });
 
 test('The paper stays under a finger that has gone far before its pan is recognised', async () => {
@@ -147,6 +218,7 @@ test('Dragging a through 0 skips it with a hint, and ticks there and at whole nu
   for (const value of [0.3, 0, 0.01, -0.5, -1, -1.02, -1.5]) {
     await pan.move({ x: onTrack(value) });
     heard.push(mockTick.mock.calls.length);
+    await wait(100);
     if (value === 0) expect(screen.getByTestId('value-a')).toHaveTextContent('−0.1');
   }
   expect(heard).toEqual([0, 1, 1, 1, 2, 2, 2]);
@@ -161,17 +233,17 @@ test('A tap on a track sets the value there, and stops any play', async () => {
   await wait();
   await onSlider('k', 'Tap').start({ x: onTrack(-3) });
   await wait();
-  expect([equation(), stored('linear').paramValues.k]).toEqual(['y = −3x', '-3']);
+  expect([equation(), ...storedEquations('linear')]).toEqual(['y = −3x', 'y = −3x']);
   expect(screen.getByRole('button', { name: 'Play k' })).toBeOnTheScreen();
 });
 
 test('A screen reader finds an adjustable slider, and steps it', async () => {
-  await openGraph('direct', fixtureGraph('0.1'));
+  await openGraph('direct', setupFor(familyGraph('direct', { k: '0.1' })));
   // iOS gives `role="slider"` no trait at all, and lets it override `accessibilityRole`.
   const { role, accessibilityRole } = screen.getByTestId('slider-k').props;
   expect([role, accessibilityRole]).toEqual([undefined, 'adjustable']);
   await adjust('slider-k', 'increment');
-  expect(screen.getByTestId('slider-k')).toHaveAccessibilityValue({ text: '0.2' });
+  expect(liveProps('slider-k').accessibilityValue).toEqual({ text: '0.2' });
   await adjust('slider-k', 'decrement');
   await adjust('slider-k', 'decrement');
   expect([equation(), mockTick.mock.calls.length]).toEqual(['y = −0.1x', 1]);
@@ -212,7 +284,7 @@ test('The vertex follows a finger, and a held finger traces the curve until the 
   await trace.end();
   expect(spoken()).toMatch(/x from −6 to 6.*Traced point \(−3, 5\)/);
 
-  await press('Increase k');
+  await press('Increase a');
   expect(spoken()).not.toContain('Traced');
 });
 
@@ -230,7 +302,7 @@ test('A slip on the vertex, or a pinch that starts there, leaves a typed equatio
   expect(equation()).toBe('y = (x + 1)² − 2');
   await pinch.move({ x: x - 43, y, translationX: -43, numberOfPointers: 2 });
   await pinch.end();
-  expect([equation(), stored('quadratic-vertex').paramValues.h]).toEqual(['y = (x − 1/3)² − 2', '1/3']);
+  expect([equation(), ...storedEquations('quadratic-vertex')]).toEqual(Array(2).fill('y = (x − 1/3)² − 2'));
 });
 
 test('The sheet drags down to a strip, and the canvas takes the room', async () => {
@@ -267,15 +339,15 @@ test('Going to the background stores the graph as it is, in mid-drag or in mid-p
   await drag(onSlider('k'), [onTrack(1), 20], [onTrack(-2) - onTrack(1), 0]);
   expect(stored('linear')).toBeUndefined();
   await leave();
-  expect(stored('linear').paramValues).toEqual({ k: '-2', b: '0' });
+  expect(storedEquations('linear')).toEqual(['y = −2x']);
 
+  await press('Choose b');
   await press('Play b');
   await wait(1000);
   await leave();
   await wait();
-  const [top, bottom = 1] = stored('linear').paramValues.b.split('/');
-  expect(top / bottom).toBeGreaterThan(4);
-  expect(equation()).toBe(`y = −2x + ${top / bottom}`);
+  expect(Number(equation().split(' + ')[1])).toBeGreaterThan(4);
+  expect(storedEquations('linear')).toEqual([equation()]);
 });
 
 test('A typed fraction is kept exactly on return and in a star, and a refused value changes nothing', async () => {
@@ -285,7 +357,7 @@ test('A typed fraction is kept exactly on return and in a star, and a refused va
   expect(screen.getByText('k cannot be 0')).toBeOnTheScreen();
   await press('Cancel');
   await press(/y = −1\/\(3x\)/, 'switch');
-  expect(useFavourites.getState().favourites.map(({ graph }) => graph.paramValues)).toEqual([{ k: '-1/3' }]);
+  expect(useFavourites.getState().favourites.map(({ itemId }) => itemId)).toEqual(['inverse(k=-1/3)']);
 
   await press('Back');
   await wait(1000);

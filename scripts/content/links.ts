@@ -26,7 +26,7 @@ function graphProblems(point: PointSource, field: 'graph' | 'examGraph', { prese
   const { preset: presetId, params = {}, entries } = point[field] ?? {};
   if (entries) {
     const { faults } = withEntries(EMPTY_GRAPH, entries, presets);
-    return faults.map((fault) => problemAt(point, `${field}.entries: the canvas refuses them (${fault.kind})`));
+    return faults.map((fault) => problemAt(point, `${field}.entries: the canvas refuses them (${fault.cause})`));
   }
   if (!presetId) return [];
   const preset = presets.find(({ id }) => id === presetId);

@@ -1,12 +1,9 @@
-import type { GraphSetup } from '../../Types';
 import { keyFeaturesOf } from '../maths/answers/keyPoints';
 import { pointText } from '../maths/exact/points';
 import { valueText } from '../maths/exact/values';
 import { equationWithRange, nameOf } from '../maths/graph/equations';
 import type { Graph } from '../maths/graph/graph';
-import { type Notation, plain } from '../maths/notation/notation';
-import { graphStrings } from '../strings/graph';
-import { readStoredGraph } from './storedGraph';
+import { type Notation } from '../maths/notation/notation';
 
 /** Each function's equation with its range, and then each upright line. */
 export function equationsIn(graph: Graph): Notation[] {

@@ -1,5 +1,6 @@
-import type { FunctionPreset, GraphLink, GraphSetup, PresetParam, RouteParams } from '../../Types';
+import type { FunctionPreset, GraphLink, PresetParam, RouteParams } from '../../Types';
 import { contentSummary } from '../content/bundledContent';
+import { withEntries } from '../maths/entries/applyEntry';
 import { readTypedValue } from '../maths/entries/typedValue';
 import { signOf } from '../maths/exact/real';
 import { valueNumber, valueText } from '../maths/exact/values';
@@ -7,6 +8,7 @@ import { EMPTY_GRAPH, graphOf } from '../maths/graph/graph';
 import { defaultCurve } from '../maths/graph/presets';
 import { plain } from '../maths/notation/notation';
 import { limited } from '../maths/view/camera';
+import { faultText } from '../strings/entries';
 import { entryStrings } from '../strings/valueEntry';
 import { type Opening, presetById, usualCamera } from './graphSetup';
 

@@ -1,6 +1,13 @@
 import type { GraphSetup, RouteParams } from '../../Types';
+import { contentSummary } from '../content/bundledContent';
+import { isEmpty } from '../maths/graph/graph';
+import { presetOf } from '../maths/graph/presets';
+import { plain } from '../maths/notation/notation';
 import { computeOnce } from '../scheduling/computeOnce';
 import { graphStrings } from '../strings/graph';
+import { presetById } from './graphSetup';
+import { headlinesOf } from './graphWords';
+import { readStoredGraph } from './storedGraph';
 
 /** What a list says of a stored graph. */
 export interface StarredGraph {

@@ -1,5 +1,5 @@
 // Reanimated with a phone's two threads. Import this before anything that uses Reanimated.
-import { toJs, toUi } from './uiRuntime';
+import { crossed, toUi } from './uiRuntime';
 
 jest.mock('react-native-reanimated', () => mockReanimated());
 
@@ -14,7 +14,7 @@ function mockReanimated() {
     const onUi = real.makeMutable(toUi(initial));
     let read = { from: onUi.value, copy: initial };
     const get = () => {
-      if (read.from !== onUi.value) read = { from: onUi.value, copy: toJs(onUi.value) };
+      if (read.from !== onUi.value) read = { from: onUi.value, copy: crossed(onUi.value) };
       return read.copy;
     };
     const set = (value) => void setTimeout(() => onUi.set(toUi(value)), 0);
@@ -29,6 +29,7 @@ function mockReanimated() {
       real.useAnimatedReaction(isolated(prepare), isolated(react), needs),
     useDerivedValue: (derive, needs) => real.useDerivedValue(isolated(derive), needs),
     useAnimatedStyle: (style, needs) => real.useAnimatedStyle(isolated(style), needs),
+    useAnimatedProps: (props, needs) => real.useAnimatedProps(isolated(props), needs),
     withTiming: (to, config, done) => real.withTiming(to, config, done && isolated(done)),
   };
 }

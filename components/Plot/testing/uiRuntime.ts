@@ -22,9 +22,17 @@ export function toJs(value) {
   return Object.fromEntries(Object.entries(value).map(([key, part]) => [key, toJs(part)]));
 }
 
+/** What has gone from the UI thread to the JS thread, as the length of its JSON. */
+export const traffic = { bytes: 0 };
+
+export function crossed(value) {
+  traffic.bytes += JSON.stringify(value ?? null, (_, part) => (typeof part === 'bigint' ? `${part}` : part)).length;
+  return toJs(value);
+}
+
 function copyFunction(original, at) {
   if (original === scheduleOnRN) {
-    return (remote, ...args) => void setTimeout(remote.onJs ?? remote, 0, ...toJs(args));
+    return (remote, ...args) => void setTimeout(remote.onJs ?? remote, 0, ...crossed(args));
   }
   if (!original.__workletHash) {
     const refuse = () => {

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand';
 
-import { withMove } from '../../../utils/maths/graph/moves';
+import { type Move, withMove } from '../../../utils/maths/graph/moves';
 import type { SessionState } from './session';
 
 /** How often React hears of a drag. A slider changes two short texts, and a dot may change a whole tab. */
@@ -15,33 +15,28 @@ export interface Follower {
 
 /** Brings React's graph up to a drag or a play: at once, and then no more often than it can be read. */
 export function createFollower(store: StoreApi<SessionState>): Follower {
-  let waiting: Move[] | null = null;
+  /** The latest move of each number. Two fingers can be on two sliders. */
+  const waiting = new Map<string, Move>();
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let pause = SLIDER_MS;
 
   function show(): void {
-    const moves = waiting;
-    waiting = null;
-    timer = moves
-      ? setTimeout(show, moves.length > 1 || 'point' in moves[0].address ? DOT_MS : SLIDER_MS)
-      : undefined;
-    if (moves)
-      store.setState(({ graph }) => ({
-        graph: moves.reduce(withMove, graph),
-        traced: null,
-        highlight: null,
-      }));
+    const moves = [...waiting.values()];
+    waiting.clear();
+    timer = moves.length > 0 ? setTimeout(show, pause) : undefined;
+    if (moves.length > 0) store.setState(({ graph }) => ({ graph: moves.reduce(withMove, graph), traced: null, highlight: null }));
   }
 
   return {
     follow: (moves) => {
-      // Each step of a gesture sets the same numbers, so the last is all that matters.
-      waiting = moves;
+      for (const move of moves) waiting.set(JSON.stringify(move.address), move);
+      pause = moves.length > 1 || 'point' in moves[0].address ? DOT_MS : SLIDER_MS;
       if (timer === undefined) show();
     },
     stop: () => {
       clearTimeout(timer);
       timer = undefined;
-      waiting = null;
+      waiting.clear();
     },
   };
 }

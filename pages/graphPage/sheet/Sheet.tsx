@@ -13,6 +13,7 @@ import { colours, COLUMN_WIDTH, radius, space, TOUCH_SIZE } from '../../../utils
 import { NOTES_LIFT } from '../canvas/stageLayout';
 import { useSession, useSessionState } from '../session/session';
 import CompareTab from './CompareTab';
+import EntryChips from './EntryChips';
 import FeaturesTab from './FeaturesTab';
 import SlidersTab from './SlidersTab';
 import TableTab from './TableTab';

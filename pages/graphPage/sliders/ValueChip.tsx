@@ -2,11 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import Tappable from '../../../components/controls/Tappable';
+import { graphFault } from '../../../utils/maths/entries/graphLimits';
 import { ZERO } from '../../../utils/maths/exact/ratio';
 import { type Value, valueText } from '../../../utils/maths/exact/values';
 import { valueAt, withMove } from '../../../utils/maths/graph/moves';
 import { plain } from '../../../utils/maths/notation/notation';
 import { reachFor } from '../../../utils/maths/touch/slider';
+import { faultText } from '../../../utils/strings/entries';
 import { graphStrings } from '../../../utils/strings/graph';
 import { colours, radius, typography } from '../../../utils/theme';
 import ValueDialog from '../editor/ValueDialog';

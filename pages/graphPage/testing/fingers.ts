@@ -3,12 +3,12 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { onUi, toUi } from '../../../components/Plot/testing/uiRuntime';
 
-/** The gesture of a kind, such as `Pan`, that a view is under. Its callbacks run in the UI runtime. */
+/** The gesture of a kind, such as `Pan`, or with a test id, that a view is under. Its callbacks run in the UI runtime. */
 export function gestureOn(view, kind) {
   while (view.type !== GestureDetector) view = view.parent;
   const { handlers } = view.props.gesture
     .toGestureArray()
-    .find(({ handlerName }) => handlerName === `${kind}GestureHandler`);
+    .find(({ handlerName, config }) => handlerName === `${kind}GestureHandler` || config.testId === kind);
   let last;
   const send = async (names, event) => {
     const full = { numberOfPointers: 1, translationX: 0, translationY: 0, ...event };

@@ -1,16 +1,19 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { contentSummary } from '../../../utils/content/bundledContent';
+import { equationsIn } from '../../../utils/graphs/graphWords';
+import { readStoredGraph, storedGraph } from '../../../utils/graphs/storedGraph';
+import { plain } from '../../../utils/maths/notation/notation';
 import { createMemoryRepository } from '../../../utils/storage/memoryRepository';
 import { useGraphStates } from '../../../utils/stores/graphStore';
 import { graphStrings } from '../../../utils/strings/graph';
-import { fixtureContent } from '../../../utils/testing/fixtureContent';
+import { fixtureContent, fixtureGraph } from '../../../utils/testing/fixtureContent';
 import { openApp, press } from '../../testing/openApp';
 import CanvasWithSheet from '../CanvasWithSheet';
 
 // Jest has no `import()`.
 jest.mock('../loading/loadGraphPage', () => ({
-  loadGraphPage: async () => jest.requireActual('../GraphPage'),
+  loadGraphPage: async () => require('../GraphPage'),
 }));
 
 export { press };
@@ -20,7 +23,10 @@ const PAGE = { width: 390, height: 844 };
 export const PART = { width: 200, height: 80 };
 
 export const wait = (ms = 400) => act(() => jest.advanceTimersByTimeAsync(ms));
-export const equation = () => screen.getByTestId('graph-equation').props['aria-label'];
+/** The props that the UI thread keeps up to date. */
+export const liveProps = (testId) => screen.getByTestId(testId).props.jestAnimatedProps.value;
+export const equation = () => liveProps('graph-equation').accessibilityLabel;
+export const storedEquations = (presetId) => equationsIn(readStoredGraph(stored(presetId))).map(plain);
 export const stored = (presetId) => useGraphStates.getState().states.get(presetId);
 
 /** Jest lays nothing out, so this reports sizes as a phone would. */
@@ -67,3 +73,6 @@ export async function typeValue(label, text) {
   await press('OK');
   await wait();
 }
+
+/** What an earlier visit left, for `openGraph`. */
+export const setupFor = (graph) => ({ ...fixtureGraph(), graph: storedGraph(graph) });

@@ -12,7 +12,7 @@ const { presets } = contentSummary;
 
 export function typedGraph(entries) {
   const { graph, faults } = withEntries(EMPTY_GRAPH, entries, presets);
-  if (faults.length > 0) throw new Error(`${entries} is refused: ${faults[0].kind}`);
+  if (faults.length > 0) throw new Error(`${entries} is refused: ${faults[0].cause}`);
   return graph;
 }
 

@@ -1,6 +1,7 @@
 'worklet';
 
 import type { FunctionPreset } from '../../../Types';
+import type { Move } from '../graph/moves';
 import { numbersOf, type Value, valueNumber } from '../exact/values';
 import type { Graph, Piece } from '../graph/graph';
 import { presetOf } from '../graph/presets';

@@ -3,6 +3,7 @@
 import { keyFeaturesOf } from '../answers/keyPoints';
 import { pointOn } from '../answers/parts';
 import { tablePointsOf } from '../answers/table';
+import type { Move } from '../graph/moves';
 import { clamp } from '../clamp';
 import { type ExactPoint, shortened } from '../exact/points';
 import { type Ratio, ratio } from '../exact/ratio';
