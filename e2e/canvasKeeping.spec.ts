@@ -37,7 +37,7 @@ test('A double tap on Save image downloads one opaque PNG with the curves and th
 }, info) => {
   const canvas = await Canvas.open(page, 'quadratic-vertex');
   await drawThreeCurves(canvas);
-  const map = await canvas.map();
+  const onScreen = await canvas.map();
   const downloads = [];
   page.on('download', (download) => downloads.push(download));
   await canvas.button('Save image').dblclick();
@@ -46,12 +46,20 @@ test('A double tap on Save image downloads one opaque PNG with the curves and th
   await downloads[0].saveAs(info.outputPath('graph.png'));
 
   expect(downloads[0].suggestedFilename()).toMatch(/^graph-quadratic-vertex-\d+\.png$/);
-  const picture = new Picture(await readFile(info.outputPath('graph.png')), map);
+  // The picture is 400 by 600 points, and its band of three equations 95 high.
+  const height = 505;
+  const unit = Math.min(400, (height * onScreen.width) / onScreen.height) / 12;
+  const picture = new Picture(await readFile(info.outputPath('graph.png')), {
+    width: 400,
+    height,
+    spot: (x, y) => ({ x: 200 + x * unit, y: height / 2 - y * unit }),
+    point: ({ x, y }) => ({ x: (x - 200) / unit, y: (height / 2 - y) / unit }),
+  });
   expect(picture.png.width).toBeGreaterThanOrEqual(1080);
   expect(picture.png.data.every((byte, index) => index % 4 !== 3 || byte === 255)).toBe(true);
   expectThreeCurves(picture);
-  // Only the equation has the first slider's colour.
-  expect(picture.spotsOf(INKS.coefficients, { top: 0, bottom: 70 }).length).toBeGreaterThan(5);
+  // The first equation has its first slider's colour.
+  expect(picture.spotsOf(INKS.coefficients, { top: height + 4, bottom: height + 32 }).length).toBeGreaterThan(5);
   expect(downloads).toHaveLength(1);
 });
 

@@ -9,8 +9,9 @@ const COLOUR_TOLERANCE = 24;
 const PROBES_PER_POINT = 40;
 
 const channelsOf = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
+const { functions, coefficients, ...plainInks } = plotColours;
 export const INKS = Object.fromEntries(
-  Object.entries({ ...plotColours, coefficients: plotColours.coefficients[0] }).map(([name, hex]) => [
+  Object.entries({ ...plainInks, curve: functions[0], second: functions[1], coefficients: coefficients[0] }).map(([name, hex]) => [
     name,
     channelsOf(hex),
   ]),

@@ -1,23 +1,27 @@
-// Reads a saved image of the default view, 12 units wide about the origin, from its pixels alone.
+// Reads a saved image of a view about the origin from its pixels alone.
 import { Skia } from '@shopify/react-native-skia';
 
 import { mathsFont, mathsOutlines } from '../../../utils/typeset/liveMaths';
 
 const rgbAt = ({ data, width }, x, y) => [...data.subarray(4 * (y * width + x), 4 * (y * width + x) + 3)];
 
-/** The share of a curve's points in the lower two thirds of the image that have the given colour. */
-export function inkShare(png, colour, f) {
+const isInkAt = (png, x, y) => Math.min(...rgbAt(png, x, y)) < 150;
+
+/** The row at which the band of equations starts: the y-axis ends there. */
+function bandTop(png) {
+  let y = Math.round(png.height * 0.6);
+  const isBlank = (row) => Array.from({ length: png.width }, (_, x) => rgbAt(png, x, row)).flat().every((part) => part === 255);
+  while (!isBlank(y)) y++;
+  return y;
+}
+
+/** The share of the line y = kx that has the given colour. */
+export function inkShare(png, colour, k) {
   const ink = [1, 3, 5].map((at) => parseInt(colour.slice(at, at + 2), 16));
-  const unit = png.width / 12;
-  const points = Array.from({ length: png.width }, (_, x) => [
-    x,
-    Math.floor(png.height / 2 - f((x + 0.5) / unit - 6) * unit),
-  ]);
-  const visible = points.filter(([, y]) => y > png.height / 3 && y < png.height);
-  return (
-    visible.filter(([x, y]) => rgbAt(png, x, y).every((part, index) => Math.abs(part - ink[index]) < 30))
-      .length / visible.length
-  );
+  const height = bandTop(png);
+  const points = Array.from({ length: png.width }, (_, x) => [x, Math.floor(height / 2 - k * (x + 0.5 - png.width / 2))]);
+  const visible = points.filter(([, y]) => y >= 0 && y < height - 4);
+  return visible.filter(([x, y]) => rgbAt(png, x, y).every((part, index) => Math.abs(part - ink[index]) < 30)).length / visible.length;
 }
 
 /** The stretches `[from, to)` within a range for which `holds` is true. */
@@ -57,18 +61,11 @@ function characterIn(isInk, [left, right], [top, bottom]) {
   return best.miss < 0.3 ? best.character : '?';
 }
 
-/** The lines of text on the card at the top, without their spaces. */
+/** The lines of text in the band, without their spaces. */
 export function readEquations(png) {
-  const isInk = (x, y) => Math.min(...rgbAt(png, x, y)) < 150;
+  const isInk = (x, y) => isInkAt(png, x, y);
   const any = (from, to, holds) => runs(from, to, holds).length > 0;
-  // The card is what hides the y-axis: its top and bottom rows are blank there.
-  const axis = runs(0, png.height / 3, (y) => isInk(png.width / 2, y));
-  const [top, bottom] = [axis[0][1] + 8, axis.at(-1)[0] - 8];
-  const [left, right] = runs(
-    0,
-    png.width,
-    (x) => !any(top, top + 4, (y) => rgbAt(png, x, y).some((part) => part < 255)),
-  ).find(([, to]) => to > png.width / 2);
+  const [top, bottom, left, right] = [bandTop(png), png.height, 0, png.width];
   const lines = runs(top, bottom, (y) => any(left, right, (x) => isInk(x, y)));
   return lines.map((line) =>
     runs(left, right, (x) => any(...line, (y) => isInk(x, y)))
