@@ -23,7 +23,12 @@ export const comparisonWords = translated<ComparisonWords>(
     },
     widestGap: (gap, where) => `between those points, the vertical gap is at most ${gap}, at ${where}`,
     rank: (least) => (least ? 'Least' : 'Greatest'),
-    sharedPoints: ['no common point', 'they touch', 'two common points'],
+    sharing: {
+      touching: 'touching at one point',
+      one: 'crossing at one point',
+      two: 'two common points',
+      none: 'no common point',
+    },
     figures: {
       area: 'Area',
       gap: 'Vertical gap',
@@ -62,7 +67,12 @@ export const comparisonWords = translated<ComparisonWords>(
     },
     widestGap: (gap, where) => `两交点之间，当 ${where} 时铅垂距离最大，为 ${gap}`,
     rank: (least) => (least ? '最小的是' : '最大的是'),
-    sharedPoints: ['没有公共点', '相切，只有一个公共点', '有两个公共点'],
+    sharing: {
+      touching: '相切，只有一个公共点',
+      one: '相交，只有一个公共点',
+      two: '有两个公共点',
+      none: '没有公共点',
+    },
     figures: {
       area: '面积',
       gap: '铅垂高',

@@ -1,5 +1,6 @@
+import { pointFact } from '../exact/points';
 import { ZERO } from '../exact/ratio';
-import { pointList, pointsFact } from '../families/algebraic';
+import { pointList } from '../families/algebraic';
 import { maths } from '../notation/notation';
 import { quantityOf } from '../notation/numberText';
 import { cellsOf, formulasOf, whereSign, X_AXIS } from './cells';
@@ -7,7 +8,7 @@ import { xInterceptsOf } from './ownPoints';
 import { type Part, pointAt } from './parts';
 import { isEverywhere, isSingle, litStretches, statementFor, type Stretch } from './stretches';
 import type { Fact, Facts } from './types';
-import { MOST_REPEATS } from './wavePoints';
+import { listed } from './wavePoints';
 import type { FeatureWords } from './words';
 
 function quadrantsOf(above: Stretch[], below: Stretch[]): number[] {
@@ -20,19 +21,26 @@ function quadrantsOf(above: Stretch[], below: Stretch[]): number[] {
 function xAxisFact(parts: Part[], zeros: Stretch[], words: FeatureWords): Fact {
   if (isEverywhere(zeros)) return { lines: [words.wholeAxis] };
   if (!zeros.every(isSingle)) return { lines: [statementFor(maths('y = 0'), zeros, 'x', words)] };
-  const points =
-    zeros.length > 0 ? zeros.flatMap(({ from }) => pointAt(parts, from.at.real) ?? []) : xInterceptsOf(parts);
-  const fact = pointsFact(
-    points.map(({ x }) => ({ x, y: quantityOf(ZERO, false) })),
-    words,
-  );
-  return points.length < MOST_REPEATS ? fact : { ...fact, lines: [`${pointList(points, words)} …`] };
+  const y = quantityOf(ZERO, false);
+  const points = zeros.length > 0 ? zeros.map(({ from }) => ({ x: from.at, y })) : xInterceptsOf(parts);
+  if (points.length === 0) return { lines: [words.none] };
+  return {
+    lines: [
+      listed(
+        points.map((point) => maths(pointFact(point))),
+        words.comma,
+      ),
+    ],
+    shows: { points },
+  };
 }
 
 /** How a function lies to the axes: where it meets them, its quadrants, and where it is positive and negative. */
 export function axisFacts(parts: Part[], owner: number, words: FeatureWords): Facts {
   const yIntercept = pointAt(parts, ZERO);
-  const yAxis = pointsFact(yIntercept ? [yIntercept] : [], words);
+  const yAxis = yIntercept
+    ? { lines: [pointList([yIntercept], words)], shows: { points: [yIntercept] } }
+    : { lines: [words.none] };
   const formulas = formulasOf(parts);
   if (!formulas) return { xAxis: xAxisFact(parts, [], words), yAxis };
   const cells = cellsOf([formulas, X_AXIS]);

@@ -1,6 +1,6 @@
 'worklet';
 
-import type { ExactPoint } from '../exact/points';
+import { type ExactPoint, isWrittenAsDecimal } from '../exact/points';
 import { ratio, ZERO } from '../exact/ratio';
 import { order, signOf, toNumber } from '../exact/real';
 import { valueQuantity } from '../exact/values';
@@ -49,7 +49,7 @@ function heightFarOut(form: Algebraic, side: number, decimals: boolean): Quantit
 
 /** The stop at x, where a branch that lies to its `side` ends. */
 function stopAt(part: Part, x: Quantity, kind: Stop['kind'], reached: boolean, side: number): Stop {
-  const y = heightOf(part, x.real, x.exact && x.text.includes('.'));
+  const y = heightOf(part, x.real, isWrittenAsDecimal(x));
   if (y) return { x, y, kind, reached };
   const sign = part.form ? signOf(part.form.overX) : -signOf(part.params.A);
   return { x, y: infinite(sign * side), kind: 'limit', reached: false };

@@ -1,5 +1,5 @@
 import { equalsText } from '../exact/points';
-import { isDecimal, valueQuantity } from '../exact/values';
+import { valueQuantity } from '../exact/values';
 import { pointList } from '../families/algebraic';
 import { nameOf } from '../graph/equations';
 import { type Graph, selectedFunction } from '../graph/graph';
@@ -17,7 +17,7 @@ function uprightRows(graph: Graph, functions: Part[][], words: FeatureWords): Fe
   return graph.uprights.flatMap((upright) => {
     const x = valueQuantity(upright);
     return functions.map((parts, owner) => {
-      const point = pointAbove(parts, x, isDecimal(upright));
+      const point = pointAbove(parts, x);
       return {
         heading: words.pair(plain(nameOf(graph, owner)), plain(equalsText(graph.variable, x))),
         lines: [point ? words.meetAt(pointList([point], words)) : words.relations.apart],

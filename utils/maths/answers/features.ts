@@ -27,7 +27,7 @@ function typedPointsFact({ points }: Graph, parts: Part[], words: FeatureWords):
   );
   const lines = typed.map((point) => {
     const written = maths(point.name + pointText(point));
-    const above = pointAbove(parts, point.x, point.x.text.includes('.'));
+    const above = pointAbove(parts, point.x);
     if (above && order(above.y.real, point.y.real) === 0) return words.liesOn(written);
     return words.liesOff(
       written,

@@ -1,6 +1,6 @@
 'worklet';
 
-import type { ExactPoint } from '../exact/points';
+import { type ExactPoint, isWrittenAsDecimal } from '../exact/points';
 import { ratio } from '../exact/ratio';
 import { absolute, minus, over, plus, type Real, signOf, squareRoot, times } from '../exact/real';
 import { quantityOf } from '../notation/numberText';
@@ -29,7 +29,7 @@ function doubleArea([first, second, third]: ExactPoint[]): Real {
 
 /** A figure is written in decimals if one of its corners is. */
 export function hasDecimals(corners: ExactPoint[]): boolean {
-  return corners.some(({ x, y }) => (x.exact && x.text.includes('.')) || (y.exact && y.text.includes('.')));
+  return corners.some(({ x, y }) => isWrittenAsDecimal(x) || isWrittenAsDecimal(y));
 }
 
 /** The corner that moves, if exactly one does. */

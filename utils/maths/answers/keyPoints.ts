@@ -35,7 +35,7 @@ function crossingsOf(functions: Part[][], { uprights }: Graph): KeyPoint[] {
   );
   uprights.forEach((upright, index) =>
     functions.forEach((parts, owner) => {
-      const point = pointAbove(parts, valueQuantity(upright), isDecimal(upright));
+      const point = pointAbove(parts, valueQuantity(upright));
       if (point)
         crossings.push({ x: point.x, y: point.y, place: { kind: 'upright', owner, index }, name: '' });
     }),

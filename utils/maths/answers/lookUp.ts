@@ -12,7 +12,7 @@ import { sentenceInOwnLetters } from './ownLetters';
 import { isUnrestricted, type Part, partsOf, pointAbove } from './parts';
 import { isSingle, litStretches, single, type Stretch, stretchesText } from './stretches';
 import type { Fact, Feature } from './types';
-import { MOST_REPEATS } from './wavePoints';
+import { listed } from './wavePoints';
 import type { FeatureWords } from './words';
 
 export interface Question {
@@ -22,7 +22,7 @@ export interface Question {
 
 function yAt(parts: Part[], value: Value, words: FeatureWords): Fact {
   const x = valueQuantity(value);
-  const point = pointAbove(parts, x, isDecimal(value));
+  const point = pointAbove(parts, x);
   if (point) return { lines: [maths(equalsFact('y', point.y))], shows: { points: [point] } };
   const isPole = parts.some(({ range }) => isInRange(range, x.real));
   return { lines: [isPole ? words.undefinedThere : words.outsideRange(maths(equalsText('x', x)))] };
@@ -54,8 +54,15 @@ function xsAt(parts: Part[], owner: number, value: Value, words: FeatureWords): 
       shows,
     };
   if (points.length < where.length) return { lines: [stretchesText(where, 'x', words)], shows };
-  const xs = points.map(({ x }) => maths(equalsFact('x', x))).join(words.or);
-  return { lines: [points.length < MOST_REPEATS ? xs : `${xs} …`], shows };
+  return {
+    lines: [
+      listed(
+        points.map(({ x }) => maths(equalsFact('x', x))),
+        words.or,
+      ),
+    ],
+    shows,
+  };
 }
 
 /** The selected function's y at a typed x, or every x at a typed y. */

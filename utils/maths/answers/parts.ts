@@ -1,6 +1,6 @@
 'worklet';
 
-import type { ExactPoint } from '../exact/points';
+import { type ExactPoint, isWrittenAsDecimal } from '../exact/points';
 import type { Real } from '../exact/real';
 import { type Params, usesDecimals } from '../exact/values';
 import { familyOf } from '../families';
@@ -43,9 +43,9 @@ export function heightOf(part: Part, x: Real, decimals = false): Quantity | null
 }
 
 /** Null outside the ranges and at a pole. */
-export function pointAbove(parts: Part[], x: Quantity, decimals = false): ExactPoint | null {
+export function pointAbove(parts: Part[], x: Quantity): ExactPoint | null {
   const part = parts.find(({ range }) => isInRange(range, x.real));
-  const y = part && heightOf(part, x.real, decimals);
+  const y = part && heightOf(part, x.real, isWrittenAsDecimal(x));
   return y ? { x, y } : null;
 }
 

@@ -1,4 +1,6 @@
 import { quantityFact } from '../exact/points';
+import { valueNumber } from '../exact/values';
+import { spanOf } from '../graph/ranges';
 import { maths, type Sentence } from '../notation/notation';
 import { boundOf, type Branch, hasAllStops, isBounded, quantityOrder, type Stop } from './branches';
 import {
@@ -12,16 +14,15 @@ import {
   stretchesText,
 } from './stretches';
 import type { Fact, Facts, Highlight } from './types';
-import { MOST_REPEATS } from './wavePoints';
 import type { FeatureWords } from './words';
 
-/** A wave with so many turns has more than are listed. */
+/** A wave that has turns beyond its stops. */
 function goesOn({ part, stops }: Branch): boolean {
-  return (
-    !part.form &&
-    !part.range?.wholeOnly &&
-    stops.filter(({ kind }) => kind === 'extreme').length >= MOST_REPEATS
-  );
+  if (part.form || part.range?.wholeOnly) return false;
+  const { from, to } = spanOf(part.range);
+  const halfPeriod = Math.PI / valueNumber(part.params.omega);
+  const xs = [from, ...stops.map(({ x }) => x.value), to];
+  return !part.wave.hasPoles && xs.slice(1).some((x, index) => x - xs[index] > halfPeriod + 1e-6);
 }
 
 function spanBetween(first: Stop, last: Stop, { part }: Branch): Stretch {

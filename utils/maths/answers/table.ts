@@ -1,6 +1,6 @@
 'worklet';
 
-import type { ExactPoint } from '../exact/points';
+import { type ExactPoint, isWrittenAsDecimal } from '../exact/points';
 import { decimalRatio } from '../exact/ratio';
 import type { TableColumn } from '../families/types';
 import { type Graph, selectedFunction } from '../graph/graph';
@@ -10,7 +10,7 @@ import { branchesOf, isBounded } from './branches';
 import { heightOf, isUnrestricted, type Part, partsOf } from './parts';
 import { repeatsIn } from './wavePoints';
 
-const MOST_STEPS = 8;
+const MOST_STEPS = 10;
 /** How far the table follows a range that has no end, at the least. */
 const OPEN_REACH = 6;
 
@@ -45,7 +45,7 @@ function restrictedTable(parts: Part[]): TableColumn[] {
     .sort((a, b) => a.value - b.value)
     .flatMap((x) => {
       const part = parts.find((one) => isInRange(one.range, x.real));
-      return part ? [{ x, y: heightOf(part, x.real, x.exact && x.text.includes('.')) }] : [];
+      return part ? [{ x, y: heightOf(part, x.real, isWrittenAsDecimal(x)) }] : [];
     });
 }
 

@@ -6,6 +6,7 @@ import { type Params, valueNumber } from '../exact/values';
 import { heightAt, type Wave, xAtAngle } from '../families/waveValues';
 import type { Range } from '../graph/graph';
 import { isInRange, spanOf } from '../graph/ranges';
+import type { Sentence } from '../notation/notation';
 import { type Quantity, roundedQuantity } from '../notation/numberText';
 
 /** How many of a wave's repeating points are worked out. A list that is this long may go on. */
@@ -53,4 +54,9 @@ export function repeatsIn(
     }
   }
   return fromLeft ? xs.slice(0, MOST_REPEATS) : xs.slice(-MOST_REPEATS);
+}
+
+/** A list that may have been cut short loses its last item, so that the dots after it are always true. */
+export function listed(items: Sentence[], separator: string): Sentence {
+  return items.length < MOST_REPEATS ? items.join(separator) : `${items.slice(0, -1).join(separator)} …`;
 }

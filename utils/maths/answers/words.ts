@@ -37,6 +37,10 @@ export interface Move {
 
 export type Mirror = 'xAxis' | 'yAxis' | 'origin';
 
+/** How many points two graphs share. `one` is a crossing. */
+export const SHARINGS = ['touching', 'one', 'two', 'none'] as const;
+export type Sharing = (typeof SHARINGS)[number];
+
 /** What holds for one function. */
 export interface FunctionWords {
   headings: Record<Topic, string>;
@@ -100,8 +104,7 @@ export interface ComparisonWords {
   relations: Record<'identical' | 'parallel' | 'apart' | 'apartInRange' | 'tangent' | 'onlyDrawn', Sentence>;
   widestGap: (gap: Sentence, where: Sentence) => Sentence;
   rank: (least: boolean) => string;
-  /** By the number of points that two graphs share. With one, they touch. */
-  sharedPoints: [Sentence, Sentence, Sentence];
+  sharing: Record<Sharing, Sentence>;
   figures: {
     area: string;
     gap: string;

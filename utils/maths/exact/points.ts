@@ -28,6 +28,11 @@ export function equalsText(name: Notation, quantity: Quantity): Notation {
   return `${name} ${quantity.exact ? '=' : '≈'} ${quantity.text}`;
 }
 
+/** What is worked out from such a number is written in decimals too. */
+export function isWrittenAsDecimal({ exact, text }: Quantity): boolean {
+  return exact && text.includes('.');
+}
+
 /** A surd, or a fraction with a number of four or more digits. */
 function isHardToSize({ text }: Quantity): boolean {
   return text.includes('√') || (text.includes('{') && /\d{4}/.test(text));

@@ -1,8 +1,7 @@
 'worklet';
 
-import type { Fact } from '../answers/types';
 import type { FeatureWords, Move } from '../answers/words';
-import { type ExactPoint, pointFact } from '../exact/points';
+import { type ExactPoint, isWrittenAsDecimal, pointFact } from '../exact/points';
 import { type Polynomial, polynomialAt, rootsOf } from '../exact/polynomial';
 import { ZERO } from '../exact/ratio';
 import { absolute, over, plus, type Real, signOf } from '../exact/real';
@@ -38,10 +37,6 @@ export function pointList(points: ExactPoint[], words: FeatureWords): Sentence {
   return points.map((point) => maths(pointFact(point))).join(words.comma) || words.none;
 }
 
-export function pointsFact(points: ExactPoint[], words: FeatureWords): Fact {
-  return { lines: [pointList(points, words)], shows: points.length > 0 ? { points } : undefined };
-}
-
 /** A shift in words: none, or one across and one up or down. */
 export function movesOf(across: Quantity, up: Quantity): Move[] {
   const along = (by: Quantity, forwards: Move['direction'], backwards: Move['direction']): Move[] => {
@@ -50,7 +45,7 @@ export function movesOf(across: Quantity, up: Quantity): Move[] {
     const size =
       by.exact && typeof by.real === 'number'
         ? by.text.replace(MINUS, '')
-        : realText(absolute(by.real), by.text.includes('.'));
+        : realText(absolute(by.real), isWrittenAsDecimal(by));
     return [
       { direction: by.value > 0 ? forwards : backwards, distance: maths(by.exact ? size : `≈ ${size}`) },
     ];

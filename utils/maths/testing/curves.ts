@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 
 import { contentSummary } from '../../content/bundledContent';
-import { curveOf, presetById } from '../../graphs/curveSpec';
+import { presetById } from '../../graphs/graphSetup';
+import { readTypedValue } from '../entries/typedValue';
+import { graphOf as graphOfCurves } from '../graph/graph';
+import { defaultCurve } from '../graph/presets';
 
 export const PRESET_IDS = contentSummary.presets.map(({ id }) => id);
 export const QUADRATICS = ['quadratic-general', 'quadratic-vertex'];
@@ -13,18 +16,16 @@ export const paramOf = (presetId, key) => presetById(presetId).params.find((para
 
 /** A curve from typed values. The others keep their defaults. */
 export function curve(presetId, paramValues = {}) {
-  const read = curveOf({ presetId, paramValues });
-  if (!read) throw new Error(`${presetId} refuses ${JSON.stringify(paramValues)}`);
-  return read;
+  const { family, params } = defaultCurve(presetById(presetId));
+  for (const [key, text] of Object.entries(paramValues)) {
+    const read = readTypedValue(paramOf(presetId, key), text);
+    if (read.fault) throw new Error(`${presetId} refuses ${key} = ${text}: ${read.fault}`);
+    params[key] = read.value;
+  }
+  return { family, params };
 }
 
-export const graphOf = (first, fields = {}) => ({
-  first,
-  second: null,
-  pinned: null,
-  overlay: false,
-  ...fields,
-});
+export const graphOf = (first, fields = {}) => ({ ...graphOfCurves(first), ...fields });
 
 /** Every whole number of steps that a slider can rest on. */
 export function stepsOf({ min, max, step, nonZero }) {
@@ -34,7 +35,7 @@ export function stepsOf({ min, max, step, nonZero }) {
 }
 
 const slid = (param) =>
-  fc.constantFrom(...stepsOf(param)).map((steps) => (param.takesPi ? `${steps}π/12` : `${steps}/10`));
+  fc.constantFrom(...stepsOf(param)).map((steps) => (param.takesPi ? `${steps}π/12` : `${steps / 10}`));
 
 /** Slider steps, small whole numbers, and fractions out to the limits of typing. */
 function typed(param) {

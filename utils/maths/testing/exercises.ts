@@ -45,7 +45,7 @@ export const GRAPH_EXERCISES: GraphExercise[] = [
   graph(line('0', '-2.5'), 'y = −2.5', { ...CONSTANT, ...cuts('−2.5'), Quadrants: ['III, IV'] }),
   graph(line('1/3', '-1'), 'y = (1/3)x − 1', { ...cuts('−1', '3'), Quadrants: ['I, III, IV'] }),
   graph(line('0.3', '0.1'), 'y = 0.3x + 0.1', { ...cuts('0.1', '−1/3'), Area: ['1/60'] }),
-  graph(line('-3/4', '3'), 'y = −0.75x + 3', { ...cuts('3', '4'), Quadrants: ['I, II, IV'], Trend: ['falls'] }),
+  graph(line('-3/4', '3'), 'y = −(3/4)x + 3', { ...cuts('3', '4'), Quadrants: ['I, II, IV'], Trend: ['falls'] }),
   graph(direct('-0.5'), 'y = −0.5x', { ...cuts('0', '0'), Quadrants: ['II, IV'] }),
 
   graph(general('1', '-2', '-3'), 'y = x² − 2x − 3', {
@@ -110,3 +110,10 @@ export const COMPARE_EXERCISES: CompareExercise[] = [
   pair(line('2', '-1'), general('1', '0', '0'), 'tangent', 'no x', '(1, 1)'),
   pair(general('1', '-2', '-3'), vertex('1', '1', '-4'), 'identical', 'no x'),
 ];
+
+export const RELATIONS = {
+  identical: 'The two curves are identical',
+  parallel: 'The lines are parallel and never meet',
+  apart: 'The curves never meet',
+  tangent: 'Tangent: they touch at one point',
+};

@@ -85,3 +85,6 @@ const RIGHT_SIDES = {
 /** The exact y of an algebraic `[presetId, values]` at the x of a text. */
 export const heightOf = ([presetId, values], x) => exactly(RIGHT_SIDES[presetId], { ...values, x });
 export const liesOn = (spec, [x, y]) => order(heightOf(spec, x), exactly(y)) === 0;
+
+/** A tab's line without the decimals that follow its surds and long fractions. */
+export const withoutDecimals = (line) => line.replace(/(?<=[\d)]) ≈ (\(−?[\d.]+, −?[\d.]+\)|−?[\d.]+)/g, '');

@@ -1,14 +1,22 @@
 import { featureWords } from '../../strings/features';
-import { equationOf, familyOf } from '../families';
+import { comparisonsOf } from '../answers/comparisons';
+import { featuresOf } from '../answers/features';
+import { equationOf } from '../graph/equations';
+import { graphOf } from '../graph/graph';
 import { plain, plainSentence } from '../notation/notation';
 
-export const shownEquation = (curve) => plain(equationOf(curve));
+const asGraph = (shown) => (shown.functions ? shown : graphOf(shown));
+const byHeading = (rows) =>
+  Object.fromEntries(rows.map(({ heading, lines }) => [heading, lines.map(plainSentence)]));
 
-/** The Features tab as plain text: its lines by heading. */
-export function shownRows({ preset, params }, words = featureWords) {
-  const features = familyOf(preset).features(params, words);
-  return Object.fromEntries(features.map(({ heading, lines }) => [heading, lines.map(plainSentence)]));
-}
+/** Of a curve, or of a graph's selected function. */
+export const shownEquation = (shown) => plain(equationOf(asGraph(shown), asGraph(shown).selected));
+
+/** The Features tab of a curve or a graph as plain text: its lines by heading. */
+export const shownRows = (shown, words = featureWords) => byHeading(featuresOf(asGraph(shown), words));
+
+/** The Compare tab in the same form. */
+export const comparedRows = (graph, words = featureWords) => byHeading(comparisonsOf(graph, words));
 
 /** A module as a Chinese device loads it. */
 export function inChinese(load) {
