@@ -6,7 +6,6 @@ import { translated } from './translated';
 export const solvingStrings = translated(
   {
     solve: 'Solve…',
-    solveHint: (letters: string) => `Finds ${letters} from the chosen points`,
     through: 'Through',
     comma: ', ',
     known: (values: Sentence) => `It is known that ${values}.`,
@@ -28,7 +27,6 @@ export const solvingStrings = translated(
   },
   {
     solve: '求解（待定系数法）',
-    solveHint: (letters) => `用选中的点求 ${letters}`,
     through: '经过',
     comma: '，',
     known: (values) => `已知 ${values}．`,

@@ -10,7 +10,6 @@ const highest = (param: PresetParam): string => roundedText(limitsOf(param).max)
 interface EntryStrings {
   title: (name: string) => string;
   confirm: string;
-  erase: string;
   faults: Record<EntryFault, (param: PresetParam) => string>;
   badLink: (name: string, cause: string) => string;
   badWidth: string;
@@ -20,7 +19,6 @@ export const entryStrings = translated<EntryStrings>(
   {
     title: (name) => `Value of ${name}`,
     confirm: 'OK',
-    erase: 'Delete',
     faults: {
       empty: () => 'Type a number first',
       tooLong: () => `Too long: at most ${LONGEST_VALUE} characters`,
@@ -40,7 +38,6 @@ export const entryStrings = translated<EntryStrings>(
   {
     title: (name) => `输入 ${name} 的值`,
     confirm: '确定',
-    erase: '删除',
     faults: {
       empty: () => '请先输入一个数',
       tooLong: () => `太长了，最多 ${LONGEST_VALUE} 个字符`,

@@ -1,14 +1,13 @@
 import glyphs from '../../assets/maths-glyphs.json';
 import type { Outlines, RichText, Typeset, Typesetting } from '../../Types';
-import { BAR_THICKNESS, layOut, type MathsFont } from '../maths/notation/layout';
+import { BAR_THICKNESS, type Layout, layOut, type MathsFont } from '../maths/notation/layout';
 import { maths, type Notation, plain, type Sentence } from '../maths/notation/notation';
 
 export const mathsFont: MathsFont = glyphs.font;
 export const mathsOutlines: Outlines = glyphs.outlines;
 
-/** Notation in the form that the content's maths has, so that the same components draw both. */
-export function typesetNotation(notation: Notation): Typeset {
-  const { width, ascent, descent, glyphs: placed, bars } = layOut(notation, mathsFont);
+/** A layout in the form that the content's maths has, so that the same components draw both. */
+export function typesetLayout({ width, ascent, descent, glyphs: placed, bars }: Layout): Typeset {
   return {
     box: [width, ascent, descent],
     glyphs: placed.flatMap(({ glyph, x, y, scale }) => [glyph.index, x, y, Math.round(scale * 100)]),
@@ -16,6 +15,10 @@ export function typesetNotation(notation: Notation): Typeset {
       .map((bar) => `M${bar.x} ${bar.y - BAR_THICKNESS / 2}h${bar.width}v${BAR_THICKNESS}h${-bar.width}z`)
       .join(''),
   };
+}
+
+export function typesetNotation(notation: Notation): Typeset {
+  return typesetLayout(layOut(notation, mathsFont));
 }
 
 /** Up to and including each sign that is outside brackets and fractions. */

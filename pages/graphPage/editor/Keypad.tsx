@@ -1,47 +1,28 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import Icon from '../../../components/controls/Icon';
-import Tappable from '../../../components/controls/Tappable';
-import { entryStrings } from '../../../utils/strings/valueEntry';
-import { colours, radius, typography } from '../../../utils/theme';
-import { ERASE } from './keys';
+import { ERASE } from '../../../utils/maths/typing/pressKey';
+import { space } from '../../../utils/theme';
+import Key from './Key';
 
 interface Props {
   rows: string[][];
-  onKey: (character: string) => void;
+  /** What keys say, where that is not their name. */
+  faces?: Record<string, string>;
+  onKey: (name: string) => void;
+  /** Called when Delete is held. */
+  onClear: () => void;
 }
 
-/** A phone's own number pads have no fraction bar, and some have no minus. */
-export default function Keypad({ rows, onKey }: Props): ReactElement {
+/** A phone's own keyboards hide the signs of maths, and its number pads have no fraction bar. */
+export default function Keypad({ rows, faces, onKey, onClear }: Props): ReactElement {
   return (
     <View style={styles.pad}>
-      {rows.map((row) => (
-        <View key={row[0]} style={styles.row}>
-          {row.map((key) =>
-            key === ERASE ? (
-              <Tappable
-                key={key}
-                repeats
-                aria-label={entryStrings.erase}
-                style={[styles.key, styles.sign]}
-                onPress={() => onKey(key)}
-              >
-                <Icon name="backspace-outline" size={22} />
-              </Tappable>
-            ) : (
-              <Tappable
-                key={key}
-                repeats
-                style={[styles.key, '/−π'.includes(key) && styles.sign]}
-                onPress={() => onKey(key)}
-              >
-                <Text style={styles.face} maxFontSizeMultiplier={1.5}>
-                  {key}
-                </Text>
-              </Tappable>
-            ),
-          )}
+      {rows.map((row, line) => (
+        <View key={line} style={styles.row}>
+          {row.map((name, place) => (
+            <Key key={place} name={name} face={faces?.[name]} onKey={onKey} onHold={name === ERASE ? onClear : undefined} />
+          ))}
         </View>
       ))}
     </View>
@@ -49,15 +30,6 @@ export default function Keypad({ rows, onKey }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pad: { gap: 6 },
-  row: { flexDirection: 'row', gap: 6 },
-  key: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.chip,
-    backgroundColor: colours.chip,
-  },
-  sign: { backgroundColor: colours.pale },
-  face: { ...typography.title, fontWeight: '400' },
+  pad: { flexGrow: 1, gap: space.xs },
+  row: { flexGrow: 1, flexDirection: 'row', gap: space.xs },
 });

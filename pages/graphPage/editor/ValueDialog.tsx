@@ -6,10 +6,11 @@ import Dialog from '../../../components/controls/Dialog';
 import type { PresetParam } from '../../../Types';
 import { readTypedValue, takesRoot } from '../../../utils/maths/entries/typedValue';
 import type { Value } from '../../../utils/maths/exact/values';
+import { ERASE } from '../../../utils/maths/typing/pressKey';
 import { entryStrings } from '../../../utils/strings/valueEntry';
 import { colours, radius, space, TOUCH_SIZE, typography } from '../../../utils/theme';
 import Keypad from './Keypad';
-import { ERASE, numberKeys } from './keys';
+import { numberKeys } from './keys';
 
 interface Props {
   param: PresetParam;
@@ -55,6 +56,7 @@ export default function ValueDialog({ param, current, onValue, onClose }: Props)
       <Keypad
         rows={numberKeys(param.takesPi ? 'π' : takesRoot(param) ? '√' : '')}
         onKey={(key) => change(key === ERASE ? text.slice(0, -1) : text + key)}
+        onClear={() => change('')}
       />
     </Dialog>
   );

@@ -55,7 +55,7 @@ export function readEquation(text: string, setting: Setting): EquationEntry {
   const first = parseEquation(typed[0].expression, 'y');
   const hasRange = typed.length > 1 || typed[0].conditions.length > 0;
   const isConstant = !hasRange && !first.letters.includes(variable);
-  if (isConstant && !text.includes('=') && (first.letters.length > 1 || text.includes('y')))
+  if (isConstant && !text.includes('=') && first.letters.length > 0)
     refuse('notAnEntry');
   const name = subjectOf(first, variable);
   if (name === variable) {

@@ -1,5 +1,6 @@
-import { keyFeaturesOf } from '../answers/keyPoints';
-import type { Value } from '../exact/values';
+import { keyFeaturesOf, pointOn } from '../answers/keyPoints';
+import { order } from '../exact/real';
+import { type Value, valueReal } from '../exact/values';
 import { type Graph, type Place, selectedFunction } from '../graph/graph';
 import { coefficientLetters, lettersIn } from '../graph/letters';
 
@@ -64,11 +65,28 @@ export function unknownsOf(graph: Graph, points: GivenPoint[]): string[] {
   });
 }
 
-/** The points that Solve takes until the pupil chooses: the typed ones, and named ones if those are too few. */
+function isUnsolved({ letters }: Graph, names: string[]): boolean {
+  return names.some((name) => !letters[name].solvedWith && !letters[name].given);
+}
+
+export function liesOn(graph: Graph, owner: number, { x, y }: GivenPoint): boolean {
+  const point = pointOn(graph, owner, valueReal(x));
+  return point !== null && order(point.y.real, valueReal(y)) === 0;
+}
+
+/**
+ * The points that Solve takes until the pupil chooses. The first of these that are enough: typed points on no
+ * other function, all typed points, and those with the named ones.
+ */
 export function likelyPoints(graph: Graph, points: GivenPoint[]): GivenPoint[] {
   if (ownLetters(graph).length === 0) return points.filter((point) => unknownsOf(graph, [point]).length > 0);
   const typed = points.filter((point) => point.typed);
-  return typed.length >= unknownsOf(graph, typed).length
-    ? typed
-    : points.filter(({ entry }) => graph.points[entry].place.kind !== 'origin');
+  const loose = typed.filter((point) =>
+    graph.functions.every(
+      ({ pieces }, owner) =>
+        owner === graph.selected || isUnsolved(graph, coefficientLetters(pieces)) || !liesOn(graph, owner, point),
+    ),
+  );
+  const named = points.filter(({ entry }) => graph.points[entry].place.kind !== 'origin');
+  return [loose, typed].find((some) => some.length >= unknownsOf(graph, some).length) ?? named;
 }

@@ -1,17 +1,10 @@
-import { order } from '../exact/real';
 import type { Graph } from '../graph/graph';
-import { pointOn } from '../answers/keyPoints';
-import { valueReal } from '../exact/values';
-import { type GivenPoint, givenPoints, isOwnGroup, ownLetters, pointLetters } from './problem';
+import { givenPoints, isOwnGroup, liesOn, ownLetters, pointLetters } from './problem';
 import { solveFor, type Working } from './solve';
 
 /** The working that led to the selected function, for as long as its letters have their solved values. */
 export function workingOf(graph: Graph): Working | null {
-  const isOn = ({ x, y }: GivenPoint): boolean => {
-    const point = pointOn(graph, graph.selected, valueReal(x));
-    return point !== null && order(point.y.real, valueReal(y)) === 0;
-  };
-  const points = givenPoints(graph).filter(isOn);
+  const points = givenPoints(graph).filter((point) => liesOn(graph, graph.selected, point));
   const group = [...ownLetters(graph), ...pointLetters(points)]
     .map((letter) => graph.letters[letter].solvedWith)
     .find((solvedWith) => solvedWith && isOwnGroup(graph, solvedWith));
