@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
 import Card from '../components/cards/Card';
+import LinkCard from '../components/cards/LinkCard';
 import GraphThumbnail from '../components/graphs/GraphThumbnail';
 import Icon from '../components/controls/Icon';
 import PageFrame from '../components/page/PageFrame';
@@ -10,27 +11,48 @@ import SentenceView from '../components/typeset/SentenceView';
 import TagBadge from '../components/cards/TagBadge';
 import { contentSummary } from '../utils/content/bundledContent';
 import { familyOf } from '../utils/maths/families';
+import { graphOf } from '../utils/maths/graph/graph';
+import { defaultCurve } from '../utils/maths/graph/presets';
 import { maths } from '../utils/maths/notation/notation';
+import { cameraOf } from '../utils/maths/view/camera';
 import type { PageProps } from '../utils/screen/navigation';
+import { editorStrings } from '../utils/strings/editor';
 import { graphStrings } from '../utils/strings/graph';
-import { colours, NARROW_WIDTH, space, typography } from '../utils/theme';
+import { colours, NARROW_WIDTH, radius, space, typography } from '../utils/theme';
 
 const THUMBNAIL_VIEW = { xMin: -4.5, xMax: 4.5, yMin: -4.5, yMax: 4.5 };
+const FAMILIES = contentSummary.presets.map((preset) => ({
+  preset,
+  graph: graphOf(defaultCurve(preset)),
+  camera: cameraOf(THUMBNAIL_VIEW, familyOf(preset).angular),
+}));
+const STARTS = [
+  { start: 'type', icon: 'pencil-outline', title: editorStrings.typeEquation, caption: editorStrings.typeEquationHint },
+  { start: 'points', icon: 'vector-polyline', title: editorStrings.throughPoints, caption: editorStrings.throughPointsHint },
+] as const;
 
 export default function GraphsPage({ navigation }: PageProps<'Graphs'>): ReactElement {
   const pictureSize = useWindowDimensions().width < NARROW_WIDTH ? 52 : 68;
   return (
     <PageFrame title={graphStrings.title}>
       <PageScroll>
-        {contentSummary.presets.map((preset) => (
+        {STARTS.map(({ start, icon, title, caption }) => (
+          <LinkCard
+            key={start}
+            title={title}
+            caption={caption}
+            leading={<View style={styles.icon}><Icon name={icon} colour={colours.card} /></View>}
+            onPress={() => navigation.navigate('Graph', { start })}
+          />
+        ))}
+        {FAMILIES.map(({ preset, graph, camera }) => (
           <Card
             key={preset.id}
             style={styles.card}
             onPress={() => navigation.navigate('Graph', { presetId: preset.id })}
           >
             <GraphThumbnail
-              curve={{ presetId: preset.id, paramValues: {} }}
-              viewport={THUMBNAIL_VIEW}
+graph={graph} camera={camera}
               size={pictureSize}
             />
             <View style={styles.words}>
@@ -50,6 +72,7 @@ export default function GraphsPage({ navigation }: PageProps<'Graphs'>): ReactEl
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: space.m, padding: space.s },
+  icon: { padding: 10, borderRadius: radius.chip, backgroundColor: colours.primary },
   words: { flex: 1, gap: 2 },
   name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
 });

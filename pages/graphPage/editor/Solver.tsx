@@ -5,10 +5,12 @@ import TwoToneRow from '../../../components/cards/TwoToneRow';
 import AlertText from '../../../components/controls/AlertText';
 import PillButton from '../../../components/controls/PillButton';
 import SentenceView from '../../../components/typeset/SentenceView';
+import { ones } from '../../../utils/maths/entries/startValues';
 import { valueText } from '../../../utils/maths/exact/values';
 import type { Graph } from '../../../utils/maths/graph/graph';
+import { withLetters } from '../../../utils/maths/graph/letters';
 import { type GivenPoint, likelyPoints } from '../../../utils/maths/solving/problem';
-import { solve, type Working } from '../../../utils/maths/solving/solve';
+import { solve } from '../../../utils/maths/solving/solve';
 import { workingOf } from '../../../utils/maths/solving/working';
 import { obstacleText, solvingStrings, workingRows } from '../../../utils/strings/solving';
 import { colours, radius, space } from '../../../utils/theme';
@@ -25,12 +27,18 @@ const NUMBER_WIDTH = 32;
 const lettersText = ({ letters }: Graph): string =>
   Object.values(letters).map((value) => valueText(value) + (value.solvedWith ?? '')).join();
 
+/** As it most likely was before a Solve that this row did not see. */
+function unsolved(graph: Graph): Graph {
+  const solved = Object.keys(graph.letters).filter((letter) => graph.letters[letter].solvedWith);
+  return withLetters(graph, ones(solved));
+}
+
 export default function Solver({ graph, points }: Props): ReactElement {
   const { edit } = useSession();
   const [chosen, setChosen] = useState(() => likelyPoints(graph, points).map(({ entry }) => entry));
   const [refusal, setRefusal] = useState<string>();
   // The working stays when a slider leaves the solution, or the sliders would jump. Only Undo takes it away.
-  const [last, setLast] = useState<{ working: Working | null; before?: string }>(() => ({ working: workingOf(graph) }));
+  const [last, setLast] = useState(() => ({ working: workingOf(graph), before: lettersText(unsolved(graph)) }));
   const working = workingOf(graph) ?? (lettersText(graph) === last.before ? null : last.working);
 
   function solveNow(): void {

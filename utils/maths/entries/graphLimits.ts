@@ -3,13 +3,14 @@ import { signOf } from '../exact/real';
 import { familyOf } from '../families';
 import { type Graph, MOST_FIGURES, MOST_FUNCTIONS, MOST_POINTS, MOST_UPRIGHTS } from '../graph/graph';
 import { valuesIn } from '../graph/letters';
+import { presetOf } from '../graph/presets';
 import { roundedText } from '../notation/numberText';
 import { attempt, type Fault, refuse } from './faults';
 import { isWithinLimits, takesRoot } from './typedValue';
 
 function checkWaves({ functions }: Graph, presets: FunctionPreset[]): void {
   for (const piece of functions.flatMap(({ pieces }) => pieces).filter((one) => familyOf(one).angular)) {
-    for (const param of presets.find(({ family }) => family === piece.family)?.params ?? []) {
+    for (const param of presetOf(presets, piece.family)?.params ?? []) {
       const value = piece.params[param.key];
       if (value.root && !takesRoot(param)) refuse('waveForm');
       if (param.bounded && !isWithinLimits(param, value))

@@ -1,6 +1,7 @@
 import type { FamilyId, FunctionPreset } from '../../../Types';
 import { ratio } from '../exact/ratio';
 import type { Curve } from '../exact/values';
+import { presetOf } from '../graph/presets';
 import { expand, WAVE } from './expand';
 import { refuse } from './faults';
 import type { Expression } from './parse';
@@ -42,7 +43,7 @@ function typedAxis(parts: Expression[], variable: string): Sum | null {
 function readParabola(sum: Sum, parts: Expression[], { variable, presets, preferred }: CurveSetting): Curve {
   const [a, b, c] = [2, 1, 0].map((power) => coefficientOf(sum, variable, power));
   const leading = valueOf(a);
-  const limits = presets.find(({ family }) => family === 'quadratic-vertex')?.params[0];
+  const limits = presetOf(presets, 'quadratic-vertex')?.params[0];
   const fits = leading.inLetters !== undefined || !limits || isWithinLimits(limits, leading);
   let axis = fits && preferred !== 'quadratic-general' ? typedAxis(parts, variable) : null;
   if (!axis && fits && preferred === 'quadratic-vertex' && (!leading.inLetters || b.length === 0))
