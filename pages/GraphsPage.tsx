@@ -27,8 +27,18 @@ const FAMILIES = contentSummary.presets.map((preset) => ({
   camera: cameraOf(THUMBNAIL_VIEW, familyOf(preset).angular),
 }));
 const STARTS = [
-  { start: 'type', icon: 'pencil-outline', title: editorStrings.typeEquation, caption: editorStrings.typeEquationHint },
-  { start: 'points', icon: 'vector-polyline', title: editorStrings.throughPoints, caption: editorStrings.throughPointsHint },
+  {
+    start: 'type',
+    icon: 'pencil-outline',
+    title: editorStrings.typeEquation,
+    caption: editorStrings.typeEquationHint,
+  },
+  {
+    start: 'points',
+    icon: 'vector-polyline',
+    title: editorStrings.throughPoints,
+    caption: editorStrings.throughPointsHint,
+  },
 ] as const;
 
 export default function GraphsPage({ navigation }: PageProps<'Graphs'>): ReactElement {
@@ -41,7 +51,11 @@ export default function GraphsPage({ navigation }: PageProps<'Graphs'>): ReactEl
             key={start}
             title={title}
             caption={caption}
-            leading={<View style={styles.icon}><Icon name={icon} colour={colours.card} /></View>}
+            leading={
+              <View style={styles.icon}>
+                <Icon name={icon} colour={colours.card} />
+              </View>
+            }
             onPress={() => navigation.navigate('Graph', { start })}
           />
         ))}
@@ -51,10 +65,7 @@ export default function GraphsPage({ navigation }: PageProps<'Graphs'>): ReactEl
             style={styles.card}
             onPress={() => navigation.navigate('Graph', { presetId: preset.id })}
           >
-            <GraphThumbnail
-graph={graph} camera={camera}
-              size={pictureSize}
-            />
+            <GraphThumbnail graph={graph} camera={camera} size={pictureSize} />
             <View style={styles.words}>
               <View style={styles.name}>
                 <Text style={typography.heading}>{graphStrings.families[preset.family]}</Text>

@@ -83,7 +83,8 @@ export const editorStrings = translated(
 /** A stored entry with its words in the pupil's language. */
 export function inOwnWords(text: string): string {
   return Object.entries(NUMBER_KINDS).reduce(
-    (done, [kind, words]) => done.split(words).join(editorStrings.numberKinds[kind as keyof typeof NUMBER_KINDS]),
+    (done, [kind, words]) =>
+      done.split(words).join(editorStrings.numberKinds[kind as keyof typeof NUMBER_KINDS]),
     text,
   );
 }

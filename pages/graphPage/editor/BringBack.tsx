@@ -31,6 +31,12 @@ export default function BringBack({ editor, text }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   // The target reaches up into the field, so that the card is no taller for it.
-  button: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: -space.s, paddingTop: space.s },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    marginTop: -space.s,
+    paddingTop: space.s,
+  },
   words: { ...typography.small, flexShrink: 1, color: colours.primary },
 });

@@ -51,13 +51,26 @@ export default function EditorButtons({ editor }: Props): ReactElement {
     <View style={styles.row}>
       <RoundButton floating icon="close" label={commonStrings.cancel} onPress={() => setEditing(null)} />
       {forPoints && (
-        <PillButton {...pill} key="point" label={editorStrings.point} onPress={() => write(({ text }) => templates.withPoints(text, 1, names()))} />
+        <PillButton
+          {...pill}
+          key="point"
+          label={editorStrings.point}
+          onPress={() => write(({ text }) => templates.withPoints(text, 1, names()))}
+        />
       )}
       {offersForms && (
-        <PillButton {...pill} label={editorStrings.forms} onPress={() => store.setState({ layer: 'forms', throughPoints: true })} />
+        <PillButton
+          {...pill}
+          label={editorStrings.forms}
+          onPress={() => store.setState({ layer: 'forms', throughPoints: true })}
+        />
       )}
       {!forPoints && !ranged && (
-        <PillButton {...pill} label={editorStrings.range} onPress={() => write(({ text }, x) => templates.withRange(text, x))} />
+        <PillButton
+          {...pill}
+          label={editorStrings.range}
+          onPress={() => write(({ text }, x) => templates.withRange(text, x))}
+        />
       )}
       {!forPoints && ranged && (
         <PillButton
@@ -66,13 +79,22 @@ export default function EditorButtons({ editor }: Props): ReactElement {
           aria-checked={whole}
           icon={whole ? 'checkbox-marked' : 'checkbox-blank-outline'}
           label={editorStrings.wholeOnly}
-          onPress={() => write((draft, x) => templates.withWholeToggled(draft, x + editorStrings.numberKinds.whole))}
+          onPress={() =>
+            write((draft, x) => templates.withWholeToggled(draft, x + editorStrings.numberKinds.whole))
+          }
         />
       )}
       {!forPoints && (
-        <PillButton {...pill} disabled={!hasRoom} label={editorStrings.piece} onPress={() => write(({ text }, x) => templates.withPiece(text, x))} />
+        <PillButton
+          {...pill}
+          disabled={!hasRoom}
+          label={editorStrings.piece}
+          onPress={() => write(({ text }, x) => templates.withPiece(text, x))}
+        />
       )}
-      {isRemovable && <RoundButton floating icon="trash-can-outline" label={editorStrings.remove} onPress={remove} />}
+      {isRemovable && (
+        <RoundButton floating icon="trash-can-outline" label={editorStrings.remove} onPress={remove} />
+      )}
     </View>
   );
 }

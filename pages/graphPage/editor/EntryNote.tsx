@@ -31,8 +31,11 @@ export default function EntryNote({ editor }: Props): ReactElement {
     if (throughPoints && /^(y=)?$/.test(draft.text)) return editorStrings.ownFormHint;
     if (draft.text === '') return editorStrings.example;
     if (draft.text[draft.from] === BLANK)
-      return /[<≤]/.test(draft.text.slice(draft.from - 1, draft.to + 1)) ? editorStrings.openEnds : editorStrings.fillBlanks;
-    if ('fault' in outcome) return outcome.fault.cause === 'empty' ? editorStrings.fillBlanks : faultText(outcome.fault);
+      return /[<≤]/.test(draft.text.slice(draft.from - 1, draft.to + 1))
+        ? editorStrings.openEnds
+        : editorStrings.fillBlanks;
+    if ('fault' in outcome)
+      return outcome.fault.cause === 'empty' ? editorStrings.fillBlanks : faultText(outcome.fault);
     if (!outcome.addedInstead) return null;
     return editorStrings.addedInstead(plain(readingOf(outcome.entries, outcome.graph.variable)));
   }
@@ -50,10 +53,21 @@ export default function EntryNote({ editor }: Props): ReactElement {
       </AlertText>
     );
   else if (!words && 'graph' in outcome)
-    note = <NotationView notation={readingOf(outcome.entries, outcome.graph.variable)} size={15} colour={colours.muted} />;
+    note = (
+      <NotationView
+        notation={readingOf(outcome.entries, outcome.graph.variable)}
+        size={15}
+        colour={colours.muted}
+      />
+    );
 
   return (
-    <ScrollView testID="entry-note" horizontal={!complaint && !words} style={styles.note} contentContainerStyle={styles.content}>
+    <ScrollView
+      testID="entry-note"
+      horizontal={!complaint && !words}
+      style={styles.note}
+      contentContainerStyle={styles.content}
+    >
       {note}
     </ScrollView>
   );

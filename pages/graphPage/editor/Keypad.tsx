@@ -21,7 +21,13 @@ export default function Keypad({ rows, faces, onKey, onClear }: Props): ReactEle
       {rows.map((row, line) => (
         <View key={line} style={styles.row}>
           {row.map((name, place) => (
-            <Key key={place} name={name} face={faces?.[name]} onKey={onKey} onHold={name === ERASE ? onClear : undefined} />
+            <Key
+              key={place}
+              name={name}
+              face={faces?.[name]}
+              onKey={onKey}
+              onHold={name === ERASE ? onClear : undefined}
+            />
           ))}
         </View>
       ))}

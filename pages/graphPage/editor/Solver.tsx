@@ -25,7 +25,9 @@ interface Props {
 const NUMBER_WIDTH = 32;
 
 const lettersText = ({ letters }: Graph): string =>
-  Object.values(letters).map((value) => valueText(value) + (value.solvedWith ?? '')).join();
+  Object.values(letters)
+    .map((value) => valueText(value) + (value.solvedWith ?? ''))
+    .join();
 
 /** As it most likely was before a Solve that this row did not see. */
 function unsolved(graph: Graph): Graph {
@@ -38,11 +40,17 @@ export default function Solver({ graph, points }: Props): ReactElement {
   const [chosen, setChosen] = useState(() => likelyPoints(graph, points).map(({ entry }) => entry));
   const [refusal, setRefusal] = useState<string>();
   // The working stays when a slider leaves the solution, or the sliders would jump. Only Undo takes it away.
-  const [last, setLast] = useState(() => ({ working: workingOf(graph), before: lettersText(unsolved(graph)) }));
+  const [last, setLast] = useState(() => ({
+    working: workingOf(graph),
+    before: lettersText(unsolved(graph)),
+  }));
   const working = workingOf(graph) ?? (lettersText(graph) === last.before ? null : last.working);
 
   function solveNow(): void {
-    const solved = solve(graph, points.filter(({ entry }) => chosen.includes(entry)));
+    const solved = solve(
+      graph,
+      points.filter(({ entry }) => chosen.includes(entry)),
+    );
     if ('obstacle' in solved) return setRefusal(obstacleText(solved.obstacle));
     setRefusal(undefined);
     if (lettersText(solved.graph) === lettersText(graph)) return;
@@ -58,7 +66,9 @@ export default function Solver({ graph, points }: Props): ReactElement {
             key={point.entry}
             point={point}
             chosen={chosen.includes(point.entry)}
-            onChange={(on) => setChosen(on ? [...chosen, point.entry] : chosen.filter((entry) => entry !== point.entry))}
+            onChange={(on) =>
+              setChosen(on ? [...chosen, point.entry] : chosen.filter((entry) => entry !== point.entry))
+            }
           />
         ))}
         <PillButton small tone="white" label={solvingStrings.solve} style={styles.solve} onPress={solveNow} />

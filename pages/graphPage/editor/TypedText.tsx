@@ -29,7 +29,9 @@ export default function TypedText({ draft, fitted }: Props): ReactElement {
     <View aria-hidden style={StyleSheet.absoluteFill}>
       {cells.map((cell) => {
         if (cell.shown === BLANK)
-          return <View key={cell.start} style={[boxOf(cell), styles.blank, isSelected(cell) && styles.current]} />;
+          return (
+            <View key={cell.start} style={[boxOf(cell), styles.blank, isSelected(cell) && styles.current]} />
+          );
         return isSelected(cell) && <View key={cell.start} style={[boxOf(cell), styles.selected]} />;
       })}
       {[...new Set(cells.map(({ line }) => line))].map((line) => (
@@ -46,12 +48,17 @@ export default function TypedText({ draft, fitted }: Props): ReactElement {
         .filter(({ layout, shown }) => !layout && shown !== BLANK)
         .map((cell) => (
           <View key={cell.start} style={boxOf({ ...cell, width: 2 * cell.width })}>
-            <Text allowFontScaling={false} style={{ fontSize: size * WORDS_SCALE, lineHeight, color: colours.ink }}>
+            <Text
+              allowFontScaling={false}
+              style={{ fontSize: size * WORDS_SCALE, lineHeight, color: colours.ink }}
+            >
               {cell.shown}
             </Text>
           </View>
         ))}
-      {draft.from === draft.to && <View style={[boxOf(caretPlace(fitted.cells, draft.from)), styles.caret]} />}
+      {draft.from === draft.to && (
+        <View style={[boxOf(caretPlace(fitted.cells, draft.from)), styles.caret]} />
+      )}
     </View>
   );
 }

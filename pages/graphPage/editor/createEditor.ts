@@ -71,7 +71,12 @@ export function createEditor(session: Session, editing: Editing): Editor {
     if ('graph' in outcome) session.preview(outcome.graph);
     else if (outcome.fault.cause === 'empty') session.preview(base());
     const variable = 'graph' in outcome ? outcome.graph.variable : store.getState().variable;
-    store.setState({ draft, outcome, complaint: null, variable: draft.text === '' ? base().variable : variable });
+    store.setState({
+      draft,
+      outcome,
+      complaint: null,
+      variable: draft.text === '' ? base().variable : variable,
+    });
   }
 
   function confirm(): void {

@@ -26,7 +26,15 @@ export function fitText({ text, from }: Draft, width: number, height: number): F
     const all = (cells.at(-1)?.line ?? 0) + 1;
     const lines = Math.min(all, Math.floor(height / lineHeight));
     const firstLine = clamp(caretPlace(cells, from).line - Math.floor(lines / 2), 0, all - lines);
-    return { cells, size, lineHeight, top: (height - lines * lineHeight) / 2 + 2, firstLine, lines, whole: lines === all };
+    return {
+      cells,
+      size,
+      lineHeight,
+      top: (height - lines * lineHeight) / 2 + 2,
+      firstLine,
+      lines,
+      whole: lines === all,
+    };
   };
   return SIZES.slice(1).reduce((fitted, size) => (fitted.whole ? fitted : fit(size)), fit(SIZES[0]));
 }

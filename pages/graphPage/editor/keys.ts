@@ -18,8 +18,20 @@ export function layerKeys(layer: Layer, x: string): string[][] {
   if (layer === 'letters') return alphabet((letters) => letters);
   if (layer === 'capitals') return alphabet((letters) => letters.toUpperCase());
   if (layer === 'more')
-    return grid(`sin cos tan π ^ ${ERASE}`, '≥ > × % ; △', 'A B C D E F', 'M N O P Q S', `abc 123 ( ${LEFT} ${RIGHT} ${CONFIRM}`);
-  return grid(`${x} y 7 8 9 ${ERASE}`, '( ) 4 5 6 /', `${SQUARE} √ 1 2 3 −`, '≤ < 0 . = +', `abc ${MORE} , ${LEFT} ${RIGHT} ${CONFIRM}`);
+    return grid(
+      `sin cos tan π ^ ${ERASE}`,
+      '≥ > × % ; △',
+      'A B C D E F',
+      'M N O P Q S',
+      `abc 123 ( ${LEFT} ${RIGHT} ${CONFIRM}`,
+    );
+  return grid(
+    `${x} y 7 8 9 ${ERASE}`,
+    '( ) 4 5 6 /',
+    `${SQUARE} √ 1 2 3 −`,
+    '≤ < 0 . = +',
+    `abc ${MORE} , ${LEFT} ${RIGHT} ${CONFIRM}`,
+  );
 }
 
 /** The layer that a key opens, if it is one that types nothing. */

@@ -7,6 +7,7 @@ import { parseEquation, solvedFor, subjectOf, withPlainName } from './equation';
 import { refuse } from './faults';
 import { readCurve } from './readCurve';
 import { CONDITION, type LetterCondition, readConditions } from './readRange';
+import { LETTER } from './spelling';
 import { valueOf } from './sumValues';
 
 export interface Setting {
@@ -55,8 +56,7 @@ export function readEquation(text: string, setting: Setting): EquationEntry {
   const first = parseEquation(typed[0].expression, 'y');
   const hasRange = typed.length > 1 || typed[0].conditions.length > 0;
   const isConstant = !hasRange && !first.letters.includes(variable);
-  if (isConstant && !text.includes('=') && first.letters.length > 0)
-    refuse('notAnEntry');
+  if (isConstant && !text.includes('=') && new RegExp(LETTER).test(text)) refuse('notAnEntry');
   const name = subjectOf(first, variable);
   if (name === variable) {
     if (hasRange || isConstant) refuse('notAFunction');

@@ -84,7 +84,9 @@ export function likelyPoints(graph: Graph, points: GivenPoint[]): GivenPoint[] {
   const loose = typed.filter((point) =>
     graph.functions.every(
       ({ pieces }, owner) =>
-        owner === graph.selected || isUnsolved(graph, coefficientLetters(pieces)) || !liesOn(graph, owner, point),
+        owner === graph.selected ||
+        isUnsolved(graph, coefficientLetters(pieces)) ||
+        !liesOn(graph, owner, point),
     ),
   );
   const named = points.filter(({ entry }) => graph.points[entry].place.kind !== 'origin');

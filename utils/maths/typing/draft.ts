@@ -15,7 +15,8 @@ export interface Cell {
   end: number;
 }
 
-const CELL = /sin|cos|tan|sqrt|pi|[<>]=|\^2(?![\d.])|为(?:正?整|自然)数| is (?:whole|natural|a positive integer)|[^]/giu;
+const CELL =
+  /sin|cos|tan|sqrt|pi|[<>]=|\^2(?![\d.])|为(?:正?整|自然)数| is (?:whole|natural|a positive integer)|[^]/giu;
 
 export function cellsOf(text: string): Cell[] {
   return [...text.matchAll(CELL)].map((match) => ({

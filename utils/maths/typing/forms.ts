@@ -28,8 +28,11 @@ export function formDraft({ notation, given, points }: Form, graph: Graph): Draf
   const spare = [...'mndefgrsuvw'].filter((letter) => !taken.includes(letter));
   const letters = notation.match(/[a-w]/g) ?? [];
   const clashes = letters.some((letter) => taken.includes(letter));
-  const renamed = (letter: string): string => (clashes ? (spare[[...letters].indexOf(letter)] ?? letter) : letter);
-  const side = notation.replace(/ /g, '').replace(/[a-x]/g, (letter) => (letter === 'x' ? graph.variable : renamed(letter)));
+  const renamed = (letter: string): string =>
+    clashes ? (spare[[...letters].indexOf(letter)] ?? letter) : letter;
+  const side = notation
+    .replace(/ /g, '')
+    .replace(/[a-x]/g, (letter) => (letter === 'x' ? graph.variable : renamed(letter)));
   const values = [...given].map((letter) => `;${renamed(letter)}=${BLANK}`).join('');
   const names = graph.points.map(({ name }) => name);
   return atNextBlank(withPoints(`y=${side}${values}`, points, names).text, 0);

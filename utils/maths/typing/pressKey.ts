@@ -15,9 +15,14 @@ const startBefore = (text: string, index: number): number =>
 
 function erased({ text, from, to }: Draft): Draft {
   const isBlank = text.slice(from, to) === BLANK;
-  const template = [...text.matchAll(UNTOUCHED)].find((match) => match.index <= from && to < match.index + match[0].length);
+  const template = [...text.matchAll(UNTOUCHED)].find(
+    (match) => match.index <= from && to < match.index + match[0].length,
+  );
   if (isBlank && template)
-    return caretAt(text.slice(0, template.index) + text.slice(template.index + template[0].length), template.index);
+    return caretAt(
+      text.slice(0, template.index) + text.slice(template.index + template[0].length),
+      template.index,
+    );
   const start = from < to ? from : startBefore(text, from);
   const [before, after] = [text.slice(0, start), text.slice(to)];
   const leavesGap = !isBlank && /\([<≤>≥,]|[<≤>≥,]\)/.test(before.slice(-1) + after.slice(0, 1));
@@ -45,7 +50,9 @@ function steppedOver({ text, from, to }: Draft, key: string): Draft | null {
   if (rest[0] === BLANK && RELATION.test(rest.slice(1)) && rest[2] === key) return caretAt(text, from + 3);
   if (from < to || rest[0] !== key) return null;
   const isWritten =
-    key === ')' ? openBrackets(text) <= 0 : rest[1] === BLANK || (/[xt]/.test(key) && RELATION.test(text[from - 1] ?? ''));
+    key === ')'
+      ? openBrackets(text) <= 0
+      : rest[1] === BLANK || (/[xt]/.test(key) && RELATION.test(text[from - 1] ?? ''));
   return isWritten ? caretAt(text, from + 1) : null;
 }
 

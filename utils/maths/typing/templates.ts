@@ -3,7 +3,8 @@ import { MOST_PIECES } from '../graph/graph';
 import { atNextBlank, BLANK, type Draft } from './draft';
 
 /** A range in its own brackets or after a comma, at the end of a text. */
-const LAST_RANGE = /(?:\((?:[^()]|\([^()]*\))*(?:[<≤>≥为]| is )(?:[^()]|\([^()]*\))*\)|,[^,()]*(?:[<≤>≥为]| is )[^,]*)\s*$/;
+const LAST_RANGE =
+  /(?:\((?:[^()]|\([^()]*\))*(?:[<≤>≥为]| is )(?:[^()]|\([^()]*\))*\)|,[^,()]*(?:[<≤>≥为]| is )[^,]*)\s*$/;
 const WHOLE = /,?[xt]?(?:为(?:正?整|自然)数| is (?:whole|natural|a positive integer))/;
 
 const closed = (text: string): string => text + ')'.repeat(Math.max(0, openBrackets(text)));
@@ -13,7 +14,8 @@ const appended = (text: string, template: string): Draft => atNextBlank(closed(t
 
 export const hasRange = (text: string): boolean => lastRange(text) !== '';
 export const isWholeOnly = (text: string): boolean => WHOLE.test(lastRange(text));
-export const endsInPoint = (text: string): boolean => /^(?:[A-Z]?\([^()<≤>≥]*,|[A-Z]\(|△)/.test(lastEntry(text));
+export const endsInPoint = (text: string): boolean =>
+  /^(?:[A-Z]?\([^()<≤>≥]*,|[A-Z]\(|△)/.test(lastEntry(text));
 
 export function hasRoomForPiece(text: string): boolean {
   return lastEntry(text).split(/\),/).length < MOST_PIECES;
@@ -35,10 +37,15 @@ export function withWholeToggled(draft: Draft, clause: string): Draft {
   const range = lastRange(draft.text);
   const head = closed(draft.text).slice(0, -range.length);
   const changed = WHOLE.test(range)
-    ? range.replace(WHOLE, '').replace(/^\(,?\)$/, '').replace('(,', '(')
+    ? range
+        .replace(WHOLE, '')
+        .replace(/^\(,?\)$/, '')
+        .replace('(,', '(')
     : range.replace(range[0] === '(' ? /(?=\)\s*$)/ : /$/, `,${clause}`);
   const text = head + changed;
-  return draft.to < Math.min(draft.text.length, text.length) ? { ...draft, text } : atNextBlank(text, text.length);
+  return draft.to < Math.min(draft.text.length, text.length)
+    ? { ...draft, text }
+    : atNextBlank(text, text.length);
 }
 
 /** Adds points that are named by the first capitals that are free. */
@@ -60,7 +67,9 @@ export function withoutBlanks(text: string): string {
 /** As much of a half-typed text as can be drawn. */
 export function soFar(text: string): string {
   const filled = withoutBlanks(text)
-    .replace(/,□(\([^()]*\))?/g, (piece, range, at: number, all: string) => (range || !all[at + 2] ? '' : piece))
+    .replace(/,□(\([^()]*\))?/g, (piece, range, at: number, all: string) =>
+      range || !all[at + 2] ? '' : piece,
+    )
     .split(';')
     .filter((entry) => !entry.includes(BLANK))
     .join(';');

@@ -31,13 +31,17 @@ function sized(cell: Cell, previous: string, font: MathsFont): PlacedCell {
   }
   const isSpaced = /[=<≤>≥≠×]/.test(shown) || (/[+−]/.test(shown) && /[^=<≤>≥(,;×/^]/.test(previous));
   const lead = isSpaced ? SIGN_GAP : 0;
-  const width = shown === ' ' ? SIGN_GAP / 4 : lead + layout.width + (isSpaced || /[,;]/.test(shown) ? SIGN_GAP : 0);
+  const width =
+    shown === ' ' ? SIGN_GAP / 4 : lead + layout.width + (isSpaced || /[,;]/.test(shown) ? SIGN_GAP : 0);
   return { ...placed, layout, lead, width };
 }
 
 /** How good a place the start of a cell is for a new line. */
 function breakMerit(cells: PlacedCell[], index: number): number {
-  const rest = cells.slice(index).map(({ shown }) => shown).join('');
+  const rest = cells
+    .slice(index)
+    .map(({ shown }) => shown)
+    .join('');
   const previous = cells[index - 1].shown;
   if (previous === ';' || (previous === ',' && cells[index - 2]?.shown === ')')) return 3;
   if (/^\([^()]*[<≤>≥]/.test(rest)) return 2;
@@ -68,7 +72,9 @@ export function lineLayout(cells: PlacedCell[]): Layout {
   const bars = cells.flatMap(({ shown, x, width }, index): Bar[] => {
     if (shown !== '√') return [];
     const rest = cells.slice(index + 1);
-    const taken = /^(?:[\d.]+|\((?:[^()]|\([^()]*\))*\)?)/.exec(rest.map((cell) => cell.shown[0] ?? ' ').join(''));
+    const taken = /^(?:[\d.]+|\((?:[^()]|\([^()]*\))*\)?)/.exec(
+      rest.map((cell) => cell.shown[0] ?? ' ').join(''),
+    );
     const covered = rest.slice(0, taken?.[0].length ?? 0).reduce((sum, cell) => sum + cell.width, 0);
     return covered > 0 ? [{ x: x + width, y: -RADICAL_TOP, width: covered, tone: 0 }] : [];
   });
@@ -88,7 +94,9 @@ export function caretPlace(cells: PlacedCell[], index: number): { line: number; 
 /** Where a tap puts the caret. A blank is small, so it draws taps from as far as its own width. */
 export function tappedAt(text: string, cells: PlacedCell[], line: number, x: number): Draft {
   const row = cells.filter((cell) => cell.line === line);
-  const blank = row.find((cell) => cell.shown === BLANK && Math.abs(cell.x + cell.width / 2 - x) < cell.width);
+  const blank = row.find(
+    (cell) => cell.shown === BLANK && Math.abs(cell.x + cell.width / 2 - x) < cell.width,
+  );
   const next = blank ?? row.find((cell) => x < cell.x + cell.width / 2);
   return caretAt(text, next?.start ?? row.at(-1)?.end ?? text.length);
 }

@@ -46,7 +46,9 @@ test.each([
 });
 
 test('A form asks for just what it needs, in letters and names that the graph has not used', () => {
-  expect(pressed('1 › 4 › 3 , 0', formDraft(formOf('vertex'), EMPTY_GRAPH)).text).toBe('y=a(x−h)²+k;h=1;k=4;A(3,0)');
+  expect(pressed('1 › 4 › 3 , 0', formDraft(formOf('vertex'), EMPTY_GRAPH)).text).toBe(
+    'y=a(x−h)²+k;h=1;k=4;A(3,0)',
+  );
   expect(formDraft(formOf('line'), read('y=ax²+bx;A(1,1)')).text).toBe('y=mx+n;B(□,□);C(□,□)');
 });
 
@@ -67,7 +69,12 @@ test('The caret follows what a keyboard types or deletes in the middle', () => {
 
 test('A long entry breaks before its range, and a root’s bar covers only what it takes', () => {
   const cells = typedCells('w=(x−40)(900−10x)(45≤x≤60)', mathsFont, 13_000);
-  expect(cells.filter(({ line }) => line === 1).map(({ text }) => text).join('')).toBe('(45≤x≤60)');
+  expect(
+    cells
+      .filter(({ line }) => line === 1)
+      .map(({ text }) => text)
+      .join(''),
+  ).toBe('(45≤x≤60)');
   const root = typedCells('√12x', mathsFont, 13_000);
   expect(lineLayout(root).bars).toMatchObject([{ x: root[1].x, width: root[3].x - root[1].x }]);
 });
