@@ -11,6 +11,7 @@ import { coefficientLetters } from '../../../utils/maths/graph/letters';
 import { graphStrings } from '../../../utils/strings/graph';
 import { colours, COLUMN_WIDTH, radius, space, TOUCH_SIZE } from '../../../utils/theme';
 import { NOTES_LIFT } from '../canvas/stageLayout';
+import EntryEditor from '../editor/EntryEditor';
 import { useSession, useSessionState } from '../session/session';
 import CompareTab from './CompareTab';
 import EntryChips from './EntryChips';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import SolveRow from '../editor/SolveRow';
 import { useSessionState } from '../session/session';
 import CurveButtons from '../sliders/CurveButtons';
 import GraphNote from '../sliders/GraphNote';

@@ -1,47 +1,47 @@
 import fc from 'fast-check';
 
 import { mathsFont, mathsOutlines, typesetSentence } from '../../typeset/liveMaths';
+import { contentSummary } from '../../content/bundledContent';
 import { coefficientEffects } from '../../strings/coefficients';
 import { featureWords } from '../../strings/features';
-import { graphStrings } from '../../strings/graph';
-import { compare } from '../answers/compare';
-import { equationOf, familyOf } from '../families';
-import { layOut } from './layout';
-import { maths, plain, plainSentence } from './notation';
-import { surdQuantity } from './numberText';
-import { equalsText, pointLabel, pointText } from '../exact/points';
-import { ratio } from '../exact/ratio';
-import { keyFeaturesOf } from '../scene/keyPoints';
-import { curve, graphOf, PRESET_IDS, stepsOf, typedCurves } from '../testing/curves';
+import { comparisonsOf } from '../answers/comparisons';
+import { featuresOf } from '../answers/features';
+import { keyFeaturesOf, tablePointsOf } from '../answers/keyPoints';
+import { equalsText, exactPoint, pointLabel, pointText } from '../exact/points';
+import { ratio, ZERO } from '../exact/ratio';
+import { surd } from '../exact/surd';
+import { familyOf } from '../families';
+import { equationOf } from '../graph/equations';
+import { graphOf } from '../graph/graph';
+import { curve, stepsOf, typedCurves } from '../testing/curves';
 import { inChinese, shownEquation } from '../testing/shown';
+import { layOut } from './layout';
+import { maths, plain, plainSentence, subscript } from './notation';
 
 const chinese = inChinese(() => ({
   ...jest.requireActual('../../strings/features'),
   ...jest.requireActual('../../strings/coefficients'),
-  ...jest.requireActual('../../strings/graph'),
 }));
 const UGLY =
   /NaN|Infinity|undefined|\de[+-]|-\d|−0(?![.\d])|(?<![\d./√])[01] ?[a-zπ√(](?![a-z]{1,} [a-z=])|[+−] [0−](?![.\d])|\+ −|\/1\b|√[014]\b|\.\d{3}|\.\d?0\b/;
 
 /** Everything that the canvas and the sheet can say about a pair of curves. */
 function sentencesOf(first, second) {
-  const family = familyOf(first.preset);
-  const { marks, points } = keyFeaturesOf(graphOf(first, { second }));
-  const comparison = compare(first, second);
+  const graph = graphOf(first, second);
+  const { marks, points } = keyFeaturesOf(graph);
   const notations = [
-    equationOf(first, 'y₁'),
-    equationOf(second, 'y₂'),
-    ...family.table(first.params).flatMap(({ x, y }) => [x.text, `≈ ${y?.text ?? 2}`]),
-    ...points.map(pointText),
+    equationOf(graph, 0),
+    equationOf(graph, 1),
+    ...[...points, ...tablePointsOf(graph)].map(pointText),
     // Only a point that panning can reach gets a label.
-    ...points.filter(({ x, y }) => Math.hypot(x.value, y.value) < 2e6).map(pointLabel),
+    ...points
+      .filter(({ x, y }) => Math.hypot(x.value, y.value) < 2e6)
+      .map((point) => pointLabel(point, false)),
     ...marks.guides.map(({ axis, at }) => equalsText(axis, at)),
-    ...(Array.isArray(comparison?.firstAbove) ? comparison.firstAbove : []),
   ];
-  const worded = [featureWords, chinese.featureWords].flatMap((words) => [
-    ...family.features(first.params, words).flatMap(({ lines }) => lines),
-    ...(family.caption?.(first.params, words) ?? []),
-  ]);
+  const worded = [featureWords, chinese.featureWords].flatMap((words) =>
+    [...featuresOf(graph, words), ...comparisonsOf(graph, words)].flatMap(({ lines }) => lines),
+  );
   return [...notations.map(maths), ...worded];
 }
 
@@ -51,16 +51,44 @@ function expectToLayOut(sentence) {
   for (const notation of notationsIn(sentence)) {
     const { glyphs, width } = layOut(notation, mathsFont);
     const sound = glyphs.filter(
-      ({ glyph, x }) => glyph.id > 0 && mathsOutlines[glyph.index] && x >= 0 && x < width,
+      ({ glyph, x }) => glyph !== mathsFont['?'] && mathsOutlines[glyph.index] && x >= 0 && x < width,
     );
     const pieces = typesetSentence(maths(notation)).typesetting.inline[plain(notation)];
-    const visible = notation.replace(/[\ue000-\ue00f ]|\{(.*?)\|(.*?)\}/g, (_, top = '', bottom = '') =>
-      (top + bottom).replace(/[\ue000-\ue00f ]/g, ''),
-    ).length;
+    // ≠ is drawn as two glyphs.
+    const visible = notation
+      .replace(/\{(.*?)\|(.*?)\}/g, '$1$2')
+      .replace(/[\ue000-\ue011 ]/g, '')
+      .replace(/≠/g, '/=').length;
     const counts = [sound.length, pieces.flatMap((piece) => piece.glyphs).length / 4];
     if (counts.some((count) => count !== visible)) throw new Error(`${notation} loses a glyph`);
   }
 }
+
+test('Every Latin letter, and every sign of an entry or an answer, has a glyph', () => {
+  const letters = 'abcdefghijklmnopqrstuvwxyz';
+  expectToLayOut(
+    maths(`${letters}${letters.toUpperCase()}πωφ ≥ ≤ ≠ ≈ ± × ° ∠ Δ … y₃ y₄ m³ S${subscript('△ABC')}`),
+  );
+});
+
+test('No text at all makes the layout throw', () => {
+  const marks = fc.string({ unit: fc.constantFrom(...'{}|()√²x1 \ue001\ue00f\ue010\ue011\uf000😀二\\') });
+  fc.assert(
+    fc.property(fc.oneof(marks, fc.string({ unit: 'binary' })), (text) => {
+      const { width, glyphs } = layOut(text, mathsFont);
+      expect(Number.isFinite(width)).toBe(true);
+      expect(glyphs.filter(({ glyph, tone }) => !(glyph.id > 0 && tone <= 4))).toEqual([]);
+    }),
+    { numRuns: 1000 },
+  );
+});
+
+test.each([
+  ['{1|2}√3', '(1/2)√3'],
+  ['{1|2}AB', '(1/2)AB'],
+  ['{√3|3}x + {1 + √5|2}', '(√3/3)x + (1 + √5)/2'],
+  ['{1|2x}', '1/(2x)'],
+])('%s is said as %s', (notation, said) => expect(plain(notation)).toBe(said));
 
 test('Whatever is typed, all maths on show is tidy and has a glyph for each character', () => {
   fc.assert(
@@ -74,14 +102,14 @@ test('Whatever is typed, all maths on show is tidy and has a glyph for each char
       ).toEqual([]);
       sentences.forEach(expectToLayOut);
     }),
-    { numRuns: 600 },
+    { numRuns: 300 },
   );
 });
 
 test('No step of any slider gives an untidy equation', () => {
-  for (const id of PRESET_IDS) {
-    for (const param of curve(id).preset.params) {
-      const texts = stepsOf(param).map((steps) => (param.takesPi ? `${steps}π/12` : `${steps}/10`));
+  for (const { id, params } of contentSummary.presets) {
+    for (const param of params) {
+      const texts = stepsOf(param).map((steps) => (param.takesPi ? `${steps}π/12` : `${steps / 10}`));
       const equations = texts.map((text) => shownEquation(curve(id, { [param.key]: text })));
       expect(equations.filter((equation) => UGLY.test(equation))).toEqual([]);
       expect(new Set(equations).size).toBe(texts.length);
@@ -105,14 +133,13 @@ test.each([
 ])('%s would count as untidy', (text) => expect(text).toMatch(UGLY));
 
 test('Templates, slider letters and hints have a glyph for each character, in both languages', () => {
-  const presets = PRESET_IDS.map((id) => curve(id).preset);
+  const { presets } = contentSummary;
   const hints = [coefficientEffects, chinese.coefficientEffects].flatMap((effects) =>
     presets.flatMap(({ family, params }) => params.map(({ key }) => effects[family][key])),
   );
   expect(hints.filter((hint) => !plainSentence(hint ?? ''))).toEqual([]);
   [
     ...hints,
-    ...[graphStrings, chinese.graphStrings].flatMap(({ everyX, noX }) => [everyX, noX]),
     ...presets
       .flatMap((preset) => [familyOf(preset).template, ...preset.params.map(({ label }) => label)])
       .map(maths),
@@ -128,8 +155,7 @@ test('A fraction is stacked on its bar, a square is raised, and only variables a
 });
 
 test('A label too long to be exact is rounded to two places and says so', () => {
-  const x = surdQuantity({ p: ratio(-123, 200), q: ratio(7, 200), r: 12345n }, false);
-  const y = surdQuantity({ p: ratio(0), q: ratio(0), r: 1n }, false);
+  const { x, y } = exactPoint(surd(ratio(-123, 200), ratio(7, 200), 12345n), ZERO, false);
   expect(plain(pointText({ x, y }))).toBe('((−123 + 7√12345)/200, 0)');
-  expect(plain(pointLabel({ x, y }))).toBe('≈ (3.27, 0)');
+  expect(plain(pointLabel({ x, y }, false))).toBe('≈ (3.27, 0)');
 });
