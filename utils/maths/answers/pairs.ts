@@ -8,8 +8,8 @@ import type { Graph } from '../graph/graph';
 import { maths, plain, type Sentence, untoned } from '../notation/notation';
 import { quantityOf } from '../notation/numberText';
 import { cellsOf, type Formula, formulasOf, whereSign } from './cells';
-import { difference, intersectionsOf } from './meetings';
-import { isUnrestricted, type Part } from './parts';
+import { difference } from './meetings';
+import { isUnrestricted, type Part, pointAt } from './parts';
 import { isSingle, litStretches, statementFor } from './stretches';
 import { touchingLines } from './touching';
 import type { Feature } from './types';
@@ -61,7 +61,10 @@ export function pairRow(graph: Graph, functions: Part[][], owners: number[], wor
 
   const cells = cellsOf([first, second]);
   const [above, equal, below] = [1, 0, -1].map((sign) => whereSign(cells, sign));
-  const points = intersectionsOf(functions[owners[0]], functions[owners[1]]);
+  const decimals = [...first, ...second].some((formula) => formula.decimals);
+  const points = equal
+    .filter(isSingle)
+    .flatMap(({ from }) => pointAt(functions[owners[0]], from.at.real, decimals) ?? []);
   const stated = (relation: string, where: typeof above): Sentence =>
     statementFor(maths(names.join(` ${relation} `)), where, graph.variable, words);
   const lines: Sentence[] = [];

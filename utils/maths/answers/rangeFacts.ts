@@ -1,5 +1,6 @@
 import { quantityFact } from '../exact/points';
 import { valueNumber } from '../exact/values';
+import { hasPole } from '../families/algebraic';
 import { spanOf } from '../graph/ranges';
 import { maths, type Sentence } from '../notation/notation';
 import { boundOf, type Branch, hasAllStops, isBounded, quantityOrder, type Stop } from './branches';
@@ -95,10 +96,11 @@ export function trendFact(branches: Branch[], owner: number, words: FeatureWords
     branch.stops.slice(1).flatMap((stop, index) => {
       const previous = branch.stops[index];
       const sign = quantityOrder(stop.y, previous.y);
-      const isStep =
-        branch.part.range?.wholeOnly &&
-        !branch.isFlat &&
-        (sign === 0 || (stop.kind === 'extreme' && previous.kind === 'extreme'));
+      const { range, form } = branch.part;
+      // At whole numbers, a single step may pass over the vertex or the pole.
+      const passesPole = form && hasPole(form) && previous.x.value * stop.x.value < 0;
+      const passesVertex = sign === 0 || (stop.kind === 'extreme' && previous.kind === 'extreme');
+      const isStep = range?.wholeOnly && !branch.isFlat && (passesPole || passesVertex);
       return isStep ? [] : [{ stretch: spanBetween(previous, stop, branch), sign }];
     }),
   );

@@ -3,7 +3,7 @@ import { keyFeaturesOf, pointOn, tablePointsOf } from '../answers/keyPoints';
 import type { KeyPoint } from '../answers/types';
 import { exactPoint, isSamePlace } from '../exact/points';
 import { decimalRatio, ratio, ZERO } from '../exact/ratio';
-import { isRational, negated, times, toSurd } from '../exact/real';
+import { isRational, isWhole, negated, times, toSurd } from '../exact/real';
 import { untoned } from '../notation/notation';
 import { expressionOf } from './equations';
 import { functionOf, type Graph, MOST_FIGURES, MOST_POINTS } from './graph';
@@ -42,7 +42,8 @@ export function withMovingPoint(graph: Graph, { xMin, xMax, yMin, yMax }: Viewpo
       if (!point) return [];
       const isSeen =
         point.x.value > xMin && point.x.value < xMax && point.y.value > yMin && point.y.value < yMax;
-      const rank = Number(!isSeen) + 2 * Number(dots.some((dot) => isSamePlace(dot, point)));
+      const rank =
+        Number(!isWhole(x)) + 2 * Number(!isSeen) + 4 * Number(dots.some((dot) => isSamePlace(dot, point)));
       return [{ x, rank, distance: Math.abs(point.x.value - middle) }];
     })
     .sort((a, b) => a.rank - b.rank || a.distance - b.distance);

@@ -3,14 +3,15 @@ import fc from 'fast-check';
 import { pointOn } from '../answers/keyPoints';
 import { functions, PROBES } from '../answers/testing/functions';
 import { read } from '../entries/testing/read';
+import { respell } from '../entries/spelling';
 import { readNumber } from '../entries/sumValues';
 import { decimalRatio, ratio } from '../exact/ratio';
 import { shownEquation, shownRows } from '../testing/shown';
 import { withLetters } from './letters';
 import { withReflection, withShift } from './transforms';
 
-const shift = (text, right, up, family) =>
-  withShift(read(text), readNumber(right, true), readNumber(up, true), family);
+const number = (text) => readNumber(respell(text), true);
+const shift = (text, right, up, family) => withShift(read(text), number(right), number(up), family);
 const heightAt = (graph, x) => pointOn(graph, 0, decimalRatio(x, 3))?.y.value;
 const near = (y) => (y === undefined ? y : expect.closeTo(y, 6));
 const XS = PROBES.slice(1, -1).filter((_, index) => index % 4 === 0);
