@@ -1,4 +1,4 @@
-import type { Mirror, Move } from '../maths/answers/words';
+import type { Mirror, ShiftStep } from '../maths/answers/words';
 import { MOST_FIGURES, MOST_FUNCTIONS, MOST_POINTS } from '../maths/graph/graph';
 import type { ShiftFault } from '../maths/graph/transforms';
 import { translated } from './translated';
@@ -23,7 +23,7 @@ export const toolStrings = translated(
     shift: 'Shift',
     reflect: 'Reflect in',
     directions: { left: 'Left', right: 'Right', up: 'Up', down: 'Down' } satisfies Record<
-      Move['direction'],
+      ShiftStep['direction'],
       string
     >,
     distance: 'the distance',

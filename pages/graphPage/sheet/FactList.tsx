@@ -7,7 +7,7 @@ import FactRow from './FactRow';
 
 interface Props {
   features: Feature[];
-  testID: string;
+  testID?: string;
 }
 
 /** Rows of facts. A tap on one lights up its part of the figure, and another puts it out. */

@@ -1,4 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { contentSummary } from '../../../utils/content/bundledContent';
 import { featuresOf } from '../../../utils/maths/answers/features';
@@ -24,8 +25,8 @@ export default function FeaturesTab(): ReactElement {
   const point = useCatalogue()?.points.find(({ id }) => id === pointId);
   if (!piece) return <SheetNote>{toolStrings.noFunction}</SheetNote>;
   return (
-    <>
-      <FactList testID="graph-features" features={features} />
+    <View testID="graph-features" style={styles.tab}>
+      <FactList features={features} />
       <ChipRow>
         <FitButton />
         {point && (
@@ -36,6 +37,10 @@ export default function FeaturesTab(): ReactElement {
           />
         )}
       </ChipRow>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  tab: { gap: 6 },
+});

@@ -30,7 +30,7 @@ export const TOPICS = [
 ] as const;
 export type Topic = (typeof TOPICS)[number];
 
-export interface Move {
+export interface ShiftStep {
   direction: 'left' | 'right' | 'up' | 'down';
   distance: Sentence;
 }
@@ -66,7 +66,7 @@ export interface FunctionWords {
   line: (equation: Sentence) => Sentence;
   /** By the number of distinct roots. */
   rootCounts: [Sentence, Sentence, Sentence];
-  shift: (original: Sentence, moves: Move[]) => Sentence;
+  shift: (original: Sentence, moves: ShiftStep[]) => Sentence;
   reflection: (original: Sentence, mirror: Mirror) => Sentence;
   /** Another way to the same curve. */
   orElse: (way: Sentence) => Sentence;

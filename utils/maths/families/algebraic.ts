@@ -1,6 +1,6 @@
 'worklet';
 
-import type { FeatureWords, Move } from '../answers/words';
+import type { FeatureWords, ShiftStep } from '../answers/words';
 import { type ExactPoint, isWrittenAsDecimal, pointFact } from '../exact/points';
 import { type Polynomial, polynomialAt, rootsOf } from '../exact/polynomial';
 import { ZERO } from '../exact/ratio';
@@ -38,8 +38,12 @@ export function pointList(points: ExactPoint[], words: FeatureWords): Sentence {
 }
 
 /** A shift in words: none, or one across and one up or down. */
-export function movesOf(across: Quantity, up: Quantity): Move[] {
-  const along = (by: Quantity, forwards: Move['direction'], backwards: Move['direction']): Move[] => {
+export function movesOf(across: Quantity, up: Quantity): ShiftStep[] {
+  const along = (
+    by: Quantity,
+    forwards: ShiftStep['direction'],
+    backwards: ShiftStep['direction'],
+  ): ShiftStep[] => {
     if (by.value === 0) return [];
     // A multiple of π has only its text.
     const size =

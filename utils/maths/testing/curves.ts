@@ -95,27 +95,3 @@ export const FORMULAS = {
 
 export const between = (min, max) =>
   fc.integer({ min: 0, max: 1e6 }).map((part) => min + ((max - min) * part) / 1e6);
-export const widths = fc.oneof(fc.constantFrom(0.5, 12, 200), between(0.5, 30), between(0.5, 200));
-
-/** Views that have the origin on the screen or just off it. */
-export const nearCameras = fc
-  .tuple(between(-1, 1), between(-0.7, 0.7), widths)
-  .map(([across, up, width]) => ({ x: across * width, y: up * Math.min(width, 20), width }));
-const far = fc.tuple(fc.constantFrom(0, 1e4, -1e4, 999_999, -999_999), between(-1, 1)).map(([a, b]) => a + b);
-export const cameras = fc.oneof(nearCameras, fc.record({ x: far, y: far, width: widths }));
-
-const stage = (width, height, pixelRatio, safeTop) => ({
-  width,
-  height,
-  pixelRatio,
-  safeTop,
-  legendWidth: width - 112,
-  covered: [],
-});
-export const PHONE = stage(390, 560, 3, 47);
-export const stages = fc.constantFrom(
-  PHONE,
-  stage(320, 284, 2, 20),
-  stage(360, 700, 2.625, 24),
-  stage(820, 900, 2, 24),
-);

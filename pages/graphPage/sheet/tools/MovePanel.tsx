@@ -1,6 +1,6 @@
 import { type ReactElement, useRef } from 'react';
 
-import type { Mirror, Move } from '../../../../utils/maths/answers/words';
+import type { Mirror, ShiftStep } from '../../../../utils/maths/answers/words';
 import { ZERO } from '../../../../utils/maths/exact/ratio';
 import { negated } from '../../../../utils/maths/exact/real';
 import type { Value } from '../../../../utils/maths/exact/values';
@@ -15,9 +15,10 @@ import NumberButton from './NumberButton';
 import { openTool } from './openTool';
 import ToolButton from './ToolButton';
 
-const DIRECTIONS: Move['direction'][] = ['left', 'right', 'up', 'down'];
+const DIRECTIONS: ShiftStep['direction'][] = ['left', 'right', 'up', 'down'];
 const MIRRORS: Mirror[] = ['xAxis', 'yAxis', 'origin'];
-const isSideways = (direction: Move['direction']): boolean => direction === 'left' || direction === 'right';
+const isSideways = (direction: ShiftStep['direction']): boolean =>
+  direction === 'left' || direction === 'right';
 
 /** Shifts or reflects the selected function. */
 export default function MovePanel(): ReactElement | null {
@@ -27,7 +28,7 @@ export default function MovePanel(): ReactElement | null {
   const lastShifted = useRef('');
   if (!pieces) return null;
 
-  function shift(direction: Move['direction'], distance: Value): void {
+  function shift(direction: ShiftStep['direction'], distance: Value): void {
     const { graph } = store.getState();
     const by =
       direction === 'left' || direction === 'down' ? { ...distance, ...negated(distance) } : distance;
