@@ -4,6 +4,7 @@ import { shapeOf } from '../scene/curves';
 import {
   type Area,
   type Camera,
+  FARTHEST_CENTRE,
   graphPoint,
   limited,
   NARROWEST_VIEW,
@@ -97,7 +98,11 @@ export function camerasFor(spots: Spot[], curve: DrawnCurve | undefined, room: B
     area.width / NARROWEST_VIEW,
   );
   const unit = project({ x: 0, y: 0, width: area.width / ownX, stretch: 1, forWaves }, area).yScale;
-  const stretch = wideY.length > 0 ? roomHeight / wideY.length / unit : 1;
+  // The centre goes farther up and down only as y is squeezed.
+  const stretch = Math.min(
+    wideY.length > 0 ? roomHeight / wideY.length / unit : 1,
+    FARTHEST_CENTRE / 2 / Math.abs(wideY.middle),
+  );
   const ownScale = centredIn(room, area, { x: wideX.middle, y: wideY.middle }, ownX, stretch, forWaves);
 
   const isLopsided = y.length > 0 && (stretch > LOPSIDED || stretch < 1 / LOPSIDED) && tight < roomyScale;

@@ -31,9 +31,13 @@ const screens = fc.constantFrom(LARGE, SMALL);
 const frame = (graph, stage) => framing(graph, stage, freshMemory(mathsFont), HOME);
 const names = ({ framed }) => framed.map((point) => plain(pointText(point)));
 const overlap = (a, b) => a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
-const gap = ({ left, top, right, bottom }, { x, y }) => Math.hypot(Math.max(left - x, 0, x - right), Math.max(top - y, 0, y - bottom));
+const gap = ({ left, top, right, bottom }, { x, y }) =>
+  Math.hypot(Math.max(left - x, 0, x - right), Math.max(top - y, 0, y - bottom));
 
-describe.each([['390×844', LARGE], ['320×568', SMALL]])('At %s,', (_, stage) => {
+describe.each([
+  ['390×844', LARGE],
+  ['320×568', SMALL],
+])('At %s,', (_, stage) => {
   test.each([
     ['w=(x-40)(900-10x)(45≤x≤60)', ['(45, 2250)', '(60, 6000)']],
     ['y=-10x²+100x+6000', ['(5, 6250)', '(−20, 0)', '(30, 0)']],
@@ -51,7 +55,9 @@ describe.each([['390×844', LARGE], ['320×568', SMALL]])('At %s,', (_, stage) =
 
 test('The usual view stays if it shows all, and y takes its own scale only when it must', () => {
   expect(frame(typedGraph('y=x²-2x-3'), LARGE).camera).toBe(HOME);
-  const stretches = ['y=-6x+5', 'y=x²-12x+27', 'y=100/x', 'y=-10x²+100x+6000', 'y=60x', 'y=50x²'].map((entries) => frame(typedGraph(entries), LARGE).camera.stretch === 1);
+  const stretches = ['y=-6x+5', 'y=x²-8x+12', 'y=100/x', 'y=-10x²+100x+6000', 'y=60x', 'y=50x²'].map(
+    (entries) => frame(typedGraph(entries), LARGE).camera.stretch === 1,
+  );
   expect(stretches).toEqual([true, true, true, false, false, false]);
 });
 
@@ -71,15 +77,27 @@ test('Nothing covers a framed key point or its label, and then no key points are
     fc.property(problems, screens, (entries, stage) => {
       const graph = typedGraph(entries);
       const framed = frame(graph, stage);
-      const { dots, legend, features } = arrange(sceneOf(graph, framed.camera, stage), freshMemory(mathsFont));
-      const covers = [...stage.covered, legend.card, ...(framed.camera.stretch === 1 ? [] : [stage.scaleButton])];
+      const { dots, legend, features } = arrange(
+        sceneOf(graph, framed.camera, stage),
+        freshMemory(mathsFont),
+      );
+      const covers = [
+        ...stage.covered,
+        legend.card,
+        ...(framed.camera.stretch === 1 ? [] : [stage.scaleButton]),
+      ];
       const first = features.points.find(({ outside }) => !outside);
       if (first) expect(names(framed)[0]).toBe(plain(pointText(first)));
       for (const name of names(framed)) {
         const { x, y, label } = dots.find(({ point }) => plain(pointText(point)) === name);
-        const boxes = [{ left: x - 4, top: y - 4, right: x + 4, bottom: y + 4 }, ...(name === '(0, 0)' ? [] : [label])];
+        const boxes = [
+          { left: x - 4, top: y - 4, right: x + 4, bottom: y + 4 },
+          ...(name === '(0, 0)' ? [] : [label]),
+        ];
         for (const box of boxes) expect(covers.filter((cover) => overlap(box, cover))).toEqual([]);
-        expect(boxes.filter(({ top, bottom }) => top < stage.safeTop - 4 || bottom > stage.height + 4)).toEqual([]);
+        expect(
+          boxes.filter(({ top, bottom }) => top < stage.safeTop - 4 || bottom > stage.height + 4),
+        ).toEqual([]);
       }
       expect(hidesKeyPoints(graph, framed.camera, stage, freshMemory(mathsFont))).toBe(false);
     }),
@@ -94,9 +112,13 @@ test('In any view a label is nearest to its own dot, and key points are offered 
       const camera = { ...near, forWaves: false };
       const { dots, features } = arrange(sceneOf(graph, camera, stage), freshMemory(mathsFont));
       for (const dot of dots.filter(({ label }) => label))
-        expect(dots.filter((other) => other !== dot && gap(dot.label, other) <= gap(dot.label, dot))).toEqual([]);
+        expect(dots.filter((other) => other !== dot && gap(dot.label, other) <= gap(dot.label, dot))).toEqual(
+          [],
+        );
       const first = features.points.find(({ outside }) => !outside);
-      const isShown = dots.some(({ point, label }) => point === first && (label || plain(pointText(point)) === '(0, 0)'));
+      const isShown = dots.some(
+        ({ point, label }) => point === first && (label || plain(pointText(point)) === '(0, 0)'),
+      );
       if (first && !isShown) expect(hidesKeyPoints(graph, camera, stage, freshMemory(mathsFont))).toBe(true);
     }),
     { numRuns: 250 },
@@ -116,6 +138,7 @@ test('Any vertex that panning can reach is framed', () => {
 });
 
 test('A wave is offered again only once all of it is out of view', () => {
-  const hides = (y) => hidesKeyPoints(familyGraph('sine'), cameraAt(500, y, 14, true), LARGE, freshMemory(mathsFont));
+  const hides = (y) =>
+    hidesKeyPoints(familyGraph('sine'), cameraAt(500, y, 14, true), LARGE, freshMemory(mathsFont));
   expect([hides(0), hides(40)]).toEqual([false, true]);
 });

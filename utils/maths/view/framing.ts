@@ -30,11 +30,14 @@ const ORIGIN = { x: 0, y: 0 };
 const spotOf = ({ x, y }: KeyPoint): Spot => ({ x: x.value, y: y.value });
 
 /** The part of the canvas that is clear of the card, the buttons and the caption. */
-function roomOn({ width, height, safeTop, legendWidth, covered }: Stage, margin: number): Box {
+function roomOn({ width, height, safeTop, legendWidth, covered, scaleButton }: Stage, margin: number): Box {
   const top = safeTop + (legendWidth > 0 ? HEADER_GAP + CARD_HEIGHT : 0);
   const foot = Math.min(
     height,
-    ...covered.filter((box) => box.top > height / 2).map((box) => box.top + margin / 2),
+    ...covered
+      .concat(scaleButton ?? [])
+      .filter((box) => box.top > height / 2)
+      .map((box) => box.top + margin / 2),
   );
   const vertical = clamp((foot - top - LEAST_ROOM) / 4, 0, margin);
   const right = width - (legendWidth > 0 ? BUTTON_COLUMN : 0) - margin;
