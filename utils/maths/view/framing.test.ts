@@ -55,7 +55,7 @@ describe.each([
 
 test('The usual view stays if it shows all, and y takes its own scale only when it must', () => {
   expect(frame(typedGraph('y=x²-2x-3'), LARGE).camera).toBe(HOME);
-  const stretches = ['y=-6x+5', 'y=x²-8x+12', 'y=100/x', 'y=-10x²+100x+6000', 'y=60x', 'y=50x²'].map(
+  const stretches = ['y=-6x+5', 'y=x²-8x+7', 'y=100/x', 'y=-10x²+100x+6000', 'y=60x', 'y=50x²'].map(
     (entries) => frame(typedGraph(entries), LARGE).camera.stretch === 1,
   );
   expect(stretches).toEqual([true, true, true, false, false, false]);
