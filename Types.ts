@@ -186,6 +186,18 @@ export interface ContentSummary {
   presets: FunctionPreset[];
 }
 
+/** What search needs to read a query. The build makes it from the content. */
+export interface SearchTables {
+  /** The terms of titles and aliases, and how often each is used. */
+  nameTerms: Record<string, number>;
+  /** The same for terms that only the text has. */
+  textTerms: Record<string, number>;
+  /** For each pinyin syllable, the characters of names that have that sound, and the other common ones. */
+  syllables: Record<string, [inNames: string, others: string]>;
+  /** By the traditional form. */
+  simplified: Record<string, string>;
+}
+
 /** `assets/content.json`. Its lists are in textbook order. */
 export interface ContentBundle extends ContentSummary {
   grades: Grade[];
@@ -196,6 +208,8 @@ export interface ContentBundle extends ContentSummary {
   mistakes: MistakeItem[];
   retired: RetiredId[];
   typesetting: Typesetting;
+  /** Added once the rest is compiled. Without them a query is only matched as it stands. */
+  searchTables?: SearchTables;
 }
 
 export type PointEntry = Pick<
@@ -204,7 +218,9 @@ export type PointEntry = Pick<
 >;
 
 export interface FormulaEntry extends Pick<Formula, 'id' | 'category' | 'name' | 'englishName' | 'latex'> {
-  /** The first chapter among its points. The catalogue of content 1.0 lacks it. */
+  /** The catalogue of content 1.0 lacks this and the next. */
+  relatedPointIds?: string[];
+  /** The first chapter among its points. */
   chapterId?: string;
 }
 

@@ -36,7 +36,7 @@ test('Acceptance check 10: offline, 二次 finds points, formulas and mistakes, 
   await expect(page.getByTestId('recent-query')).toHaveText([/二次/]);
 });
 
-test('A pinyin keyboard composes its word undisturbed while results come and go', async ({
+test('A pinyin keyboard composes its word undisturbed, and has results meanwhile', async ({
   page,
   context,
 }) => {
@@ -53,8 +53,10 @@ test('A pinyin keyboard composes its word undisturbed while results come and go'
   await compose('g');
   await expect(page.getByTestId(/^result-/).first()).toBeVisible();
   await compose("gou'gu");
-  await expect(page.getByText('No matches — try fewer characters.')).toBeVisible();
+  await expect(page.getByTestId('read-as')).toContainText('勾股');
+  await expect(page.getByTestId(/^result-point-/).first()).toContainText('勾股');
   await keyboard.send('Input.insertText', { text: '勾股' });
   await expect(field).toHaveValue('勾股');
+  await expect(page.getByTestId('read-as')).toBeHidden();
   await expect(page.getByTestId(/^result-point-/).first()).toContainText('勾股');
 });

@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Text } from 'react-native';
 
 import PillButton from '../../components/controls/PillButton';
 import SectionHeading from '../../components/page/SectionHeading';
@@ -10,6 +10,7 @@ import { ITEM_ROUTES, useStack } from '../../utils/screen/navigation';
 import { rememberQuery } from '../../utils/stores/recentQueriesStore';
 import type { SearchResults } from '../../utils/stores/searchResults';
 import { searchStrings } from '../../utils/strings/search';
+import { typography } from '../../utils/theme';
 import ResultRow from './ResultRow';
 
 interface Props {
@@ -21,7 +22,11 @@ interface Props {
 /** Few enough to draw at every keystroke, and to keep all three groups within reach. */
 const FIRST_ROWS = 4;
 
-function ResultGroup({ type, results: { typed, query, hits }, syllabus }: Props): ReactElement | null {
+function ResultGroup({
+  type,
+  results: { typed, marks, hits, totals },
+  syllabus,
+}: Props): ReactElement | null {
   const stack = useStack();
   const [unfoldedFor, setUnfoldedFor] = useState<string>();
 
@@ -42,7 +47,7 @@ function ResultGroup({ type, results: { typed, query, hits }, syllabus }: Props)
         <ResultRow
           key={index}
           hit={hit}
-          query={query}
+          marks={marks}
           place={describeItem(syllabus, type, hit.id).place}
           onPress={() => open(hit.id)}
         />
@@ -55,6 +60,11 @@ function ResultGroup({ type, results: { typed, query, hits }, syllabus }: Props)
           label={searchStrings.showMore(all.length - shown.length)}
           onPress={() => setUnfoldedFor(typed)}
         />
+      )}
+      {totals[type] > all.length && (
+        <Text testID={`cut-${type}`} style={typography.caption}>
+          {searchStrings.cutAt(all.length, totals[type])}
+        </Text>
       )}
     </>
   );

@@ -3,20 +3,20 @@ import { StyleSheet, Text } from 'react-native';
 
 import Card from '../../components/cards/Card';
 import MarkedText from '../../components/typeset/MarkedText';
-import type { SearchHit } from '../../utils/search/documents';
 import { excerptOf } from '../../utils/search/excerpt';
 import type { Query } from '../../utils/search/query';
+import type { SearchHit } from '../../utils/search/search';
 import { typography } from '../../utils/theme';
 
 interface Props {
   hit: SearchHit;
-  query: Query;
+  marks: Query;
   place: string;
   onPress: () => void;
 }
 
-export default function ResultRow({ hit, query, place, onPress }: Props): ReactElement {
-  const { title, snippet } = excerptOf(hit.prose, query);
+export default function ResultRow({ hit, marks, place, onPress }: Props): ReactElement {
+  const { title, snippet } = excerptOf(hit.prose, marks);
   return (
     <Card testID={`result-${hit.type}-${hit.id}`} onPress={onPress} style={styles.row}>
       <Text style={typography.heading}>

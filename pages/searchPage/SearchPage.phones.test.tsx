@@ -16,6 +16,8 @@ const field = () => screen.getByTestId('search-input');
 const type = (text) => act(async () => fireEvent.changeText(field(), text));
 const press = (element) => act(async () => fireEvent.press(element));
 const rows = () => screen.queryAllByTestId(/^result-/).map(({ props }) => props.testID.slice(7));
+const recentQueries = () =>
+  screen.getAllByTestId('recent-query').map((row) => row.findByType('Text').props.children);
 
 async function open(options) {
   await startTestStores(options);
@@ -34,7 +36,7 @@ test('A slow earlier query never replaces the results of a later one', async () 
   expect(rows()).toEqual(['mistake-m2']);
 });
 
-test('A query is remembered when it is submitted or a result is opened, and not while it is typed', async () => {
+test('A query is remembered when it is submitted, recalled or leads to an item, and not while it is typed', async () => {
   await open();
   await type('p');
   await type('p1');
@@ -44,10 +46,12 @@ test('A query is remembered when it is submitted or a result is opened, and not 
   expect(mockNavigate).toHaveBeenCalledWith('Formula', { id: 'f2' });
 
   await press(screen.getByRole('button', { name: 'Clear' }));
-  const recent = screen.getAllByTestId('recent-query');
-  expect(recent.map((row) => row.findByType('Text').props.children)).toEqual(['f2', 'p1']);
-  await press(recent[1]);
+  expect(recentQueries()).toEqual(['f2', 'p1']);
+  await press(screen.getAllByTestId('recent-query')[1]);
   expect([field().props.defaultValue, rows()]).toEqual(['p1', ['point-p1']]);
+
+  await press(screen.getByRole('button', { name: 'Clear' }));
+  expect(recentQueries()).toEqual(['p1', 'f2']);
 });
 
 test('The page never writes to the field while the pupil types', async () => {
@@ -65,13 +69,14 @@ test('No match and too long a query each get their message', async () => {
   expect(screen.getByText('A search can have up to 100 characters.')).toBeTruthy();
 });
 
-test('A long group shows four rows, unfolds to 50, and folds for the next query', async () => {
+test('A long group shows four rows, unfolds to 50, says that it is cut, and folds for the next query', async () => {
   const points = Array.from({ length: 55 }, (_, i) => fixturePoint(`p${i}`));
   await open({ content: fixtureContent({ points }) });
   await type('知识');
   expect(rows()).toHaveLength(4);
   await press(screen.getByRole('button', { name: 'Show 46 more' }));
   expect(rows()).toHaveLength(50);
+  expect(screen.getByTestId('cut-point')).toHaveTextContent(/best 50 of 55/);
   await type('知识点');
   expect(rows()).toHaveLength(4);
 });

@@ -25,6 +25,7 @@ export default function SearchPage(): ReactElement {
   function recall(text: string): void {
     setRecalled({ text, times: recalled.times + 1 });
     setTyped(text);
+    void rememberQuery(text);
   }
 
   function body(): ReactElement {

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import type { ContentBundle, ContentSummary } from '../../Types';
+import { searchTablesOf } from '../search/searchTables';
 import { writeWhole } from '../writeWhole';
 import { compileAndReport, CONTENT, runCommand } from './commandLine';
 import type { Compiled } from './compile';
@@ -11,7 +12,7 @@ import { releaseOf } from './release';
 function writeAssets(bundle: ContentBundle): void {
   const { contentVersion, edition, presets } = bundle;
   const summary: ContentSummary = { contentVersion, edition, presets };
-  writeWhole('assets/content.json', JSON.stringify(bundle));
+  writeWhole('assets/content.json', JSON.stringify({ ...bundle, searchTables: searchTablesOf(bundle) }));
   writeWhole('assets/content-summary.json', JSON.stringify(summary));
 }
 

@@ -6,7 +6,6 @@ import { setTimeout } from 'node:timers/promises';
 import { buildSync } from 'esbuild';
 import * as fc from 'fast-check';
 
-import { parseQuery } from '../../utils/search/query';
 import { createMemoryRepository } from '../../utils/storage/memoryRepository';
 import { allRows } from '../../utils/storage/testing/fixtureRows';
 import { temporaryDevice } from '../../utils/storage/testing/nodeConnection';
@@ -44,7 +43,7 @@ async function everythingIn(repository) {
   const points = await Promise.all(
     (catalogue?.points ?? []).map(({ id }) => repository.readItem('point', id)),
   );
-  const hits = catalogue && (await repository.search(parseQuery('知识点')));
+  const hits = catalogue && (await repository.search('知识点'));
   return { catalogue, points, hits, rows: await allRows(repository) };
 }
 

@@ -1,49 +1,60 @@
-import type { ContentBundle, ContentType, Formula, KnowledgePoint, MistakeItem } from '../../Types';
-import { plainMaths, plainText } from '../typeset/plainMaths';
+import type { ContentBundle, ContentType, Formula, KnowledgePoint, MistakeItem, RichText } from '../../Types';
+import { plainText } from '../typeset/plainMaths';
 import { normalise } from './normalise';
 
-export interface SearchHit {
+/** Normalised, and one a line. */
+export interface DocumentNames {
   type: ContentType;
   id: string;
-  /** The item as plain lines, for its row: the title first, then the lead. */
+  title: string;
+  /** The aliases, and then the English name. */
+  names: string;
+}
+
+export interface SearchDocument extends DocumentNames {
+  /** Normalised: the definition, formula or problem, and the chapter or category. */
+  lead: string;
+  /** The lead with all the rest. */
+  text: string;
+  /** The item as plain lines, for its row: the title, the lead, the rest, and then its other names. */
   prose: string;
 }
 
-/** What is matched, normalised. Each field holds the one before it, and each line is between line breaks. */
-export interface SearchFields {
-  title: string;
-  /** With the English title and the aliases. */
-  names: string;
-  /** With the definition, formula or problem, and the chapter or category. */
-  lead: string;
-  text: string;
-}
+/** Starts each line of wrong working, so that a snippet never passes it off as right. */
+export const WRONG_MARK = '错解：';
+/** Starts each line of `prose` that is an alias or the English name. */
+export const NAME_MARK = '\t';
 
-export type SearchDocument = SearchHit & SearchFields;
-
-/** As it is shown: plain text, with no LaTeX. */
 interface Parts {
   title: string;
   names: string[];
-  lead: string[];
+  lead: RichText[];
   place: string[];
-  rest: string[];
+  rest: RichText[];
 }
 
+/** Read out in one line, a table is only a jumble of cells. */
+const TABLE = /\$[^$]*\\begin\{array\}[^$]*\$/g;
+
 function documentOf(type: ContentType, id: string, parts: Parts): SearchDocument {
-  const title = `\n${normalise(parts.title)}\n`;
-  const extend = (field: string, lines: string[]): string => `${field}${normalise(lines.join('\n'))}\n`;
-  const names = extend(title, parts.names);
-  const lead = extend(names, [...parts.lead, ...parts.place]);
-  const lines = [parts.title, ...parts.lead, ...parts.rest, parts.names.join('，'), ...parts.place];
+  const rich = [...parts.lead, ...parts.rest];
+  const plain = rich.map(plainText);
+  const shown = rich.map((text, at) =>
+    text.includes('{array}') ? plainText(text.replace(TABLE, '')) : plain[at],
+  );
+  const lead = normalise([...plain.slice(0, parts.lead.length), ...parts.place].join('\n'));
+  const lines = [parts.title, ...shown, ...parts.names.map((name) => NAME_MARK + name)];
   return {
     type,
     id,
-    prose: lines.filter(Boolean).join('\n'),
-    title,
-    names,
+    title: normalise(parts.title),
+    names: normalise(parts.names.join('\n')),
     lead,
-    text: extend(lead, parts.rest),
+    text: `${lead}\n${normalise(plain.slice(parts.lead.length).join('\n'))}`,
+    prose: lines
+      .join('\n')
+      .replace(/\n[\n。]*\n/g, '\n')
+      .trimEnd(),
   };
 }
 
@@ -53,9 +64,9 @@ function pointParts(point: KnowledgePoint, { chapters }: ContentBundle): Parts {
   return {
     title: point.title,
     names: [...point.aliases, point.englishTitle],
-    lead: [plainText(point.definition)],
-    place: [`${point.section} ${section?.title ?? ''}`, `${chapter.title}，${chapter.englishTitle}`],
-    rest: [...point.keyPoints, point.example, point.examExample ?? ''].map(plainText),
+    lead: [point.definition],
+    place: [`${point.section} ${section?.title ?? ''}`, chapter.title],
+    rest: [...point.keyPoints, point.example, point.examExample ?? ''],
   };
 }
 
@@ -64,9 +75,9 @@ function formulaParts(formula: Formula): Parts {
   return {
     title: formula.name,
     names: [...formula.aliases, formula.englishName],
-    lead: [plainMaths(formula.latex), plainText(formula.statement ?? '')],
+    lead: [`$${formula.latex}$`, formula.statement ?? ''],
     place: [],
-    rest: [formula.conditions, ...variables].map(plainText),
+    rest: [formula.conditions, ...variables],
   };
 }
 
@@ -76,14 +87,11 @@ function mistakeParts(mistake: MistakeItem, { mistakeCategories }: ContentBundle
   return {
     title: mistake.title,
     names: mistake.aliases,
-    lead: [plainText(mistake.problem)],
-    place: [`${category.title}，${category.englishTitle}`],
-    rest: [mistake.errorAnalysis, mistake.correctSolution, mistake.answer, ...wrong].map(plainText),
+    lead: [mistake.problem],
+    place: [category.title],
+    rest: [mistake.errorAnalysis, mistake.correctSolution, mistake.answer, ...wrong],
   };
 }
-
-/** Starts each line of wrong working, so that a snippet never passes it off as right. */
-export const WRONG_MARK = '错解：';
 
 /** In textbook order, which is the order of equally good results. The import makes a few at a time. */
 export function documentMakers(bundle: ContentBundle): (() => SearchDocument)[] {

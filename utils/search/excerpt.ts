@@ -1,4 +1,4 @@
-import { WRONG_MARK } from './documents';
+import { NAME_MARK, WRONG_MARK } from './documents';
 import { normalise, NORMALISED_UNIT } from './normalise';
 import { hasTerm, type Query } from './query';
 
@@ -42,14 +42,15 @@ export function highlight(line: string, query: Query): Stretch[] {
   return stretches;
 }
 
-/** The line that best explains a hit: the lead if the title has said it all. */
+/** The line that best explains a hit: the lead if the title has said it all, or after the name that matches. */
 function bestLine(title: string, lines: string[], { phrase, terms }: Query): string {
   const wanted = terms.filter((term) => !hasTerm(normalise(title), term));
   if (wanted.length === 0) return lines[0];
   const scores = normalise(lines.join('\n'))
     .split('\n')
     .map((line) => (hasTerm(line, phrase) ? Infinity : wanted.filter((term) => hasTerm(line, term)).length));
-  return lines[scores.indexOf(Math.max(...scores))];
+  const line = lines[scores.indexOf(Math.max(...scores))];
+  return line.startsWith(NAME_MARK) ? `${line.trim()} · ${lines[0]}` : line;
 }
 
 /** Cuts at a punctuation mark or before a word where it can, since half a formula says something else. */

@@ -35,3 +35,8 @@ export function normalise(text: string): string {
       /^([a-z]{2}|\d{2})$/.test(all[at - 1] + all[at + spaces.length]) && at > 0 ? ' ' : '',
     );
 }
+
+/** Whether a text has a Chinese character. */
+export function isChinese(text: string): boolean {
+  return /[\u4e00-\u9fff]/.test(text);
+}

@@ -1,20 +1,24 @@
-import type { SearchDocument, SearchHit } from './documents';
-import { hasTerm, type Query } from './query';
-import { type Condition, MAX_HITS_PER_TYPE, rankConditions } from './ranks';
+import { columnOf } from './column';
+import type { DocumentNames, SearchDocument } from './documents';
+import { hasTerm, type Term } from './query';
 
-function holds({ field, terms }: Condition, document: SearchDocument): boolean {
-  return terms.every((term) => hasTerm(document[field], term));
+/** The position of each item whose text has a term, and whether its lead has. */
+export type TextPlaces = Map<number, boolean>;
+
+/** The items' text, which only an index or a scan goes through. */
+export interface TextIndex {
+  documents: DocumentNames[];
+  find(term: Term): Promise<TextPlaces>;
+  /** In the order asked for. */
+  prose(positions: number[]): Promise<string[]>;
 }
 
-/** The best hits of each type, best first, found without an index. */
-export function scan(documents: SearchDocument[], query: Query): SearchHit[] {
-  if (query.terms.length === 0) return [];
-  const conditions = rankConditions(query);
-  const counts = { point: 0, formula: 0, mistake: 0 };
-  return documents
-    .filter((document) => holds(conditions.at(-1)!, document))
-    .map((document) => ({ document, rank: conditions.findIndex((condition) => holds(condition, document)) }))
-    .sort((a, b) => a.rank - b.rank)
-    .filter(({ document }) => ++counts[document.type] <= MAX_HITS_PER_TYPE)
-    .map(({ document: { type, id, prose } }) => ({ type, id, prose }));
+/** Finds text without an index. */
+export function scan(documents: SearchDocument[]): TextIndex {
+  const having = columnOf(documents.map(({ text }) => text));
+  return {
+    documents,
+    find: async (term) => new Map(having(term).map((at) => [at, hasTerm(documents[at].lead, term)])),
+    prose: async (positions) => positions.map((position) => documents[position].prose),
+  };
 }

@@ -2,6 +2,7 @@ import type { Catalogue, ContentBundle, ContentItems, ContentType } from '../../
 import { computeOnce } from '../scheduling/computeOnce';
 import { searchDocuments } from '../search/documents';
 import { scan } from '../search/scan';
+import { createSearch } from '../search/search';
 import { contentReader } from './contentReader';
 import type { ContentReader } from './repository';
 
@@ -31,6 +32,7 @@ export function catalogueOf(bundle: ContentBundle): Catalogue {
       name,
       englishName,
       latex,
+      relatedPointIds,
       chapterId: bundle.points.find((point) => relatedPointIds.includes(point.id))?.chapterId,
     })),
     mistakes: bundle.mistakes.map(({ id, categoryId, title, relatedPointIds }) => ({
@@ -48,7 +50,9 @@ function pick<Key extends string | number, Value>(all: Record<Key, Value>, keys:
   return Object.fromEntries(present.map((key) => [key, all[key]])) as Record<Key, Value>;
 }
 
-const documentsOf = computeOnce(searchDocuments);
+const searchOf = computeOnce((bundle: ContentBundle) =>
+  createSearch(scan(searchDocuments(bundle)), catalogueOf(bundle), bundle.searchTables),
+);
 
 export function bundleReader(bundle: ContentBundle): ContentReader {
   const reader = contentReader({
@@ -59,5 +63,5 @@ export function bundleReader(bundle: ContentBundle): ContentReader {
     maths: async (latex) => pick(bundle.typesetting.inline, latex),
     outlines: async (glyphs) => pick(bundle.typesetting.outlines, glyphs),
   });
-  return { ...reader, search: async (query) => scan(documentsOf(bundle), query) };
+  return { ...reader, search: async (typed) => searchOf(bundle)(typed) };
 }

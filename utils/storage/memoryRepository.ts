@@ -1,4 +1,5 @@
 import type { LogEntry } from '../../Types';
+import { NOTHING_FOUND } from '../search/search';
 import { itemKey } from '../study/itemKey';
 import { bundleReader } from './bundleReader';
 import { followContent } from './followContent';
@@ -34,7 +35,7 @@ export function createMemoryRepository(initial: Partial<UserRows> = {}): Reposit
     },
     readCatalogue: async () => content?.readCatalogue() ?? null,
     readItem: async (type, id) => content?.readItem(type, id) ?? null,
-    search: async (query) => content?.search(query) ?? [],
+    search: async (typed) => content?.search(typed) ?? NOTHING_FOUND,
     readFormulasIn: async (category, limit) =>
       content?.readFormulasIn(category, limit) ?? { formulas: [], typesetting: { inline: {}, outlines: {} } },
   };

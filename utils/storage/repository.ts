@@ -8,8 +8,7 @@ import type {
   LoadedItem,
   LogEntry,
 } from '../../Types';
-import type { SearchHit } from '../search/documents';
-import type { Query } from '../search/query';
+import type { Search } from '../search/search';
 import type { Change, UserRow, UserRows, UserTable } from './userRows';
 
 /** Where pages get their content: the database, or the bundle while the database has none. */
@@ -19,8 +18,7 @@ export interface ContentReader {
   readItem<Type extends ContentType>(type: Type, id: string): Promise<LoadedItem<Type> | null>;
   /** All of them, or the first `limit`. */
   readFormulasIn(category: FormulaCategory, limit?: number): Promise<LoadedFormulas>;
-  /** Best first, and at most 50 of each type. */
-  search(query: Query): Promise<SearchHit[]>;
+  search: Search;
 }
 
 /** The latest so many entries, those between two moments, or those of one item. */

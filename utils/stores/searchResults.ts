@@ -1,13 +1,10 @@
 import { useEffect, useState } from 'react';
 
-import type { SearchHit } from '../search/documents';
-import { parseQuery, type Query } from '../search/query';
+import type { Findings } from '../search/search';
 import { useContentStore } from './contentStore';
 
-export interface SearchResults {
+export interface SearchResults extends Findings {
   typed: string;
-  query: Query;
-  hits: SearchHit[];
 }
 
 /** The latest results that have arrived. Those of an earlier query stay until then, and never come after. */
@@ -16,10 +13,9 @@ export function useSearchResults(typed: string): SearchResults | undefined {
   const [outcome, setOutcome] = useState<{ results?: SearchResults; error?: unknown }>({});
   useEffect(() => {
     let isLatest = true;
-    const query = parseQuery(typed);
-    // An empty query is asked too, so that a scan has its text ready before the first keystroke.
-    reader?.search(query).then(
-      (hits) => isLatest && setOutcome({ results: { typed, query, hits } }),
+    // An empty query is asked too, so that the names and tables are ready before the first keystroke.
+    reader?.search(typed).then(
+      (findings) => isLatest && setOutcome({ results: { ...findings, typed } }),
       (error: unknown) => isLatest && setOutcome({ error }),
     );
     return () => {

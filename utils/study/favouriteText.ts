@@ -5,7 +5,7 @@ import { readStarredGraph, type StarredGraph } from '../graphs/starredGraph';
 import { type Description, describeItem } from '../content/describeItem';
 import { plainMaths } from '../typeset/plainMaths';
 import { normalise } from '../search/normalise';
-import { textFilter } from '../search/query';
+import { textFilter } from '../search/textFilter';
 import { favouriteStrings } from '../strings/favourites';
 
 /** Null for a graph that cannot be read, and for the other types. */

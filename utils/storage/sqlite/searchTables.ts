@@ -1,10 +1,14 @@
 import type { ContentBundle } from '../../../Types';
 import { mapInSlices } from '../../scheduling/mapInSlices';
-import { documentMakers, type SearchDocument, type SearchHit } from '../../search/documents';
-import type { Query } from '../../search/query';
-import { type Condition, MAX_HITS_PER_TYPE, rankConditions } from '../../search/ranks';
-import { scan } from '../../search/scan';
-import { type Connection, putRows, type SqlValue } from './connection';
+import { documentMakers, type DocumentNames, type SearchDocument } from '../../search/documents';
+import type { Term } from '../../search/query';
+import { scan, type TextIndex, type TextPlaces } from '../../search/scan';
+import { createSearch, NOTHING_FOUND, type Search } from '../../search/search';
+import { type Connection, putRows } from './connection';
+import { contentTables } from './contentTables';
+
+/** The content's search tables are a row of `content_item`, which only Search reads. */
+const TABLES_KEY = ['search', 'tables'];
 
 /**
  * Chinese has no spaces, and FTS5's own tokenizers miss a word of one or two characters. So each distinct
@@ -23,7 +27,7 @@ async function hasFts5(db: Connection): Promise<boolean> {
   return used === 1;
 }
 
-/** Gives the statements that replace the index, to run inside the import's transaction. */
+/** Gives the statements that replace the index, to run in the import's transaction after the content's. */
 export async function prepareSearchTables(
   db: Connection,
   bundle: ContentBundle,
@@ -33,7 +37,9 @@ export async function prepareSearchTables(
     return [position, type, id, title, names, lead, text, prose];
   });
   const tokens = await mapInSlices(documents, ({ text }, position) => [position, tokensOf(text)]);
+  const tables = bundle.searchTables ? [[...TABLES_KEY, 0, JSON.stringify(bundle.searchTables)]] : [];
   return async () => {
+    await putRows(db, 'content_item (type, id, position, body)', tables);
     await db.exec('DELETE FROM search_document');
     await putRows(db, 'search_document (position, type, id, title, names, lead, text, prose)', rows);
     if (!(await hasFts5(db))) return;
@@ -45,40 +51,46 @@ export async function prepareSearchTables(
   };
 }
 
-function searchIndex(db: Connection, query: Query): Promise<SearchHit[]> {
-  const values: SqlValue[] = [];
-  const bound = (value: string): string => {
-    values.push(value);
-    return '?';
-  };
-  const sqlOf = ({ field, terms }: Condition): string =>
-    terms
-      .map((term) => `(${term.map((word) => `instr(${field}, ${bound(word)})`).join(' OR ')})`)
-      .join(' AND ');
-  const conditions = rankConditions(query);
-  const match = query.terms.map((term) => `(${term.map((word) => `(${tokensOf(word)})`).join(' OR ')})`);
-  const sql = `
-    WITH found AS MATERIALIZED (
-      SELECT position, type, CASE ${conditions.map((when, rank) => `WHEN ${sqlOf(when)} THEN ${rank}`).join(' ')} END AS grade
-      FROM search_document
-      WHERE position IN (SELECT rowid FROM search_index WHERE search_index MATCH ${bound(match.join(' AND '))})
-        AND ${sqlOf(conditions.at(-1)!)}
-    ), placed AS (
-      SELECT position, grade, row_number() OVER (PARTITION BY type ORDER BY grade, position) AS place FROM found
-    )
-    SELECT type, id, prose FROM placed JOIN search_document USING (position)
-    WHERE place <= ${MAX_HITS_PER_TYPE} ORDER BY grade, position`;
-  return db.all(sql, values);
+/** One row carries all the hits, since each row is dear to bring over from the native side. */
+async function placesOf(db: Connection, term: Term): Promise<TextPlaces> {
+  const has = (field: string): string => `(${term.map(() => `instr(${field}, ?) > 0`).join(' OR ')})`;
+  const [{ places }] = await db.all<{ places: string }>(
+    `SELECT json_group_array(json_array(position, ${has('lead')})) AS places FROM search_document
+    WHERE position IN (SELECT rowid FROM search_index WHERE search_index MATCH ?) AND ${has('text')}`,
+    [...term, term.map((spelling) => `(${tokensOf(spelling)})`).join(' OR '), ...term],
+  );
+  return new Map(JSON.parse(places).map(([at, inLead]: number[]) => [at, inLead === 1]));
 }
 
-async function chooseSearch(db: Connection): Promise<(query: Query) => Promise<SearchHit[]>> {
-  if (await hasFts5(db)) return async (query) => (query.terms.length > 0 ? searchIndex(db, query) : []);
-  const documents = await db.all<SearchDocument>('SELECT * FROM search_document ORDER BY position');
-  return async (query) => scan(documents, query);
+async function ftsIndex(db: Connection): Promise<TextIndex> {
+  const documents = await db.all<DocumentNames>(
+    'SELECT type, id, title, names FROM search_document ORDER BY position',
+  );
+  return {
+    documents,
+    find: (term) => placesOf(db, term),
+    async prose(positions) {
+      const select = 'SELECT prose FROM json_each(?) JOIN search_document ON position = value ORDER BY key';
+      return (await db.all<{ prose: string }>(select, [JSON.stringify(positions)])).map(({ prose }) => prose);
+    },
+  };
+}
+
+async function loadSearch(db: Connection): Promise<Search> {
+  const catalogue = await contentTables(db).catalogue();
+  if (!catalogue) return async () => NOTHING_FOUND;
+  const index = (await hasFts5(db))
+    ? await ftsIndex(db)
+    : scan(await db.all<SearchDocument>('SELECT * FROM search_document ORDER BY position'));
+  const [tables] = await db.all<{ body: string }>(
+    'SELECT body FROM content_item WHERE type = ? AND id = ?',
+    TABLES_KEY,
+  );
+  return createSearch(index, catalogue, tables && JSON.parse(tables.body));
 }
 
 /** Searches what the last import wrote; make a new one after each import. */
-export function createSearch(db: Connection): (query: Query) => Promise<SearchHit[]> {
-  let search: Awaited<ReturnType<typeof chooseSearch>> | undefined;
-  return async (query) => (search ??= await chooseSearch(db))(query);
+export function storedSearch(db: Connection): Search {
+  let search: Search | undefined;
+  return async (typed) => (search ??= await loadSearch(db))(typed);
 }

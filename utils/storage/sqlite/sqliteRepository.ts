@@ -6,7 +6,7 @@ import { type Connection, inTransaction } from './connection';
 import { contentTables } from './contentTables';
 import { prepareImport } from './importContent';
 import { MIGRATIONS, pendingMigration } from './schema';
-import { createSearch } from './searchTables';
+import { storedSearch } from './searchTables';
 import { changeUserTables, readLogTable, readUserTable } from './userTables';
 
 /**
@@ -41,7 +41,7 @@ export async function openSqliteRepository(db: Connection, options: Options = {}
   // Reads queue too: on one connection they would see an unfinished transaction.
   const queue = createQueue();
   const content = contentReader(contentTables(db));
-  let search = createSearch(db);
+  let search = storedSearch(db);
   return {
     readRows: (table) => queue(() => readUserTable(db, table)),
     readLog: (query) => queue(() => readLogTable(db, query)),
@@ -53,14 +53,14 @@ export async function openSqliteRepository(db: Connection, options: Options = {}
       const transact = await prepareImport(db, bundle);
       await takeTurn(() =>
         queue(() => {
-          search = createSearch(db);
+          search = storedSearch(db);
           return transact();
         }),
       );
     },
     readCatalogue: () => queue(() => content.readCatalogue()),
     readItem: (type, id) => queue(() => content.readItem(type, id)),
-    search: (query) => queue(() => search(query)),
+    search: (typed) => queue(() => search(typed)),
     readFormulasIn: (category, limit) => queue(() => content.readFormulasIn(category, limit)),
   };
 }

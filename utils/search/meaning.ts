@@ -1,0 +1,25 @@
+import { type Cover, coversOf } from './cover';
+import { weigh, type WeighedWord } from './credit';
+import type { Library } from './library';
+import type { Reading } from './reading';
+
+/** An item that scores less than this share of the best is left out, unless its names have every word. */
+const LEAST_SHARE = 0.45;
+
+/** What a reading finds. */
+export interface Meaning {
+  words: WeighedWord[];
+  /** Best first. None, unless some item has enough of the words. */
+  covers: Cover[];
+}
+
+export async function meaningOf(reading: Reading, library: Library): Promise<Meaning> {
+  const words: WeighedWord[] = [];
+  for (const word of reading) words.push(await weigh(word, library));
+  const covers = coversOf(words, library.entries).sort((a, b) => b.score - a.score);
+  const best = covers.find((cover) => cover.isEnough());
+  return {
+    words,
+    covers: best ? covers.filter(({ score, isWhole }) => isWhole || score >= LEAST_SHARE * best.score) : [],
+  };
+}
