@@ -8,6 +8,7 @@ sections:
   '6.1': 几何图形
   '6.2': 直线、射线、线段
   '6.3': 角
+  专题: 方法与模型
 points:
   - id: solid-and-plane-figures
     section: '6.1'
@@ -98,6 +99,31 @@ points:
         - label (2.5,0.5) "4"
         - label (3.5,0.5) "5"
         - label (2.5,-0.5) "6"
+    examExample: |-
+      如图是一个正方体的展开图。折成正方体后，每两个相对的面上的数的和都是 $5$，则 $ab-c$ 的值是（　　）
+      A．$4$
+      B．$8$
+      C．$11$
+      D．$23$
+      解：中间一行里，$c$ 与 $4$ 隔一个面，它们相对。
+      以写着 $-1$ 的面为底面折起，$3$ 在前面，$b$ 在后面，$a$ 盖在上面。
+      $\therefore b$ 与 $3$ 相对，$a$ 与 $-1$ 相对。
+      $\therefore a=5-(-1)=6$，$b=5-3=2$，$c=5-4=1$。
+      $\therefore ab-c=6\times2-1=11$，选 C。
+    examFigure:
+      about: 正方体的展开图：上行是 a、b，中间一行是 c、负 1、4，c 在 b 的下方，3 在负 1 的下方
+      points: { _A: [0, 2] }
+      draw:
+        - polygon _A (2,2) (2,3) (0,3)
+        - polygon (1,1) (4,1) (4,2) (1,2)
+        - segment (1,2) (1,3)
+        - segment (2,2) (2,0) (3,0) (3,2)
+        - label (0.5,2.5) "a"
+        - label (1.5,2.5) "b"
+        - label (1.5,1.5) "c"
+        - label (2.5,1.5) "-1"
+        - label (3.5,1.5) "4"
+        - label (2.5,0.5) "3"
   - id: points-lines-surfaces-solids
     section: '6.1'
     title: 点、线、面、体
@@ -234,6 +260,23 @@ points:
       about: 线段 AB 上有一点 C，M 是 AC 的中点，N 是 CB 的中点
       points: { A: [0, 0], B: [10, 0], C: [6, 0], M: 'mid(A, C)', N: 'mid(C, B)' }
       draw: [segment A B, dot A M C N B, ticks A M 1, ticks M C 1, ticks C N 2, ticks N B 2]
+    examExample: |-
+      如图，点 $C$ 在线段 $AB$ 上，$AC:CB=3:2$，$D$，$E$ 分别是 $AB$，$CB$ 的中点，$DC=2$。
+      （1）求 $AB$ 的长；
+      （2）求 $DE$ 的长。
+      解：（1）设 $AC=3x$，$CB=2x$，则 $AB=5x$。
+      $\because D$ 是 $AB$ 的中点，
+      $\therefore AD=\frac{1}{2}AB=2.5x$。
+      $\therefore DC=AC-AD=0.5x$。
+      由 $0.5x=2$，得 $x=4$。
+      $\therefore AB=5\times4=20$。
+      （2）$\because E$ 是 $CB$ 的中点，$CB=2\times4=8$，
+      $\therefore CE=\frac{1}{2}CB=4$。
+      $\therefore DE=DC+CE=2+4=6$。
+    examFigure:
+      about: 线段 AB 上从左到右依次有点 D、C、E
+      points: { A: [0, 0], B: [20, 0], C: [12, 0], D: 'mid(A, B)', E: 'mid(C, B)' }
+      draw: [segment A B, dot A D C E B]
     formulas: [segment-midpoint-relation, two-midpoints-distance]
   - id: concept-of-angle
     section: '6.3'
@@ -337,6 +380,22 @@ points:
       从直线上一点引一条射线，把平角分成 $50^\circ$ 和 $130^\circ$ 两个角。这两个角的平分线的夹角是多少度？
       两条平分线在这条射线的两侧，与它的夹角分别是 $25^\circ$ 和 $65^\circ$。
       所求的角是 $25^\circ+65^\circ=90^\circ$。
+    examExample: |-
+      如图，点 $O$ 在直线 $AB$ 上，$\angle COD=90^\circ$，$OD$ 在 $\angle BOC$ 的内部，$OE$ 平分 $\angle BOC$。
+      （1）若 $\angle AOC=50^\circ$，求 $\angle DOE$；
+      （2）若 $\angle AOC$ 是任意锐角，记作 $\alpha$，用 $\alpha$ 表示 $\angle DOE$。
+      解：（1）$\because$ 点 $O$ 在直线 $AB$ 上，
+      $\therefore\angle BOC=180^\circ-50^\circ=130^\circ$。
+      $\because OE$ 平分 $\angle BOC$，
+      $\therefore\angle COE=\frac{1}{2}\angle BOC=65^\circ$。
+      $\therefore\angle DOE=\angle COD-\angle COE=25^\circ$。
+      （2）同理，$\angle BOC=180^\circ-\alpha$，
+      $\angle COE=\frac{1}{2}\angle BOC=90^\circ-\frac{1}{2}\alpha$。
+      $\therefore\angle DOE=90^\circ-(90^\circ-\frac{1}{2}\alpha)=\frac{1}{2}\alpha$。
+    examFigure:
+      about: 点 O 在直线 AB 上，上方从左到右依次是射线 OC、OE、OD，角 COD 是直角
+      points: { O: [0, 0], A: [-4, 0], B: [4, 0], C: 'polar(O, 3.6, 130)', E: 'polar(O, 3.6, 65)', D: 'polar(O, 3.8, 40)' }
+      draw: [segment A B, segment C O D, segment O E accent, right C O D]
     formulas: [angle-bisector-halves]
   - id: complementary-and-supplementary
     section: '6.3'
@@ -358,6 +417,41 @@ points:
       设这个角是 $x^\circ$，则 $180-x=4(90-x)$。
       解得 $x=60$，这个角是 $60^\circ$。
     formulas: [complement-and-supplement, complements-of-same-angle]
+  - id: method-rotating-rays
+    section: 专题
+    title: 专题：旋转的射线
+    english: Rays that turn with time
+    aliases: [动角问题, 角的旋转, 双动射线, 角的分类讨论]
+    definition: 射线绕端点匀速旋转时，用时间 $t$ 表示它转过的角度，就能把“重合”“平分”“夹角是多少度”写成一元一次方程。
+    figure:
+      about: 射线 OP 从 OA 出发、射线 OQ 从 OB 出发，在角 AOB 内相向旋转
+      points: { O: [0, 0], A: [4, 0], B: 'polar(O, 4, 120)', P: 'polar(O, 4, 40)', Q: 'polar(O, 4, 95)' }
+      draw: [segment A O B, segment P O Q accent, angle A O P, angle Q O B 2]
+    keyPoints:
+      - 怎样识别：题目给出射线的起始位置、旋转方向和每秒转过的度数，问何时满足某个角的关系。
+      - 为什么可行：转过的角等于速度乘时间，两条射线相向旋转就像相遇问题，同向旋转就像追及问题。
+      - 步骤：选一条不动的射线作基准，用 $t$ 表示每条动射线与它的夹角，再按条件列方程。
+      - 两条射线的夹角是它们与基准所成的角的差。重合之前和之后，相减的顺序相反，要各列一个方程。
+      - 易错：只算重合之前的一种情况；求出 $t$ 后，没有检验它是否在旋转的时间范围内。
+    example: |-
+      如图，$\angle AOB=120^\circ$。射线 $OP$ 从 $OA$ 出发，每秒向 $OB$ 转 $10^\circ$；同时射线 $OQ$ 从 $OB$ 出发，每秒向 $OA$ 转 $5^\circ$。$OP$ 到达 $OB$ 时都停止，设时间为 $t$ 秒。
+      （1）何时 $OP$ 平分 $\angle AOQ$？
+      （2）何时两条动射线的夹角是 $30^\circ$？
+      解：旋转共持续 $120\div10=12$（秒）。
+      $t$ 秒时，$OP$，$OQ$ 与 $OA$ 的夹角分别是 $10t$ 度和 $(120-5t)$ 度。
+      （1）由平分，得 $120-5t=2\times10t$。
+      解得 $t=4.8$。
+      （2）①重合之前，$120-5t-10t=30$，
+      解得 $t=6$。
+      ②重合之后，$10t-(120-5t)=30$，
+      解得 $t=10$。
+      以上时间都不超过 $12$ 秒，符合题意。
+      答：（1）$4.8$ 秒时；（2）$6$ 秒或 $10$ 秒时。
+    exampleFigure:
+      about: 角 AOB 是 120 度，射线 OP、OQ 在它的内部
+      points: { O: [0, 0], A: [4, 0], B: 'polar(O, 4, 120)', P: 'polar(O, 4, 48)', Q: 'polar(O, 4, 96)' }
+      draw: [segment A O B, segment P O Q accent]
+    formulas: [angle-addition]
 formulas:
   - id: prism-element-counts
     category: geometry

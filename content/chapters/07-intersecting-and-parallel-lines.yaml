@@ -14,7 +14,7 @@ points:
     section: '7.1'
     title: 邻补角
     english: Linear pairs
-    aliases: [邻补角互补, 领补角, 两条直线相交]
+    aliases: [邻补角互补, 两条直线相交]
     definition: 两个角有一条公共边，并且它们的另一边互为反向延长线，这样的两个角互为邻补角。
     figure: &crossing
       about: 直线 AB 与 CD 相交，形成角 1、角 2、角 3、角 4
@@ -34,7 +34,7 @@ points:
     section: '7.1'
     title: 对顶角
     english: Vertical angles
-    aliases: [对顶角相等, 对项角]
+    aliases: [对顶角相等]
     definition: 两个角有公共顶点，并且一个角的两边分别是另一个角两边的反向延长线，这样的两个角互为对顶角。对顶角相等。
     figure: *crossing
     keyPoints:
@@ -53,7 +53,7 @@ points:
     title: 垂直与垂线
     english: Perpendicular lines
     aliases: [垂足, 互相垂直, ⊥, 画垂线, 两条直线垂直]
-    definition: 直线 $AB$，$CD$ 相交所成的四个角中有一个是直角，就说这两条直线互相垂直，记作 $AB\perp CD$。其中一条叫作另一条的垂线，交点叫作垂足。
+    definition: 直线 $AB$，$CD$ 相交于点 $O$，所成的四个角中有一个是直角，就说这两条直线互相垂直，记作 $AB\perp CD$。其中一条叫作另一条的垂线，交点 $O$ 叫作垂足。
     figure: &perpendicular-lines
       about: 直线 AB 与 CD 互相垂直，垂足为 O，射线 OE 在角 BOC 内部
       points: { O: [0, 0], A: [-3, 0], B: [3, 0], C: [0, 2.6], D: [0, -1.6], E: 'polar(O, 3, 35)' }
@@ -64,10 +64,27 @@ points:
       - 用三角尺画垂线：一条直角边贴住已知直线，移动三角尺使另一条直角边经过已知点，再沿它画线。
       - 画线段或射线的垂线，是画它所在直线的垂线，垂足可能落在延长线上。
     example: |-
-      如图，$AB\perp CD$，$\angle BOE=35^\circ$，求 $\angle DOE$。
-      由 $AB\perp CD$ 得 $\angle BOD=90^\circ$。
-      $\angle DOE=90^\circ+35^\circ=125^\circ$。
+      如图，$AB\perp CD$，垂足为 $O$，射线 $OE$ 在 $\angle BOC$ 的内部，$\angle BOE=35^\circ$，求 $\angle DOE$。
+      解：$\because AB\perp CD$，
+      $\therefore\angle BOD=90^\circ$（垂直的定义）。
+      $\therefore\angle DOE=90^\circ+35^\circ=125^\circ$。
     exampleFigure: *perpendicular-lines
+    examExample: |-
+      如图，直线 $AB$，$CD$ 相交于点 $O$，$OE\perp AB$，$\angle AOC:\angle COE=2:3$，$OF$ 平分 $\angle AOD$。
+      （1）求 $\angle BOD$；
+      （2）求 $\angle COF$。
+      解：（1）$\because OE\perp AB$，
+      $\therefore\angle AOE=90^\circ$（垂直的定义）。
+      $\therefore\angle AOC=\frac{2}{5}\times90^\circ=36^\circ$。
+      $\therefore\angle BOD=\angle AOC=36^\circ$（对顶角相等）。
+      （2）$\angle AOD=180^\circ-\angle BOD=144^\circ$（邻补角互补）。
+      $\because OF$ 平分 $\angle AOD$，
+      $\therefore\angle AOF=\frac{1}{2}\angle AOD=72^\circ$。
+      $\therefore\angle COF=\angle AOC+\angle AOF=108^\circ$。
+    examFigure:
+      about: 直线 AB、CD 相交于点 O，OE 垂直于 AB，OC 在角 AOE 内部，OF 平分角 AOD
+      points: { O: [0, 0], A: [-3.5, 0], B: [3.5, 0], E: [0, 2.6], C: 'polar(O, 3.5, 144)', D: 'polar(O, 3.5, -36)', F: 'polar(O, 2.6, 252)' }
+      draw: [segment A B, segment C D, segment O E, segment O F accent, right E O B]
   - id: distance-from-point-to-line
     section: '7.1'
     title: 垂线段与点到直线的距离
@@ -92,7 +109,7 @@ points:
     section: '7.1'
     title: 同位角、内错角、同旁内角
     english: Angles made by a transversal
-    aliases: [三线八角, 截线, F型, Z型, U型, 同傍内角, 两条直线被第三条直线所截]
+    aliases: [三线八角, 截线, F型, Z型, U型, 两条直线被第三条直线所截]
     definition: 两条直线被第三条直线（截线）所截。在两条直线的同一方、截线同侧的两个角是同位角；在两条直线之间、截线两侧且不共顶点的两个角是内错角；在两条直线之间、截线同侧的两个角是同旁内角。
     figure: &angles-on-a-transversal
       about: 直线 a、b 被直线 c 所截，上方交点处是角 1 到角 4，下方交点处是角 5 到角 8
@@ -154,15 +171,36 @@ points:
       points: { A: [-2, 2.6], B: [4.5, 2.6], C: [-2, 0], D: [4.5, 0], _Q: [0.4, 0], _P: 'polar(_Q, 2.6 / sin(58), 58)', E: 'along(_Q, _P, 1.5)', F: 'along(_Q, _P, -0.35)' }
       draw: [segment A B, segment C D, segment E F, angle B _P E "1", angle D _Q _P "2" accent, angle A _P _Q "3", angle _Q _P B "4"]
     keyPoints:
-      - “同位角相等，两直线平行”是基本事实，另两种方法可以借助对顶角、邻补角由它推出。
+      - |-
+        “同位角相等，两直线平行”是基本事实，另两种方法由它推出。
+        若 $\angle3=\angle2$，$\because\angle1=\angle3$（对顶角相等），$\therefore\angle1=\angle2$，$\therefore AB\parallel CD$。
+        若 $\angle4+\angle2=180^\circ$，$\because\angle4+\angle1=180^\circ$，$\therefore\angle1=\angle2$（同角的补角相等），$\therefore AB\parallel CD$。
       - 判定是由角的数量关系得到直线的位置关系，书写时先写角，后写平行。
       - 在同一平面内，垂直于同一条直线的两条直线平行，因为同位角都是直角。
       - 平行的是两条被截的直线，不是截线；同旁内角的条件是互补，不是相等。
     example: |-
-      如图，$\angle1=58^\circ$，$\angle2=58^\circ$。说明 $AB\parallel CD$。
-      $\angle1$ 与 $\angle2$ 是直线 $AB$，$CD$ 被 $EF$ 所截得的同位角，且 $\angle1=\angle2$。
-      所以 $AB\parallel CD$（同位角相等，两直线平行）。
+      如图，$\angle1=58^\circ$，$\angle2=58^\circ$。求证：$AB\parallel CD$。
+      证明：$\because\angle1=58^\circ$，$\angle2=58^\circ$（已知），
+      $\therefore\angle1=\angle2$（等量代换）。
+      $\therefore AB\parallel CD$（同位角相等，两直线平行）。
     exampleFigure: *transversal
+    examExample: |-
+      如图，点 $E$ 在直线 $AB$ 上，点 $F$，$G$ 在直线 $CD$ 上，$EF$ 平分 $\angle AEH$，$EG$ 平分 $\angle BEH$，点 $H$ 在 $F$，$G$ 之间，$\angle AEF+\angle EGF=90^\circ$。
+      （1）求证：$EF\perp EG$；
+      （2）求证：$AB\parallel CD$。
+      证明：（1）$\because EF$，$EG$ 分别平分 $\angle AEH$，$\angle BEH$，
+      $\therefore\angle FEH=\frac{1}{2}\angle AEH$，$\angle GEH=\frac{1}{2}\angle BEH$。
+      $\because\angle AEH+\angle BEH=180^\circ$（邻补角互补），
+      $\therefore\angle FEG=\angle FEH+\angle GEH=90^\circ$。
+      $\therefore EF\perp EG$（垂直的定义）。
+      （2）由（1），$\angle AEF+\angle BEG=180^\circ-90^\circ=90^\circ$。
+      又 $\angle AEF+\angle EGF=90^\circ$（已知），
+      $\therefore\angle BEG=\angle EGF$（同角的余角相等）。
+      $\therefore AB\parallel CD$（内错角相等，两直线平行）。
+    examFigure:
+      about: 点 E 在直线 AB 上，F、H、G 依次在直线 CD 上，连接 EF、EH、EG
+      points: { E: [0, 3], A: [-3, 3], B: [5.6, 3], C: [-3, 0], D: [5.6, 0], F: 'meet(E, polar(E, 1, 236), C, D)', H: 'meet(E, polar(E, 1, 292), C, D)', G: 'meet(E, polar(E, 1, 326), C, D)' }
+      draw: [segment A B, segment C D, segment F E G accent, segment E H]
     formulas: [parallel-by-corresponding-angles, parallel-by-alternate-angles, parallel-by-co-interior-angles, parallel-by-common-perpendicular]
   - id: properties-of-parallel-lines
     section: '7.2'
@@ -176,11 +214,35 @@ points:
       - 两条平行线被截得的八个角中，任意两个不是相等就是互补，知道一个就能求出全部。
       - 综合题常先用判定得到平行，再用性质得到另一组角的关系，每一步的依据要分清。
       - 没有“两直线平行”这个前提，就不能说同位角相等；图上看着平行不能当作条件。
+      - |-
+        后两条性质可以由第一条推出：
+        $\because AB\parallel CD$，$\therefore\angle1=\angle2$（两直线平行，同位角相等）。
+        又 $\angle3=\angle1$（对顶角相等），$\angle4+\angle1=180^\circ$（邻补角互补），
+        $\therefore\angle3=\angle2$，$\angle4+\angle2=180^\circ$（等量代换）。
     example: |-
       如图，$AB\parallel CD$，$\angle2=58^\circ$，求 $\angle3$ 和 $\angle4$。
-      $\angle3=\angle2=58^\circ$（两直线平行，内错角相等）。
+      解：$\because AB\parallel CD$，
+      $\therefore\angle3=\angle2=58^\circ$（两直线平行，内错角相等），
       $\angle4=180^\circ-\angle2=122^\circ$（两直线平行，同旁内角互补）。
     exampleFigure: *transversal
+    examExample: |-
+      如图，在四边形 $ABCD$ 中，$AD\parallel BC$，$\angle A=\angle C$，$BE$ 平分 $\angle ABC$，交 $AD$ 于点 $E$。
+      （1）求证：$AB\parallel CD$；
+      （2）若 $\angle AEB=34^\circ$，求 $\angle C$。
+      解：（1）$\because AD\parallel BC$，
+      $\therefore\angle A+\angle ABC=180^\circ$（两直线平行，同旁内角互补）。
+      $\because\angle A=\angle C$，
+      $\therefore\angle C+\angle ABC=180^\circ$（等量代换）。
+      $\therefore AB\parallel CD$（同旁内角互补，两直线平行）。
+      （2）$\because AD\parallel BC$，
+      $\therefore\angle EBC=\angle AEB=34^\circ$（两直线平行，内错角相等）。
+      $\because BE$ 平分 $\angle ABC$，
+      $\therefore\angle ABC=2\angle EBC=68^\circ$。
+      $\therefore\angle C=180^\circ-68^\circ=112^\circ$。
+    examFigure:
+      about: 四边形 ABCD 中，AD 平行于 BC，BE 平分角 ABC，点 E 在 AD 上
+      points: { B: [0, 0], C: [5.5, 0], A: 'polar(B, 3.2, 68)', D: 'shift(A, B, C)', E: 'polar(A, 3.2, 0)' }
+      draw: [polygon A B C D, segment B E accent]
     formulas: [corresponding-angles-equal, alternate-angles-equal, co-interior-angles-supplementary]
   - id: bend-between-parallels
     section: '7.2'
@@ -199,10 +261,33 @@ points:
       - 只能作“与一条直线平行”的线，与另一条平行要说明理由；有几个拐点就作几条。
     example: |-
       如图，$AB\parallel CD$，$\angle B=30^\circ$，$\angle D=40^\circ$，求 $\angle BED$。
-      过点 $E$ 作 $EF\parallel AB$，则 $EF\parallel CD$。
-      $\angle BEF=\angle B=30^\circ$，$\angle DEF=\angle D=40^\circ$。
-      $\angle BED=30^\circ+40^\circ=70^\circ$。
+      解：过点 $E$ 作 $EF\parallel AB$，
+      则 $\angle BEF=\angle B=30^\circ$（两直线平行，内错角相等）。
+      $\because AB\parallel CD$，$EF\parallel AB$，
+      $\therefore EF\parallel CD$（平行于同一条直线的两条直线平行）。
+      $\therefore\angle DEF=\angle D=40^\circ$（两直线平行，内错角相等）。
+      $\therefore\angle BED=\angle BEF+\angle DEF=70^\circ$。
     exampleFigure: *bend-between-parallels
+    examExample: |-
+      如图，$AB\parallel CD$，$\angle ABE$ 与 $\angle CDE$ 的平分线相交于点 $F$。
+      （1）求证：$\angle ABE+\angle CDE+\angle BED=360^\circ$；
+      （2）若 $\angle BED=100^\circ$，求 $\angle BFD$。
+      解：（1）过点 $E$ 向右作 $EG\parallel AB$。
+      $\because AB\parallel CD$，
+      $\therefore EG\parallel CD$（平行于同一条直线的两条直线平行）。
+      $\therefore\angle ABE=\angle BEG$，$\angle CDE=\angle DEG$（两直线平行，内错角相等）。
+      $\because\angle BEG+\angle DEG+\angle BED=360^\circ$，
+      $\therefore\angle ABE+\angle CDE+\angle BED=360^\circ$。
+      （2）由（1），$\angle ABE+\angle CDE=260^\circ$。
+      $\because BF$，$DF$ 是角平分线，
+      $\therefore\angle ABF+\angle CDF=\frac{1}{2}\times260^\circ=130^\circ$。
+      过点 $F$ 向右作 $FH\parallel AB$，同理 $FH\parallel CD$。
+      $\therefore\angle BFH=\angle ABF$，$\angle DFH=\angle CDF$。
+      $\therefore\angle BFD=\angle BFH+\angle DFH=130^\circ$。
+    examFigure:
+      about: AB 平行于 CD，折线 BED 向外凸，两条角平分线交于 F，辅助线 EG、FH 都平行于 AB
+      points: { A: [0.5, 3], B: [4, 3], C: [0.5, 0], D: [3.8, 0], E: 'meet(B, polar(B, 1, -40), D, polar(D, 1, 60))', F: 'meet(B, polar(B, 1, 250), D, polar(D, 1, 120))', G: 'polar(E, 1.4, 0)', H: 'polar(F, 2.6, 0)' }
+      draw: [segment A B E D C, segment B F D accent, segment E G dashed, segment F H dashed]
     formulas: [inward-bend-angles]
   - id: definitions-and-propositions
     section: '7.3'
@@ -247,9 +332,12 @@ points:
       - 测量和观察只能帮助猜想，不能作为依据；也不能把要证的结论当作条件。
     example: |-
       如图，$a\parallel b$，$c\perp a$。求证：$c\perp b$。
-      因为 $c\perp a$，所以 $\angle1=90^\circ$（垂直的定义）。
-      因为 $a\parallel b$，所以 $\angle2=\angle1=90^\circ$（两直线平行，同位角相等）。
-      所以 $c\perp b$（垂直的定义）。
+      证明：$\because c\perp a$（已知），
+      $\therefore\angle1=90^\circ$（垂直的定义）。
+      $\because a\parallel b$（已知），
+      $\therefore\angle2=\angle1$（两直线平行，同位角相等）。
+      $\therefore\angle2=90^\circ$（等量代换）。
+      $\therefore c\perp b$（垂直的定义）。
     exampleFigure:
       about: 平行线 a、b 被直线 c 所截，角 1 与角 2 是同位角
       points: { _P: [0, 2], _Q: [0, 0], _A: [3, 2], _B: [3, 0], _C: [0, 3.3] }
@@ -274,6 +362,21 @@ points:
       $CF$ 和 $AD$ 都是对应点的连线，所以 $CF=5$。
       $EF$ 和 $BC$ 是对应线段，所以 $EF=3$。
     exampleFigure: *translated
+    examExample: |-
+      如图，在三角形 $ABC$ 中，$\angle B=90^\circ$，$AB=9$。把它沿 $BC$ 方向平移 $4$ 个单位得到三角形 $DEF$，$DE$ 交 $AC$ 于点 $H$，$DH=3$。阴影部分的面积是（　　）
+      A．$24$
+      B．$27$
+      C．$30$
+      D．$36$
+      解：由平移的性质，$DE=AB=9$，$BE=4$，$AB\parallel DE$。
+      $\therefore HE=DE-DH=6$。
+      平移前后的两个三角形面积相等，同时减去三角形 $HEC$，剩下的面积也相等。
+      $\therefore$ 阴影部分的面积等于直角梯形 $ABEH$ 的面积，
+      为 $\frac{1}{2}\times(6+9)\times4=30$，选 C。
+    examFigure:
+      about: 直角三角形 ABC 向右平移得到三角形 DEF，DE 交 AC 于 H，四边形 DHCF 涂有阴影
+      points: { B: [0, 0], A: [0, 9], C: [12, 0], E: [4, 0], D: 'shift(A, B, E)', F: 'shift(C, B, E)', H: 'meet(A, C, D, E)' }
+      draw: [polygon D H C F shaded, polygon A B C, polygon D E F, right A B C]
     formulas: [translation-connecting-segments]
   - id: drawing-and-using-translations
     section: '7.4'

@@ -8,6 +8,7 @@ sections:
   '13.1': 三角形的概念
   '13.2': 与三角形有关的线段
   '13.3': 三角形的内角与外角
+  专题: 方法与模型
 points:
   - id: concept-of-triangle
     section: '13.1'
@@ -25,9 +26,9 @@ points:
       - $\angle A$ 是边 $BC$ 的对角，也是边 $AB$ 与 $AC$ 的夹角。
       - 数三角形时要按顺序，不要漏掉由几个小三角形拼成的大三角形。
     example: |-
-      如图，点 $D$ 在边 $BC$ 上。图中有几个三角形？$\angle B$ 的对边是哪一条？
+      如图，点 $D$ 在边 $BC$ 上。图中有几个三角形？在 $\triangle ABD$ 中，$\angle B$ 的对边是哪一条？
       有 $\triangle ABD$，$\triangle ADC$，$\triangle ABC$，共 $3$ 个。
-      $\angle B$ 的对边在 $\triangle ABD$ 中是 $AD$，在 $\triangle ABC$ 中是 $AC$。
+      在 $\triangle ABD$ 中，$\angle B$ 的对边是 $AD$。同一个角放在 $\triangle ABC$ 中，对边就是 $AC$，所以要先说清是哪个三角形。
     exampleFigure:
       about: 三角形 ABC，点 D 在 BC 上，连接 AD
       points: { A: [1.8, 3], B: [0, 0], C: [5.5, 0], D: [3.2, 0] }
@@ -67,6 +68,17 @@ points:
       三角形两边长为 $3$ 和 $8$，第三边的长 $x$ 是偶数，求 $x$。
       $8-3<x<8+3$，即 $5<x<11$。
       所以 $x$ 是 $6$，$8$ 或 $10$。
+    examExample: |-
+      已知 $a$，$b$，$c$ 是 $\triangle ABC$ 的三边长。
+      （1）化简 $|a-b-c|+|a+b-c|$；
+      （2）若 $a=7$，$b=4$，周长是小于 $18$ 的奇数，求 $c$。
+      解：（1）$\because$ 三角形两边的和大于第三边，
+      $\therefore a-b-c<0$，$a+b-c>0$。
+      $\therefore$ 原式 $=(b+c-a)+(a+b-c)=2b$。
+      （2）由三边关系，$7-4<c<7+4$，即 $3<c<11$。
+      $\because$ 周长 $11+c$ 是小于 $18$ 的奇数，
+      $\therefore c$ 是小于 $7$ 的偶数。
+      $\therefore c=4$ 或 $c=6$。
     formulas: [triangle-inequality]
   - id: triangle-rigidity
     section: '13.2'
@@ -106,6 +118,21 @@ points:
       $AD$ 是 $\triangle ABC$ 的中线，$AB=5$，$\triangle ACD$ 的周长比 $\triangle ABD$ 的周长大 $3$，求 $AC$。
       因为 $BD=CD$，$AD$ 是公共边，所以 $AC-AB=3$。
       $AC=5+3=8$。
+    examExample: |-
+      如图，$AD$ 是 $\triangle ABC$ 的中线，$E$ 是 $AD$ 的中点，$F$ 是 $CE$ 的中点，$\triangle ABC$ 的面积是 $24$。
+      （1）求 $\triangle BEF$ 的面积；
+      （2）若 $BC=8$，求点 $E$ 到 $BC$ 的距离 $h$。
+      解：（1）$\because E$ 是 $AD$ 的中点，中线平分三角形的面积，
+      $\therefore S_{\triangle BDE}=\frac{1}{2}S_{\triangle ABD}$，$S_{\triangle CDE}=\frac{1}{2}S_{\triangle ACD}$。
+      $\therefore S_{\triangle BCE}=\frac{1}{2}S_{\triangle ABC}=12$。
+      $\because F$ 是 $CE$ 的中点，
+      $\therefore S_{\triangle BEF}=\frac{1}{2}S_{\triangle BCE}=6$。
+      （2）由 $\triangle BCE$ 的面积，得 $\frac{1}{2}\times8h=12$。
+      $\therefore h=3$。
+    examFigure:
+      about: 三角形 ABC 中，D、E、F 分别是 BC、AD、CE 的中点，三角形 BEF 涂有阴影
+      points: { B: [0, 0], C: [8, 0], A: [2.4, 6], D: 'mid(B, C)', E: 'mid(A, D)', F: 'mid(C, E)' }
+      draw: [polygon B E F shaded, polygon A B C, segment A D, segment E C]
     formulas: [median-halves-area]
   - id: triangle-centroid
     section: '13.2'
@@ -121,7 +148,7 @@ points:
       - 画出两条中线就能找到重心，它总在三角形的内部。
       - 质地均匀、厚薄一致的三角形薄板，顶住它的重心就能保持平衡。
       - 三条中线把三角形分成六个面积相等的小三角形。
-      - 比较面积可知，重心到顶点的距离是它到对边中点距离的 $2$ 倍；重心不是中线的中点。
+      - 比较面积可知，重心到顶点的距离是它到对边中点距离的 $2$ 倍（拓展）；重心不是中线的中点。
     example: |-
       如图，$G$ 是重心，$\triangle ABC$ 的面积是 $24$，求 $\triangle BGC$ 的面积。
       六个小三角形的面积都是 $24\div6=4$。
@@ -183,7 +210,11 @@ points:
       points: { A: [2, 3], B: [0, 0], C: [5.5, 0], _L: [-0.3, 3], _R: [5, 3] }
       draw: [polygon A B C, segment _L _R dashed, angle _L A B "1" accent, angle C A _R "2", angle C B A accent, angle A C B]
     keyPoints:
-      - 过点 $A$ 作 $BC$ 的平行线，则 $\angle1=\angle B$，$\angle2=\angle C$，三个内角恰好拼成一个平角。
+      - |-
+        定理的证明：如图，过点 $A$ 作 $BC$ 的平行线。
+        $\therefore\angle1=\angle B$，$\angle2=\angle C$（两直线平行，内错角相等）。
+        $\because\angle1+\angle BAC+\angle2=180^\circ$（平角的定义），
+        $\therefore\angle B+\angle BAC+\angle C=180^\circ$（等量代换）。
       - 已知两个角可以求第三个角；已知三个角的比或倍数关系，可以设未知数列方程。
       - 有时只需把两个角的和看作整体。如“8 字形”中的两个三角形有一对对顶角，它们另外两个内角的和就相等。
       - 一个三角形至多有一个直角或钝角，至少有两个锐角；内角和不随三角形的大小改变。
@@ -191,6 +222,23 @@ points:
       三角形三个内角的度数之比是 $2:3:7$，它是哪一类三角形？
       设一份为 $x^\circ$，则 $2x+3x+7x=180$，$x=15$。
       最大的角是 $7\times15^\circ=105^\circ$，所以它是钝角三角形。
+    examExample: |-
+      如图，在锐角 $\triangle ABC$ 中，$\angle B>\angle C$，$AD$ 是高，$AE$ 是角平分线。
+      （1）若 $\angle B=68^\circ$，$\angle C=32^\circ$，求 $\angle DAE$；
+      （2）不给出度数，求证：$\angle DAE=\frac{1}{2}(\angle B-\angle C)$。
+      解：（1）$\angle BAC=180^\circ-68^\circ-32^\circ=80^\circ$（三角形内角和定理）。
+      $\because AE$ 平分 $\angle BAC$，
+      $\therefore\angle BAE=\frac{1}{2}\angle BAC=40^\circ$。
+      $\because AD\perp BC$，
+      $\therefore\angle BAD=90^\circ-\angle B=22^\circ$。
+      $\therefore\angle DAE=\angle BAE-\angle BAD=18^\circ$。
+      （2）同理，$\angle BAD=90^\circ-\angle B$，
+      $\angle BAE=90^\circ-\frac{1}{2}(\angle B+\angle C)$。
+      $\therefore\angle DAE=\angle BAE-\angle BAD=\frac{1}{2}(\angle B-\angle C)$。
+    examFigure:
+      about: 三角形 ABC 中，AD 是高，AE 是角平分线，点 D 在 B、E 之间
+      points: { B: [0, 0], C: [7, 0], A: 'meet(B, polar(B, 1, 68), C, polar(C, 1, 148))', D: 'foot(A, B, C)', E: 'meet(A, incentre(A, B, C), B, C)' }
+      draw: [polygon A B C, segment A D, segment A E accent, right A D B]
     formulas: [triangle-angle-sum-theorem, angle-between-two-bisectors]
   - id: right-triangle-acute-angles
     section: '13.3'
@@ -224,7 +272,10 @@ points:
       points: { B: [0, 0], C: [4, 0], A: 'meet(B, polar(B, 1, 50), C, polar(C, 1, 115))', D: [6.2, 0] }
       draw: [polygon A B C, segment C D, angle D C A accent, angle B A C, angle C B A 2]
     keyPoints:
-      - 这个性质由内角和定理直接推出。由定理直接推出的结论叫作推论，它也可以作为推理的依据。
+      - |-
+        这个性质由内角和定理直接推出，这样的结论叫作推论，它也可以作为推理的依据。
+        $\because\angle A+\angle B+\angle ACB=180^\circ$，$\angle ACD+\angle ACB=180^\circ$，
+        $\therefore\angle ACD=\angle A+\angle B$。
       - 外角与相邻的内角互补，并且大于任何一个与它不相邻的内角。
       - 每个顶点处有两个相等的外角；每个顶点各取一个，三个外角的和是 $360^\circ$。
       - 在“飞镖形”中延长凹口的一条边，用两次这个性质，可得凹口处的角等于三个尖角的和。
@@ -234,7 +285,89 @@ points:
       $\angle ACD=\angle A+\angle B$。
       $\angle A=115^\circ-50^\circ=65^\circ$。
     exampleFigure: *exterior
+    examExample: |-
+      如图，点 $D$ 在 $\triangle ABC$ 的边 $BC$ 上，$\angle B=\angle BAD$，$\angle C=\angle ADC$。
+      （1）求证：$\angle C=2\angle B$；
+      （2）若 $\angle BAC=69^\circ$，求 $\angle DAC$。
+      解：（1）$\because\angle ADC$ 是 $\triangle ABD$ 的外角，
+      $\therefore\angle ADC=\angle B+\angle BAD=2\angle B$。
+      $\because\angle C=\angle ADC$，
+      $\therefore\angle C=2\angle B$。
+      （2）设 $\angle B=x^\circ$，则 $\angle C=2x^\circ$。
+      由三角形内角和定理，$x+2x+69=180$。
+      解得 $x=37$。
+      $\therefore\angle BAD=\angle B=37^\circ$。
+      $\therefore\angle DAC=69^\circ-37^\circ=32^\circ$。
+    examFigure:
+      about: 三角形 ABC 中，点 D 在 BC 上，角 B 等于角 BAD，角 C 等于角 ADC
+      points: { B: [0, 0], C: [6, 0], A: 'meet(B, polar(B, 1, 37), C, polar(C, 1, 106))', D: 'reflect(C, A, foot(A, B, C))' }
+      draw: [polygon A B C, segment A D, angle C B A accent, angle B A D accent, angle A D C 2, angle A C D 2]
     formulas: [triangle-exterior-angle-theorem, triangle-exterior-angle-sum]
+  - id: method-figure-eight-and-dart
+    section: 专题
+    title: 专题：8 字形与飞镖形
+    english: The figure eight and the dart
+    aliases: [8字模型, 八字模型, 飞镖模型, 燕尾模型, 导角]
+    definition: 两条线段相交，连接端点得到“8 字形”；有一个凹口的四边形叫“飞镖形”。在复杂的图中认出它们，就能很快写出几个角之间的等式。
+    figure:
+      about: 左图是 8 字形，AD 与 BC 交于 O；右图是飞镖形 EFHG，延长 FH 交 EG 于 K
+      points: { A: [0, 3.4], B: [2.4, 3.8], C: [-0.4, 0], D: [3.2, 0], O: 'meet(A, D, B, C)', E: [6.6, 3.8], F: [4.6, 0], G: [8.8, 0], H: [6.6, 1.3], K: 'meet(F, H, E, G)' }
+      draw: [polygon A B C D, polygon E F H G, segment H K dashed]
+    keyPoints:
+      - 怎样识别：两个三角形有一对对顶角，就是“8 字形”；四条线段围出一个凹口，就是“飞镖形”。
+      - 左图中 $\angle AOC$ 同时是两个三角形的外角，所以 $\angle A+\angle B=\angle C+\angle D$。
+      - 右图中延长 $FH$ 交 $EG$ 于点 $K$，则 $\angle HKG=\angle E+\angle F$，所以 $\angle FHG=\angle E+\angle F+\angle G$。
+      - 图中有角平分线时，把相等的角设成同一个字母，列出两个等式，再相加或相减消去字母。
+      - 易错：这两个结论不是课本上的定理，解答题中要用外角的性质或内角和定理写出推导。
+    example: |-
+      如图，$AD$ 与 $BC$ 相交于点 $O$，$\angle BAD$ 与 $\angle BCD$ 的平分线相交于点 $P$，$AP$ 交 $BC$ 于点 $M$，$CP$ 交 $AD$ 于点 $N$。$\angle B=44^\circ$，$\angle D=32^\circ$，求 $\angle P$。
+      解：设 $\angle BAP=\angle PAD=\alpha$，$\angle BCP=\angle PCD=\beta$。
+      $\because\angle AMC$ 是 $\triangle ABM$ 和 $\triangle CPM$ 的外角，
+      $\therefore\angle B+\alpha=\angle P+\beta$。①
+      $\because\angle ANC$ 是 $\triangle CDN$ 和 $\triangle APN$ 的外角，
+      $\therefore\angle D+\beta=\angle P+\alpha$。②
+      ①②相加，得 $\angle B+\angle D=2\angle P$。
+      $\therefore\angle P=\frac{1}{2}\times(44^\circ+32^\circ)=38^\circ$。
+    exampleFigure:
+      about: AD 与 BC 交于 O，角 BAD 与角 BCD 的平分线交于 P，分别交 BC、AD 于 M、N
+      points: { O: [0, 0], A: 'polar(O, 4*sin(44), 145)', B: 'polar(O, 4*sin(66), 215)', C: 'polar(O, 4.6*sin(32), 35)', D: 'polar(O, 4.6*sin(78), -35)', P: 'meet(A, incentre(A, O, B), C, incentre(C, O, D))', M: 'meet(A, P, B, C)', N: 'meet(C, P, A, D)' }
+      draw: [polygon A B C D, segment A P C accent]
+    formulas: [triangle-exterior-angle-theorem]
+  - id: method-two-bisectors
+    section: 专题
+    title: 专题：两条角平分线的夹角
+    english: The angle between two bisectors
+    aliases: [双角平分线模型, 内外角平分线, 两外角平分线]
+    definition: 三角形两个顶点处的内角或外角的平分线相交，所成的角只由第三个内角决定。求它的办法是设出两个半角，再整体代入。
+    figure:
+      about: 三角形 ABC 中，角 B、角 C 的平分线交于 P，这两个顶点处外角的平分线交于 R
+      points: { B: [0, 0], C: [5, 0], A: [1.8, 3], P: 'incentre(A, B, C)', R: 'meet(B, rotate(P, B, 90), C, rotate(P, C, 90))', _E: 'along(A, B, 1.6)', _F: 'along(A, C, 1.6)' }
+      draw: [segment _E A _F, segment B C, segment B P C accent, segment B R C accent]
+    keyPoints:
+      - 怎样识别：已知两条角平分线和第三个角，却求不出被平分的两个角各是多少。
+      - 两条内角平分线：$\angle PBC+\angle PCB=\frac{1}{2}(180^\circ-\angle A)$，所以 $\angle BPC=90^\circ+\frac{1}{2}\angle A$。
+      - 两条外角平分线：两个外角的和是 $180^\circ+\angle A$，所以 $\angle BRC=90^\circ-\frac{1}{2}\angle A$。
+      - 一条内角平分线和一条外角平分线：所成的锐角是 $\angle A$ 的一半，证明见例题。
+      - 易错：三个结论容易记混，先看清平分的是内角还是外角；解答题中要写出推导。
+    example: |-
+      如图，点 $D$ 在 $BC$ 的延长线上，$\angle ABC$ 与 $\angle ACD$ 的平分线相交于点 $Q$，$\angle ACB$ 的平分线交 $BQ$ 于点 $P$。
+      （1）求证：$\angle Q=\frac{1}{2}\angle A$；
+      （2）若 $\angle BPC=122^\circ$，求 $\angle A$。
+      解：（1）$\because BQ$，$CQ$ 是角平分线，
+      $\therefore\angle QBC=\frac{1}{2}\angle ABC$，$\angle QCD=\frac{1}{2}\angle ACD$。
+      由三角形外角的性质，
+      $\angle Q=\angle QCD-\angle QBC$，$\angle A=\angle ACD-\angle ABC$。
+      $\therefore\angle Q=\frac{1}{2}(\angle ACD-\angle ABC)=\frac{1}{2}\angle A$。
+      （2）$\because CP$，$CQ$ 分别平分 $\angle ACB$，$\angle ACD$，
+      $\therefore\angle PCQ=\frac{1}{2}\times180^\circ=90^\circ$。
+      $\because\angle BPC$ 是 $\triangle PCQ$ 的外角，
+      $\therefore\angle Q=122^\circ-90^\circ=32^\circ$。
+      $\therefore\angle A=2\angle Q=64^\circ$。
+    exampleFigure:
+      about: 三角形 ABC 中，角 ABC 的平分线与角 ACB 的平分线交于 P，与外角 ACD 的平分线交于 Q
+      points: { B: [0, 0], C: [4.5, 0], D: [7.2, 0], A: 'meet(B, polar(B, 1, 62), C, polar(C, 1, 126))', P: 'incentre(A, B, C)', Q: 'meet(B, P, C, rotate(P, C, 90))' }
+      draw: [polygon A B C, segment C D, segment B Q C P accent]
+    formulas: [angle-between-two-bisectors]
 formulas:
   - id: triangle-inequality
     category: geometry
@@ -279,6 +412,7 @@ formulas:
     name: 重心的性质
     english: The centroid divides a median
     aliases: [重心定理, 重心二比一]
+    tag: extension
     statement: 三角形的重心到一个顶点的距离，等于它到对边中点距离的 $2$ 倍。
     latex: AG=2GD=\frac{2}{3}AD
     conditions: $AD$ 是 $\triangle ABC$ 的中线，$G$ 是重心；对另两条中线也有同样的结论。

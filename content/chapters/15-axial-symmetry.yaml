@@ -8,6 +8,7 @@ sections:
   '15.1': 图形的轴对称
   '15.2': 画轴对称的图形
   '15.3': 等腰三角形
+  专题: 方法与模型
 points:
   - id: axially-symmetric-figures
     section: '15.1'
@@ -66,14 +67,41 @@ points:
       - 判定：与线段两个端点距离相等的点，在这条线段的垂直平分线上。
       - 三角形三边的垂直平分线交于一点，这一点到三个顶点的距离相等。
       - 要证一条直线是垂直平分线，需要两个点都满足判定条件，只有一个点不够。
+      - |-
+        性质的证明：图中 $PC\perp AB$，$CA=CB$。在 $\triangle PCA$ 和 $\triangle PCB$ 中，
+        $\begin{cases}CA=CB\\\angle PCA=\angle PCB\\PC=PC\end{cases}$
+        $\therefore\triangle PCA\cong\triangle PCB$（SAS），$\therefore PA=PB$。
+      - |-
+        判定的证明：已知 $PA=PB$。点 $P$ 在 $AB$ 上时，它就是中点；否则作 $PC\perp AB$ 于点 $C$。
+        $\because PA=PB$，$PC=PC$，$\therefore\text{Rt}\triangle PCA\cong\text{Rt}\triangle PCB$（HL）。
+        $\therefore CA=CB$，即点 $P$ 在 $AB$ 的垂直平分线上。
     example: |-
       如图，$AC$ 的垂直平分线交 $AC$ 于 $E$，交 $BC$ 于 $D$，$AB=5$，$BC=8$，求 $\triangle ABD$ 的周长。
-      点 $D$ 在 $AC$ 的垂直平分线上，所以 $DA=DC$。
-      周长为 $AB+BD+DC=AB+BC=13$。
+      解：$\because DE$ 垂直平分 $AC$，
+      $\therefore DA=DC$（线段垂直平分线的性质）。
+      $\therefore$ 周长为 $AB+BD+DA=AB+BC=13$。
     exampleFigure:
       about: 三角形 ABC 中，DE 垂直平分 AC，点 D 在 BC 上
       points: { B: [0, 0], C: [8, 0], A: 'apex(B, C, 5, 7)', E: 'mid(A, C)', D: 'meet(E, rotate(A, E, 90), B, C)' }
       draw: [polygon A B C, segment A D E accent, right D E C, ticks A E 1, ticks E C 1]
+    examExample: |-
+      如图，在 $\triangle ABC$ 中，$AB$，$AC$ 的垂直平分线分别交 $BC$ 于点 $D$，$E$，两条垂直平分线相交于点 $O$，$\triangle ADE$ 的周长是 $12$。
+      （1）求 $BC$ 的长；
+      （2）求证：点 $O$ 在 $BC$ 的垂直平分线上；
+      （3）若 $\triangle OBC$ 的周长是 $26$，求 $OA$ 的长。
+      解：（1）$\because$ 点 $D$，$E$ 分别在 $AB$，$AC$ 的垂直平分线上，
+      $\therefore DA=DB$，$EA=EC$。
+      $\therefore BC=DB+DE+EC=DA+DE+EA=12$。
+      （2）$\because$ 点 $O$ 在 $AB$，$AC$ 的垂直平分线上，
+      $\therefore OA=OB$，$OA=OC$。
+      $\therefore OB=OC$。
+      $\therefore$ 点 $O$ 在 $BC$ 的垂直平分线上（线段垂直平分线的判定）。
+      （3）$\because OB+OC=26-12=14$，
+      $\therefore OA=OB=7$。
+    examFigure:
+      about: 钝角三角形 ABC 中，AB、AC 的垂直平分线交 BC 于 D、E，两线在 BC 下方交于 O
+      points: { B: [0, 0], C: [12, 0], O: 'apex(C, B, 7, 7)', A: 'polar(O, 7, 100)', _M: 'mid(A, B)', _N: 'mid(A, C)', D: 'meet(O, _M, B, C)', E: 'meet(O, _N, B, C)' }
+      draw: [polygon A B C, segment D A E, segment _M O _N accent, segment B O C thin, segment O A dashed, right O _M B, right O _N C]
     formulas: [perpendicular-bisector-property, perpendicular-bisector-criterion]
   - id: converse-statements-and-theorems
     section: '15.1'
@@ -109,6 +137,19 @@ points:
       在一条笔直的公路边建车站，使它到两个村庄的距离相等（两村的连线不与公路垂直），车站应建在哪里？
       到两村距离相等的点，都在两村连线的垂直平分线上。
       作出这条垂直平分线，它与公路的交点就是车站的位置。
+    examExample: |-
+      如图，在 $\triangle ABC$ 中，$AB=AC=9$，$BC=6$。分别以 $A$，$B$ 为圆心，大于 $\frac{1}{2}AB$ 的同一长度为半径作弧，两弧交于 $M$，$N$，直线 $MN$ 交 $AC$ 于点 $D$，连接 $BD$。$\triangle BCD$ 的周长是（　　）
+      A．$12$
+      B．$13.5$
+      C．$15$
+      D．$18$
+      解：由作法，直线 $MN$ 是 $AB$ 的垂直平分线。
+      $\therefore DB=DA$（线段垂直平分线的性质）。
+      $\therefore BC+CD+DB=BC+AC=6+9=15$，选 C。
+    examFigure:
+      about: 以 A、B 为圆心的两组弧交于 M、N，直线 MN 交 AC 于 D，连接 BD
+      points: { B: [0, 0], C: [6, 0], A: 'apex(B, C, 9, 9)', N: 'apex(A, B, 7, 7)', M: 'apex(B, A, 7, 7)', D: 'meet(M, N, A, C)', _a: 'rotate(M, A, -8)', _b: 'rotate(M, A, 8)', _c: 'rotate(M, B, -8)', _d: 'rotate(M, B, 8)', _e: 'rotate(N, A, -8)', _f: 'rotate(N, A, 8)', _g: 'rotate(N, B, -8)', _h: 'rotate(N, B, 8)' }
+      draw: [polygon A B C, segment B D, line M N accent, arc A _a _b thin, arc B _c _d thin, arc A _e _f thin, arc B _g _h thin]
   - id: constructing-perpendicular-through-point
     section: '15.1'
     title: 尺规作图：过一点作已知直线的垂线
@@ -125,9 +166,11 @@ points:
       - 过三角形的顶点作对边所在直线的垂线，就得到三角形的高。
       - 点在直线外时，第一段弧的半径要大于点到直线的距离，才能得到两个交点。
     example: |-
-      如图，按上面的作法得到直线 $PQ$，说明为什么 $PQ\perp l$。
-      由作图知 $PA=PB$，$QA=QB$。
-      所以 $P$，$Q$ 都在 $AB$ 的垂直平分线上，$PQ\perp l$。
+      如图，按上面的作法得到直线 $PQ$。求证：$PQ\perp l$。
+      证明：由作法，$PA=PB$，$QA=QB$。
+      $\therefore$ 点 $P$，$Q$ 都在 $AB$ 的垂直平分线上（线段垂直平分线的判定）。
+      $\therefore$ 直线 $PQ$ 就是 $AB$ 的垂直平分线（两点确定一条直线）。
+      $\therefore PQ\perp l$。
     exampleFigure: *constructing-perpendicular-through-point-figure
   - id: drawing-reflections
     section: '15.2'
@@ -166,6 +209,23 @@ points:
       点 $(a+1,3)$ 与点 $(4,b-2)$ 关于 $x$ 轴对称，求 $a$，$b$。
       横坐标相等：$a+1=4$，得 $a=3$。
       纵坐标互为相反数：$b-2=-3$，得 $b=-1$。
+    examExample: |-
+      如图，$\triangle ABC$ 的顶点是 $A(1,4)$，$B(4,3)$，$C(2,1)$。
+      （1）写出点 $A$，$B$，$C$ 关于 $y$ 轴的对称点的坐标；
+      （2）求 $\triangle ABC$ 的面积；
+      （3）点 $(m-1,2n+1)$ 与点 $B$ 关于 $x$ 轴对称，求 $m+n$。
+      解：（1）纵坐标不变，横坐标变为相反数，
+      对称点依次是 $(-1,4)$，$(-4,3)$，$(-2,1)$。
+      （2）把 $\triangle ABC$ 补成边与坐标轴平行、边长为 $3$ 的正方形，再减去三个直角三角形：
+      $S_{\triangle ABC}=9-1.5-2-1.5=4$。
+      （3）点 $B$ 关于 $x$ 轴的对称点是 $(4,-3)$。
+      $\therefore m-1=4$，$2n+1=-3$。
+      解得 $m=5$，$n=-2$。
+      $\therefore m+n=3$。
+    examFigure:
+      about: 坐标系中的三角形 ABC，外面用虚线补成正方形
+      points: { A: [1, 4], B: [4, 3], C: [2, 1] }
+      draw: [axes -1 5 -1 5 numbered, polygon A B C accent, 'polygon (1,1) (4,1) (4,4) (1,4) dashed thin']
     formulas: [axis-reflection-coordinates]
   - id: isosceles-triangle-properties
     section: '15.3'
@@ -182,11 +242,36 @@ points:
       - 一条线段只要是“三线”之一，就同时是另外两种，常用来证垂直、线段相等或角相等。
       - 已知的角没有说明是顶角还是底角时要分类；底角一定是锐角。
       - “三线合一”只对底边成立，腰上的高与中线一般不重合。
+      - |-
+        定理的证明：图中 $AB=AC$，作中线 $AD$。在 $\triangle ABD$ 和 $\triangle ACD$ 中，
+        $\begin{cases}AB=AC\\BD=CD\\AD=AD\end{cases}$
+        $\therefore\triangle ABD\cong\triangle ACD$（SSS）。
+        $\therefore\angle B=\angle C$，$\angle BAD=\angle CAD$，$\angle ADB=\angle ADC=90^\circ$。
     example: |-
       如图，$AB=AC$，$D$ 是 $BC$ 的中点，$\angle B=55^\circ$，求 $\angle BAC$。
-      由三线合一，$AD\perp BC$，所以 $\angle BAD=35^\circ$。
-      $AD$ 又平分顶角，所以 $\angle BAC=70^\circ$。
+      解：$\because AB=AC$，$BD=CD$，
+      $\therefore AD\perp BC$，$AD$ 平分 $\angle BAC$（三线合一）。
+      $\therefore\angle BAD=90^\circ-55^\circ=35^\circ$。
+      $\therefore\angle BAC=2\angle BAD=70^\circ$。
     exampleFigure: *isosceles-axis
+    examExample: |-
+      如图，在锐角 $\triangle ABC$ 中，$AB=AC$，中线 $AD$ 与高 $BE$ 相交于点 $H$。
+      （1）求证：$\angle CBE=\angle BAD$；
+      （2）若 $AE=BE$，求证：$AH=2BD$。
+      证明：（1）$\because AB=AC$，$AD$ 是中线，
+      $\therefore AD\perp BC$，$\angle BAD=\angle CAD$（三线合一）。
+      $\therefore\angle CAD+\angle C=90^\circ$。
+      $\because BE\perp AC$，$\therefore\angle CBE+\angle C=90^\circ$。
+      $\therefore\angle CBE=\angle CAD=\angle BAD$。
+      （2）在 $\triangle AEH$ 和 $\triangle BEC$ 中，
+      $\begin{cases}\angle EAH=\angle EBC\\AE=BE\\\angle AEH=\angle BEC\end{cases}$
+      $\therefore\triangle AEH\cong\triangle BEC$（ASA）。
+      $\therefore AH=BC$。
+      $\because BC=2BD$，$\therefore AH=2BD$。
+    examFigure:
+      about: 等腰三角形 ABC 中，中线 AD 与高 BE 交于 H
+      points: { B: [0, 0], C: [4, 0], A: '[2, 2*tan(67.5)]', D: 'mid(B, C)', E: 'foot(B, A, C)', H: 'meet(A, D, B, E)' }
+      draw: [polygon A B C, segment A D, segment B E, right B E C, ticks B D 1, ticks D C 1]
     formulas: [isosceles-base-angles, isosceles-three-lines]
   - id: isosceles-triangle-test
     section: '15.3'
@@ -200,16 +285,40 @@ points:
       draw: [polygon A B C, segment B D E accent, angle E B D, angle E D B]
       facts: [DE \parallel BC, EB=ED]
     keyPoints:
-      - 它是“等边对等角”的逆定理：性质由边推角，判定由角推边。
+      - |-
+        它是“等边对等角”的逆定理。证明：设一个三角形有两个角相等，作第三个角的平分线。
+        分成的两个三角形有两组角分别相等，其中一组等角的对边是公共边，所以它们全等（AAS）。
+        由对应边相等，原来两个等角所对的边相等。
       - 证明同一个三角形中的两条边相等，可以改证它们所对的角相等。
       - 角平分线和平行线同时出现时，图中常有等腰三角形。
       - 两个角必须在同一个三角形中；还没证出等腰时，不能使用“底角”“腰”这些名称。
     example: |-
       如图，$BD$ 平分 $\angle ABC$，$DE\parallel BC$。求证：$EB=ED$。
-      由角平分线得 $\angle EBD=\angle DBC$。
-      由平行得 $\angle EDB=\angle DBC$。
-      所以 $\angle EBD=\angle EDB$，从而 $EB=ED$。
+      证明：$\because BD$ 平分 $\angle ABC$，
+      $\therefore\angle EBD=\angle DBC$。
+      $\because DE\parallel BC$，
+      $\therefore\angle EDB=\angle DBC$（两直线平行，内错角相等）。
+      $\therefore\angle EBD=\angle EDB$。
+      $\therefore EB=ED$（等角对等边）。
     exampleFigure: *isosceles-triangle-test-figure
+    examExample: |-
+      如图，在 $\triangle ABC$ 中，$AB=AC$，点 $D$ 在 $BA$ 的延长线上，$DE\perp BC$ 于点 $E$，交边 $AC$ 于点 $F$。
+      （1）求证：$\triangle ADF$ 是等腰三角形；
+      （2）若 $AB=7$，$BD=10$，求 $CF$ 的长。
+      解：（1）$\because AB=AC$，
+      $\therefore\angle B=\angle C$（等边对等角）。
+      $\because DE\perp BC$，
+      $\therefore\angle D+\angle B=90^\circ$，$\angle CFE+\angle C=90^\circ$。
+      $\therefore\angle D=\angle CFE$（等角的余角相等）。
+      又 $\angle AFD=\angle CFE$（对顶角相等），
+      $\therefore\angle D=\angle AFD$。
+      $\therefore AF=AD$（等角对等边），$\triangle ADF$ 是等腰三角形。
+      （2）$AF=AD=BD-AB=3$。
+      $\therefore CF=AC-AF=7-3=4$。
+    examFigure:
+      about: 等腰三角形 ABC，D 在 BA 的延长线上，DE 垂直于 BC，交 AC 于 F
+      points: { B: [0, 0], C: [9.6, 0], A: 'apex(B, C, 7, 7)', D: 'along(B, A, 10/7)', E: 'foot(D, B, C)', F: 'meet(D, E, A, C)' }
+      draw: [polygon A B C, segment A D E, right D E B]
     formulas: [equal-angles-equal-sides]
   - id: side-angle-inequality
     section: '15.3'
@@ -245,9 +354,11 @@ points:
       - 作图依次用到“作一条线段等于已知线段”和“作线段的垂直平分线”。
       - 高要从垂足量起，不是从底边的端点量起；从端点量出的是腰。
     example: |-
-      如图，按上面的作法得到 $\triangle ABC$。说明它是底边为 $a$、高为 $h$ 的等腰三角形。
-      点 $A$ 在 $BC$ 的垂直平分线上，所以 $AB=AC$。
-      又 $BC=a$，$AD\perp BC$，$AD=h$，所以底边和高都符合要求。
+      如图，按上面的作法得到 $\triangle ABC$。求证：它是底边为 $a$、高为 $h$ 的等腰三角形。
+      证明：$\because$ 点 $A$ 在 $BC$ 的垂直平分线上，
+      $\therefore AB=AC$（线段垂直平分线的性质）。
+      又由作法，$BC=a$，$AD\perp BC$，$AD=h$，
+      $\therefore\triangle ABC$ 是底边为 $a$、高为 $h$ 的等腰三角形。
     exampleFigure: *constructing-isosceles-triangle-figure
   - id: equilateral-triangle
     section: '15.3'
@@ -269,6 +380,24 @@ points:
       因为 $AD=AE$，$\angle A=60^\circ$，所以 $\triangle ADE$ 是等边三角形。
       $DE=AD=5-2=3$。
     exampleFigure: *equilateral-triangle-figure
+    examExample: |-
+      如图，$\triangle ABC$ 是等边三角形，点 $D$，$E$ 分别在边 $BC$，$CA$ 上，$BD=CE$，$AD$ 与 $BE$ 相交于点 $P$。
+      （1）求证：$AD=BE$；
+      （2）求 $\angle APE$。
+      解：（1）$\because\triangle ABC$ 是等边三角形，
+      $\therefore AB=BC$，$\angle ABD=\angle C=60^\circ$。
+      在 $\triangle ABD$ 和 $\triangle BCE$ 中，
+      $\begin{cases}AB=BC\\\angle ABD=\angle C\\BD=CE\end{cases}$
+      $\therefore\triangle ABD\cong\triangle BCE$（SAS）。
+      $\therefore AD=BE$。
+      （2）由（1），$\angle BAD=\angle CBE$。
+      $\because\angle APE$ 是 $\triangle ABP$ 的外角，
+      $\therefore\angle APE=\angle ABP+\angle BAD=\angle ABP+\angle CBE$。
+      $\therefore\angle APE=\angle ABC=60^\circ$。
+    examFigure:
+      about: 等边三角形 ABC 中，BD 等于 CE，AD 与 BE 交于 P
+      points: { B: [0, 0], C: [8, 0], A: 'apex(B, C, 8, 8)', D: [3, 0], E: 'along(C, A, 3/8)', P: 'meet(A, D, B, E)' }
+      draw: [polygon A B C, segment A D accent, segment B E accent, ticks B D 1, ticks C E 1]
     formulas: [equilateral-angles, equilateral-criterion]
   - id: thirty-degree-right-triangle
     section: '15.3'
@@ -281,7 +410,10 @@ points:
       points: { A: [0, 0], B: 'polar(A, 6, 30)', C: 'foot(B, A, [1, 0])' }
       draw: [polygon A B C, segment B C accent, right A C B, angle B A C "30^\circ"]
     keyPoints:
-      - 两个这样的全等三角形能拼成一个等边三角形，短直角边正好是边长的一半。
+      - |-
+        定理的证明：图中 $\angle C=90^\circ$，$\angle A=30^\circ$。把 $\triangle ABC$ 沿 $AC$ 翻折，它与原三角形拼成一个大三角形。
+        大三角形的三个角都是 $60^\circ$，所以是等边三角形，它的一边是 $AB$，另一边是 $BC$ 的 $2$ 倍。
+        $\therefore BC=\frac{1}{2}AB$。
       - 遇到 $30^\circ$，$60^\circ$，$120^\circ$ 或 $150^\circ$ 的角，可以作垂线构造这种三角形。
       - 必须是直角三角形；等于斜边一半的是 $30^\circ$ 角的对边，不是与它相邻的直角边。
     example: |-
@@ -289,6 +421,24 @@ points:
       因为 $AB=2BC$，所以 $3BC=12$，$BC=4$。
       所以 $AB=8$。
     exampleFigure: *thirty-degree
+    examExample: |-
+      如图，在 $\triangle ABC$ 中，$AB=AC$，$\angle BAC=120^\circ$，$AD\perp AC$，交 $BC$ 于点 $D$。
+      （1）求证：$DB=DA$；
+      （2）若 $BC=12$，求 $AD$ 的长。
+      解：（1）$\because AB=AC$，$\angle BAC=120^\circ$，
+      $\therefore\angle B=\angle C=30^\circ$（等边对等角）。
+      $\because AD\perp AC$，
+      $\therefore\angle BAD=120^\circ-90^\circ=30^\circ$。
+      $\therefore\angle B=\angle BAD$。
+      $\therefore DB=DA$（等角对等边）。
+      （2）在 $\text{Rt}\triangle ACD$ 中，$\angle C=30^\circ$，
+      $\therefore DC=2AD$（$30^\circ$ 角所对的直角边等于斜边的一半）。
+      $\therefore BC=DB+DC=3AD$。
+      $\therefore AD=12\div3=4$。
+    examFigure:
+      about: 顶角为 120 度的等腰三角形 ABC，AD 垂直于 AC，D 在 BC 上
+      points: { B: [0, 0], C: [12, 0], A: '[6, 6*tan(30)]', D: 'meet(A, rotate(C, A, 90), B, C)' }
+      draw: [polygon A B C, segment A D accent, right D A C]
     formulas: [thirty-degree-opposite-side]
   - id: shortest-path-by-reflection
     section: '15.3'
@@ -308,14 +458,91 @@ points:
       - 对称轴是动点所在的直线；所求的点一般不是垂足，也不是到两点距离相等的点。
     example: |-
       如图，$A'$ 是 $A$ 关于 $l$ 的对称点，$A'B$ 交 $l$ 于 $P$，$Q$ 是 $l$ 上的另一点。求证：$QA+QB>PA+PB$。
-      由对称，$QA+QB=QA'+QB$。
-      在 $\triangle A'QB$ 中，$QA'+QB>A'B$。
-      而 $A'B=PA'+PB=PA+PB$，所以 $QA+QB>PA+PB$。
+      证明：$\because l$ 垂直平分 $AA'$，
+      $\therefore PA=PA'$，$QA=QA'$（线段垂直平分线的性质）。
+      $\therefore PA+PB=A'B$，$QA+QB=QA'+QB$。
+      在 $\triangle A'QB$ 中，$QA'+QB>A'B$（三角形两边的和大于第三边），
+      $\therefore QA+QB>PA+PB$。
     exampleFigure:
       about: 点 P 在线段 A′B 上，点 Q 是直线 l 上的另一点，A′、Q、B 组成三角形
       points: { A: [0, 2], B: [7, 3.5], Ap: [0, -2], Q: [5.6, 0], P: 'meet(Ap, B, [0, 0], Q)' }
       draw: ['segment (-1,0) (8,0)', segment A P B accent, segment A Q B, segment A Ap P dashed, segment Ap Q dashed, dot A B Ap, 'label (8.4,0) "l"']
     formulas: [shortest-path-inequality]
+  - id: method-hand-in-hand
+    section: 专题
+    title: 专题：手拉手模型
+    english: Two isosceles triangles sharing an apex
+    aliases: [手拉手, 手拉手全等, 共顶点等腰三角形, 旋转型全等]
+    definition: 两个顶角相等的等腰三角形共用顶角的顶点，把底角的顶点按相同的转向一一相连，就得到一对全等三角形。这个图形叫作“手拉手模型”。
+    figure:
+      about: 等腰三角形 ABC 和 ADE 共用顶点 A，顶角相等，连接 BD 和 CE
+      points: { A: [0, 0], B: 'polar(A, 4.6, 215)', C: 'rotate(B, A, 56)', D: 'polar(A, 2.9, 312)', E: 'rotate(D, A, 56)' }
+      draw: [polygon A B C, polygon A D E, segment B D accent, segment C E accent, ticks A B 1, ticks A C 1, ticks A D 2, ticks A E 2]
+      facts: [BD=CE]
+    keyPoints:
+      - 怎样识别：从同一个点出发有两对相等的线段，每对的夹角相等。两个等边三角形、两个等腰直角三角形或两个正方形共顶点时都是这样。
+      - 为什么可行：$\angle BAC=\angle DAE$，同时加上或减去 $\angle CAD$，得 $\angle BAD=\angle CAE$。又 $AB=AC$，$AD=AE$，所以 $\triangle ABD\cong\triangle ACE$（SAS）。
+      - 两条“拉手线”$BD$，$CE$ 相等；由 $\angle ABD=\angle ACE$ 和对顶角还可以推出，它们所在直线的一个夹角等于顶角。
+      - 图中只有一个等边三角形或等腰直角三角形时，可以在它的顶点处再作一个，补成这个模型。
+      - 易错：全等的是 $\triangle ABD$ 与 $\triangle ACE$，各含一条长腰和一条短腰；不要错连成 $BE$ 和 $CD$。
+    example: |-
+      如图，$\triangle ABC$ 和 $\triangle ADE$ 都是等边三角形，点 $D$ 在 $BC$ 的延长线上，点 $E$ 与点 $B$ 在直线 $AD$ 的两侧。
+      （1）求证：$BD=CE$；
+      （2）求证：$CE\parallel AB$；
+      （3）若 $AB=4$，$CE=6$，求 $CD$ 的长。
+      解：（1）$\because\triangle ABC$ 和 $\triangle ADE$ 都是等边三角形，
+      $\therefore AB=AC$，$AD=AE$，$\angle BAC=\angle DAE=60^\circ$。
+      $\therefore\angle BAC+\angle CAD=\angle DAE+\angle CAD$，
+      即 $\angle BAD=\angle CAE$。
+      在 $\triangle ABD$ 和 $\triangle ACE$ 中，
+      $\begin{cases}AB=AC\\\angle BAD=\angle CAE\\AD=AE\end{cases}$
+      $\therefore\triangle ABD\cong\triangle ACE$（SAS）。
+      $\therefore BD=CE$。
+      （2）由（1），$\angle ACE=\angle B=60^\circ$。
+      $\therefore\angle ACE=\angle BAC$。
+      $\therefore CE\parallel AB$（内错角相等，两直线平行）。
+      （3）$\because BD=CE=6$，$BC=AB=4$，
+      $\therefore CD=BD-BC=2$。
+    exampleFigure:
+      about: 等边三角形 ABC 和 ADE，D 在 BC 的延长线上，连接 CE
+      points: { B: [0, 0], C: [4, 0], A: 'apex(B, C, 4, 4)', D: [6, 0], E: 'rotate(D, A, 60)' }
+      draw: [polygon A B C, polygon A D E, segment C D, segment C E accent]
+    formulas: [sas-criterion]
+  - id: method-isosceles-cases
+    section: 专题
+    title: 专题：等腰三角形的分类讨论
+    english: Cases of an isosceles triangle
+    aliases: [等腰三角形分类讨论, 两圆一线, 腰和底不确定, 等腰多解]
+    definition: 题目只说一个三角形是等腰三角形，没有指明哪两条边相等时，要让三个顶点轮流作顶角的顶点，逐一求解，再舍去不存在的情形。
+    figure:
+      about: 以 A、B 为圆心、AB 为半径的两个圆，以及 AB 的垂直平分线
+      points: { A: [0, 0], B: [3, 0], _P: 'apex(A, B, 3, 3)', _Q: 'apex(B, A, 3, 3)' }
+      draw: [circle A B thin, circle B A thin, line _P _Q dashed, segment A B accent, dot A B]
+    keyPoints:
+      - 怎样识别：只给“一边”“一个角”而不说是腰还是底、是顶角还是底角；或者问动点在何处时三角形是等腰三角形。
+      - 已知 $A$，$B$ 找第三个顶点 $P$：$AP=AB$ 时，$P$ 在以 $A$ 为圆心的圆上；$BP=BA$ 时，$P$ 在以 $B$ 为圆心的圆上；$PA=PB$ 时，$P$ 在 $AB$ 的垂直平分线上。
+      - 为什么不会漏：相等的两条边只有这三种选法。“两圆一线”与动点所在的线的交点，就是全部可能的位置。
+      - 遇到腰上的高或腰的垂直平分线，还要按顶角是锐角还是钝角分类。
+      - 易错：边长要用三边关系检验，底角必须是锐角；与 $A$，$B$ 共线的点要舍去，重合的点只算一次。
+    example: |-
+      如图，在 $\triangle ABC$ 中，$\angle ACB=90^\circ$，$\angle A=40^\circ$。点 $P$ 在射线 $AB$ 上，$\triangle ACP$ 是等腰三角形，求 $\angle BCP$。
+      解：按哪两条边相等，分三种情况。
+      ①点 $P$ 在 $P_1$ 处，$P_1A=P_1C$。
+      $\angle ACP_1=\angle A=40^\circ$，
+      $\therefore\angle BCP_1=90^\circ-40^\circ=50^\circ$。
+      ②点 $P$ 在 $P_2$ 处，$AP_2=AC$。
+      $\angle ACP_2=\frac{1}{2}\times(180^\circ-40^\circ)=70^\circ$，
+      $\therefore\angle BCP_2=90^\circ-70^\circ=20^\circ$。
+      ③点 $P$ 在 $P_3$ 处，$CP_3=CA$。
+      $\angle ACP_3=180^\circ-2\times40^\circ=100^\circ$。
+      它大于 $\angle ACB$，点 $P_3$ 在 $AB$ 的延长线上，
+      $\therefore\angle BCP_3=100^\circ-90^\circ=10^\circ$。
+      综上，$\angle BCP$ 是 $50^\circ$，$20^\circ$ 或 $10^\circ$。
+    exampleFigure:
+      about: 直角三角形 ABC，射线 AB 上有三个点 P₁、P₂、P₃，其中 P₃ 在 AB 的延长线上
+      points: { A: [0, 0], B: [6, 0], C: 'polar(A, 6*cos(40), 40)', P1: 'mid(A, B)', P2: '[dist(A, C), 0]', P3: '[2*C[0], 0]' }
+      draw: [polygon A B C, ray B P3, segment P1 C P2 dashed, segment C P3 dashed, angle B A C "40^\circ"]
+    formulas: [isosceles-base-angles]
 formulas:
   - id: reflection-axis-bisects
     category: geometry

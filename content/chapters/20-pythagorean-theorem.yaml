@@ -7,12 +7,13 @@ english: The Pythagorean theorem
 sections:
   '20.1': 勾股定理及其应用
   '20.2': 勾股定理的逆定理及其应用
+  专题: 方法与模型
 points:
   - id: pythagorean-theorem
     section: '20.1'
     title: 勾股定理
     english: The Pythagorean theorem
-    aliases: [毕达哥拉斯定理, 商高定理, 勾三股四弦五, a²+b²=c², 沟股定理, 勾股定律, Pythagoras]
+    aliases: [毕达哥拉斯定理, 商高定理, 勾三股四弦五, a²+b²=c², 勾股定律, Pythagoras]
     definition: 直角三角形两条直角边的平方和等于斜边的平方。设两条直角边长为 $a$，$b$，斜边长为 $c$，则 $a^2+b^2=c^2$。
     figure: &right-triangle
       about: 直角三角形 ABC，角 C 是直角，两条直角边为 a、b，斜边为 c
@@ -28,6 +29,22 @@ points:
       直角三角形的斜边长为 $17$，一条直角边长为 $8$，求它的面积。
       另一条直角边长为 $\sqrt{17^2-8^2}=15$。
       面积为 $\frac{1}{2}\times8\times15=60$。
+    examExample: |-
+      如图，在 $\triangle ABC$ 中，$AB=17$，$AC=10$，$BC=21$，$AD\perp BC$ 于点 $D$。
+      （1）求 $CD$ 的长；
+      （2）求 $\triangle ABC$ 的面积。
+      解：（1）设 $CD=x$，则 $BD=21-x$。
+      在 $\text{Rt}\triangle ACD$ 和 $\text{Rt}\triangle ABD$ 中，由勾股定理，
+      $AD^2=10^2-x^2$，$AD^2=17^2-(21-x)^2$。
+      $\therefore10^2-x^2=17^2-(21-x)^2$。
+      整理得 $42x=252$，解得 $x=6$。
+      $\therefore CD=6$。
+      （2）$AD=\sqrt{10^2-6^2}=8$。
+      $\therefore S_{\triangle ABC}=\frac{1}{2}\times21\times8=84$。
+    examFigure:
+      about: 三角形 ABC 中，AB 为 17，AC 为 10，AD 是 BC 边上的高
+      points: { B: [0, 0], C: [21, 0], A: 'apex(B, C, 17, 10)', D: 'foot(A, B, C)' }
+      draw: [polygon A B C, segment A D accent, right A D C, length A B "17", length A C "10"]
     formulas: [pythagorean-formula, pythagorean-side-lengths, altitude-to-hypotenuse]
   - id: proving-pythagoras-by-area
     section: '20.1'
@@ -41,13 +58,26 @@ points:
       draw: [polygon _E _F _G _H shaded, polygon _A _B _C _D, segment _A _E, segment _B _F, segment _C _G, segment _D _H, right _A _E _B, length _A _B "c", 'label (4.15,0.9) "a"', 'label (2.3,0.75) "b"']
     keyPoints:
       - 设直角边 $a<b$，斜边为 $c$。大正方形的面积是 $c^2$，小正方形的边长是 $b-a$。
-      - 大正方形等于四个三角形加小正方形：$c^2=2ab+(b-a)^2$，化简得 $c^2=a^2+b^2$。
+      - |-
+        $\because$ 大正方形的面积等于四个三角形与小正方形的面积之和，
+        $\therefore c^2=4\times\frac{1}{2}ab+(b-a)^2$。
+        展开得 $c^2=2ab+b^2-2ab+a^2$，即 $c^2=a^2+b^2$。
       - 以直角三角形的三边为边向外作正方形，两个小正方形的面积之和等于大正方形的面积。
       - 题目给出正方形的面积时，这个数已经是边长的平方，不要再平方一次。
     example: |-
       赵爽弦图中，大正方形的面积是 $25$，小正方形的面积是 $1$，求两条直角边的和 $a+b$。
       $a^2+b^2=25$，四个三角形的面积之和 $2ab=25-1=24$。
       $(a+b)^2=25+24=49$，所以 $a+b=7$。
+    examExample: |-
+      赵爽弦图中，每个直角三角形的两条直角边长为 $a$，$b$（$a<b$）。若大正方形的面积是 $34$，且 $a+b=8$，则中间小正方形的面积是（　　）
+      A．$2$
+      B．$4$
+      C．$15$
+      D．$19$
+      解：由勾股定理，$a^2+b^2=34$。
+      $\because(a+b)^2=64$，
+      $\therefore2ab=64-34=30$。
+      $\therefore$ 小正方形的面积 $(b-a)^2=34-30=4$，选 B。
     formulas: [squares-on-right-triangle]
   - id: special-right-triangle-sides
     section: '20.1'
@@ -96,6 +126,25 @@ points:
       旗杆顶端垂下的绳子比旗杆长 $1\,\text{m}$。把绳子拉直，末端恰好落在离旗杆底部 $5\,\text{m}$ 的地面上。求旗杆的高。
       设旗杆高 $x\,\text{m}$，则 $x^2+5^2=(x+1)^2$。
       化简得 $2x=24$，$x=12$。旗杆高 $12\,\text{m}$。
+    examExample: |-
+      如图，秋千静止时，踏板 $A$ 离地面 $0.5\,\text{m}$。把踏板推到 $B$ 处，它沿水平方向前进了 $3\,\text{m}$，离地面 $1.5\,\text{m}$。绳索始终拉直，$BC\perp OA$ 于点 $C$。
+      （1）求绳索 $OA$ 的长；
+      （2）踏板沿水平方向离开静止位置 $4\,\text{m}$ 时，离地面多高？
+      解：（1）设绳索长 $x\,\text{m}$。
+      踏板升高了 $1.5-0.5=1$（米），
+      $\therefore OB=x$，$OC=x-1$，$BC=3$。
+      在 $\text{Rt}\triangle OBC$ 中，由勾股定理，
+      $(x-1)^2+3^2=x^2$。
+      解得 $x=5$。
+      答：绳索长 $5\,\text{m}$。
+      （2）这时踏板比点 $O$ 低 $\sqrt{5^2-4^2}=3$（米）。
+      点 $O$ 离地面 $5+0.5=5.5$（米），
+      $\therefore$ 踏板离地面 $5.5-3=2.5$（米）。
+      答：踏板离地面 $2.5\,\text{m}$。
+    examFigure:
+      about: 秋千挂在 O 处，踏板从最低点 A 推到 B，BC 垂直于 OA
+      points: { O: [0, 5.5], A: [0, 0.5], B: [3, 1.5], C: [0, 1.5] }
+      draw: ['segment (-1.5,0) (4.5,0) thin', segment A O B, segment B C dashed, arc O A B thin, right O C B, dot A B]
     formulas: [pythagorean-formula]
   - id: square-roots-on-number-line
     section: '20.1'
@@ -156,6 +205,21 @@ points:
       about: 圆柱侧面展开成的长方形，A 是左下角，B 是上边的中点，C 是下边的中点
       points: { A: [0, 0], C: [12, 0], B: [12, 5], _D: [24, 0], _E: [24, 5], _F: [0, 5] }
       draw: [polygon A _D _E _F, segment A B accent, segment B C dashed, right A C B, length A C "12", length _D _E "5"]
+    examExample: |-
+      一个无盖的圆柱形杯子高 $11\,\text{cm}$，底面周长 $24\,\text{cm}$，厚度不计。蚂蚁在外壁离杯口 $2\,\text{cm}$ 的 $A$ 处，一滴蜂蜜在正对面的内壁离杯底 $4\,\text{cm}$ 的 $B$ 处。蚂蚁爬到蜂蜜处的最短路程是（　　）
+      A．$13\,\text{cm}$
+      B．$15\,\text{cm}$
+      C．$6\sqrt{5}\,\text{cm}$
+      D．$21\,\text{cm}$
+      解：蚂蚁必须翻过杯口。如图，展开半个侧面，作点 $A$ 关于杯口线的对称点 $A'$。
+      由轴对称，最短路程等于 $A'B$ 的长。
+      水平距离 $CB=24\div2=12$。
+      竖直距离 $A'C=2+(11-4)=9$。
+      $\therefore A'B=\sqrt{12^2+9^2}=15$，选 B。
+    examFigure:
+      about: 半个侧面的展开图，上边是杯口，A′ 是 A 关于杯口的对称点，BC 垂直于左边
+      points: { A: [0, 9], B: [12, 4], Ap: [0, 13], C: [0, 4], _P: 'meet(Ap, B, [0, 11], [1, 11])' }
+      draw: ['polygon (0,0) (12,0) (12,11) (0,11)', segment A _P B accent, segment A Ap _P dashed, segment C B dashed, right A C B, dot A B Ap, 'label (9.5,12) "\text{杯口}"']
     formulas: [pythagorean-side-lengths]
   - id: converse-of-pythagoras
     section: '20.2'
@@ -169,11 +233,34 @@ points:
       - 先找出最长边，再分别计算它的平方和另外两边的平方和，比较是否相等。
       - 求不规则四边形的面积，常连一条对角线，先用勾股定理求出它，再用逆定理判断另一个三角形。
       - 得出结论之前，不能把边称为“斜边”“直角边”，也不能先写出等式再去验算。
+      - |-
+        定理的证明：另作一个直角边长为 $a$，$b$ 的直角三角形。
+        由勾股定理，它的斜边长为 $\sqrt{a^2+b^2}=c$。
+        $\therefore$ 它与原三角形的三边分别相等，两个三角形全等（SSS）。
+        $\therefore$ 原三角形中，长为 $c$ 的边所对的角是直角。
     example: |-
       三角形的三边长为 $2$，$3$，$\sqrt{5}$，它是直角三角形吗？
       最长边是 $3$，$3^2=9$。
       $2^2+(\sqrt{5})^2=9$，与最长边的平方相等。
       所以它是直角三角形，长为 $3$ 的边所对的角是直角。
+    examExample: |-
+      如图，在四边形 $ABCD$ 中，$\angle B=90^\circ$，$AB=BC=4$，$AD=2$，$CD=6$。
+      （1）求 $\angle BAD$；
+      （2）求四边形 $ABCD$ 的面积。
+      解：（1）连接 $AC$。
+      $\because\angle B=90^\circ$，$AB=BC=4$，
+      $\therefore\angle BAC=45^\circ$，$AC=\sqrt{4^2+4^2}=4\sqrt{2}$。
+      $\because AC^2+AD^2=32+4=36$，$CD^2=36$，
+      $\therefore AC^2+AD^2=CD^2$。
+      $\therefore\angle CAD=90^\circ$（勾股定理的逆定理）。
+      $\therefore\angle BAD=45^\circ+90^\circ=135^\circ$。
+      （2）$S_{\triangle ABC}=\frac{1}{2}\times4\times4=8$，
+      $S_{\triangle ACD}=\frac{1}{2}\times2\times4\sqrt{2}=4\sqrt{2}$。
+      $\therefore$ 四边形 $ABCD$ 的面积是 $8+4\sqrt{2}$。
+    examFigure:
+      about: 四边形 ABCD 中，角 B 是直角，辅助线是对角线 AC
+      points: { B: [0, 0], A: [0, 4], C: [4, 0], D: 'apex(A, C, 2, 6)' }
+      draw: [polygon A B C D, segment A C dashed, right A B C, length A B "4", length B C "4", length A D "2", length C D "6"]
     formulas: [pythagorean-converse-formula]
   - id: pythagorean-triples
     section: '20.2'
@@ -191,6 +278,43 @@ points:
       三个数都是正整数，且 $20^2+21^2=841=29^2$。
       所以它们是勾股数。
     formulas: [pythagorean-triple-generator]
+  - id: method-least-sum-of-segments
+    section: 专题
+    title: 专题：将军饮马求最小值
+    english: Computing the least sum of two segments
+    aliases: [将军饮马, 线段和的最小值, 两定一动, 一定两动, 最值问题]
+    definition: 求折线长的最小值，先用轴对称把折线“拉直”，再把拉直后的线段放进直角三角形，用勾股定理算出它的长。
+    figure:
+      about: A、B 到直线的距离是 1 和 2，水平相距 4，A′B 是直角边为 3 和 4 的直角三角形的斜边
+      points: { A: [0, 1], B: [4, 2], Ap: [0, -1], C: [4, -1], P: 'meet(Ap, B, [0, 0], [1, 0])' }
+      draw: ['segment (-0.8,0) (5,0)', segment A P B accent, segment A Ap P dashed, segment Ap C B dashed, right Ap C B, length Ap C "4", dot A B]
+    keyPoints:
+      - 怎样识别：动点在一条直线上，求它到两个点的距离之和的最小值，或三角形周长的最小值。
+      - 为什么可行：对称不改变到动点的距离，$PA+PB=PA'+PB\ge A'B$，点 $P$ 在线段 $A'B$ 上时取等号。
+      - 图中 $A$，$B$ 到直线的距离是 $1$ 和 $2$，水平相距 $4$，最小值就是 $\sqrt{4^2+(1+2)^2}=5$。
+      - 等腰三角形、正方形这样的轴对称图形里，对称点往往是现成的顶点，不必另作。
+      - 拉直后的另一端也在一条直线上运动时，再用一次“垂线段最短”。
+      - 易错：对称轴是动点所在的直线；问周长时要加上固定的那条边；取最小值的点必须在动点的范围内。
+    example: |-
+      如图，等边 $\triangle ABC$ 的边长为 $6$，$AD$ 是高，$P$ 是线段 $AD$ 上的动点，点 $E$ 在边 $AB$ 上。
+      （1）若 $AE=2$，求 $PB+PE$ 的最小值；
+      （2）若点 $E$ 也可以在边 $AB$ 上移动，求 $PB+PE$ 的最小值。
+      解：连接 $PC$，$CE$，作 $CH\perp AB$ 于点 $H$。
+      $\because\triangle ABC$ 是等边三角形，
+      $\therefore AH=3$，$AD$ 垂直平分 $BC$（三线合一）。
+      $\therefore CH=\sqrt{6^2-3^2}=3\sqrt{3}$，$PB=PC$。
+      $\therefore PB+PE=PC+PE\ge CE$，
+      当 $P$ 是 $CE$ 与 $AD$ 的交点时取等号。
+      （1）$EH=AH-AE=1$。
+      在 $\text{Rt}\triangle CEH$ 中，$CE=\sqrt{1^2+(3\sqrt{3})^2}=2\sqrt{7}$。
+      $\therefore$ 最小值是 $2\sqrt{7}$。
+      （2）由垂线段最短，$CE\ge CH$，点 $E$ 与 $H$ 重合时取等号。
+      $\therefore$ 最小值是 $3\sqrt{3}$。
+    exampleFigure:
+      about: 等边三角形 ABC 中，P 在高 AD 上，E 在 AB 上，辅助线 CH 垂直于 AB
+      points: { B: [0, 0], C: [6, 0], A: 'apex(B, C, 6, 6)', D: 'mid(B, C)', E: 'along(A, B, 1/3)', H: 'mid(A, B)', P: 'along(A, D, 0.82)' }
+      draw: [polygon A B C, segment A D, segment B P E accent, segment P C E dashed, segment C H dashed, right C H B, right A D C]
+    formulas: [shortest-path-inequality, pythagorean-side-lengths]
 formulas:
   - id: pythagorean-formula
     category: geometry
@@ -316,6 +440,7 @@ formulas:
     name: 坐标平面内两点间的距离
     english: Distance between two points in the plane
     aliases: [两点间距离公式, 两点距离公式]
+    tag: extension
     statement: 两点间的距离等于横坐标之差与纵坐标之差的平方和的算术平方根。
     latex: AB=\sqrt{(x_2-x_1)^2+(y_2-y_1)^2}
     conditions: $A(x_1,y_1)$，$B(x_2,y_2)$ 是平面直角坐标系中的任意两点，两轴的单位长度相同。

@@ -9,6 +9,7 @@ sections:
   '31.2': 相似三角形
   '31.3': 相似三角形的应用
   '31.4': 位似
+  专题: 方法与模型
 points:
   - id: proportional-segments
     section: '31.1'
@@ -85,6 +86,21 @@ points:
       $\frac{DE}{DF}=\frac{AB}{AC}=\frac{2}{5}$。
       $DE=15\times\frac{2}{5}=6$。
     exampleFigure: *three-parallels
+    examExample: |-
+      如图，$AD$ 是 $\triangle ABC$ 的中线，点 $E$ 在 $AD$ 上，$AE:ED=2:3$，$BE$ 的延长线交 $AC$ 于点 $F$。$AF:FC$ 等于（　　）
+      A．$2:3$
+      B．$1:2$
+      C．$1:3$
+      D．$1:4$
+      解：过点 $D$ 作 $DG\parallel BF$，交 $AC$ 于点 $G$。
+      由平行线分线段成比例，
+      $\frac{AF}{FG}=\frac{AE}{ED}=\frac{2}{3}$，$\frac{FG}{GC}=\frac{BD}{DC}=1$。
+      $\therefore FC=2FG$。
+      $\therefore\frac{AF}{FC}=\frac{AF}{2FG}=\frac{1}{3}$，选 C。
+    examFigure:
+      about: AD 是三角形 ABC 的中线，BE 的延长线交 AC 于 F，辅助线 DG 平行于 BF
+      points: { B: [0, 0], C: [7, 0], A: [2.4, 4.6], D: 'mid(B, C)', E: 'along(A, D, 0.4)', F: 'meet(B, E, A, C)', G: 'mid(F, C)' }
+      draw: [polygon A B C, segment A D, segment B F accent, segment D G dashed, ticks B D 1, ticks D C 1]
     formulas: [intercept-theorem, triangle-side-splitter]
   - id: similar-triangles-concept
     section: '31.2'
@@ -132,11 +148,17 @@ points:
       - 平行线与两边的反向延长线相交时结论也成立，图形称为“8 字型”。
       - 平行四边形和梯形中有现成的平行线，常藏着这两种图形。
       - $\frac{DE}{BC}$ 等于 $\frac{AD}{AB}$，不等于 $\frac{AD}{DB}$，因为 $DB$ 不是这两个三角形的边。
+      - |-
+        定理的证明（左图）：$\because DE\parallel BC$，$\therefore$ 三组角分别相等，且 $\frac{AD}{AB}=\frac{AE}{AC}$。
+        过点 $E$ 作 $AB$ 的平行线，交 $BC$ 于点 $F$，则 $\frac{BF}{BC}=\frac{AE}{AC}$。
+        $\because$ 四边形 $DBFE$ 是平行四边形，$\therefore DE=BF$。
+        $\therefore$ 三边成比例，$\triangle ADE\backsim\triangle ABC$。
     example: |-
       如图，$DE\parallel BC$，$AD=2$，$DB=3$，$BC=6$，求 $DE$。
-      由 $DE\parallel BC$ 得 $\triangle ADE\backsim\triangle ABC$。
-      所以 $\frac{DE}{BC}=\frac{AD}{AB}=\frac{2}{5}$。
-      $DE=6\times\frac{2}{5}=2.4$。
+      解：$\because DE\parallel BC$，
+      $\therefore\triangle ADE\backsim\triangle ABC$。
+      $\therefore\frac{DE}{BC}=\frac{AD}{AB}=\frac{2}{5}$（相似三角形的对应边成比例）。
+      $\therefore DE=6\times\frac{2}{5}=2.4$。
     exampleFigure: &a-shape
       about: 三角形 ABC，点 D、E 分别在 AB、AC 上，DE 平行于 BC
       points: { A: [3, 4], B: [0, 0], C: [6, 0], D: 'along(A, B, 0.4)', E: 'along(A, C, 0.4)' }
@@ -154,6 +176,11 @@ points:
       - 把两个三角形的边各自从小到大排列，再依次求比。
       - 网格中的三角形，可以先用勾股定理求出三边再比较。
       - 三个比都相等才行，并且每个比的分子要取自同一个三角形。
+      - |-
+        定理的证明：在射线 $AB$ 上截取一段等于 $DE$，过截得的点作 $BC$ 的平行线，得到一个与 $\triangle ABC$ 相似的三角形。
+        $\because$ 它与 $\triangle ABC$ 的三边之比都等于 $\frac{DE}{AB}$，
+        $\therefore$ 它的三边与 $\triangle DEF$ 的三边分别相等，两者全等（SSS）。
+        $\therefore\triangle ABC\backsim\triangle DEF$。
     example: |-
       三边长为 $4$，$8$，$6$ 的三角形与三边长为 $9$，$6$，$12$ 的三角形相似吗？
       从小到大对应：$\frac{4}{6}=\frac{6}{9}=\frac{8}{12}$。
@@ -174,14 +201,36 @@ points:
       - 条件是等积式时，先化成比例式，再看四条线段属于哪两个三角形。
       - 有公共角的两个三角形，夹这个角的边有两种对应方式，第三边不一定平行。
       - 相等的角如果不是夹角，两个三角形不一定相似。
+      - |-
+        定理的证明：在射线 $BA$ 上截取一段等于 $ED$，过截得的点作 $AC$ 的平行线，得到一个与 $\triangle ABC$ 相似的三角形。
+        $\because$ 两边成比例，$\therefore$ 它在射线 $BC$ 上的边等于 $EF$。
+        又 $\angle B=\angle E$，$\therefore$ 它与 $\triangle DEF$ 全等（SAS），$\triangle ABC\backsim\triangle DEF$。
     example: |-
       如图，$AD=3$，$AB=8$，$AE=4$，$AC=6$。求证：$\triangle ADE\backsim\triangle ACB$。
-      $\frac{AD}{AC}=\frac{1}{2}$，$\frac{AE}{AB}=\frac{1}{2}$，两边成比例。
-      又夹角 $\angle A$ 是公共角，所以 $\triangle ADE\backsim\triangle ACB$。
+      证明：$\because\frac{AD}{AC}=\frac{3}{6}=\frac{1}{2}$，$\frac{AE}{AB}=\frac{4}{8}=\frac{1}{2}$，
+      $\therefore\frac{AD}{AC}=\frac{AE}{AB}$。
+      又 $\angle DAE=\angle CAB$（公共角），
+      $\therefore\triangle ADE\backsim\triangle ACB$（两边成比例且夹角相等）。
     exampleFigure:
       about: 三角形 ABC，点 D 在 AB 上，点 E 在 AC 上，DE 不平行于 BC
       points: { B: [0, 0], C: [8, 0], A: 'apex(B, C, 8, 6)', D: 'along(A, B, 3/8)', E: 'along(A, C, 4/6)' }
       draw: [polygon A B C, segment D E accent, length A D "3", length A E "4"]
+    examExample: |-
+      如图，点 $D$ 在 $\triangle ABC$ 的边 $BC$ 上，$AB=6$，$BD=4$，$DC=5$。
+      （1）求证：$\angle BAD=\angle C$；
+      （2）若 $AC$ 比 $AD$ 长 $2.5$，求 $AD$ 的长。
+      解：（1）$\because BC=4+5=9$，
+      $\therefore\frac{BD}{BA}=\frac{4}{6}=\frac{2}{3}$，$\frac{BA}{BC}=\frac{6}{9}=\frac{2}{3}$。
+      $\therefore\frac{BD}{BA}=\frac{BA}{BC}$。又 $\angle B$ 是公共角，
+      $\therefore\triangle BAD\backsim\triangle BCA$（两边成比例且夹角相等）。
+      $\therefore\angle BAD=\angle C$。
+      （2）由（1），$\frac{AD}{CA}=\frac{BD}{BA}=\frac{2}{3}$。
+      设 $AD=x$，则 $3x=2(x+2.5)$。
+      解得 $x=5$，即 $AD=5$。
+    examFigure:
+      about: 三角形 ABC 中，点 D 在 BC 上，AB 为 6，BD 为 4，DC 为 5
+      points: { B: [0, 0], C: [9, 0], A: 'apex(B, C, 6, 7.5)', D: [4, 0] }
+      draw: [polygon A B C, segment A D accent, length A B "6", length B D "4", length D C "5"]
     formulas: [sas-similarity]
   - id: similarity-by-two-angles
     section: '31.2'
@@ -194,20 +243,42 @@ points:
       points: *pair
       draw: [polygon A B C, polygon D E F, angle C B A accent, angle F E D accent, angle A C B 2, angle D F E 2]
     keyPoints:
-      - 两角相等则第三个角也相等，三角形的形状就确定了，不需要边的条件。
+      - |-
+        两角相等，三角形的形状就确定了。证明：在射线 $BA$ 上截取一段等于 $ED$，过截得的点作 $AC$ 的平行线。
+        截出的三角形与 $\triangle ABC$ 相似，又与 $\triangle DEF$ 全等（AAS），$\therefore\triangle ABC\backsim\triangle DEF$。
       - 相等的角常来自公共角、对顶角、平行线、同角的余角和同弧所对的圆周角。
       - 要证等积式，先化成比例式，找出四条线段所在的两个三角形，再证它们相似。
       - 三个相等的角的顶点在同一条直线上（“一线三等角”）时，常用外角的性质找到第二组相等的角。
       - 写相似时让相等的角的顶点对齐；公共边在两个三角形中往往对应不同的边。
     example: |-
       如图，点 $D$ 在 $AB$ 上，$\angle ACD=\angle B$，$AD=4$，$AB=9$，求 $AC$。
-      因为 $\angle ACD=\angle B$，$\angle A$ 是公共角，所以 $\triangle ACD\backsim\triangle ABC$。
-      $\frac{AC}{AB}=\frac{AD}{AC}$，即 $AC^2=4\times9=36$，$AC=6$。
+      解：$\because\angle ACD=\angle B$，$\angle A$ 是公共角，
+      $\therefore\triangle ACD\backsim\triangle ABC$（两角分别相等）。
+      $\therefore\frac{AC}{AB}=\frac{AD}{AC}$，即 $AC^2=4\times9=36$。
+      $\therefore AC=6$。
     exampleFigure:
       about: 三角形 ABC，点 D 在 AB 上，角 ACD 等于角 B
       points: { A: [0, 0], B: [9, 0], D: [4, 0], C: 'polar(A, 6, 55)' }
       draw: [polygon A B C, segment C D, angle A C D accent, angle C B A accent]
       facts: [\angle ACD=\angle ABC]
+    examExample: |-
+      如图，在矩形 $ABCD$ 中，点 $E$ 在边 $BC$ 上，$DF\perp AE$ 于点 $F$。
+      （1）求证：$AB\cdot AD=AE\cdot DF$；
+      （2）若 $AB=4$，$AD=6$，$E$ 是 $BC$ 的中点，求 $EF$ 的长。
+      解：（1）$\because$ 四边形 $ABCD$ 是矩形，
+      $\therefore\angle B=90^\circ$，$AD\parallel BC$。
+      $\therefore\angle AEB=\angle DAF$。
+      $\because DF\perp AE$，$\therefore\angle B=\angle DFA$。
+      $\therefore\triangle ABE\backsim\triangle DFA$（两角分别相等）。
+      $\therefore\frac{AB}{DF}=\frac{AE}{DA}$，即 $AB\cdot AD=AE\cdot DF$。
+      （2）$BE=3$，$AE=\sqrt{4^2+3^2}=5$。
+      由（1）中的相似，$\frac{AF}{EB}=\frac{DA}{AE}$。
+      $\therefore AF=\frac{3\times6}{5}=\frac{18}{5}$。
+      $\therefore EF=5-\frac{18}{5}=\frac{7}{5}$。
+    examFigure:
+      about: 矩形 ABCD 中，E 在 BC 上，DF 垂直于 AE
+      points: { B: [0, 0], C: [6, 0], A: [0, 4], D: [6, 4], E: [3, 0], F: 'foot(D, A, E)' }
+      draw: [polygon A B C D, segment A E, segment D F accent, right D F E]
     formulas: [aa-similarity]
   - id: similar-right-triangles
     section: '31.2'
@@ -233,7 +304,7 @@ points:
     section: '31.2'
     title: 射影定理
     english: Geometric mean theorems in a right triangle
-    aliases: [双垂直模型, 母子型相似, 欧几里得定理, 摄影定理]
+    aliases: [双垂直模型, 母子型相似, 欧几里得定理]
     tag: extension
     definition: 直角三角形中，斜边上的高是两条直角边在斜边上的射影的比例中项；每条直角边是它在斜边上的射影与斜边的比例中项。
     figure: &altitude
@@ -247,8 +318,12 @@ points:
       - 必须同时有直角和斜边上的高。解答题中应先证相似，再写出等积式。
     example: |-
       如图，$\angle ACB=90^\circ$，$CD\perp AB$，$AD=9$，$BD=4$，求 $CD$。
-      $\angle A$ 和 $\angle BCD$ 都与 $\angle B$ 互余，它们相等，所以 $\text{Rt}\triangle ACD\backsim\text{Rt}\triangle CBD$。
-      $CD^2=AD\cdot BD=36$，$CD=6$。
+      解：$\because\angle A$ 和 $\angle BCD$ 都与 $\angle B$ 互余，
+      $\therefore\angle A=\angle BCD$。
+      又 $\angle ADC=\angle CDB=90^\circ$，
+      $\therefore\triangle ACD\backsim\triangle CBD$（两角分别相等）。
+      $\therefore\frac{AD}{CD}=\frac{CD}{BD}$，即 $CD^2=9\times4=36$。
+      $\therefore CD=6$。
     exampleFigure: *altitude
     formulas: [geometric-mean-relations]
   - id: similar-triangle-length-ratios
@@ -262,7 +337,10 @@ points:
       points: { A: [1.2, 3], B: [0, 0], C: [4.2, 0], D: [6.4, 2], E: [5.6, 0], F: [8.4, 0], G: [1.2, 0], H: [6.4, 0] }
       draw: [polygon A B C, polygon D E F, segment A G accent, segment D H accent, right A G C, right D H F]
     keyPoints:
-      - 一般地，相似三角形中任何一组对应线段的比都等于相似比。
+      - |-
+        对应高的比的证明：$\because\angle B=\angle E$，$\angle AGB=\angle DHE=90^\circ$，
+        $\therefore\triangle ABG\backsim\triangle DEH$，$\therefore\frac{AG}{DH}=\frac{AB}{DE}$。
+        一般地，任何一组对应线段的比都等于相似比。
       - 每条边都变为原来的 $k$ 倍，三边的和也变为 $k$ 倍，而角的大小不变。
       - 三角形中有内接矩形时，用“小三角形与大三角形底的比等于高的比”列方程。
       - 必须是对应边上的高或中线；小三角形的高要从它自己的底量起。
@@ -274,6 +352,23 @@ points:
       about: 三角形 ABC 中有内接正方形 DEFG，边 GF 在 BC 上
       points: { A: [4.5, 6], B: [0, 0], C: [12, 0], D: [3, 4], E: [7, 4], F: [7, 0], G: [3, 0] }
       draw: [polygon D E F G shaded, polygon A B C]
+    examExample: |-
+      如图，在锐角 $\triangle ABC$ 中，$BC=12$，高 $AH=8$。矩形 $DEFG$ 的边 $GF$ 在 $BC$ 上，顶点 $D$，$E$ 分别在 $AB$，$AC$ 上，$AH$ 交 $DE$ 于点 $K$。设 $DG=x$。
+      （1）用 $x$ 表示 $DE$ 的长；
+      （2）求矩形 $DEFG$ 面积的最大值。
+      解：（1）$\because DE\parallel BC$，
+      $\therefore\triangle ADE\backsim\triangle ABC$，$AK\perp DE$。
+      $\therefore\frac{DE}{BC}=\frac{AK}{AH}$（对应高的比等于相似比）。
+      $\because KH=DG=x$，$\therefore\frac{DE}{12}=\frac{8-x}{8}$。
+      $\therefore DE=12-\frac{3}{2}x$（$0<x<8$）。
+      （2）矩形的面积为
+      $x(12-\frac{3}{2}x)=-\frac{3}{2}(x-4)^2+24$。
+      $\because$ 二次项系数是负数，且 $0<4<8$，
+      $\therefore$ 当 $x=4$ 时，面积最大，最大值是 $24$。
+    examFigure:
+      about: 三角形 ABC 中有内接矩形 DEFG，高 AH 交 DE 于 K
+      points: { B: [0, 0], C: [12, 0], A: [5, 8], H: [5, 0], D: 'mid(A, B)', E: 'mid(A, C)', F: 'foot(E, B, C)', G: 'foot(D, B, C)', K: 'mid(A, H)' }
+      draw: [polygon D E F G shaded, polygon A B C, segment A H, right A H C]
     formulas: [similar-altitude-ratio, similar-perimeter-ratio]
   - id: similar-triangle-area-ratios
     section: '31.2'
@@ -290,6 +385,23 @@ points:
       两个相似三角形的周长之比是 $2:3$，面积之差是 $20$，求它们的面积。
       面积之比是 $4:9$，设面积为 $4x$ 和 $9x$。
       $9x-4x=20$，$x=4$，面积分别是 $16$ 和 $36$。
+    examExample: |-
+      如图，点 $D$，$E$，$F$ 分别在 $\triangle ABC$ 的三边上，$DE\parallel BC$，$EF\parallel AB$，$AD:DB=2:3$。
+      （1）求证：$\triangle ADE\backsim\triangle EFC$；
+      （2）若 $\triangle ADE$ 的面积是 $8$，求四边形 $DBFE$ 的面积。
+      解：（1）$\because DE\parallel BC$，$EF\parallel AB$，
+      $\therefore\angle AED=\angle C$，$\angle A=\angle FEC$。
+      $\therefore\triangle ADE\backsim\triangle EFC$（两角分别相等）。
+      （2）$\because$ 四边形 $DBFE$ 是平行四边形，$\therefore EF=DB$。
+      $\therefore\frac{S_{\triangle ADE}}{S_{\triangle EFC}}=$$\left(\frac{AD}{EF}\right)^2=\frac{4}{9}$（面积的比等于相似比的平方）。
+      $\therefore S_{\triangle EFC}=18$。
+      $\because DE\parallel BC$，$\therefore\triangle ADE\backsim\triangle ABC$，相似比是 $\frac{2}{5}$。
+      $\therefore S_{\triangle ABC}=8\div\frac{4}{25}=50$。
+      $\therefore$ 四边形 $DBFE$ 的面积为 $50-8-18=24$。
+    examFigure:
+      about: 三角形 ABC 中，DE 平行于 BC，EF 平行于 AB，四边形 DBFE 涂有阴影
+      points: { B: [0, 0], C: [12.5, 0], A: [4, 8], D: 'along(A, B, 0.4)', E: 'along(A, C, 0.4)', F: 'along(B, C, 0.4)' }
+      draw: [polygon D B F E shaded, polygon A B C]
     formulas: [similar-area-ratio]
   - id: measuring-height-by-similarity
     section: '31.3'
@@ -310,6 +422,20 @@ points:
       同一时刻，高 $1.6\,\text{m}$ 的标杆影长 $2\,\text{m}$，旗杆影长 $15\,\text{m}$，求旗杆的高。
       设旗杆高 $h\,\text{m}$，则 $\frac{h}{15}=\frac{1.6}{2}$。
       解得 $h=12$，旗杆高 $12\,\text{m}$。
+    examExample: |-
+      如图，观测者 $AB$、标杆 $CD$ 和树 $EF$ 都竖直立在水平地面上，眼睛 $A$、杆顶 $C$、树顶 $E$ 在同一条直线上。测得 $AB=1.5\,\text{m}$，$CD=3\,\text{m}$，$BD=2\,\text{m}$，$DF=10\,\text{m}$。求树高 $EF$。
+      解：作 $AH\perp EF$ 于点 $H$，交 $CD$ 于点 $G$。
+      则 $GD=HF=AB=1.5$，$AG=BD=2$，$AH=BF=12$。
+      $\therefore CG=3-1.5=1.5$。
+      $\because CG\parallel EH$，$\therefore\triangle ACG\backsim\triangle AEH$。
+      $\therefore\frac{CG}{EH}=\frac{AG}{AH}$，即 $\frac{1.5}{EH}=\frac{2}{12}$。
+      解得 $EH=9$。
+      $\therefore EF=EH+HF=9+1.5=10.5$。
+      答：树高 $10.5\,\text{m}$。
+    examFigure:
+      about: 观测者 AB、标杆 CD、树 EF 从左到右竖立，A、C、E 共线，水平的辅助线 AH 交 CD 于 G
+      points: { B: [0, 0], A: [0, 1.5], D: [2, 0], C: [2, 3], F: [12, 0], E: [12, 10.5], G: [2, 1.5], H: [12, 1.5] }
+      draw: [segment B F thin, segment A B accent, segment C D accent, segment E F accent, segment A E thin, segment A H dashed, right A H E]
     formulas: [height-shadow-proportion]
   - id: measuring-width-by-similarity
     section: '31.3'
@@ -324,8 +450,11 @@ points:
       - 在“A 字型”中，大三角形的边是河宽加上岸上的一段，不能只用岸上那一段。
     example: |-
       如图，$AB\perp BC$，$CD\perp BC$，$AD$ 交 $BC$ 于点 $E$。测得 $BE=40\,\text{m}$，$EC=16\,\text{m}$，$CD=12\,\text{m}$，求河宽 $AB$。
-      $\angle B=\angle C$，$\angle AEB=\angle DEC$，所以 $\triangle ABE\backsim\triangle DCE$。
-      $\frac{AB}{12}=\frac{40}{16}$，得 $AB=30\,\text{m}$。
+      解：$\because\angle B=\angle C=90^\circ$，$\angle AEB=\angle DEC$（对顶角相等），
+      $\therefore\triangle ABE\backsim\triangle DCE$（两角分别相等）。
+      $\therefore\frac{AB}{DC}=\frac{BE}{CE}$，即 $\frac{AB}{12}=\frac{40}{16}$。
+      解得 $AB=30$。
+      答：河宽 $30\,\text{m}$。
     exampleFigure:
       about: 河宽 AB 和线段 CD 都垂直于河岸 BC，AD 与 BC 相交于 E
       points: { A: [0, 30], B: [0, 0], E: [40, 0], C: [56, 0], D: [56, -12] }
@@ -373,6 +502,202 @@ points:
       坐标同乘 $-\frac{1}{3}$，得 $(-2,1)$。
       所以对应点是 $(2,-1)$ 或 $(-2,1)$。
     formulas: [homothety-coordinates]
+  - id: method-a-and-x-shapes
+    section: 专题
+    title: 专题：A 字型与 8 字型
+    english: The A shape and the X shape
+    aliases: [A字型, 8字型, X型相似, 反A型, 平行线型相似, 中间比]
+    definition: 两个三角形有一个公共角（“A 字型”）或一对对顶角（“8 字型”）时，再有一组平行边或一组相等的角就相似。求线段的比，先在图中找这两种形状。
+    figure:
+      about: 从左到右：第三边平行的 A 字型，第三边不平行的反 A 字型，第三边平行的 8 字型
+      points: { _A: [1.2, 3.2], _B: [0, 0], _C: [3, 0], _D: 'mid(_A, _B)', _E: 'mid(_A, _C)', _F: [4.4, 3.2], _G: [4, 0], _H: [7.4, 0], _K: 'along(_F, _G, 0.5*dist(_F, _H)/dist(_F, _G))', _L: 'along(_F, _H, 0.5*dist(_F, _G)/dist(_F, _H))', _O: [9.6, 2], _P: [8.4, 0], _Q: [11.2, 0], _R: 'along(_O, _P, -0.6)', _S: 'along(_O, _Q, -0.6)' }
+      draw:
+        - polygon _A _B _C
+        - segment _D _E accent
+        - polygon _F _G _H
+        - segment _K _L accent
+        - segment _R _P _Q _S
+        - segment _R _S accent
+        - angle _A _D _E
+        - angle _A _B _C
+        - angle _F _L _K
+        - angle _F _G _H
+        - angle _O _R _S
+        - angle _O _P _Q
+        - label (1.5,-0.7) "\text{A 字型}"
+        - label (5.7,-0.7) "\text{反 A 字型}"
+        - label (9.8,-0.7) "\text{8 字型}"
+    keyPoints:
+      - 怎样识别：有平行线，就看它们截出的三角形；平行四边形的一组对边加两条相交线，就是“8 字型”。
+      - 为什么可行：公共角或对顶角是一组相等的角，平行线再给出一组，两角分别相等就相似。
+      - 没有平行线而另有一组角相等时，是“反 A 字型”，两条边交叉对应。
+      - 要证的四条线段在同一条直线上时，找两对相似三角形，用它们共有的比作“中间比”。
+      - 只有分点而没有平行线时，过分点作平行线，造出这两种形状。
+      - 易错：“A 字型”中，两条平行边的比等于“上比全”，不等于“上比下”。
+    example: |-
+      如图，在 $\parallelogram ABCD$ 中，点 $E$ 在边 $BC$ 上，$AE$ 交 $BD$ 于点 $F$，交 $DC$ 的延长线于点 $G$。
+      （1）求证：$AF^2=EF\cdot FG$；
+      （2）若 $BE=2EC$，$EF=4$，求 $EG$ 的长。
+      解：（1）$\because$ 四边形 $ABCD$ 是平行四边形，
+      $\therefore AD\parallel BE$，$AB\parallel DG$。
+      $\therefore\triangle ADF\backsim\triangle EBF$，$\triangle GDF\backsim\triangle ABF$。
+      $\therefore\frac{AF}{EF}=\frac{DF}{BF}$，$\frac{FG}{AF}=\frac{DF}{BF}$。
+      $\therefore\frac{AF}{EF}=\frac{FG}{AF}$，即 $AF^2=EF\cdot FG$。
+      （2）$\because BE=2EC$，$AD=BC$，
+      $\therefore\frac{AF}{EF}=\frac{AD}{BE}=\frac{3}{2}$。
+      $\therefore AF=\frac{3}{2}\times4=6$。
+      由（1），$FG=6^2\div4=9$。
+      $\therefore EG=FG-EF=5$。
+    exampleFigure:
+      about: 平行四边形 ABCD 中，直线 AE 依次交 BD 于 F、BC 于 E、DC 的延长线于 G
+      points: { B: [0, 0], E: [10, 0], C: [15, 0], A: 'apex(B, E, 7, 10)', D: 'shift(A, B, C)', F: 'meet(A, E, B, D)', G: 'meet(A, E, D, C)' }
+      draw: [polygon A B C D, segment B D, segment C G, segment A G accent]
+    formulas: [parallel-gives-similar-triangle]
+  - id: method-three-equal-angles-similar
+    section: 专题
+    title: 专题：一线三等角与相似
+    english: Three equal angles on a line, with similarity
+    aliases: [一线三等角, K型相似, K字型相似, 三垂直相似]
+    definition: 三个相等的角的顶点在同一条直线上，并且都在这条直线的同一侧时，两侧的两个三角形相似。与全等的情形相比，它不需要边相等。
+    figure:
+      about: B、P、C 在一条直线上，角 B、角 APD、角 C 相等
+      points: { B: [0, 0], P: [2.6, 0], C: [7, 0], A: 'polar(B, 4, 65)', D: 'polar(C, 2.6*4.4/4, 115)' }
+      draw: [segment A B C D, segment A P D accent, angle A B P, angle A P D, angle P C D]
+      facts: [\triangle ABP\backsim\triangle PCD]
+    keyPoints:
+      - 怎样识别：一个角的顶点在等腰三角形的底边上，并且它等于底角；或者一个直角的顶点落在矩形的边上。
+      - 为什么可行：$\angle APC=\angle B+\angle A=\angle APD+\angle DPC$，而 $\angle B=\angle APD$，所以 $\angle A=\angle DPC$，$\triangle ABP\backsim\triangle PCD$。
+      - 结论可以记成 $AB\cdot CD=BP\cdot PC$：两条侧边的积，等于直线上两段的积。
+      - 中间的顶点是动点时，设 $BP=x$，就能把 $CD$ 写成 $x$ 的二次函数。
+      - 易错：$AB$ 的对应边是 $PC$，不是 $CD$；解答题中不能只写“一线三等角”，要写出角相等的推导。
+    example: |-
+      如图，在 $\triangle ABC$ 中，$AB=AC=8$，$BC=12$。点 $D$ 在边 $BC$ 上（不与端点重合），点 $E$ 在边 $AC$ 上，$\angle ADE=\angle B$。
+      （1）求证：$\triangle ABD\backsim\triangle DCE$；
+      （2）求 $CE$ 的最大值。
+      解：（1）$\because AB=AC$，$\therefore\angle B=\angle C$。
+      $\because\angle ADC$ 是 $\triangle ABD$ 的外角，
+      $\therefore\angle ADE+\angle CDE=\angle B+\angle BAD$。
+      又 $\angle ADE=\angle B$，$\therefore\angle BAD=\angle CDE$。
+      $\therefore\triangle ABD\backsim\triangle DCE$（两角分别相等）。
+      （2）设 $BD=x$（$0<x<12$），则 $DC=12-x$。
+      由（1），$\frac{AB}{DC}=\frac{BD}{CE}$。
+      $\therefore CE=\frac{x(12-x)}{8}=-\frac{1}{8}(x-6)^2+\frac{9}{2}$。
+      $\therefore$ 当 $x=6$ 时，$CE$ 最大，最大值是 $\frac{9}{2}$。
+    exampleFigure:
+      about: 等腰三角形 ABC 中，D 在底边上，E 在 AC 上，角 ADE 等于角 B
+      points: { B: [0, 0], C: [12, 0], A: 'apex(B, C, 8, 8)', D: [4.6, 0], E: 'meet(D, rotate(A, D, -angle(A, B, C)), A, C)' }
+      draw: [polygon A B C, segment A D E accent, angle A B C, angle A D E]
+    formulas: [aa-similarity]
+  - id: method-spiral-similarity
+    section: 专题
+    title: 专题：旋转相似
+    english: Similar triangles sharing a vertex
+    aliases: [手拉手相似, 旋转型相似, 共顶点相似, 一转成双]
+    definition: 两个相似三角形共用一个对应顶点，并且顶点的转向相同时，连接另外两对对应顶点，会得到第二对相似三角形。它是“手拉手模型”的推广。
+    figure:
+      about: 相似的三角形 ABC 和 ADE 共用顶点 A，连接 BD 和 CE
+      points: { A: [0, 0], B: 'polar(A, 5, 205)', C: 'polar(A, 3.6, 262)', D: 'polar(A, 3.6, 312)', E: 'polar(A, 3.6*3.6/5, 9)' }
+      draw: [polygon A B C, polygon A D E, segment B D accent, segment C E accent, angle B A C, angle D A E]
+      facts: [\triangle ABD\backsim\triangle ACE]
+    keyPoints:
+      - 怎样识别：一个三角形绕顶点旋转，同时放大或缩小；常见的是两个共顶点的直角三角形或矩形。
+      - 为什么可行：由 $\triangle ABC\backsim\triangle ADE$ 得 $\frac{AB}{AD}=\frac{AC}{AE}$，交换内项得 $\frac{AB}{AC}=\frac{AD}{AE}$；又 $\angle BAD=\angle CAE$，所以 $\triangle ABD\backsim\triangle ACE$。
+      - 于是 $\frac{BD}{CE}=\frac{AB}{AC}$，$\angle ABD=\angle ACE$。当 $AB=AC$ 时，相似就成为全等。
+      - 易错：第二对三角形的相似比是 $\frac{AB}{AC}$，不是第一对的相似比 $\frac{AB}{AD}$。
+    example: |-
+      如图，$\angle BAC=\angle DAE=90^\circ$，$\angle B=\angle ADE$，点 $D$ 在边 $BC$ 上，点 $E$ 与点 $B$ 在直线 $AC$ 的两侧。
+      （1）求证：$\triangle ABD\backsim\triangle ACE$；
+      （2）若 $AB=8$，$AC=6$，$BD=4$，求 $DE$ 的长。
+      解：（1）$\because\angle BAC=\angle DAE$，$\angle B=\angle ADE$，
+      $\therefore\triangle ABC\backsim\triangle ADE$（两角分别相等）。
+      $\therefore\frac{AB}{AD}=\frac{AC}{AE}$，即 $\frac{AB}{AC}=\frac{AD}{AE}$。
+      $\because\angle BAD$ 和 $\angle CAE$ 都与 $\angle DAC$ 互余，
+      $\therefore\angle BAD=\angle CAE$。
+      $\therefore\triangle ABD\backsim\triangle ACE$（两边成比例且夹角相等）。
+      （2）由（1），$\frac{CE}{BD}=\frac{AC}{AB}$，$\angle ACE=\angle B$。
+      $\therefore CE=4\times\frac{6}{8}=3$，
+      $\angle DCE=\angle ACB+\angle B=90^\circ$。
+      $\because BC=\sqrt{8^2+6^2}=10$，$\therefore DC=6$。
+      $\therefore DE=\sqrt{6^2+3^2}=3\sqrt{5}$。
+    exampleFigure:
+      about: 直角三角形 ABC 和 ADE 共用直角顶点 A，D 在 BC 上，连接 CE
+      points: { B: [0, 0], C: [10, 0], A: 'apex(B, C, 8, 6)', D: [4, 0], E: 'along(A, rotate(D, A, 90), 0.75)' }
+      draw: [polygon A B C, polygon A D E accent, segment C E, angle A B C, angle A D E]
+    formulas: [sas-similarity]
+  - id: method-moving-points-and-similarity
+    section: 专题
+    title: 专题：动点与相似的分类讨论
+    english: When moving points make similar triangles
+    aliases: [相似三角形存在性, 动点相似, 相似分类讨论, 动点问题]
+    definition: 问“何时两个三角形相似”而没有用“$\backsim$”指明对应关系时，先找出一组始终相等的角，再让夹这个角的两边按两种顺序成比例，分别列方程。
+    figure:
+      about: 三角形 ABC 中，D 在 AB 上，AC 上有两个点 E₁、E₂ 能使截出的三角形与原三角形相似
+      points: { B: [0, 0], C: [8, 0], A: 'apex(B, C, 8, 6)', D: 'along(A, B, 0.45)', E1: 'along(A, C, 0.45)', E2: 'along(A, C, 0.8)' }
+      draw: [polygon A B C, segment D E1 accent, segment D E2 dashed]
+      facts: [\triangle ADE_1\backsim\triangle ABC]
+    keyPoints:
+      - 怎样识别：题目说“以某三点为顶点的三角形与已知三角形相似”，其中有动点。
+      - 第一步找定角：公共角、对顶角或直角。第二步用时间 $t$ 表示夹这个角的边。
+      - 为什么是两种：定角的顶点互相对应以后，另外两个顶点只有两种对应方式，图中分别是“A 字型”和“反 A 字型”。
+      - 已知三角形是直角三角形时，也可以按“哪个角是直角”分类，结果相同。
+      - 易错：只考虑平行的那一种；解出的 $t$ 超出运动的范围却没有舍去。
+    example: |-
+      如图，在 $\triangle ABC$ 中，$\angle C=90^\circ$，$AC=9$，$BC=12$。点 $P$ 从 $B$ 沿 $BA$、点 $Q$ 从 $C$ 沿 $CB$ 同时出发，速度都是每秒 $1$ 个单位，$Q$ 到达 $B$ 时都停止。经过几秒，以 $B$，$P$，$Q$ 为顶点的三角形与 $\triangle ABC$ 相似？
+      解：$AB=\sqrt{9^2+12^2}=15$。
+      设经过 $t$ 秒（$0<t<12$），则 $BP=t$，$BQ=12-t$。
+      $\angle B$ 是公共角，分两种情况。
+      ①点 $P$ 与 $A$ 对应，$\frac{t}{15}=\frac{12-t}{12}$，
+      解得 $t=\frac{20}{3}$。
+      ②点 $P$ 与 $C$ 对应，$\frac{t}{12}=\frac{12-t}{15}$，
+      解得 $t=\frac{16}{3}$。
+      两个值都在 $t$ 的范围内。
+      答：经过 $\frac{20}{3}$ 秒或 $\frac{16}{3}$ 秒。
+    exampleFigure:
+      about: 直角三角形 ABC 中，P 从 B 向 A 运动，Q 从 C 向 B 运动
+      points: { C: [0, 0], B: [12, 0], A: [0, 9], P: 'along(B, A, 4/15)', Q: [4, 0] }
+      draw: [polygon A B C, segment P Q, arrow B P accent, arrow C Q accent, right A C B]
+    formulas: [sas-similarity]
+  - id: method-tangents-with-similarity
+    section: 专题
+    title: 专题：圆的切线与相似
+    english: Tangents with similar triangles
+    aliases: [圆的综合题, 圆与相似, 切割线, 弦切角, 圆综合]
+    definition: 圆的综合题通常先证切线，再求线段的长。切线和直径各给出一个直角，由此得到相等的角，找出相似三角形，就能列比例式。
+    figure:
+      about: PC 切圆 O 于 C，直线 PB 经过圆心，交圆于 B、A，角 PCB 等于角 A
+      points: { O: [0, 0], A: [-3, 0], B: [3, 0], P: [6, 0], C: 'polar(O, 3, 60)' }
+      draw: [circle O 3, segment A P C A, segment B C, segment O C dashed, right O C P, angle C A B accent, angle B C P accent, dot O]
+      facts: [\angle PCB=\angle CAB]
+    keyPoints:
+      - 怎样识别：圆中同时有切线和直径，要求线段的长，或要证等积式。
+      - 两条必想的辅助线：见切点，连半径，得垂直；见直径，连出它所对的圆周角，得直角。
+      - 为什么可行：$\angle PCB$ 和 $\angle OCA$ 都与 $\angle OCB$ 互余，而 $\angle OCA=\angle A$，所以 $\angle PCB=\angle A$。又 $\angle P$ 是公共角，得 $\triangle PCB\backsim\triangle PAC$。
+      - 相似比还给出 $\text{Rt}\triangle ABC$ 两条直角边的比，再用勾股定理就能求出弦长。
+      - 易错：得到的是 $PC^2=PB\cdot PA$，其中 $PA$ 不是直径 $AB$；这个结论和“弦切角”都不是课本上的定理，要先证明。
+    example: |-
+      如图，$AB$ 是 $\odot O$ 的直径，点 $C$ 在圆上，点 $D$ 在 $AB$ 的延长线上，$\angle DCB=\angle A$。
+      （1）求证：$CD$ 是 $\odot O$ 的切线；
+      （2）若 $CD=10$，$BD=5$，求 $\odot O$ 的半径和 $BC$ 的长。
+      解：（1）连接 $OC$。
+      $\because AB$ 是直径，$\therefore\angle ACB=90^\circ$。
+      $\therefore\angle A+\angle ABC=90^\circ$。
+      $\because OB=OC$，$\therefore\angle OCB=\angle ABC$。
+      又 $\angle DCB=\angle A$，
+      $\therefore\angle OCD=\angle OCB+\angle DCB=90^\circ$。
+      $\because OC$ 是半径，且 $OC\perp CD$，
+      $\therefore CD$ 是 $\odot O$ 的切线（切线的判定定理）。
+      （2）$\because\angle DCB=\angle A$，$\angle D$ 是公共角，
+      $\therefore\triangle DCB\backsim\triangle DAC$（两角分别相等）。
+      $\therefore\frac{DC}{DA}=\frac{CB}{AC}=\frac{DB}{DC}=\frac{1}{2}$。
+      $\therefore DA=20$，$AB=20-5=15$，半径是 $7.5$。
+      设 $BC=x$，则 $AC=2x$。
+      在 $\text{Rt}\triangle ABC$ 中，$x^2+(2x)^2=15^2$。
+      取正值，得 $x=3\sqrt{5}$，即 $BC=3\sqrt{5}$。
+    exampleFigure:
+      about: AB 是圆 O 的直径，D 在 AB 的延长线上，C 在圆上，辅助线是 OC
+      points: { O: [0, 0], A: [-7.5, 0], B: [7.5, 0], D: [12.5, 0], C: 'apex(O, D, 7.5, 10)' }
+      draw: [circle O A, segment A D C A, segment B C, segment O C dashed, dot O]
+    formulas: [tangent-test-theorem, angle-in-semicircle, aa-similarity]
 formulas:
   - id: proportion-cross-products
     category: algebra

@@ -7,12 +7,13 @@ english: Trigonometric ratios of acute angles
 sections:
   '32.1': 正弦、余弦与正切
   '32.2': 解直角三角形及其应用
+  专题: 方法与模型
 points:
   - id: sine-of-acute-angle
     section: '32.1'
     title: 正弦
     english: Sine of an acute angle
-    aliases: [sin, 对边比斜边, 正玄, 正弦函数, 赛因]
+    aliases: [sin, 对边比斜边, 正弦函数, 赛因]
     definition: 在 $\text{Rt}\triangle ABC$ 中，$\angle C=90^\circ$，锐角 $A$ 的对边与斜边的比叫作 $\angle A$ 的正弦，记作 $\sin A$，即 $\sin A=\frac{a}{c}$。
     figure: &right-triangle
       about: 直角三角形 ABC，角 C 是直角，角 A 的对边是 a，邻边是 b，斜边是 c
@@ -35,7 +36,7 @@ points:
     section: '32.1'
     title: 余弦
     english: Cosine of an acute angle
-    aliases: [cos, 邻边比斜边, 余玄, 余弦函数]
+    aliases: [cos, 邻边比斜边, 余弦函数]
     definition: 在 $\text{Rt}\triangle ABC$ 中，$\angle C=90^\circ$，锐角 $A$ 的邻边与斜边的比叫作 $\angle A$ 的余弦，记作 $\cos A$，即 $\cos A=\frac{b}{c}$。
     figure: *right-triangle
     keyPoints:
@@ -120,6 +121,16 @@ points:
       计算 $2\sin30^\circ+\cos^2 45^\circ-\tan45^\circ$。
       原式 $=2\times\frac{1}{2}+\left(\frac{\sqrt{2}}{2}\right)^2-1$
       $=1+\frac{1}{2}-1=\frac{1}{2}$。
+    examExample: |-
+      （1）计算 $4\sin60^\circ\cdot\cos30^\circ-\sqrt{2}\sin45^\circ+\tan^230^\circ$；
+      （2）$\triangle ABC$ 的内角 $A$，$B$ 都是锐角，且 $|2\sin A-\sqrt{3}|+(\tan B-1)^2=0$，求 $\angle C$。
+      解：（1）原式 $=4\times\frac{\sqrt{3}}{2}\times\frac{\sqrt{3}}{2}-\sqrt{2}\times\frac{\sqrt{2}}{2}+\frac{1}{3}$
+      $=3-1+\frac{1}{3}=\frac{7}{3}$。
+      （2）$\because$ 绝对值和平方都不是负数，而它们的和是 $0$，
+      $\therefore\sin A=\frac{\sqrt{3}}{2}$，$\tan B=1$。
+      $\because$ 两个角都是锐角，
+      $\therefore\angle A=60^\circ$，$\angle B=45^\circ$。
+      $\therefore\angle C=180^\circ-60^\circ-45^\circ=75^\circ$。
     formulas: [special-angle-table]
   - id: trig-with-calculator
     section: '32.1'
@@ -173,6 +184,23 @@ points:
       $\tan A=\frac{3}{3\sqrt{3}}=\frac{\sqrt{3}}{3}$，所以 $\angle A=30^\circ$。
       $\angle B=90^\circ-30^\circ=60^\circ$。
       $c=2a=6$。
+    examExample: |-
+      如图，在 $\triangle ABC$ 中，$\angle C=90^\circ$，$\sin B=\frac{3}{5}$。点 $D$ 在边 $BC$ 上，$\angle ADC=45^\circ$，$BD=2$。
+      （1）求 $AC$ 的长；
+      （2）求 $\tan\angle BAD$。
+      解：（1）设 $AC=3k$，则 $AB=5k$，$BC=4k$。
+      $\because\angle ADC=45^\circ$，$\therefore DC=AC=3k$。
+      由 $4k-3k=2$，得 $k=2$。
+      $\therefore AC=6$，$AB=10$，$BC=8$。
+      （2）作 $DE\perp AB$ 于点 $E$。
+      在 $\text{Rt}\triangle BDE$ 中，$DE=BD\cdot\sin B=\frac{6}{5}$，
+      $BE=BD\cdot\cos B=2\times\frac{4}{5}=\frac{8}{5}$。
+      $\therefore AE=10-\frac{8}{5}=\frac{42}{5}$。
+      $\therefore\tan\angle BAD=\frac{DE}{AE}=\frac{1}{7}$。
+    examFigure:
+      about: 直角三角形 ABC 中，D 在 BC 上，角 ADC 是 45 度，辅助线 DE 垂直于 AB
+      points: { B: [0, 0], C: [8, 0], A: [8, 6], D: [2, 0], E: 'foot(D, A, B)' }
+      draw: [polygon A B C, segment A D accent, segment D E dashed, right A C B, right D E B, angle A D C "45^\circ"]
     formulas: [legs-from-hypotenuse, sides-from-one-leg]
   - id: solving-triangles-by-altitude
     section: '32.2'
@@ -195,6 +223,21 @@ points:
       about: 三角形 ABC，角 B 为 45 度，角 C 为 30 度，AD 是高
       points: { B: [0, 0], D: [2, 0], A: [2, 2], C: '[2 + 2*sqrt(3), 0]' }
       draw: [polygon A B C, segment A D dashed, right A D C, angle C B A "45^\circ", angle A C B "30^\circ", length A C "4"]
+    examExample: |-
+      如图，在 $\triangle ABC$ 中，$\angle BAC=120^\circ$，$AB=4$，$AC=6$。
+      （1）求 $\triangle ABC$ 的面积；
+      （2）求 $BC$ 的长和 $\tan B$。
+      解：（1）作 $CD\perp BA$，交 $BA$ 的延长线于点 $D$。
+      则 $\angle CAD=180^\circ-120^\circ=60^\circ$。
+      $\therefore CD=6\sin60^\circ=3\sqrt{3}$，$AD=6\cos60^\circ=3$。
+      $\therefore S_{\triangle ABC}=\frac{1}{2}\times4\times3\sqrt{3}=6\sqrt{3}$。
+      （2）$BD=AB+AD=7$。
+      在 $\text{Rt}\triangle BCD$ 中，$BC=\sqrt{7^2+(3\sqrt{3})^2}=2\sqrt{19}$，
+      $\tan B=\frac{CD}{BD}=\frac{3\sqrt{3}}{7}$。
+    examFigure:
+      about: 三角形 ABC 中，角 BAC 是 120 度，辅助线 CD 垂直于 BA 的延长线
+      points: { B: [0, 0], A: [4, 0], C: 'polar(A, 6, 60)', D: 'foot(C, B, A)' }
+      draw: [polygon A B C, segment A D C dashed, right A D C, angle B A C "120^\circ", length A B "4", length A C "6"]
     formulas: [triangle-area-by-sine]
   - id: elevation-and-depression
     section: '32.2'
@@ -224,6 +267,23 @@ points:
       在离塔底 $30\,\text{m}$ 的平地上，用高 $1.5\,\text{m}$ 的测角仪测得塔顶的仰角为 $30^\circ$，求塔高（精确到 $0.1\,\text{m}$）。
       塔顶高出测角仪 $30\tan30^\circ=10\sqrt{3}$（m）。
       塔高为 $10\sqrt{3}+1.5\approx18.8$（m）。
+    examExample: |-
+      如图，楼 $AB$ 和塔 $CD$ 立在同一水平地面上，楼高 $20\,\text{m}$。从楼顶 $A$ 测得塔顶 $C$ 的仰角为 $37^\circ$，塔底 $D$ 的俯角为 $30^\circ$。（参考数据：$\tan37^\circ\approx0.75$，$\sqrt{3}\approx1.73$）
+      （1）求楼与塔的距离 $BD$（保留根号）；
+      （2）求塔高 $CD$（精确到 $1\,\text{m}$）。
+      解：（1）作 $AE\perp CD$ 于点 $E$，则四边形 $ABDE$ 是矩形。
+      $\therefore DE=AB=20$，$BD=AE$。
+      在 $\text{Rt}\triangle ADE$ 中，$AE=\frac{DE}{\tan30^\circ}=20\sqrt{3}$。
+      $\therefore BD=20\sqrt{3}$。
+      答：楼与塔相距 $20\sqrt{3}\,\text{m}$。
+      （2）在 $\text{Rt}\triangle ACE$ 中，$CE=AE\cdot\tan37^\circ$。
+      代入参考数据，$20\times1.73\times0.75=25.95$。
+      $\therefore CD=CE+DE\approx46$。
+      答：塔高约 $46\,\text{m}$。
+    examFigure:
+      about: 楼 AB 在左，塔 CD 在右，AE 水平，仰角 CAE 是 37 度，俯角 DAE 是 30 度
+      points: { B: [0, 0], A: [0, 20], D: '[20*sqrt(3), 0]', E: '[D[0], 20]', C: '[D[0], 20+D[0]*tan(37)]' }
+      draw: [segment B D thin, segment A B accent, segment C D accent, segment C A D, segment A E dashed, right A E C, angle C A E "37^\circ", angle D A E "30^\circ"]
     formulas: [height-from-elevation, height-from-two-elevations]
   - id: gradient-of-a-slope
     section: '32.2'
@@ -245,6 +305,24 @@ points:
       设升高 $x\,\text{m}$，则水平前进 $2.4x\,\text{m}$。
       $x^2+(2.4x)^2=26^2$，即 $2.6x=26$。
       解得 $x=10$，升高了 $10\,\text{m}$。
+    examExample: |-
+      如图，堤坝的横断面是梯形 $ABCD$，坝顶 $AD=4\,\text{m}$，坝高 $6\,\text{m}$，斜坡 $AB$ 的坡度为 $1:1$，斜坡 $DC$ 的坡角为 $30^\circ$。
+      （1）求坝底 $BC$ 的长（保留根号）；
+      （2）把斜坡 $AB$ 填土改成坡度为 $1:1.5$ 的斜坡 $AG$，堤坝长 $100\,\text{m}$，需要多少立方米土？
+      解：（1）作 $AE\perp BC$ 于点 $E$，$DF\perp BC$ 于点 $F$。
+      则 $EF=AD=4$，$AE=DF=6$。
+      $\because AB$ 的坡度为 $1:1$，$\therefore BE=AE=6$。
+      在 $\text{Rt}\triangle DFC$ 中，$FC=\frac{DF}{\tan30^\circ}=6\sqrt{3}$。
+      $\therefore BC=6+4+6\sqrt{3}=10+6\sqrt{3}$。
+      答：坝底长 $(10+6\sqrt{3})\,\text{m}$。
+      （2）$GE=1.5AE=9$，$\therefore GB=9-6=3$。
+      $\therefore S_{\triangle ABG}=\frac{1}{2}\times3\times6=9$。
+      $9\times100=900$（立方米）。
+      答：需要 $900$ 立方米土。
+    examFigure:
+      about: 梯形 ABCD 是堤坝的横断面，G 在 CB 的延长线上，三角形 ABG 是填土部分，AE、DF 是高
+      points: { B: [0, 0], A: [6, 6], D: [10, 6], C: '[10+6*sqrt(3), 0]', G: [-3, 0], E: [6, 0], F: [10, 0] }
+      draw: [polygon A G B shaded, polygon A B C D, segment A E dashed, segment D F dashed, right A E B, right D F C, angle D C B "30^\circ"]
     formulas: [slope-gradient-formula]
   - id: navigation-with-trigonometry
     section: '32.2'
@@ -275,7 +353,156 @@ points:
         - angle P B _N "30^\circ"
         - length A B "10"
         - label (0,7) "\text{北}"
+    examExample: |-
+      如图，船向正北航行，在 $A$ 处测得灯塔 $P$ 在北偏东 $30^\circ$ 方向；航行 $20$ 海里到达 $B$ 处，测得灯塔在北偏东 $75^\circ$ 方向。
+      （1）求 $BP$ 的长（保留根号）；
+      （2）灯塔周围 $13$ 海里内有暗礁，船不改变航向，有没有触礁的危险？（$\sqrt{3}\approx1.73$）
+      解：（1）作 $BH\perp AP$ 于点 $H$。
+      在 $\text{Rt}\triangle ABH$ 中，$BH=20\sin30^\circ=10$，
+      $AH=20\cos30^\circ=10\sqrt{3}$。
+      由外角的性质，$\angle APB=75^\circ-30^\circ=45^\circ$。
+      $\therefore PH=BH=10$，$BP=10\sqrt{2}$。
+      答：$BP$ 长 $10\sqrt{2}$ 海里。
+      （2）作 $PC\perp AB$，交 $AB$ 的延长线于点 $C$。
+      $\because AP=AH+PH=10\sqrt{3}+10$，
+      $\therefore PC=AP\cdot\sin30^\circ=5\sqrt{3}+5\approx13.7$。
+      $\because13.7>13$，
+      $\therefore$ 船没有触礁的危险。
+    examFigure:
+      about: 船从 A 向北到 B，灯塔 P 在 A 的北偏东 30 度、B 的北偏东 75 度方向，辅助线是 BH 和 PC
+      points: { A: [0, 0], B: [0, 20], P: 'meet(A, polar(A, 1, 60), B, polar(B, 1, 15))', H: 'foot(B, A, P)', C: 'foot(P, A, B)', _N: [0, 28] }
+      draw: [arrow A _N, segment A P B accent, segment B H dashed, segment P C dashed, right B H A, angle B A P "30^\circ", 'label (-2.4,28) "\text{北}"']
+      facts: [\angle CBP=75^\circ]
     formulas: [legs-from-hypotenuse]
+  - id: method-two-right-triangles
+    section: 专题
+    title: 专题：解直角三角形的模型
+    english: Two right triangles with a common side
+    aliases: [背靠背型, 母子型, 双直角三角形, 解直角三角形的应用, 测高模型]
+    definition: 测量问题的图形大多是两个有公共直角边的直角三角形。设公共边为未知数，用正切表示另外两条直角边，再由它们的和或差列方程。
+    figure:
+      about: 左图是背靠背型，两个直角三角形在高的两侧；右图是母子型，两个直角三角形在高的同侧
+      points: { _A: [0, 0], _B: [5, 0], _P: [3.2, 2.8], _H: [3.2, 0], _C: [6, 0], _D: [8.6, 0], _Q: [10.6, 2.8], _K: [10.6, 0] }
+      draw:
+        - polygon _A _B _P
+        - segment _P _H accent
+        - segment _Q _C _K
+        - segment _D _Q
+        - segment _Q _K accent
+        - right _P _H _B
+        - right _Q _K _C
+        - angle _P _A _B "\alpha"
+        - angle _P _B _A "\beta"
+        - angle _Q _C _K "\alpha"
+        - angle _Q _D _K "\beta"
+        - label (2.9,1.3) "h"
+        - label (11,1.3) "h"
+        - label (2.5,-0.7) "\text{背靠背型}"
+        - label (8.3,-0.7) "\text{母子型}"
+    keyPoints:
+      - 怎样识别：从两个地点观测同一个目标，已知两个角和两地的距离 $d$，而每个直角三角形里都没有已知的边。
+      - 为什么可行：两个三角形共用高 $h$，它们的水平直角边是 $\frac{h}{\tan\alpha}$ 和 $\frac{h}{\tan\beta}$，只含一个未知数。
+      - 背靠背型：两地在高的两侧，两条水平边的和是 $d$。
+      - 母子型：两地在高的同侧，两条水平边的差是 $d$。图形是梯形时，先作垂线分出矩形。
+      - 易错：$d$ 不是任何一个直角三角形的边，不能直接乘正切；最后要加上测角仪的高，并按要求取近似值。
+    example: |-
+      如图，为测量塔高 $AB$，在水平地面上的 $C$ 处用高 $1.5\,\text{m}$ 的测角仪 $CE$ 测得塔顶的仰角为 $31^\circ$；向塔前进 $12\,\text{m}$ 到 $D$ 处，用同一测角仪 $DF$ 测得仰角为 $45^\circ$。求塔高（取 $\tan31^\circ\approx0.60$ 计算）。
+      解：延长 $EF$ 交 $AB$ 于点 $G$。
+      则 $GB=CE=1.5$，$EF=CD=12$。
+      设 $AG=x$ 米。
+      在 $\text{Rt}\triangle AFG$ 中，$FG=\frac{x}{\tan45^\circ}=x$。
+      在 $\text{Rt}\triangle AEG$ 中，$EG=\frac{x}{\tan31^\circ}$。
+      $\because EG-FG=EF$，
+      $\therefore\frac{x}{0.60}-x\approx12$，解得 $x\approx18$。
+      $18+1.5=19.5$。
+      答：塔高约 $19.5\,\text{m}$。
+    exampleFigure:
+      about: 塔 AB 在右，测角仪 CE、DF 在左，仰角分别是 31 度和 45 度，水平线 EF 交 AB 于 G
+      points: { C: [0, 0], E: [0, 1.5], D: [12, 0], F: [12, 1.5], A: 'meet(E, polar(E, 1, 31), F, polar(F, 1, 45))', B: 'foot(A, C, D)', G: 'foot(A, E, F)' }
+      draw: [segment C B thin, segment A B accent, segment C E A F D, segment E G dashed, angle A E G "31^\circ", angle A F G "45^\circ"]
+    formulas: [height-from-two-elevations, sides-from-one-leg]
+  - id: method-trigonometry-on-a-grid
+    section: 专题
+    title: 专题：网格中的三角函数
+    english: Trigonometric ratios on a grid
+    aliases: [网格求三角函数, 格点角, 网格求正切, 平移求角]
+    definition: 求网格中一个角的三角函数值，要把它放进边长可以算出的直角三角形：顶点是格点就作垂线，顶点不是格点就平移一条边，换成相等的角。
+    figure:
+      about: 方格中的三角形 ABC，CD 是 AB 边上的高
+      points: { A: [0, 0], B: [4, 2], C: [1, 2], D: 'foot(C, A, B)' }
+      draw:
+        - polygon (0,0) (4,0) (4,3) (0,3) thin
+        - segment (1,0) (1,3) thin
+        - segment (2,0) (2,3) thin
+        - segment (3,0) (3,3) thin
+        - segment (0,1) (4,1) thin
+        - segment (0,2) (4,2) thin
+        - polygon A B C accent
+        - segment C D dashed
+        - right C D B
+    keyPoints:
+      - 怎样识别：角画在方格纸上，没有给出任何长度，也没有现成的直角。
+      - 为什么可行：两个格点间的距离都能用勾股定理求出，而三角函数值只与角的大小有关。
+      - 垂足不是格点时用面积求高。图中 $S_{\triangle ABC}=3$，$AB=2\sqrt{5}$，所以 $CD=\frac{3\sqrt{5}}{5}$，$\sin A=\frac{CD}{AC}=\frac{3}{5}$。
+      - 两条线段的交点不是格点时，把其中一条平移到经过另一条的端点，同位角或内错角相等。
+      - 易错：看起来像直角的角，要用勾股定理的逆定理验证；小正方形对角线的长是 $\sqrt{2}$，不是 $1$。
+    example: |-
+      如图，每个小正方形的边长都是 $1$，$A$，$B$，$C$，$D$ 都是格点，$AB$ 与 $CD$ 相交于点 $P$。求 $\tan\angle APC$ 和 $\cos\angle APC$。
+      解：取格点 $E$，连接 $BE$，$AE$。
+      $\because BE$，$CD$ 都沿着小正方形的同一方向的对角线，
+      $\therefore BE\parallel CD$，$\therefore\angle APC=\angle ABE$。
+      由勾股定理，$BE=\sqrt{2}$，$AE=3\sqrt{2}$，$AB=2\sqrt{5}$。
+      $\because BE^2+AE^2=2+18=AB^2$，
+      $\therefore\angle AEB=90^\circ$（勾股定理的逆定理）。
+      $\therefore\tan\angle APC=\frac{AE}{BE}=3$，
+      $\cos\angle APC=\frac{BE}{AB}=\frac{\sqrt{10}}{10}$。
+    exampleFigure:
+      about: 四列三行的方格，以左下角 A 为起点，B 向右 4 格向上 2 格，C 向右 1 格向上 3 格，D 向右 4 格，E 向右 3 格向上 3 格
+      points: { A: [0, 0], B: [4, 2], C: [1, 3], D: [4, 0], E: [3, 3], P: 'meet(A, B, C, D)' }
+      draw:
+        - polygon (0,0) (4,0) (4,3) (0,3) thin
+        - segment (1,0) (1,3) thin
+        - segment (2,0) (2,3) thin
+        - segment (3,0) (3,3) thin
+        - segment (0,1) (4,1) thin
+        - segment (0,2) (4,2) thin
+        - segment A B accent
+        - segment C D accent
+        - segment A E B dashed
+    formulas: [tangent-ratio, sine-ratio]
+  - id: method-weighted-shortest-path
+    section: 专题
+    title: 专题：带系数的线段和（胡不归）
+    english: The least sum with a weighted segment
+    aliases: [胡不归, 胡不归模型, 加权线段和, PA+kPB]
+    tag: extension
+    definition: 点 $P$ 在从 $A$ 出发的射线上运动，求 $PB+k\cdot PA$（$0<k<1$）的最小值时，作一个正弦值为 $k$ 的角，把 $k\cdot PA$ 换成一条垂线段，再用“垂线段最短”。
+    figure:
+      about: P 在水平的射线上，B 在上方，射线下方作角 α，PQ 和 BH 都垂直于这个角的另一边
+      points: { A: [0, 0], B: [4, 3], P: [4.6, 0], _L: 'polar(A, 5.4, -28)', Q: 'foot(P, A, _L)', H: 'foot(B, A, _L)' }
+      draw: ['segment A (6,0)', segment A _L dashed, segment B P Q accent, segment B H dashed, right P Q A, right B H A, angle P A _L "\alpha", dot B]
+    keyPoints:
+      - 怎样识别：两条线段的和中，有一条带着小于 $1$ 的系数，并且这一条就在动点所走的直线上。
+      - 在射线的另一侧（与点 $B$ 不同侧）作角 $\alpha$，使 $\sin\alpha=k$，再作 $PQ$ 垂直于这个角的另一边。
+      - 为什么可行：$PQ=PA\cdot\sin\alpha$，所以 $PB+k\cdot PA=PB+PQ\ge BH$，点 $P$ 在垂线段 $BH$ 上时取等号。
+      - 系数大于 $1$ 时先把它提出来，如 $2PB+PA=2(PB+\frac{1}{2}PA)$。
+      - 易错：角要作在带系数的那条线段的定点处；还要检查垂线段 $BH$ 确实经过动点的活动范围。
+    example: |-
+      如图，在 $\triangle ABC$ 中，$\angle C=90^\circ$，$\angle BAC=30^\circ$，$AB=8$，$P$ 是边 $AC$ 上的动点。求 $PB+\frac{1}{2}PA$ 的最小值，以及这时 $PA$ 的长。
+      解：在 $AC$ 的下方作 $\angle CAD=30^\circ$，作 $PQ\perp AD$ 于点 $Q$，$BH\perp AD$ 于点 $H$。
+      则 $PQ=PA\cdot\sin30^\circ=\frac{1}{2}PA$。
+      $\therefore PB+\frac{1}{2}PA=PB+PQ\ge BH$（垂线段最短），
+      当 $P$ 是 $BH$ 与 $AC$ 的交点时取等号。
+      在 $\text{Rt}\triangle ABH$ 中，$\angle BAH=60^\circ$，
+      $\therefore BH=8\sin60^\circ=4\sqrt{3}$，$AH=8\cos60^\circ=4$。
+      取等号时，$PA$ 的长为 $4\div\cos30^\circ=\frac{8\sqrt{3}}{3}$。
+      它小于 $AC$ 的长 $4\sqrt{3}$，点 $P$ 在边 $AC$ 上。
+      $\therefore$ 最小值是 $4\sqrt{3}$，这时 $PA$ 的长是 $\frac{8\sqrt{3}}{3}$。
+    exampleFigure:
+      about: 直角三角形 ABC 中，P 在 AC 上，AC 下方的辅助线 AD 与它成 30 度角，PQ、BH 垂直于 AD
+      points: { A: [0, 0], B: 'polar(A, 8, 30)', C: '[B[0], 0]', P: [3, 0], D: 'polar(A, 5.6, -30)', Q: 'foot(P, A, D)', H: 'foot(B, A, D)' }
+      draw: [polygon A B C, segment B P accent, segment A D dashed, segment P Q dashed, segment B H dashed, right A C B, right P Q A, right B H D]
+    formulas: [sine-ratio, perpendicular-is-shortest]
 formulas:
   - id: sine-ratio
     category: trig

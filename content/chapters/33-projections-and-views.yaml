@@ -50,6 +50,23 @@ points:
       由 $\triangle CAB\backsim\triangle CPO$，得 $\frac{1.6}{PO}=\frac{2}{2+4}$。
       解得 $PO=4.8$，灯高 $4.8$ 米。
     exampleFigure: *central-projection-figure
+    examExample: |-
+      如图，身高 $1.6\,\text{m}$ 的人站在水平地面上的 $B$ 处，在路灯 $P$ 下的影长 $BC=2\,\text{m}$。他背向灯杆沿直线走 $3\,\text{m}$ 到 $E$ 处，影长 $EF=3\,\text{m}$。
+      （1）求 $OB$ 的长；
+      （2）求路灯的高 $PO$。
+      解：（1）$\because AB\parallel PO$，$DE\parallel PO$，
+      $\therefore\triangle CAB\backsim\triangle CPO$，$\triangle FDE\backsim\triangle FPO$。
+      $\therefore\frac{AB}{PO}=\frac{BC}{OC}$，$\frac{DE}{PO}=\frac{EF}{OF}$。
+      $\because AB=DE$，$\therefore\frac{BC}{OC}=\frac{EF}{OF}$。
+      设 $OB=x$ 米，则 $\frac{2}{x+2}=\frac{3}{x+6}$。
+      解得 $x=6$。经检验，它是原方程的解，且符合题意。
+      答：$OB$ 长 $6\,\text{m}$。
+      （2）由 $\frac{1.6}{PO}=\frac{2}{8}$，得 $PO=6.4$。
+      答：路灯高 $6.4\,\text{m}$。
+    examFigure:
+      about: 路灯 P 在 O 的正上方，人 AB 的影子是 BC，走远后人 DE 的影子是 EF
+      points: { O: [0, 0], P: [0, 6.4], B: [6, 0], A: [6, 1.6], C: [8, 0], E: [9, 0], D: [9, 1.6], F: [12, 0] }
+      draw: [segment O F thin, segment P O, segment A B C accent, segment D E F accent, segment C P F dashed, right P O B, dot P]
   - id: orthographic-projection
     section: '33.1'
     title: 正投影
@@ -130,6 +147,30 @@ points:
       俯视图有 $3$ 格。由主视图，右列只有 $1$ 层；由左视图，前排只有 $1$ 层。
       所以只有左后方那一格是 $2$ 层，共 $2+1+1=4$ 个。
     exampleFigure: *solids-from-views-figure
+    examExample: |-
+      用相同的小正方体搭一个物体，它的主视图和俯视图如图。所用小正方体的个数最少和最多分别是（　　）
+      A．$6$，$11$
+      B．$8$，$11$
+      C．$8$，$15$
+      D．$9$，$11$
+      解：俯视图从左到右三列各有 $2$，$2$，$1$ 格，每格至少 $1$ 层。
+      由主视图，这三列的最高层数依次是 $3$，$2$，$1$。
+      最少：每列只有一格达到最高，其余是 $1$ 层，
+      共 $(3+1)+(2+1)+1=8$（个）。
+      最多：每格都达到所在列的最高层数，
+      共 $3\times2+2\times2+1=11$（个）。选 B。
+    examFigure:
+      about: 主视图从左到右三列的高是 3、2、1；俯视图后排三格，前排左边两格
+      points: { _O: [0, 0] }
+      draw:
+        - polygon _O (3,0) (3,1) (2,1) (2,2) (1,2) (1,3) (0,3)
+        - segment (0,2) (1,2) (1,0)
+        - segment (0,1) (2,1) (2,0)
+        - polygon (4.5,0) (6.5,0) (6.5,1) (7.5,1) (7.5,2) (4.5,2)
+        - segment (4.5,1) (6.5,1) (6.5,2)
+        - segment (5.5,0) (5.5,2)
+        - label (1.5,-0.6) "\text{主视图}"
+        - label (6,-0.6) "\text{俯视图}"
   - id: measuring-solids-from-views
     section: '33.2'
     title: 由三视图求表面积和体积

@@ -276,7 +276,7 @@ items:
     points: [rectangle-tests]
   - id: rhombus-side-from-whole-diagonals
     title: 由对角线求菱形的周长
-    aliases: [菱形边长, 棱形周长]
+    aliases: [菱形边长]
     problem: 菱形的两条对角线长为 $10$ 和 $24$，求它的周长。
     wrongWork: 对角线互相垂直，边长为 $\sqrt{10^2+24^2}=26$，周长为 $104$。
     wrongAnswer: $104$
@@ -363,3 +363,76 @@ items:
       draw: [polygon _A _B _C _D, polygon _E _F _G _H accent, segment _A _C dashed, segment _B _D dashed, 'right _A (0,0) _D']
     answer: 对角线互相垂直
     points: [midpoint-quadrilateral]
+  - id: moving-points-pass-each-other
+    title: 动点何时组成平行四边形
+    aliases: [动点问题, 平行四边形存在性]
+    problem: 如图，$AD\parallel BC$，$AD=10$，$BC=16$，$E$ 是 $BC$ 的中点。点 $P$ 从 $A$ 向 $D$ 每秒走 $1$ 个单位，同时点 $Q$ 从 $C$ 向 $B$ 每秒走 $2$ 个单位，$Q$ 到达 $B$ 时都停止。出发几秒后，以 $P$，$D$，$E$，$Q$ 为顶点的四边形是平行四边形？
+    figure:
+      about: 梯形 ABCD 中，E 是 BC 的中点，P 从 A 向 D 运动，Q 从 C 向 B 运动
+      points: { B: [0, 0], C: [16, 0], A: [2, 6], D: [12, 6], E: 'mid(B, C)', P: [4, 6], Q: [12, 0] }
+      draw: [polygon A B C D, arrow A P accent, arrow C Q accent, dot E]
+    wrongWork: $PD=10-t$，$EQ=8-2t$。由 $10-t=8-2t$ 得 $t=-2$，不合题意，所以不存在。
+    wrongAnswer: 不存在
+    errorAnalysis: 点 $Q$ 经过 $E$ 以后，$EQ$ 的表达式变成 $2t-8$。题目只说“以这四点为顶点”，没有规定顺序，$Q$ 在 $E$ 的两侧都要考虑。
+    correctSolution: |-
+      设出发 $t$ 秒。$\because PD\parallel EQ$，$\therefore$ 只需这两条线段相等。
+      ①$Q$ 在 $E$ 的右侧（$t$ 小于 $4$），$10-t=8-2t$，解得 $t=-2$，舍去。
+      ②$Q$ 在 $E$ 的左侧（$t$ 在 $4$ 与 $8$ 之间），$10-t=2t-8$，解得 $t=6$，符合题意。
+    answer: $6$ 秒
+    points: [method-moving-points-in-quadrilaterals, parallelogram-tests]
+    check:
+      where: shown(1) && shown(2) && shown(3)
+      value: 'roots(t => dist(polar(A, t, 0), D) - dist(polar(C, 2 * t, 180), E), 0, 8)'
+  - id: fold-right-angle-two-cases
+    title: 折叠后得到直角三角形
+    aliases: [折叠问题, 折叠分类讨论]
+    problem: 如图，矩形 $ABCD$ 中，$AB=6$，$BC=8$，点 $E$ 在边 $BC$ 上。把 $\triangle ABE$ 沿 $AE$ 折叠，点 $B$ 落在 $F$ 处。$\triangle CEF$ 是直角三角形时，求 $BE$。
+    figure:
+      about: 矩形 ABCD 沿 AE 折叠，B 落在 F 处，连接 CF
+      points: { B: [0, 0], C: [8, 0], A: [0, 6], D: [8, 6], E: [4, 0], F: 'reflect(B, A, E)' }
+      draw: [polygon A E F shaded, polygon A B C D, segment F C accent]
+    wrongWork: $\angle EFC=90^\circ$ 时，$F$ 在 $AC$ 上，$CF=10-6=4$。设 $BE=x$，由 $x^2+4^2=(8-x)^2$ 得 $x=3$。
+    wrongAnswer: $3$
+    errorAnalysis: 题目没有说哪个角是直角，三个顶点都要考虑。错解漏掉了直角顶点是 $E$ 的情形。
+    correctSolution: |-
+      ①直角顶点是 $F$：$A$，$F$，$C$ 共线，$F$ 到 $C$ 的距离是 $10-6=4$。
+      设 $BE$ 的长为 $x$，则 $x^2+4^2=(8-x)^2$，解得 $x=3$。
+      ②直角顶点是 $E$：四边形 $ABEF$ 是正方形，$BE$ 的长是 $6$。
+      ③直角顶点是 $C$：$F$ 要在直线 $CD$ 上，但它到 $A$ 的距离是 $6$，小于 $8$，不可能。
+    answer: $3$ 或 $6$
+    points: [method-folding, rectangle-properties]
+    check:
+      where: shown(2) && shown(3)
+      value: 'range(1, 79).map(i => i / 10).filter(x => [[x, 0]].some(P => [reflect(B, A, P)].some(Q => near(max(angle(P, Q, C), angle(Q, P, C), angle(P, C, Q)), 90))))'
+  - id: square-test-without-bisecting
+    title: 对角线垂直且相等能判定正方形吗
+    aliases: [正方形的判定, 对角线]
+    problem: 一个四边形的两条对角线互相垂直，并且相等。它一定是正方形吗？
+    wrongWork: 对角线垂直是菱形，对角线相等是矩形，既是菱形又是矩形，所以一定是正方形。
+    wrongAnswer: 一定是
+    errorAnalysis: 这两条判定的前提都是“平行四边形”。缺少对角线互相平分的条件，它连平行四边形都不一定是。
+    correctSolution: |-
+      如图，$AC\perp BD$，$AC=BD$，但交点不是 $AC$ 的中点。
+      这个四边形不是平行四边形，更不是正方形。
+    solutionFigure:
+      about: 四边形 ABCD 的对角线垂直且相等，交点靠近 A
+      points: { A: [0, 1.6], C: [0, -4.4], B: [-3, 0], D: [3, 0], _O: [0, 0] }
+      draw: [polygon A B C D, segment A C accent, segment B D accent, right A _O D]
+    answer: 不一定是
+    points: [square-properties-and-tests]
+  - id: rhombus-sixty-which-diagonal
+    title: 含 60° 角的菱形的对角线
+    aliases: [菱形的对角线, 菱形分类讨论]
+    problem: 菱形的一个内角是 $60^\circ$，一条对角线长 $6$。求它的边长。
+    wrongWork: 对角线把菱形分成两个等边三角形，所以边长是 $6$。
+    wrongAnswer: $6$
+    errorAnalysis: 只有较短的对角线才把这个菱形分成等边三角形。题目没有说是哪一条，较长的对角线是边长的 $\sqrt{3}$ 倍。
+    correctSolution: |-
+      ①较短的对角线长 $6$，它与两条边组成等边三角形，边长是 $6$。
+      ②较长的对角线长 $6$。设边长为 $a$，两条对角线的一半是 $\frac{a}{2}$ 和 $3$。
+      由勾股定理，$\frac{a^2}{4}+3^2=a^2$，取正值，得 $a=2\sqrt{3}$。
+    answer: $6$ 或 $2\sqrt{3}$
+    points: [rhombus-properties]
+    check:
+      let: { O: [0, 0], P: [1, 0], Q: 'polar(O, 1, shown(1))' }
+      value: '[dist(P, Q), dist(O, shift(Q, O, P))].map(d => shown(2) / d)'

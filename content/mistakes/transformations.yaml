@@ -129,6 +129,27 @@ items:
     answer: $10$
     points: [shortest-path-by-reflection]
     check: { where: 'shown(4) && shown(5) && shown(6)', value: '(x => dist(A, [x, 0]) + dist([x, 0], B))(argmin(x => dist(A, [x, 0]) + dist([x, 0], B), 0, 8))' }
+  - id: square-shortest-path-at-centre
+    title: 正方形对角线上的动点与最短路径
+    aliases: [将军饮马, 线段和最小]
+    problem: 如图，正方形 $ABCD$ 中，$AB=8$，点 $E$ 在 $AB$ 上，$AE=6$，$P$ 是对角线 $AC$ 上的动点。求 $PB+PE$ 的最小值。
+    figure:
+      about: 正方形 ABCD 中，E 在 AB 上，P 在对角线 AC 上
+      points: { A: [0, 0], B: [8, 0], C: [8, 8], D: [0, 8], E: [6, 0], P: [5, 5] }
+      draw: [polygon A B C D, segment A C, segment B P E accent]
+    wrongWork: 垂线段最短。点 $B$，$E$ 到 $AC$ 的距离是 $4\sqrt{2}$ 和 $3\sqrt{2}$，所以最小值是 $7\sqrt{2}$。
+    wrongAnswer: $7\sqrt{2}$
+    errorAnalysis: 两条垂线段的垂足不是同一个点，$PB$ 和 $PE$ 不能同时取到各自的最小值。求和的最小值，要先用对称把折线拉直。
+    correctSolution: |-
+      $\because$ 点 $B$ 与 $D$ 关于 $AC$ 对称，$\therefore PB=PD$。
+      $\therefore PB+PE=PD+PE\ge DE$，点 $P$ 在 $DE$ 上时取等号。
+      在 $\text{Rt}\triangle ADE$ 中，$DE=\sqrt{8^2+6^2}=10$。
+    answer: $10$
+    points: [method-least-sum-of-segments, square-properties-and-tests]
+    check:
+      let: { f: 't => dist(along(A, C, t), B)+dist(along(A, C, t), E)' }
+      where: shown(2) && shown(5)
+      value: 'f(argmin(f, 0, 1))'
   - id: rotation-angle-misread
     title: 哪个角是旋转角
     aliases: [求旋转角, 对应点]
@@ -213,6 +234,51 @@ items:
     answer: $-5$
     points: [symmetry-about-origin]
     check: { value: 'pairs(range(-9, 9), range(-9, 9)).filter(([a, b]) => dist(rotate(shown(1, { a }), [0, 0], 180), shown(2, { b })) < 1e-6).map(([a, b]) => shown(3, { a, b }))' }
+  - id: rotation-angle-when-vertex-lands
+    title: 顶点落在边上时的旋转角
+    aliases: [旋转角, 旋转与等腰三角形]
+    problem: 如图，$\angle ACB=90^\circ$，$\angle A=35^\circ$。把 $\triangle ABC$ 绕点 $C$ 旋转得到 $\triangle DEC$，点 $B$ 的对应点 $E$ 落在边 $AB$ 上。求旋转角（小于平角）。
+    figure:
+      about: 直角三角形 ABC 绕 C 旋转得到三角形 DEC，E 在 AB 上
+      points: { C: [0, 0], B: [4, 0], A: '[0, 4*tan(55)]', E: 'cut(A, B, C, 4)[0]', D: 'rotate(A, C, angle(B, C, E))' }
+      draw: [polygon A B C, polygon D E C accent, angle C A B "35^\circ"]
+    wrongWork: $\angle B=55^\circ$，$\triangle BCE$ 是等腰三角形，所以旋转角也是 $55^\circ$。
+    wrongAnswer: $55^\circ$
+    errorAnalysis: 相等的两边是 $CB$ 和 $CE$，$\angle B$ 是底角，旋转角 $\angle BCE$ 是顶角。旋转角的顶点一定是旋转中心。
+    correctSolution: |-
+      $\angle B=90^\circ-35^\circ=55^\circ$。
+      由旋转的性质，$CE=CB$，$\therefore\angle CEB=\angle B=55^\circ$。
+      $\therefore$ 旋转角 $\angle BCE=180^\circ-2\times55^\circ=70^\circ$。
+    answer: $70^\circ$
+    points: [rotation-properties]
+    check:
+      where: shown(1) && shown(2)
+      value: 'angle(B, C, E)'
+  - id: half-angle-outside-the-square
+    title: 半角转到正方形外面
+    aliases: [半角模型, 截长补短]
+    problem: 如图，正方形 $ABCD$ 中，点 $E$，$F$ 分别在 $BC$，$CD$ 的延长线上，$\angle EAF=45^\circ$，$BE=12$，$DF=2$。求 $EF$。
+    figure:
+      about: 正方形 ABCD，E 在 BC 的延长线上，F 在 CD 的延长线上，角 EAF 是 45 度
+      points: { B: [0, 0], C: [6, 0], A: [0, 6], D: [6, 6], E: [12, 0], F: 'meet(A, rotate(E, A, 45), C, D)' }
+      draw: [polygon A B C D, segment C E, segment D F, polygon A E F accent, angle E A F "45^\circ"]
+    wrongWork: 由半角模型，$EF=BE+DF=14$。
+    wrongAnswer: $14$
+    errorAnalysis: “和”的结论要求两点都在正方形的边上。方法可以照用，结论却要重新推：这里旋转后，点 $F$ 的对应点落在线段 $BE$ 上。
+    correctSolution: |-
+      把 $\triangle ADF$ 绕点 $A$ 顺时针旋转 $90^\circ$ 得到 $\triangle ABG$，点 $G$ 在 $BC$ 上。
+      则 $AG=AF$，$BG=DF=2$，$\angle EAG=90^\circ-45^\circ=45^\circ$。
+      又 $AE$ 是公共边，$\therefore\triangle AEG\cong\triangle AEF$（SAS）。
+      $\therefore EF=EG=BE-BG=10$。
+    solutionFigure:
+      about: 三角形 ADF 旋转到三角形 ABG，G 在 BC 上
+      points: { B: [0, 0], C: [6, 0], A: [0, 6], D: [6, 6], E: [12, 0], F: [6, 8], G: 'rotate(F, A, -90)' }
+      draw: [polygon A B C D, segment C E, segment D F, polygon A E F accent, segment A G dashed]
+    answer: $10$
+    points: [method-half-angle]
+    check:
+      where: shown(6) && shown(7) && shown(8)
+      value: 'dist(E, F)'
   - id: homothety-two-sides
     title: 以原点为位似中心求对应点
     aliases: [位似图形的坐标, 位似变换]
@@ -332,3 +398,18 @@ items:
     answer: $24\pi$
     points: [measuring-solids-from-views]
     check: { value: 'PI / 4 * shown(1) * shown(1) * shown(2)' }
+  - id: cone-view-height-as-slant
+    title: 由三视图求圆锥的侧面积
+    aliases: [三视图的计算, 母线]
+    problem: 一个几何体的主视图和左视图都是底边为 $6$、高为 $4$ 的等腰三角形，俯视图是带圆心的圆。求它的侧面积。
+    wrongWork: 它是底面半径为 $3$ 的圆锥，侧面积是 $\pi\times3\times4=12\pi$。
+    wrongAnswer: $12\pi$
+    errorAnalysis: 侧面积公式用的是母线。主视图的高是圆锥的高，它的腰才是母线。
+    correctSolution: |-
+      它是底面半径为 $3$、高为 $4$ 的圆锥。
+      母线长为 $\sqrt{3^2+4^2}=5$。
+      侧面积为 $\pi\times3\times5=15\pi$。
+    answer: $15\pi$
+    points: [measuring-solids-from-views]
+    check:
+      value: 'PI * shown(1) / 2 * dist([shown(1) / 2, 0], [0, shown(2)])'

@@ -85,6 +85,36 @@ items:
     answer: $125^\circ$
     points: [complementary-and-supplementary]
     check: { value: 'roots(x => 90 - x - shown(1), 0, 90).map(x => 180 - x)' }
+  - id: return-tickets-counted-once
+    title: 线段的条数与车票的种数
+    aliases: [车票问题, 数线段]
+    problem: 一条铁路线上共有 $6$ 个车站，任意两站之间都能往返乘车。车票上印有起点站和终点站，共要准备多少种车票？
+    wrongWork: 把车站看成直线上的点，线段共有 $5+4+3+2+1=15$ 条，所以有 $15$ 种车票。
+    wrongAnswer: $15$ 种
+    errorAnalysis: 线段没有方向，车票却有方向，从甲到乙和从乙到甲是两种票。问“几种票价”才是数线段。
+    correctSolution: |-
+      直线上 $6$ 个点确定 $5+4+3+2+1=15$ 条线段。
+      每条线段对应往、返两种车票，共 $15\times2=30$ 种。
+    answer: $30$ 种
+    points: [rays-and-segments]
+    check:
+      value: 'pairs(range(1, shown(1)), range(1, shown(1))).filter(([i, j]) => i !== j).length'
+  - id: third-ray-inside-or-outside
+    title: 没有图时第三条射线的位置
+    aliases: [角的分类讨论, 角的和差]
+    problem: 在同一平面内，$\angle AOB=80^\circ$，$\angle BOC=30^\circ$，$OM$ 平分 $\angle AOC$。求 $\angle AOM$。
+    wrongWork: $\angle AOC=80^\circ+30^\circ=110^\circ$，所以 $\angle AOM=55^\circ$。
+    wrongAnswer: $55^\circ$
+    errorAnalysis: 题目没有图，只知道 $OC$ 与 $OB$ 的夹角，不知道它在 $OB$ 的哪一侧。错解只画了 $OC$ 在 $\angle AOB$ 外部的情形。
+    correctSolution: |-
+      ①$OC$ 在 $\angle AOB$ 的外部，$\angle AOC$ 是 $80^\circ+30^\circ=110^\circ$，它的一半是 $55^\circ$。
+      ②$OC$ 在 $\angle AOB$ 的内部，$\angle AOC$ 是 $80^\circ-30^\circ=50^\circ$，它的一半是 $25^\circ$。
+    answer: $55^\circ$ 或 $25^\circ$
+    points: [comparing-and-adding-angles, angle-bisector-definition]
+    check:
+      let: { O: [0, 0], A: [1, 0], B: 'polar(O, 1, 80)', Cs: '[30, -30].map(t => rotate(B, O, t))', C: 'pick(...Cs)' }
+      where: shown(1) && shown(2)
+      value: 'Cs.map(P => angle(A, O, P) / 2)'
   - id: point-line-distance-wrong-segment
     title: 哪条线段的长是点到直线的距离
     aliases: [垂线段]
@@ -274,6 +304,42 @@ items:
     check:
       where: 'shown(3, { A: angle(B, A, C) }) && shown(4)'
       value: angle(A, C, D)
+  - id: median-splits-perimeter-untested
+    title: 腰上的中线把周长分成两部分
+    aliases: [中线分周长, 三边关系检验]
+    problem: 等腰三角形一腰上的中线把它的周长分成 $9$ 和 $21$ 两部分，求腰长。
+    wrongWork: 设腰长为 $2x$。由 $3x=9$ 得腰长为 $6$；由 $3x=21$ 得腰长为 $14$。
+    wrongAnswer: $6$ 或 $14$
+    errorAnalysis: 分两种情况是对的，但每种情况还要求出底边，检验能否组成三角形。腰长为 $6$ 时底边是 $18$，两腰的和比底边还短。
+    correctSolution: |-
+      设腰长为 $2x$，底边长为 $y$，两部分的长是 $3x$ 和 $x+y$。
+      ①前一部分是 $9$：腰长为 $6$，底边为 $21-3=18$。因为 $6+6<18$，舍去。
+      ②前一部分是 $21$：腰长为 $14$，底边为 $9-7=2$。因为 $14+2>14$，能组成三角形。
+    answer: $14$
+    points: [triangle-side-relations, triangle-median]
+    check:
+      value: '[[shown(1), shown(2)], [shown(2), shown(1)]].map(([p, q]) => [2 * p / 3, q - p / 3]).filter(([leg, base]) => base > 0 && 2 * leg > base).map(([leg]) => leg)'
+  - id: exterior-bisectors-wrong-formula
+    title: 两条外角平分线的夹角
+    aliases: [双角平分线, 外角平分线]
+    problem: 如图，$\angle A=56^\circ$，$\triangle ABC$ 在顶点 $B$，$C$ 处的两个外角的平分线相交于点 $P$。求 $\angle P$。
+    figure:
+      about: 三角形 ABC 在 B、C 处的外角的平分线相交于下方的点 P
+      points: { B: [0, 0], C: [5, 0], A: 'meet(B, polar(B, 1, 68), C, polar(C, 1, 124))', _I: 'incentre(A, B, C)', P: 'meet(B, rotate(_I, B, 90), C, rotate(_I, C, 90))', _E: 'along(A, B, 1.5)', _F: 'along(A, C, 1.5)' }
+      draw: [segment _E A _F, segment B C, segment B P C accent, angle B A C "56^\circ"]
+    wrongWork: 套用角平分线夹角的结论，$\angle P=90^\circ+\frac{1}{2}\times56^\circ=118^\circ$。
+    wrongAnswer: $118^\circ$
+    errorAnalysis: 这个结论只适用于两条内角平分线。这里平分的是外角，应当重新从两个外角的和算起。
+    correctSolution: |-
+      $\because\angle ABC+\angle ACB=180^\circ-56^\circ=124^\circ$，
+      $\therefore$ 两个外角的和是 $360^\circ-124^\circ=236^\circ$。
+      $\therefore\angle PBC+\angle PCB=\frac{1}{2}\times236^\circ=118^\circ$。
+      $\therefore\angle P=180^\circ-118^\circ=62^\circ$。
+    answer: $62^\circ$
+    points: [method-two-bisectors, triangle-exterior-angle]
+    check:
+      where: shown(1)
+      value: 'angle(B, P, C)'
   - id: congruence-letters-out-of-order
     title: 全等式中的对应边
     aliases: [对应顶点]
@@ -392,6 +458,187 @@ items:
       draw: ['segment (-3.5,0) (7.5,0)', 'segment (0,-4) (0,7)', 'segment (-3.2,5.4) (7.2,-2.4)', polygon P2 P3 P4 dashed thin, dot P1 P2 P3 P4 accent]
     points: [angle-bisector-converse]
     check: { value: 'pairs(range(-20, 20), range(-20, 20)).filter(P => abs(P[0]) === abs(P[1]) && near(abs(P[0]), dist(P, foot(P, [0, 3], [4, 0])))).length' }
+  - id: asa-wrong-corresponding-side
+    title: 用角边角测河宽时的对应边
+    aliases: [ASA, 角边角, 测河宽]
+    problem: 如图，要测河宽 $AB$，沿河岸取点 $C$，$D$，使 $BC=CD=24\,\text{m}$，再沿 $DE$ 走到与 $A$，$C$ 共线的点 $E$。已知 $AB\perp BD$，$DE\perp BD$，$DE=18\,\text{m}$，$CE=30\,\text{m}$。求河宽。
+    figure:
+      about: AB、DE 在 BD 的两侧并且都垂直于 BD，AE 经过 BD 的中点 C
+      points: { B: [0, 0], C: [24, 0], D: [48, 0], A: [0, 18], E: 'meet(A, C, D, [48, 1])' }
+      draw: [segment A B accent, segment B D E, segment A E dashed, right A B C, right C D E, ticks B C 1, ticks C D 1]
+    wrongWork: 由 ASA 得 $\triangle ABC\cong\triangle CDE$，所以 $AB=CD=24\,\text{m}$。
+    wrongAnswer: $24\,\text{m}$
+    errorAnalysis: 判定方法对，对应顶点却写错了。对顶角的顶点 $C$ 应当与自己对应，$A$ 与 $E$ 对应。相等的角所对的边才是对应边。
+    correctSolution: |-
+      在 $\triangle ABC$ 和 $\triangle EDC$ 中，
+      $\begin{cases}\angle ABC=\angle EDC\\BC=DC\\\angle ACB=\angle ECD\end{cases}$
+      $\therefore\triangle ABC\cong\triangle EDC$（ASA）。
+      $\therefore AB=ED=18$，河宽 $18\,\text{m}$。
+    answer: $18\,\text{m}$
+    points: [congruence-by-asa]
+    check:
+      where: shown(4) && shown(9) && shown(10) && shown(11) && shown(12)
+      value: 'dist(A, B)'
+  - id: asa-glass-piece
+    title: 带哪块碎玻璃去配
+    aliases: [ASA, 角边角, 配玻璃]
+    problem: 如图，一块三角形玻璃碎成甲、乙、丙三块。只带一块去配同样的玻璃，应带哪一块？
+    figure:
+      about: 三角形被两条裂缝分成三块：甲含左下角，乙在中间，丙含右边完整的一条边和它两端的角
+      points: { _A: [0, 0], _B: [8, 0], _C: [7.2, 4], _P: 'along(_A, _C, 0.36)', _Q: 'along(_A, _C, 0.86)' }
+      draw:
+        - polygon _A _B _C
+        - segment _P (2.9,0.8) (2.4,0.4) (2.7,0)
+        - segment _Q (6.5,2.3) (6.1,1.2) (6.6,0)
+        - label (1.8,0.45) "\text{甲}"
+        - label (4.6,1.2) "\text{乙}"
+        - label (7.05,1.2) "\text{丙}"
+    wrongWork: 乙最大，还保留着原来两条边的一部分，所以带乙。
+    wrongAnswer: 乙
+    errorAnalysis: 能不能配，要看保留的条件能否确定三角形，与碎片大小无关。把乙的两条边延长只能得到一个角，第三条边的位置无法确定。
+    correctSolution: |-
+      甲和乙都只能确定原三角形的一个角。
+      丙保留了两个角和它们的夹边。
+      把丙的两条断边延长到相交，所得三角形与原三角形全等（ASA）。
+    answer: 丙
+    points: [congruence-by-asa]
+  - id: aas-sides-not-corresponding
+    title: 两角一边相等就全等吗
+    aliases: [AAS, 角角边, 对应边]
+    problem: 如图，$\angle ACB=90^\circ$，$CD\perp AB$，$\angle A=35^\circ$。$\triangle ACD$ 与 $\triangle CBD$ 全等吗？
+    figure:
+      about: 直角三角形 ABC 中，CD 是斜边上的高，角 A 是 35 度
+      points: { A: [0, 0], B: [6, 0], C: 'foot(B, A, polar(A, 1, 35))', D: 'foot(C, A, B)' }
+      draw: [polygon A B C, segment C D accent, right A C B, right C D A, angle C A B "35^\circ"]
+    wrongWork: $\angle A=\angle BCD$，$\angle ADC=\angle CDB$，又有公共边 $CD$，由 AAS，两个三角形全等。
+    wrongAnswer: 全等
+    errorAnalysis: AAS 要求相等的边是一组等角的对边。$CD$ 在 $\triangle ACD$ 中对着 $35^\circ$ 的角，在 $\triangle CBD$ 中却对着 $55^\circ$ 的角，它不是对应边。
+    correctSolution: |-
+      两个三角形的内角都是 $35^\circ$，$55^\circ$，$90^\circ$。
+      如果全等，直角所对的边应当相等，即 $AC$ 与 $CB$ 相等。
+      这样由 HL 又会得到 $\angle A$ 与 $\angle B$ 相等。
+      但 $\angle A=35^\circ$，$\angle B=55^\circ$，所以两个三角形不全等。
+    answer: 不全等
+    points: [congruence-by-aas]
+    check:
+      where: shown(1) && shown(2) && shown(3)
+      value: 'near(dist(A, C), dist(C, B)) ? ''全等'' : ''不全等'''
+  - id: aas-perpendiculars-on-both-sides
+    title: 直线穿过直角内部时的一线三垂直
+    aliases: [AAS, 三垂直, K字型全等]
+    problem: 如图，$\angle ACB=90^\circ$，$CA=CB$，直线 $CE$ 经过 $\angle ACB$ 的内部，$AD\perp CE$ 于点 $D$，$BE\perp CE$ 于点 $E$，$AD=7$，$BE=3$。求 $DE$。
+    figure:
+      about: 等腰直角三角形 ABC，过 C 的直线穿过它的内部，AD、BE 都垂直于这条直线
+      points: { C: [0, 0], A: '[0, sqrt(58)]', B: '[sqrt(58), 0]', E: 'polar(C, 7, atan(3/7))', D: 'foot(A, C, E)' }
+      draw: [polygon A B C, ray C E, segment A D accent, segment B E accent, right A D E, right B E C]
+    wrongWork: 由一线三垂直的结论，$DE=AD+BE=10$。
+    wrongAnswer: $10$
+    errorAnalysis: 两个三角形仍然全等，但 $A$，$B$ 在直线的两侧，两个垂足落在点 $C$ 的同一侧。$DE$ 是两段的差，不能照搬“和”的结论。
+    correctSolution: |-
+      $\because\angle CAD$ 和 $\angle BCE$ 都与 $\angle ACD$ 互余，$\therefore\angle CAD=\angle BCE$。
+      在 $\triangle ADC$ 和 $\triangle CEB$ 中，
+      $\begin{cases}\angle ADC=\angle CEB\\\angle CAD=\angle BCE\\AC=CB\end{cases}$
+      $\therefore\triangle ADC\cong\triangle CEB$（AAS）。
+      $\therefore CE=AD=7$，$CD=BE=3$。
+      $\therefore DE=CE-CD=4$。
+    answer: $4$
+    points: [congruence-by-aas, method-three-equal-angles-congruent]
+    check:
+      where: shown(1) && shown(2) && shown(5) && shown(7) && shown(9) && shown(10)
+      value: 'dist(D, E)'
+  - id: hl-leg-matched-with-hypotenuse
+    title: 两边分别相等的直角三角形
+    aliases: [HL, 斜边直角边]
+    problem: 两个直角三角形都有长为 $3$ 和 $5$ 的两条边，它们一定全等吗？
+    wrongWork: 直角三角形有两条边分别相等，不是 SAS 就是 HL，所以一定全等。
+    wrongAnswer: 一定全等
+    errorAnalysis: HL 要求斜边与斜边相等、直角边与直角边相等。长为 $5$ 的边在一个三角形中可以是直角边，在另一个中可以是斜边，这时两种判定都用不上。
+    correctSolution: |-
+      如图，左边的三角形以 $3$ 和 $5$ 为直角边，斜边比 $5$ 长。
+      右边的三角形以 $3$ 为直角边、$5$ 为斜边。
+      它们的斜边不相等，所以不全等。
+    solutionFigure:
+      about: 左边直角三角形的直角边是 3 和 5，右边直角三角形的一条直角边是 3，斜边是 5
+      points: { _A: [0, 3], _B: [0, 0], _C: [5, 0], _D: [6.6, 3], _E: [6.6, 0], _F: [10.6, 0] }
+      draw: [polygon _A _B _C, polygon _D _E _F, right _A _B _C, right _D _E _F, length _A _B "3", length _B _C "5", length _D _E "3", length _D _F "5"]
+    answer: 不一定全等
+    points: [congruence-by-hl]
+    check:
+      value: 'near(sqrt(shown(1) ** 2 + shown(2) ** 2), max(shown(1), shown(2))) ? ''一定'' : ''不一定'''
+  - id: hl-two-correspondences
+    title: 斜边相等时直角边的两种对应
+    aliases: [HL, 全等分类讨论]
+    problem: 如图，$\angle C=90^\circ$，$AC=9$，$BC=4$，射线 $AM\perp AC$。点 $P$ 在射线 $AC$ 上，点 $Q$ 在射线 $AM$ 上，$PQ=AB$。以 $A$，$P$，$Q$ 为顶点的三角形与 $\triangle ABC$ 全等时，求 $AP$。
+    figure:
+      about: 直角三角形 ABC，射线 AM 垂直于 AC，P 在 AC 上，Q 在 AM 上
+      points: { A: [0, 0], C: [9, 0], B: [9, 4], M: [0, 11], P: [4, 0], Q: [0, 9] }
+      draw: [polygon A B C, segment A M, segment P Q accent, right A C B, right M A C]
+    wrongWork: 斜边相等，由 HL，只要 $AP=BC$，所以 $AP=4$。
+    wrongAnswer: $4$
+    errorAnalysis: 题目没有用“$\cong$”指明对应顶点。斜边已经对应，$AP$ 却可以对应两条直角边中的任何一条，图中只画出了一种。
+    correctSolution: |-
+      两个三角形都是直角三角形，斜边 $PQ=AB$。
+      ①$AP$ 与 $CB$ 对应时，由 HL 得全等，$AP$ 的长是 $4$。
+      ②$AP$ 与 $CA$ 对应时，由 HL 得全等，$AP$ 的长是 $9$，点 $P$ 与 $C$ 重合。
+    answer: $4$ 或 $9$
+    points: [congruence-by-hl]
+    check:
+      where: shown(1) && shown(2) && shown(3) && shown(4) && shown(9)
+      value: 'range(1, 9).filter(x => near(x * sqrt(dist(A, B) ** 2 - x * x) / 2, area(A, B, C)))'
+  - id: congruent-moving-points-one-speed
+    title: 动点使两个三角形全等时的速度
+    aliases: [全等动点, 全等分类讨论]
+    problem: 如图，$AB=12$，$AC=9$，$CA\perp AB$，射线 $BD\perp AB$。点 $P$ 从 $A$ 向 $B$ 运动，每秒 $2$ 个单位；点 $Q$ 同时从 $B$ 沿射线 $BD$ 匀速运动。某一时刻 $\triangle ACP$ 与 $\triangle BPQ$ 全等，求点 $Q$ 每秒运动多少个单位。
+    figure:
+      about: CA 和射线 BD 在 AB 的同侧并且都垂直于 AB，P 在 AB 上，Q 在 BD 上
+      points: { A: [0, 0], B: [12, 0], C: [0, 9], D: [12, 10], P: [3, 0], Q: [12, 3] }
+      draw: [segment C A B D, segment C P Q accent, right C A B, right A B D]
+    wrongWork: 全等时 $AP=BQ$，两点走过的路程相同，所以速度也是每秒 $2$ 个单位。
+    wrongAnswer: $2$
+    errorAnalysis: 用文字说“全等”时，只能确定两个直角的顶点互相对应。$AC$ 可以对应 $BP$，也可以对应 $BQ$。
+    correctSolution: |-
+      ①$AC$ 对应 $BP$，$AP$ 对应 $BQ$：两点的路程相同，速度是每秒 $2$ 个单位。
+      ②$AC$ 对应 $BQ$，$AP$ 对应 $BP$：$P$ 是 $AB$ 的中点，用时 $6\div2=3$ 秒。
+      这时点 $Q$ 走了 $9$ 个单位，速度是每秒 $9\div3=3$ 个单位。
+    answer: $2$ 或 $3$
+    points: [congruence-by-sas, properties-of-congruent-triangles]
+    check:
+      where: shown(1) && shown(2) && shown(3) && shown(4)
+      value: 'range(1, 9).filter(v => range(1, 11).some(x => near(dist(C, [x, 0]), dist([x, 0], [12, v * x / shown(7)])) && near(area(A, C, [x, 0]), area(B, [x, 0], [12, v * x / shown(7)]))))'
+  - id: equal-angle-construction-reason
+    title: 作一个角等于已知角的依据
+    aliases: [尺规作图, 作等角, SSS]
+    problem: 用尺规作一个角等于已知角时，得到两个全等三角形。判定它们全等的依据是什么？
+    wrongWork: 两次画弧得到两组边相等，两个角又相等，所以依据是边角边。
+    wrongAnswer: 边角边（SAS）
+    errorAnalysis: 两个角相等是作图要得到的结论，不能反过来当作条件。圆规只能截取相等的线段，三条弧给出的是三组相等的边。
+    correctSolution: |-
+      前两条弧的半径相同，得到两组边分别相等。
+      第三条弧以已知角上两个交点的距离为半径，得到第三组边相等。
+      所以两个三角形全等（SSS），对应角才相等。
+    answer: 边边边（SSS）
+    points: [constructing-an-equal-angle]
+  - id: construction-marks-misread
+    title: 从作图痕迹判断作的是什么线
+    aliases: [尺规作图, 作图痕迹, 作角平分线]
+    problem: 如图，$\angle C=90^\circ$。以 $A$ 为圆心画弧，交 $AC$，$AB$ 于 $M$，$N$；再分别以 $M$，$N$ 为圆心，用相同的半径画弧，两弧交于 $P$，射线 $AP$ 交 $BC$ 于 $D$。若 $AC=6$，$BC=8$，$AB=10$，求 $CD$。
+    figure:
+      about: 直角三角形 ABC 上保留着作图的弧，射线 AP 交 BC 于 D
+      points: { C: [0, 0], A: [0, 6], B: [8, 0], M: [0, 4], N: 'along(A, B, 0.2)', P: 'apex(M, N, 2.4, 2.4).map((v, i) => M[i]+N[i]-v)', D: 'meet(A, P, B, C)', _a: 'rotate(M, A, -10)', _b: 'rotate(N, A, 10)', _c: 'rotate(P, M, -14)', _d: 'rotate(P, M, 14)', _e: 'rotate(P, N, -14)', _f: 'rotate(P, N, 14)' }
+      draw: [polygon A B C, segment A D accent, arc A _a _b thin, arc M _c _d thin, arc N _e _f thin, right A C B]
+    wrongWork: 两条弧相交是在作中点，所以 $AD$ 是中线，$CD=\frac{1}{2}\times8=4$。
+    wrongAnswer: $4$
+    errorAnalysis: 要看弧的圆心在哪里。先在角的两边截取等长，再从截得的两点画弧，作的是角平分线；从一条线段的两端画弧，才能得到它的中点。
+    correctSolution: |-
+      由作法，$AD$ 平分 $\angle BAC$。
+      $\therefore$ 点 $D$ 到 $AB$ 的距离等于 $CD$（角的平分线的性质）。
+      由面积，$\frac{1}{2}\times6\cdot CD+\frac{1}{2}\times10\cdot CD=\frac{1}{2}\times6\times8$。
+      $\therefore CD=3$。
+    answer: $3$
+    points: [constructing-an-angle-bisector, angle-bisector-property]
+    check:
+      where: shown(1) && shown(13) && shown(14) && shown(15)
+      value: 'dist(C, D)'
   - id: isosceles-sides-not-tested
     title: 已知两边求等腰三角形的周长
     aliases: [腰和底, 等腰三角形分类讨论]
@@ -458,6 +705,102 @@ items:
     check:
       where: 'shown(1) && shown(2, { A: angle(B, A, C) }) && shown(3) && shown(5)'
       value: dist(A, D)
+  - id: bisector-arcs-radius-too-small
+    title: 作垂直平分线时弧的半径
+    aliases: [尺规作图, 作中垂线]
+    problem: 线段 $AB$ 长为 $8$。分别以 $A$，$B$ 为圆心、$r$ 为半径画弧，用两弧的交点作出 $AB$ 的垂直平分线，求 $r$ 的取值范围。
+    wrongWork: 两条弧只要能碰到就行，所以半径不小于线段的一半。
+    wrongAnswer: $r\ge4$
+    errorAnalysis: 半径恰好是线段的一半时，两弧只有一个公共点，就是中点。一个点不能确定直线，必须有两个交点。
+    correctSolution: |-
+      两弧要在 $AB$ 的两侧各有一个交点，每个交点都与 $A$，$B$ 组成三角形。
+      由三边关系，$r+r>8$。
+      $\therefore r>4$。
+    answer: $r>4$
+    points: [constructing-perpendicular-bisector]
+    check:
+      solves: r + r > shown(2)
+      for: r
+  - id: one-point-perpendicular-bisector
+    title: 一个点能确定垂直平分线吗
+    aliases: [线段的垂直平分线, 中垂线的判定]
+    problem: 点 $P$ 在线段 $AB$ 外，$PA=PB$，直线 $l$ 经过点 $P$。直线 $l$ 一定是 $AB$ 的垂直平分线吗？
+    wrongWork: 与线段两端距离相等的点在垂直平分线上，$l$ 经过这个点，所以 $l$ 一定是垂直平分线。
+    wrongAnswer: 一定是
+    errorAnalysis: 判定定理说的是“点”在垂直平分线上。经过这个点的直线有无数条，其中只有一条是垂直平分线；还需要另一个这样的点，或者垂直的条件。
+    correctSolution: |-
+      由 $PA=PB$，只能断定点 $P$ 在 $AB$ 的垂直平分线上。
+      如图，直线 $l$ 经过点 $P$，却既不垂直于 $AB$，也不经过它的中点。
+    solutionFigure:
+      about: PA 等于 PB，过 P 的直线 l 斜着穿过 AB，虚线才是 AB 的垂直平分线
+      points: { A: [-3, 0], B: [3, 0], P: [0, 3], _M: [0, 0], _Q: [1.5, 0] }
+      draw: [polygon A P B, line P _Q accent, line P _M dashed, ticks P A 1, ticks P B 1, 'label (2.1,-0.6) "l"']
+    answer: 不一定是
+    points: [perpendicular-bisector]
+  - id: perpendicular-bisector-half-side
+    title: 用垂直平分线求三角形的周长
+    aliases: [线段的垂直平分线, 中垂线, 周长转化]
+    problem: 如图，$DE$ 垂直平分 $AC$，垂足为 $E$，交 $BC$ 于点 $D$，$AE=4$，$\triangle ABD$ 的周长是 $15$。求 $\triangle ABC$ 的周长。
+    figure:
+      about: 三角形 ABC 中，DE 垂直平分 AC，D 在 BC 上，连接 AD
+      points: { B: [0, 0], C: [10, 0], A: 'apex(B, C, 5, 8)', E: 'mid(A, C)', D: 'meet(E, rotate(A, E, 90), B, C)' }
+      draw: [polygon A B C, segment A D E accent, right D E C, length A E "4"]
+    wrongWork: 由 $DA=DC$ 得 $AB+BC=15$，再加上 $4$，周长是 $19$。
+    wrongAnswer: $19$
+    errorAnalysis: “垂直平分”有两层意思，错解只用了线上的点到两端距离相等，忘了 $E$ 是 $AC$ 的中点。$AE$ 只是第三条边的一半。
+    correctSolution: |-
+      $\because DE$ 垂直平分 $AC$，
+      $\therefore DA=DC$，$AC=2AE=8$。
+      $\therefore AB+BC=AB+BD+DA=15$。
+      $\therefore\triangle ABC$ 的周长为 $15+8=23$。
+    answer: $23$
+    points: [perpendicular-bisector]
+    check:
+      where: 'shown(6) && near(dist(A, B) + dist(B, D) + dist(D, A), shown(8))'
+      value: 'dist(A, B) + dist(B, C) + dist(C, A)'
+  - id: equidistant-from-vertices-or-sides
+    title: 到三个顶点距离相等的点
+    aliases: [线段的垂直平分线, 选址问题]
+    problem: 三个村庄不在同一条直线上。要建一所到三个村庄距离都相等的学校，它应建在以三个村庄为顶点的三角形的什么位置？
+    wrongWork: 角平分线上的点距离相等，所以建在三条角平分线的交点。
+    wrongAnswer: 三条角平分线的交点
+    errorAnalysis: 要分清是到“点”还是到“线”的距离。角平分线上的点到两条边的距离相等，垂直平分线上的点才到两个端点的距离相等。
+    correctSolution: |-
+      到两个村庄距离相等的点，在它们连线的垂直平分线上。
+      作两条边的垂直平分线，交点到三个村庄的距离都相等，它也在第三条边的垂直平分线上。
+    answer: 三边的垂直平分线的交点
+    points: [perpendicular-bisector, angle-bisector-converse]
+    check:
+      let: { A B C: 'triangle()', O: 'meet(mid(A, B), rotate(A, mid(A, B), 90), mid(B, C), rotate(B, mid(B, C), 90))' }
+      value: 'near(dist(O, A), dist(O, C)) ? ''垂直平分线'' : ''角平分线'''
+  - id: leg-bisector-obtuse-case
+    title: 腰的垂直平分线与另一腰所在直线的夹角
+    aliases: [线段的垂直平分线, 等腰三角形分类讨论]
+    problem: 等腰三角形一腰的垂直平分线与另一腰所在的直线相交，所成的锐角是 $38^\circ$。求它的底角。
+    wrongWork: 顶角是 $90^\circ-38^\circ=52^\circ$，底角是 $\frac{1}{2}\times(180^\circ-52^\circ)=64^\circ$。
+    wrongAnswer: $64^\circ$
+    errorAnalysis: 错解默认顶角是锐角。顶角是钝角时，交点在另一腰的反向延长线上，算出的 $52^\circ$ 是顶角的邻补角。“所在的直线”正是在提醒这种情形。
+    correctSolution: |-
+      两腰所在直线所成的锐角是 $90^\circ-38^\circ=52^\circ$。
+      ①顶角是 $52^\circ$，底角为 $\frac{1}{2}\times(180^\circ-52^\circ)=64^\circ$。
+      ②顶角是 $180^\circ-52^\circ=128^\circ$，底角为 $\frac{1}{2}\times(180^\circ-128^\circ)=26^\circ$。
+    solutionFigure:
+      about: 左边顶角是锐角，腰的垂直平分线与另一腰相交；右边顶角是钝角，它与另一腰的反向延长线相交
+      points: { _A: [2, 4], _B: 'polar(_A, 4.4, 244)', _C: 'polar(_A, 4.4, 296)', _M: 'mid(_A, _B)', _D: 'meet(_M, rotate(_A, _M, 90), _A, _C)', _E: [9, 1.97], _F: 'polar(_E, 4.4, 206)', _G: 'polar(_E, 4.4, 334)', _N: 'mid(_E, _F)', _H: 'meet(_N, rotate(_E, _N, 90), _E, _G)' }
+      draw:
+        - polygon _A _B _C
+        - segment _M _D accent
+        - right _A _M _D
+        - angle _A _D _M "38^\circ"
+        - polygon _E _F _G
+        - segment _E _H dashed
+        - segment _N _H accent
+        - right _E _N _H
+        - angle _E _H _N "38^\circ"
+    answer: $64^\circ$ 或 $26^\circ$
+    points: [perpendicular-bisector, method-isosceles-cases]
+    check:
+      value: 'range(1, 89).filter(b => near(abs(90 - angle(polar([0, 0], 1, 180 + b), [0, 0], polar([0, 0], 1, -b))), shown(1)))'
   - id: third-side-assumed-hypotenuse
     title: 已知两边求直角三角形的第三边
     aliases: [勾股定理分类讨论, 勾三股四]
@@ -540,6 +883,44 @@ items:
       所以它是直角三角形，$b$ 所对的角是直角。
     answer: 是直角三角形，斜边是 $b$
     points: [converse-of-pythagoras]
+  - id: altitude-foot-outside-base
+    title: 已知两边和第三边上的高求第三边
+    aliases: [高在三角形外, 勾股定理分类讨论]
+    problem: 三角形的两边长为 $25$ 和 $17$，第三边上的高是 $15$。求第三边的长。
+    wrongWork: 高把第三边分成两段，分别长 $\sqrt{25^2-15^2}=20$ 和 $\sqrt{17^2-15^2}=8$，第三边长 $28$。
+    wrongAnswer: $28$
+    errorAnalysis: 没有图时，垂足不一定在第三边上。长为 $17$ 的边与第三边的夹角是钝角时，垂足在延长线上，第三边是两段的差。
+    correctSolution: |-
+      由勾股定理，垂足到第三边两端的距离是
+      $\sqrt{25^2-15^2}=20$，$\sqrt{17^2-15^2}=8$。
+      ①垂足在第三边上，第三边长 $20+8=28$。
+      ②垂足在延长线上，第三边长 $20-8=12$。
+    solutionFigure:
+      about: 从 A 引高 AD，B 在 D 的左侧，C₁、C₂ 分别在 D 的右侧和左侧
+      points: { A: [0, 15], D: [0, 0], B: [-20, 0], C1: [8, 0], C2: [-8, 0] }
+      draw: [polygon A B C1, segment A C2 accent, segment A D dashed, right A D C1, length A B "25", length A C1 "17"]
+    answer: $28$ 或 $12$
+    points: [pythagorean-theorem, triangle-altitude]
+    check:
+      let: { A: '[0, shown(3)]', B: 'cut([0, 0], [1, 0], A, shown(1))[0]' }
+      value: 'cut([0, 0], [1, 0], A, shown(2)).map(C => dist(B, C))'
+  - id: isosceles-point-on-axis-missed
+    title: 在坐标轴上找等腰三角形的顶点
+    aliases: [两圆一线, 等腰三角形存在性]
+    problem: 点 $A$ 的坐标是 $(4,3)$，点 $P$ 在 $x$ 轴的正半轴上，它们与原点 $O$ 组成等腰三角形。求 $OP$ 的长。
+    wrongWork: $OA=5$。当 $OP=OA$ 时，$OP=5$；当 $AP=AO$ 时，$OP=8$。
+    wrongAnswer: $5$ 或 $8$
+    errorAnalysis: 错解只把 $OA$ 当作腰。$OA$ 也可以是底边，这时点 $P$ 在 $OA$ 的垂直平分线上，要用勾股定理列方程。
+    correctSolution: |-
+      $OA=\sqrt{4^2+3^2}=5$。
+      ①以 $O$ 为顶角的顶点，$OP$ 的长是 $5$。
+      ②以 $A$ 为顶角的顶点，由三线合一，$OP$ 的长是 $2\times4=8$。
+      ③以 $P$ 为顶角的顶点，设它的横坐标是 $m$，则 $(m-4)^2+3^2=m^2$，解得 $m=\frac{25}{8}$。
+    answer: $5$ 或 $8$ 或 $\frac{25}{8}$
+    points: [distance-by-pythagoras, method-isosceles-cases]
+    check:
+      let: { O: [0, 0], A: 'shown(2)' }
+      value: '[m => m - dist(O, A), m => dist([m, 0], A) - dist(O, A), m => dist([m, 0], A) - m].flatMap(f => roots(f, 0.1, 50))'
   - id: equal-ratios-zero-sum
     title: 用等比性质求比值
     aliases: [等比性质]
@@ -672,6 +1053,92 @@ items:
     points: [measuring-height-by-similarity]
     check:
       value: meet([shown(3), shown(4)], shift([shown(3), shown(4)], [shown(2), 0], [0, shown(1)]), [0, 0], [0, 1])[1]
+  - id: reversed-a-shape-as-parallel
+    title: 两角相等时的对应边
+    aliases: [两角相似, 反A型, 斜A型]
+    problem: 如图，点 $D$，$E$ 分别在 $AB$，$AC$ 上，$\angle AED=\angle B$，$AB=10$，$AC=8$，$AD=4$。求 $AE$。
+    figure:
+      about: 三角形 ABC 中，D 在 AB 上，E 在 AC 上，角 AED 等于角 B
+      points: { B: [0, 0], C: [10, 0], A: 'apex(B, C, 10, 8)', D: 'along(A, B, 0.4)', E: 'meet(D, rotate(A, D, -angle(A, C, B)), A, C)' }
+      draw: [polygon A B C, segment D E, angle A E D accent, angle A B C accent]
+    wrongWork: 两个三角形相似，所以 $\frac{AD}{AB}=\frac{AE}{AC}$，$AE=3.2$。
+    wrongAnswer: $3.2$
+    errorAnalysis: 这是 $DE\parallel BC$ 时的比例式。这里相等的是 $\angle AED$ 和 $\angle B$，点 $E$ 与 $B$ 对应，点 $D$ 与 $C$ 对应。先按相等的角写好相似式，再照字母顺序写比例。
+    correctSolution: |-
+      $\because\angle AED=\angle B$，$\angle A$ 是公共角，
+      $\therefore\triangle AED\backsim\triangle ABC$（两角分别相等）。
+      $\therefore\frac{AE}{AB}=\frac{AD}{AC}$。
+      $\therefore AE=10\times\frac{4}{8}=5$。
+    answer: $5$
+    points: [similarity-by-two-angles]
+    check:
+      where: shown(5) && shown(6) && shown(7) && shown(8)
+      value: 'dist(A, E)'
+  - id: shared-side-wrong-product
+    title: 母子相似中公共边的平方
+    aliases: [两角相似, 母子型, 子母型]
+    problem: 如图，点 $D$ 在 $AB$ 上，$\angle ACD=\angle B$，$AD=2$，$DB=6$。求 $AC$。
+    figure:
+      about: 三角形 ABC 中，D 在 AB 上，角 ACD 等于角 B
+      points: { A: [0, 0], B: [8, 0], D: [2, 0], C: 'polar(A, 4, 58)' }
+      draw: [polygon A B C, segment C D, angle A C D accent, angle C B A accent, length A D "2", length D B "6"]
+    wrongWork: 由母子相似，$AC^2=AD\cdot DB=12$，所以 $AC=2\sqrt{3}$。
+    wrongAnswer: $2\sqrt{3}$
+    errorAnalysis: 相似的是 $\triangle ACD$ 和 $\triangle ABC$，$DB$ 不是它们的边。背结论容易把整条边记成其中一段，应当从相似式写出比例。
+    correctSolution: |-
+      $\because\angle ACD=\angle B$，$\angle A$ 是公共角，
+      $\therefore\triangle ACD\backsim\triangle ABC$（两角分别相等）。
+      $\therefore\frac{AC}{AB}=\frac{AD}{AC}$。
+      $\therefore AC^2=AD\cdot AB=2\times8=16$，$AC=4$。
+    answer: $4$
+    points: [similarity-by-two-angles]
+    check:
+      where: shown(3) && shown(4) && shown(5)
+      value: 'dist(A, C)'
+  - id: x-shape-ratio-from-parts
+    title: 平行四边形中 8 字型的相似比
+    aliases: [8字型, X型相似]
+    problem: 如图，在 $\parallelogram ABCD$ 中，点 $E$ 在 $AD$ 上，$AE:ED=1:2$，$BE$ 交 $AC$ 于点 $F$，$AC=12$。求 $AF$。
+    figure:
+      about: 平行四边形 ABCD 中，E 在 AD 上，BE 交对角线 AC 于 F
+      points: { B: [0, 0], C: [13, 0], A: 'apex(B, C, 8, 12)', D: 'shift(A, B, C)', E: 'along(A, D, 1/3)', F: 'meet(B, E, A, C)' }
+      draw: [polygon A B C D, segment A C, segment B E accent]
+    wrongWork: $\triangle AEF\backsim\triangle CBF$，相似比是 $1:2$，所以 $AF=\frac{1}{3}\times12=4$。
+    wrongAnswer: $4$
+    errorAnalysis: 题目给的比不一定是相似比。$AE$ 的对应边是 $CB$，它等于整条 $AD$，而不是 $ED$。
+    correctSolution: |-
+      $\because AD\parallel BC$，$\therefore\triangle AEF\backsim\triangle CBF$。
+      $\because BC=AD=3AE$，
+      $\therefore\frac{AF}{CF}=\frac{AE}{CB}=\frac{1}{3}$。
+      $\therefore AF=\frac{1}{4}AC=3$。
+    answer: $3$
+    points: [method-a-and-x-shapes, similarity-by-parallel-line]
+    check:
+      where: shown(4) && shown(8)
+      value: 'dist(A, F)'
+  - id: tangent-square-with-diameter
+    title: 切线与相似中的等积式
+    aliases: [圆与相似, 切割线]
+    problem: 如图，$AB$ 是 $\odot O$ 的直径，点 $P$ 在 $AB$ 的延长线上，$PC$ 与圆相切于点 $C$，$PB=2$，$AB=6$。求 $PC$。
+    figure:
+      about: AB 是圆 O 的直径，P 在 AB 的延长线上，PC 切圆于 C
+      points: { O: [0, 0], A: [-3, 0], B: [3, 0], P: [5, 0], C: 'polar(O, 3, acos(3/5))' }
+      draw: [circle O A, segment A P C A, segment B C, dot O]
+      facts: [OC\perp PC]
+    wrongWork: 由 $\triangle PCB\backsim\triangle PAC$，得 $PC^2=PB\cdot AB=12$，所以 $PC=2\sqrt{3}$。
+    wrongAnswer: $2\sqrt{3}$
+    errorAnalysis: 相似找对了，但 $\triangle PAC$ 的边是 $PA$，不是 $AB$。等积式中的三条线段都从点 $P$ 量起。可以连接 $OC$，用勾股定理检验。
+    correctSolution: |-
+      连接 $OC$。$\because PC$ 是切线，$AB$ 是直径，
+      $\therefore\angle PCB$ 和 $\angle OCA$ 都与 $\angle OCB$ 互余。
+      $\therefore\angle PCB=\angle OCA=\angle A$。
+      又 $\angle P$ 是公共角，$\therefore\triangle PCB\backsim\triangle PAC$。
+      $\therefore PC^2=PB\cdot PA=2\times8=16$，$PC=4$。
+    answer: $4$
+    points: [method-tangents-with-similarity]
+    check:
+      where: shown(7) && shown(8)
+      value: 'dist(P, C)'
   - id: sine-scaled-with-sides
     title: 三角形放大后的正弦值
     problem: 直角三角形的一个锐角的正弦值是 $\frac{1}{3}$。把各边都扩大到原来的 $2$ 倍，求这个锐角的正弦值。
@@ -791,3 +1258,81 @@ items:
     points: [gradient-of-a-slope]
     check:
       value: cut([0, 0], [1, shown(1)], [0, 0], shown(2))[1][1]
+  - id: hypotenuse-multiplied-by-sine
+    title: 已知对边和正弦求斜边
+    aliases: [解直角三角形, 乘除颠倒]
+    problem: 在 $\triangle ABC$ 中，$\angle C=90^\circ$，$BC=6$，$\sin A=\frac{2}{3}$。求 $AB$。
+    wrongWork: $AB=BC\cdot\sin A=6\times\frac{2}{3}=4$。
+    wrongAnswer: $4$
+    errorAnalysis: 斜边乘正弦得到的是对边，求斜边应当用除法。先写出定义式再变形就不会颠倒；算出的斜边比直角边还短，也说明错了。
+    correctSolution: |-
+      $\because\sin A=\frac{BC}{AB}$，
+      $\therefore AB=6\div\frac{2}{3}=9$。
+    answer: $9$
+    points: [solving-right-triangles]
+    check:
+      let: { C: [0, 0], B: [0, 6], A: 'meet(B, polar(B, 1, -asin(2/3)), C, [1, 0])' }
+      where: shown(2) && shown(3) && shown(4)
+      value: 'dist(A, B)'
+  - id: tangent-ratio-taken-as-lengths
+    title: 把正切值的分子、分母当成边长
+    aliases: [解直角三角形, 设k法]
+    problem: 在 $\triangle ABC$ 中，$\angle C=90^\circ$，$\tan A=\frac{5}{12}$，$AB=26$。求 $\triangle ABC$ 的面积。
+    wrongWork: 由正切的定义，$BC=5$，$AC=12$，面积是 $\frac{1}{2}\times5\times12=30$。
+    wrongAnswer: $30$
+    errorAnalysis: 正切值只给出两条直角边的比。直角边是 $5$ 和 $12$ 时斜边是 $13$，与已知不符；错解根本没有用到斜边的长。
+    correctSolution: |-
+      设 $BC=5k$，$AC=12k$，由勾股定理得 $AB=13k$。
+      由 $13k=26$，得 $k=2$。
+      $\therefore BC=10$，$AC=24$。
+      $\therefore S_{\triangle ABC}=\frac{1}{2}\times10\times24=120$。
+    answer: $120$
+    points: [solving-right-triangles, tangent-of-acute-angle]
+    check:
+      let: { A: [0, 0], B: 'polar(A, 26, atan(5/12))', C: 'foot(B, A, [1, 0])' }
+      where: shown(2) && shown(3) && shown(4)
+      value: 'area(A, B, C)'
+  - id: two-sides-and-opposite-angle-one-case
+    title: 已知两边和一边的对角解三角形
+    aliases: [解直角三角形, 化斜为直, 高在三角形外]
+    problem: 在 $\triangle ABC$ 中，$\angle B=30^\circ$，$AB=8$，$AC=5$。求 $BC$。
+    wrongWork: 作高 $AD$，则 $AD=4$，$BD=4\sqrt{3}$，$CD=3$，所以 $BC=4\sqrt{3}+3$。
+    wrongAnswer: $4\sqrt{3}+3$
+    errorAnalysis: 两边和其中一边的对角不能确定三角形。$AC$ 比高长、比 $AB$ 短，点 $C$ 在垂足的两侧各有一个位置。
+    correctSolution: |-
+      作 $AD$ 垂直于直线 $BC$，垂足为 $D$。
+      $AD=8\sin30^\circ=4$，$BD=8\cos30^\circ=4\sqrt{3}$。
+      点 $C$ 到垂足的距离是 $\sqrt{5^2-4^2}=3$。
+      ①点 $C$ 在 $BD$ 的延长线上，$BC$ 的长是 $4\sqrt{3}+3$。
+      ②点 $C$ 在线段 $BD$ 上，$BC$ 的长是 $4\sqrt{3}-3$。
+    solutionFigure:
+      about: 角 B 是 30 度，AD 是高，C₁、C₂ 在 D 的两侧，到 A 的距离都是 5
+      points: { B: [0, 0], A: 'polar(B, 8, 30)', D: '[A[0], 0]', C1: '[A[0]+3, 0]', C2: '[A[0]-3, 0]' }
+      draw: [polygon A B C1, segment A C2 accent, segment A D dashed, right A D C1, angle A B D "30^\circ", length A B "8", length A C1 "5"]
+    answer: $4\sqrt{3}+3$ 或 $4\sqrt{3}-3$
+    points: [solving-triangles-by-altitude]
+    check:
+      let: { B: [0, 0], A: 'polar(B, 8, 30)', Cs: 'cut(B, [1, 0], A, 5)', C: 'pick(...Cs)' }
+      where: shown(2) && shown(3) && shown(4)
+      value: 'Cs.map(P => dist(B, P))'
+  - id: baseline-taken-as-a-leg
+    title: 两次测仰角时前进的距离
+    aliases: [解直角三角形, 母子型, 测高]
+    problem: 如图，在水平地面上的 $C$ 处测得塔顶 $A$ 的仰角为 $30^\circ$，向塔前进 $20\,\text{m}$ 到 $D$ 处，测得仰角为 $60^\circ$。求塔高 $AB$。
+    figure:
+      about: 塔 AB 在右，C、D 在左，两处的仰角分别是 30 度和 60 度
+      points: { C: [0, 0], D: [20, 0], A: 'meet(C, polar(C, 1, 30), D, polar(D, 1, 60))', B: 'foot(A, C, D)' }
+      draw: [segment C B, segment A B accent, segment C A D, right A B C, angle A C B "30^\circ", angle A D B "60^\circ", length C D "20"]
+    wrongWork: $AB=20\tan60^\circ=20\sqrt{3}$，塔高 $20\sqrt{3}\,\text{m}$。
+    wrongAnswer: $20\sqrt{3}\,\text{m}$
+    errorAnalysis: 前进的距离 $CD$ 是两条水平直角边的差，不是 $\text{Rt}\triangle ABD$ 的边。用三角函数之前，先确认这条边在不在这个直角三角形中。
+    correctSolution: |-
+      $\because\angle CAD=60^\circ-30^\circ=30^\circ$，$\therefore\angle CAD=\angle C$。
+      $\therefore AD=CD=20$。
+      在 $\text{Rt}\triangle ABD$ 中，$AB=20\sin60^\circ=10\sqrt{3}$。
+      塔高 $10\sqrt{3}\,\text{m}$。
+    answer: $10\sqrt{3}\,\text{m}$
+    points: [method-two-right-triangles, elevation-and-depression]
+    check:
+      where: 'near(angle(A, C, B), shown(3)) && near(dist(C, D), shown(4)) && near(angle(A, D, B), shown(6))'
+      value: 'dist(A, B)'
