@@ -252,7 +252,7 @@ items:
     answer: $70^\circ$
     points: [rotation-properties]
     check:
-      where: shown(1) && shown(2)
+      where: shown(1)
       value: 'angle(B, C, E)'
   - id: half-angle-outside-the-square
     title: 半角转到正方形外面

@@ -338,7 +338,6 @@ items:
     answer: $62^\circ$
     points: [method-two-bisectors, triangle-exterior-angle]
     check:
-      where: shown(1)
       value: 'angle(B, P, C)'
   - id: congruence-letters-out-of-order
     title: 全等式中的对应边
@@ -521,7 +520,7 @@ items:
     answer: 不全等
     points: [congruence-by-aas]
     check:
-      where: shown(1) && shown(2) && shown(3)
+      where: shown(1) && shown(2)
       value: 'near(dist(A, C), dist(C, B)) ? ''全等'' : ''不全等'''
   - id: aas-perpendiculars-on-both-sides
     title: 直线穿过直角内部时的一线三垂直
@@ -583,7 +582,7 @@ items:
     answer: $4$ 或 $9$
     points: [congruence-by-hl]
     check:
-      where: shown(1) && shown(2) && shown(3) && shown(4) && shown(9)
+      where: shown(2) && shown(3) && shown(4) && shown(9)
       value: 'range(1, 9).filter(x => near(x * sqrt(dist(A, B) ** 2 - x * x) / 2, area(A, B, C)))'
   - id: congruent-moving-points-one-speed
     title: 动点使两个三角形全等时的速度
@@ -604,7 +603,7 @@ items:
     points: [congruence-by-sas, properties-of-congruent-triangles]
     check:
       where: shown(1) && shown(2) && shown(3) && shown(4)
-      value: 'range(1, 9).filter(v => range(1, 11).some(x => near(dist(C, [x, 0]), dist([x, 0], [12, v * x / shown(7)])) && near(area(A, C, [x, 0]), area(B, [x, 0], [12, v * x / shown(7)]))))'
+      value: 'range(1, 9).filter(v => range(1, 11).some(x => near(dist(C, [x, 0]), dist([x, 0], [12, v * x / shown(8)])) && near(area(A, C, [x, 0]), area(B, [x, 0], [12, v * x / shown(8)]))))'
   - id: equal-angle-construction-reason
     title: 作一个角等于已知角的依据
     aliases: [尺规作图, 作等角, SSS]
@@ -637,7 +636,7 @@ items:
     answer: $3$
     points: [constructing-an-angle-bisector, angle-bisector-property]
     check:
-      where: shown(1) && shown(13) && shown(14) && shown(15)
+      where: shown(13) && shown(14) && shown(15)
       value: 'dist(C, D)'
   - id: isosceles-sides-not-tested
     title: 已知两边求等腰三角形的周长
@@ -1072,7 +1071,7 @@ items:
     answer: $5$
     points: [similarity-by-two-angles]
     check:
-      where: shown(5) && shown(6) && shown(7) && shown(8)
+      where: shown(6) && shown(7) && shown(8)
       value: 'dist(A, E)'
   - id: shared-side-wrong-product
     title: 母子相似中公共边的平方
@@ -1093,7 +1092,7 @@ items:
     answer: $4$
     points: [similarity-by-two-angles]
     check:
-      where: shown(3) && shown(4) && shown(5)
+      where: shown(4) && shown(5)
       value: 'dist(A, C)'
   - id: x-shape-ratio-from-parts
     title: 平行四边形中 8 字型的相似比
@@ -1272,7 +1271,7 @@ items:
     points: [solving-right-triangles]
     check:
       let: { C: [0, 0], B: [0, 6], A: 'meet(B, polar(B, 1, -asin(2/3)), C, [1, 0])' }
-      where: shown(2) && shown(3) && shown(4)
+      where: shown(3)
       value: 'dist(A, B)'
   - id: tangent-ratio-taken-as-lengths
     title: 把正切值的分子、分母当成边长
@@ -1290,7 +1289,7 @@ items:
     points: [solving-right-triangles, tangent-of-acute-angle]
     check:
       let: { A: [0, 0], B: 'polar(A, 26, atan(5/12))', C: 'foot(B, A, [1, 0])' }
-      where: shown(2) && shown(3) && shown(4)
+      where: shown(4)
       value: 'area(A, B, C)'
   - id: two-sides-and-opposite-angle-one-case
     title: 已知两边和一边的对角解三角形
@@ -1313,7 +1312,7 @@ items:
     points: [solving-triangles-by-altitude]
     check:
       let: { B: [0, 0], A: 'polar(B, 8, 30)', Cs: 'cut(B, [1, 0], A, 5)', C: 'pick(...Cs)' }
-      where: shown(2) && shown(3) && shown(4)
+      where: shown(3) && shown(4)
       value: 'Cs.map(P => dist(B, P))'
   - id: baseline-taken-as-a-leg
     title: 两次测仰角时前进的距离
