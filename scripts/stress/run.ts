@@ -4,7 +4,7 @@ import { spawnSync } from 'node:child_process';
 const COMMANDS = [
   'npm run build:web',
   'npx jest scripts/stress/crash.test.ts utils/stores/model.test.ts',
-  'npx playwright test e2e/monkey.spec.ts',
+  'npx playwright test e2e/monkey.spec.ts e2e/doubleTaps.spec.ts',
 ];
 
 const env = { ...process.env, STRESS: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
