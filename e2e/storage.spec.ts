@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { expect, test } from './support/fixtures';
 import { replaceDatabase } from './support/storedFile';
+import { isImported, tapDatabase } from './support/storedRows';
 import { button, byId, content, goBack, heading, star, text } from './support/study';
 
 const POINT = `/point/${content.points[0].id}`;
@@ -48,6 +49,7 @@ test('A star outlives a reload the moment it shows, and a later launch never loa
 }) => {
   const bundleRequests = [];
   page.on('request', (request) => /\/content-\w+\.js$/.test(request.url()) && bundleRequests.push(request));
+  await page.addInitScript(tapDatabase);
   await page.goto(POINT);
   for (const checked of [true, false, true]) {
     await byId(page, 'star').click();
@@ -56,13 +58,12 @@ test('A star outlives a reload the moment it shows, and a later launch never loa
     await expect(byId(page, 'star')).toBeChecked({ checked });
   }
   expect(bundleRequests).not.toEqual([]);
-  // Those reloads may have cut the import short, so it is given time to finish.
-  await expect(async () => {
-    bundleRequests.length = 0;
-    await page.reload();
-    await expect(heading(page, content.points[0].title)).toBeVisible();
-    expect(bundleRequests).toHaveLength(0);
-  }).toPass({ intervals: [5000], timeout: 40_000 });
+  // Those reloads may have cut the import short.
+  await expect.poll(() => isImported(page), { timeout: 60_000 }).toBe(true);
+  bundleRequests.length = 0;
+  await page.reload();
+  await expect(heading(page, content.points[0].title)).toBeVisible();
+  expect(bundleRequests).toHaveLength(0);
 });
 
 test('A second tab says that it cannot save, and works once the first is closed', async ({

@@ -3,7 +3,15 @@ import { delimiter, join } from 'node:path';
 
 import type { LaunchOptions } from '@playwright/test';
 
-const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome'];
+/** The headless shell is first: it runs the tests in 60% of the processor time. */
+const COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+  'chrome',
+];
 
 export function findChromium(): string | undefined {
   const folders: string[] = (process.env.PATH ?? '').split(delimiter);
