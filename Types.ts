@@ -102,7 +102,7 @@ export interface Formula {
   /** The formula or theorem in words. */
   statement?: RichText;
   latex: string;
-  typeset: Typeset;
+  /** Its glyphs point into the bundle's outlines. */
   renderedSvg: string;
   figure?: Figure;
   conditions: RichText;
@@ -121,7 +121,6 @@ export interface MistakeCategory {
 export interface MistakeItem {
   id: string;
   categoryId: string;
-  order: number;
   title: string;
   aliases: string[];
   problem: RichText;

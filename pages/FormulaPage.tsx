@@ -42,7 +42,7 @@ export default function FormulaPage({ route }: PageProps<'Formula'>): ReactEleme
             <RichTextView text={formula.statement} typesetting={typesetting} />
           )}
           <View testID="formula-notation">
-            <MathsBlock typeset={formula.typeset} latex={formula.latex} outlines={outlines} />
+            <MathsBlock formula={formula} outlines={outlines} />
           </View>
           {formula.figure && <FigureView figure={formula.figure} outlines={outlines} />}
         </Card>

@@ -29,7 +29,7 @@ function FormulaCard({ formula, typesetting }: Props): ReactElement {
         {formula.tag && <TagBadge tag={formula.tag} />}
         <Icon name="chevron-right" size={20} colour={colours.muted} />
       </View>
-      <MathsBlock typeset={formula.typeset} latex={formula.latex} outlines={typesetting.outlines} fit />
+      <MathsBlock formula={formula} outlines={typesetting.outlines} fit />
       <RichTextView
         text={readingStrings.beforeConditions + formula.conditions}
         typesetting={typesetting}

@@ -1,15 +1,15 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { Outlines, Typeset } from '../../Types';
+import type { Formula, Outlines, Typeset } from '../../Types';
 import { colours, space } from '../../utils/theme';
 import { useOwnWidth } from '../../utils/screen/useOwnWidth';
+import { readSvg } from '../../utils/typeset/renderedSvg';
 import LatexSource from './LatexSource';
 import MathsPiece from './MathsPiece';
 
 interface Props {
-  typeset: Typeset | undefined;
-  latex: string;
+  formula: Pick<Formula, 'latex' | 'renderedSvg'>;
   outlines: Outlines;
   size?: number;
   /** Shrinks as far as it must, for a card that is itself a button. */
@@ -23,11 +23,13 @@ function isDrawable({ glyphs }: Typeset, outlines: Outlines): boolean {
   return glyphs.length > 0 && glyphs.every((value, index) => index % 4 > 0 || value in outlines);
 }
 
-export default function MathsBlock({ typeset, latex, outlines, size = 19, fit }: Props): ReactElement {
+export default function MathsBlock({ formula, outlines, size = 19, fit }: Props): ReactElement {
+  const { latex, renderedSvg } = formula;
+  const typeset = useMemo(() => readSvg(renderedSvg), [renderedSvg]);
   const em = size * useWindowDimensions().fontScale;
   const [width, measuring] = useOwnWidth();
 
-  function formula(): ReactElement {
+  function drawing(): ReactElement {
     if (!typeset || !isDrawable(typeset, outlines)) {
       return <LatexSource latex={latex} size={em * LEAST_SCALE} colour={colours.ink} />;
     }
@@ -58,7 +60,7 @@ export default function MathsBlock({ typeset, latex, outlines, size = 19, fit }:
 
   return (
     <View {...measuring} style={styles.block}>
-      {formula()}
+      {drawing()}
     </View>
   );
 }

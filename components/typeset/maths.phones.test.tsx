@@ -2,12 +2,14 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions, ScrollView, StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { writeSvg } from '../../utils/typeset/renderedSvg';
 import FigureView from './FigureView';
 import MathsBlock from './MathsBlock';
 import RichTextView from './RichTextView';
 
 const outlines = { 0: 'm0 0h500v-400z' };
 const typeset = (width) => ({ box: [width, 1300, 700], glyphs: [0, 0, 0, 100] });
+const formula = (latex, width) => ({ latex, renderedSvg: writeSvg(typeset(width)) });
 const typesetting = { inline: { '\\frac12': [typeset(1000)] }, outlines };
 
 function show(element, { width = 300, fontScale = 1, scale = 3 } = {}) {
@@ -59,11 +61,11 @@ test('Prose is broken again when its width changes', () => {
 
 test.each([
   ['inline maths that was not typeset', <RichTextView key="" text="$x^2$" typesetting={typesetting} />],
-  ['a formula without a drawing', <MathsBlock key="" typeset={undefined} latex="x^2" outlines={outlines} />],
   [
-    'a formula whose glyph is missing',
-    <MathsBlock key="" typeset={typeset(900)} latex="x^2" outlines={{}} />,
+    'a formula without a drawing',
+    <MathsBlock key="" formula={{ latex: 'x^2', renderedSvg: '<svg/>' }} outlines={outlines} />,
   ],
+  ['a formula whose glyph is missing', <MathsBlock key="" formula={formula('x^2', 900)} outlines={{}} />],
 ])('The LaTeX of %s is shown in monospace', (_, element) => {
   show(element);
   expect(fontOf('x^2').fontFamily).toMatch(/^(Menlo|monospace)$/);
@@ -75,7 +77,7 @@ test.each([
   ['that is far too wide scrolls', 30_000, false, 600, 1],
   ['on a card always shrinks', 30_000, true, 292, 0],
 ])('A formula %s', (_, natural, fit, width, scrollers) => {
-  show(<MathsBlock typeset={typeset(natural)} latex="a" outlines={outlines} size={20} fit={fit} />);
+  show(<MathsBlock formula={formula('a', natural)} outlines={outlines} size={20} fit={fit} />);
   expect(boxOf('a').width).toBeCloseTo(width);
   expect(screen.UNSAFE_queryAllByType(ScrollView)).toHaveLength(scrollers);
 });

@@ -3,12 +3,11 @@ import { type ReactElement, useState } from 'react';
 import Card from '../../components/cards/Card';
 import NumberedRows from '../../components/cards/NumberedRows';
 import ProseCard from '../../components/cards/ProseCard';
-import PillButton from '../../components/controls/PillButton';
+import ShowSolutionButton from '../../components/lesson/ShowSolutionButton';
 import SectionHeading from '../../components/page/SectionHeading';
 import FigureView from '../../components/typeset/FigureView';
 import type { Figure, RichText, Typesetting } from '../../Types';
 import { exampleParts } from '../../utils/content/exampleParts';
-import { mistakeStrings } from '../../utils/strings/mistakes';
 
 interface Props {
   title: string;
@@ -35,7 +34,7 @@ export default function WorkedExample({ title, example, figure, typesetting }: P
       {isSolved ? (
         <NumberedRows rows={steps} typesetting={typesetting} />
       ) : (
-        <PillButton label={mistakeStrings.showSolution} tone="pale" onPress={() => setSolved(true)} />
+        <ShowSolutionButton onPress={() => setSolved(true)} />
       )}
     </>
   );

@@ -1,20 +1,18 @@
 import { memo, type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import CorrectSolution from '../../components/lesson/CorrectSolution';
 import FavouriteNote from '../../components/study/FavouriteNote';
 import ItemHeading from '../../components/lesson/ItemHeading';
 import PageScroll from '../../components/page/PageScroll';
-import PillButton from '../../components/controls/PillButton';
 import ProseCard from '../../components/cards/ProseCard';
 import RelatedPoints from '../../components/lesson/RelatedPoints';
 import SectionHeading from '../../components/page/SectionHeading';
+import ShowSolutionButton from '../../components/lesson/ShowSolutionButton';
 import WrongWorking from '../../components/lesson/WrongWorking';
 import type { MistakeEntry } from '../../Types';
 import type { Syllabus } from '../../utils/content/syllabus';
 import { useContentItem } from '../../utils/stores/contentStore';
 import { mistakeStrings } from '../../utils/strings/mistakes';
-import { colours, space } from '../../utils/theme';
 
 interface Props {
   entry: MistakeEntry;
@@ -42,20 +40,10 @@ function ReviewItem({ entry, syllabus }: Props): ReactElement {
           <RelatedPoints ids={mistake.relatedPointIds} syllabus={syllabus} />
         </>
       ) : (
-        <PillButton
-          icon="eye-outline"
-          label={mistakeStrings.showSolution}
-          tone="white"
-          style={styles.reveal}
-          onPress={() => setRevealed(true)}
-        />
+        <ShowSolutionButton onPress={() => setRevealed(true)} />
       )}
     </PageScroll>
   );
 }
 
 export default memo(ReviewItem);
-
-const styles = StyleSheet.create({
-  reveal: { marginTop: space.s, borderWidth: 1, borderColor: colours.primary },
-});

@@ -7,12 +7,12 @@ import type {
   Typeset,
   Typesetting,
 } from '../../Types';
+import { writeSvg } from '../../utils/typeset/renderedSvg';
 import { mathsIn } from '../../utils/typeset/richText';
 import type { Press } from './press';
 import type { Place } from './problems';
 import { allProse } from './prose';
 import type { ChapterSource, Sources } from './readSources';
-import { renderedSvg } from './typesetting/renderedSvg';
 
 function firstOfEachId<Item extends Place>(items: Item[]): Item[] {
   return items.filter((item) => items.find(({ id }) => id === item.id) === item);
@@ -56,7 +56,10 @@ function pointsOf({ points, formulas }: Sources, press: Press): KnowledgePoint[]
   }));
 }
 
-function formulasOf({ formulas, points }: Sources, press: Press): Omit<Formula, 'renderedSvg'>[] {
+/** The SVG waits until the glyphs have their final numbers. */
+type PressedFormula = Omit<Formula, 'renderedSvg'> & { typeset?: Typeset };
+
+function formulasOf({ formulas, points }: Sources, press: Press): PressedFormula[] {
   return firstOfEachId(formulas).map((source) => ({
     id: source.id,
     category: source.category,
@@ -66,7 +69,7 @@ function formulasOf({ formulas, points }: Sources, press: Press): Omit<Formula, 
     tag: source.tag,
     statement: source.statement,
     latex: source.latex,
-    typeset: press.formula(source, source.latex) ?? { box: [0, 0, 0], glyphs: [] },
+    typeset: press.formula(source, source.latex),
     figure: press.figure(source, 'figure', source.figure),
     conditions: source.conditions,
     variables: Object.entries(source.variables).map(([symbol, meaning]) => ({ symbol, meaning })),
@@ -75,10 +78,9 @@ function formulasOf({ formulas, points }: Sources, press: Press): Omit<Formula, 
 }
 
 function mistakesOf({ mistakes, points }: Sources, press: Press): MistakeItem[] {
-  return firstOfEachId(mistakes).map((source, _, all) => ({
+  return firstOfEachId(mistakes).map((source) => ({
     id: source.id,
     categoryId: source.categoryId,
-    order: all.filter(({ categoryId }) => categoryId === source.categoryId).indexOf(source) + 1,
     title: source.title,
     aliases: source.aliases,
     problem: source.problem,
@@ -94,12 +96,8 @@ function mistakesOf({ mistakes, points }: Sources, press: Press): MistakeItem[] 
 }
 
 function inlineMathsOf(sources: Sources, press: Press): Typesetting['inline'] {
-  const templates = sources.presets.map((place) => ({
-    place,
-    prose: { expressionTemplate: `$${place.expressionTemplate}$` },
-  }));
   const inline = new Map<string, Typeset[]>();
-  for (const { place, prose } of [...allProse(sources), ...templates]) {
+  for (const { place, prose } of allProse(sources)) {
     for (const [field, text] of Object.entries(prose)) {
       for (const latex of mathsIn(text)) {
         const pieces = inline.get(latex) ?? press.inline(place, field, latex);
@@ -124,9 +122,9 @@ export function assemble(sources: Sources, press: Press): ContentBundle {
     grades: sources.edition.grades,
     chapters: firstOfEachId(sources.chapters).map(chapterOf),
     points,
-    formulas: formulas.map((formula) => ({
+    formulas: formulas.map(({ typeset, ...formula }) => ({
       ...formula,
-      renderedSvg: renderedSvg(formula.typeset, outlines),
+      renderedSvg: typeset ? writeSvg(typeset) : '',
     })),
     mistakeCategories: firstOfEachId(sources.categories).map(({ id, order, title, english }) => ({
       id,

@@ -35,12 +35,12 @@ runCommand(() => {
     throw new Error('Usage: npm run content -- [--only FILE… | --record]');
   }
   const compiled = compileAndReport(positionals);
-  const { sources, bundle, problems } = compiled;
+  const { bundle, problems } = compiled;
   console.log(tally(compiled));
-  // After a release, a bundle that lacked an item would cost pupils its star and progress.
-  if (values.only || (problems.length > 0 && sources.release)) return;
+  // A bundle that lacked an item would cost pupils its star and progress.
+  if (values.only || problems.length > 0) return;
   writeAssets(bundle);
-  if (values.record && problems.length === 0) {
+  if (values.record) {
     writeFileSync(join(CONTENT, 'released.json'), `${JSON.stringify(releaseOf(bundle), null, 2)}\n`);
   }
 });

@@ -26,7 +26,7 @@ runCommand(async () => {
   const browser = await chromium.launch(launchOptions);
   try {
     const page = await browser.newPage({ viewport: { width: SHEET_SIZE, height: SHEET_SIZE } });
-    await page.setContent(sheetHtml(sheetCells(bundle)));
+    await page.setContent(sheetHtml(sheetCells(bundle), bundle.typesetting.outlines));
     const feet = await page.$$eval('figure', (cells) =>
       cells.map((cell) => cell.getBoundingClientRect().bottom),
     );

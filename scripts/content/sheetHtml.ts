@@ -1,5 +1,6 @@
 import type { ContentBundle, Figure, Outlines } from '../../Types';
 import { figureStyles } from '../../utils/content/figureStyles';
+import { readSvg } from '../../utils/typeset/renderedSvg';
 import { typesetLayers } from '../../utils/typeset/typesetLayers';
 
 export const SHEET_SIZE = 1400;
@@ -26,12 +27,12 @@ export function sheetCells({ points, formulas, mistakes, typesetting }: ContentB
   const cell = (caption: string, body: string): string[] =>
     body ? [`<figure><figcaption>${caption}</figcaption>${body}</figure>`] : [];
   return [
-    ...formulas.flatMap(({ id, typeset, renderedSvg, figure }) =>
-      cell(
-        `formula ${id}${typeset.box[0] > PHONE_WIDTH ? ' <b>too wide for a phone</b>' : ''}`,
-        renderedSvg + draw(figure),
-      ),
-    ),
+    ...formulas.flatMap(({ id, renderedSvg, figure }) => {
+      const width = readSvg(renderedSvg)?.box[0] ?? 0;
+      const warning = width > PHONE_WIDTH ? ' <b>too wide for a phone</b>' : '';
+      const sized = renderedSvg.replace('<svg', `<svg width="${width / 50}" overflow="visible"`);
+      return cell(`formula ${id}${warning}`, sized + draw(figure));
+    }),
     ...points.flatMap(({ id, figure, exampleFigure, examFigure }) => [
       ...cell(`point ${id}`, draw(figure)),
       ...cell(`point ${id}: example`, draw(exampleFigure)),
@@ -44,11 +45,12 @@ export function sheetCells({ points, formulas, mistakes, typesetting }: ContentB
   ];
 }
 
-export function sheetHtml(cells: string[]): string {
+export function sheetHtml(cells: string[], outlines: Outlines): string {
+  const shared = Object.entries(outlines).map(([index, path]) => `<path id="g${index}" d="M0 0${path}"/>`);
   return `<!doctype html><style>
     body { margin: 0; display: flex; flex-wrap: wrap; font: 13px sans-serif; }
     figure { margin: 0; padding: 8px; flex: auto; display: grid; gap: 6px; place-content: start center;
       justify-items: center; outline: 1px solid #ddd; }
     figcaption { color: #176ac4; } b { color: #db2339; }
-  </style>${cells.join('')}`;
+  </style><svg style="display: none">${shared.join('')}</svg>${cells.join('')}`;
 }

@@ -9,6 +9,7 @@ import type {
   Typeset,
   Typesetting,
 } from '../../Types';
+import { readSvg } from '../typeset/renderedSvg';
 import { mathsIn } from '../typeset/richText';
 import type { ContentReader } from './repository';
 
@@ -31,7 +32,10 @@ function collectNeeds(value: unknown, needs: Needs): void {
   if (typeof value === 'string') {
     if (value.includes('$')) for (const latex of mathsIn(value)) needs.latex.add(latex);
   } else if (typeof value === 'object' && value !== null) {
-    const { glyphs, symbol } = value as Partial<Typeset & Formula['variables'][number]>;
+    const { glyphs, symbol, renderedSvg } = value as Partial<
+      Typeset & Formula & Formula['variables'][number]
+    >;
+    if (renderedSvg) collectNeeds(readSvg(renderedSvg), needs);
     if (symbol) needs.latex.add(symbol);
     if (glyphs) for (let i = 0; i < glyphs.length; i += 4) needs.glyphs.add(glyphs[i]);
     else for (const field of Object.values(value)) collectNeeds(field, needs);

@@ -1,3 +1,5 @@
+import { writeSvg } from '../typeset/renderedSvg';
+
 const glyph = (outline) => ({ box: [600, 450, 10], glyphs: [outline, 0, 0, 100] });
 
 export const fixturePoint = (id, fields = {}) => ({
@@ -22,8 +24,7 @@ export const fixtureFormula = (id, fields = {}) => ({
   englishName: `Formula ${id}`,
   aliases: [],
   latex: 'y',
-  typeset: glyph(1),
-  renderedSvg: '<svg/>',
+  renderedSvg: writeSvg(glyph(1)),
   conditions: '对任意实数成立。',
   variables: [{ symbol: 'a', meaning: '系数' }],
   relatedPointIds: [],
@@ -33,7 +34,6 @@ export const fixtureFormula = (id, fields = {}) => ({
 export const fixtureMistake = (id, fields = {}) => ({
   id,
   categoryId: 'signs',
-  order: 1,
   title: `易错题 ${id}`,
   aliases: [],
   problem: '求 $k$。',

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 
 import { typesetLayers } from '../../../utils/typeset/typesetLayers';
 import { boundsOf } from './paths';
-import { renderedSvg } from './renderedSvg';
 import { typesetPieces, typesetWhole } from './typeset';
 
 const outlines = [];
@@ -110,13 +109,4 @@ test('Pieces laid end to end are the whole, and each holds its ink', () => {
     }),
     { numRuns: 40 },
   );
-});
-
-test('A rendered SVG defines what it uses, and has nothing that phones draw wrongly', () => {
-  const svg = renderedSvg(whole('\\overline{x}<\\frac{\\text{周长}}{x^2}'), outlines);
-  const found = (pattern) => [...new Set(svg.match(pattern))];
-  expect(found(/(?<=<)\w+/g)).toEqual(['svg', 'defs', 'path', 'use']);
-  expect(found(/(?<=href="#)\w+/g)).toEqual(found(/(?<=id=")\w+/g));
-  expect(svg.match(/<use/g)).toHaveLength(6);
-  expect(svg).toMatch(/^<svg [^>]*width="\d+" height="\d+"(?!.*(<svg|&))/);
 });
