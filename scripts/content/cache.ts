@@ -15,11 +15,15 @@ export function digestOf(text: string): string {
   return createHash('sha256').update(text).digest('base64url').slice(0, 22);
 }
 
+const SHARED_CODE = ['typeset/richText', 'typeset/latexSigns', 'content/exampleParts'].map(
+  (name) => `../../utils/${name}.ts`,
+);
+
 function codeDigest(): string {
   const code = readdirSync(__dirname, { recursive: true, encoding: 'utf8' })
     .filter((name) => /(?<!\.test)\.ts$/.test(name))
     .sort();
-  const files = [...code, '../../utils/typeset/richText.ts', '../../package-lock.json'];
+  const files = [...code, ...SHARED_CODE, '../../package-lock.json'];
   return digestOf(files.map((name) => readFileSync(join(__dirname, name), 'utf8')).join(''));
 }
 

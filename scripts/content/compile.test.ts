@@ -102,6 +102,12 @@ test.each([
   ['a false formula', ({ formula }) => (formula.latex = '(a+1)^2=a^2+1'), FORMULA, 'check:'],
   ['a wrong answer', ({ mistake }) => (mistake.answer = '$-6$'), MISTAKE, 'check:'],
   ['false arithmetic', ({ point }) => (point.example = '$2\\times3=5$'), POINT, '=5'],
+  ['false working', ({ point }) => (point.examExample = '解方程 $2x=6$。\n解：$x=4$。'), POINT, 'examExample: $x=4$ contradicts'],
+  ['an example with no solution', ({ point }) => (point.example = '求 $1+1$。'), POINT, 'example: has no solution'],
+  ['a figure of no exam example', ({ point }) => (point.examFigure = sampleFigure()), POINT, 'there is no examExample'],
+  ['an exception that is not in the text', ({ point }) => (point.assumed = ['x=4']), POINT, '"assumed" lists x=4'],
+  ['a full-width dollar sign', ({ point }) => (point.definition = '＄x＄ 是数'), POINT, 'full-width ＄'],
+  ['a lost backslash', ({ point }) => (point.definition = '$100times2$'), POINT, 'times has lost its backslash'],
   ['a retired id that exists', ({ retired }) => retired.push({ type: 'point', id: 'slope' }), 'content/retired.yaml: slope', 'still exists'],
   ['an id retired twice', ({ retired }) => retired.push({ type: 'point', id: 'old' }, { type: 'point', id: 'old' }), 'content/retired.yaml: old', 'twice'],
   ['a successor of another type', ({ retired }) => retired.push({ type: 'point', id: 'old', successor: 'square' }), 'content/retired.yaml: old', 'not a current point'],
@@ -131,6 +137,15 @@ test('A file saved on Windows, with a BOM and CRLF, gives the same bundle', () =
     raw['chapters/23.yaml'] = `\ufeff${stringify(chapter).replaceAll('\n', '\r\n')}`;
   });
   expect(windows).toEqual(compiled());
+});
+
+test('An unquoted section is read as it is written, and stray files are ignored', () => {
+  const untidy = compiled(({ raw, chapter }) => {
+    raw['chapters/23.yaml'] = stringify(chapter).replace(/"(23\.\d)"/g, '$1');
+    for (const name of ['Thumbs.db', 'desktop.ini', '.DS_Store', '23.yaml~', '23.yaml.bak', '._23.yaml'])
+      raw[`chapters/${name}`] = Buffer.from([0xff, 0, 1]);
+  });
+  expect(untidy).toEqual(compiled());
 });
 
 test('Decomposed accents give the composed letter', () => {
@@ -178,8 +193,32 @@ describe('After a release', () => {
     expect(as('1.10')).toEqual([]);
   });
 
+  // prettier-ignore
+  test.each([
+    ['title: 正比例函数', 'title：正比例函数', 'line 13: write ": " after a key'],
+    ['title: 正比例函数', 'title:正比例函数', 'line 13: a space must follow'],
+    ['title: 正比例函数', 'titel: 正比例函数', 'direct: Unrecognized key: "titel"'],
+    ['    title: 正比例函数', '\u3000\u3000title: 正比例函数', 'line 13: indent with ordinary spaces'],
+    ['的函数。', '的函数 #1。', '" #" starts a comment'],
+    ['example: |-', 'example:', 'start it with |-'],
+    ['example: |-', 'example: >-', 'start it with |-'],
+    ['- 它经过原点。', ' - 它经过原点。', 'indented further'],
+    ['english: Direct proportion', 'english: Direct\n    aliases: [正比，比例]', '"正比，比例" would be one item'],
+    ['english: Direct proportion', 'english: Direct\n    figure: { about：线段 }', 'write "," and ": "'],
+    ['$y=kx$', '$y=kx', 'unbalanced $'],
+    ['2\\times3=6', '2times3=6', 'lost its backslash'],
+    ['id: square', 'id: sqare', 'square: this released formula is gone: restore its id'],
+    ['- square', '- sqare', 'sqare does not exist'],
+    ['section: "23.1"', 'section: 23.10', 'section 23.10 is not in this chapter'],
+  ])('typing %j as %j gives one error, with its cause', (right, typed, cause) => {
+    const mistype = ({ raw, chapter }) => (raw['chapters/23.yaml'] = stringify(chapter).replace(right, () => typed));
+    expect(afterRelease(mistype)).toEqual([expect.stringContaining(cause)]);
+  });
+
   test('an id goes only by being retired, and stays listed for good', () => {
-    const gone = ['content/retired.yaml: minus-square: this released mistake is gone but not retired'];
+    const gone = [
+      'content/retired.yaml: minus-square: this released mistake is gone: restore its id, or retire it if it was dropped on purpose',
+    ];
     const both = (content) => [rename(content), retire(content)];
     expect(afterRelease(rename)).toEqual(gone);
     expect(afterRelease(both)).toEqual([]);

@@ -1,11 +1,11 @@
 import type { ContentBundle } from '../../Types';
 import { assemble } from './assemble';
 import type { Cache } from './cache';
-import { linkProblems } from './links';
+import { linkProblems, repeatProblems, unlistedFormulas } from './links';
 import { mathsProblems } from './mathsProblems';
 import { createPress } from './press';
-import type { Place, Problem } from './problems';
-import { missingFigures, proseProblems } from './prose';
+import { firstOfEachItem, type Place, type Problem } from './problems';
+import { exampleProblems, missingFigures, proseProblems } from './prose';
 import { readSources, type Sources } from './readSources';
 import { idProblems, versionProblems } from './release';
 
@@ -23,7 +23,7 @@ export function sizeProblems(bundle: ContentBundle): Problem[] {
   return bytes < MAX_BUNDLE_BYTES ? [] : [{ file: '', cause }];
 }
 
-/** Validates, checks and typesets a content folder. With `only`, links may lead anywhere, but nothing else is built. */
+/** Validates, checks and typesets a content folder. With `only`, just the shape and links of the other files are checked. */
 export function compile(folder: string, cache: Cache, only?: string[]): Compiled {
   const { sources: all, problems: shapeProblems } = readSources(folder);
   const isWanted = ({ file }: Place): boolean => !only || only.includes(file);
@@ -35,19 +35,20 @@ export function compile(folder: string, cache: Cache, only?: string[]): Compiled
   };
   const press = createPress(cache);
   const bundle = assemble(sources, press);
-  const problems = [
-    ...shapeProblems,
-    ...linkProblems(all),
-    ...idProblems(all),
-    ...proseProblems(sources),
-    ...missingFigures(sources),
-    ...mathsProblems(sources, cache),
-    ...press.problems,
-    ...(only ? [] : [...versionProblems(bundle, all.release), ...sizeProblems(bundle)]),
+  // Each kind of fault brings on the kinds after it: a file that cannot be read seems to have lost all its ids.
+  const structural = [
+    shapeProblems,
+    repeatProblems(all),
+    idProblems(all),
+    linkProblems(all),
+    unlistedFormulas(all),
   ];
-  return {
-    sources,
-    bundle,
-    problems: problems.filter(isWanted).sort((a, b) => a.file.localeCompare(b.file)),
-  };
+  const textual = [...proseProblems(sources), ...press.problems, ...missingFigures(sources)];
+  const problems = [
+    ...(structural.find((found) => found.length > 0) ?? []),
+    ...firstOfEachItem([...textual, ...mathsProblems(sources, cache), ...exampleProblems(sources)]),
+  ];
+  if (!only && !problems.length)
+    problems.push(...versionProblems(bundle, all.release), ...sizeProblems(bundle));
+  return { sources, bundle, problems: problems.sort((a, b) => a.file.localeCompare(b.file)) };
 }

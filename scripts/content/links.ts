@@ -35,6 +35,7 @@ function graphProblems(point: PointSource, { presets }: Sources): Problem[] {
   });
 }
 
+/** A chapter gives its first fault alone, since one mistyped section puts others out of place. */
 function chapterProblems({ chapters, points, edition }: Sources): Problem[] {
   return chapters.flatMap((chapter) => {
     const own = points.filter((point) => point.file === chapter.file);
@@ -43,32 +44,50 @@ function chapterProblems({ chapters, points, edition }: Sources): Problem[] {
     const isGraded = edition.grades.some(({ id }) => id === chapter.grade);
     return [
       ...(isGraded ? [] : [problemAt(chapter, `grade ${chapter.grade} is not in edition.yaml`)]),
+      ...own
+        .filter((point) => indexOf(point) < 0)
+        .map((point) => problemAt(point, `section ${point.section} is not in this chapter`)),
       ...sections
         .filter((section) => !own.some((point) => point.section === section))
         .map((section) => problemAt(chapter, `section ${section} has no point`)),
-      ...own.flatMap((point, index) => {
-        if (indexOf(point) < 0) return [problemAt(point, `section ${point.section} is not in this chapter`)];
-        const isInOrder = index === 0 || indexOf(own[index - 1]) <= indexOf(point);
-        return isInOrder ? [] : [problemAt(point, `section ${point.section} comes after a later section`)];
-      }),
-    ];
+      ...own
+        .filter((point, index) => index > 0 && indexOf(own[index - 1]) > indexOf(point))
+        .map((point) => problemAt(point, `section ${point.section} comes after a later section`)),
+    ].slice(0, 1);
   });
 }
 
-/** Repeated ids, and everything that names another thing. */
-export function linkProblems(sources: Sources): Problem[] {
-  const { chapters, categories, points, formulas, mistakes, presets } = sources;
-  const listed = new Set(points.flatMap((point) => point.formulas));
+export function repeatProblems({
+  chapters,
+  categories,
+  points,
+  formulas,
+  mistakes,
+  presets,
+}: Sources): Problem[] {
   return [
     ...[chapters, categories, points, formulas, mistakes, presets].flatMap((items) =>
       repeats<Place>(items, 'id'),
     ),
     ...repeats(chapters, 'number'),
     ...repeats(categories, 'order'),
+  ];
+}
+
+export function unlistedFormulas({ points, formulas }: Sources): Problem[] {
+  const listed = new Set(points.flatMap((point) => point.formulas));
+  return formulas
+    .filter(({ id }) => !listed.has(id))
+    .map((formula) => problemAt(formula, 'no point lists it'));
+}
+
+/** Everything that names another thing. */
+export function linkProblems(sources: Sources): Problem[] {
+  const { points, formulas, mistakes, presets } = sources;
+  return [
     ...chapterProblems(sources),
     ...points.flatMap((point) => unknownLinks(point, 'formulas', point.formulas, formulas)),
     ...points.flatMap((point) => graphProblems(point, sources)),
-    ...formulas.filter(({ id }) => !listed.has(id)).map((formula) => problemAt(formula, 'no point lists it')),
     ...mistakes.flatMap((mistake) => unknownLinks(mistake, 'points', mistake.points, points)),
     ...presets.flatMap((preset) => unknownLinks(preset, 'pointId', [preset.pointId], points)),
   ];

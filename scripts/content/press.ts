@@ -20,6 +20,7 @@ export interface Press {
 export function createPress(cache: Cache): Press {
   const problems: Problem[] = [];
   const printed: Typeset[] = [];
+  const undrawable = new Set<string>();
   const whole = (latex: string): Typeset =>
     cached(cache, ['whole', latex], () => typesetWhole(latex, cache.outlines));
 
@@ -52,11 +53,13 @@ export function createPress(cache: Cache): Press {
         cached(cache, ['pieces', latex], () => typesetPieces(latex, cache.outlines)),
       ),
     figure(place, field, source) {
-      if (!source) return undefined;
+      // Several items may share one figure, and its fault is told once.
+      if (!source || undrawable.has(JSON.stringify(source))) return undefined;
       const figure = attempt(place, field, () =>
         cached(cache, ['figure', source], () => drawFigure(source, whole)),
       );
       if (figure) printed.push(figure.labels);
+      else undrawable.add(JSON.stringify(source));
       return figure;
     },
     finish: () => renumberGlyphs(printed, cache.outlines),

@@ -1,4 +1,5 @@
 import type { RichText } from '../../Types';
+import { exampleParts } from '../../utils/content/exampleParts';
 import { spansOf } from '../../utils/typeset/richText';
 import { type Place, type Problem, problemAt } from './problems';
 import type { FormulaSource, MistakeSource, PointSource, Sources } from './readSources';
@@ -74,4 +75,15 @@ export function missingFigures({ points, formulas, mistakes }: Sources): Problem
       return [...need(mistake, { problem }, figure), ...need(mistake, rest, solutionFigure ?? figure)];
     }),
   ];
+}
+
+export function exampleProblems({ points }: Sources): Problem[] {
+  return points.flatMap((point) => [
+    ...(['example', 'examExample'] as const)
+      .filter((field) => point[field] && !exampleParts(point[field]).steps.length)
+      .map((field) => problemAt(point, `${field}: has no solution: write it on the lines after the problem`)),
+    ...(point.examFigure && !point.examExample
+      ? [problemAt(point, 'examFigure: there is no examExample')]
+      : []),
+  ]);
 }

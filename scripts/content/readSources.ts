@@ -2,9 +2,9 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { z } from 'zod';
-import { parse } from 'yaml';
 
 import { type Problem, problemAt } from './problems';
+import { readYaml } from './readYaml';
 import * as schemas from './schemas';
 
 type InFile<Shape> = Shape & { file: string };
@@ -29,21 +29,25 @@ export interface Sources {
   release?: z.output<typeof schemas.releaseSchema>;
 }
 
+/** Not what systems and editors leave beside them. Notepad adds .txt unseen. */
+const YAML_FILE = /^[^.~].*\.ya?ml(\.txt)?$/i;
+
 export function readSources(folder: string): { sources: Sources; problems: Problem[] } {
   const problems: Problem[] = [];
 
   function shaped<Shape>(schema: z.ZodType<Shape>, value: unknown, file: string, id?: string): Shape[] {
     const { data, error } = schema.safeParse(value);
-    for (const { path, message } of error?.issues ?? []) {
-      problems.push(problemAt({ file, id }, path.length ? `${path.join('.')}: ${message}` : message));
-    }
-    return error ? [] : [data];
+    if (!error) return [data];
+    // A misspelt key is a missing one too.
+    const { path, message } =
+      error.issues.find(({ code }) => code === 'unrecognized_keys') ?? error.issues[0];
+    problems.push(problemAt({ file, id }, path.length ? `${path.join('.')}: ${message}` : message));
+    return [];
   }
 
   function read<Shape>(schema: z.ZodType<Shape>, file: string): Shape[] {
     try {
-      const text = new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(join(folder, file)));
-      return shaped(schema, parse(text.normalize().replace(/\r\n?/g, '\n')), file);
+      return shaped(schema, readYaml(readFileSync(join(folder, file))), file);
     } catch (error) {
       problems.push(problemAt({ file }, (error as Error).message.split('\n')[0]));
       return [];
@@ -60,7 +64,7 @@ export function readSources(folder: string): { sources: Sources; problems: Probl
   function readAll<Shape>(schema: z.ZodType<Shape>, subfolder: string): InFile<Shape>[] {
     const names = existsSync(join(folder, subfolder)) ? readdirSync(join(folder, subfolder)) : [];
     return names
-      .filter((name) => !name.startsWith('.'))
+      .filter((name) => YAML_FILE.test(name))
       .map((name) => `${subfolder}/${name}`)
       .flatMap((file) => read(schema, file).map((value) => ({ ...value, file })));
   }

@@ -37,7 +37,7 @@ export function idProblems(sources: Sources): Problem[] {
       ...dropped.map((id) => ({
         file: 'retired.yaml',
         id,
-        cause: `this released ${type} is gone but not retired`,
+        cause: `this released ${type} is gone: restore its id, or retire it if it was dropped on purpose`,
       })),
       ...retired.flatMap((entry) => {
         if (live.has(entry.id)) return [problemAt(entry, `this ${type} is retired but still exists`)];

@@ -9,14 +9,15 @@ const text = z
   .string()
   .trim()
   .min(1, 'must not be empty')
-  .refine((value) => !/(?!\n)\p{Cc}/u.test(value), 'has a control character: do not use double quotes');
+  .refine((value) => !/(?!\n)\p{Cc}/u.test(value), 'has a control character: do not use double quotes')
+  .refine((value) => !value.includes('＄'), 'has a full-width ＄: maths goes between ordinary dollar signs');
 const plain = text.refine((value) => !/[$\\\n]/.test(value), 'must be one line of plain text, without LaTeX');
 const tag = z.enum(['optional', 'extension']).optional();
 const numberAsText = z.union([text, z.number().transform(String)]);
 
 const itemFields = {
   id,
-  aliases: z.array(numberAsText.pipe(plain)).default([]),
+  aliases: z.array(plain).default([]),
   figure: figureSchema.optional(),
   untrue: z.array(text).default([]),
 };
@@ -30,7 +31,7 @@ const workingFields = {
 export const pointSchema = z.strictObject({
   ...itemFields,
   ...workingFields,
-  section: numberAsText,
+  section: text,
   title: plain,
   english: plain,
   tag,

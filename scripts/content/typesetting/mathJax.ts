@@ -13,6 +13,7 @@ import { TeX } from '@mathjax/src/js/input/tex.js';
 import { mathjax } from '@mathjax/src/js/mathjax.js';
 import { SVG } from '@mathjax/src/js/output/svg.js';
 
+import { lostBackslash } from './lostBackslash';
 import { SCHOOL_GLYPHS, SCHOOL_MACROS } from './schoolSigns';
 import { applySchoolStyle } from './schoolStyle';
 import { textGlyph } from './textFont';
@@ -45,6 +46,8 @@ function convert(latex: string): LiteElement {
 export function drawLatex(latex: string): LiteElement {
   if (/%/.test(latex.replace(/\\./g, ''))) throw new Error('write \\% for per cent: % hides the rest');
   if (latex.includes('$')) throw new Error('this is LaTeX already, and takes no $');
+  const bare = lostBackslash(latex);
+  if (bare) throw new Error(`${bare} has lost its backslash: write \\${bare}, or part its letters with \\,`);
   const svg = convert(latex);
   const unknown = adaptor.tags(svg, 'text');
   if (unknown.length === 0) return svg;

@@ -110,8 +110,8 @@ export class Diagram {
   }
 }
 
-/** Undefined where the text names a point that the figure lacks. */
-function attempt<Result>(measure: () => Result): Result | undefined {
+/** Undefined where it names a point that the figure lacks. */
+export function attempt<Result>(measure: () => Result): Result | undefined {
   try {
     return measure();
   } catch {

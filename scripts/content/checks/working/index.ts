@@ -1,6 +1,6 @@
 import type { Exceptions } from '../exceptions';
 import { checkAlgebra } from './algebra';
-import { Diagram, type Drawing } from './diagram';
+import { attempt, Diagram, type Drawing } from './diagram';
 import { checkAgainstFigure } from './figure';
 import { checkGraphs } from './graphs';
 import { checkInequalities } from './inequalities';
@@ -16,7 +16,8 @@ export interface Passage {
 /** Throws at the first slip, since one slip spoils every line after it. */
 export function followWorking({ problem, solution, figure }: Passage, exceptions: Exceptions): void {
   const story = new Story(problem, solution, exceptions);
-  const diagram = figure && !figure.sketch ? new Diagram(figure) : undefined;
+  // A figure that cannot be drawn has an error of its own.
+  const diagram = figure && !figure.sketch ? attempt(() => new Diagram(figure)) : undefined;
   checkAlgebra(story, Boolean(figure));
   checkInequalities(story);
   if (story.hasGraphs) checkGraphs(story, diagram);
