@@ -107,9 +107,9 @@ points:
       D．$23$
       解：中间一行里，$c$ 与 $4$ 隔一个面，它们相对。
       以写着 $-1$ 的面为底面折起，$3$ 在前面，$b$ 在后面，$a$ 盖在上面。
-      $\therefore b$ 与 $3$ 相对，$a$ 与 $-1$ 相对。
-      $\therefore a=5-(-1)=6$，$b=5-3=2$，$c=5-4=1$。
-      $\therefore ab-c=6\times2-1=11$，选 C。
+      所以 $b$ 与 $3$ 相对，$a$ 与 $-1$ 相对。
+      所以 $a=5-(-1)=6$，$b=5-3=2$，$c=5-4=1$。
+      所以 $ab-c=6\times2-1=11$，选 C。
     examFigure:
       about: 正方体的展开图：上行是 a、b，中间一行是 c、负 1、4，c 在 b 的下方，3 在负 1 的下方
       points: { _A: [0, 2] }
@@ -265,14 +265,14 @@ points:
       （1）求 $AB$ 的长；
       （2）求 $DE$ 的长。
       解：（1）设 $AC=3x$，$CB=2x$，则 $AB=5x$。
-      $\because D$ 是 $AB$ 的中点，
-      $\therefore AD=\frac{1}{2}AB=2.5x$。
-      $\therefore DC=AC-AD=0.5x$。
+      因为 $D$ 是 $AB$ 的中点，
+      所以 $AD=\frac{1}{2}AB=2.5x$。
+      所以 $DC=AC-AD=0.5x$。
       由 $0.5x=2$，得 $x=4$。
-      $\therefore AB=5\times4=20$。
-      （2）$\because E$ 是 $CB$ 的中点，$CB=2\times4=8$，
-      $\therefore CE=\frac{1}{2}CB=4$。
-      $\therefore DE=DC+CE=2+4=6$。
+      所以 $AB=5\times4=20$。
+      （2）因为 $E$ 是 $CB$ 的中点，$CB=2\times4=8$，
+      所以 $CE=\frac{1}{2}CB=4$。
+      所以 $DE=DC+CE=2+4=6$。
     examFigure:
       about: 线段 AB 上从左到右依次有点 D、C、E
       points: { A: [0, 0], B: [20, 0], C: [12, 0], D: 'mid(A, B)', E: 'mid(C, B)' }
@@ -384,14 +384,14 @@ points:
       如图，点 $O$ 在直线 $AB$ 上，$\angle COD=90^\circ$，$OD$ 在 $\angle BOC$ 的内部，$OE$ 平分 $\angle BOC$。
       （1）若 $\angle AOC=50^\circ$，求 $\angle DOE$；
       （2）若 $\angle AOC$ 是任意锐角，记作 $\alpha$，用 $\alpha$ 表示 $\angle DOE$。
-      解：（1）$\because$ 点 $O$ 在直线 $AB$ 上，
-      $\therefore\angle BOC=180^\circ-50^\circ=130^\circ$。
-      $\because OE$ 平分 $\angle BOC$，
-      $\therefore\angle COE=\frac{1}{2}\angle BOC=65^\circ$。
-      $\therefore\angle DOE=\angle COD-\angle COE=25^\circ$。
+      解：（1）因为点 $O$ 在直线 $AB$ 上，
+      所以 $\angle BOC=180^\circ-50^\circ=130^\circ$。
+      因为 $OE$ 平分 $\angle BOC$，
+      所以 $\angle COE=\frac{1}{2}\angle BOC=65^\circ$。
+      所以 $\angle DOE=\angle COD-\angle COE=25^\circ$。
       （2）同理，$\angle BOC=180^\circ-\alpha$，
       $\angle COE=\frac{1}{2}\angle BOC=90^\circ-\frac{1}{2}\alpha$。
-      $\therefore\angle DOE=90^\circ-(90^\circ-\frac{1}{2}\alpha)=\frac{1}{2}\alpha$。
+      所以 $\angle DOE=90^\circ-(90^\circ-\frac{1}{2}\alpha)=\frac{1}{2}\alpha$。
     examFigure:
       about: 点 O 在直线 AB 上，上方从左到右依次是射线 OC、OE、OD，角 COD 是直角
       points: { O: [0, 0], A: [-4, 0], B: [4, 0], C: 'polar(O, 3.6, 130)', E: 'polar(O, 3.6, 65)', D: 'polar(O, 3.8, 40)' }

@@ -345,8 +345,8 @@ points:
       draw: [segment _E A _F, segment B C, segment B P C accent, segment B R C accent]
     keyPoints:
       - 怎样识别：已知两条角平分线和第三个角，却求不出被平分的两个角各是多少。
-      - 两条内角平分线：$\angle PBC+\angle PCB=\frac{1}{2}(180^\circ-\angle A)$，所以 $\angle BPC=90^\circ+\frac{1}{2}\angle A$。
-      - 两条外角平分线：两个外角的和是 $180^\circ+\angle A$，所以 $\angle BRC=90^\circ-\frac{1}{2}\angle A$。
+      - 两条内角平分线交于点 $P$：$\angle PBC+\angle PCB=\frac{1}{2}(180^\circ-\angle A)$，所以 $\angle BPC=90^\circ+\frac{1}{2}\angle A$。
+      - 两条外角平分线交于点 $R$：两个外角的和是 $180^\circ+\angle A$，所以 $\angle BRC=90^\circ-\frac{1}{2}\angle A$。
       - 一条内角平分线和一条外角平分线：所成的锐角是 $\angle A$ 的一半，证明见例题。
       - 易错：三个结论容易记混，先看清平分的是内角还是外角；解答题中要写出推导。
     example: |-

@@ -63,9 +63,10 @@ points:
       - 角必须是两边的夹角。两边和其中一边的对角分别相等（SSA），两个三角形不一定全等。
     example: |-
       如图，$AC$，$BD$ 相交于点 $O$，$OA=OC$，$OB=OD$。求证：$AB=CD$。
-      证明：在 $\triangle AOB$ 和 $\triangle COD$ 中，
+      证明：$\because AC$，$BD$ 相交于点 $O$，
+      $\therefore\angle AOB=\angle COD$（对顶角相等）。
+      在 $\triangle AOB$ 和 $\triangle COD$ 中，
       $\begin{cases}OA=OC\\\angle AOB=\angle COD\\OB=OD\end{cases}$
-      其中 $\angle AOB$ 与 $\angle COD$ 是对顶角。
       $\therefore\triangle AOB\cong\triangle COD$（SAS）。
       $\therefore AB=CD$（全等三角形的对应边相等）。
     exampleFigure:
@@ -511,7 +512,7 @@ points:
       draw: [polygon A D C shaded, polygon A B C, segment D E B dashed, ticks B D 1, ticks D C 1, ticks A D 2, ticks D E 2]
     keyPoints:
       - 怎样识别：条件里有中线或中点，要求中线的范围，或要证一条线段是中线的 $2$ 倍。
-      - 为什么可行：$DE=DA$，$DB=DC$，夹角是对顶角，所以 $\triangle EDB\cong\triangle ADC$（SAS）。
+      - 为什么可行：图中把中线 $AD$ 延长到点 $E$，$DE=DA$，$DB=DC$，夹角是对顶角，所以 $\triangle EDB\cong\triangle ADC$（SAS）。
       - 全等同时给出 $BE=AC$ 和 $BE\parallel AC$，平行又给出 $\angle ABE+\angle BAC=180^\circ$，常用来证第二次全等。
       - 以中点为端点的其他线段也可以倍长；中点两侧已经有平行线时，直接延长到与平行线相交。
       - 易错：辅助线只能写“延长 $AD$ 到点 $E$，使 $DE=AD$”，不能同时规定 $BE\parallel AC$；求得的 $AE$ 是中线的 $2$ 倍。
@@ -634,7 +635,7 @@ points:
       facts: [\triangle ADC\cong\triangle CEB]
     keyPoints:
       - 怎样识别：一条直线上有三个相等的角；或者有两条互相垂直且相等的线段，斜放在直线或坐标轴上。
-      - 为什么可行：外角 $\angle ACE=\angle D+\angle A$，又 $\angle ACE=\angle ACB+\angle BCE$，$\angle D=\angle ACB$，所以 $\angle A=\angle BCE$。
+      - 为什么可行：图中 $\angle D=\angle ACB=\angle E$。外角 $\angle ACE=\angle D+\angle A$，又 $\angle ACE=\angle ACB+\angle BCE$，所以 $\angle A=\angle BCE$。
       - 再由 $\angle D=\angle E$，$CA=CB$，得 $\triangle ADC\cong\triangle CEB$（AAS），于是 $DE=AD+BE$。
       - 只有中间一个直角时，从两条线段的另一端向直线作垂线，补出另外两个直角。
       - 易错：对应边是交叉的，$AD$ 对应 $CE$，不对应 $BE$；$A$，$B$ 在直线两侧时，两个垂足间的距离是两条垂线段的差。

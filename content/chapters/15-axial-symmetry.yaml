@@ -373,7 +373,10 @@ points:
     keyPoints:
       - 等边三角形是特殊的等腰三角形，每条边上都有三线合一，共有 $3$ 条对称轴。
       - 判定一：三个角都相等的三角形是等边三角形。
-      - 判定二：有一个角是 $60^\circ$ 的等腰三角形是等边三角形，这个角是顶角或底角都可以。
+      - |-
+        判定二：有一个角是 $60^\circ$ 的等腰三角形是等边三角形。
+        证明：这个角是顶角时，两个底角都是 $\frac{1}{2}\times(180^\circ-60^\circ)=60^\circ$；是底角时，顶角是 $180^\circ-2\times60^\circ=60^\circ$。
+        $\therefore$ 三个角都相等，$\therefore$ 三条边都相等（等角对等边）。
       - 只有一个角是 $60^\circ$ 不能判定等边，还需要两边相等或另一个 $60^\circ$ 的角。
     example: |-
       如图，$\triangle ABC$ 是边长为 $5$ 的等边三角形，$AD=AE$，$BD=2$，求 $DE$。
@@ -477,11 +480,11 @@ points:
     figure:
       about: 等腰三角形 ABC 和 ADE 共用顶点 A，顶角相等，连接 BD 和 CE
       points: { A: [0, 0], B: 'polar(A, 4.6, 215)', C: 'rotate(B, A, 56)', D: 'polar(A, 2.9, 312)', E: 'rotate(D, A, 56)' }
-      draw: [polygon A B C, polygon A D E, segment B D accent, segment C E accent, ticks A B 1, ticks A C 1, ticks A D 2, ticks A E 2]
+      draw: [polygon A B C shaded, polygon A D E shaded, segment B D accent, segment C E accent, angle B A C, angle D A E]
       facts: [BD=CE]
     keyPoints:
       - 怎样识别：从同一个点出发有两对相等的线段，每对的夹角相等。两个等边三角形、两个等腰直角三角形或两个正方形共顶点时都是这样。
-      - 为什么可行：$\angle BAC=\angle DAE$，同时加上或减去 $\angle CAD$，得 $\angle BAD=\angle CAE$。又 $AB=AC$，$AD=AE$，所以 $\triangle ABD\cong\triangle ACE$（SAS）。
+      - 为什么可行：图中 $\angle BAC=\angle DAE$，同时加上或减去 $\angle CAD$，得 $\angle BAD=\angle CAE$。又 $AB=AC$，$AD=AE$，所以 $\triangle ABD\cong\triangle ACE$（SAS）。
       - 两条“拉手线”$BD$，$CE$ 相等；由 $\angle ABD=\angle ACE$ 和对顶角还可以推出，它们所在直线的一个夹角等于顶角。
       - 图中只有一个等边三角形或等腰直角三角形时，可以在它的顶点处再作一个，补成这个模型。
       - 易错：全等的是 $\triangle ABD$ 与 $\triangle ACE$，各含一条长腰和一条短腰；不要错连成 $BE$ 和 $CD$。

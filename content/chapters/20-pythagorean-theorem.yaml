@@ -290,7 +290,7 @@ points:
       draw: ['segment (-0.8,0) (5,0)', segment A P B accent, segment A Ap P dashed, segment Ap C B dashed, right Ap C B, length Ap C "4", dot A B]
     keyPoints:
       - 怎样识别：动点在一条直线上，求它到两个点的距离之和的最小值，或三角形周长的最小值。
-      - 为什么可行：对称不改变到动点的距离，$PA+PB=PA'+PB\ge A'B$，点 $P$ 在线段 $A'B$ 上时取等号。
+      - 为什么可行：作点 $A$ 关于直线的对称点 $A'$，则 $PA+PB=PA'+PB\ge A'B$，点 $P$ 在线段 $A'B$ 上时取等号。
       - 图中 $A$，$B$ 到直线的距离是 $1$ 和 $2$，水平相距 $4$，最小值就是 $\sqrt{4^2+(1+2)^2}=5$。
       - 等腰三角形、正方形这样的轴对称图形里，对称点往往是现成的顶点，不必另作。
       - 拉直后的另一端也在一条直线上运动时，再用一次“垂线段最短”。

@@ -99,6 +99,9 @@ points:
       - 沿多边形走一圈回到出发时的方向，转过的角合起来正好是一个周角。
       - 正 $n$ 边形的每个外角都是 $\frac{360^\circ}{n}$，已知内角求边数时，先求外角更快。
       - 外角和与边数无关，不会随边数增加而变大。
+      - |-
+        定理的证明：$\because$ 每个外角与相邻的内角互补，$\therefore n$ 个外角与 $n$ 个内角的总和是 $n\times180^\circ$。
+        $\therefore$ 外角和为 $n\times180^\circ-(n-2)\times180^\circ=360^\circ$。
     example: |-
       正多边形的一个内角是 $150^\circ$，求它的边数。
       每个外角是 $180^\circ-150^\circ=30^\circ$。
@@ -148,7 +151,7 @@ points:
       $\therefore$ 四边形 $ABFE$ 的周长为 $4+7+4=15$。
     examFigure:
       about: 平行四边形 ABCD 的对角线交于 O，过 O 的直线交 AD 于 E，交 BC 于 F
-      points: { B: [0, 0], C: [7, 0], A: 'polar(B, 4, 60)', D: 'shift(A, B, C)', O: 'mid(A, C)', E: 'cut(A, D, O, 2)[1]', F: 'rotate(E, O, 180)' }
+      points: { B: [0, 0], C: [7, 0], A: 'polar(B, 4, 60)', D: 'shift(A, B, C)', O: 'mid(A, C)', E: 'cut(A, D, O, 2)[0]', F: 'rotate(E, O, 180)' }
       draw: [polygon A B C D, segment A C, segment B D, segment E F accent]
     formulas: [parallelogram-sides-and-angles, parallelogram-diagonals-bisect]
   - id: distance-between-parallels
@@ -597,7 +600,7 @@ points:
       draw: [polygon E C F shaded, polygon A B C D, segment A F E accent, segment A E dashed, right A F E, ticks D E 1, ticks E F 1, ticks A D 2, ticks A F 2]
     keyPoints:
       - 怎样识别：题目中有“沿某条直线折叠”“翻折后落在……处”。
-      - 为什么可行：折叠前后的图形全等，图中 $AF=AD$，$EF=ED$，$\angle AFE=\angle D$；折痕还垂直平分对应点的连线。
+      - 为什么可行：折叠前后的图形全等。图中把矩形沿 $AE$ 折叠，点 $D$ 落在 $F$ 处，则 $AF=AD$，$EF=ED$，$\angle AFE=\angle D$；折痕还垂直平分对应点的连线。
       - 选哪个三角形：找一个没有被折叠、三条边都能用未知数表示的直角三角形。图中 $EF+EC=DC$，所以选 $\text{Rt}\triangle ECF$。
       - 折痕是角平分线，遇到矩形的一组平行边，常会出现等腰三角形。
       - 易错：没有画出落点时，它可能在边上、对角线上或延长线上，要分情况；方程中的斜边不要认错。
@@ -685,7 +688,7 @@ points:
       facts: [AE=BF]
     keyPoints:
       - 怎样识别：正方形内有两条互相垂直的线段；或者把正方形折叠，折痕垂直于对应点的连线。
-      - 为什么可行：$\angle BAE$ 和 $\angle CBF$ 都与 $\angle AEB$ 互余，所以相等；又 $AB=BC$，$\angle ABE=\angle C$，得 $\triangle ABE\cong\triangle BCF$（ASA），$AE=BF$。
+      - 为什么可行：图中 $AE\perp BF$，$\angle BAE$ 和 $\angle CBF$ 都与 $\angle AEB$ 互余，所以相等；又 $AB=BC$，$\angle ABE=\angle C$，得 $\triangle ABE\cong\triangle BCF$（ASA），$AE=BF$。
       - 线段不经过顶点时，从它的端点向对边作垂线，补出同样的一对全等三角形。
       - 易错：垂直能推出相等，相等却不一定垂直；换成邻边不相等的矩形，两条线段就不再相等。
     example: |-

@@ -210,7 +210,7 @@ points:
       facts: [DE=EF]
     keyPoints:
       - 怎样识别：$90^\circ$ 的角里含 $45^\circ$，或 $120^\circ$ 的角里含 $60^\circ$，并且大角的两边相等。
-      - 为什么可行：图中把 $\triangle ABD$ 绕点 $A$ 旋转 $90^\circ$ 到 $\triangle ACF$，则 $\angle EAF=\angle BAD+\angle CAE=45^\circ$，所以 $\triangle ADE\cong\triangle AFE$（SAS）。
+      - 为什么可行：图中 $AB=AC$，$\angle BAC=90^\circ$，$\angle DAE=45^\circ$。把 $\triangle ABD$ 绕点 $A$ 旋转 $90^\circ$ 到 $\triangle ACF$，则 $\angle EAF=\angle BAD+\angle CAE=45^\circ$，所以 $\triangle ADE\cong\triangle AFE$（SAS）。
       - 在等腰直角三角形中，旋转后 $\angle ECF=90^\circ$，所以 $DE^2=BD^2+CE^2$。
       - 在正方形中，旋转后两条线段接成一条，得到的是线段的和，见例题。
       - 易错：旋转后的三点共线要证明；半角的一边转到大角外面时，正方形中的结论由和变成差。
@@ -251,8 +251,9 @@ points:
     keyPoints:
       - 怎样识别：等边三角形、等腰直角三角形或正方形中有一点，已知它到三个顶点的距离，要求角或边长。
       - 怎样转：以两条相等线段的公共端点为中心，把一条转到与另一条重合，带着一个三角形一起转。
-      - 为什么可行：旋转 $60^\circ$ 得到等边三角形，图中 $PQ=PA$，$QC=PB$，所以 $\triangle PQC$ 的三边就是 $PA$，$PB$，$PC$ 的长。
+      - 为什么可行：图中 $\triangle ABC$ 是等边三角形，把 $\triangle ABP$ 绕点 $A$ 旋转 $60^\circ$ 到 $\triangle ACQ$，则 $\triangle APQ$ 也是等边三角形，$PQ=PA$，$QC=PB$，所以 $\triangle PQC$ 的三边就是 $PA$，$PB$，$PC$ 的长。
       - 旋转 $90^\circ$ 得到等腰直角三角形，新三角形的一边是被旋转线段的 $\sqrt{2}$ 倍。
+      - 拓展：求 $PA+PB+PC$ 的最小值（费马点）时，把三角形向外旋转 $60^\circ$，三条线段就接成一条折线，再用“两点之间，线段最短”。
       - 易错：旋转角由相等两边的夹角决定，不能任选；用勾股定理的逆定理之前，先认准最长边。
     example: |-
       如图，在 $\triangle ABC$ 中，$\angle ACB=90^\circ$，$CA=CB$。点 $P$ 在三角形内，$PA=5$，$PB=3$，$PC=2\sqrt{2}$。

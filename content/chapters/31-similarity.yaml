@@ -566,7 +566,7 @@ points:
       facts: [\triangle ABP\backsim\triangle PCD]
     keyPoints:
       - 怎样识别：一个角的顶点在等腰三角形的底边上，并且它等于底角；或者一个直角的顶点落在矩形的边上。
-      - 为什么可行：$\angle APC=\angle B+\angle A=\angle APD+\angle DPC$，而 $\angle B=\angle APD$，所以 $\angle A=\angle DPC$，$\triangle ABP\backsim\triangle PCD$。
+      - 为什么可行：图中 $\angle B=\angle APD=\angle C$。外角 $\angle APC=\angle B+\angle A=\angle APD+\angle DPC$，所以 $\angle A=\angle DPC$，$\triangle ABP\backsim\triangle PCD$。
       - 结论可以记成 $AB\cdot CD=BP\cdot PC$：两条侧边的积，等于直线上两段的积。
       - 中间的顶点是动点时，设 $BP=x$，就能把 $CD$ 写成 $x$ 的二次函数。
       - 易错：$AB$ 的对应边是 $PC$，不是 $CD$；解答题中不能只写“一线三等角”，要写出角相等的推导。
@@ -671,7 +671,7 @@ points:
     keyPoints:
       - 怎样识别：圆中同时有切线和直径，要求线段的长，或要证等积式。
       - 两条必想的辅助线：见切点，连半径，得垂直；见直径，连出它所对的圆周角，得直角。
-      - 为什么可行：$\angle PCB$ 和 $\angle OCA$ 都与 $\angle OCB$ 互余，而 $\angle OCA=\angle A$，所以 $\angle PCB=\angle A$。又 $\angle P$ 是公共角，得 $\triangle PCB\backsim\triangle PAC$。
+      - 为什么可行：图中 $PC$ 是切线，$AB$ 是直径，$\angle PCB$ 和 $\angle OCA$ 都与 $\angle OCB$ 互余，而 $\angle OCA=\angle A$，所以 $\angle PCB=\angle A$。又 $\angle P$ 是公共角，得 $\triangle PCB\backsim\triangle PAC$。
       - 相似比还给出 $\text{Rt}\triangle ABC$ 两条直角边的比，再用勾股定理就能求出弦长。
       - 易错：得到的是 $PC^2=PB\cdot PA$，其中 $PA$ 不是直径 $AB$；这个结论和“弦切角”都不是课本上的定理，要先证明。
     example: |-

@@ -238,7 +238,7 @@ items:
       在直角三角形 $ABE$ 中，$4^2+(8-x)^2=x^2$。
       解得 $x=5$。
     answer: $5$
-    points: [rectangle-properties, reflection-properties]
+    points: [rectangle-properties, reflection-properties, method-folding]
     check: { where: 'shown(2) && shown(3)', value: 'dist(D, E)' }
   - id: median-to-a-leg
     title: 直角三角形的哪条中线是斜边的一半

@@ -261,7 +261,7 @@ items:
     figure:
       about: 正方形 ABCD，E 在 BC 的延长线上，F 在 CD 的延长线上，角 EAF 是 45 度
       points: { B: [0, 0], C: [6, 0], A: [0, 6], D: [6, 6], E: [12, 0], F: 'meet(A, rotate(E, A, 45), C, D)' }
-      draw: [polygon A B C D, segment C E, segment D F, polygon A E F accent, angle E A F "45^\circ"]
+      draw: [polygon A B C D, segment C E, segment D F, polygon A E F accent, angle E A F]
     wrongWork: 由半角模型，$EF=BE+DF=14$。
     wrongAnswer: $14$
     errorAnalysis: “和”的结论要求两点都在正方形的边上。方法可以照用，结论却要重新推：这里旋转后，点 $F$ 的对应点落在线段 $BE$ 上。

@@ -388,9 +388,11 @@ items:
     wrongAnswer: 直接用 $BE=CF$ 作为第三组边
     errorAnalysis: 题目恰好给了三个等式，就照抄成了三个条件。$BE$，$CF$ 只是边的一部分，两个三角形的第三组边是 $BC$ 和 $EF$。
     correctSolution: |-
-      因为 $BE=CF$，所以 $BE+EC=CF+EC$，即 $BC=EF$。
-      在 $\triangle ABC$ 和 $\triangle DEF$ 中，$AB=DE$，$AC=DF$，$BC=EF$。
-      所以 $\triangle ABC\cong\triangle DEF$（SSS）。
+      $\because BE=CF$，
+      $\therefore BE+EC=CF+EC$，即 $BC=EF$。
+      在 $\triangle ABC$ 和 $\triangle DEF$ 中，
+      $\begin{cases}AB=DE\\AC=DF\\BC=EF\end{cases}$
+      $\therefore\triangle ABC\cong\triangle DEF$（SSS）。
     answer: 先证 $BC=EF$，再用 SSS
     points: [congruence-by-sss]
   - id: doubled-median-not-halved
@@ -402,15 +404,18 @@ items:
     errorAnalysis: $AB$，$AC$，$AD$ 不是同一个三角形的三条边，不能直接用三边关系。与长为 $8$，$6$ 的线段围成三角形的，是中线的 $2$ 倍。
     correctSolution: |-
       延长 $AD$ 到点 $E$，使 $DE=AD$，连接 $BE$。
-      又 $\angle EDB=\angle ADC$，$DB=DC$，所以 $\triangle EDB\cong\triangle ADC$（SAS），$BE=AC=6$。
-      在 $\triangle ABE$ 中，$8-6<2x<8+6$。
-      所以 $1<x<7$。
+      在 $\triangle EDB$ 和 $\triangle ADC$ 中，
+      $\begin{cases}DE=DA\\\angle EDB=\angle ADC\\DB=DC\end{cases}$
+      $\therefore\triangle EDB\cong\triangle ADC$（SAS）。
+      $\therefore BE=AC=6$。
+      在 $\triangle ABE$ 中，由三边关系，$8-6<2x<8+6$。
+      $\therefore1<x<7$。
     answer: $1<x<7$
     solutionFigure:
       about: 中线 AD 延长一倍到 E，连接 BE
       points: { B: [0, 0], C: [11.5, 0], A: 'apex(B, C, 8, 6)', D: 'mid(B, C)', E: 'along(A, D, 2)' }
       draw: [polygon A B C, segment A D, segment D E B dashed, length A B "8", length A C "6"]
-    points: [choosing-a-congruence-test, triangle-side-relations]
+    points: [choosing-a-congruence-test, method-doubling-a-median, triangle-side-relations]
     check:
       let:
         A: '[0, 0]'
@@ -650,7 +655,7 @@ items:
       腰为 $9$ 时，$4+9>9$，能组成三角形。
       周长是 $9+9+4=22$。
     answer: $22$
-    points: [isosceles-triangle-properties, triangle-side-relations]
+    points: [isosceles-triangle-properties, triangle-side-relations, method-isosceles-cases]
     check: { value: '[shown(1), shown(2)].map(x => [x, shown(1), shown(2)]).filter(s => 2*max(...s) < sum(s)).map(s => sum(s))' }
   - id: isosceles-angle-role-unknown
     title: 已知一个内角求等腰三角形的顶角
@@ -663,7 +668,7 @@ items:
       若 $70^\circ$ 的角是底角，顶角是 $180^\circ-2\times70^\circ=40^\circ$。
       若 $70^\circ$ 的角是顶角，两个底角都是 $55^\circ$，也符合题意。
     answer: $40^\circ$ 或 $70^\circ$
-    points: [isosceles-triangle-properties]
+    points: [isosceles-triangle-properties, method-isosceles-cases]
     check: { value: 'range(1, 179).filter(t => [t, (180 - t)/2].some(a => near(a, shown(1))))' }
   - id: three-lines-on-a-leg
     title: 等腰三角形腰上的高与底边的夹角
@@ -733,7 +738,7 @@ items:
     solutionFigure:
       about: PA 等于 PB，过 P 的直线 l 斜着穿过 AB，虚线才是 AB 的垂直平分线
       points: { A: [-3, 0], B: [3, 0], P: [0, 3], _M: [0, 0], _Q: [1.5, 0] }
-      draw: [polygon A P B, line P _Q accent, line P _M dashed, ticks P A 1, ticks P B 1, 'label (2.1,-0.6) "l"']
+      draw: [polygon A P B, line P _Q accent, line P _M dashed, ticks P A 1, ticks P B 1, 'label (2,-0.35) "l"']
     answer: 不一定是
     points: [perpendicular-bisector]
   - id: perpendicular-bisector-half-side
@@ -961,11 +966,12 @@ items:
     wrongAnswer: $9$
     errorAnalysis: “上比下”只适用于被截的两条边。$DE$，$BC$ 是两个相似三角形的对应边，它们的比等于 $AD$ 与整条 $AB$ 的比。
     correctSolution: |-
-      由 $DE\parallel BC$ 得 $\triangle ADE\backsim\triangle ABC$。
-      $AB=4+6=10$，所以 $\frac{6}{BC}=\frac{4}{10}$。
-      $BC=15$。
+      $\because DE\parallel BC$，$\therefore\triangle ADE\backsim\triangle ABC$。
+      $\therefore\frac{DE}{BC}=\frac{AD}{AB}$。
+      $\because AB=4+6=10$，$\therefore\frac{6}{BC}=\frac{4}{10}$。
+      $\therefore BC=15$。
     answer: $15$
-    points: [similarity-by-parallel-line, parallels-cut-proportionally]
+    points: [similarity-by-parallel-line, parallels-cut-proportionally, method-a-and-x-shapes]
     check:
       where: '[1, 2, 3, 4].every(n => shown(n))'
       value: dist(B, C)
@@ -986,7 +992,7 @@ items:
       about: 点 E 在 AC 上有两个位置，DE₁ 平行于 BC，DE₂ 不平行于 BC
       points: { B: [0, 0], C: [12, 0], A: 'apex(B, C, 12, 9)', D: 'along(A, B, 1/3)', E1: 'along(A, C, 1/3)', E2: 'along(A, C, 16/27)' }
       draw: [polygon A B C, segment E1 D E2 accent]
-    points: [similarity-by-two-sides-and-angle, similar-triangles-concept]
+    points: [similarity-by-two-sides-and-angle, similar-triangles-concept, method-moving-points-and-similarity]
     check:
       let:
         A: '[0, 0]'
@@ -1024,9 +1030,11 @@ items:
     wrongAnswer: $8$
     errorAnalysis: “面积比等于相似比的平方”的前提是相似。与 $\triangle AOD$ 相似的是 $\triangle COB$；$\triangle AOB$ 与它只是同高，面积比等于底的比。
     correctSolution: |-
-      由 $\triangle AOD\backsim\triangle COB$，得 $\frac{OD}{OB}=\frac{AD}{BC}=\frac{1}{2}$。
-      $\triangle AOD$ 与 $\triangle AOB$ 从点 $A$ 到 $BD$ 的高相同，面积比是 $1:2$。
-      $\triangle AOB$ 的面积是 $2\times2=4$。
+      $\because AD\parallel BC$，$\therefore\triangle AOD\backsim\triangle COB$。
+      $\therefore\frac{OD}{OB}=\frac{AD}{BC}=\frac{1}{2}$。
+      $\because\triangle AOD$ 与 $\triangle AOB$ 从点 $A$ 到 $BD$ 的高相同，
+      $\therefore$ 它们的面积比是 $1:2$。
+      $\therefore\triangle AOB$ 的面积是 $2\times2=4$。
     answer: $4$
     points: [similar-triangle-area-ratios, similarity-by-parallel-line]
     check:
