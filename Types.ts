@@ -374,6 +374,7 @@ export type RouteParams = {
   Favourites: undefined;
   RecentlyRemoved: undefined;
   Progress: undefined;
+  Reached: undefined;
   Settings: undefined;
   NotFound: undefined;
 };

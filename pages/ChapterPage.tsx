@@ -4,8 +4,10 @@ import AfterFirstFrame from '../components/page/AfterFirstFrame';
 import LinkCard from '../components/cards/LinkCard';
 import LoadingPage from '../components/page/LoadingPage';
 import NotFoundScreen from '../components/app/NotFoundScreen';
+import PageFooter from '../components/page/PageFooter';
 import PageFrame from '../components/page/PageFrame';
 import PageScroll from '../components/page/PageScroll';
+import ReviewButton from '../components/study/ReviewButton';
 import SectionHeading from '../components/page/SectionHeading';
 import TallySummary from '../components/study/TallySummary';
 import TickMark from '../components/study/TickMark';
@@ -14,6 +16,7 @@ import type { PageProps } from '../utils/screen/navigation';
 import { useSyllabus, useIsRead } from '../utils/stores/studyHooks';
 import { progressStrings } from '../utils/strings/progress';
 import { readingStrings } from '../utils/strings/reading';
+import { chapterScope } from '../utils/study/reviewScope';
 import { tally } from '../utils/study/tally';
 
 /** A screenful, with the headings. */
@@ -52,6 +55,11 @@ export default function ChapterPage({ navigation, route }: PageProps<'Chapter'>)
         {rows.slice(0, FIRST_ROWS)}
         <AfterFirstFrame>{rows.slice(FIRST_ROWS)}</AfterFirstFrame>
       </PageScroll>
+      {chapter.mistakes.length > 0 && (
+        <PageFooter>
+          <ReviewButton scope={chapterScope(chapter)} inFooter />
+        </PageFooter>
+      )}
     </PageFrame>
   );
 }

@@ -2,13 +2,16 @@ import type { ReactElement } from 'react';
 
 import LoadingPage from '../components/page/LoadingPage';
 import NotFoundScreen from '../components/app/NotFoundScreen';
+import PageFooter from '../components/page/PageFooter';
 import PageFrame from '../components/page/PageFrame';
 import PageScroll from '../components/page/PageScroll';
+import ReviewButton from '../components/study/ReviewButton';
 import TallyCard from '../components/study/TallyCard';
 import { chapterHeading } from '../utils/content/syllabus';
 import type { PageProps } from '../utils/screen/navigation';
 import { useSyllabus, useIsRead } from '../utils/stores/studyHooks';
 import { readingStrings } from '../utils/strings/reading';
+import { termScope } from '../utils/study/reviewScope';
 import { tally } from '../utils/study/tally';
 
 export default function TermPage({ navigation, route: { params } }: PageProps<'Term'>): ReactElement {
@@ -32,6 +35,9 @@ export default function TermPage({ navigation, route: { params } }: PageProps<'T
           />
         ))}
       </PageScroll>
+      <PageFooter>
+        <ReviewButton scope={termScope(shown)} inFooter />
+      </PageFooter>
     </PageFrame>
   );
 }

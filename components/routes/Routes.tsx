@@ -16,6 +16,7 @@ import MistakeCategoryPage from '../../pages/MistakeCategoryPage';
 import MistakePage from '../../pages/MistakePage';
 import PointPage from '../../pages/pointPage/PointPage';
 import ProgressPage from '../../pages/progressPage/ProgressPage';
+import ReachedPage from '../../pages/progressPage/ReachedPage';
 import RecentlyRemovedPage from '../../pages/favouritesPage/RecentlyRemovedPage';
 import ReviewPage from '../../pages/reviewPage/ReviewPage';
 import SearchPage from '../../pages/searchPage/SearchPage';
@@ -51,6 +52,7 @@ const ADDRESSES: LinkingOptions<RouteParams> = {
       Favourites: 'favourites',
       RecentlyRemoved: 'favourites/removed',
       Progress: 'progress',
+      Reached: 'progress/reached',
       Settings: 'settings',
       NotFound: '*',
     },
@@ -83,6 +85,7 @@ export default function Routes(): ReactElement {
         <Stack.Screen name="Favourites" component={FavouritesPage} />
         <Stack.Screen name="RecentlyRemoved" component={RecentlyRemovedPage} />
         <Stack.Screen name="Progress" component={ProgressPage} />
+        <Stack.Screen name="Reached" component={ReachedPage} />
         <Stack.Screen name="Settings" component={SettingsPage} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} />
       </Stack.Navigator>

@@ -79,6 +79,8 @@ export const TOURS = {
     await inspect('favourites', byId(page, 'favourite-row').nth(1));
     await tap(page, 'Remove|移除');
     await inspect('undo', page.getByRole('alert'));
+    await tap(page, 'Recently removed|最近移除');
+    await inspect('recently removed', byId(page, 'removed-row'));
   },
 
   mistakes: async (page, inspect) => {
@@ -101,8 +103,12 @@ export const TOURS = {
     await tap(page, 'Reset mastery|重置掌握');
     await inspect('reset mastery', page.getByRole('dialog'));
     await page.goto('/progress');
-    await inspect('reading progress', titled(page, 'This week|本周'));
-    await choose(page, 'Mistakes|易错题');
+    await inspect('what to revise', titled(page, 'This week|本周'));
+    await tap(page, 'I have reached|我学到');
+    await inspect('chapter reached', page.getByRole('radio').first());
+    await page.getByRole('radio').nth(2).tap();
+    await choose(page, 'Chapters|章节');
+    await tap(page, 'Mistakes by category|易错题分类');
     await inspect('mastery', row(page, category.title));
     await choose(page, 'History|记录');
     await inspect('history', byId(page, 'history-row'));

@@ -7,14 +7,15 @@ import Card from '../../components/cards/Card';
 import Icon from '../../components/controls/Icon';
 import PageScroll from '../../components/page/PageScroll';
 import ToastRoom from '../../components/page/ToastRoom';
-import ReviewButton from '../../components/study/ReviewButton';
 import RoundButton from '../../components/controls/RoundButton';
 import type { PageProps } from '../../utils/screen/navigation';
 import { commonStrings } from '../../utils/strings/common';
 import { homeStrings } from '../../utils/strings/home';
 import { colours, COLUMN_WIDTH, gradients, radius, space, typography } from '../../utils/theme';
 import ContinueReading from './ContinueReading';
+import DueLine from './DueLine';
 import GraphsTile from './GraphsTile';
+import HomeReview from './HomeReview';
 import ProgressStrip from './ProgressStrip';
 import StudyTiles from './StudyTiles';
 
@@ -44,10 +45,11 @@ export default function HomePage({ navigation }: PageProps<'Home'>): ReactElemen
               <Text style={styles.searchHint}>{homeStrings.searchHint}</Text>
             </Card>
             <ProgressStrip />
+            <DueLine />
             <GraphsTile />
             <StudyTiles />
             <ContinueReading />
-            <ReviewButton scope="all" />
+            <HomeReview />
           </View>
         </PageScroll>
         <ToastRoom />

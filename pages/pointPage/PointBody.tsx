@@ -6,9 +6,8 @@ import FormulaCard from '../../components/lesson/FormulaCard';
 import GraphThumbnail from '../../components/graphs/GraphThumbnail';
 import ItemHeading from '../../components/lesson/ItemHeading';
 import LinkCard from '../../components/cards/LinkCard';
-import NumberedRows from '../../components/cards/NumberedRows';
 import PageScroll from '../../components/page/PageScroll';
-import ProseCard from '../../components/cards/ProseCard';
+import PointStatement from '../../components/lesson/PointStatement';
 import SectionHeading from '../../components/page/SectionHeading';
 import type { PointEntry } from '../../Types';
 import { linkTo } from '../../utils/graphs/curveSpec';
@@ -32,9 +31,7 @@ export default function PointBody({ entry }: Props): ReactElement {
     <PageScroll>
       {heading}
       <FavouriteNote itemType="point" itemId={point.id} />
-      <ProseCard text={point.definition} figure={point.figure} typesetting={typesetting} />
-      <SectionHeading title={readingStrings.keyPoints} />
-      <NumberedRows rows={point.keyPoints} typesetting={typesetting} />
+      <PointStatement point={point} typesetting={typesetting} />
       <AfterFirstFrame>
         {formulas.length > 0 && <SectionHeading title={readingStrings.formulas} />}
         {formulas.map((formula) => (

@@ -1,13 +1,16 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import type { LogEntry, RemovedFavourite } from '../../Types';
-import { type Syllabus, syllabusOf } from '../content/syllabus';
+import { type Syllabus, type SyllabusChapter, syllabusOf } from '../content/syllabus';
 import { useWhileShown } from '../screen/useWhileShown';
 import type { LogQuery } from '../storage/repository';
+import type { Check } from '../study/checks';
 import { daysLeft } from '../study/removalDays';
 import { useToday } from '../study/useToday';
+import { checksDue, useStudyRows, watchForSetBack } from './checksStore';
 import { useCatalogue } from './contentStore';
 import { useProgress } from './progressStore';
+import { useReached } from './reachedStore';
 import { useRemovedFavourites } from './removedFavourites';
 import { readLog } from './studyLog';
 import { useUserRows } from './userData';
@@ -26,6 +29,20 @@ export function useIsRead(): (pointId: string) => boolean {
 export function useIsMastered(): (mistakeId: string) => boolean {
   const mastery = useWhileShown(useProgress, (state) => state.mastery);
   return useMemo(() => (mistakeId) => mastery.get(mistakeId)?.mastered ?? false, [mastery]);
+}
+
+/** Undefined until the pupil chooses one. */
+export function useReachedChapter(): SyllabusChapter | undefined {
+  const chapterId = useWhileShown(useReached, (state) => state.chapterId);
+  return useSyllabus()?.chapters.get(chapterId);
+}
+
+export function useDueChecks(): Check[] {
+  const syllabus = useSyllabus();
+  const rows = useWhileShown(useStudyRows, (state) => state);
+  const today = useToday();
+  useEffect(() => void watchForSetBack(), [today]);
+  return useMemo(() => (syllabus ? checksDue(syllabus, rows, today) : []), [syllabus, rows, today]);
 }
 
 /** Without those that have expired since the launch. */

@@ -61,7 +61,7 @@ test('A day is named as today, yesterday, a date of this year or a date of anoth
 test('Groups keep the order of their items, hold one date each, and have keys of their own', () => {
   fc.assert(
     fc.property(fc.array(moment), (dates) => {
-      const groups = groupByDay(dates, (date) => date.toISOString());
+      const groups = groupByDay(dates, (date) => date.toISOString(), 0);
       const names = groups.map(({ items }) => [...new Set(items.map((date) => date.toDateString()))]);
       expect(groups.flatMap(({ items }) => items)).toEqual(dates);
       expect(names.filter((name) => name.length !== 1)).toEqual([]);

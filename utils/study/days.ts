@@ -16,6 +16,11 @@ export function dayOf(moment: string | number): Day {
   return Date.UTC(local.getFullYear(), local.getMonth(), local.getDate()) / DAY_MS;
 }
 
+/** The day's first moment in the device's time zone, written as stored times are. */
+export function startOf(day: Day): string {
+  return new Date(1970, 0, 1 + day).toISOString();
+}
+
 /** 0 for Monday. */
 export function weekdayOf(day: Day): number {
   return (new Date(day * DAY_MS).getUTCDay() + 6) % 7;
@@ -33,6 +38,14 @@ export function dayTitle(day: Day, today: Day): string {
         date.getUTCDate(),
       )
     : calendarStrings.otherYear(year, date.getUTCMonth(), date.getUTCDate());
+}
+
+export function weekTitle(monday: Day, today: Day): string {
+  if (today - monday < 14) return today - monday < 7 ? calendarStrings.thisWeek : calendarStrings.lastWeek;
+  const [first, last, now] = [monday, monday + 6, today].map((day) => new Date(day * DAY_MS));
+  const [from, to] = [first, last].map((date) => calendarStrings.date(date.getUTCMonth(), date.getUTCDate()));
+  const year = last.getUTCFullYear();
+  return `${from} – ${year === now.getUTCFullYear() ? to : calendarStrings.otherYear(year, last.getUTCMonth(), last.getUTCDate())}`;
 }
 
 /** Groups neighbours and never reorders, so after the clock was set back a day can have two groups. */

@@ -1,36 +1,46 @@
-import type { Mastery, ReadMark } from '../../Types';
-import { type Day, dayOf, type Group, weekdayOf } from './days';
+import type { Deed, LogEntry } from '../../Types';
+import { type Day, dayOf, type Group, groupByDay, startOf } from './days';
 
-export interface StudyEvent {
-  type: 'point' | 'mistake';
-  id: string;
-  at: string;
-  sequence: number;
+export type Series = 'read' | 'mastered' | 'revised';
+export type DayOfWeek = { day: Day } & Record<Series, number>;
+
+/** Taking a mastery off is no study, so it is neither counted nor listed. */
+const SERIES_OF: Record<Deed, Series | null> = {
+  read: 'read',
+  mastered: 'mastered',
+  reread: 'revised',
+  again: 'revised',
+  remembered: 'revised',
+  forgot: 'revised',
+  unmastered: null,
+  reset: null,
+};
+
+/** The stretch of the log that `weekOf` needs. */
+export function weekSpan(monday: Day): { monday: Day; from: string; until: string } {
+  return { monday, from: startOf(monday), until: startOf(monday + 7) };
 }
 
-export interface DayOfWeek {
-  day: Day;
-  read: number;
-  mastered: number;
+export function weekOf(monday: Day, entries: LogEntry[]): DayOfWeek[] {
+  const week = Array.from({ length: 7 }, (_, weekday) => ({
+    day: monday + weekday,
+    read: 0,
+    mastered: 0,
+    revised: 0,
+  }));
+  for (const { deed, at } of entries) {
+    const [counts, series] = [week[dayOf(at) - monday], SERIES_OF[deed]];
+    if (counts && series) counts[series]++;
+  }
+  return week;
 }
 
-/** First readings and masterings, the latest first whatever the clock said. */
-export function studyEvents(reads: Iterable<ReadMark>, mastery: Iterable<Mastery>): StudyEvent[] {
-  const events: StudyEvent[] = [];
-  for (const { pointId, firstReadAt, sequence } of reads)
-    events.push({ type: 'point', id: pointId, at: firstReadAt, sequence });
-  for (const { mistakeId, mastered, updatedAt, sequence } of mastery)
-    if (mastered) events.push({ type: 'mistake', id: mistakeId, at: updatedAt, sequence });
-  return events.sort((a, b) => b.sequence - a.sequence);
-}
-
-/** Monday to Sunday of the week that holds `today`. */
-export function weekOf(today: Day, history: Group<StudyEvent>[]): DayOfWeek[] {
-  const monday = today - weekdayOf(today);
-  return Array.from({ length: 7 }, (_, weekday) => {
-    const day = monday + weekday;
-    const events = history.flatMap((group) => (dayOf(group.items[0].at) === day ? group.items : []));
-    const read = events.filter(({ type }) => type === 'point').length;
-    return { day, read, mastered: events.length - read };
-  });
+/** Unless `entries` reach the start of the log, their last day may be cut short, and is left out. */
+export function historyOf(entries: LogEntry[], today: Day, isWhole: boolean): Group<LogEntry>[] {
+  const days = groupByDay(
+    entries.filter(({ deed }) => SERIES_OF[deed]),
+    ({ at }) => at,
+    today,
+  );
+  return isWhole ? days : days.slice(0, -1);
 }

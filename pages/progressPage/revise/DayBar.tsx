@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { weekdayOf } from '../../utils/study/days';
-import { calendarStrings } from '../../utils/strings/calendar';
-import { progressStrings } from '../../utils/strings/progress';
-import type { DayOfWeek } from '../../utils/study/studyHistory';
-import { colours, typography } from '../../utils/theme';
+import { weekdayOf } from '../../../utils/study/days';
+import { calendarStrings } from '../../../utils/strings/calendar';
+import { progressStrings } from '../../../utils/strings/progress';
+import type { DayOfWeek } from '../../../utils/study/studyHistory';
+import { colours, typography } from '../../../utils/theme';
 
 interface Props {
   counts: DayOfWeek;
@@ -20,11 +20,14 @@ const FULL_HEIGHT = 62;
 export const SERIES = [
   { key: 'read', colour: colours.blue },
   { key: 'mastered', colour: colours.green },
+  { key: 'revised', colour: colours.yellow },
 ] as const;
+
+export const totalOf = (counts: DayOfWeek): number => SERIES.reduce((sum, { key }) => sum + counts[key], 0);
 
 export default function DayBar({ counts, scale, current }: Props): ReactElement {
   const weekday = weekdayOf(counts.day);
-  const total = counts.read + counts.mastered;
+  const total = totalOf(counts);
   const spoken = SERIES.map(({ key }) => progressStrings[key](counts[key])).join(', ');
   return (
     <View
