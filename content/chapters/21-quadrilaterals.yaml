@@ -191,11 +191,14 @@ points:
       - 判定出平行四边形后，又可以用它的性质证线段平行或相等。
       - “平行且相等”必须是同一组对边。一组对边平行、另一组对边相等的四边形可能是等腰梯形。
       - |-
-        与边有关的两条判定，证明时都连一条对角线：两组对边分别相等用 SSS，一组对边平行且相等用 SAS，得到两个三角形全等。
-        $\therefore$ 内错角相等，$\therefore$ 两组对边分别平行，符合定义。
+        “一组对边平行且相等”的证明：设 $AD\parallel BC$，$AD=BC$，连接 $AC$，则 $\angle DAC=\angle BCA$。
+        又 $AC=CA$，$\therefore\triangle DAC\cong\triangle BCA$（SAS）。
+        $\therefore\angle DCA=\angle BAC$，$\therefore AB\parallel DC$，符合定义。
       - |-
-        两组对角分别相等时，$\because$ 内角和是 $360^\circ$，$\therefore$ 邻角互补，$\therefore$ 两组对边分别平行。
-        对角线互相平分时，相对的两个小三角形全等（SAS），$\therefore$ 内错角相等，$\therefore$ 两组对边分别平行。
+        其余三条也都化为定义来证明。
+        两组对边分别相等：连一条对角线，由 SSS 得全等，再由内错角相等得平行。
+        两组对角分别相等：内角和是 $360^\circ$，所以邻角互补，对边平行。
+        对角线互相平分：相对的两个小三角形全等（SAS），再由内错角相等得平行。
     example: |-
       如图，$E$，$F$ 是 $\parallelogram ABCD$ 的边 $AD$，$BC$ 的中点。求证：四边形 $EBFD$ 是平行四边形。
       证明：$\because$ 四边形 $ABCD$ 是平行四边形，
