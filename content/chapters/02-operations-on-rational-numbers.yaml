@@ -197,7 +197,7 @@ points:
     section: '2.3'
     title: 科学记数法
     english: Scientific notation
-    aliases: [科学计数法, 大数的表示]
+    aliases: [大数的表示]
     definition: 把一个大于 $10$ 的数写成 $a\times10^n$ 的形式（$a$ 大于或等于 $1$ 且小于 $10$，$n$ 是正整数），这种记数方法叫作科学记数法。
     keyPoints:
       - 小数点向左移动几位得到 $a$，$n$ 就是几；$n$ 比原数的整数位数少 $1$。
@@ -406,7 +406,6 @@ formulas:
     category: algebra
     name: 科学记数法（较大的数）
     english: Scientific notation for large numbers
-    aliases: [科学计数法]
     latex: N=a\times10^n,\quad1\le|a|<10
     conditions: $|N|\ge10$，$n$ 是正整数。
     variables: { N: 要表示的数, a: 整数部分只有一位非零数字的数, n: 原数的整数位数减 $1$ }

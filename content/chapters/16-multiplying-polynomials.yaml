@@ -247,17 +247,13 @@ points:
       原式 $=(3x)^2-2\cdot3x\cdot2y+(2y)^2$
       $=9x^2-12xy+4y^2$。
     examExample: |-
-      已知 $M=[(2x+y)(2x-y)-(2x-3y)^2]\div(2y)$。
-      （1）化简 $M$；
-      （2）当 $x=\frac{1}{2}$，$y=-1$ 时，求 $M$ 的值。
-      解：（1）先算中括号里面：
-      $(2x+y)(2x-y)-(2x-3y)^2$
-      $=4x^2-y^2-(4x^2-12xy+9y^2)$
-      $=12xy-10y^2$。
-      $\therefore M=(12xy-10y^2)\div(2y)$
+      （1）化简：$[(2x+y)(2x-y)-(2x-3y)^2]\div(2y)$；
+      （2）当 $x=\frac{1}{2}$，$y=-1$ 时，求这个式子的值。
+      解：（1）原式 $=[4x^2-y^2-(4x^2-12xy+9y^2)]\div(2y)$
+      $=(12xy-10y^2)\div(2y)$
       $=6x-5y$。
       （2）当 $x=\frac{1}{2}$，$y=-1$ 时，
-      $M=6\times\frac{1}{2}-5\times(-1)=8$。
+      $6x-5y=3+5=8$。
     formulas: [square-of-a-sum, square-of-a-difference]
   - id: rearranging-perfect-squares
     section: '16.3'

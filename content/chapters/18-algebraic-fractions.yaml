@@ -153,15 +153,14 @@ points:
       原式 $=\frac{x-1}{x}\cdot\frac{x}{(x+1)(x-1)}=\frac{1}{x+1}$。
       $x$ 不能取 $0$ 和 $\pm1$，只能取 $2$，这时原式的值是 $\frac{1}{3}$。
     examExample: |-
-      已知 $M=\left(x-1-\frac{8}{x+1}\right)\div\frac{x^2+6x+9}{2x+2}$。
-      （1）化简 $M$；
-      （2）从 $-3$，$-1$，$1$ 中选一个合适的数作为 $x$，求 $M$ 的值。
-      解：（1）$M=\frac{(x-1)(x+1)-8}{x+1}\div\frac{(x+3)^2}{2(x+1)}$
+      （1）化简：$\left(x-1-\frac{8}{x+1}\right)\div\frac{x^2+6x+9}{2x+2}$；
+      （2）从 $-3$，$-1$，$1$ 中选一个合适的数作为 $x$，求这个式子的值。
+      解：（1）原式 $=\frac{x^2-1-8}{x+1}\div\frac{(x+3)^2}{2(x+1)}$
       $=\frac{(x+3)(x-3)}{x+1}\cdot\frac{2(x+1)}{(x+3)^2}$
       $=\frac{2(x-3)}{x+3}$。
       （2）$\because$ 分母和除式都不能为 $0$，
       $\therefore x\ne-1$ 且 $x\ne-3$，只能选 $1$。
-      当 $x=1$ 时，$M=\frac{2\times(1-3)}{1+3}=-1$。
+      当 $x=1$ 时，$\frac{2(x-3)}{x+3}=\frac{-4}{4}=-1$。
     formulas: [different-denominator-sum, fraction-quotient-rule]
   - id: negative-integer-exponents
     section: '18.4'
@@ -183,7 +182,7 @@ points:
     section: '18.4'
     title: 用科学记数法表示较小的数
     english: Scientific notation for small numbers
-    aliases: [科学计数法, 纳米, 微米]
+    aliases: [纳米, 微米]
     definition: 小于 $1$ 的正数可以写成 $a\times10^{-n}$ 的形式，其中 $1\le a<10$，$n$ 是正整数。
     keyPoints:
       - 小数点向右移动几位得到 $a$，$n$ 就是几。
@@ -390,7 +389,6 @@ formulas:
     category: algebra
     name: 科学记数法（较小的数）
     english: Scientific notation for small numbers
-    aliases: [科学计数法]
     latex: N=a\times10^{-n},\quad1\le|a|<10
     conditions: $0<|N|<1$，$n$ 是正整数。
     variables: { N: 要表示的数, a: 整数部分只有一位非零数字的数, n: 原数第一个非零数字前 $0$ 的个数，包括小数点前的 $0$ }

@@ -145,7 +145,7 @@ items:
     check: { value: shown(1) }
   - id: scientific-notation-with-a-unit
     title: 带“万”的数用科学记数法表示
-    aliases: [科学计数法, 万和亿]
+    aliases: [万和亿]
     problem: 某景区全年接待游客 $425$ 万人次，用科学记数法表示是多少人次？
     wrongWork: 把小数点向左移两位，得 $4.25\times10^2$。
     wrongAnswer: $4.25\times10^2$
@@ -695,7 +695,7 @@ items:
     check: { value: shown(1) }
   - id: counting-zeros-in-a-small-number
     title: 较小的数的科学记数法
-    aliases: [科学计数法, 负指数数0]
+    aliases: [负指数数0]
     problem: 用科学记数法表示 $0.000072$。
     wrongWork: 小数点后有 $4$ 个 $0$，所以是 $7.2\times10^{-4}$。
     wrongAnswer: $7.2\times10^{-4}$
