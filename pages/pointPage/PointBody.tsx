@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import NumberedRows from '../../components/cards/NumberedRows';
-import ProseCard from '../../components/cards/ProseCard';
 import GraphLinkCard from '../../components/graphs/GraphLinkCard';
 import FormulaCard from '../../components/lesson/FormulaCard';
 import ItemHeading from '../../components/lesson/ItemHeading';
+import PointStatement from '../../components/lesson/PointStatement';
 import AfterFirstFrame from '../../components/page/AfterFirstFrame';
 import PageScroll from '../../components/page/PageScroll';
 import SectionHeading from '../../components/page/SectionHeading';
@@ -27,9 +26,7 @@ export default function PointBody({ entry }: Props): ReactElement {
     <PageScroll>
       {heading}
       <FavouriteNote itemType="point" itemId={point.id} />
-      <ProseCard text={point.definition} figure={point.figure} typesetting={typesetting} />
-      <SectionHeading title={readingStrings.keyPoints} />
-      <NumberedRows rows={point.keyPoints} typesetting={typesetting} />
+      <PointStatement point={point} typesetting={typesetting} />
       <AfterFirstFrame>
         {formulas.length > 0 && <SectionHeading title={readingStrings.formulas} />}
         {formulas.map((formula) => (

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import type { ContentBundle, ContentSummary } from '../../Types';
+import { searchTablesOf } from '../search/searchTables';
 import { writeWhole } from '../writeWhole';
 import { compileAndReport, CONTENT, runCommand } from './commandLine';
 import type { Compiled } from './compile';
@@ -11,7 +12,7 @@ import { releaseOf } from './release';
 function writeAssets(bundle: ContentBundle): void {
   const { contentVersion, edition, presets } = bundle;
   const summary: ContentSummary = { contentVersion, edition, presets };
-  writeWhole('assets/content.json', JSON.stringify(bundle));
+  writeWhole('assets/content.json', JSON.stringify({ ...bundle, searchTables: searchTablesOf(bundle) }));
   writeWhole('assets/content-summary.json', JSON.stringify(summary));
 }
 
@@ -34,12 +35,12 @@ runCommand(() => {
     throw new Error('Usage: npm run content -- [--only FILE… | --record]');
   }
   const compiled = compileAndReport(positionals);
-  const { sources, bundle, problems } = compiled;
+  const { bundle, problems } = compiled;
   console.log(tally(compiled));
-  // After a release, a bundle that lacked an item would cost pupils its star and progress.
-  if (values.only || (problems.length > 0 && sources.release)) return;
+  // A bundle that lacked an item would cost pupils its star and progress.
+  if (values.only || problems.length > 0) return;
   writeAssets(bundle);
-  if (values.record && problems.length === 0) {
+  if (values.record) {
     writeFileSync(join(CONTENT, 'released.json'), `${JSON.stringify(releaseOf(bundle), null, 2)}\n`);
   }
 });
