@@ -75,21 +75,49 @@ test('Acceptance check 8: a trig formula shows typeset notation and its conditio
   await expect(page).toHaveURL(`/point/${related.id}`);
 });
 
-test('Previous and Next stay within the chapter, and Home continues from the last point', async ({
-  page,
-}) => {
+test('Previous and Next go through a chapter, and Home continues from the last point', async ({ page }) => {
   await page.goto(`/point/${points[0].id}`);
   await expect(button(page, 'Previous')).toBeDisabled();
   for (const point of points.slice(1)) {
     await button(page, 'Next').click();
     await expect(page).toHaveURL(`/point/${point.id}`);
   }
-  await expect(button(page, 'Next')).toBeDisabled();
+  await expect(button(page, 'Next chapter')).toBeEnabled();
   await button(page, 'Previous').click();
   await goBack(page);
   await expect(byId(page, 'progress-strip')).toContainText(`${points.length} / ${content.points.length}`);
   await row(page, 'Continue reading').click();
   await expect(page).toHaveURL(`/point/${points.at(-2).id}`);
+});
+
+test('A chapter’s last point leads to the chapter’s mistakes and to the next chapter', async ({ page }) => {
+  await page.goto(`/point/${points.at(-1).id}`);
+  await byId(page, 'chapter-mistakes').click();
+  await expect(page).toHaveURL(`/review/chapter-${chapter.id}`);
+  await expect(button(page, 'Show solution')).toBeVisible();
+  await goBack(page);
+  await button(page, 'Next chapter').click();
+  const following = content.chapters[content.chapters.indexOf(chapter) + 1];
+  await expect(page).toHaveURL(`/point/${pointsOf(following)[0].id}`);
+});
+
+test('A point lists the mistakes that name it, each with its chapter', async ({ page }) => {
+  const mistake = content.mistakes.find(
+    ({ relatedPointIds: ids }) => ids.length === 1 && points.some(({ id }) => id === ids[0]),
+  );
+  await page.goto(`/point/${mistake.relatedPointIds[0]}`);
+  const listed = byId(page, 'mistake-row').filter({ hasText: mistake.title });
+  await expect(listed).toContainText(`Grade 8, term 1 · ${chapter.title}`);
+  await listed.click();
+  await expect(page).toHaveURL(`/mistake/${mistake.id}`);
+});
+
+test('Formulas stand under their chapters, and a term’s tab goes to its first', async ({ page }) => {
+  await page.goto('/formulas');
+  await tab(page, 'Geometry').click();
+  await tab(page, '8A').click();
+  await expect(heading(page, `${chapter.order} ${chapter.title}`)).toBeInViewport();
+  await expect(byId(page, 'formula-card').first()).toContainText('三角形');
 });
 
 test("Each page has an address that survives a reload, and the browser's Back retraces the way", async ({

@@ -37,7 +37,7 @@ export default function ChapterPage({ navigation, route }: PageProps<'Chapter'>)
           key={point.id}
           testID="point-row"
           title={point.title}
-          caption={point.englishTitle}
+          caption={readingStrings.englishLine(point.englishTitle)}
           tag={point.tag}
           leading={<TickMark ticked={isRead(point.id)} label={readingStrings.read} />}
           onPress={() => navigation.navigate('Point', { id: point.id })}

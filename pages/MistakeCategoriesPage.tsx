@@ -7,6 +7,7 @@ import TallyCard from '../components/study/TallyCard';
 import type { PageProps } from '../utils/screen/navigation';
 import { useSyllabus, useIsMastered } from '../utils/stores/studyHooks';
 import { mistakeStrings } from '../utils/strings/mistakes';
+import { readingStrings } from '../utils/strings/reading';
 import { tally } from '../utils/study/tally';
 
 export default function MistakeCategoriesPage({ navigation }: PageProps<'MistakeCategories'>): ReactElement {
@@ -20,7 +21,7 @@ export default function MistakeCategoriesPage({ navigation }: PageProps<'Mistake
           <TallyCard
             key={id}
             title={title}
-            subtitle={englishTitle}
+            subtitle={readingStrings.englishLine(englishTitle)}
             tally={tally(mistakes, isMastered)}
             onPress={() => navigation.navigate('MistakeCategory', { id })}
           />

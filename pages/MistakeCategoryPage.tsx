@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import LinkCard from '../components/cards/LinkCard';
 import LoadingPage from '../components/page/LoadingPage';
+import MistakeRow from '../components/lesson/MistakeRow';
 import NotFoundScreen from '../components/app/NotFoundScreen';
 import PageFooter from '../components/page/PageFooter';
 import PageFrame from '../components/page/PageFrame';
 import ReviewButton from '../components/study/ReviewButton';
 import TallySummary from '../components/study/TallySummary';
-import TickMark from '../components/study/TickMark';
 import type { PageProps } from '../utils/screen/navigation';
 import { useSyllabus, useIsMastered } from '../utils/stores/studyHooks';
 import { mistakeStrings } from '../utils/strings/mistakes';
@@ -16,10 +15,7 @@ import { progressStrings } from '../utils/strings/progress';
 import { tally } from '../utils/study/tally';
 import { pagePadding, space } from '../utils/theme';
 
-export default function MistakeCategoryPage({
-  navigation,
-  route,
-}: PageProps<'MistakeCategory'>): ReactElement {
+export default function MistakeCategoryPage({ route }: PageProps<'MistakeCategory'>): ReactElement {
   const syllabus = useSyllabus();
   const isMastered = useIsMastered();
   if (!syllabus) return <LoadingPage title={mistakeStrings.mistakes} />;
@@ -38,14 +34,9 @@ export default function MistakeCategoryPage({
             describe={progressStrings.mastered}
           />
         }
-        renderItem={({ item: { id, title } }) => (
+        renderItem={({ item }) => (
           <View style={styles.row}>
-            <LinkCard
-              testID="mistake-row"
-              title={title}
-              leading={<TickMark ticked={isMastered(id)} label={mistakeStrings.mastered} />}
-              onPress={() => navigation.navigate('Mistake', { id })}
-            />
+            <MistakeRow mistake={item} syllabus={syllabus} />
           </View>
         )}
       />

@@ -13,6 +13,7 @@ import ProseCard from '../components/cards/ProseCard';
 import RelatedPoints from '../components/lesson/RelatedPoints';
 import StarButton from '../components/study/StarButton';
 import WrongWorking from '../components/lesson/WrongWorking';
+import { placeOf } from '../utils/content/syllabus';
 import type { PageProps } from '../utils/screen/navigation';
 import { useContentItem } from '../utils/stores/contentStore';
 import { useSyllabus } from '../utils/stores/studyHooks';
@@ -30,7 +31,7 @@ export default function MistakePage({ route }: PageProps<'Mistake'>): ReactEleme
       action={<StarButton itemType="mistake" itemId={mistake.id} title={mistake.title} />}
     >
       <PageScroll>
-        <ItemHeading title={mistake.title} />
+        <ItemHeading title={mistake.title} subtitle={placeOf(syllabus, syllabus.mistakes.get(mistake.id))} />
         <FavouriteNote itemType="mistake" itemId={mistake.id} />
         <ProseCard text={mistake.problem} figure={mistake.figure} typesetting={typesetting} />
         <WrongWorking mistake={mistake} typesetting={typesetting} />

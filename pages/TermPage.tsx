@@ -29,7 +29,7 @@ export default function TermPage({ navigation, route: { params } }: PageProps<'T
           <TallyCard
             key={chapter.id}
             title={chapterHeading(chapter)}
-            subtitle={chapter.englishTitle}
+            subtitle={readingStrings.englishLine(chapter.englishTitle)}
             tally={tally(chapter.points, isRead)}
             onPress={() => navigation.navigate('Chapter', { id: chapter.id })}
           />

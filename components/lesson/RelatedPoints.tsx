@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { type Syllabus, placeOfPoint } from '../../utils/content/syllabus';
+import { type Syllabus, placeOf } from '../../utils/content/syllabus';
 import { useStack } from '../../utils/screen/navigation';
 import { readingStrings } from '../../utils/strings/reading';
 import LinkCard from '../cards/LinkCard';
@@ -23,7 +23,7 @@ export default function RelatedPoints({ ids, syllabus }: Props): ReactElement | 
         <LinkCard
           key={point.id}
           title={point.title}
-          caption={placeOfPoint(syllabus, point)}
+          caption={placeOf(syllabus, point)}
           leading={<TypeIcon type="point" />}
           onPress={() => stack.navigate('Point', { id: point.id })}
         />

@@ -9,7 +9,7 @@ import ProgressBar from './ProgressBar';
 
 interface Props {
   title: string;
-  subtitle: string;
+  subtitle?: string;
   tally: Tally;
   onPress: () => void;
 }
@@ -22,7 +22,7 @@ export default function TallyCard({ title, subtitle, tally, onPress }: Props): R
       <View style={styles.line}>
         <View style={styles.words}>
           <Text style={typography.heading}>{title}</Text>
-          <Text style={typography.caption}>{subtitle}</Text>
+          {subtitle !== undefined && <Text style={typography.caption}>{subtitle}</Text>}
         </View>
         <View style={[styles.badge, complete && styles.completeBadge]}>
           <Text style={[styles.count, complete && styles.completeCount]} maxFontSizeMultiplier={1.5}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
+import { readingStrings } from '../../utils/strings/reading';
 import { type Tally, tallyText } from '../../utils/study/tally';
 import { colours, space, typography } from '../../utils/theme';
 import ProgressBar from './ProgressBar';
@@ -17,7 +18,7 @@ export default function TallySummary({ englishTitle, tally, describe }: Props): 
   return (
     <View style={styles.summary}>
       <View style={styles.line}>
-        <Text style={styles.englishTitle}>{englishTitle}</Text>
+        <Text style={styles.englishTitle}>{readingStrings.englishLine(englishTitle)}</Text>
         <Text style={styles.count}>{describe(tallyText(tally))}</Text>
       </View>
       <ProgressBar tally={tally} />

@@ -1,35 +1,44 @@
 import { type ReactElement, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import FormulaCard from '../../components/lesson/FormulaCard';
+import UnderlineTabs from '../../components/controls/UnderlineTabs';
 import PageFrame from '../../components/page/PageFrame';
 import Spinner from '../../components/page/Spinner';
 import type { FormulaCategory } from '../../Types';
 import { useFormulasIn } from '../../utils/stores/contentStore';
+import { useSyllabus } from '../../utils/stores/studyHooks';
 import { readingStrings } from '../../utils/strings/reading';
-import { pagePadding, space } from '../../utils/theme';
+import { space } from '../../utils/theme';
+import FormulaList, { FIRST_CARDS } from './FormulaList';
+import { ALL_TERMS, formulaRows, termTabs } from './formulaRows';
 import SegmentedControl from './SegmentedControl';
-
-/** A screenful, which is shown while the rest of the category is read. */
-const FIRST_CARDS = 5;
 
 export default function FormulasPage(): ReactElement {
   const [category, setCategory] = useState<FormulaCategory>('algebra');
+  const [chosenTerm, setChosenTerm] = useState(ALL_TERMS);
+  const syllabus = useSyllabus();
+  const tabs = syllabus ? termTabs(syllabus, category) : [];
+  const term = tabs.some(({ key }) => key === chosenTerm) ? chosenTerm : ALL_TERMS;
+  // The first cards are shown while the rest of the category is read.
   const opening = useFormulasIn(category, FIRST_CARDS);
   const loaded = useFormulasIn(category) ?? opening;
   return (
     <PageFrame title={readingStrings.formulas}>
       <SegmentedControl labels={readingStrings.formulaCategories} current={category} onSelect={setCategory} />
-      {loaded ? (
-        <FlatList
-          key={category}
-          data={loaded.formulas}
-          renderItem={({ item }) => <FormulaCard formula={item} typesetting={loaded.typesetting} />}
-          ItemSeparatorComponent={Gap}
-          initialNumToRender={FIRST_CARDS}
-          maxToRenderPerBatch={4}
-          windowSize={5}
-          contentContainerStyle={pagePadding}
+      {tabs.length > 1 && (
+        <View style={styles.terms}>
+          <UnderlineTabs
+            tabs={[{ key: ALL_TERMS, label: readingStrings.allTerms }, ...tabs]}
+            current={term}
+            onSelect={setChosenTerm}
+          />
+        </View>
+      )}
+      {loaded && syllabus ? (
+        <FormulaList
+          key={`${category} ${term}`}
+          rows={formulaRows(syllabus, loaded.formulas, term)}
+          typesetting={loaded.typesetting}
         />
       ) : (
         <Spinner />
@@ -38,10 +47,6 @@ export default function FormulasPage(): ReactElement {
   );
 }
 
-function Gap(): ReactElement {
-  return <View style={styles.gap} />;
-}
-
 const styles = StyleSheet.create({
-  gap: { height: space.s },
+  terms: { marginTop: -space.xs },
 });

@@ -10,17 +10,20 @@ import PageScroll from '../../components/page/PageScroll';
 import PointStatement from '../../components/lesson/PointStatement';
 import SectionHeading from '../../components/page/SectionHeading';
 import type { PointEntry } from '../../Types';
+import type { Syllabus } from '../../utils/content/syllabus';
 import { linkTo } from '../../utils/graphs/curveSpec';
 import { useStack } from '../../utils/screen/navigation';
 import { useContentItem } from '../../utils/stores/contentStore';
 import { readingStrings } from '../../utils/strings/reading';
+import PointMistakes from './PointMistakes';
 import WorkedExample from './WorkedExample';
 
 interface Props {
   entry: PointEntry;
+  syllabus: Syllabus;
 }
 
-export default function PointBody({ entry }: Props): ReactElement {
+export default function PointBody({ entry, syllabus }: Props): ReactElement {
   const stack = useStack();
   const loaded = useContentItem('point', entry.id);
   const heading = <ItemHeading title={entry.title} subtitle={entry.englishTitle} tag={entry.tag} />;
@@ -58,6 +61,7 @@ export default function PointBody({ entry }: Props): ReactElement {
             typesetting={typesetting}
           />
         )}
+        <PointMistakes point={entry} syllabus={syllabus} />
       </AfterFirstFrame>
     </PageScroll>
   );

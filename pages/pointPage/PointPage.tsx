@@ -3,9 +3,7 @@ import { type ReactElement, useCallback } from 'react';
 
 import LoadingPage from '../../components/page/LoadingPage';
 import NotFoundScreen from '../../components/app/NotFoundScreen';
-import PageFooter from '../../components/page/PageFooter';
 import PageFrame from '../../components/page/PageFrame';
-import PillButton from '../../components/controls/PillButton';
 import StarButton from '../../components/study/StarButton';
 import { chapterHeading } from '../../utils/content/syllabus';
 import type { PageProps } from '../../utils/screen/navigation';
@@ -13,6 +11,7 @@ import { markRead } from '../../utils/stores/progressStore';
 import { useSyllabus } from '../../utils/stores/studyHooks';
 import { readingStrings } from '../../utils/strings/reading';
 import PointBody from './PointBody';
+import PointFooter from './PointFooter';
 
 export default function PointPage({ navigation, route }: PageProps<'Point'>): ReactElement {
   const { id } = route.params;
@@ -29,29 +28,13 @@ export default function PointPage({ navigation, route }: PageProps<'Point'>): Re
   if (!point) return <NotFoundScreen />;
 
   const chapter = syllabus.chapters.get(point.chapterId)!;
-  const place = chapter.points.indexOf(point);
-  const turns = [
-    { label: readingStrings.previous, tone: 'pale', to: chapter.points[place - 1] },
-    { label: readingStrings.next, tone: 'primary', to: chapter.points[place + 1] },
-  ] as const;
   return (
     <PageFrame
       title={chapterHeading(chapter)}
       action={<StarButton itemType="point" itemId={id} title={point.title} />}
     >
-      <PointBody key={id} entry={point} />
-      <PageFooter>
-        {turns.map(({ label, tone, to }) => (
-          <PillButton
-            key={label}
-            label={label}
-            tone={tone}
-            disabled={!to}
-            inFooter
-            onPress={() => navigation.setParams({ id: to.id })}
-          />
-        ))}
-      </PageFooter>
+      <PointBody key={id} entry={point} syllabus={syllabus} />
+      <PointFooter point={point} syllabus={syllabus} onTurn={(to) => navigation.setParams({ id: to })} />
     </PageFrame>
   );
 }

@@ -4,8 +4,7 @@ import { Keyboard, Text } from 'react-native';
 import PillButton from '../../components/controls/PillButton';
 import SectionHeading from '../../components/page/SectionHeading';
 import type { ContentType } from '../../Types';
-import type { Syllabus } from '../../utils/content/syllabus';
-import { describeItem } from '../../utils/content/describeItem';
+import { placeOf, type Syllabus } from '../../utils/content/syllabus';
 import { ITEM_ROUTES, useStack } from '../../utils/screen/navigation';
 import { rememberQuery } from '../../utils/stores/recentQueriesStore';
 import type { SearchResults } from '../../utils/stores/searchResults';
@@ -48,7 +47,7 @@ function ResultGroup({
           key={index}
           hit={hit}
           marks={marks}
-          place={describeItem(syllabus, type, hit.id).place}
+          place={placeOf(syllabus, syllabus[`${type}s`].get(hit.id))}
           onPress={() => open(hit.id)}
         />
       ))}

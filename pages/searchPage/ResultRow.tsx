@@ -11,7 +11,7 @@ import { typography } from '../../utils/theme';
 interface Props {
   hit: SearchHit;
   marks: Query;
-  place: string;
+  place?: string;
   onPress: () => void;
 }
 

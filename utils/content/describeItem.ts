@@ -1,5 +1,5 @@
 import type { ContentType } from '../../Types';
-import { type Syllabus, placeOfPoint } from './syllabus';
+import { type Syllabus, placeOf } from './syllabus';
 import { readingStrings } from '../strings/reading';
 
 export interface Description {
@@ -12,7 +12,7 @@ export interface Description {
 const DESCRIBE: Record<ContentType, (syllabus: Syllabus, id: string) => Description | undefined> = {
   point(syllabus, id) {
     const point = syllabus.points.get(id);
-    return point && { ...point, place: placeOfPoint(syllabus, point) };
+    return point && { ...point, place: placeOf(syllabus, point)! };
   },
   formula({ formulas }, id) {
     const formula = formulas.get(id);

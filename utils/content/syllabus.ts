@@ -80,10 +80,17 @@ export function chapterHeading({ order, title }: Chapter): string {
   return `${order} ${title}`;
 }
 
-/** Where a point is in the textbooks, such as "Grade 9, term 1 · 圆". */
-export function placeOfPoint(syllabus: Syllabus, point: PointEntry): string {
-  const { gradeId, term, title } = syllabus.chapters.get(point.chapterId)!;
-  return `${readingStrings.gradeAndTerm(gradeId, term)} · ${title}`;
+/** Where an item is in the textbooks, such as "Grade 9, term 1 · 圆". */
+export function placeOf({ chapters }: Syllabus, item?: { chapterId?: string }): string | undefined {
+  const chapter = chapters.get(item?.chapterId ?? '');
+  return chapter && `${readingStrings.gradeAndTerm(chapter.gradeId, chapter.term)} · ${chapter.title}`;
+}
+
+/** Those of the point's own chapter first, since the later ones need more than a pupil has learnt by then. */
+export function mistakesOfPoint({ chapters }: Syllabus, pointId: string): MistakeEntry[] {
+  return [...chapters.values()].flatMap(({ mistakes }) =>
+    mistakes.filter(({ relatedPointIds }) => relatedPointIds?.includes(pointId)),
+  );
 }
 
 /** The term that holds a point, then the terms to come, then the earlier ones from the latest back. */

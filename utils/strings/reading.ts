@@ -9,6 +9,11 @@ export const readingStrings = translated(
     grade: (grade: number) => `Grade ${grade}`,
     chapterRange: (first: number, last: number) => `Chapters ${first}–${last}`,
     gradeAndTerm: (grade: number, term: number) => `Grade ${grade}, term ${term}`,
+    /** As on a textbook's spine. */
+    shortTerm: (grade: number, term: number) => `${grade}${term === 1 ? 'A' : 'B'}`,
+    allTerms: 'All',
+    /** The line under a Chinese title in a list. */
+    englishLine: (englishTitle: string): string | undefined => englishTitle,
     outOf: (done: number, total: number) => `${done} of ${total}`,
     read: 'Read',
     keyPoints: 'Key points',
@@ -17,6 +22,10 @@ export const readingStrings = translated(
     tryOnGraph: 'Try it on the graph',
     previous: 'Previous',
     next: 'Next',
+    nextChapter: 'Next chapter',
+    endOfChapter: 'End of the chapter',
+    reviewChapter: 'Review this chapter’s mistakes',
+    chapterMistakes: 'Mistakes',
     formulas: 'Formulas',
     formulaCategories: {
       algebra: 'Algebra',
@@ -42,6 +51,9 @@ export const readingStrings = translated(
     grade: chineseGrade,
     chapterRange: (first, last) => `第 ${first}～${last} 章`,
     gradeAndTerm: (grade, term) => chineseGrade(grade) + chineseTerm(term),
+    shortTerm: (grade, term) => chineseGrade(grade)[0] + chineseTerm(term)[0],
+    allTerms: '全部',
+    englishLine: () => undefined,
     outOf: (done, total) => `${total} 个中的 ${done} 个`,
     read: '已读',
     keyPoints: '要点',
@@ -50,6 +62,10 @@ export const readingStrings = translated(
     tryOnGraph: '在图象上试一试',
     previous: '上一个',
     next: '下一个',
+    nextChapter: '下一章',
+    endOfChapter: '本章结束',
+    reviewChapter: '复习本章易错题',
+    chapterMistakes: '本章易错题',
     formulas: '公式定理',
     formulaCategories: {
       algebra: '代数',
