@@ -1,5 +1,5 @@
 import type { Formula } from '../../Types';
-import { chapterHeading, type Syllabus, type SyllabusChapter } from '../../utils/content/syllabus';
+import { chapterHeading, type Syllabus, type SyllabusTerm } from '../../utils/content/syllabus';
 import { readingStrings } from '../../utils/strings/reading';
 
 export const ALL_TERMS = 'all';
@@ -7,7 +7,7 @@ export const ALL_TERMS = 'all';
 /** A formula, or the heading of a chapter. */
 export type FormulaRow = Formula | { id: string; heading: string; term: string };
 
-const keyOf = ({ gradeId, term }: Pick<SyllabusChapter, 'gradeId' | 'term'>): string => `${gradeId}.${term}`;
+const keyOf = ({ gradeId, term }: Pick<SyllabusTerm, 'gradeId' | 'term'>): string => `${gradeId}.${term}`;
 
 /** The terms in which a category has formulas. */
 export function termTabs(

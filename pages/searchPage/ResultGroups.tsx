@@ -1,8 +1,8 @@
 import { type ReactElement, useDeferredValue } from 'react';
 import { Text } from 'react-native';
 
-import type { ContentType } from '../../Types';
 import type { Syllabus } from '../../utils/content/syllabus';
+import { NOTHING_FOUND } from '../../utils/search/search';
 import type { SearchResults } from '../../utils/stores/searchResults';
 import { searchStrings } from '../../utils/strings/search';
 import { typography } from '../../utils/theme';
@@ -13,11 +13,9 @@ interface Props {
   syllabus: Syllabus;
 }
 
-const TYPES: ContentType[] = ['point', 'formula', 'mistake'];
-
 /** The top group keeps up with each keystroke. Those below it, mostly under the keyboard, follow at once. */
 export default function ResultGroups({ results, syllabus }: Props): ReactElement {
-  const following = useDeferredValue(results, { ...results, hits: [] });
+  const following = useDeferredValue(results, { ...results, ...NOTHING_FOUND });
   return (
     <>
       {results.readAs !== undefined && (
@@ -25,7 +23,7 @@ export default function ResultGroups({ results, syllabus }: Props): ReactElement
           {searchStrings.readAs(results.readAs)}
         </Text>
       )}
-      {TYPES.filter((type) => results.totals[type] > 0).map((type, place) => (
+      {results.groups.map((type, place) => (
         <ResultGroup key={type} type={type} results={place === 0 ? results : following} syllabus={syllabus} />
       ))}
     </>

@@ -53,6 +53,12 @@ test('A name that covers the query comes before a text that happens to have it',
   expect((await firstTitles('圆的面积')).formula[0]).toBe('圆的周长和面积');
 });
 
+test('Points lead, unless another group has a clearly better answer', async () => {
+  const leader = async (typed) => (await search(typed)).groups[0];
+  const typed = ['二次', '勾股定理', '根号', '圆的面积公式', shipped.mistakes[0].title];
+  expect(await Promise.all(typed.map(leader))).toEqual(['point', 'point', 'point', 'formula', 'mistake']);
+});
+
 test('The findings say how a query was read, unless it was found as it stands', async () => {
   const readAs = async (typed) => (await search(typed)).readAs;
   const typed = ['ggdl', '勾古定理', '什么是勾股定理？', '二次函數', '勾股定理', 'sin'];

@@ -1,5 +1,6 @@
 import type { Catalogue, ContentType, SearchTables } from '../../Types';
 import type { WeighedWord } from './credit';
+import { groupsOf } from './groups';
 import { type Library, libraryOf } from './library';
 import { parseQuery, type Query } from './query';
 import type { TextIndex } from './scan';
@@ -18,6 +19,8 @@ export interface SearchHit {
 export interface Findings {
   /** Best first, and at most 50 of each type. */
   hits: SearchHit[];
+  /** The types that have hits, in the order in which to show them. */
+  groups: ContentType[];
   /** How many of each type there are in all. */
   totals: Record<ContentType, number>;
   /** What to mark in the rows: the query, and the words that it was read as. */
@@ -30,6 +33,7 @@ export type Search = (typed: string) => Promise<Findings>;
 
 export const NOTHING_FOUND: Findings = {
   hits: [],
+  groups: [],
   totals: { point: 0, formula: 0, mistake: 0 },
   marks: { terms: [], phrase: [] },
 };
@@ -55,9 +59,12 @@ async function search(typed: string, library: Library): Promise<Findings> {
   const totals = { ...NOTHING_FOUND.totals };
   const listed = found.map(({ at }) => at).filter((at) => ++totals[entries[at].type] <= MAX_HITS_PER_TYPE);
   const prose = await index.prose(listed);
-  const meant = meaning.words.filter(({ size, isStray }) => (isReworded ? !isStray : size > 1));
+  const meant = meaning.words.filter(
+    (word) => (isReworded ? !word.isStray : word.size > 1) && (!word.isLight || meaning.words.length === 1),
+  );
   const findings: Findings = {
     hits: listed.map((at, place) => ({ type: entries[at].type, id: entries[at].id, prose: prose[place] })),
+    groups: groupsOf(found, entries),
     totals,
     marks: {
       phrase: query.phrase,
