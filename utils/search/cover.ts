@@ -30,8 +30,9 @@ function hasMostOf(needed: WeighedWord[], at: number): boolean {
   if (named.length === needed.length) return true;
   if (!held.some(({ size }) => size > 1)) return false;
   if (named.length === 0) return held.length === needed.length;
-  const isTelling = sizeOf(named.filter(({ size }) => size > 1)) >= 3;
-  return sizeOf(held) >= (isTelling ? 0.4 : 0.75) * sizeOf(needed);
+  const isTelling =
+    named.some(({ isSubject }) => isSubject) || sizeOf(named.filter(({ size }) => size > 1)) >= 3;
+  return sizeOf(held) >= (isTelling ? 0.33 : 0.75) * sizeOf(needed);
 }
 
 /** Measures each item that has something of every spaced part of the query, and a fair share of its weight. */

@@ -14,6 +14,8 @@ export interface WeighedWord extends Word {
   size: number;
   /** How much it tells: the fewer items have it, the more. */
   weight: number;
+  /** Whether several titles are about it, so that a query that has it is about maths. */
+  isSubject: boolean;
   /** The positions of the items that have it. */
   holders: number[];
   /** For each item. */
@@ -53,5 +55,7 @@ export async function weigh(word: Word, { entries, index, gists: columns }: Libr
     (size > 1 ? 1 : 0.6) *
     (holders.some((at) => credits[at] > CREDITS.context) ? 1 : unnamedShare);
   const weight = spread > 0 ? share * Math.log(1 + entries.length / (spread + 3)) : 0;
-  return { ...word, gists, size, weight, holders, credits };
+  const titles = new Set(columns.title([...gists, ...word.synonyms])).size;
+  const isSubject = !isMaths && size > 1 && titles >= (word.synonyms.length > 0 ? 1 : 3);
+  return { ...word, gists, size, weight, isSubject, holders, credits };
 }

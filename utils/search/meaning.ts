@@ -15,7 +15,11 @@ export interface Meaning {
 
 export async function meaningOf(reading: Reading, library: Library): Promise<Meaning> {
   const words: WeighedWord[] = [];
-  for (const word of reading) words.push(await weigh(word, library));
+  for (const word of reading) {
+    const weighed = await weigh(word, library);
+    const times = reading.filter(({ spellings }) => spellings[0] === word.spellings[0]).length;
+    words.push({ ...weighed, weight: weighed.weight / times });
+  }
   const covers = coversOf(words, library.entries).sort((a, b) => b.score - a.score);
   const best = covers.find((cover) => cover.isEnough());
   return {

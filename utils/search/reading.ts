@@ -1,10 +1,10 @@
 import { FUNCTION_NAMES } from '../typeset/latexSigns';
-import type { Lexicon } from './lexicon';
+import { type Lexicon, soundsOf } from './lexicon';
 import { isChinese } from './normalise';
 import type { Query, Term } from './query';
 import { splitWords } from './splitWords';
 import { splitSyllables } from './syllables';
-import { MATHS_RUN, mathsSpellings } from './typedMaths';
+import { kindOf, MATHS_RUN, mathsSpellings } from './typedMaths';
 import { FILLERS, LIGHT_WORDS, SYNONYMS } from './wording';
 
 export interface Word {
@@ -28,7 +28,6 @@ const PIECE = new RegExp(`${MATHS_RUN.source}|[\\u4e00-\\u9fff]+?`, 'g');
 const OUTER_PUNCTUATION = /^[?!,.;:"'~)\]]+|[?!,.;:"'~([]+$|^\((?!.*\))|(?<!\(.*)\)$/g;
 /** Shorter runs of letters are taken for maths, such as the k of a function or the side AB. */
 const SHORTEST_PINYIN = 4;
-const ROOT_WORDS = ['根号', '根式'];
 
 export function isPinyin(text: string): boolean {
   return /^[a-z' ]+$/.test(text);
@@ -56,14 +55,21 @@ function termsIn(text: string, lexicon: Lexicon): Term[] {
   return terms;
 }
 
-export function wordOf(spellings: Term, lexicon: Lexicon, part = 0): Word {
+function synonymsOf(text: string, isStray: boolean, { readings, wordsBySound }: Lexicon): Term {
+  if (!isStray) return SYNONYMS.get(text) ?? [];
+  // It may be a slip for a term of one character, as 园 is for 圆.
+  const alike = soundsOf([readings.get(text) ?? []]).flatMap((sound) => wordsBySound.get(sound) ?? []);
+  return alike.filter((word) => !FILLERS.has(word)).slice(0, 1);
+}
+
+function wordOf(spellings: Term, lexicon: Lexicon, part: number): Word {
   const [text] = spellings;
+  const isStray = text.length === 1 && isChinese(text) && !lexicon.costs.has(text);
   return {
     spellings,
-    // A root of a pupil's own number is seldom in the content, but roots are.
-    synonyms: SYNONYMS.get(text) ?? (/√|根号/.test(text) ? ROOT_WORDS : []),
+    synonyms: synonymsOf(text, isStray, lexicon),
     isLight: LIGHT_WORDS.has(text),
-    isStray: text.length === 1 && isChinese(text) && !lexicon.costs.has(text),
+    isStray,
     part,
   };
 }
@@ -76,4 +82,14 @@ export function readWords({ terms, phrase }: Query, lexicon: Lexicon): Reading {
       .filter(([likeliest]) => !FILLERS.has(likeliest))
       .map((spellings) => wordOf(spellings, lexicon, part)),
   );
+}
+
+/** The whole query as one word, from the stretches of names that sound like it. */
+export function readStretches(spellings: Term): Reading {
+  return [{ spellings, synonyms: [], isLight: false, isStray: false, isOfName: true, part: 0 }];
+}
+
+/** Lets the textbook's name for a piece of maths stand for it. */
+export function withKinds(reading: Reading): Reading {
+  return reading.map((word) => ({ ...word, synonyms: [...word.synonyms, ...kindOf(word.spellings)] }));
 }

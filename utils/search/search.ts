@@ -38,11 +38,15 @@ export const NOTHING_FOUND: Findings = {
   marks: { terms: [], phrase: [] },
 };
 
-/** The words as the item at a position spells them, with a space only where no name has them side by side. */
+/** The words that the item at a position has, as it spells them, with a space only where no name has them side by side. */
 function sentenceOf(words: WeighedWord[], at: number, { entries, lexicon }: Library): string {
   const names = entries[at].gists.join('\n');
   return words
-    .map(({ spellings }) => spellings.find((one) => names.includes(gistOf(one))) ?? spellings[0])
+    .filter(({ credits }) => credits[at] > 0)
+    .map(
+      ({ spellings, synonyms }) =>
+        [...spellings, ...synonyms].find((one) => names.includes(gistOf(one))) ?? spellings[0],
+    )
     .map((word, place, all) =>
       place === 0 || lexicon.names.includes(all[place - 1] + word) ? word : ` ${word}`,
     )

@@ -2,7 +2,7 @@ import type { Library } from './library';
 import { type Meaning, meaningOf } from './meaning';
 import type { Query } from './query';
 import { literalStandings, RANKS, type Standing } from './ranks';
-import { isPinyin, readWords, wordOf } from './reading';
+import { isPinyin, readStretches, readWords, withKinds } from './reading';
 import { soundAlikes } from './soundAlikes';
 
 /** A reading word by word finds more, so it is kept unless it is clearly worse. */
@@ -12,12 +12,13 @@ const SOUND_HANDICAP = 0.1;
 async function bestMeaning(query: Query, literal: Standing[], library: Library): Promise<Meaning> {
   const { lexicon } = library;
   const [text] = query.phrase;
-  const byWords = (): Promise<Meaning> => meaningOf(readWords(query, lexicon), library);
+  const words = readWords(query, lexicon);
+  const byWords = (): Promise<Meaning> => meaningOf(literal.length > 0 ? words : withKinds(words), library);
   // Characters that are found as they stand are no slip, and letters that are an alias, such as HL, no initials.
   const isMeant = literal.some(({ rank }) => !isPinyin(text) || rank === RANKS.isAlias);
   const alikes = isMeant ? [] : soundAlikes(text, lexicon);
   if (alikes.length === 0) return byWords();
-  const bySound = await meaningOf([{ ...wordOf(alikes, lexicon), isOfName: true }], library);
+  const bySound = await meaningOf(readStretches(alikes), library);
   if (isPinyin(text)) return bySound;
   const spelt = await byWords();
   const whole = spelt.covers.find(({ isWhole }) => isWhole);

@@ -50,5 +50,27 @@ function bracketingsOf(maths: string): string[] {
 /** A normalised word as it stands, and then as the content would write its maths. */
 export function mathsSpellings(word: string): string[] {
   const written = word.replace(SAID_SIGN, (said) => SAID_SIGNS[said]).replace(SAID_SQUARE, '^2');
-  return [...new Set([word, written, ...bracketingsOf(asMaths(word))])].filter(Boolean);
+  return [...new Set([word, asMaths(word), ...bracketingsOf(asMaths(written))])].filter(Boolean);
+}
+
+/** A pupil's own numbers are seldom in the content, but their kind of maths is. The first that fits holds. */
+const KINDS: [RegExp, string[]][] = [
+  [/√/, ['根号', '根式']],
+  [/^[\d.]+°$/, ['度分秒']],
+  [/^(?!.*x)|[a-wz]/, []],
+  [/^y=.*\^2/, ['二次函数']],
+  [/^y=.*\/x/, ['反比例函数']],
+  [/^y=/, ['一次函数']],
+  [/[<>≤≥]/, ['一元一次不等式']],
+  [/^[^=]*$/, []],
+  [/y/, ['二元一次方程']],
+  [/\/\(?\d*x/, ['分式方程']],
+  [/\^2/, ['一元二次方程']],
+  [/\d.*=|=.*\d.*x/, ['一元一次方程']],
+];
+
+/** What the textbook calls a piece of maths such as `2x+3=7`, from its spellings. */
+export function kindOf(spellings: string[]): string[] {
+  const written = spellings[spellings.length - 1];
+  return KINDS.find(([shape]) => shape.test(written))?.[1] ?? [];
 }
