@@ -6,6 +6,7 @@ import type { PointEntry } from '../../Types';
 import type { Syllabus } from '../../utils/content/syllabus';
 import { useStack } from '../../utils/screen/navigation';
 import { readingStrings } from '../../utils/strings/reading';
+import { chapterScope } from '../../utils/study/reviewScope';
 
 interface Props {
   point: PointEntry;
@@ -38,7 +39,9 @@ export default function PointFooter({ point, syllabus, onTurn }: Props): ReactEl
         <PillButton
           label={readingStrings.chapterMistakes}
           inFooter
-          onPress={() => stack.navigate('Review', { scope: `chapter-${point.chapterId}` })}
+          onPress={() =>
+            stack.navigate('Review', { scope: chapterScope(syllabus.chapters.get(point.chapterId)!) })
+          }
         />
       )}
     </PageFooter>

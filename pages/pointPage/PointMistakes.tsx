@@ -11,6 +11,7 @@ import { useIsMastered } from '../../utils/stores/studyHooks';
 import { mistakeStrings } from '../../utils/strings/mistakes';
 import { progressStrings } from '../../utils/strings/progress';
 import { readingStrings } from '../../utils/strings/reading';
+import { chapterScope } from '../../utils/study/reviewScope';
 import { tally, tallyText } from '../../utils/study/tally';
 
 interface Props {
@@ -38,7 +39,7 @@ export default function PointMistakes({ point, syllabus }: Props): ReactElement 
             title={readingStrings.reviewChapter}
             caption={progressStrings.mastered(tallyText(tally(chapter.mistakes, isMastered)))}
             leading={<TypeIcon type="mistake" />}
-            onPress={() => stack.navigate('Review', { scope: `chapter-${chapter.id}` })}
+            onPress={() => stack.navigate('Review', { scope: chapterScope(chapter) })}
           />
         </>
       )}

@@ -56,6 +56,10 @@ test('A name that covers the query comes before a text that happens to have it',
   expect((await firstTitles('圆的面积')).formula[0]).toBe('圆的周长和面积');
 });
 
+test('A whole syllable is not taken for the start of a longer one, unless it finds nothing', async () => {
+  expect([(await search('hu')).readAs, (await search('gougudin')).readAs]).toEqual(['弧', '勾股定']);
+});
+
 test('Points lead, unless another group has a clearly better answer', async () => {
   const leader = async (typed) => (await search(typed)).groups[0];
   const typed = ['二次', '勾股定理', '根号', '圆的面积公式', shipped.mistakes[0].title];

@@ -29,14 +29,14 @@ function joined(pieces: string[], patterns: string[]): string {
     .join('');
 }
 
-function patternsOf(text: string, lexicon: Lexicon): string[] {
+function patternsOf(text: string, isUnfinished: boolean, lexicon: Lexicon): string[] {
   const pieces = (text.match(/[a-z]+|[^的' ,、:?"()。]/g) ?? []).flatMap((run) =>
     /^[a-z]/.test(run) ? splitSyllables(run, lexicon) : run,
   );
   if (pieces.length === 0 || pieces.length > LONGEST_NAME) return [];
   const spelt = joined(
     pieces,
-    pieces.map((piece, at) => patternOf(piece, at === pieces.length - 1, lexicon)),
+    pieces.map((piece, at) => patternOf(piece, isUnfinished && at === pieces.length - 1, lexicon)),
   );
   // Initials fit so much that they count only from the start of a name or of a part of it.
   const start = '(?<=[\\n的与和:,、])';
@@ -52,15 +52,10 @@ function keepsMostOf(text: string, stretch: string): boolean {
   return typed.filter((character) => stretch.includes(character)).length >= typed.length / 2;
 }
 
-/**
- * The stretches of titles and aliases that sound like the whole text: by its pinyin, its
- * initials, or characters of the same sound. Whole names come first, and then the commonest.
- */
-export function soundAlikes(text: string, lexicon: Lexicon): Term {
+function stretchesOf(text: string, isUnfinished: boolean, lexicon: Lexicon): Term {
   const { names } = lexicon;
-  if (text.length < 2) return [];
   const counts = new Map<string, number>();
-  for (const pattern of patternsOf(text, lexicon)) {
+  for (const pattern of patternsOf(text, isUnfinished, lexicon)) {
     for (const { 0: stretch, index } of names.matchAll(new RegExp(pattern, 'g'))) {
       const isWhole = names[index - 1] === '\n' && names[index + stretch.length] === '\n';
       counts.set(stretch, (counts.get(stretch) ?? 0) + (isWhole ? names.length : 1));
@@ -71,4 +66,15 @@ export function soundAlikes(text: string, lexicon: Lexicon): Term {
     .sort((a, b) => b[1] - a[1])
     .slice(0, MOST_SPELLINGS)
     .map(([stretch]) => stretch);
+}
+
+/**
+ * The stretches of titles and aliases that sound like the whole text: by its pinyin, its
+ * initials, or characters of the same sound. Whole names come first, and then the commonest.
+ */
+export function soundAlikes(text: string, lexicon: Lexicon): Term {
+  if (text.length < 2) return [];
+  const finished = stretchesOf(text, false, lexicon);
+  // Only then may a last syllable be the start of a longer one, as xian is of xiang.
+  return finished.length === 0 && /[a-z]$/.test(text) ? stretchesOf(text, true, lexicon) : finished;
 }
