@@ -23,7 +23,7 @@ const ASKED = {
   },
   'pinyin': {
     gougudingli: '勾股定理', ggdl: '勾股定理', "gou'gu": '勾股定理', gou: '勾股', goug: '勾股定理', 勾gu: '勾股定理', 'Er Ci Han Shu': '二次函数',
-    xianchang: '弦长', zhongxin: '重心', zengzhanglv: '增长率', ychs: '一次函数', yuandemianji: '圆的周长和面积',
+    xianchang: '弦长', zhongxin: '三角形的重心', zengzhanglv: '增长率', ychs: '一次函数', yuandemianji: '圆的周长和面积',
     fenshifangchengzenmejie: '分式方程及其解法',
   },
   'a wrong character': {

@@ -5,6 +5,7 @@ import type { Reading } from './reading';
 
 /** An item that scores less than this share of the best is left out, unless its names have every word. */
 const LEAST_SHARE = 0.45;
+const LATER_ROW_SHARE = 0.85;
 
 /** What a reading finds. */
 export interface Meaning {
@@ -26,4 +27,17 @@ export async function meaningOf(reading: Reading, library: Library): Promise<Mea
     words,
     covers: best ? covers.filter(({ score, isWhole }) => isWhole || score >= LEAST_SHARE * best.score) : [],
   };
+}
+
+/** One sound can be several words, as zhongxin is 中心 and 重心. Each gets a row of a group before any gets many. */
+export function takingTurns({ words, covers }: Meaning, { entries }: Library): Meaning {
+  const rows = new Map<string, number>();
+  const lowered = covers.map((cover) => {
+    const { type, gists } = entries[cover.at];
+    const key = `${type} ${words[0].gists.find((word) => gists.some((name) => name.includes(word)))}`;
+    const earlier = rows.get(key) ?? 0;
+    rows.set(key, earlier + 1);
+    return earlier === 0 ? cover : { ...cover, score: LATER_ROW_SHARE * cover.score };
+  });
+  return { words, covers: lowered };
 }

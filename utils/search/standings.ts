@@ -1,5 +1,5 @@
 import type { Library } from './library';
-import { type Meaning, meaningOf } from './meaning';
+import { type Meaning, meaningOf, takingTurns } from './meaning';
 import type { Query } from './query';
 import { literalStandings, RANKS, type Standing } from './ranks';
 import { isPinyin, readStretches, readWords, withKinds } from './reading';
@@ -19,7 +19,7 @@ async function bestMeaning(query: Query, literal: Standing[], library: Library):
   const alikes = isMeant ? [] : soundAlikes(text, lexicon);
   if (alikes.length === 0) return byWords();
   const bySound = await meaningOf(readStretches(alikes), library);
-  if (isPinyin(text)) return bySound;
+  if (isPinyin(text)) return takingTurns(bySound, library);
   const spelt = await byWords();
   const whole = spelt.covers.find(({ isWhole }) => isWhole);
   return whole && whole.score >= (bySound.covers[0]?.score ?? 0) - SOUND_HANDICAP ? spelt : bySound;
