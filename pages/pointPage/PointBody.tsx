@@ -9,15 +9,18 @@ import PageScroll from '../../components/page/PageScroll';
 import SectionHeading from '../../components/page/SectionHeading';
 import FavouriteNote from '../../components/study/FavouriteNote';
 import type { PointEntry } from '../../Types';
+import type { Syllabus } from '../../utils/content/syllabus';
 import { useContentItem } from '../../utils/stores/contentStore';
 import { readingStrings } from '../../utils/strings/reading';
+import PointMistakes from './PointMistakes';
 import WorkedExample from './WorkedExample';
 
 interface Props {
   entry: PointEntry;
+  syllabus: Syllabus;
 }
 
-export default function PointBody({ entry }: Props): ReactElement {
+import type { Syllabus } from '../../utils/content/syllabus';
   const loaded = useContentItem('point', entry.id);
   const heading = <ItemHeading title={entry.title} subtitle={entry.englishTitle} tag={entry.tag} />;
   if (!loaded) return <PageScroll>{heading}</PageScroll>;
@@ -47,7 +50,7 @@ export default function PointBody({ entry }: Props): ReactElement {
             typesetting={typesetting}
           />
         )}
-        {point.examGraph && <GraphLinkCard link={point.examGraph} />}
+import type { Syllabus } from '../../utils/content/syllabus';
       </AfterFirstFrame>
     </PageScroll>
   );

@@ -13,14 +13,17 @@ const ASKED = {
     一次函数图像性质: '一次函数的图象和性质', 二次函数最大值: '最大值与最小值', 二次函数最低点: '最值', 长方形对角线: '矩形的性质',
     怎么证明两条直线平行: '平行线的判定', 三角形三个角加起来: '内角和',
   },
+  'a pupil’s own numbers': {
+    '2x+3=7怎么解': '一元一次方程', 'x方-5x+6=0': '一元二次方程', 'y=3x²+7的顶点': '顶点', '7x-1>9': '一元一次不等式', 根号75怎么化简: '最简二次根式',
+  },
   'another order': { 性质矩形: '矩形的性质', 面积扇形: '扇形的面积' },
   'a question': {
     平行四边形的判定方法有哪些: '平行四边形的判定', 什么是中位线: '中位线', '弧长怎么求？': '弧长', 增根是啥: '增根',
     不等式什么时候要变号: '不等式的性质', 两个负数怎么比大小: '负数比较大小', 勾股定理是谁发现的: '勾股定理', 分母有根号怎么办: '分母有理化',
   },
   'pinyin': {
-    gougudingli: '勾股定理', ggdl: '勾股定理', "gou'gu": '勾股定理', goug: '勾股定理', 勾gu: '勾股定理', 'Er Ci Han Shu': '二次函数',
-    xianchang: '弦长', zhongxin: '重心', zengzhanglv: '增长率', ychs: '一次函数', yuandemianji: '圆的周长和面积',
+    gougudingli: '勾股定理', ggdl: '勾股定理', "gou'gu": '勾股定理', gou: '勾股', goug: '勾股定理', 勾gu: '勾股定理', 'Er Ci Han Shu': '二次函数',
+    xianchang: '弦长', zhongxin: '三角形的重心', zengzhanglv: '增长率', ychs: '一次函数', yuandemianji: '圆的周长和面积',
     fenshifangchengzenmejie: '分式方程及其解法',
   },
   'a wrong character': {
@@ -51,6 +54,16 @@ test.each(['sin', 'tan'])('The first formulas for %s are all of trigonometry', a
 
 test('A name that covers the query comes before a text that happens to have it', async () => {
   expect((await firstTitles('圆的面积')).formula[0]).toBe('圆的周长和面积');
+});
+
+test('A whole syllable is not taken for the start of a longer one, unless it finds nothing', async () => {
+  expect([(await search('hu')).readAs, (await search('gougudin')).readAs]).toEqual(['弧', '勾股定']);
+});
+
+test('Points lead, unless another group has a clearly better answer', async () => {
+  const leader = async (typed) => (await search(typed)).groups[0];
+  const typed = ['二次', '勾股定理', '根号', '圆的面积公式', shipped.mistakes[0].title];
+  expect(await Promise.all(typed.map(leader))).toEqual(['point', 'point', 'point', 'formula', 'mistake']);
 });
 
 test('The findings say how a query was read, unless it was found as it stands', async () => {
