@@ -13,7 +13,7 @@ import { type Prose, proseOfFormula, proseOfPoint } from './prose';
 import type { FormulaSource, MistakeSource, PointSource, Sources } from './readSources';
 
 /** Each field gives its wrong arithmetic, or else the first slip in its working. */
-function fieldFaults(
+export function fieldFaults(
   item: Parameters<typeof checkWorking>[1],
   prose: Prose,
   passages: Record<string, Passage> = {},
@@ -33,7 +33,7 @@ export function pointFaults(point: PointSource): string[] {
   ];
 }
 
-export function formulaFaults(formula: FormulaSource): string[] {
+function formulaFaults(formula: FormulaSource): string[] {
   const prose = { latex: `$${formula.latex}$`, ...proseOfFormula(formula) };
   const wrong = checkFormula(formula).map((cause) => `check: ${cause}`);
   return wrong.length
@@ -41,7 +41,7 @@ export function formulaFaults(formula: FormulaSource): string[] {
     : [...fieldFaults(formula, prose), ...unusedExceptions(Object.values(prose), formula)];
 }
 
-export function mistakeFaults(mistake: MistakeSource): string[] {
+function mistakeFaults(mistake: MistakeSource): string[] {
   const { problem, correctSolution, answer } = mistake;
   const wrong = checkMistake(mistake).map((cause) => `check: ${cause}`);
   if (wrong.length) return wrong;

@@ -11,14 +11,14 @@ function examplePassage(example: string, figure: Figure): Passage {
 
 /** Each text of a point whose working is checked, by field. */
 export function passagesOfPoint(point: PointSource): Record<string, Passage> {
-  const shared = (text: string): Figure => (/如图|图中/.test(text) ? point.figure : undefined);
+  const shared = /如图|图中/.test(point.example) ? point.figure : undefined;
   const keyPoints = point.keyPoints.map((solution, index) => [
     `keyPoints.${index}`,
-    { problem: '', solution, figure: shared(solution) },
+    { problem: '', solution, figure: point.figure },
   ]);
   return {
     ...Object.fromEntries(keyPoints),
-    example: examplePassage(point.example, point.exampleFigure ?? shared(point.example)),
+    example: examplePassage(point.example, point.exampleFigure ?? shared),
     ...(point.examExample && { examExample: examplePassage(point.examExample, point.examFigure) }),
   };
 }

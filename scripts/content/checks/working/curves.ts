@@ -1,7 +1,8 @@
 import type { Link } from './chains';
 import { amountOf, type Equation, equationOf } from './equations';
 import { impliedBy } from './implied';
-import type { Curve, Ledger } from './ledger';
+import type { Curve } from './ledger';
+import type { Reading } from './reading';
 import { follows, forced } from './solver';
 import type { Statement } from './statements';
 import { Slip, type Story } from './story';
@@ -19,7 +20,7 @@ function missedPoint(
   [{ right }]: Link[],
   facts: Equation[],
 ): string | undefined {
-  const name = story.statements[story.statements.indexOf(now) - 1]?.latex;
+  const name = story.before(now).at(-1)?.latex ?? '';
   if (!/^[A-Z]{2}$/.test(name) || !/直线\s*\$\s*(的[^$，]*|：\s*)$/.test(now.before)) return undefined;
   const values = forced(facts)?.values;
   return [...name].find((point) => {
@@ -32,7 +33,7 @@ function missedPoint(
 }
 
 /** Reads y = f(x) = g(x). A function that is worked out must be the one that its letters now make. */
-export function readCurve(story: Story, ledger: Ledger, now: Statement, run: Link[]): void {
+export function readCurve({ story, ledger, now }: Reading, run: Link[]): void {
   const [first, ...rest] = run;
   const equation = equationOf(first.left, first.right);
   if (!equation) return;

@@ -1,9 +1,11 @@
 import type { Link } from './chains';
+import { type Equation, equationOf } from './equations';
 import type { Fact } from './ledger';
 import { isLone } from './quantities';
+import { samplesOf } from './solver';
 import type { Statement } from './statements';
 import type { Story } from './story';
-import { ABOUT_SOLVABILITY, isDenied, isDerived, isDirectResult, isTransformed } from './wording';
+import { ABOUT_SOLVABILITY, isDerived, isDirectResult, isTransformed } from './wording';
 
 /** Whether x and y are still where an earlier fact put them. */
 function staysOnPoint({ source, equation }: Fact, now: Statement, link: Link): boolean {
@@ -18,12 +20,18 @@ function staysOnPoint({ source, equation }: Fact, now: Statement, link: Link): b
   );
 }
 
+/** Clearing denominators may bring in a root at which the equation has no meaning. */
+function isPoleOf({ symbols, gap }: Equation, { left, right }: Link): boolean {
+  const step = equationOf(left, right);
+  return Boolean(step) && samplesOf([step!], symbols).some((values) => Number.isNaN(gap(values)));
+}
+
 /** Whether a link may contradict an earlier fact, because the text has moved on from it. */
 export function mayOverrule(story: Story, now: Statement, link: Link, fact: Fact): boolean {
   const { source, equation } = fact;
   if (source === now) return false;
   if (now.isGiven || story.isAssumed(now)) return true;
-  if (isDenied(now.sentence.text) && !isTransformed(now.before)) return true;
+  if (now.isDenied && !isTransformed(now.before)) return true;
   // A paragraph with no problem lists cases and counter-examples, and works something out only where it says so.
   if (!story.problem && !isDerived(now.lead)) return true;
   const isLastCondition =
@@ -43,9 +51,7 @@ export function mayOverrule(story: Story, now: Statement, link: Link, fact: Fact
   if (equation.symbols.includes('@x')) {
     const isAboutParameter = equation.symbols.length > 1 && ![...link.left, ...link.right].includes('@x');
     if (isAboutParameter && story.says(ABOUT_SOLVABILITY)) return true;
-    // Clearing denominators may bring in a root.
-    if (source.isGiven && equation.key.includes('\\frac') && story.says(/增根|无解/) && !story.says(/不等式/))
-      return true;
+    if (story.says(/增根|无解/) && isPoleOf(equation, link)) return true;
     if (/原方程(就是|为|是)\s*$/.test(now.lead)) return true;
   }
   return story.isRunning(equation.symbols) && !staysOnPoint(fact, now, link);

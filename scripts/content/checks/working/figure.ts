@@ -3,7 +3,7 @@ import { equationOf } from './equations';
 import type { Fact } from './ledger';
 import type { Scene } from './statements';
 import { Slip, type Story } from './story';
-import { ABOUT_MOTION, isDenied } from './wording';
+import { ABOUT_MOTION } from './wording';
 
 const SHAPE_SIGNS = ['\\parallel', '\\perp', '\\cong', '\\backsim'];
 
@@ -23,8 +23,8 @@ export function checkAgainstFigure(story: Story, diagram: Diagram): void {
         (!source.scene || source.scene === scene || source.isGiven) &&
         !equation.symbols.some((symbol) => declared.includes(symbol)),
     );
-    if (scene?.isInWords && !isGiven) elsewhere.add(scene);
-    if (now.options.length !== 1 || isDenied(now.sentence.text)) continue;
+    if (scene?.isInWords && !isGiven && story.problem) elsewhere.add(scene);
+    if (now.options.length !== 1 || now.isDenied) continue;
     for (const link of now.options[0]) {
       if (elsewhere.has(part) || elsewhere.has(scene)) break;
       const equation = link.sign === '=' ? equationOf(link.left, link.right) : undefined;
@@ -42,7 +42,13 @@ export function checkAgainstFigure(story: Story, diagram: Diagram): void {
       }
       const movesPoint = equation && !diagram.measures(equation) && story.says(ABOUT_MOTION);
       if (now.isSupposed && !isGiven) elsewhere.add(scene);
-      else if (movesPoint || (isGiven && part) || story.isAssumed(now)) elsewhere.add(part);
+      else if (
+        movesPoint ||
+        (isGiven && part) ||
+        (!story.problem && now.before.includes('已知')) ||
+        story.isAssumed(now)
+      )
+        elsewhere.add(part);
       else throw new Slip(now, link, 'is not so in the figure');
     }
   }

@@ -7,12 +7,11 @@ import { type Amount, amountOf } from './equations';
 import { placeOf } from './quantities';
 import type { Statement } from './statements';
 import { Slip, type Story } from './story';
-import { isDenied } from './wording';
 
 type Graph = (x: number) => number;
 
 const PROBES = [-2.3, 0.7, 1.9, 4.1];
-const ON_CURVE_BEFORE = /经过|交于|交点|公共点|代入|顶点(?!的)/;
+const ON_CURVE_BEFORE = /令.*得|经过|交于|交点|公共点|代入|顶点(?!的)/;
 const ON_CURVE_AFTER = /^[\s$，和]*都?(代入|在[^，]*(图象|抛物线|双曲线|直线\s*\$)\s*上)/;
 
 const graphOf = (amount?: Amount): Graph | undefined =>
@@ -24,7 +23,7 @@ function checkPoint(now: Statement, graphs: Graph[]): void {
   const tokens = tokenise(now.latex);
   const amounts = placeOf(tokens[0] === '(' ? ['@P', ...tokens] : tokens)?.coordinates.map(amountOf);
   if (!amounts?.every((amount) => amount?.symbols.length === 0)) return;
-  const clause = now.before.replace(/.*，(?![\s$，和]*$)/, '');
+  const clause = now.before.replace(/.*，(?![\s$，和得]*$)/, '');
   if (!ON_CURVE_BEFORE.test(clause) && !ON_CURVE_AFTER.test(now.after)) return;
   const [x, y] = amounts.map((amount) => amount!.at(new Map()));
   const isVertex = /顶点(?!的)/.test(clause);
@@ -51,7 +50,8 @@ export function checkGraphs(story: Story, diagram?: Diagram): void {
       .map(([{ right }]) => ({ source, graph: graphOf(amountOf(right)) })),
   );
   const graphs = curves.flatMap(({ graph }) => graph ?? []);
-  const plots = diagram?.plots() ?? [];
+  // A paragraph with no problem may speak of other functions than the point's figure does.
+  const plots = diagram && story.problem ? diagram.plots() : [];
   const unplotted = curves.find(({ graph }) => graph && !plots.some((plot) => areSame(plot, graph)));
   // A function with letters in it may be any of the curves.
   const isAllKnown = curves.every(
@@ -68,8 +68,7 @@ export function checkGraphs(story: Story, diagram?: Diagram): void {
     throw new Slip(unplotted.source, undefined, 'is not the curve that the figure plots');
   }
   for (const now of story.statements) {
-    if (story.isAssumed(now) || isDenied(now.sentence.text) || /不(在|经过)/.test(now.sentence.text))
-      continue;
+    if (story.isAssumed(now) || now.isDenied || /不(在|经过)/.test(now.sentence.text)) continue;
     checkPoint(now, graphs);
     checkMeeting(now, graphs);
   }

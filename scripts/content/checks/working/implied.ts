@@ -35,7 +35,11 @@ const OF_LINE: [string[], Rule][] = [
 export function impliedBy(f: Amount, isCurve: boolean, story: Story): Equation[] {
   if (!f.symbols.includes(X)) return [];
   const symbols = f.symbols.filter((symbol) => symbol !== X);
-  const at = (values: Values, x: number): number => f.at(new Map(values).set(X, x));
+  const own: Values = new Map();
+  const at = (values: Values, x: number): number => {
+    for (const symbol of symbols) own.set(symbol, values.get(symbol)!);
+    return f.at(own.set(X, x));
+  };
   const coefficients = (values: Values): [number, number, number] => {
     const [low, c, high] = [-1, 0, 1].map((x) => at(values, x));
     return [(low + high) / 2 - c, (high - low) / 2, c];

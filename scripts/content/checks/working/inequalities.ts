@@ -6,7 +6,7 @@ import { amountOf, equate, symbolsOfAll } from './equations';
 import { samplesOf } from './solver';
 import type { Statement } from './statements';
 import { Slip, type Story } from './story';
-import { isDenied, isDirectResult, isTransformed } from './wording';
+import { isDirectResult, isTransformed } from './wording';
 
 /** An inequality in one letter. */
 interface Bound {
@@ -46,7 +46,7 @@ function witness(step: Bound[], earlier: Bound[], mayBeWider: boolean, isWhole: 
 /** Throws at the first step of solving an inequality that changes its solutions. */
 export function checkInequalities(story: Story): void {
   const bounds: Bound[] = [];
-  story.statements.forEach((now, index) => {
+  story.statements.forEach((now) => {
     const runs = now.options.length === 1 ? runsOf(now.options[0]) : [];
     const step = runs.flat().flatMap((link) => boundOf(link, now));
     const earlier = bounds.filter(
@@ -54,8 +54,8 @@ export function checkInequalities(story: Story): void {
     );
     bounds.push(...step);
     if (runs.length !== 1 || step.length !== runs[0].length || !earlier.length) return;
-    if (!story.isResult(now) || isDenied(now.sentence.text)) return;
-    const previous = story.statements.slice(0, index).findLast(({ options }) => options.flat().length > 0);
+    if (!story.isResult(now) || now.isDenied) return;
+    const previous = story.before(now).findLast(({ options }) => options.flat().length > 0);
     const isNext =
       previous === earlier.at(-1)!.source &&
       previous.options.flat().length === earlier.filter(({ source }) => source === previous).length;

@@ -62,9 +62,10 @@ export class Ledger {
     );
   }
 
-  /** The latest earlier case in which the equation is true. */
-  caseOf(equation: Equation): Fact[] | undefined {
-    return this.cases.findLast((facts) => this.judge(equation, facts) === 'follows');
+  /** The latest earlier case of this part in which the equation is true. */
+  caseOf(equation: Equation, part: number): Fact[] | undefined {
+    const isOwn = ({ source }: Fact): boolean => !source.part || source.part === part;
+    return this.cases.findLast((facts) => this.judge(equation, facts.filter(isOwn)) === 'follows');
   }
 
   /** Without the facts that may be let go and that bear on the equation. */

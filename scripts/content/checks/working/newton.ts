@@ -2,6 +2,8 @@ import type { Equation, Values } from './equations';
 import { isMeasure } from './quantities';
 
 const MOST_STEPS = 50;
+/** After so many steps it has to be closing in. */
+const PATIENCE = 12;
 const DAMPING = 0.003;
 const SMALLEST_MEASURE = 1e-3;
 const LARGEST = 1e8;
@@ -23,7 +25,11 @@ const moved = (symbol: string, value: number, step: number): number =>
   isMeasure(symbol) ? value * Math.exp(Math.max(-1, Math.min(1, step))) : value + step;
 
 /** The shortest move that would close every gap if the equations were linear. */
-function nextStep(equations: Equation[], unknowns: string[], values: Values): number[] {
+function nextStep(
+  equations: Equation[],
+  unknowns: string[],
+  values: Values,
+): { step: number[]; distance: number } {
   const rows = unknowns.map(() => Array<number>(unknowns.length + 1).fill(0));
   let distance = 0;
   for (const { symbols, gap } of equations) {
@@ -48,7 +54,7 @@ function nextStep(equations: Equation[], unknowns: string[], values: Values): nu
   }
   // Far from a solution, equations that say the same have slopes that almost agree, and would send it anywhere.
   rows.forEach((row, i) => (row[i] += 1e-10 + DAMPING * Math.min(1, distance)));
-  return solveLinear(rows);
+  return { step: solveLinear(rows), distance };
 }
 
 /** Prefers 2 to 1.9999999, which may be a pole or a double root. */
@@ -67,9 +73,11 @@ export function descend(
   const allHold = (within: number): boolean => equations.every(({ holds }) => holds(values, within));
   const isDefined = (): boolean => equations.every(({ gap }) => Number.isFinite(gap(values)));
   if (!isDefined()) return false;
-  for (let count = 0; count < MOST_STEPS && !allHold(1e-12); count++) {
+  const distances: number[] = [];
+  while (distances.length < MOST_STEPS && !allHold(1e-12)) {
     const from = unknowns.map((symbol) => values.get(symbol)!);
-    const step = nextStep(equations, unknowns, values);
+    const { step, distance } = nextStep(equations, unknowns, values);
+    if (distances.push(distance) > PATIENCE && distance > distances.at(-6)! / 2) break;
     let share = 2;
     do {
       if ((share /= 2) < 0.01) return false;

@@ -11,7 +11,7 @@ export interface Condition {
 
 const EXACT = 1e-8;
 const SAMPLES = 20;
-const MOST_STARTS = 60;
+const MOST_STARTS = 40;
 const SIZES = [3, -3, 12, 1, -12, 60, -1, 6, 400, -60];
 
 const starts = new Map<string, number[]>();

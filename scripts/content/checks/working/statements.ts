@@ -1,7 +1,7 @@
 import { spansOf } from '../../../../utils/typeset/richText';
 import { type Link, optionsOf } from './chains';
 import { tidied } from './tidied';
-import { closesCases, hasCaseLabel, hasCondition, isSupposed, startsSupposition } from './wording';
+import { closesCases, hasCaseLabel, hasCondition, isDenied, isSupposed, startsSupposition } from './wording';
 
 /** A case: the statements from a 当…时 or 若… to the next. */
 export interface Scene {
@@ -24,6 +24,8 @@ export interface Statement {
   part: number;
   scene?: Scene;
   isSupposed: boolean;
+  /** It is quoted, and not claimed. */
+  isDenied: boolean;
   /** It belongs to the problem. */
   isGiven: boolean;
 }
@@ -50,7 +52,14 @@ function statementsOf(text: string, isGiven: boolean): Statement[] {
     const placed = (pieces.length ? pieces : ['']).map((latex, i) => {
       const [before, after] = [gaps.slice(0, i + 1).join('$'), gaps.slice(i + 1).join('$')];
       const isRelation = /[=<>]|\\[lgn]e(?!ft)/.test(latex);
-      return { latex, lead: gaps[i], before, after, isSupposed: isRelation && isSupposed(before, after) };
+      return {
+        latex,
+        lead: gaps[i],
+        before,
+        after,
+        isDenied: isDenied(before, after),
+        isSupposed: isRelation && isSupposed(before, after),
+      };
     });
     const firstSupposed = placed.findIndex((one) => one.isSupposed);
     if (hasCaseLabel(words) || hasCondition(words)) scene = { isInWords: firstSupposed < 0 };

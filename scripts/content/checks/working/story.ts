@@ -55,6 +55,10 @@ export class Story {
     return this.hasGraphs && symbols.some((symbol) => symbol === '@x' || symbol === '@y');
   }
 
+  before(statement: Statement): Statement[] {
+    return this.statements.slice(0, this.statements.indexOf(statement));
+  }
+
   after(statement: Statement): Statement[] {
     return this.statements.slice(this.statements.indexOf(statement) + 1);
   }

@@ -33,11 +33,13 @@ export const isDeclared = (before: string): boolean => /(?<![假题])设[^则得
 export const isTransformed = (before: string): boolean => TRANSFORMS.test(before);
 export const isDerived = (before: string): boolean => /得|即|∴|所以|则|故|从而|于是/.test(before);
 export const isDirectResult = (lead: string): boolean => /(得|即|∴|所以|则)，?\s*$/.test(lead);
-/** The sentence quotes something that it does not claim. A reason in brackets does not count. */
-export const isDenied = (sentence: string): boolean => DENIES.test(sentence.replace(/（[^（）]*）/g, ''));
+/** A heading before a colon does not count, nor does a reason in brackets. */
+export const isDenied = (before: string, after: string): boolean =>
+  DENIES.test(`${before.replace(/^.*(?<!易错|错解|误区)：/, '')}$${after}`.replace(/（[^（）]*）/g, ''));
 
 export const ABOUT_GRAPHS = /函数|抛物线|双曲线|图象|解析式/;
 /** An equation with a parameter, which need have no solution. */
 export const ABOUT_SOLVABILITY = /无解|增根|实数根|是关于/;
+export const ABOUT_IMPOSSIBILITY = /无|没有|不存在|不能|矛盾|消失/;
 /** A figure that shows one position of many. */
 export const ABOUT_MOTION = /动点|运动|移动|最[大小短]|存在/;
