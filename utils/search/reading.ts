@@ -91,5 +91,5 @@ export function readStretches(spellings: Term): Reading {
 
 /** Lets the textbook's name for a piece of maths stand for it. */
 export function withKinds(reading: Reading): Reading {
-  return reading.map((word) => ({ ...word, synonyms: [...word.synonyms, ...kindOf(word.spellings)] }));
+  return reading.map((word) => ({ ...word, synonyms: [...word.synonyms, ...kindOf(word.spellings[0])] }));
 }

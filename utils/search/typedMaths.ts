@@ -24,6 +24,11 @@ export const MATHS_RUN = new RegExp(
   `(?:[^\\u3000-\\u9fff]|根号(?=[\\w(])|(?<=\\d)度|(?<=[a-z)])的?平?方(?![程法向差形根])|${SAID_SIGN.source})+`,
 );
 
+/** `a方加b方` as `a^2+b^2`. */
+function withSigns(word: string): string {
+  return word.replace(SAID_SIGN, (said) => SAID_SIGNS[said]).replace(SAID_SQUARE, '^2');
+}
+
 /** `2pir`, `sqrt3` and `\frac{1}{2}` as the content shows them. */
 function asMaths(word: string): string {
   const latex = TYPED_SIGNS.reduce((text, [typed, sign]) => text.replace(typed, sign), word).replace(
@@ -49,8 +54,7 @@ function bracketingsOf(maths: string): string[] {
 
 /** A normalised word as it stands, and then as the content would write its maths. */
 export function mathsSpellings(word: string): string[] {
-  const written = word.replace(SAID_SIGN, (said) => SAID_SIGNS[said]).replace(SAID_SQUARE, '^2');
-  return [...new Set([word, asMaths(word), ...bracketingsOf(asMaths(written))])].filter(Boolean);
+  return [...new Set([word, ...[word, withSigns(word)].map(asMaths).flatMap(bracketingsOf)])].filter(Boolean);
 }
 
 /** A pupil's own numbers are seldom in the content, but their kind of maths is. The first that fits holds. */
@@ -69,8 +73,8 @@ const KINDS: [RegExp, string[]][] = [
   [/\d.*=|=.*\d.*x/, ['一元一次方程']],
 ];
 
-/** What the textbook calls a piece of maths such as `2x+3=7`, from its spellings. */
-export function kindOf(spellings: string[]): string[] {
-  const written = spellings[spellings.length - 1];
+/** What the textbook calls a piece of maths such as `2x+3=7`. */
+export function kindOf(word: string): string[] {
+  const written = asMaths(withSigns(word));
   return KINDS.find(([shape]) => shape.test(written))?.[1] ?? [];
 }
