@@ -20,7 +20,7 @@ interface Props {
   syllabus: Syllabus;
 }
 
-import type { Syllabus } from '../../utils/content/syllabus';
+export default function PointBody({ entry, syllabus }: Props): ReactElement {
   const loaded = useContentItem('point', entry.id);
   const heading = <ItemHeading title={entry.title} subtitle={entry.englishTitle} tag={entry.tag} />;
   if (!loaded) return <PageScroll>{heading}</PageScroll>;
