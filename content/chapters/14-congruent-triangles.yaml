@@ -182,7 +182,7 @@ points:
       解：（1）$\because AD$ 是中线，$\therefore BD=CD$。
       $\because BE\perp AD$，$CF\perp AD$，
       $\therefore\angle BED=\angle CFD=90^\circ$。
-      又 $\angle BDE$ 与 $\angle CDF$ 是对顶角，
+      又 $\angle BDE=\angle CDF$（对顶角相等）。
       在 $\triangle BDE$ 和 $\triangle CDF$ 中，
       $\begin{cases}\angle BED=\angle CFD\\\angle BDE=\angle CDF\\BD=CD\end{cases}$
       $\therefore\triangle BDE\cong\triangle CDF$（AAS）。
@@ -360,8 +360,8 @@ points:
       - 要证一条线段等于另两条的和，可以在长线段上截取一段，或把短线段延长（“截长补短”）。
       - 添加条件时，要排除凑成 SSA 或三个角的情形。
     example: |-
-      如图，$AD$ 是 $\triangle ABC$ 的中线，$AB=5$，$AC=3$，求 $AD$ 的取值范围。
-      解：延长 $AD$ 到点 $E$，使 $DE=AD$，连接 $BE$。
+      $AD$ 是 $\triangle ABC$ 的中线，$AB=5$，$AC=3$，求 $AD$ 的取值范围。
+      解：如图，延长 $AD$ 到点 $E$，使 $DE=AD$，连接 $BE$。
       $\because AD$ 是中线，$\therefore DB=DC$。
       在 $\triangle EDB$ 和 $\triangle ADC$ 中，
       $\begin{cases}DE=DA\\\angle EDB=\angle ADC\\DB=DC\end{cases}$
@@ -458,10 +458,10 @@ points:
       draw: [polygon A B C, segment A D, segment D E dashed, right A C B, right D E B, length C D "3"]
       facts: [\angle CAD=\angle BAD]
     examExample: |-
-      如图，$AD$ 是 $\triangle ABC$ 的角平分线，$DE\perp AB$ 于点 $E$，$AB=8$，$AC=6$，$\triangle ABC$ 的面积是 $21$。
+      $AD$ 是 $\triangle ABC$ 的角平分线，$DE\perp AB$ 于点 $E$，$AB=8$，$AC=6$，$\triangle ABC$ 的面积是 $21$。
       （1）求 $DE$ 的长；
       （2）求 $BD:DC$。
-      解：（1）作 $DF\perp AC$ 于点 $F$。
+      解：（1）如图，作 $DF\perp AC$ 于点 $F$。
       $\because AD$ 平分 $\angle BAC$，$DE\perp AB$，$DF\perp AC$，
       $\therefore DF=DE$（角的平分线的性质）。
       $\because S_{\triangle ABD}+S_{\triangle ACD}=S_{\triangle ABC}$，
@@ -517,10 +517,10 @@ points:
       - 以中点为端点的其他线段也可以倍长；中点两侧已经有平行线时，直接延长到与平行线相交。
       - 易错：辅助线只能写“延长 $AD$ 到点 $E$，使 $DE=AD$”，不能同时规定 $BE\parallel AC$；求得的 $AE$ 是中线的 $2$ 倍。
     example: |-
-      如图，$AD$ 是 $\triangle ABC$ 的中线，在 $\triangle ABC$ 外作 $AE\perp AB$，$AF\perp AC$，且 $AE=AB$，$AF=AC$，$DA$ 的延长线交 $EF$ 于点 $H$。
+      $AD$ 是 $\triangle ABC$ 的中线，在 $\triangle ABC$ 外作 $AE\perp AB$，$AF\perp AC$，且 $AE=AB$，$AF=AC$，$DA$ 的延长线交 $EF$ 于点 $H$。
       （1）求证：$EF=2AD$；
       （2）求证：$AH\perp EF$。
-      证明：（1）延长 $AD$ 到点 $G$，使 $DG=AD$，连接 $BG$。
+      证明：（1）如图，延长 $AD$ 到点 $G$，使 $DG=AD$，连接 $BG$。
       在 $\triangle GDB$ 和 $\triangle ADC$ 中，
       $\begin{cases}DG=DA\\\angle GDB=\angle ADC\\DB=DC\end{cases}$
       $\therefore\triangle GDB\cong\triangle ADC$（SAS）。
@@ -558,10 +558,10 @@ points:
       - 从角平分线所在的顶点开始截，第一对全等就是现成的；剩下的一段通常要再证一次全等。
       - 易错：截取时只能规定一段的长，“剩下的一段等于另一条线段”正是要证的，不能当作条件。
     example: |-
-      如图，在 $\triangle ABC$ 中，$\angle A=60^\circ$，角平分线 $BD$，$CE$ 相交于点 $O$。
+      在 $\triangle ABC$ 中，$\angle A=60^\circ$，角平分线 $BD$，$CE$ 相交于点 $O$。
       （1）求 $\angle BOC$；
       （2）求证：$BC=BE+CD$。
-      解：（1）$\because\angle ABC+\angle ACB=180^\circ-60^\circ=120^\circ$，$BD$，$CE$ 是角平分线，
+      解：（1）如图，$\because\angle ABC+\angle ACB=180^\circ-60^\circ=120^\circ$，$BD$，$CE$ 是角平分线，
       $\therefore\angle OBC+\angle OCB=60^\circ$。
       $\therefore\angle BOC=120^\circ$。
       （2）由（1），$\angle BOE=\angle COD=60^\circ$。
@@ -598,10 +598,10 @@ points:
       - 延长垂线：已知 $MP\perp OP$ 时，延长 $MP$ 交另一边于点 $N$，用 ASA 得 $\triangle OPM\cong\triangle OPN$，所以 $P$ 是 $MN$ 的中点。
       - 易错：角平分线上的点与两边上任意两点的连线不一定相等；垂足可能落在边的延长线上。
     example: |-
-      如图，在四边形 $ABCD$ 中，$AC$ 平分 $\angle BAD$，$AB>AD$，$\angle B+\angle ADC=180^\circ$，$CE\perp AB$ 于点 $E$。
+      在四边形 $ABCD$ 中，$AC$ 平分 $\angle BAD$，$AB>AD$，$\angle B+\angle ADC=180^\circ$，$CE\perp AB$ 于点 $E$。
       （1）求证：$CB=CD$；
       （2）若 $AB=9$，$AD=5$，求 $AE$ 的长。
-      解：（1）作 $CF\perp AD$，交 $AD$ 的延长线于点 $F$。
+      解：（1）如图，作 $CF\perp AD$，交 $AD$ 的延长线于点 $F$。
       $\because AC$ 平分 $\angle BAD$，$CE\perp AB$，$CF\perp AD$，
       $\therefore CE=CF$（角的平分线的性质）。
       $\because\angle B$ 和 $\angle CDF$ 都与 $\angle ADC$ 互补，
@@ -627,7 +627,7 @@ points:
     title: 专题：一线三等角与全等
     english: Three equal angles on a line, with congruence
     aliases: [一线三等角, 一线三垂直, 三垂直模型, K字型全等, K型图]
-    definition: 三个相等的角的顶点在同一条直线上，两侧的两个三角形就有两组角分别相等；再有一组对应边相等，它们就全等。三个角都是直角时，叫作“一线三垂直”。
+    definition: 三个相等的角的顶点在同一条直线上，角都在直线的同一侧，外侧两个角各有一条边沿直线指向中间，这时两侧的两个三角形就有两组角分别相等；再有一组对应边相等，它们就全等。三个角都是直角时，叫作“一线三垂直”。
     figure:
       about: D、C、E 在一条直线上，角 D、角 ACB、角 E 相等，CA 等于 CB
       points: { D: [0, 0], C: [2.4, 0], E: [6, 0], A: 'polar(D, 3.6, 68)', B: 'polar(E, 2.4, 112)' }
@@ -640,10 +640,10 @@ points:
       - 只有中间一个直角时，从两条线段的另一端向直线作垂线，补出另外两个直角。
       - 易错：对应边是交叉的，$AD$ 对应 $CE$，不对应 $BE$；$A$，$B$ 在直线两侧时，两个垂足间的距离是两条垂线段的差。
     example: |-
-      如图，在平面直角坐标系中，点 $A$ 在 $y$ 轴的正半轴上，点 $C$ 的坐标是 $(-2,0)$，$\angle ACB=90^\circ$，$CA=CB$，点 $B$ 在第四象限。
+      在平面直角坐标系中，点 $A$ 在 $y$ 轴的正半轴上，点 $C$ 的坐标是 $(-2,0)$，$\angle ACB=90^\circ$，$CA=CB$，点 $B$ 在第四象限。
       （1）若 $OA=5$，求点 $B$ 的坐标；
       （2）点 $A$ 沿 $y$ 轴向上移动时，点 $B$ 的纵坐标是否改变？说明理由。
-      解：（1）作 $BD$ 垂直于 $x$ 轴，垂足为 $D$，则 $\angle AOC=\angle CDB=90^\circ$。
+      解：（1）如图，作 $BD$ 垂直于 $x$ 轴，垂足为 $D$，则 $\angle AOC=\angle CDB=90^\circ$。
       $\because\angle CAO$ 和 $\angle BCD$ 都与 $\angle ACO$ 互余，
       $\therefore\angle CAO=\angle BCD$。
       在 $\triangle AOC$ 和 $\triangle CDB$ 中，

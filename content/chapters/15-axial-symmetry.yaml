@@ -528,8 +528,8 @@ points:
       - 遇到腰上的高或腰的垂直平分线，还要按顶角是锐角还是钝角分类。
       - 易错：边长要用三边关系检验，底角必须是锐角；与 $A$，$B$ 共线的点要舍去，重合的点只算一次。
     example: |-
-      如图，在 $\triangle ABC$ 中，$\angle ACB=90^\circ$，$\angle A=40^\circ$。点 $P$ 在射线 $AB$ 上，$\triangle ACP$ 是等腰三角形，求 $\angle BCP$。
-      解：按哪两条边相等，分三种情况。
+      在 $\triangle ABC$ 中，$\angle ACB=90^\circ$，$\angle A=40^\circ$。点 $P$ 在射线 $AB$ 上，$\triangle ACP$ 是等腰三角形，求 $\angle BCP$。
+      解：如图，按哪两条边相等，分三种情况。
       ①点 $P$ 在 $P_1$ 处，$P_1A=P_1C$。
       $\angle ACP_1=\angle A=40^\circ$，
       $\therefore\angle BCP_1=90^\circ-40^\circ=50^\circ$。

@@ -244,10 +244,10 @@ points:
       $2^2+(\sqrt{5})^2=9$，与最长边的平方相等。
       所以它是直角三角形，长为 $3$ 的边所对的角是直角。
     examExample: |-
-      如图，在四边形 $ABCD$ 中，$\angle B=90^\circ$，$AB=BC=4$，$AD=2$，$CD=6$。
+      在凸四边形 $ABCD$ 中，$\angle B=90^\circ$，$AB=BC=4$，$AD=2$，$CD=6$。
       （1）求 $\angle BAD$；
       （2）求四边形 $ABCD$ 的面积。
-      解：（1）连接 $AC$。
+      解：（1）如图，连接 $AC$。
       $\because\angle B=90^\circ$，$AB=BC=4$，
       $\therefore\angle BAC=45^\circ$，$AC=\sqrt{4^2+4^2}=4\sqrt{2}$。
       $\because AC^2+AD^2=32+4=36$，$CD^2=36$，
@@ -296,10 +296,10 @@ points:
       - 拉直后的另一端也在一条直线上运动时，再用一次“垂线段最短”。
       - 易错：对称轴是动点所在的直线；问周长时要加上固定的那条边；取最小值的点必须在动点的范围内。
     example: |-
-      如图，等边 $\triangle ABC$ 的边长为 $6$，$AD$ 是高，$P$ 是线段 $AD$ 上的动点，点 $E$ 在边 $AB$ 上。
+      等边 $\triangle ABC$ 的边长为 $6$，$AD$ 是高，$P$ 是线段 $AD$ 上的动点，点 $E$ 在边 $AB$ 上。
       （1）若 $AE=2$，求 $PB+PE$ 的最小值；
       （2）若点 $E$ 也可以在边 $AB$ 上移动，求 $PB+PE$ 的最小值。
-      解：连接 $PC$，$CE$，作 $CH\perp AB$ 于点 $H$。
+      解：如图，连接 $PC$，$CE$，作 $CH\perp AB$ 于点 $H$。
       $\because\triangle ABC$ 是等边三角形，
       $\therefore AH=3$，$AD$ 垂直平分 $BC$（三线合一）。
       $\therefore CH=\sqrt{6^2-3^2}=3\sqrt{3}$，$PB=PC$。

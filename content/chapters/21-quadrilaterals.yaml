@@ -246,8 +246,8 @@ points:
       - 三条中位线围成的三角形，周长是原来的 $\frac12$，面积是原来的 $\frac14$。
       - 中位线连接两个中点，中线连接顶点和对边中点，两者不同。
     example: |-
-      如图，$D$，$E$ 分别是 $AB$，$AC$ 的中点。求证：$DE\parallel BC$，$DE=\frac{1}{2}BC$。
-      证明：延长 $DE$ 到点 $F$，使 $EF=DE$，连接 $CF$。
+      在 $\triangle ABC$ 中，$D$，$E$ 分别是 $AB$，$AC$ 的中点。求证：$DE\parallel BC$，$DE=\frac{1}{2}BC$。
+      证明：如图，延长 $DE$ 到点 $F$，使 $EF=DE$，连接 $CF$。
       在 $\triangle ADE$ 和 $\triangle CFE$ 中，
       $\begin{cases}AE=CE\\\angle AED=\angle CEF\\DE=FE\end{cases}$
       $\therefore\triangle ADE\cong\triangle CFE$（SAS）。
@@ -262,10 +262,10 @@ points:
       points: { B: [0, 0], C: [8, 0], A: 'apex(B, C, 6, 7)', D: 'mid(A, B)', E: 'mid(A, C)', F: 'along(D, E, 2)' }
       draw: [polygon A B C, segment D E accent, segment E F C dashed, ticks A D 1, ticks D B 1, ticks A E 2, ticks E C 2]
     examExample: |-
-      如图，在 $\triangle ABC$ 中，$AB=6$，$AC=10$，$AD$ 平分 $\angle BAC$，$BD\perp AD$ 于点 $D$，$E$ 是 $BC$ 的中点。
+      在 $\triangle ABC$ 中，$AB=6$，$AC=10$，$AD$ 平分 $\angle BAC$，$BD\perp AD$ 于点 $D$，$E$ 是 $BC$ 的中点。
       （1）求证：$DE\parallel AC$；
       （2）求 $DE$ 的长。
-      解：（1）延长 $BD$ 交 $AC$ 于点 $F$。
+      解：（1）如图，延长 $BD$ 交 $AC$ 于点 $F$。
       $\because AD$ 平分 $\angle BAC$，$BD\perp AD$，
       $\therefore$ 在 $\triangle ABD$ 和 $\triangle AFD$ 中，
       $\begin{cases}\angle BAD=\angle FAD\\AD=AD\\\angle ADB=\angle ADF\end{cases}$
@@ -375,10 +375,10 @@ points:
       $BC=\sqrt{10^2-6^2}=8$。
     exampleFigure: *hypotenuse-median
     examExample: |-
-      如图，$BD$，$CE$ 是锐角 $\triangle ABC$ 的高，$M$，$N$ 分别是 $BC$，$DE$ 的中点。
+      $BD$，$CE$ 是锐角 $\triangle ABC$ 的高，$M$，$N$ 分别是 $BC$，$DE$ 的中点。
       （1）求证：$MN\perp DE$；
       （2）若 $BC=10$，$DE=6$，求 $MN$ 的长。
-      解：（1）连接 $MD$，$ME$。
+      解：（1）如图，连接 $MD$，$ME$。
       $\because\angle BDC=\angle BEC=90^\circ$，$M$ 是 $BC$ 的中点，
       $\therefore MD=\frac{1}{2}BC$，$ME=\frac{1}{2}BC$（直角三角形斜边上的中线等于斜边的一半）。
       $\therefore MD=ME$。
@@ -548,10 +548,10 @@ points:
       边长为 $\sqrt{18}=3\sqrt2$。
     exampleFigure: *square
     examExample: |-
-      如图，点 $E$ 在正方形 $ABCD$ 的对角线 $BD$ 上，$EF\perp BC$ 于点 $F$，$EG\perp CD$ 于点 $G$。
+      点 $E$ 在正方形 $ABCD$ 的对角线 $BD$ 上，$EF\perp BC$ 于点 $F$，$EG\perp CD$ 于点 $G$。
       （1）求证：$AE=FG$；
       （2）若 $AB=7$，$BF=3$，求 $AE$ 的长。
-      解：（1）连接 $CE$。
+      解：（1）如图，连接 $CE$。
       $\because$ 四边形 $ABCD$ 是正方形，
       $\therefore AB=CB$，$\angle ABE=\angle CBE=45^\circ$，$\angle BCD=90^\circ$。
       在 $\triangle ABE$ 和 $\triangle CBE$ 中，
@@ -695,10 +695,10 @@ points:
       - 线段不经过顶点时，从它的端点向对边作垂线，补出同样的一对全等三角形。
       - 易错：垂直能推出相等，相等却不一定垂直；换成邻边不相等的矩形，两条线段就不再相等。
     example: |-
-      如图，正方形 $ABCD$ 的边长为 $8$，$E$ 是 $BC$ 的中点，$AE$ 的垂直平分线分别交 $AB$，$CD$ 于点 $M$，$N$。
+      正方形 $ABCD$ 的边长为 $8$，$E$ 是 $BC$ 的中点，$AE$ 的垂直平分线分别交 $AB$，$CD$ 于点 $M$，$N$。
       （1）求证：$MN=AE$；
       （2）求 $DN$ 的长。
-      解：（1）作 $NH\perp AB$ 于点 $H$，则四边形 $AHND$ 是矩形。
+      解：（1）如图，作 $NH\perp AB$ 于点 $H$，则四边形 $AHND$ 是矩形。
       $\therefore NH=AD=AB$，$AH=DN$。
       $\because MN\perp AE$，
       $\therefore\angle HNM$ 和 $\angle BAE$ 都与 $\angle AMN$ 互余，它们相等。

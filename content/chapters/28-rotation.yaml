@@ -87,10 +87,10 @@ points:
       所以对应点是 $P'(-1,3)$。
     exampleFigure: *quarter-turn
     examExample: |-
-      如图，已知点 $A(1,0)$，$B(4,2)$。把线段 $AB$ 绕点 $A$ 逆时针旋转 $90^\circ$，得到线段 $AC$。
+      已知点 $A(1,0)$，$B(4,2)$。把线段 $AB$ 绕点 $A$ 逆时针旋转 $90^\circ$，得到线段 $AC$。
       （1）求点 $C$ 的坐标；
       （2）连接 $BC$，求 $\triangle ABC$ 的面积。
-      解：（1）过 $B$，$C$ 作 $x$ 轴的垂线，垂足分别为 $D$，$E$，则 $AD=3$，$BD=2$。
+      解：（1）如图，过 $B$，$C$ 作 $x$ 轴的垂线，垂足分别为 $D$，$E$，则 $AD=3$，$BD=2$。
       由旋转的性质，$CA=AB$，$\angle BAC=90^\circ$。
       $\therefore\angle ACE$ 和 $\angle BAD$ 都与 $\angle CAE$ 互余，它们相等。
       在 $\triangle CEA$ 和 $\triangle ADB$ 中，
@@ -202,23 +202,23 @@ points:
     title: 专题：半角模型
     english: An angle inside its double
     aliases: [半角, 角含半角, 45度半角模型, 大角夹半角]
-    definition: 一个角的两边相等，从它的顶点引出的两条射线又夹着它的一半。把一侧的三角形旋转到另一侧，剩下的两个小角就拼成又一个半角，得到一对全等三角形。
+    definition: 两条相等的线段有公共端点，从这一点引出的两条射线所夹的角，又是这两条线段夹角的一半。把一侧的三角形旋转到另一侧，剩下的两个小角就拼成又一个半角，得到一对全等三角形。
     figure:
       about: 等腰直角三角形 ABC 中，角 DAE 是 45 度，三角形 ABD 绕 A 旋转到三角形 ACF
       points: { B: [0, 0], C: [12, 0], A: [6, 6], D: [3, 0], E: [8, 0], F: 'rotate(D, A, 90)' }
       draw: [polygon A B C, segment D A E accent, segment A F C dashed, segment E F dashed, angle D A E "45^\circ", right E C F]
       facts: [DE=EF]
     keyPoints:
-      - 怎样识别：$90^\circ$ 的角里含 $45^\circ$，或 $120^\circ$ 的角里含 $60^\circ$，并且大角的两边相等。
+      - 怎样识别：$90^\circ$ 的角里含 $45^\circ$，或 $120^\circ$ 的角里含 $60^\circ$，并且夹大角的两条线段相等。
       - 为什么可行：图中 $AB=AC$，$\angle BAC=90^\circ$，$\angle DAE=45^\circ$。把 $\triangle ABD$ 绕点 $A$ 旋转 $90^\circ$ 到 $\triangle ACF$，则 $\angle EAF=\angle BAD+\angle CAE=45^\circ$，所以 $\triangle ADE\cong\triangle AFE$（SAS）。
       - 在等腰直角三角形中，旋转后 $\angle ECF=90^\circ$，所以 $DE^2=BD^2+CE^2$。
       - 在正方形中，旋转后两条线段接成一条，得到的是线段的和，见例题。
       - 易错：旋转后的三点共线要证明；半角的一边转到大角外面时，正方形中的结论由和变成差。
     example: |-
-      如图，点 $E$，$F$ 分别在正方形 $ABCD$ 的边 $BC$，$CD$ 上，$\angle EAF=45^\circ$。
+      点 $E$，$F$ 分别在正方形 $ABCD$ 的边 $BC$，$CD$ 上，$\angle EAF=45^\circ$。
       （1）求证：$EF=BE+DF$；
       （2）若 $AB=12$，$BE=4$，求 $EF$ 的长。
-      解：（1）把 $\triangle ADF$ 绕点 $A$ 顺时针旋转 $90^\circ$，得到 $\triangle ABG$。
+      解：（1）如图，把 $\triangle ADF$ 绕点 $A$ 顺时针旋转 $90^\circ$，得到 $\triangle ABG$。
       则 $AG=AF$，$BG=DF$，$\angle GAF=90^\circ$，$\angle ABG=\angle D=90^\circ$。
       $\because\angle ABG+\angle ABE=180^\circ$，
       $\therefore G$，$B$，$E$ 三点共线。
@@ -256,10 +256,10 @@ points:
       - 拓展：求 $PA+PB+PC$ 的最小值（费马点）时，把三角形向外旋转 $60^\circ$，三条线段就接成一条折线，再用“两点之间，线段最短”。
       - 易错：旋转角由相等两边的夹角决定，不能任选；用勾股定理的逆定理之前，先认准最长边。
     example: |-
-      如图，在 $\triangle ABC$ 中，$\angle ACB=90^\circ$，$CA=CB$。点 $P$ 在三角形内，$PA=5$，$PB=3$，$PC=2\sqrt{2}$。
+      在 $\triangle ABC$ 中，$\angle ACB=90^\circ$，$CA=CB$。点 $P$ 在三角形内，$PA=5$，$PB=3$，$PC=2\sqrt{2}$。
       （1）求 $\angle BPC$；
       （2）求 $BC$ 的长。
-      解：（1）把 $\triangle CAP$ 绕点 $C$ 顺时针旋转 $90^\circ$，得到 $\triangle CBQ$，连接 $PQ$。
+      解：（1）如图，把 $\triangle CAP$ 绕点 $C$ 顺时针旋转 $90^\circ$，得到 $\triangle CBQ$，连接 $PQ$。
       则 $CQ=CP=2\sqrt{2}$，$QB=PA=5$，$\angle PCQ=90^\circ$。
       $\therefore\angle CPQ=45^\circ$，$PQ=\sqrt{2}\times2\sqrt{2}=4$。
       $\because PB^2+PQ^2=3^2+4^2=QB^2$，

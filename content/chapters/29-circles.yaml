@@ -371,7 +371,8 @@ points:
       $\therefore\angle ADB=90^\circ$（直径所对的圆周角是直角）。
       又 $\because AB=AC$，
       $\therefore\angle BAD=\angle CAD$，$BD=CD$（三线合一）。
-      $\therefore\overarc{BD}=\overarc{DE}$，$\therefore BD=DE$。
+      $\therefore\overarc{BD}=\overarc{DE}$（同圆中，相等的圆周角所对的弧相等）。
+      $\therefore BD=DE$（等弧所对的弦相等）。
       （2）$BD=\frac{1}{2}BC=2\sqrt{5}$，
       $AD=\sqrt{10^2-(2\sqrt{5})^2}=4\sqrt{5}$。
       $\because AB$ 是直径，$\therefore BE\perp AC$。
@@ -575,10 +576,10 @@ points:
       points: { O: [0, 0], A: [-5, 0], B: [5, 0], C: [-3, 4], D: 'reflect(A, O, C)', E: [-3, 0], F: 'mid(A, D)' }
       draw: [circle O A, segment B A D, segment C E accent, segment O C dashed, segment B D dashed, right C E A, dot O]
     example: |-
-      如图，$AB$ 是 $\odot O$ 的直径，$C$ 是劣弧 $\overarc{AD}$ 的中点，$CE\perp AB$ 于点 $E$。
+      $AB$ 是 $\odot O$ 的直径，$C$ 是劣弧 $\overarc{AD}$ 的中点，$CE\perp AB$ 于点 $E$。
       （1）求证：$AD=2CE$；
       （2）若 $AE=2$，$AD=8$，求 $BD$ 的长。
-      解：（1）连接 $OC$，交 $AD$ 于点 $F$。
+      解：（1）如图，连接 $OC$，交 $AD$ 于点 $F$。
       $\because C$ 是 $\overarc{AD}$ 的中点，
       $\therefore OC\perp AD$，$AD=2AF$（垂径定理的推论）。
       在 $\triangle AOF$ 和 $\triangle COE$ 中，
@@ -662,10 +663,10 @@ points:
       points: { B: [0, 0], C: [6, 0], A: 'meet(B, polar(B, 1, 68), C, polar(C, 1, 128))', D: 'foot(B, A, C)', E: 'foot(C, A, B)', O: 'mid(B, C)' }
       draw: [polygon A B C, segment B D, segment C E, segment D E accent, segment D O E dashed, right B D C, right B E C]
     example: |-
-      如图，$BD$，$CE$ 是锐角 $\triangle ABC$ 的高。
+      $BD$，$CE$ 是锐角 $\triangle ABC$ 的高。
       （1）求证：$B$，$C$，$D$，$E$ 四点共圆；
       （2）若 $\angle BAC=60^\circ$，$BC=6$，求 $DE$ 的长。
-      解：（1）取 $BC$ 的中点 $O$，连接 $OD$，$OE$。
+      解：（1）如图，取 $BC$ 的中点 $O$，连接 $OD$，$OE$。
       $\because\angle BDC=\angle BEC=90^\circ$，
       $\therefore OD=OE=\frac{1}{2}BC$（直角三角形斜边上的中线等于斜边的一半）。
       $\therefore OB=OC=OD=OE$。
@@ -699,10 +700,10 @@ points:
       points: { A: [0, 0], B: [6, 0], C: [6, 4], D: [0, 4], O: [3, 0], P: 'polar(O, 3, 100)', E: [6, 2] }
       draw: [polygon A B C D, segment A P B, segment P C accent, right A P B, arc O B A dashed thin, segment P O C dashed thin, dot O E]
     example: |-
-      如图，矩形 $ABCD$ 中，$AB=6$，$BC=4$。
+      矩形 $ABCD$ 中，$AB=6$，$BC=4$。
       （1）$P$ 是矩形内的动点，$\angle APB=90^\circ$，求 $CP$ 的最小值；
       （2）$E$ 是 $BC$ 的中点，$F$ 是边 $AB$ 上的动点。沿 $EF$ 折叠，点 $B$ 落在点 $G$ 处，求 $DG$ 的最小值。
-      解：（1）取 $AB$ 的中点 $O$，连接 $OP$，$OC$。
+      解：（1）如图，取 $AB$ 的中点 $O$，连接 $OP$，$OC$。
       $\because\angle APB=90^\circ$，$\therefore OP=\frac{1}{2}AB=3$。
       $\therefore$ 点 $P$ 在以 $AB$ 为直径的半圆上。
       $OC=\sqrt{3^2+4^2}=5$。

@@ -173,7 +173,7 @@ points:
         证明：如图，$\because PA$，$PB$ 是切线，
         $\therefore\angle OAP=\angle OBP=90^\circ$。
         在直角三角形 $OAP$ 和 $OBP$ 中，$OP$ 是公共的斜边，$OA=OB$，
-        $\therefore\triangle OAP\cong\triangle OBP$（HL）。
+        $\therefore\text{Rt}\triangle OAP\cong\text{Rt}\triangle OBP$（HL）。
         $\therefore PA=PB$，$\angle APO=\angle BPO$。
       - $OP$ 垂直平分两个切点的连线 $AB$，并且 $\angle APB+\angle AOB=180^\circ$。
       - 图中有多条切线时，把从同一点出发的两条切线长配成一对，常能整体求出周长。
@@ -384,10 +384,10 @@ points:
       points: { B: [0, 0], C: [8, 0], A: [4, 6], O: 'mid(A, B)', D: 'mid(B, C)', E: 'foot(D, A, C)', F: 'foot(D, A, B)' }
       draw: [circle O A, polygon A B C, segment D E accent, right D E C, segment O D A dashed, segment D F dashed, dot O]
     example: |-
-      如图，在 $\triangle ABC$ 中，$AB=AC$，以 $AB$ 为直径的 $\odot O$ 交 $BC$ 于点 $D$，$DE\perp AC$ 于点 $E$。求证：
+      在 $\triangle ABC$ 中，$AB=AC$，以 $AB$ 为直径的 $\odot O$ 交 $BC$ 于点 $D$，$DE\perp AC$ 于点 $E$。求证：
       （1）$DE$ 是 $\odot O$ 的切线；
       （2）以 $D$ 为圆心、$DE$ 为半径的圆与 $AB$ 相切。
-      证明：（1）连接 $OD$。
+      证明：（1）如图，连接 $OD$。
       $\because OB=OD$，$\therefore\angle ODB=\angle ABC$。
       $\because AB=AC$，$\therefore\angle ACB=\angle ABC$。
       $\therefore\angle ODB=\angle ACB$，

@@ -87,12 +87,12 @@ points:
       $DE=15\times\frac{2}{5}=6$。
     exampleFigure: *three-parallels
     examExample: |-
-      如图，$AD$ 是 $\triangle ABC$ 的中线，点 $E$ 在 $AD$ 上，$AE:ED=2:3$，$BE$ 的延长线交 $AC$ 于点 $F$。$AF:FC$ 等于（　　）
+      $AD$ 是 $\triangle ABC$ 的中线，点 $E$ 在 $AD$ 上，$AE:ED=2:3$，$BE$ 的延长线交 $AC$ 于点 $F$。$AF:FC$ 等于（　　）
       A．$2:3$
       B．$1:2$
       C．$1:3$
       D．$1:4$
-      解：过点 $D$ 作 $DG\parallel BF$，交 $AC$ 于点 $G$。
+      解：如图，过点 $D$ 作 $DG\parallel BF$，交 $AC$ 于点 $G$。
       由平行线分线段成比例，
       $\frac{AF}{FG}=\frac{AE}{ED}=\frac{2}{3}$，$\frac{FG}{GC}=\frac{BD}{DC}=1$。
       $\therefore FC=2FG$。
@@ -558,7 +558,7 @@ points:
     title: 专题：一线三等角与相似
     english: Three equal angles on a line, with similarity
     aliases: [一线三等角, K型相似, K字型相似, 三垂直相似]
-    definition: 三个相等的角的顶点在同一条直线上，并且都在这条直线的同一侧时，两侧的两个三角形相似。与全等的情形相比，它不需要边相等。
+    definition: 三个相等的角的顶点在同一条直线上，角都在直线的同一侧，外侧两个角各有一条边沿直线指向中间，这时两侧的两个三角形相似。与全等的情形相比，它不需要边相等。
     figure:
       about: B、P、C 在一条直线上，角 B、角 APD、角 C 相等
       points: { B: [0, 0], P: [2.6, 0], C: [7, 0], A: 'polar(B, 4, 65)', D: 'polar(C, 2.6*4.4/4, 115)' }

@@ -185,10 +185,10 @@ points:
       $\angle B=90^\circ-30^\circ=60^\circ$。
       $c=2a=6$。
     examExample: |-
-      如图，在 $\triangle ABC$ 中，$\angle C=90^\circ$，$\sin B=\frac{3}{5}$。点 $D$ 在边 $BC$ 上，$\angle ADC=45^\circ$，$BD=2$。
+      在 $\triangle ABC$ 中，$\angle C=90^\circ$，$\sin B=\frac{3}{5}$。点 $D$ 在边 $BC$ 上，$\angle ADC=45^\circ$，$BD=2$。
       （1）求 $AC$ 的长；
       （2）求 $\tan\angle BAD$。
-      解：（1）设 $AC=3k$，则 $AB=5k$，$BC=4k$。
+      解：（1）如图，设 $AC=3k$，则 $AB=5k$，$BC=4k$。
       $\because\angle ADC=45^\circ$，$\therefore DC=AC=3k$。
       由 $4k-3k=2$，得 $k=2$。
       $\therefore AC=6$，$AB=10$，$BC=8$。
@@ -224,10 +224,10 @@ points:
       points: { B: [0, 0], D: [2, 0], A: [2, 2], C: '[2 + 2*sqrt(3), 0]' }
       draw: [polygon A B C, segment A D dashed, right A D C, angle C B A "45^\circ", angle A C B "30^\circ", length A C "4"]
     examExample: |-
-      如图，在 $\triangle ABC$ 中，$\angle BAC=120^\circ$，$AB=4$，$AC=6$。
+      在 $\triangle ABC$ 中，$\angle BAC=120^\circ$，$AB=4$，$AC=6$。
       （1）求 $\triangle ABC$ 的面积；
       （2）求 $BC$ 的长和 $\tan B$。
-      解：（1）作 $CD\perp BA$，交 $BA$ 的延长线于点 $D$。
+      解：（1）如图，作 $CD\perp BA$，交 $BA$ 的延长线于点 $D$。
       则 $\angle CAD=180^\circ-120^\circ=60^\circ$。
       $\therefore CD=6\sin60^\circ=3\sqrt{3}$，$AD=6\cos60^\circ=3$。
       $\therefore S_{\triangle ABC}=\frac{1}{2}\times4\times3\sqrt{3}=6\sqrt{3}$。
@@ -488,8 +488,8 @@ points:
       - 系数大于 $1$ 时先把它提出来，如 $2PB+PA=2(PB+\frac{1}{2}PA)$。
       - 易错：角要作在带系数的那条线段的定点处；还要检查垂线段 $BH$ 确实经过动点的活动范围。
     example: |-
-      如图，在 $\triangle ABC$ 中，$\angle C=90^\circ$，$\angle BAC=30^\circ$，$AB=8$，$P$ 是边 $AC$ 上的动点。求 $PB+\frac{1}{2}PA$ 的最小值，以及这时 $PA$ 的长。
-      解：在 $AC$ 的下方作 $\angle CAD=30^\circ$，作 $PQ\perp AD$ 于点 $Q$，$BH\perp AD$ 于点 $H$。
+      在 $\triangle ABC$ 中，$\angle C=90^\circ$，$\angle BAC=30^\circ$，$AB=8$，$P$ 是边 $AC$ 上的动点。求 $PB+\frac{1}{2}PA$ 的最小值，以及这时 $PA$ 的长。
+      解：如图，在 $AC$ 的下方作 $\angle CAD=30^\circ$，作 $PQ\perp AD$ 于点 $Q$，$BH\perp AD$ 于点 $H$。
       则 $PQ=PA\cdot\sin30^\circ=\frac{1}{2}PA$。
       $\therefore PB+\frac{1}{2}PA=PB+PQ\ge BH$（垂线段最短），
       当 $P$ 是 $BH$ 与 $AC$ 的交点时取等号。

@@ -263,7 +263,7 @@ items:
     correctSolution: |-
       连接 $OC$，则 $\angle BOC=2\angle BAC=60^\circ$。
       扇形 $BOC$ 的面积是 $\frac{60\pi\times2^2}{360}=\frac{2\pi}{3}$。
-      点 $C$ 到 $AB$ 的距离是 $\sqrt{2^2-1^2}=\sqrt{3}$，
+      $\triangle BOC$ 是等边三角形，所以点 $C$ 到 $AB$ 的距离是 $\sqrt{2^2-1^2}=\sqrt{3}$，
       $S_{\triangle AOC}=\frac{1}{2}\times2\times\sqrt{3}=\sqrt{3}$。
       阴影面积是两者之和。
     answer: $\frac{2\pi}{3}+\sqrt{3}$
