@@ -7,6 +7,7 @@ english: Functions
 sections:
   '22.1': 函数的概念
   '22.2': 函数的表示
+  专题: 方法与模型
 points:
   - id: constants-and-variables
     section: '22.1'
@@ -72,6 +73,19 @@ points:
       求 $y=\frac{\sqrt{3-x}}{x}$ 中自变量的取值范围。
       由 $3-x\ge0$，得 $x\le3$；由分母不为 $0$，得 $x\ne0$。
       所以 $x\le3$ 且 $x\ne0$。
+    examExample: |-
+      用 $24$ 米长的篱笆靠一面长 $10$ 米的墙围成矩形菜园，篱笆恰好用完，靠墙的一边不用篱笆且不能超过墙长。设垂直于墙的边长为 $x$ 米，平行于墙的边长为 $y$ 米。
+      （1）求 $y$ 关于 $x$ 的解析式和 $x$ 的取值范围；
+      （2）若 $x$ 是整数，且平行于墙的边不短于垂直于墙的边，有哪几种围法？
+      解：（1）$\because2x+y=24$，$\therefore y=24-2x$。
+      $\because$ 平行于墙的边长是正数，且不超过墙长，
+      $\therefore\begin{cases}24-2x>0\\24-2x\le10\end{cases}$
+      解得 $7\le x<12$。
+      （2）由 $24-2x\ge x$，得 $x\le8$。
+      又 $x\ge7$，且 $x$ 是整数，$\therefore x$ 取 $7$ 或 $8$。
+      当 $x=7$ 时，$y=24-2\times7=10$；
+      当 $x=8$ 时，$y=24-2\times8=8$。
+      答：有两种围法，垂直于墙的边长 $7$ 米、另一边长 $10$ 米，或两边都长 $8$ 米。
 
   - id: graph-of-function
     section: '22.2'
@@ -94,6 +108,26 @@ points:
       点 $(2,3)$ 和 $(-3,2)$ 在函数 $y=x+1$ 的图象上吗？
       $x=2$ 时 $y=3$，所以 $(2,3)$ 在图象上。
       $x=-3$ 时 $y=-2$，不等于 $2$，所以 $(-3,2)$ 不在图象上。
+    examExample: |-
+      用描点法研究函数 $y=|x-1|-2$，部分对应值如下表，图象如图。
+      $\begin{array}{c|ccccc}x&-2&-1&1&2&4\\\hline y&m&0&-2&-1&1\end{array}$
+      （1）求 $m$；
+      （2）写出函数的最小值，以及 $y<0$ 时 $x$ 的取值范围；
+      （3）图象上有两个不同的点 $(-5,n)$，$(t,n)$，求 $n$ 和 $t$。
+      解：（1）$m=|-2-1|-2=1$。
+      （2）图象的最低点是 $(1,-2)$，$\therefore$ 最小值是 $-2$。
+      令 $y=0$，得 $|x-1|=2$，$x=-1$ 或 $x=3$。
+      $\because$ 图象在这两点之间的部分位于 $x$ 轴下方，
+      $\therefore-1<x<3$。
+      （3）$n=|-5-1|-2=4$。
+      由 $|t-1|-2=4$，得 $t=7$ 或 $t=-5$。
+      $\because$ 两点不同，$\therefore t=7$。
+    examFigure:
+      about: V 字形的图象，最低点是 (1, -2)
+      draw:
+        - axes -4 6 -3 3 numbered
+        - plot "abs(x-1)-2" -3 5 accent
+        - dot (-2,1) (-1,0) (1,-2) (2,-1) (4,1)
     graph: { preset: linear, params: { k: '1', b: '1' } }
 
   - id: reading-function-graphs
@@ -123,6 +157,39 @@ points:
         - label (30,-90) "30"
         - label (45,-90) "45"
         - label (-4.8,900) "900"
+    examExample: |-
+      甲、乙沿同一条直路从学校匀速走到公园，甲先出发，先到的人在公园等候。两人之间的距离 $y$（米）与甲出发的时间 $x$（分）的关系如图。
+      （1）求两人的速度；
+      （2）求学校到公园的路程和图中 $a$，$b$ 的值；
+      （3）乙在行走途中，$x$ 为何值时两人相距 $180$ 米？
+      解：（1）前 $4$ 分钟只有甲在走，
+      甲的速度是 $240\div4=60$（米/分）。
+      第 $12$ 分钟乙追上甲，
+      乙的速度是 $60\times12\div(12-4)=90$（米/分）。
+      （2）第 $24$ 分钟后距离开始缩小，说明乙已到达，
+      路程是 $90\times(24-4)=1800$（米）。
+      $\therefore a=1800-60\times24=360$，
+      $b=1800\div60=30$。
+      （3）若乙还没追上甲，则 $60x-90(x-4)=180$，
+      解得 $x=6$。
+      若乙已超过甲，则 $90(x-4)-60x=180$，
+      解得 $x=18$。
+      两个值都在 $4$ 与 $24$ 之间，符合题意。
+      答：$x$ 为 $6$ 或 $18$ 时，两人相距 $180$ 米。
+    examFigure:
+      about: 折线从原点上升到 (4, 240)，下降到 (12, 0)，上升到 (24, a)，再下降到 (b, 0)
+      stretch: true
+      draw:
+        - axes -5 35 -60 450
+        - segment (0,0) (4,240) (12,0) (24,360) (30,0) accent
+        - segment (0,240) (4,240) (4,0) dashed thin
+        - segment (0,360) (24,360) (24,0) dashed thin
+        - label (4,-35) "4"
+        - label (12,-35) "12"
+        - label (24,-35) "24"
+        - label (30,-35) "b"
+        - label (-3.2,240) "240"
+        - label (-1.8,360) "a"
 
   - id: representations-of-functions
     section: '22.2'
@@ -140,4 +207,70 @@ points:
       原长 $5$ 厘米，每小时缩短 $1$ 厘米。
       所以 $h=5-t$，其中 $0\le t\le5$。
     graph: { preset: linear, params: { k: '-1', b: '5' } }
+
+  - id: method-moving-point-graphs
+    section: 专题
+    title: 专题：动点问题的函数图象
+    english: Graphs of a moving point
+    aliases: [动点与函数图象, 动点面积图象, 双图问题, 拐点]
+    definition: 点沿图形的边运动时，面积或线段的长是路程（或时间）的函数。动点每转到一条新的边上，变化规律就可能改变，图象也随之分段。
+    figure:
+      about: 点 P 沿矩形的边从 B 经 C、D 到 A，三角形 ABP 的面积图象先上升，再水平，最后下降
+      points: { A: [0, 7], B: [6, 7], C: [6, 10], D: [0, 10], P: [6, 9] }
+      draw:
+        - polygon A B P shaded
+        - polygon A B C D
+        - dot P
+        - arrow (-3,0) (10.5,0) thin
+        - arrow (-3,0) (-3,5.3) thin
+        - segment (-3,0) (0,3.5) (6,3.5) (9,0) accent
+        - segment (0,3.5) (0,0) dashed thin
+        - segment (6,3.5) (6,0) dashed thin
+        - label (10.5,-0.8) "x"
+        - label (-3.8,5.2) "y"
+        - label (-3.6,-0.8) "O"
+        - label (0,-0.9) "\text{到}C"
+        - label (6,-0.9) "\text{到}D"
+    keyPoints:
+      - 怎样识别：题中有一个动点和一幅函数图象，要由图形选图象，或由图象求图形的边长。
+      - 为什么可行：图中点 $P$ 沿 $B\to C\to D\to A$ 运动，$\triangle ABP$ 的底 $AB$ 不变，面积只随高变化，所以图象先上升、再水平、后下降。
+      - 先把图象的起点、转折点、终点与动点的位置一一对应。横轴是路程时，动点走完一条边，横坐标增加的量就是这条边的长。
+      - 纵轴是动点到某个定点的距离时，曲线在一段中间的最低点对应垂足（垂线段最短），常由此得到高。
+      - 易错：横轴是时间时，要乘速度才是路程；同一个函数值可能在上升段和下降段各出现一次。
+    example: |-
+      如图，在四边形 $ABCD$ 中，$AB\parallel CD$，$\angle B=90^\circ$，$AB>CD$。点 $P$ 从点 $B$ 出发，沿 $B\to C\to D\to A$ 运动，$\triangle ABP$ 的面积 $y$ 与点 $P$ 走过的路程 $x$ 的关系如图象所示。
+      （1）求 $AB$ 的长和 $m$ 的值；
+      （2）$x$ 为何值时，$\triangle ABP$ 的面积是 $8$？
+      解：（1）由图象，$BC=4$，$CD=9-4=5$，$DA=14-9=5$。
+      作 $DE\perp AB$ 于点 $E$，则四边形 $BCDE$ 是矩形，
+      $\therefore DE=BC=4$，$BE=CD=5$。
+      由勾股定理，$AE=\sqrt{5^2-4^2}=3$。
+      $\therefore AB=AE+BE=8$。
+      $\therefore m=\frac12AB\cdot BC=\frac12\times8\times4=16$。
+      （2）点 $P$ 在 $CD$ 上时，面积总是 $16$，不合题意。
+      ①点 $P$ 在 $BC$ 上时，$\frac12\times8x=8$，$x=2$。
+      ②点 $P$ 在 $DA$ 上时，$\triangle ABP$ 与 $\triangle ABD$ 从点 $B$ 作的高相同，面积是它的一半，
+      $\therefore P$ 是 $DA$ 的中点，$x=9+\frac52=\frac{23}{2}$。
+      综上，$x$ 的值是 $2$ 或 $\frac{23}{2}$。
+    exampleFigure:
+      about: 上方是直角梯形 ABCD，DE 垂直于 AB；下方的图象从原点上升到 (4, m)，水平延伸到 (9, m)，再下降到 (14, 0)
+      points: { A: [3, 8], B: [11, 8], C: [11, 12], D: [6, 12], E: [6, 8], _P: [11, 10.6] }
+      draw:
+        - polygon A B _P shaded thin
+        - polygon A B C D
+        - segment D E dashed
+        - dot _P
+        - label (11.8,10.4) "P"
+        - arrow (0,0) (16,0) thin
+        - arrow (0,0) (0,6.2) thin
+        - segment (0,0) (4,4.5) (9,4.5) (14,0) accent
+        - segment (0,4.5) (4,4.5) (4,0) dashed thin
+        - segment (9,4.5) (9,0) dashed thin
+        - label (16,-0.9) "x"
+        - label (-0.8,6.2) "y"
+        - label (-0.7,-0.9) "O"
+        - label (-1,4.5) "m"
+        - label (4,-0.9) "4"
+        - label (9,-0.9) "9"
+        - label (14,-0.9) "14"
 formulas: []

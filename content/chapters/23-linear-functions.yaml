@@ -9,6 +9,7 @@ sections:
   '23.2': 一次函数的图象和性质
   '23.3': 一次函数与方程（组）、不等式
   '23.4': 实际问题与一次函数
+  专题: 方法与模型
 points:
   - id: linear-function-concept
     section: '23.1'
@@ -98,6 +99,19 @@ points:
       点 $(-1,y_1)$，$(2,y_2)$ 在直线 $y=-3x+b$ 上，比较 $y_1$ 与 $y_2$。
       $k=-3<0$，$y$ 随 $x$ 的增大而减小。
       因为 $-1<2$，所以 $y_1>y_2$。
+    examExample: |-
+      已知一次函数 $y=(2m-4)x+m+1$。
+      （1）若 $y$ 随 $x$ 的增大而减小，且图象与 $y$ 轴交于正半轴，求 $m$ 的取值范围；
+      （2）若 $-1\le x\le2$ 时，$y$ 的最大值是 $8$，求 $m$ 的值。
+      解：（1）由题意，$\begin{cases}2m-4<0\\m+1>0\end{cases}$
+      解得 $-1<m<2$。
+      （2）①当 $m>2$ 时，$y$ 随 $x$ 的增大而增大，最大值在 $x=2$ 处取得，
+      $\therefore2(2m-4)+m+1=8$，
+      解得 $m=3$，符合 $m>2$。
+      ②当 $m<2$ 时，$y$ 随 $x$ 的增大而减小，最大值在 $x=-1$ 处取得，
+      $\therefore-(2m-4)+m+1=8$，
+      解得 $m=-3$，符合 $m<2$。
+      综上，$m$ 的值是 $3$ 或 $-3$。
     formulas: [linear-function-form, linear-function-monotonicity]
     graph: { preset: linear, params: { k: '2', b: '1' } }
 
@@ -148,6 +162,18 @@ points:
       draw:
         - axes -2.5 4.5 -2 4
         - plot "-x+2" -1.5 3.5 accent
+    examExample: |-
+      一次函数 $y=kx+b$ 的图象经过点 $(-2,3)$，且不经过第三象限，则 $k$ 的取值范围是（　　）
+      A．$k<0$
+      B．$-\frac32<k<0$
+      C．$-\frac32\le k<0$
+      D．$k\le-\frac32$
+      解：把 $(-2,3)$ 代入，得 $-2k+b=3$，
+      $\therefore b=2k+3$。
+      $\because$ 图象不经过第三象限，
+      $\therefore k<0$，且 $b\ge0$（直线可以经过原点）。
+      由 $2k+3\ge0$，得 $k\ge-\frac32$。
+      $\therefore-\frac32\le k<0$，选 C。
     graph: { preset: linear, params: { k: '-1', b: '2' } }
 
   - id: translating-lines
@@ -174,6 +200,22 @@ points:
       一条直线与直线 $y=2x$ 平行，且经过点 $(1,5)$，求它的解析式。
       设 $y=2x+b$，代入得 $2+b=5$，$b=3$。
       所以 $y=2x+3$。
+    examExample: |-
+      如图，直线 $l$ 与直线 $y=-2x$ 平行，且经过点 $(1,0)$。已知点 $A(1,3)$，$B(4,1)$。
+      （1）求 $l$ 的解析式；
+      （2）把 $l$ 向右平移 $n$ 个单位长度后，它与线段 $AB$ 有公共点，求 $n$ 的取值范围。
+      解：（1）$\because$ 两直线平行，$\therefore$ 设 $l$ 为 $y=-2x+b$。
+      代入 $(1,0)$，得 $-2+b=0$，$b=2$。
+      $\therefore l$ 的解析式是 $y=-2x+2$。
+      （2）平移后的直线是 $y=-2(x-n)+2$。
+      当它经过点 $A$ 时，$-2(1-n)+2=3$，$n=\frac32$。
+      当它经过点 $B$ 时，$-2(4-n)+2=1$，$n=\frac72$。
+      直线在这两个位置之间（含这两个位置）时与线段有公共点，
+      $\therefore\frac32\le n\le\frac72$。
+    examFigure:
+      about: 下降的直线 l 经过 (1, 0)，线段 AB 在它的右侧
+      points: { A: [1, 3], B: [4, 1] }
+      draw: ['axes -2 5.5 -2 4.5', 'plot "-2*x+2" -1 1.8 accent', segment A B, dot A B, 'label (-1.3,3.6) "l"', 'label (0.75,-0.45) "1"']
     formulas: [line-translation-rule, parallel-lines-equal-k]
     graph: { preset: linear, params: { k: '1', b: '2' } }
 
@@ -192,6 +234,25 @@ points:
       一次函数的图象经过 $(1,1)$ 和 $(3,5)$，求解析式。
       设 $y=kx+b$，得 $\begin{cases}k+b=1\\3k+b=5\end{cases}$
       解得 $k=2$，$b=-1$，所以 $y=2x-1$。
+    examExample: |-
+      如图，已知点 $A(1,1)$，$B(4,2)$。
+      （1）求直线 $AB$ 的解析式；
+      （2）点 $P$ 在 $x$ 轴上，求 $PA+PB$ 最小时点 $P$ 的坐标。
+      解：（1）设直线 $AB$ 为 $y=kx+b$，则
+      $\begin{cases}k+b=1\\4k+b=2\end{cases}$
+      解得 $k=\frac13$，$b=\frac23$。
+      $\therefore$ 直线 $AB$ 的解析式是 $y=\frac13x+\frac23$。
+      （2）作点 $A$ 关于 $x$ 轴的对称点 $C(1,-1)$，则 $PA=PC$。
+      $\because$ 两点之间，线段最短，
+      $\therefore$ 点 $P$ 在线段 $BC$ 上时，$PA+PB$ 最小。
+      设直线 $BC$ 为 $y=mx+n$，则
+      $\begin{cases}m+n=-1\\4m+n=2\end{cases}$
+      解得 $m=1$，$n=-2$，$\therefore y=x-2$。
+      令 $y=0$，得 $x=2$，$\therefore P(2,0)$。
+    examFigure:
+      about: 点 A、B 在 x 轴上方，C 是 A 关于 x 轴的对称点，BC 交 x 轴于 P
+      points: { A: [1, 1], B: [4, 2], C: [1, -1], P: [2, 0] }
+      draw: ['axes -1 5.5 -1.8 3', line A B accent, segment P A C B dashed, dot A B C P]
     formulas: [linear-k-from-two-points]
     graph: { preset: linear, params: { k: '2', b: '-1' } }
 
@@ -216,6 +277,23 @@ points:
         - polygon (0,0) A B shaded thin
         - axes -1.5 6 -1.2 4.5
         - line A B accent
+    examExample: |-
+      如图，直线 $y=2x+4$ 与 $x$ 轴、$y$ 轴分别交于点 $A$，$B$。
+      （1）求点 $A$，$B$ 的坐标；
+      （2）点 $P$ 在 $x$ 轴上，且 $\triangle ABP$ 的面积是 $12$，求直线 $BP$ 的解析式。
+      解：（1）令 $y=0$，得 $x=-2$，$\therefore A(-2,0)$。
+      令 $x=0$，得 $y=4$，$\therefore B(0,4)$。
+      （2）$\because\frac12AP\cdot OB=12$，$OB=4$，$\therefore AP=6$。
+      设直线 $BP$ 为 $y=kx+4$。
+      ①点 $P$ 在点 $A$ 右侧时，$P(4,0)$，
+      $\therefore4k+4=0$，$k=-1$。
+      ②点 $P$ 在点 $A$ 左侧时，$P(-8,0)$，
+      $\therefore-8k+4=0$，$k=\frac12$。
+      综上，直线 $BP$ 是 $y=-x+4$ 或 $y=\frac12x+4$。
+    examFigure:
+      about: 上升的直线与 x 轴负半轴交于 A，与 y 轴正半轴交于 B
+      points: { A: [-2, 0], B: [0, 4] }
+      draw: ['axes -5 4 -1.5 5.8', 'plot "2*x+4" -2.6 0.7 accent', dot A B]
     formulas: [line-intercept-formula, line-axes-triangle-area]
     graph: { preset: linear, params: { k: '-3/4', b: '3' } }
 
@@ -264,6 +342,23 @@ points:
         - label (1,-0.4) "1"
         - label (4.2,3.5) "y=x+1"
         - label (4.2,0.9) "y=-x+3"
+    examExample: |-
+      如图，直线 $y=kx+4$ 与直线 $y=x+1$ 交于点 $P(1,m)$，与 $x$ 轴交于点 $A$。
+      （1）求 $m$，$k$ 的值；
+      （2）求不等式组 $0<kx+4\le x+1$ 的解集；
+      （3）当 $x<1$ 时，对于 $x$ 的每一个值，函数 $y=x+n$ 的值都小于函数 $y=kx+4$ 的值，求 $n$ 的取值范围。
+      解：（1）$m=1+1=2$，$\therefore P(1,2)$。
+      代入 $y=kx+4$，得 $k+4=2$，$k=-2$。
+      （2）由 $-2x+4=0$，得 $x=2$，$\therefore A(2,0)$。
+      直线 $y=-2x+4$ 在 $x$ 轴上方且不高于另一条直线的部分，是线段 $PA$（含点 $P$，不含点 $A$），
+      $\therefore$ 解集是 $1\le x<2$。
+      （3）由 $x+n<-2x+4$，得 $x<\frac{4-n}{3}$。
+      $\because$ 小于 $1$ 的数都要在这个范围内，
+      $\therefore\frac{4-n}{3}\ge1$，解得 $n\le1$。
+    examFigure:
+      about: 下降的直线与上升的直线交于 P，下降的直线与 x 轴交于 A
+      points: { P: [1, 2], A: [2, 0] }
+      draw: ['axes -2.5 5 -1.5 5.3', 'plot "-2*x+4" -0.5 2.6 accent', 'plot "x+1" -2 3.3', dot P A, 'label (4.2,3.3) "y=x+1"']
     graph: { preset: linear, params: { k: '-1', b: '3' } }
 
   - id: linear-function-and-system
@@ -291,6 +386,22 @@ points:
         - dot P
         - label (5.2,5) "y=2x-1"
         - label (6,1.5) "y=-x+5"
+    examExample: |-
+      如图，直线 $y=x+2$ 与直线 $y=-2x+8$ 交于点 $P$，它们分别与 $x$ 轴交于点 $A$，$B$。
+      （1）求点 $P$ 的坐标和 $\triangle PAB$ 的面积；
+      （2）直线 $x=t$ 与这两条直线分别交于点 $M$，$N$，若 $MN=3$，求 $t$ 的值。
+      解：（1）联立 $\begin{cases}y=x+2\\y=-2x+8\end{cases}$
+      解得 $x=2$，$y=4$，$\therefore P(2,4)$。
+      分别令两个函数值为 $0$，得 $A(-2,0)$，$B(4,0)$，
+      $\therefore AB=4-(-2)=6$。
+      $\therefore S_{\triangle PAB}=\frac12\times6\times4=12$。
+      （2）$\because M(t,t+2)$，$N(t,-2t+8)$，
+      $\therefore MN=|(t+2)-(-2t+8)|=|3t-6|$。
+      由 $|3t-6|=3$，得 $t=1$ 或 $t=3$。
+    examFigure:
+      about: 两条直线交于 P，分别与 x 轴交于 A 和 B，围成三角形 PAB
+      points: { P: [2, 4], A: [-2, 0], B: [4, 0] }
+      draw: [polygon P A B shaded thin, 'axes -3.5 6 -1.5 6', 'plot "x+2" -3 3.5 accent', 'plot "-2*x+8" 1.2 4.6']
     formulas: [two-lines-intersection]
     graph: { preset: linear, params: { k: '2', b: '-1' } }
 
@@ -310,6 +421,35 @@ points:
       设 $y=kx+b$，则 $2k+b=5$，$4k+b=6$。
       解得 $k=0.5$，$b=4$，所以 $y=0.5x+4$。
       $x=0$ 时 $y=4$，原长是 $4$ 厘米。
+    examExample: |-
+      两地相距 $240$ 千米。货车从甲地匀速开往乙地，$1$ 小时后轿车从乙地沿同一条路匀速开往甲地。两车离甲地的路程 $y$（千米）与货车出发的时间 $x$（时）的关系如图。
+      （1）求轿车行驶时 $y$ 关于 $x$ 的解析式；
+      （2）两车在离甲地多远处相遇？
+      （3）轿车行驶途中，$x$ 为何值时两车相距 $90$ 千米？
+      解：（1）设 $y=kx+b$，代入 $(1,240)$，$(3,0)$，得
+      $\begin{cases}k+b=240\\3k+b=0\end{cases}$
+      解得 $k=-120$，$b=360$。
+      $\therefore y=-120x+360$（$1\le x\le3$）。
+      （2）货车的速度是 $240\div4=60$（千米/时）。
+      由 $60x=-120x+360$，得 $x=2$。
+      相遇处离甲地 $60\times2=120$（千米）。
+      （3）①相遇前，$-120x+360-60x=90$，$x=1.5$。
+      ②相遇后，$60x-(-120x+360)=90$，$x=2.5$。
+      两个值都在 $1$ 与 $3$ 之间，符合题意。
+      答：$x$ 为 $1.5$ 或 $2.5$ 时，两车相距 $90$ 千米。
+    examFigure:
+      about: 货车的图象从原点到 (4, 240)，轿车的图象从 (1, 240) 到 (3, 0)
+      stretch: true
+      draw:
+        - axes -0.7 4.8 -35 300
+        - plot "60*x" 0 4
+        - plot "-120*x+360" 1 3 accent
+        - segment (0,240) (4,240) (4,0) dashed thin
+        - segment (1,240) (1,0) dashed thin
+        - label (1,-22) "1"
+        - label (3,-22) "3"
+        - label (4,-22) "4"
+        - label (-0.45,240) "240"
     formulas: [linear-k-from-two-points]
     graph: { preset: linear, params: { k: '1/2', b: '4' } }
 
@@ -339,6 +479,21 @@ points:
         - label (4,-6) "4"
         - label (-0.4,40) "40"
         - label (-0.4,60) "60"
+    examExample: |-
+      某地按月收水费：不超过 $12$ 吨的部分每吨 $3$ 元，超过 $12$ 吨而不超过 $20$ 吨的部分每吨 $4$ 元，超过 $20$ 吨的部分每吨 $6$ 元。
+      （1）求月水费 $y$（元）关于用水量 $x$（吨）的解析式；
+      （2）某户四、五两个月共用水 $30$ 吨，共交水费 $104$ 元，四月用水不足 $12$ 吨。两个月各用水多少吨？
+      解：（1）当 $0\le x\le12$ 时，$y=3x$；
+      当 $12<x\le20$ 时，$y=36+4(x-12)=4x-12$；
+      当 $x>20$ 时，$y=68+6(x-20)=6x-52$。
+      （2）设四月用水 $a$ 吨，则五月用水 $(30-a)$ 吨，超过 $18$ 吨。
+      ①若五月不超过 $20$ 吨，则
+      $3a+4(30-a)-12=104$，解得 $a=4$。
+      这时五月用水 $26$ 吨，不在这一段，舍去。
+      ②若五月超过 $20$ 吨，则
+      $3a+6(30-a)-52=104$，解得 $a=8$。
+      这时 $30-a=22$，符合题意。
+      答：四月用水 $8$ 吨，五月用水 $22$ 吨。
 
   - id: choosing-plans-with-functions
     section: '23.4'
@@ -356,7 +511,108 @@ points:
       设买甲种 $x$ 棵，$8\le x\le20$，总费用为 $y$ 元。
       $y=30x+20(20-x)=10x+400$。
       $y$ 随 $x$ 的增大而增大，所以 $x=8$ 时最少，是 $480$ 元。
+    examExample: |-
+      买 $2$ 个篮球和 $1$ 个排球共需 $160$ 元，买 $1$ 个篮球和 $3$ 个排球共需 $180$ 元。
+      （1）求两种球的单价；
+      （2）学校要买两种球共 $50$ 个，篮球的个数不少于排球的一半，且不超过 $30$ 个。怎样买最省钱？
+      （3）在（2）的条件下，若每个篮球降价 $25$ 元，怎样买最省钱？
+      解：（1）设篮球每个 $a$ 元，排球每个 $b$ 元，则
+      $\begin{cases}2a+b=160\\a+3b=180\end{cases}$
+      解得 $a=60$，$b=40$。
+      答：篮球每个 $60$ 元，排球每个 $40$ 元。
+      （2）设买篮球 $x$ 个，总费用为 $y$ 元。
+      由 $x\ge\frac12(50-x)$，得 $x\ge\frac{50}{3}$。
+      $\because x$ 是整数且不超过 $30$，$\therefore17\le x\le30$。
+      $y=60x+40(50-x)=20x+2000$。
+      $\because20>0$，$\therefore y$ 随 $x$ 的增大而增大。
+      当 $x=17$ 时，$y$ 最小，$y=20\times17+2000=2340$。
+      答：买 $17$ 个篮球、$33$ 个排球最省钱。
+      （3）设降价后的总费用为 $w$ 元，则
+      $w=35x+40(50-x)=-5x+2000$。
+      $\because-5<0$，$\therefore w$ 随 $x$ 的增大而减小。
+      当 $x=30$ 时，$w$ 最小，$w=-5\times30+2000=1850$。
+      答：买 $30$ 个篮球、$20$ 个排球最省钱。
     formulas: [linear-function-monotonicity]
+
+  - id: method-lines-through-a-fixed-point
+    section: 专题
+    title: 专题：过定点的直线
+    english: Lines through a fixed point
+    aliases: [直线过定点, 含参一次函数, 直线与线段有交点, 临界位置]
+    definition: 解析式能写成 $y=k(x-m)+n$ 的直线，无论 $k$ 取何值都经过点 $(m,n)$。$k$ 变化时，直线绕着这个定点转动。
+    figure:
+      about: k 不同的三条直线都经过同一个点 P
+      points: { _P: [3, 2] }
+      draw: ['axes -1 7 -1 5.3', 'plot "2*(x-3)+2" 1.7 4.4 accent', 'plot "(x-3)/3+2" -0.6 6.4', 'plot "-(x-3)+2" 0.5 5.6 dashed', dot _P, 'label (5.1,1.75) "P(m,n)"']
+    keyPoints:
+      - 怎样识别：一次项系数和常数项含同一个字母，题目说“无论取何值”，或问直线与线段何时有公共点。
+      - 为什么可行：把含 $k$ 的项合并，令与 $k$ 相乘的式子等于 $0$，函数值就与 $k$ 无关了。
+      - 求 $k$ 的范围，先算直线经过线段两个端点时的 $k$，再画图看直线从一个位置转到另一个位置时经过哪里。
+      - 如果只有常数项含字母，直线是在平移，没有定点；这时同样先找经过端点的两个位置。
+      - 易错：直线转动时若要经过竖直的位置，$k$ 的范围在两个临界值的两侧，而不在它们之间；一次函数还要求 $k\ne0$。
+    example: |-
+      如图，已知点 $A(-1,4)$，$B(3,4)$，直线 $l$ 的解析式是 $y=kx-2k+1$（$k\ne0$）。
+      （1）求证：$l$ 总经过一个定点 $P$；
+      （2）若 $l$ 与线段 $AB$ 有公共点，求 $k$ 的取值范围；
+      （3）求原点 $O$ 到 $l$ 的距离的最大值。
+      解：（1）$y=kx-2k+1=k(x-2)+1$。
+      当 $x=2$ 时，无论 $k$ 取何值，都有 $y=1$。
+      $\therefore l$ 总经过点 $P(2,1)$。
+      （2）当 $l$ 经过点 $A$ 时，$-3k+1=4$，$k=-1$。
+      当 $l$ 经过点 $B$ 时，$k+1=4$，$k=3$。
+      $\because$ 线段 $AB$ 跨过点 $P$ 的正上方，公共点从两端向那里靠近时，直线越来越陡，
+      $\therefore k\le-1$ 或 $k\ge3$。
+      （3）$\because$ 点 $P$ 在 $l$ 上，垂线段最短，
+      $\therefore$ 点 $O$ 到 $l$ 的距离不超过 $OP$，在 $l$ 与 $OP$ 垂直时取得 $OP$。
+      $\therefore$ 最大值是 $OP=\sqrt{2^2+1^2}=\sqrt5$。
+    exampleFigure:
+      about: 水平的线段 AB，和从点 P 分别经过 A、B 的两条虚线
+      points: { A: [-1, 4], B: [3, 4], P: [2, 1] }
+      draw: ['axes -2.5 5 -1 5.5', segment A B accent, line P A dashed, line P B dashed, dot A B P]
+
+  - id: method-lines-and-geometry
+    section: 专题
+    title: 专题：一次函数与几何综合
+    english: Lines and geometry together
+    aliases: [一次函数压轴题, 一次函数与全等, 坐标系中的三垂直, 改斜归正]
+    definition: 直线与三角形、四边形放在同一个坐标系中时，点的坐标是两者的桥梁：由解析式求坐标，把坐标化为线段的长，用几何性质求出新的点，再求新的解析式。
+    figure:
+      about: 等腰直角三角形 ABC 的直角顶点 A 在 x 轴上，CD 垂直于 x 轴，两侧涂色的直角三角形全等
+      points: { A: [3, 0], B: [0, 2], C: [5, 3], D: [5, 0], _O: [0, 0] }
+      draw: [polygon _O A B shaded thin, polygon A D C shaded thin, 'axes -1 6.5 -1 4', polygon A B C accent, right B A C, right A D C, ticks A B 1, ticks A C 1]
+    keyPoints:
+      - 怎样识别：直线与坐标轴相交，又出现等腰直角三角形、正方形、折叠或面积条件，要求点的坐标或另一条直线。
+      - 为什么可行：水平线段的长是横坐标之差的绝对值，竖直线段的长是纵坐标之差的绝对值，所以向坐标轴作垂线，就能把斜的条件化为坐标。
+      - 遇到等腰直角三角形或正方形，像图中那样作 $CD\perp x$ 轴，得 $\triangle AOB\cong\triangle CDA$（AAS）；遇到 $45^\circ$ 角，先作垂线补出等腰直角三角形。
+      - 遇到折叠，设未知线段，用勾股定理列方程；遇到面积，优先以坐标轴上的线段为底。
+      - 易错：由长度写坐标要看象限；“点在直线上”或“在坐标轴上”时，常有两个位置。
+    example: |-
+      如图，直线 $y=-2x+4$ 与 $x$ 轴、$y$ 轴分别交于点 $A$，$B$，点 $C$ 在第一象限，$\angle BAC=90^\circ$，$AC=AB$。
+      （1）求点 $C$ 的坐标；
+      （2）求直线 $BC$ 的解析式；
+      （3）点 $P$ 在 $x$ 轴上，$\triangle ABP$ 与 $\triangle ABC$ 的面积相等，求点 $P$ 的坐标。
+      解：（1）由解析式得 $A(2,0)$，$B(0,4)$。
+      作 $CD\perp x$ 轴于点 $D$。
+      $\because\angle OBA+\angle OAB=90^\circ$，$\angle DAC+\angle OAB=90^\circ$，
+      $\therefore\angle OBA=\angle DAC$（同角的余角相等）。
+      在 $\triangle AOB$ 和 $\triangle CDA$ 中，
+      $\begin{cases}\angle AOB=\angle CDA\\\angle OBA=\angle DAC\\AB=CA\end{cases}$
+      $\therefore\triangle AOB\cong\triangle CDA$（AAS）。
+      $\therefore AD=OB=4$，$CD=OA=2$。
+      $\therefore OD=2+4=6$，$C(6,2)$。
+      （2）设直线 $BC$ 为 $y=kx+4$，
+      则 $6k+4=2$，$k=-\frac13$。
+      $\therefore$ 直线 $BC$ 的解析式是 $y=-\frac13x+4$。
+      （3）$\because AB^2=2^2+4^2=20$，
+      $\therefore S_{\triangle ABC}=\frac12AB^2=10$。
+      由 $\frac12AP\times4=10$，得 $AP=5$。
+      $\because$ 点 $P$ 可以在点 $A$ 的右侧或左侧，
+      $\therefore$ 点 $P$ 的坐标是 $(7,0)$ 或 $(-3,0)$。
+    exampleFigure:
+      about: 直线与坐标轴交于 A、B，等腰直角三角形 ABC 在第一象限，CD 垂直于 x 轴
+      points: { A: [2, 0], B: [0, 4], C: [6, 2], D: [6, 0] }
+      draw: ['axes -1.5 7.5 -1.3 5.5', 'plot "-2*x+4" -0.5 2.5 accent', segment A C B, segment C D dashed, right B A C]
+    formulas: [line-intercept-formula]
 
 formulas:
   - id: linear-function-form

@@ -8,6 +8,7 @@ sections:
   '27.1': 反比例函数的概念
   '27.2': 反比例函数的图象和性质
   '27.3': 实际问题与反比例函数
+  专题: 方法与模型
 points:
   - id: inverse-proportion-function
     section: '27.1'
@@ -70,6 +71,23 @@ points:
       在 $y=\frac{m-2}{x}$ 图象的每一支上，$y$ 都随 $x$ 的增大而增大。求 $m$ 的范围和图象所在的象限。
       由增减性得 $m-2<0$，所以 $m<2$。
       图象在第二、四象限。
+    examExample: |-
+      反比例函数 $y=\frac{k}{x}$ 的图象经过点 $A(-2,4)$。
+      （1）求 $k$，并说出图象所在的象限；
+      （2）当 $1\le x\le4$ 时，求 $y$ 的取值范围；
+      （3）当 $y<4$ 时，求 $x$ 的取值范围。
+      解：（1）$k=-2\times4=-8$。
+      $\because k<0$，$\therefore$ 图象在第二、四象限。
+      （2）当 $x=1$ 时，$y=-8$；当 $x=4$ 时，$y=-2$。
+      $\because$ 在第四象限内，$y$ 随 $x$ 的增大而增大，
+      $\therefore-8\le y\le-2$。
+      （3）在第二象限内，比点 $A$ 低的点在它的左侧，即 $x<-2$。
+      在第四象限内，函数值都是负数，都符合要求。
+      $\therefore x<-2$ 或 $x>0$。
+    examFigure:
+      about: 第二、四象限的双曲线经过点 A
+      points: { A: [-2, 4] }
+      draw: ['axes -8 8 -7.5 8', 'plot "-8/x" -7.3 -1.15 accent', 'plot "-8/x" 1.15 7.3 accent', dot A]
     formulas: [inverse-proportion-form, inverse-proportion-monotonicity]
     graph: { preset: inverse, params: { k: '3' } }
 
@@ -89,6 +107,17 @@ points:
       前两点在第二象限，且 $-3<-1$，所以 $0<y_1<y_2$。
       第三点在第四象限，$y_3<0$。
       所以 $y_3<y_1<y_2$。
+    examExample: |-
+      点 $A(m-1,y_1)$，$B(m+2,y_2)$ 都在反比例函数 $y=\frac{k}{x}$（$k>0$）的图象上。若 $y_1<y_2$，则 $m$ 的取值范围是（　　）
+      A．$m<-2$
+      B．$m>1$
+      C．$-2<m<1$
+      D．$m<-2$ 或 $m>1$
+      解：$\because m-1<m+2$，$\therefore$ 点 $A$ 在点 $B$ 左侧。
+      ①若两点在同一支上，因为 $y$ 随 $x$ 的增大而减小，点 $A$ 较高，不合题意。
+      ②若两点不在同一支上，则点 $A$ 在第三象限，点 $B$ 在第一象限，符合 $y_1<y_2$。
+      $\therefore\begin{cases}m-1<0\\m+2>0\end{cases}$
+      解得 $-2<m<1$，选 C。
     formulas: [inverse-proportion-monotonicity]
     graph: { preset: inverse, params: { k: '-3' } }
 
@@ -116,6 +145,21 @@ points:
         - plot "6/x" -5.5 -1.25 accent
         - line A B
         - dot A B
+    examExample: |-
+      如图，直线 $y=2x$ 与双曲线 $y=\frac{k}{x}$ 交于点 $A(m,4)$ 和点 $B$，点 $C$ 在 $x$ 轴的正半轴上，$\angle ACB=90^\circ$。
+      （1）求 $k$ 和点 $B$ 的坐标；
+      （2）求 $\triangle ABC$ 的面积。
+      解：（1）由 $2m=4$，得 $m=2$，$\therefore A(2,4)$。
+      $\therefore k=2\times4=8$。
+      $\because$ 点 $A$，$B$ 关于原点对称，$\therefore B(-2,-4)$。
+      （2）$\because OA=OB$，$\angle ACB=90^\circ$，
+      $\therefore OC=\frac12AB=OA$（直角三角形斜边上的中线等于斜边的一半）。
+      $\therefore OC=\sqrt{2^2+4^2}=2\sqrt5$。
+      $\therefore S_{\triangle ABC}=S_{\triangle AOC}+S_{\triangle BOC}=2\times\frac12\times2\sqrt5\times4=8\sqrt5$。
+    examFigure:
+      about: 过原点的直线与双曲线交于 A、B，点 C 在 x 轴正半轴上，角 ACB 是直角
+      points: { A: [2, 4], B: [-2, -4], C: '[2*sqrt(5), 0]' }
+      draw: ['axes -7 7.5 -6.5 7', 'plot "8/x" 1.3 6.6 accent', 'plot "8/x" -6.6 -1.3 accent', 'plot "2*x" -2.9 2.9', segment A C B, right A C B]
     graph: { preset: inverse, params: { k: '6' } }
 
   - id: geometric-meaning-of-k
@@ -141,6 +185,23 @@ points:
         - axes -1 6 -1 5.2
         - plot "6/x" 1.3 5.5 accent
         - dot P
+    examExample: |-
+      如图，点 $A$ 在 $y=\frac{k}{x}$（$k<0$，$x<0$）的图象上，点 $B$ 在 $y=\frac8x$（$x>0$）的图象上，$AB\parallel x$ 轴，交 $y$ 轴于点 $D$。点 $C$ 在 $x$ 轴上，$\triangle ABC$ 的面积是 $5$。
+      （1）求 $k$；
+      （2）若 $OA\perp OB$，求点 $B$ 的坐标。
+      解：（1）连接 $OA$，$OB$。$\because AB\parallel x$ 轴，
+      $\therefore S_{\triangle AOB}=S_{\triangle ABC}=5$（同底等高）。
+      $\because S_{\triangle BOD}=\frac12\times8=4$，$\therefore S_{\triangle AOD}=5-4=1$。
+      $\therefore\frac12|k|=1$。又 $k<0$，$\therefore k=-2$。
+      （2）设 $OD=h$，则 $AD=\frac2h$，$BD=\frac8h$，$AB=\frac{10}{h}$。
+      $\because OA^2+OB^2=AB^2$，
+      $\therefore\frac{4}{h^2}+h^2+\frac{64}{h^2}+h^2=\frac{100}{h^2}$。
+      整理，得 $h^4=16$。$\because h>0$，$\therefore h=2$。
+      $\therefore B(4,2)$。
+    examFigure:
+      about: 水平线段 AB 的两端分别在第二、第一象限的两支曲线上，交 y 轴于 D，点 C 在 x 轴上
+      points: { A: [-1, 2], B: [4, 2], C: [2.6, 0], D: [0, 2] }
+      draw: [polygon A B C shaded, 'axes -4 7 -1 5.5', 'plot "-2/x" -3.7 -0.42 accent', 'plot "8/x" 1.65 6.5 accent', 'segment A (0,0) B dashed']
     formulas: [hyperbola-rectangle-area, hyperbola-triangle-area]
     graph: { preset: inverse, params: { k: '6' } }
 
@@ -170,6 +231,23 @@ points:
         - plot "2/x" -4 -0.55 accent
         - plot "x-1" -2.6 3.8
         - dot A B
+    examExample: |-
+      如图，直线 $y=kx+b$ 与双曲线 $y=\frac{m}{x}$ 交于点 $A(-1,4)$，$B(n,-2)$，与 $y$ 轴交于点 $C$。
+      （1）求两个函数的解析式；
+      （2）求 $\triangle AOB$ 的面积；
+      （3）写出不等式 $kx+b\ge\frac{m}{x}$ 的解集。
+      解：（1）$m=-1\times4=-4$，$\therefore$ 双曲线是 $y=-\frac4x$。
+      由 $-2n=-4$，得 $n=2$，$\therefore B(2,-2)$。
+      把点 $A$，$B$ 的坐标代入，得 $\begin{cases}-k+b=4\\2k+b=-2\end{cases}$
+      解得 $k=-2$，$b=2$，$\therefore$ 直线是 $y=-2x+2$。
+      （2）$\because C(0,2)$，$\therefore OC=2$。
+      $\therefore S_{\triangle AOB}=S_{\triangle AOC}+S_{\triangle BOC}=\frac12\times2\times1+\frac12\times2\times2=3$。
+      （3）用 $-1$，$0$，$2$ 把 $x$ 轴分成四段，取直线不低于双曲线的部分，
+      得 $x\le-1$ 或 $0<x\le2$。
+    examFigure:
+      about: 下降的直线与双曲线交于第二象限的点 A 和第四象限的点 B，与 y 轴交于 C
+      points: { A: [-1, 4], B: [2, -2], C: [0, 2] }
+      draw: ['polygon A (0,0) B shaded thin', 'axes -5 5.5 -4.8 6', 'plot "-4/x" -4.7 -0.72 accent', 'plot "-4/x" 0.9 5 accent', 'plot "-2*x+2" -1.7 3.1', dot A B]
     graph: { preset: inverse, params: { k: '2' } }
 
   - id: inverse-proportion-applications
@@ -188,6 +266,26 @@ points:
       总量是 $12$ 吨，每天运量 $v$ 与天数 $t$ 满足 $v=\frac{12}{t}$。
       $t=4$ 时 $v=3$；$t$ 越小，$v$ 越大。
       所以每天至少运 $3$ 吨。
+    examExample: |-
+      给教室喷药消毒，空气中药物的浓度 $y$（毫克/立方米）与时间 $x$（分）的关系如图：喷药的 $4$ 分钟内 $y$ 与 $x$ 成正比例，喷完时浓度是 $8$，此后 $y$ 与 $x$ 成反比例。
+      （1）分别求两段的解析式；
+      （2）浓度不低于 $4$ 的时间持续 $5$ 分钟以上才有效，这次消毒有效吗？
+      （3）喷完后，浓度降到 $1.6$ 才能进教室。从喷完算起，至少要等多久？
+      解：（1）当 $0\le x\le4$ 时，设 $y=ax$，
+      由 $4a=8$，得 $a=2$，$\therefore y=2x$。
+      当 $x>4$ 时，设 $y=\frac{k}{x}$，
+      则 $k=4\times8=32$，$\therefore y=\frac{32}{x}$。
+      （2）①上升时，由 $2x=4$，得 $x=2$。
+      ②下降时，由 $\frac{32}{x}=4$，得 $x=8$。
+      持续了 $8-2=6$（分），$6>5$。
+      答：这次消毒有效。
+      （3）由 $\frac{32}{x}=1.6$，得 $x=20$。
+      从喷完算起是 $20-4=16$（分）。
+      答：至少要等 $16$ 分钟。
+    examFigure:
+      about: 图象从原点沿直线上升到 (4, 8)，再沿曲线下降
+      stretch: true
+      draw: ['axes -2.5 24 -1.3 10', 'plot "2*x" 0 4 accent', 'plot "32/x" 4 22 accent', 'segment (0,8) (4,8) (4,0) dashed thin', 'label (4,-0.75) "4"', 'label (-1.1,8) "8"']
     formulas: [inverse-constant-product]
     graph: { preset: inverse, params: { k: '12' } }
 
@@ -207,6 +305,44 @@ points:
       $I=\frac{6}{R}$，$I=2$ 时 $R=3$。
       $R>0$ 时 $I$ 随 $R$ 的增大而减小，所以电阻不能小于 $3$ 欧。
     graph: { preset: inverse, params: { k: '6' } }
+
+  - id: method-hyperbola-and-geometry
+    section: 专题
+    title: 专题：反比例函数与几何综合
+    english: Hyperbolas and geometry together
+    aliases: [设而不求, 反比例函数与矩形, 由面积求k, 反比例函数面积模型]
+    definition: 双曲线经过几何图形的顶点或边上的点时，设出其中一点的坐标，用几何条件表示其他点，再利用“横、纵坐标之积都等于 $k$”或 $k$ 的几何意义列方程。
+    figure:
+      about: 双曲线上两点 A、B 向 x 轴作垂线，垂足是 C、D，三角形 OAB 与梯形 ACDB 面积相等
+      points: { A: [1.5, 4], B: [4.5, 1.3333333333333333], C: [1.5, 0], D: [4.5, 0] }
+      draw: ['polygon (0,0) A B shaded', 'axes -1 6.5 -1 5.6', 'plot "6/x" 1.17 6 accent', segment A C dashed, segment B D dashed, dot A B]
+    keyPoints:
+      - 怎样识别：图中有双曲线和矩形、三角形等，只给面积或线段的比，不给点的坐标，却要求 $k$。
+      - 为什么可行：设双曲线上一点为 $\left(a,\frac{k}{a}\right)$，水平的长都是 $a$ 的倍数，竖直的长都是 $\frac{k}{a}$ 的倍数，算面积时 $a$ 就约掉了，不必求出它。
+      - 图中 $S_{\triangle OAC}=S_{\triangle OBD}$。从四边形 $OABD$ 中分别去掉这两个三角形，可知梯形 $ACDB$ 与 $\triangle OAB$ 的面积相等。
+      - 有两个点在同一条双曲线上时，把它们的坐标都表示出来，令两个乘积相等，就得到方程。
+      - 易错：只有双曲线上的点，坐标之积才等于 $k$；图象不在第一象限时，长度要取绝对值，$k$ 的符号由象限决定。
+    example: |-
+      如图，矩形 $OABC$ 的顶点 $A$，$C$ 分别在 $x$ 轴、$y$ 轴的正半轴上，双曲线 $y=\frac{k}{x}$（$x>0$）交 $AB$ 于点 $D$，交 $BC$ 于点 $E$。$BD=2AD$，四边形 $ODBE$ 的面积是 $8$。
+      （1）求 $k$；
+      （2）求证：$BE=2CE$；
+      （3）求 $\triangle ODE$ 的面积。
+      解：（1）设 $D\left(a,\frac{k}{a}\right)$。
+      $\because BD=2AD$，$\therefore B\left(a,\frac{3k}{a}\right)$。
+      $\therefore$ 矩形的面积是 $a\cdot\frac{3k}{a}=3k$。
+      $\because$ 点 $D$，$E$ 都在双曲线上，
+      $\therefore S_{\triangle OAD}=S_{\triangle OCE}=\frac12k$。
+      $\therefore3k-\frac12k-\frac12k=8$，解得 $k=4$。
+      （2）$\because OC=\frac{12}{a}$，$CE\cdot OC=4$，$\therefore CE=\frac{a}{3}$。
+      $\therefore BE=a-\frac{a}{3}=\frac{2a}{3}$，$\therefore BE=2CE$。
+      （3）$\because BD=\frac{8}{a}$，
+      $\therefore S_{\triangle BDE}=\frac12\cdot\frac{2a}{3}\cdot\frac8a=\frac83$。
+      $\therefore S_{\triangle ODE}=8-\frac83=\frac{16}{3}$。
+    exampleFigure:
+      about: 第一象限的双曲线与矩形 OABC 的边 AB、BC 分别交于 D、E，四边形 ODBE 涂有阴影
+      points: { A: [4, 0], B: [4, 3], C: [0, 3], D: [4, 1], E: '[4/3, 3]' }
+      draw: ['polygon (0,0) D B E shaded', 'axes -0.8 5.6 -0.8 4.5', segment A B C, segment D E thin, 'plot "4/x" 0.98 5.2 accent']
+    formulas: [hyperbola-rectangle-area, hyperbola-triangle-area, inverse-constant-product]
 
 formulas:
   - id: inverse-proportion-form

@@ -673,3 +673,276 @@ items:
     answer: $-2<x<0$ 或 $x>1$
     points: [hyperbola-and-line]
     check: { solves: 'x !== 0 && shown(5)', for: x }
+
+  - id: domain-root-in-denominator
+    title: 二次根式在分母上时自变量的范围
+    aliases: [根号在分母, 自变量取值范围带不带等号]
+    problem: 求函数 $y=\frac{x}{\sqrt{2x-6}}$ 中自变量 $x$ 的取值范围。
+    wrongWork: 被开方数不能是负数，由 $2x-6\ge0$，得 $x\ge3$。
+    wrongAnswer: $x\ge3$
+    errorAnalysis: 只看到了根号，没看到它同时是分母。$x=3$ 时根式有意义，分母却等于 $0$。端点能不能取，代回去试一下就知道。
+    correctSolution: |-
+      被开方数不能是负数，所以 $2x-6\ge0$。
+      分母不能为 $0$，所以 $2x-6\ne0$。
+      合起来是 $2x-6>0$，解得 $x>3$。
+    answer: $x>3$
+    points: [range-of-independent-variable]
+    check: { solves: 'Number.isFinite(shown(1, { x }))', for: x }
+
+  - id: piecewise-input-not-checked
+    title: 由函数值求自变量，没有对照范围
+    aliases: [程序框图求x, 已知函数值求自变量]
+    problem: 一个计算程序规定：输入的 $x\ge1$ 时，输出 $y=2x+3$；输入的 $x<1$ 时，输出 $y=x^2$。若输出的值是 $4$，求输入的值。
+    wrongWork: |-
+      由 $2x+3=4$，得 $x=\frac12$。
+      由 $x^2=4$，得 $x=\pm2$。
+    wrongAnswer: $x=\frac12$ 或 $x=\pm2$
+    errorAnalysis: 每个解析式只管自己的那一段，解出的值要对照范围。例如输入 $2$，程序用的是第一个式子，输出的是 $7$。
+    correctSolution: |-
+      ①当 $x\ge1$ 时，由 $2x+3=4$，得 $x=\frac12$，不在范围内，舍去。
+      ②当 $x<1$ 时，由 $x^2=4$，得 $x=\pm2$，只有 $-2$ 符合。
+      所以输入的值是 $-2$。
+    answer: $x=-2$
+    points: [function-value-and-expression]
+    check:
+      value: 'range(-20, 20).filter(x => (shown(1, { x }) && shown(2, { x }) === shown(5)) || (shown(3, { x }) && shown(4, { x }) === shown(5)))'
+
+  - id: moving-point-time-read-as-length
+    title: 动点图象的横轴是时间
+    aliases: [动点问题的函数图象, 时间当路程]
+    problem: 点 $P$ 从矩形 $ABCD$ 的顶点 $B$ 出发，以每秒 $2$ 厘米的速度沿 $B\to C\to D\to A$ 运动。$\triangle ABP$ 的面积随时间变化的图象在第 $3$ 秒由上升变为水平，在第 $7$ 秒开始下降。求矩形的面积。
+    wrongWork: 由两个转折点，$BC=3$，$CD=7-3=4$，面积是 $3\times4=12$。
+    wrongAnswer: $12$ 平方厘米
+    errorAnalysis: 把横坐标直接当成了边长。这里横轴表示时间，转折点给出的是走完一条边用了几秒，乘速度才是长度。
+    correctSolution: |-
+      第 $3$ 秒到达点 $C$，$BC=2\times3=6$（厘米）。
+      第 $7$ 秒到达点 $D$，$CD=2\times(7-3)=8$（厘米）。
+      面积是 $6\times8=48$（平方厘米）。
+    answer: $48$ 平方厘米
+    points: [method-moving-point-graphs, reading-function-graphs]
+    check:
+      let: { C: '[0, shown(4) * shown(7)]', D: '[shown(4) * (shown(8) - shown(7)), C[1]]' }
+      value: area([0, 0], C, D, [D[0], 0])
+
+  - id: gap-graph-read-as-speed
+    title: 纵轴是两人之间的距离
+    aliases: [两车距离图象, 相遇问题图象]
+    problem: 甲、乙从相距 $1200$ 米的两地同时出发，沿同一条直路匀速相向而行。两人之间的距离随时间变化的图象，第一段是从 $(0,1200)$ 到 $(8,0)$ 的线段（时间单位：分）。甲每分钟走 $80$ 米，求乙的速度。
+    wrongWork: 由图象，$8$ 分钟走了 $1200$ 米，乙的速度是 $1200\div8=150$（米/分）。
+    wrongAnswer: $150$ 米/分
+    errorAnalysis: 把图象当成了乙一个人的行程。纵轴是两人之间的距离，图象到达横轴表示相遇，距离缩短的快慢是两人的速度之和。
+    correctSolution: |-
+      两人出发 $8$ 分钟后相遇。
+      速度之和是 $1200\div8=150$（米/分）。
+      乙的速度是 $150-80=70$（米/分）。
+    answer: $70$ 米/分
+    points: [reading-function-graphs]
+    check:
+      where: shown(2)[1] === shown(1)
+      value: roots(v => shown(1) - (v + shown(4)) * shown(3)[0] - shown(3)[1], 0, 500)
+
+  - id: cheapest-plan-at-wrong-end
+    title: 选择方案时取错了范围的一端
+    aliases: [选择方案, 最省钱方案, k小于0的最值]
+    problem: 买甲、乙两种花共 $30$ 盆，甲种每盆 $12$ 元，乙种每盆 $20$ 元。甲种不少于 $10$ 盆，且不多于乙种的 $2$ 倍。最少要花多少元？
+    wrongWork: |-
+      设买甲种 $x$ 盆，则 $10\le x\le20$，费用 $y=-8x+600$。
+      $x$ 最小时费用最少，$x=10$ 时 $y=520$。
+    wrongAnswer: $520$ 元
+    errorAnalysis: 以为自变量最小，函数值就最小。这里 $k<0$，便宜的甲种买得越多，总费用越少，最小值在范围的右端。
+    correctSolution: |-
+      设买甲种 $x$ 盆，总费用为 $y$ 元。
+      由 $x\ge10$ 和 $x\le2(30-x)$，得 $10\le x\le20$。
+      $y=12x+20(30-x)=-8x+600$，$y$ 随 $x$ 的增大而减小。
+      当 $x=20$ 时费用最少，$y=-8\times20+600=440$。
+    answer: $440$ 元
+    points: [choosing-plans-with-functions]
+    check:
+      value: min(...range(shown(4), shown(1)).filter(x => x <= shown(5) * (shown(1) - x)).map(x => shown(2)*x + shown(3)*(shown(1) - x)))
+
+  - id: rental-plan-rounded-out-of-range
+    title: 租车方案中把端点四舍五入
+    aliases: [选择方案, 租车问题, 方案取整]
+    problem: 学校租 $8$ 辆客车送 $290$ 人。大车每辆坐 $45$ 人，租金 $500$ 元；小车每辆坐 $30$ 人，租金 $300$ 元。最少要付多少租金？
+    wrongWork: |-
+      设租大车 $x$ 辆，由 $45x+30(8-x)\ge290$，得 $x\ge\frac{10}{3}$。
+      取 $x=3$，租金是 $500\times3+300\times5=3000$（元）。
+    wrongAnswer: $3000$ 元
+    errorAnalysis: 四舍五入得到的 $3$ 已经不在范围内，这样只有 $285$ 个座位。要在不等式的解集中找整数，不是找离端点最近的整数。
+    correctSolution: |-
+      设租大车 $x$ 辆，租金为 $y$ 元。
+      由 $45x+30(8-x)\ge290$，得 $x\ge\frac{10}{3}$，最小的整数是 $4$。
+      $y=500x+300(8-x)=200x+2400$，$y$ 随 $x$ 的增大而增大。
+      当 $x=4$ 时租金最少，$y=200\times4+2400=3200$。
+    answer: $3200$ 元
+    points: [choosing-plans-with-functions]
+    check:
+      value: min(...range(0, shown(1)).filter(x => shown(3)*x + shown(5)*(shown(1) - x) >= shown(2)).map(x => shown(4)*x + shown(6)*(shown(1) - x)))
+
+  - id: turning-line-range-between
+    title: 绕定点转动的直线与线段相交
+    aliases: [直线与线段有交点, k的取值范围]
+    problem: 直线 $y=kx-1$ 与以 $A(-2,3)$，$B(1,2)$ 为端点的线段有公共点，求 $k$ 的取值范围。
+    wrongWork: 经过点 $A$ 时 $k=-2$，经过点 $B$ 时 $k=3$，所以 $k$ 在这两个值之间。
+    wrongAnswer: $-2\le k\le3$
+    errorAnalysis: 求出两个临界值就直接取了中间。取 $k=1$ 画一画，直线从线段的右下方经过，并不相交。线段跨过定点的正上方，直线要足够陡才行。
+    correctSolution: |-
+      直线总经过点 $(0,-1)$。
+      当它经过点 $A$ 时，$-2k-1=3$，$k=-2$。
+      当它经过点 $B$ 时，$k-1=2$，$k=3$。
+      公共点从两端向 $y$ 轴靠近时，直线越来越陡，所以 $k\le-2$ 或 $k\ge3$。
+    answer: $k\le-2$ 或 $k\ge3$
+    solutionFigure:
+      about: 线段 AB 跨过 y 轴，两条虚线从 (0, -1) 分别经过 A 和 B
+      points: { A: [-2, 3], B: [1, 2] }
+      draw: ['axes -3.5 3 -2 4.3', segment A B accent, 'line (0,-1) A dashed', 'line (0,-1) B dashed', 'dot A B (0,-1)']
+    points: [method-lines-through-a-fixed-point]
+    check:
+      solves: '[shown(2), shown(3)].map(([x, y]) => shown(1, { k, x }) - y).reduce((p, q) => p * q) <= 0'
+      for: k
+
+  - id: sign-of-b-from-axis-alone
+    title: 由抛物线判断 a，b，c 的符号
+    aliases: [abc的符号, 左同右异, b的符号]
+    problem: 抛物线 $y=ax^2+bx+c$ 如图，判断 $abc$ 的符号。
+    figure:
+      about: 开口向上的抛物线，对称轴在 y 轴右侧，与 y 轴交于负半轴
+      draw: ['axes -2.5 4.8 -3.8 3', 'plot "0.7*x*x-1.4*x-2.1" -1.6 3.6 accent', 'segment (1,-3.6) (1,2.6) dashed thin']
+    wrongWork: 开口向上，$a>0$；对称轴在 $y$ 轴右侧，$b>0$；与 $y$ 轴交于负半轴，$c<0$。
+    wrongAnswer: $abc<0$
+    errorAnalysis: 对称轴在右侧，说明是正数的是 $-\frac{b}{2a}$，不是 $b$。$b$ 的符号要和 $a$ 一起看：左同右异。
+    correctSolution: |-
+      开口向上，所以 $a>0$。
+      对称轴在 $y$ 轴右侧，$-\frac{b}{2a}>0$，所以 $b<0$。
+      与 $y$ 轴交于负半轴，所以 $c<0$。
+      一正两负，所以 $abc>0$。
+    answer: $abc>0$
+    points: [parabola-coefficient-signs]
+    check:
+      let: { a: 'real(0.2, 3)', p: 'real(-2, -0.5)', q: 'real(2.5, 5)', b: '-a*(p + q)', c: 'a*p*q' }
+      value: 'true'
+
+  - id: special-value-beyond-hidden-root
+    title: 判断 4a+2b+c 的符号
+    aliases: [图象与系数的关系, 特殊值判断符号]
+    problem: 抛物线 $y=ax^2+bx+c$ 开口向下，对称轴是直线 $x=-1$，且经过点 $(-5,0)$。判断 $4a+2b+c$ 的符号。
+    wrongWork: 开口向下，$a<0$；对称轴在左侧，$b<0$。前两项都是负数，所以 $4a+2b+c<0$。
+    wrongAnswer: $4a+2b+c<0$
+    errorAnalysis: 三项有正有负，只看各项的符号定不了和的符号。要把整个式子看成 $x=2$ 时的函数值，再用对称性找出另一个交点。
+    correctSolution: |-
+      由对称性，抛物线与 $x$ 轴的另一个交点是 $(3,0)$。
+      开口向下，两个交点之间的图象在 $x$ 轴上方。
+      $4a+2b+c$ 是横坐标为 $2$ 的点的纵坐标，而 $-5<2<3$。
+      所以 $4a+2b+c>0$。
+    answer: $4a+2b+c>0$
+    points: [parabola-coefficient-signs, parabola-symmetry]
+    check:
+      let: { a: 'real(-5, -0.1)', b: '-2*a*shown(2)', p: 'shown(3)[0]', c: 'shown(3)[1] - a*p*p - b*p' }
+      value: 'true'
+
+  - id: moving-axis-assumed-inside
+    title: 对称轴含字母时的最小值
+    aliases: [轴动区间定, 含参最值]
+    problem: 二次函数 $y=x^2-2mx$ 在 $0\le x\le2$ 时的最小值是 $-8$，求 $m$ 的值。
+    wrongWork: 配方得 $y=(x-m)^2-m^2$，由 $-m^2=-8$，得 $m=\pm2\sqrt2$。
+    wrongAnswer: $m=\pm2\sqrt2$
+    errorAnalysis: 默认了最小值在顶点处取得。求出的两个值都不在 $0$ 到 $2$ 之间，顶点根本取不到。要按对称轴的位置分三类。
+    correctSolution: |-
+      抛物线开口向上，对称轴是直线 $x=m$。
+      ①当 $m<0$ 时，最小值在左端点处，是 $0$，不合题意。
+      ②当 $0\le m\le2$ 时，最小值 $-m^2$ 不小于 $-4$，不合题意。
+      ③当 $m>2$ 时，最小值在右端点处，$4-4m=-8$，$m=3$，符合。
+    answer: $m=3$
+    points: [method-extremes-on-a-range]
+    check:
+      value: 'range(-20, 20).map(i => i/2).filter(m => near(min(...range(-20, 20).map(i => i/2).filter(x => shown(2, { x })).map(x => shown(1, { m, x }))), shown(3)))'
+
+  - id: greatest-area-assumed-at-vertex
+    title: 以为动点在顶点时面积最大
+    aliases: [铅垂高, 抛物线三角形面积最大]
+    problem: 抛物线 $y=-x^2+4x+5$ 经过点 $B(5,0)$，$C(0,5)$，点 $P$ 在直线 $BC$ 上方的抛物线上。求 $\triangle PBC$ 面积的最大值。
+    wrongWork: 点 $P$ 在顶点 $(2,9)$ 时最高，铅垂高是 $9-3=6$，最大面积是 $\frac12\times5\times6=15$。
+    wrongAnswer: $15$
+    errorAnalysis: 顶点离 $x$ 轴最远，却不是离斜着的底边 $BC$ 最远。要把铅垂高写成动点横坐标的函数，再求这个新函数的最大值。
+    correctSolution: |-
+      直线 $BC$ 是 $y=-x+5$。作 $PQ\parallel y$ 轴，交 $BC$ 于点 $Q$。
+      设点 $P$ 的横坐标为 $t$，$0<t<5$。
+      $PQ=-t^2+4t+5-(-t+5)=-\left(t-\frac52\right)^2+\frac{25}{4}$。
+      面积的最大值是 $\frac12\times5\times\frac{25}{4}=\frac{125}{8}$。
+    answer: $\frac{125}{8}$
+    points: [method-vertical-height]
+    check:
+      value: 'max(...range(1, 49).map(i => area(shown(2), shown(3), [i/10, shown(1, { x: i/10 })])))'
+
+  - id: isosceles-point-on-the-same-line
+    title: 等腰三角形存在性中三点共线
+    aliases: [等腰存在性, 两圆一线]
+    problem: 抛物线 $y=2x^2-8x+6$ 经过点 $A(1,0)$，$C(0,6)$。点 $P$ 在对称轴上，$\triangle PAC$ 是以 $PC$ 为底边的等腰三角形，求点 $P$ 的坐标。
+    wrongWork: 设 $P(2,t)$，由 $AP=AC$，得 $1+t^2=37$，$t=\pm6$。
+    wrongAnswer: $(2,6)$ 或 $(2,-6)$
+    errorAnalysis: 方程只保证两条线段相等，不保证三个点能组成三角形。点 $(2,-6)$ 在直线 $AC$ 上，这时点 $A$ 只是线段 $PC$ 的中点。
+    correctSolution: |-
+      对称轴是直线 $x=2$，设 $P(2,t)$。
+      由 $AP^2=AC^2$，得 $1+t^2=1+36$，$t=\pm6$。
+      直线 $AC$ 是 $y=-6x+6$，点 $(2,-6)$ 在它上面，舍去。
+      所以点 $P$ 的坐标是 $(2,6)$。
+    answer: $(2,6)$
+    points: [method-isosceles-existence]
+    check:
+      let: { A: shown(2), C: shown(3), h: 'range(-9, 9).find(x => shown(1, { x: x - 1 }) === shown(1, { x: x + 1 }))' }
+      value: range(-20, 20).map(t => [h, t]).filter(P => near(dist(A, P), dist(A, C)) && area(P, A, C) > 0.1)
+
+  - id: parallelogram-diagonal-case-missed
+    title: 平行四边形的第四个顶点
+    aliases: [平行四边形存在性, 三定一动]
+    problem: 抛物线 $y=-x^2+x+2$ 与坐标轴交于点 $A(-1,0)$，$B(2,0)$，$C(0,2)$。以这三个点和点 $D$ 为顶点的四边形是平行四边形，求点 $D$ 的坐标。
+    wrongWork: $CD$ 与 $AB$ 平行且相等，把点 $C$ 向右或向左平移 $3$ 个单位长度，得 $(3,2)$ 或 $(-3,2)$。
+    wrongAnswer: $(3,2)$ 或 $(-3,2)$
+    errorAnalysis: 只把 $AB$ 当成了边。题目没有规定顶点的顺序，$AB$ 也可以是对角线，这时点 $D$ 在 $x$ 轴下方。
+    correctSolution: |-
+      平行四边形相对顶点的坐标之和相等。
+      ①当 $BC$ 是对角线时，$D(3,2)$。
+      ②当 $AC$ 是对角线时，$D(-3,2)$。
+      ③当 $AB$ 是对角线时，$D(1,-2)$。
+    answer: $(3,2)$ 或 $(-3,2)$ 或 $(1,-2)$
+    points: [method-parallelogram-existence]
+    check:
+      let: { A: shown(2), B: shown(3), C: shown(4) }
+      where: '[A, B, C].every(([x, y]) => shown(1, { x }) === y)'
+      value: '[shift(C, A, B), shift(C, B, A), shift(A, C, B)]'
+
+  - id: inverse-limit-copied-direction
+    title: 反比例关系中“不超过”的方向
+    aliases: [反比例函数应用题, 压强与体积]
+    problem: 温度不变时，气球内的气压 $p$（千帕）与体积 $V$（立方米）满足 $p=\frac{90}{V}$。气压不超过 $150$ 千帕才安全，求体积的范围。
+    wrongWork: 气压等于 $150$ 时 $V=0.6$，“不超过”就是小于或等于，所以 $V\le0.6$。
+    wrongAnswer: $V\le0.6$
+    errorAnalysis: “不超过”限制的是气压，不能照抄给体积。体积越小，气压越大，所以气压的上限对应体积的下限。
+    correctSolution: |-
+      当 $p=150$ 时，$V=90\div150=0.6$。
+      在第一象限内，$p$ 随 $V$ 的增大而减小。
+      所以气压不超过 $150$ 千帕时，$V\ge0.6$。
+    answer: $V\ge0.6$
+    points: [inverse-proportion-in-physics]
+    check: { solves: 'V > 0 && shown(3, { V }) <= shown(4) + 1e-9', for: V }
+
+  - id: k-from-a-point-off-the-hyperbola
+    title: 双曲线经过矩形的中心
+    aliases: [反比例函数与矩形, 双曲线过对角线的交点]
+    problem: 如图，矩形 $OABC$ 的两边在坐标轴上，面积是 $12$。双曲线 $y=\frac{k}{x}$ 经过对角线的交点 $D$，求 $k$。
+    figure:
+      about: 第一象限的双曲线经过矩形 OABC 对角线的交点 D
+      points: { A: [4, 0], B: [4, 3], C: [0, 3], D: [2, 1.5] }
+      draw: ['axes -0.8 5.6 -0.8 4.5', segment A B C, segment A C thin, 'segment (0,0) B thin', 'plot "3/x" 0.75 5.2 accent', dot D]
+    wrongWork: 点 $D$ 是 $OB$ 的中点，所以 $k$ 是矩形面积的一半，$k=6$。
+    wrongAnswer: $k=6$
+    errorAnalysis: 中点的横、纵坐标都是点 $B$ 的一半，乘积就只有原来的四分之一。设出坐标乘一乘，不要凭感觉按比例缩小。
+    correctSolution: |-
+      设 $B(a,b)$，则 $ab=12$。
+      点 $D$ 是 $OB$ 的中点，所以 $D\left(\frac a2,\frac b2\right)$。
+      $k=\frac a2\cdot\frac b2=\frac14ab=3$。
+    answer: $k=3$
+    points: [method-hyperbola-and-geometry, geometric-meaning-of-k]
+    check:
+      let: { a: 'real(1, 9)', P: 'meet([0, 0], [a, shown(2) / a], [a, 0], [0, shown(2) / a])' }
+      value: P[0] * P[1]
