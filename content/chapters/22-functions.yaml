@@ -28,7 +28,7 @@ points:
     section: '22.1'
     title: 函数与自变量
     english: Function and independent variable
-    aliases: [函数的定义, 函数的概念, 因变量, 唯一对应, 变量与函数]
+    aliases: [函数的定义, 函数的概念, 因变量, 唯一对应, 变量与函数, 判断是不是函数, y是x的函数]
     definition: 在一个变化过程中有两个变量 $x$ 和 $y$，如果对于 $x$ 的每一个确定的值，$y$ 都有唯一确定的值与它对应，就说 $x$ 是自变量，$y$ 是 $x$ 的函数。
     keyPoints:
       - 关键是“唯一确定”：给定一个 $x$，只能得到一个 $y$。
@@ -39,6 +39,7 @@ points:
       在 $y=|x|$ 和 $|y|=x$ 中，$y$ 是 $x$ 的函数吗？
       $y=|x|$ 中，每个 $x$ 只有一个绝对值，所以是。
       $|y|=x$ 中，$x=1$ 时 $y=\pm1$，不唯一，所以不是。
+    graph: { entries: 'y=-x(x<0)，x(x≥0);A(1,1);B(-1,1)' }
 
   - id: function-value-and-expression
     section: '22.1'
@@ -55,7 +56,7 @@ points:
       已知 $y=3-2x$，求 $x=-1$ 时的函数值，以及 $y=0$ 时 $x$ 的值。
       $x=-1$ 时，$y=3-2\times(-1)=5$。
       $y=0$ 时，$3-2x=0$，$x=\frac{3}{2}$。
-    graph: { preset: linear, params: { k: '-2', b: '3' } }
+    graph: { entries: 'y=3-2x;A(-1,5);B(3/2,0)' }
 
   - id: range-of-independent-variable
     section: '22.1'
@@ -86,12 +87,13 @@ points:
       当 $x=7$ 时，$y=24-2\times7=10$；
       当 $x=8$ 时，$y=24-2\times8=8$。
       答：有两种围法，垂直于墙的边长 $7$ 米、另一边长 $10$ 米，或两边都长 $8$ 米。
+    examGraph: { entries: 'y=24-2x(7≤x<12);y=x;A(7,10);B(8,8)' }
 
   - id: graph-of-function
     section: '22.2'
     title: 函数的图象与描点法
     english: Graph of a function
-    aliases: [函数图像, 描点法, 列表描点连线, 点在图象上, 竖线检验]
+    aliases: [函数图象, 描点法, 列表描点连线, 点在图象上, 竖线检验]
     definition: 把自变量与函数的每一对对应值分别作为点的横、纵坐标，坐标平面内由所有这些点组成的图形，就是这个函数的图象。
     keyPoints:
       - 描点法分三步：列表，描点，再按横坐标从小到大的顺序用平滑的线连接。
@@ -128,13 +130,14 @@ points:
         - axes -4 6 -3 3 numbered
         - plot "abs(x-1)-2" -3 5 accent
         - dot (-2,1) (-1,0) (1,-2) (2,-1) (4,1)
-    graph: { preset: linear, params: { k: '1', b: '1' } }
+    graph: { entries: 'y=x+1;A(2,3);B(-3,2)' }
+    examGraph: { entries: 'y=-x-1(x<1)，x-3(x≥1);y=4;A(-5,4);B(7,4)' }
 
   - id: reading-function-graphs
     section: '22.2'
     title: 从函数图象中获取信息
     english: Reading a graph
-    aliases: [看图象, 行程图象, s-t图, 函数图像分析]
+    aliases: [看图象, 行程图象, s-t图, 函数图象分析]
     definition: 图象上每个点表示自变量与函数的一对对应值，图象的升降表示函数随自变量怎样变化。
     keyPoints:
       - 先看横轴、纵轴各表示什么量、用什么单位，再看起点、转折点和终点。
@@ -190,6 +193,8 @@ points:
         - label (30,-35) "b"
         - label (-3.2,240) "240"
         - label (-1.8,360) "a"
+    graph: { entries: 'y=90x(0≤x≤10)，900(10<x≤30)，2700-60x(30<x≤45)' }
+    examGraph: { entries: 'y=60x(0≤x≤4)，360-30x(4<x≤12);y=30x-360(12<x≤24)，1800-60x(24<x≤30);y=180(4≤x≤24)' }
 
   - id: representations-of-functions
     section: '22.2'
@@ -206,7 +211,7 @@ points:
       蜡烛匀速燃烧，剩余长度 $h$（厘米）与时间 $t$（时）如下表，写出解析式。$\begin{array}{c|cccc}t&0&1&2&3\\\hline h&5&4&3&2\end{array}$
       原长 $5$ 厘米，每小时缩短 $1$ 厘米。
       所以 $h=5-t$，其中 $0\le t\le5$。
-    graph: { preset: linear, params: { k: '-1', b: '5' } }
+    graph: { entries: 'h=5-t(0≤t≤5);(0,5);(1,4);(2,3);(3,2)' }
 
   - id: method-moving-point-graphs
     section: 专题
@@ -273,4 +278,5 @@ points:
         - label (4,-0.9) "4"
         - label (9,-0.9) "9"
         - label (14,-0.9) "14"
+    graph: { entries: 'y=4x(0≤x≤4)，16(4<x≤9)，16/5(14-x)(9<x≤14);y=8' }
 formulas: []

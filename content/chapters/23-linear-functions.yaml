@@ -15,7 +15,7 @@ points:
     section: '23.1'
     title: 一次函数
     english: Linear function
-    aliases: [一次函数的定义, 线性函数, 1次函数, y=kx+b]
+    aliases: [一次函数的定义, 线性函数, y=kx+b]
     definition: 形如 $y=kx+b$（$k$，$b$ 是常数，$k\ne0$）的函数叫作一次函数。
     keyPoints:
       - 一次函数描述均匀的变化：$x$ 每增加 $1$，$y$ 总是改变 $k$；$b$ 是 $x=0$ 时的函数值。
@@ -26,7 +26,7 @@ points:
       $y=-2x+5$，它是一次函数，$k=-2$，$b=5$。
       $2.5$ 分钟放完，所以 $0\le x\le2.5$。
     formulas: [linear-function-form]
-    graph: { preset: linear, params: { k: '-2', b: '5' } }
+    graph: { entries: 'y=-2x+5(0≤x≤2.5)' }
 
   - id: direct-proportion-function
     section: '23.1'
@@ -44,13 +44,13 @@ points:
       设 $y=kx$，则 $4k=-6$，$k=-\frac{3}{2}$。
       所以 $y=-\frac{3}{2}x$。
     formulas: [direct-proportion-form]
-    graph: { preset: direct, params: { k: '-3/2' } }
+    graph: { entries: 'y=kx;A(4,-6)' }
 
   - id: direct-proportion-graph
     section: '23.2'
     title: 正比例函数的图象和性质
     english: Graph of a direct proportion
-    aliases: [正比例函数图像, 过原点的直线]
+    aliases: [正比例函数图象, 过原点的直线]
     definition: 正比例函数 $y=kx$（$k\ne0$）的图象是一条经过原点的直线，称为直线 $y=kx$。
     keyPoints:
       - 两点确定一条直线，画图时通常取原点和点 $(1,k)$。
@@ -70,13 +70,13 @@ points:
       比例系数是负数，即 $m-1<0$。
       所以 $m<1$。
     formulas: [direct-proportion-form]
-    graph: { preset: direct, params: { k: '2' } }
+    graph: { entries: 'y=(m-1)x;m=-1' }
 
   - id: linear-function-graph
     section: '23.2'
     title: 一次函数的图象和性质
     english: Graph of a linear function
-    aliases: [一次函数图像, 一次函数的增减性, 斜率, 截距, 两点法, 一次函数图象与性质, 一次函数图像与性质, 一次函数的图像和性质]
+    aliases: [一次函数图象, 一次函数的增减性, 斜率, 截距, 两点法, 一次函数图象与性质]
     definition: 一次函数 $y=kx+b$（$k\ne0$）的图象是一条经过点 $(0,b)$ 的直线，称为直线 $y=kx+b$。
     keyPoints:
       - $k>0$ 时，$y$ 随 $x$ 的增大而增大；$k<0$ 时，$y$ 随 $x$ 的增大而减小。
@@ -113,7 +113,8 @@ points:
       解得 $m=-3$，符合 $m<2$。
       综上，$m$ 的值是 $3$ 或 $-3$。
     formulas: [linear-function-form, linear-function-monotonicity]
-    graph: { preset: linear, params: { k: '2', b: '1' } }
+    graph: { entries: 'y=-3x+b;b=2;x=-1;x=2' }
+    examGraph: { entries: 'y=(2m-4)x+m+1(-1≤x≤2);m=3;y=8' }
 
   - id: linear-function-quadrants
     section: '23.2'
@@ -175,6 +176,7 @@ points:
       由 $2k+3\ge0$，得 $k\ge-\frac32$。
       $\therefore-\frac32\le k<0$，选 C。
     graph: { preset: linear, params: { k: '-1', b: '2' } }
+    examGraph: { entries: 'y=kx+2k+3;k=-1;A(-2,3)' }
 
   - id: translating-lines
     section: '23.2'
@@ -217,7 +219,8 @@ points:
       points: { A: [1, 3], B: [4, 1] }
       draw: ['axes -2 5.5 -2 4.5', 'plot "-2*x+2" -1 1.8 accent', segment A B, dot A B, 'label (-1.3,3.6) "l"', 'label (0.75,-0.45) "1"']
     formulas: [line-translation-rule, parallel-lines-equal-k]
-    graph: { preset: linear, params: { k: '1', b: '2' } }
+    graph: { entries: 'y=2x+b;y=2x;A(1,5)' }
+    examGraph: { entries: 'y=-2(x-n)+2;n=2;y=-2x+2;A(1,3);B(4,1);AB' }
 
   - id: finding-linear-expression
     section: '23.2'
@@ -254,7 +257,8 @@ points:
       points: { A: [1, 1], B: [4, 2], C: [1, -1], P: [2, 0] }
       draw: ['axes -1 5.5 -1.8 3', line A B accent, segment P A C B dashed, dot A B C P]
     formulas: [linear-k-from-two-points]
-    graph: { preset: linear, params: { k: '2', b: '-1' } }
+    graph: { entries: 'y=kx+b;A(1,1);B(3,5)' }
+    examGraph: { entries: 'y=kx+b;A(1,1);B(4,2)' }
 
   - id: linear-function-intercepts
     section: '23.2'
@@ -295,7 +299,8 @@ points:
       points: { A: [-2, 0], B: [0, 4] }
       draw: ['axes -5 4 -1.5 5.8', 'plot "2*x+4" -2.6 0.7 accent', dot A B]
     formulas: [line-intercept-formula, line-axes-triangle-area]
-    graph: { preset: linear, params: { k: '-3/4', b: '3' } }
+    graph: { entries: 'y=-3/4x+3;A(4,0);B(0,3);O(0,0);△AOB' }
+    examGraph: { entries: 'y=2x+4;y=-x+4;y=1/2x+4;A(-2,0);B(0,4);P(4,0);Q(-8,0);△ABP;△ABQ' }
 
   - id: linear-function-and-equation
     section: '23.3'
@@ -313,7 +318,7 @@ points:
       纵坐标为 $0$ 的点是 $(-2,0)$，所以第一个方程的解是 $x=-2$。
       纵坐标为 $2$ 的点是 $(2,2)$，所以第二个方程的解是 $x=2$。
     formulas: [line-intercept-formula]
-    graph: { preset: linear, params: { k: '1/2', b: '1' } }
+    graph: { entries: 'y=1/2x+1;y=2;A(-2,0);B(2,2)' }
 
   - id: linear-function-and-inequality
     section: '23.3'
@@ -359,7 +364,8 @@ points:
       about: 下降的直线与上升的直线交于 P，下降的直线与 x 轴交于 A
       points: { P: [1, 2], A: [2, 0] }
       draw: ['axes -2.5 5 -1.5 5.3', 'plot "-2*x+4" -0.5 2.6 accent', 'plot "x+1" -2 3.3', dot P A, 'label (4.2,3.3) "y=x+1"']
-    graph: { preset: linear, params: { k: '-1', b: '3' } }
+    graph: { entries: 'y=x+1;y=-x+3;P(1,2)' }
+    examGraph: { entries: 'y=-2x+4;y=x+n;n=1;P(1,2);A(2,0)' }
 
   - id: linear-function-and-system
     section: '23.3'
@@ -403,7 +409,8 @@ points:
       points: { P: [2, 4], A: [-2, 0], B: [4, 0] }
       draw: [polygon P A B shaded thin, 'axes -3.5 6 -1.5 6', 'plot "x+2" -3 3.5 accent', 'plot "-2*x+8" 1.2 4.6']
     formulas: [two-lines-intersection]
-    graph: { preset: linear, params: { k: '2', b: '-1' } }
+    graph: { entries: 'y=2x-1;y=-x+5;P(2,3)' }
+    examGraph: { entries: 'y=x+2;y=-2x+8;x=1;x=3;P(2,4);A(-2,0);B(4,0);△PAB' }
 
   - id: linear-function-models
     section: '23.4'
@@ -451,7 +458,8 @@ points:
         - label (4,-22) "4"
         - label (-0.45,240) "240"
     formulas: [linear-k-from-two-points]
-    graph: { preset: linear, params: { k: '1/2', b: '4' } }
+    graph: { entries: 'y=kx+b(x≥0);A(2,5);B(4,6)' }
+    examGraph: { entries: 'y=60x(0≤x≤4);y=-120x+360(1≤x≤3);x=1.5;x=2.5' }
 
   - id: piecewise-linear-functions
     section: '23.4'
@@ -494,6 +502,8 @@ points:
       $3a+6(30-a)-52=104$，解得 $a=8$。
       这时 $30-a=22$，符合题意。
       答：四月用水 $8$ 吨，五月用水 $22$ 吨。
+    graph: { entries: 'y=20x(0≤x≤2)，10x+20(x>2)' }
+    examGraph: { entries: 'y=3x(0≤x≤12)，4x-12(12<x≤20)，6x-52(x>20);A(8,24);B(22,80)' }
 
   - id: choosing-plans-with-functions
     section: '23.4'
@@ -533,6 +543,8 @@ points:
       当 $x=30$ 时，$w$ 最小，$w=-5\times30+2000=1850$。
       答：买 $30$ 个篮球、$20$ 个排球最省钱。
     formulas: [linear-function-monotonicity]
+    graph: { entries: 'y=10x+400(8≤x≤20，x为整数)' }
+    examGraph: { entries: 'y=20x+2000(17≤x≤30，x为整数);w=-5x+2000(17≤x≤30，x为整数)' }
 
   - id: method-lines-through-a-fixed-point
     section: 专题
@@ -569,6 +581,7 @@ points:
       about: 水平的线段 AB，和从点 P 分别经过 A、B 的两条虚线
       points: { A: [-1, 4], B: [3, 4], P: [2, 1] }
       draw: ['axes -2.5 5 -1 5.5', segment A B accent, line P A dashed, line P B dashed, dot A B P]
+    graph: { entries: 'y=kx-2k+1;k=-2;A(-1,4);B(3,4);P(2,1);AB' }
 
   - id: method-lines-and-geometry
     section: 专题
@@ -613,6 +626,7 @@ points:
       points: { A: [2, 0], B: [0, 4], C: [6, 2], D: [6, 0] }
       draw: ['axes -1.5 7.5 -1.3 5.5', 'plot "-2*x+4" -0.5 2.5 accent', segment A C B, segment C D dashed, right B A C]
     formulas: [line-intercept-formula]
+    graph: { entries: 'y=-2x+4;y=-1/3x+4;A(2,0);B(0,4);C(6,2);P(7,0);Q(-3,0);△ABC' }
 
 formulas:
   - id: linear-function-form

@@ -15,7 +15,7 @@ points:
     section: '26.1'
     title: 二次函数
     english: Quadratic function
-    aliases: [二次函数的定义, 二次函数一般式, 2次函数]
+    aliases: [二次函数的定义, 二次函数一般式]
     definition: 形如 $y=ax^2+bx+c$（$a$，$b$，$c$ 是常数，$a\ne0$）的函数叫作二次函数。其中 $x$ 是自变量，$a$，$b$，$c$ 分别是二次项系数、一次项系数和常数项。
     keyPoints:
       - 二次函数的解析式是关于自变量的整式，化简后最高次数是 $2$。
@@ -28,13 +28,13 @@ points:
       $S=x(10-x)=-x^2+10x$，这是二次函数。
       两边长都是正数，所以 $0<x<10$。
     formulas: [quadratic-function-general-form]
-    graph: { preset: quadratic-general, params: { a: '1', b: '-2', c: '-3' } }
+    graph: { entries: 'S=x(10-x)(0<x<10)' }
 
   - id: basic-parabola
     section: '26.2'
     title: 二次函数 y=ax² 的图象和性质
     english: The parabola y = ax²
-    aliases: [抛物线, 开口方向, 开口大小, 抛物线的顶点, 抛物线的对称轴, 二次函数图像]
+    aliases: [抛物线, 开口方向, 开口大小, 抛物线的顶点, 抛物线的对称轴, 二次函数图象]
     definition: 二次函数的图象是一条轴对称的曲线，叫作抛物线；抛物线与它的对称轴的交点叫作顶点。抛物线 $y=ax^2$（$a\ne0$）的对称轴是 $y$ 轴，顶点是原点。
     keyPoints:
       - $a>0$ 时开口向上，顶点是最低点；$a<0$ 时开口向下，顶点是最高点。
@@ -53,7 +53,7 @@ points:
       抛物线 $y=ax^2$ 经过点 $(2,-2)$，求 $a$，并说出开口方向。
       代入得 $4a=-2$，所以 $a=-\frac{1}{2}$。
       因为 $a<0$，所以开口向下。
-    graph: { preset: quadratic-vertex, params: { a: '-1/2', h: '0', k: '0' } }
+    graph: { entries: 'y=ax^2;A(2,-2)' }
 
   - id: parabola-shifted-vertically
     section: '26.2'
@@ -111,7 +111,7 @@ points:
     section: '26.2'
     title: 顶点式 y=a(x−h)²+k
     english: Vertex form
-    aliases: [顶点式, 配方式, 顶点坐标, 二次函数的图像和性质, y=a(x-h)2+k]
+    aliases: [顶点式, 配方式, 顶点坐标, y=a(x-h)2+k]
     definition: $y=a(x-h)^2+k$（$a\ne0$）叫作二次函数的顶点式。它的图象是以直线 $x=h$ 为对称轴、以 $(h,k)$ 为顶点的抛物线。
     keyPoints:
       - $a$ 决定开口方向和大小，$h$ 决定左右位置，$k$ 决定上下位置。
@@ -148,6 +148,7 @@ points:
       $\therefore$ 所求抛物线是 $y=-\frac12(x-2)^2+3$。
     formulas: [quadratic-function-vertex-form]
     graph: { preset: quadratic-vertex, params: { a: '-1/2', h: '-1', k: '3' } }
+    examGraph: { entries: 'y=1/2(x-2)^2-3(-2≤x≤3);y=-1/2(x-2)^2+3;A(0,-1)' }
 
   - id: translating-parabolas
     section: '26.2'
@@ -188,13 +189,14 @@ points:
       $\therefore m-1\le1$，即 $m\le2$。
       $\therefore m=1$。
     formulas: [parabola-translation-rule]
-    graph: { preset: quadratic-vertex, params: { a: '2', h: '1', k: '3' } }
+    graph: { entries: 'y=2(x-1)^2+3;y=2(x+2)^2-1' }
+    examGraph: { entries: 'y=(x+1-m)^2-3;m=1;y=x^2+2x-2;y=x^2-4x+3;A(2,1)' }
 
   - id: quadratic-general-graph
     section: '26.2'
     title: 二次函数 y=ax²+bx+c 的图象和性质
     english: Graph of y = ax² + bx + c
-    aliases: [二次函数的图象和性质, 二次函数图像, 一般式化顶点式, 对称轴公式, 顶点公式, 五点法, 二次函数图象与性质, 二次函数图像与性质]
+    aliases: [二次函数的图象和性质, 二次函数图象, 一般式化顶点式, 对称轴公式, 顶点公式, 五点法, 二次函数图象与性质]
     definition: 二次函数 $y=ax^2+bx+c$（$a\ne0$）的图象是抛物线，对称轴是直线 $x=-\frac{b}{2a}$，顶点是 $\left(-\frac{b}{2a},\frac{4ac-b^2}{4a}\right)$。
     keyPoints:
       - 公式由配方得到：提出 $a$，在括号里加上再减去一次项系数一半的平方。$\begin{aligned}y&=a\left(x^2+\frac{b}{a}x\right)+c\\&=a\left[\left(x+\frac{b}{2a}\right)^2-\frac{b^2}{4a^2}\right]+c\\&=a\left(x+\frac{b}{2a}\right)^2+\frac{4ac-b^2}{4a}\end{aligned}$
@@ -233,6 +235,7 @@ points:
       $\therefore-\frac92<n\le8$。
     formulas: [quadratic-general-to-vertex, parabola-axis-formula, parabola-vertex-formula]
     graph: { preset: quadratic-general, params: { a: '1', b: '-2', c: '-3' } }
+    examGraph: { entries: 'y=-1/2x^2+2x+6;x=-3;x=3;A(-2,0);B(4,6)' }
 
   - id: parabola-symmetry
     section: '26.2'
@@ -262,7 +265,8 @@ points:
       $\therefore$ 线段 $AB$ 的中点在对称轴右侧。
       $\therefore\frac{m+(m+2)}{2}>2$，解得 $m>1$，选 B。
     formulas: [parabola-axis-from-two-points, parabola-distance-comparison]
-    graph: { preset: quadratic-vertex, params: { a: '1', h: '1', k: '-4' } }
+    graph: { entries: 'y=(x-1)^2+m;m=-4;x=-2;x=3' }
+    examGraph: { entries: 'y=ax^2-4ax+3;a=-1;x=1;x=3' }
 
   - id: parabola-coefficient-signs
     section: '26.2'
@@ -309,6 +313,7 @@ points:
       draw: ['axes -5.5 4 -4.5 3', 'plot "0.4*(x+4)*(x-2)" -4.8 2.8 accent', 'segment (-1,-4.3) (-1,2.5) dashed thin', 'label (-1.7,0.45) "-1"', 'label (2.3,-0.5) "2"']
     formulas: [quadratic-special-values]
     graph: { preset: quadratic-general, params: { a: '-1', b: '2', c: '3' } }
+    examGraph: { entries: 'y=ax^2+2ax-8a;a=0.5;x=-1;A(2,0)' }
 
   - id: finding-quadratic-expression
     section: '26.2'
@@ -343,7 +348,8 @@ points:
       points: { A: [-1, 0], B: [5, 0], D: [2, 4.5] }
       draw: ['axes -2.5 6.8 -1.8 5.6', 'plot "-(x+1)*(x-5)/2" -1.45 5.45 accent', segment A D B thin, dot A B D]
     formulas: [quadratic-function-general-form, quadratic-function-vertex-form, quadratic-function-intercept-form]
-    graph: { preset: quadratic-vertex, params: { a: '1', h: '2', k: '-1' } }
+    graph: { entries: 'y=a(x-2)^2-1;A(0,3)' }
+    examGraph: { entries: 'y=a(x+1)(x-5);a=-1/2;A(-1,0);B(5,0);C(1,4);D(2,9/2);△ABD' }
 
   - id: parabola-and-x-axis
     section: '26.3'
@@ -387,6 +393,7 @@ points:
       解得 $m=\pm1$。
     formulas: [parabola-intercept-count, parabola-intercept-distance, quadratic-function-intercept-form]
     graph: { preset: quadratic-general, params: { a: '1', b: '-1', c: '-2' } }
+    examGraph: { entries: 'y=x^2-(m+2)x+m-1;m=1' }
 
   - id: approximating-roots-by-graph
     section: '26.3'
@@ -404,7 +411,7 @@ points:
       画出 $y=x^2-2x-1$ 的图象，可见正根在 $2$ 和 $3$ 之间。
       $x=2.4$ 时，$y=-0.04$；$x=2.5$ 时，$y=0.25$。
       函数值由负变正，所以正根在 $2.4$ 和 $2.5$ 之间。
-    graph: { preset: quadratic-general, params: { a: '1', b: '-2', c: '-1' } }
+    graph: { entries: 'y=x^2-2x-1;A(2.4,-0.04);B(2.5,0.25)' }
 
   - id: sign-of-quadratic-function
     section: '26.3'
@@ -448,12 +455,13 @@ points:
       points: { A: [-1, 0], B: [3, 4], C: [4, 0] }
       draw: ['axes -3.5 6.5 -2 7.2', 'plot "-x*x+3*x+4" -1.35 4.35 accent', 'plot "x+1" -2.6 5', dot A B C]
     graph: { preset: quadratic-general, params: { a: '1', b: '-2', c: '-3' } }
+    examGraph: { entries: 'y=-x^2+3x+4;y=x+1;A(-1,0);B(3,4);C(4,0)' }
 
   - id: quadratic-extreme-values
     section: '26.4'
     title: 二次函数的最大值与最小值
     english: Maximum and minimum of a quadratic
-    aliases: [二次函数最值, 区间最值, 最大面积, 围篱笆]
+    aliases: [二次函数最值, 最大面积, 围篱笆]
     definition: 自变量可取全体实数时，二次函数在顶点处取得最值，$a>0$ 时是最小值，$a<0$ 时是最大值。自变量有范围限制时，最值要在这个范围内寻找。
     keyPoints:
       - 求最大面积时，设一条线段的长为 $x$，把面积写成 $x$ 的二次函数，并写出 $x$ 的范围。
@@ -493,7 +501,8 @@ points:
       points: { _A: [0, 6.5], _B: [0, 0], _C: [10.5, 0], _D: [10.5, 6.5] }
       draw: ['polygon (-0.75,6.5) (11.25,6.5) (11.25,7) (-0.75,7) shaded thin', segment _A _B _C _D accent, 'segment (5.25,0) (5.25,6.5) accent', 'length _A _B "x"']
     formulas: [quadratic-extreme-value-formula]
-    graph: { preset: quadratic-vertex, params: { a: '-2', h: '3/2', k: '9/2' } }
+    graph: { entries: 'S=x(6-2x)(0<x<3)' }
+    examGraph: { entries: 'S=x(30-3x)(6≤x<10);S=63' }
 
   - id: maximum-profit
     section: '26.4'
@@ -531,7 +540,8 @@ points:
       又售价不高于 $60$ 元，$\therefore50\le x\le60$。
       答：售价应不低于 $50$ 元，且不高于 $60$ 元。
     formulas: [quadratic-extreme-value-formula]
-    graph: { preset: quadratic-general, params: { a: '-1', b: '6', c: '-5' } }
+    graph: { entries: 'y=(x-1)(5-x)(1≤x≤5)' }
+    examGraph: { entries: 'w=(x-30)(200-2x)(30≤x≤60);w=2000' }
 
   - id: parabolic-shapes-and-paths
     section: '26.4'
@@ -579,7 +589,8 @@ points:
       about: 水流从 y 轴上的点 A 喷出，最高点是 (4, 3.6)，落在 x 轴上的点 B
       points: { A: [0, 2], B: [10, 0] }
       draw: ['axes -1.5 11.8 -1 5.2', 'plot "-0.1*(x-4)*(x-4)+3.6" 0 10 accent', 'segment (0,3.6) (4,3.6) (4,0) dashed thin', dot A B, 'label (4,-0.6) "4"', 'label (-0.9,3.6) "3.6"']
-    graph: { preset: quadratic-vertex, params: { a: '-1/4', h: '0', k: '4' } }
+    graph: { entries: 'y=-1/4x^2+4(-4≤x≤4);y=3' }
+    examGraph: { entries: 'y=-0.1(x-4)^2+3.6(0≤x≤10);y=-0.1(x-4)^2+4.9(0≤x≤11);A(0,2);B(10,0)' }
 
   - id: method-extremes-on-a-range
     section: 专题
@@ -629,6 +640,7 @@ points:
       解得 $t=-2$ 或 $t=2$（舍去）。
       综上，$t$ 的值是 $3$ 或 $-2$。
     formulas: [quadratic-extreme-value-formula, parabola-distance-comparison]
+    graph: { entries: 'y=x^2-2mx+3(-1≤x≤2);m=1;y=-2' }
 
   - id: method-parabolas-with-a-parameter
     section: 专题
@@ -667,6 +679,7 @@ points:
       ③若在点 $N$ 右侧，则 $2m-1>4$，$m>\frac52$。
       综上，$m<0$ 或 $m=1$ 或 $m>\frac52$。
     formulas: [parabola-vertex-formula]
+    graph: { entries: 'y=x^2-2mx+2m+1;m=2;M(-1,2);N(4,2);MN' }
 
   - id: method-comparing-values-with-a-parameter
     section: 专题
@@ -701,12 +714,13 @@ points:
       $\because x_1+x_2$ 能取到从 $3$ 到 $5$ 的每一个值，
       $\therefore3\le2t\le5$，即 $\frac32\le t\le\frac52$。
     formulas: [parabola-distance-comparison, parabola-axis-from-two-points]
+    graph: { entries: 'y=x^2-2tx+1;t=2;x=-1;x=5' }
 
   - id: method-vertical-height
     section: 专题
     title: 专题：铅垂高与最大面积
     english: Vertical height and the greatest area
-    aliases: [铅垂法, 水平宽铅垂高, 抛物线三角形面积最大, 线段最值]
+    aliases: [铅垂法, 水平宽, 抛物线三角形面积最大, 线段最值]
     definition: 过三角形的一个顶点作 $y$ 轴的平行线，与对边所在的直线相交，所得线段的长叫作铅垂高，另两个顶点横坐标之差的绝对值叫作水平宽。三角形的面积等于两者乘积的一半。
     figure:
       about: 竖直的线段 PQ 把三角形 PBC 分成左右两个三角形，它们的高分别是 h1 和 h2
@@ -740,6 +754,7 @@ points:
       points: { A: [-2, 0], B: [4, 0], C: [0, 4], P: [2, 4], Q: [2, 2] }
       draw: [polygon P B C shaded, 'axes -3.2 5.5 -1.3 5.6', 'plot "-x*x/2+x+4" -2.3 4.3 accent', segment P Q dashed, dot A P]
     formulas: [quadratic-extreme-value-formula]
+    graph: { entries: 'y=-1/2x^2+x+4;y=-x+4;A(-2,0);B(4,0);C(0,4);P(2,4);△PBC' }
 
   - id: method-isosceles-existence
     section: 专题
@@ -775,6 +790,7 @@ points:
       about: 开口向上的抛物线与 x 轴交于 A、B，与 y 轴交于 C，虚线是对称轴
       points: { A: [1, 0], B: [3, 0], C: [0, 3] }
       draw: ['axes -1.5 5.5 -2 5', 'plot "x*x-4*x+3" -0.3 4.3 accent', 'segment (2,-1.8) (2,4.7) dashed thin', segment A C, dot A B C]
+    graph: { entries: 'y=x^2-4x+3;x=2;A(1,0);B(3,0);C(0,3);P(2,2);△PAC' }
 
   - id: method-right-triangle-existence
     section: 专题
@@ -814,6 +830,7 @@ points:
       about: 开口向下的抛物线与 x 轴交于 A、B，与 y 轴交于 C，虚线是对称轴
       points: { A: [-1, 0], B: [5, 0], C: [0, 5] }
       draw: ['axes -3.5 7.5 -2 10.3', 'plot "-x*x+4*x+5" -1.25 5.25 accent', 'segment (2,-1.8) (2,10) dashed thin', segment B C, dot A B C]
+    graph: { entries: 'y=-x^2+4x+5;x=2;A(-1,0);B(5,0);C(0,5);P(2,7);△PBC' }
 
   - id: method-parallelogram-existence
     section: 专题
@@ -850,6 +867,7 @@ points:
       about: 开口向上的抛物线经过 x 轴上的点 B 和 y 轴上的点 C，虚线是对称轴
       points: { B: [4, 0], C: [0, -4] }
       draw: ['axes -4 6.5 -5.5 4', 'plot "x*x/2-x-4" -2.9 4.9 accent', 'segment (1,-5.3) (1,3.6) dashed thin', segment B C, dot B C]
+    graph: { entries: 'y=1/2x^2-x-4;x=1;B(4,0);C(0,-4);M(1,-1/2);N(5,7/2);BC;CM;MN;NB' }
 
   - id: method-new-definitions-with-functions
     section: 专题
@@ -885,6 +903,7 @@ points:
       $\therefore\sqrt{5-c}\le1$，$c\ge4$。
       综上，$4\le c<5$。
     formulas: [parabola-intercept-count]
+    graph: { entries: 'y=x^2-3x+c(0≤x≤3);c=4.5;y=-x+4;y=2x-5' }
 
   - id: method-parabola-long-question
     section: 专题
@@ -930,6 +949,7 @@ points:
       points: { A: [-1, 0], B: [4, 0], C: [0, 4] }
       draw: ['axes -3 6 -2 7.2', 'plot "-x*x+3*x+4" -1.35 4.35 accent', 'segment (1.5,-1.8) (1.5,7) dashed thin', segment A C B, dot A B C]
     formulas: [quadratic-function-intercept-form]
+    graph: { entries: 'y=-x^2+3x+4;y=-1/4x+1;y=1/4x-1;x=3/2;A(-1,0);B(4,0);C(0,4);M(3/2,5/2);△MAC' }
 
 formulas:
   - id: quadratic-function-general-form

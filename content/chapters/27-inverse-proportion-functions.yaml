@@ -44,13 +44,13 @@ points:
       $k=-2\times3=-6$，所以 $y=-\frac{6}{x}$。
       $x=4$ 时，$y=-\frac{3}{2}$。
     formulas: [inverse-constant-product]
-    graph: { preset: inverse, params: { k: '-6' } }
+    graph: { entries: 'y=k/x;A(-2,3);x=4' }
 
   - id: inverse-proportion-graph
     section: '27.2'
     title: 反比例函数的图象和性质
     english: Graph of an inverse proportion
-    aliases: [双曲线, 反比例函数图像, 反比例函数的增减性, 反比例函数图象与性质, 反比例函数图像与性质, 反比例函数的图像和性质, hyperbola]
+    aliases: [双曲线, 反比例函数图象, 反比例函数的增减性, 反比例函数图象与性质, hyperbola]
     definition: 反比例函数 $y=\frac{k}{x}$（$k\ne0$）的图象由两支曲线组成，叫作双曲线。
     keyPoints:
       - $k>0$ 时，两支分别在第一、三象限，在每一个象限内，$y$ 随 $x$ 的增大而减小。
@@ -72,12 +72,12 @@ points:
       由增减性得 $m-2<0$，所以 $m<2$。
       图象在第二、四象限。
     examExample: |-
-      反比例函数 $y=\frac{k}{x}$ 的图象经过点 $A(-2,4)$。
-      （1）求 $k$，并说出图象所在的象限；
+      如图，反比例函数 $y=\frac{k}{x}$ 的图象经过点 $A(-2,4)$。
+      （1）求它的解析式；
       （2）当 $1\le x\le4$ 时，求 $y$ 的取值范围；
       （3）当 $y<4$ 时，求 $x$ 的取值范围。
       解：（1）$k=-2\times4=-8$。
-      $\because k<0$，$\therefore$ 图象在第二、四象限。
+      $\therefore$ 解析式是 $y=-\frac8x$。
       （2）当 $x=1$ 时，$y=-8$；当 $x=4$ 时，$y=-2$。
       $\because$ 在第四象限内，$y$ 随 $x$ 的增大而增大，
       $\therefore-8\le y\le-2$。
@@ -89,7 +89,8 @@ points:
       points: { A: [-2, 4] }
       draw: ['axes -8 8 -7.5 8', 'plot "-8/x" -7.3 -1.15 accent', 'plot "-8/x" 1.15 7.3 accent', dot A]
     formulas: [inverse-proportion-form, inverse-proportion-monotonicity]
-    graph: { preset: inverse, params: { k: '3' } }
+    graph: { entries: 'y=(m-2)/x;m=-1' }
+    examGraph: { entries: 'y=-8/x;y=4;x=1;x=4;A(-2,4)' }
 
   - id: comparing-inverse-values
     section: '27.2'
@@ -119,7 +120,8 @@ points:
       $\therefore\begin{cases}m-1<0\\m+2>0\end{cases}$
       解得 $-2<m<1$，选 C。
     formulas: [inverse-proportion-monotonicity]
-    graph: { preset: inverse, params: { k: '-3' } }
+    graph: { entries: 'y=k/x;k=-3;x=-3;x=-1;x=2' }
+    examGraph: { entries: 'y=k/x;k=2;x=-1;x=2' }
 
   - id: hyperbola-symmetry
     section: '27.2'
@@ -160,7 +162,8 @@ points:
       about: 过原点的直线与双曲线交于 A、B，点 C 在 x 轴正半轴上，角 ACB 是直角
       points: { A: [2, 4], B: [-2, -4], C: '[2*sqrt(5), 0]' }
       draw: ['axes -7 7.5 -6.5 7', 'plot "8/x" 1.3 6.6 accent', 'plot "8/x" -6.6 -1.3 accent', 'plot "2*x" -2.9 2.9', segment A C B, right A C B]
-    graph: { preset: inverse, params: { k: '6' } }
+    graph: { entries: 'y=6/x;y=2/3x;A(3,2);B(-3,-2)' }
+    examGraph: { entries: 'y=8/x;y=2x;A(2,4);B(-2,-4);C(2√5,0);△ABC' }
 
   - id: geometric-meaning-of-k
     section: '27.2'
@@ -203,7 +206,8 @@ points:
       points: { A: [-1, 2], B: [4, 2], C: [2.6, 0], D: [0, 2] }
       draw: [polygon A B C shaded, 'axes -4 7 -1 5.5', 'plot "-2/x" -3.7 -0.42 accent', 'plot "8/x" 1.65 6.5 accent', 'segment A (0,0) B dashed']
     formulas: [hyperbola-rectangle-area, hyperbola-triangle-area]
-    graph: { preset: inverse, params: { k: '6' } }
+    graph: { entries: 'y=6/x(x>0);P(3,2);A(3,0);B(0,2);PA;PB' }
+    examGraph: { entries: 'y=-2/x(x<0);y=8/x(x>0);A(-1,2);B(4,2);C(3,0);△ABC' }
 
   - id: hyperbola-and-line
     section: '27.2'
@@ -248,7 +252,8 @@ points:
       about: 下降的直线与双曲线交于第二象限的点 A 和第四象限的点 B，与 y 轴交于 C
       points: { A: [-1, 4], B: [2, -2], C: [0, 2] }
       draw: ['polygon A (0,0) B shaded thin', 'axes -5 5.5 -4.8 6', 'plot "-4/x" -4.7 -0.72 accent', 'plot "-4/x" 0.9 5 accent', 'plot "-2*x+2" -1.7 3.1', dot A B]
-    graph: { preset: inverse, params: { k: '2' } }
+    graph: { entries: 'y=2/x;y=x-1;A(2,1);B(-1,-2)' }
+    examGraph: { entries: 'y=-4/x;y=-2x+2;A(-1,4);B(2,-2);C(0,2);O(0,0);△AOB' }
 
   - id: inverse-proportion-applications
     section: '27.3'
@@ -287,7 +292,8 @@ points:
       stretch: true
       draw: ['axes -2.5 24 -1.3 10', 'plot "2*x" 0 4 accent', 'plot "32/x" 4 22 accent', 'segment (0,8) (4,8) (4,0) dashed thin', 'label (4,-0.75) "4"', 'label (-1.1,8) "8"']
     formulas: [inverse-constant-product]
-    graph: { preset: inverse, params: { k: '12' } }
+    graph: { entries: 'v=12/t(t>0);A(6,2);B(4,3)' }
+    examGraph: { entries: 'y=2x(0≤x≤4)，32/x(x>4);y=4;y=1.6' }
 
   - id: inverse-proportion-in-physics
     section: '27.3'
@@ -304,7 +310,7 @@ points:
       电压恒为 $6\,\text{V}$，要使电流不超过 $2\,\text{A}$，电阻应在什么范围内？
       $I=\frac{6}{R}$，$I=2$ 时 $R=3$。
       $R>0$ 时 $I$ 随 $R$ 的增大而减小，所以电阻不能小于 $3$ 欧。
-    graph: { preset: inverse, params: { k: '6' } }
+    graph: { entries: 'I=6/R(R>0);I=2' }
 
   - id: method-hyperbola-and-geometry
     section: 专题
@@ -343,6 +349,7 @@ points:
       points: { A: [4, 0], B: [4, 3], C: [0, 3], D: [4, 1], E: '[4/3, 3]' }
       draw: ['polygon (0,0) D B E shaded', 'axes -0.8 5.6 -0.8 4.5', segment A B C, segment D E thin, 'plot "4/x" 0.98 5.2 accent']
     formulas: [hyperbola-rectangle-area, hyperbola-triangle-area, inverse-constant-product]
+    graph: { entries: 'y=4/x(x>0);O(0,0);A(4,0);B(4,3);C(0,3);D(4,1);E(4/3,3);AB;BC;△ODE' }
 
 formulas:
   - id: inverse-proportion-form
