@@ -2,73 +2,36 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 
-import { findChromium } from './browser/chromium';
-import {
-  type Outcome,
-  outcomeOf,
-  readJestReport,
-  readPlaywrightReport,
-  type ReportReader,
-} from './checkReports';
-
-interface Step {
-  name: string;
-  command: string;
-  readReport?: ReportReader;
-}
+import { type Outcome, outcomeOf } from './checkReports';
+import { EVERY_CHECK, QUICK_CHECKS, reportFile, type Step } from './checkSteps';
 
 type Result = Outcome & { name: string; seconds: number };
 
-const REPORT = '.cache/report.json';
 const NO_REPORT: Outcome = { passed: 0, failures: ['It wrote no report.'] };
 
-const script = (name: string, npmName = name): Step => ({ name, command: `npm run --silent ${npmName}` });
-const JEST: Step = {
-  name: 'jest',
-  command: `jest --ci --maxWorkers=100% --json --outputFile=${REPORT}`,
-  readReport: readJestReport,
-};
-const BROWSER: Step = {
-  name: 'browser',
-  command: 'playwright test --forbid-only --reporter=list,json',
-  readReport: readPlaywrightReport,
-};
-
-/** Stages run in turn, and a stage's lanes side by side: on a small machine a build or a linter fills one core. */
-const STAGES: Step[][][] = [
-  [[script('content')]],
-  [
-    [script('web', 'build:web'), script('lint'), script('types'), { name: 'unused', command: 'knip' }],
-    [script('phones', 'build:phones')],
-  ],
-  [[JEST, BROWSER]],
-];
-
-async function succeeds(command: string): Promise<boolean> {
-  const env = { ...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT };
-  const [status] = await once(spawn(command, { shell: true, stdio: 'inherit', env }), 'close');
-  return status === 0;
-}
-
-async function installChromium(): Promise<void> {
-  console.log('\nNo Chrome or Chromium is on PATH or in CHROME_PATH: installing Chromium with apt.');
-  const apt = `${process.getuid?.() === 0 ? '' : 'sudo '}env DEBIAN_FRONTEND=noninteractive apt-get -q`;
-  if (await succeeds(`${apt} update && ${apt} install -y --no-install-recommends chromium fonts-noto-cjk`))
-    return;
-  console.error(
-    'Could not install it. Install Chrome or Chromium yourself, and set CHROME_PATH to its program.',
-  );
-}
-
-async function run({ name, command, readReport }: Step): Promise<Result> {
+async function run({ name, command, output, readReport }: Step): Promise<Result> {
   console.log(`\n== ${name}: ${command}`);
   const start = Date.now();
-  rmSync(REPORT, { force: true });
-  // A failed build must not leave the browser tests an older one to pass on.
-  if (name === 'web') rmSync('dist', { recursive: true, force: true });
-  const succeeded = await succeeds(command);
-  const reported = readReport && (existsSync(REPORT) ? readReport(readFileSync(REPORT, 'utf8')) : NO_REPORT);
-  return { name, seconds: Math.round((Date.now() - start) / 1000), ...outcomeOf(succeeded, reported) };
+  const report = reportFile(name);
+  // A step that fails must not leave an older report or build to pass on.
+  rmSync(output ?? report, { recursive: true, force: true });
+  const env = { ...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: report };
+  const [status] = await once(spawn(command, { shell: true, stdio: 'inherit', env }), 'close');
+  const reported = readReport && (existsSync(report) ? readReport(readFileSync(report, 'utf8')) : NO_REPORT);
+  return { name, seconds: Math.round((Date.now() - start) / 1000), ...outcomeOf(status === 0, reported) };
+}
+
+/** Each step starts as soon as those that it comes after have ended, or were not asked for. */
+function runAll(steps: Step[], wanted: string[]): Promise<Result[][]> {
+  const runs = new Map<string, Promise<Result[]>>();
+  for (const step of steps) {
+    const ready = Promise.all(step.after.map((name) => runs.get(name)));
+    runs.set(
+      step.name,
+      ready.then(async () => (wanted.includes(step.name) ? [await run(step)] : [])),
+    );
+  }
+  return Promise.all(runs.values());
 }
 
 function summarise(results: Result[]): void {
@@ -84,22 +47,16 @@ function summarise(results: Result[]): void {
   process.exitCode = failed.length ? 1 : 0;
 }
 
-async function main(asked: string[]): Promise<void> {
-  const names = STAGES.flat(2).map(({ name }) => name);
+async function main(words: string[]): Promise<void> {
+  const steps = words.includes('--quick') ? QUICK_CHECKS : EVERY_CHECK;
+  const asked = words.filter((word) => word !== '--quick');
+  const names = steps.map(({ name }) => name);
   if (asked.some((name) => !names.includes(name))) {
     console.error(`Usage: npm test [-- STEP…], where the steps are ${names.join(', ')}.`);
     process.exit(2);
   }
-  const wanted = asked.length > 0 ? asked : names;
   mkdirSync('.cache', { recursive: true });
-  if (wanted.includes('browser') && !findChromium()) await installChromium();
-
-  const results: Result[] = [];
-  const runLane = async (lane: Step[]): Promise<void> => {
-    for (const step of lane) if (wanted.includes(step.name)) results.push(await run(step));
-  };
-  for (const lanes of STAGES) await Promise.all(lanes.map(runLane));
-  summarise(results);
+  summarise((await runAll(steps, asked.length > 0 ? asked : names)).flat());
 }
 
 void main(process.argv.slice(2));
