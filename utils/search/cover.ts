@@ -17,6 +17,9 @@ const LEAST_CREDIT = 0.28;
 /** A query that says this much of a name is about it, whatever else it says. */
 const WHOLE_NAME = 0.85;
 
+/** For having every word somewhere, as a definition does that a pupil has put in their own words. */
+const ALL_WORDS_SCORE = 0.4;
+
 const sum = (words: WeighedWord[], of: (word: WeighedWord) => number): number =>
   words.reduce((total, word) => total + of(word), 0);
 
@@ -64,11 +67,12 @@ export function coversOf(words: WeighedWord[], entries: Entry[]): Cover[] {
       (best, fit, place) => Math.max(best, worthOf(fit) * (place === 0 ? 1 : 0.9)),
       0,
     );
+    const heldShare = sum(words, (word) => (word.credits[at] > 0 ? word.weight : 0)) / weight;
     const isWhole = named === needed.length;
     return {
       at,
       rank: isWhole ? rankOf(fits[0]) : RANKS.inMaths,
-      score: creditOf(at) + bestFit,
+      score: creditOf(at) + bestFit + ALL_WORDS_SCORE * heldShare ** 3,
       isWhole,
       isEnough: () =>
         hasMostOf(needed, at) ||

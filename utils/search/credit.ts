@@ -39,11 +39,11 @@ export async function weigh(word: Word, { entries, index, gists: columns }: Libr
     columns[field](gists).forEach((at) => credit(at, CREDITS[field]));
     columns[field](word.synonyms).forEach((at) => credit(at, SYNONYM_SHARE * CREDITS[field]));
   }
-  // Almost any text has a given character, and a stretch that was found by its sound belongs to a name.
-  if (!word.isOfName && (size > 1 || isMaths)) {
-    (await index.find(word.spellings)).forEach((inLead, at) =>
-      credit(at, inLead ? CREDITS.lead : CREDITS.rest),
-    );
+  if (!word.isOfName && !word.isStray) {
+    (await index.find(word.spellings)).forEach((inLead, at) => {
+      // Almost any text has a given character, so one counts only in a lead.
+      if (inLead || size > 1 || isMaths) credit(at, inLead ? CREDITS.lead : CREDITS.rest);
+    });
   }
 
   const spread = holders.reduce((sum, at) => sum + credits[at] ** 2, 0);
