@@ -135,7 +135,7 @@ points:
     section: '1.2'
     title: 绝对值
     english: Absolute value
-    aliases: [去绝对值, 绝对值的几何意义, 绝对值的非负性, abs, '|x|']
+    aliases: [去绝对值, 绝对值的几何意义, 绝对值的非负性, abs, '|x|', 到原点的距离]
     definition: 数轴上表示数 $a$ 的点与原点的距离，叫作数 $a$ 的绝对值，记作 $|a|$。
     keyPoints:
       - 正数的绝对值是它本身，负数的绝对值是它的相反数，$0$ 的绝对值是 $0$。

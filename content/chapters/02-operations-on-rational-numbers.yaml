@@ -46,7 +46,7 @@ points:
     section: '2.1'
     title: 有理数的减法
     english: Subtracting rational numbers
-    aliases: [减法法则, 温差, 数轴上两点间的距离]
+    aliases: [减法法则, 温差, 数轴上两点间的距离, 减去一个负数]
     definition: 减去一个数，等于加上这个数的相反数，即 $a-b=a+(-b)$。
     keyPoints:
       - 转化时有“两变一不变”：减号变加号，减数变成它的相反数，被减数不变。
@@ -91,7 +91,7 @@ points:
     section: '2.2'
     title: 有理数的乘法
     english: Multiplying rational numbers
-    aliases: [乘法法则, 负负得正, 同号得正异号得负, 奇负偶正, 有理数乘除法]
+    aliases: [乘法法则, 负负得正, 同号得正异号得负, 奇负偶正, 有理数乘除法, 多个负数相乘]
     definition: 两数相乘，同号得正，异号得负，积的绝对值等于两个乘数的绝对值的积。任何数与 $0$ 相乘都得 $0$。
     keyPoints:
       - 先定符号，再把绝对值相乘；带分数要先化成假分数。

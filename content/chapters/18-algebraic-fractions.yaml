@@ -46,7 +46,7 @@ points:
     section: '18.1'
     title: 分式的基本性质
     english: The basic property of fractions
-    aliases: [分式的变号法则, 分式的符号]
+    aliases: [分式的变号法则, 分式的符号, 分子分母同乘同除]
     definition: 分式的分子与分母同乘（或同除以）一个不等于 $0$ 的整式，分式的值不变。
     keyPoints:
       - 它是约分和通分的依据，也能用来把分子、分母中的系数化成整数。

@@ -13,7 +13,7 @@ points:
     section: '20.1'
     title: 勾股定理
     english: The Pythagorean theorem
-    aliases: [毕达哥拉斯定理, 商高定理, 勾三股四弦五, a²+b²=c², 勾股定律, Pythagoras]
+    aliases: [毕达哥拉斯定理, 商高定理, 勾三股四弦五, a²+b²=c², Pythagoras, 两直角边的平方和]
     definition: 直角三角形两条直角边的平方和等于斜边的平方。设两条直角边长为 $a$，$b$，斜边长为 $c$，则 $a^2+b^2=c^2$。
     figure: &right-triangle
       about: 直角三角形 ABC，角 C 是直角，两条直角边为 a、b，斜边为 c

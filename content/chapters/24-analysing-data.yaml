@@ -114,7 +114,7 @@ points:
     section: '24.1'
     title: 平均数、中位数和众数的选用
     english: Choosing an average
-    aliases: [集中趋势, 统计量的选择, 极端值]
+    aliases: [集中趋势, 统计量的选择, 极端值, 去掉最高分最低分]
     definition: 平均数、中位数和众数从不同角度描述数据的集中趋势，即数据聚集在什么数值附近。选用哪一个，要看数据的特点和要回答的问题。
     keyPoints:
       - 关心总量或整体水平，且没有极端值时，用平均数。
