@@ -400,20 +400,19 @@ items:
     check: { solves: 'range(-50, 50).filter(x => shown(2, { x })).length === shown(3)', for: a }
 
   - id: plan-ignores-a-limit
-    title: 最省钱的租车方案
+    title: 数方案时漏掉一个限制
     aliases: [选择方案, 方案设计, 漏掉限制条件]
-    problem: $250$ 人去研学，要租 $7$ 辆车。大车每辆可坐 $45$ 人，租金 $500$ 元；小车每辆可坐 $30$ 人，租金 $360$ 元。最少要花多少元？
-    wrongWork: 设租大车 $x$ 辆，由 $45x+30(7-x)\ge250$ 得 $x\ge2\frac{2}{3}$。大车越少越省，取整数部分 $2$，花 $2800$ 元。
-    wrongAnswer: $2800$ 元
-    errorAnalysis: $2$ 不在解集内，这样只有 $240$ 个座位。方案先要可行，再比较费用；取整的方向由不等号决定。
+    problem: 班级要买钢笔和笔记本共 $20$ 件，钢笔每支 $15$ 元，笔记本每本 $8$ 元。经费不超过 $230$ 元，且钢笔的数量不少于笔记本的一半。有几种买法？
+    wrongWork: 设买钢笔 $x$ 支，由 $15x+8(20-x)\le230$ 得 $x\le10$。从 $1$ 支到 $10$ 支，共 $10$ 种。
+    wrongAnswer: $10$ 种
+    errorAnalysis: 只用了经费的限制，漏掉了“不少于一半”。每个表示不等关系的词对应一个不等式，方案必须同时满足它们。
     correctSolution: |-
-      设租大车 $x$ 辆，则 $45x+30(7-x)\ge250$。
-      解得 $x\ge\frac{8}{3}$，整数 $x$ 最小是 $3$。
-      每把一辆小车换成大车，就多花 $140$ 元，所以租 $3$ 辆大车、$4$ 辆小车最省。
-      $500\times3+360\times4=2940$（元）。
-    answer: $2940$ 元
+      设买钢笔 $x$ 支，则 $\begin{cases}15x+8(20-x)\le230\\x\ge\frac{1}{2}(20-x)\end{cases}$
+      解得 $\frac{20}{3}\le x\le10$。
+      整数 $x$ 可以取 $7$，$8$，$9$，$10$，共 $4$ 种买法。
+    answer: $4$ 种
     points: [choosing-a-plan]
-    check: { value: 'min(...range(0, shown(2)).filter(x => shown(3) * x + shown(5) * (shown(2) - x) >= shown(1)).map(x => shown(4) * x + shown(6) * (shown(2) - x)))' }
+    check: { value: 'range(0, shown(1)).filter(x => shown(2) * x + shown(3) * (shown(1) - x) <= shown(4) && 2 * x >= shown(1) - x).length' }
 
   - id: discount-on-the-excess-only
     title: 两家商店的优惠哪个合算
