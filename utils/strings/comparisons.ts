@@ -32,11 +32,14 @@ export const comparisonWords = translated<ComparisonWords>(
     figures: {
       area: 'Area',
       gap: 'Vertical gap',
+      distance: 'Distance',
       sides: 'Sides',
       midpoint: (point) => `midpoint ${point}`,
       inLine: 'the three points are in a line',
       gapTo: (length, point, line) => `${length} from ${point} to the line ${line}`,
-      greatest: (value, at) => `greatest ${value} at ${at}`,
+      distanceTo: (length, point, line) => `${length} from ${point} to the line ${line}, at a right angle`,
+      greatestThere: (value) => `${value} where the area is greatest`,
+      least: (value, at) => `least ${value} at ${at}`,
       greatestBetween: (moving, [first, second], value, at) =>
         `with ${moving} between ${first} and ${second}, greatest ${value} at ${at}`,
       steady: (moving) => `the same wherever ${moving} is`,
@@ -76,11 +79,14 @@ export const comparisonWords = translated<ComparisonWords>(
     figures: {
       area: '面积',
       gap: '铅垂高',
+      distance: '距离',
       sides: '三边',
       midpoint: (point) => `中点 ${point}`,
       inLine: '三点在同一条直线上',
       gapTo: (length, point, line) => `${point} 到直线 ${line} 的铅垂高为 ${length}`,
-      greatest: (value, at) => `最大为 ${value}，此时 ${at}`,
+      distanceTo: (length, point, line) => `${point} 到直线 ${line} 的距离为 ${length}`,
+      greatestThere: (value) => `面积最大时为 ${value}`,
+      least: (value, at) => `最小为 ${value}，此时 ${at}`,
       greatestBetween: (moving, [first, second], value, at) =>
         `${moving} 在 ${first}，${second} 之间时，最大为 ${value}，此时 ${at}`,
       steady: (moving) => `${moving} 移动时面积不变`,

@@ -15,7 +15,7 @@ const functionWords = translated<FunctionWords>(
   {
     headings: {
       equation: 'Function',
-      ghost: 'From the ghost',
+      ghost: 'From the original',
       points: 'Points',
       fixedPoint: 'Fixed point',
       extremes: 'Greatest and least',

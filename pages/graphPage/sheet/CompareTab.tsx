@@ -7,6 +7,7 @@ import { useSessionState } from '../session/session';
 import ChipRow from './ChipRow';
 import FactList from './FactList';
 import FitButton from './FitButton';
+import GivenArea from './GivenArea';
 import SheetNote from './SheetNote';
 import FamilyPicker from './tools/FamilyPicker';
 import ToolList from './tools/ToolList';
@@ -20,6 +21,7 @@ export default function CompareTab(): ReactElement | null {
     return (
       <>
         <FactList testID="graph-comparison" features={features} />
+        <GivenArea />
         <ChipRow>
           <FitButton />
         </ChipRow>

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { lookUp, type Question } from '../../../utils/maths/answers/lookUp';
 import { tableOf } from '../../../utils/maths/answers/table';
@@ -7,31 +7,29 @@ import { selectedFunction } from '../../../utils/maths/graph/graph';
 import { isWave } from '../../../utils/maths/graph/transforms';
 import { featureWords } from '../../../utils/strings/features';
 import { toolStrings } from '../../../utils/strings/graphTools';
-import { useSession, useSessionState } from '../session/session';
+import { useSessionState } from '../session/session';
+import AnswerRow from './AnswerRow';
 import ChipRow from './ChipRow';
-import FactList from './FactList';
+
 import SheetNote from './SheetNote';
 import NumberButton from './tools/NumberButton';
 import ValueTable from './ValueTable';
 
 /** The textbook's table of values, whose points the canvas marks, and the answer to a typed x or y. */
 export default function TableTab(): ReactElement {
-  const { setHighlight } = useSession();
   const graph = useSessionState((state) => state.graph);
   const [question, setQuestion] = useState<Question>();
   const selected = selectedFunction(graph);
   const answer = useMemo(
-    () => (question && selected ? lookUp(graph, question, featureWords) : null),
+    () => question && selected && lookUp(graph, question, featureWords),
     [graph, question, selected],
   );
-  useEffect(() => {
-    if (answer) setHighlight(answer.shows ?? null);
-  }, [answer, setHighlight]);
 
   if (!selected) return <SheetNote>{toolStrings.noFunction}</SheetNote>;
   const letters = { x: graph.variable, y: nameOf(graph, graph.selected) };
   return (
     <>
+      {answer && <AnswerRow answer={answer} />}
       <ValueTable variable={letters.x} name={letters.y} columns={tableOf(graph)} />
       <ChipRow>
         {(['x', 'y'] as const).map((given) => (
@@ -45,11 +43,7 @@ export default function TableTab(): ReactElement {
           />
         ))}
       </ChipRow>
-      {answer ? (
-        <FactList testID="graph-look-up" features={[{ ...answer, shows: undefined }]} />
-      ) : (
-        <SheetNote>{toolStrings.traceHint}</SheetNote>
-      )}
+      {!answer && <SheetNote>{toolStrings.traceHint}</SheetNote>}
     </>
   );
 }

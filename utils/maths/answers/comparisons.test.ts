@@ -128,12 +128,3 @@ test('A segment has its length, midpoint and line, and a triangle its area, side
   expect(rows('A(2,0);B(1,√3);△OAB').Sides).toContain('equilateral');
   expect(rows('A(1,1);B(2,2);△OAB')).toEqual({ Area: ['S△OAB = 0', 'the three points are in a line'] });
 });
-
-test('Under −x² + 2x + 3, the triangle on B(3, 0) and C(0, 3) is greatest at P(3/2, 15/4)', () => {
-  const graph = read('y=−x²+2x+3;B(3,0);C(0,3)');
-  const points = [...graph.points, { name: 'P', place: { kind: 'moving', owner: 0, x: ratio(1) } }];
-  expect(comparedRows({ ...graph, points, figures: ['PBC'] })).toMatchObject({
-    Area: ['S△PBC = 3', 'with P between B and C, greatest 27/8 at P(3/2, 15/4)'],
-    'Vertical gap': ['2 from P to the line BC', 'greatest 9/4 at P(3/2, 15/4)'],
-  });
-});

@@ -1,11 +1,12 @@
-import { equalsFact, equalsText, exactPoint, pointFact, quantityFact } from '../exact/points';
+import { equalsFact, equalsText, exactPoint, pointFact } from '../exact/points';
 import { ratio } from '../exact/ratio';
-import { absolute, minus, order, plus, type Real, signOf, times } from '../exact/real';
+import { order, plus, type Real, signOf, times } from '../exact/real';
 import { generalForm } from '../families/parabola';
-import { maths, type Notation, type Sentence, subscript, untoned } from '../notation/notation';
+import { maths, type Notation, subscript, untoned } from '../notation/notation';
 import { quantityOf } from '../notation/numberText';
 import { hasDecimals, lengthOf, movingCorner, squaredLength } from './figures';
-import { lineThrough, widestGap } from './greatestArea';
+import { lineThrough } from './greatestArea';
+import { movingRows } from './movingRows';
 import type { Part } from './parts';
 import type { Feature, KeyPoint, PlacedFigure } from './types';
 import type { FeatureWords } from './words';
@@ -14,6 +15,10 @@ const half = (real: Real): Real => times(real, ratio(1, 2));
 
 export function figureName(corners: string): Notation {
   return corners.length === 3 ? `△${corners}` : corners;
+}
+
+export function areaName(corners: string): Notation {
+  return `S${subscript(figureName(corners))}`;
 }
 
 function lineEquation(from: KeyPoint, to: KeyPoint, decimals: boolean): Notation {
@@ -60,44 +65,19 @@ function sidesRow({ corners }: PlacedFigure, words: FeatureWords): Feature {
 }
 
 function triangleRows(figure: PlacedFigure, functions: Part[][], words: FeatureWords): Feature[] {
-  const { name, corners, size, gap } = figure;
+  const { name, corners, size } = figure;
   const isFlat = signOf(size.real) === 0;
-  const areaLines: Sentence[] = [
-    maths(equalsFact(`S${subscript(figureName(name))}`, size)),
-    ...(isFlat ? [words.figures.inLine] : []),
-  ];
-  const area: Feature = { heading: words.figures.area, lines: areaLines, shows: { polygons: [corners] } };
-  const sides = isFlat ? [] : [sidesRow(figure, words)];
-  const moving = movingCorner(corners);
-  if (!gap || moving?.place.kind !== 'moving') return [area, ...sides];
-
-  const ends = corners.filter((corner) => corner !== moving);
-  const decimals = hasDecimals(ends) || functions[moving.place.owner][0].decimals;
-  const base = maths(ends.map((end) => end.name).join(''));
-  const gapLines = [words.figures.gapTo(maths(quantityFact(gap.length)), maths(moving.name), base)];
-  const widest = widestGap(functions[moving.place.owner], ends, decimals);
-  if (widest === 'steady') areaLines.push(words.figures.steady(maths(moving.name)));
-  else if (widest) {
-    const written = (real: Real): Sentence => maths(quantityFact(quantityOf(real, decimals)));
-    const greatest = half(times(widest.gap, absolute(minus(ends[1].x.real, ends[0].x.real))));
-    const at = widest.points.map((point) => maths(moving.name + pointFact(point))).join(words.or);
-    areaLines.push(
-      words.figures.greatestBetween(
-        maths(moving.name),
-        ends.map((end) => maths(end.name)),
-        written(greatest),
-        at,
-      ),
-    );
-    gapLines.push(words.figures.greatest(written(widest.gap), at));
-    area.shows = { points: widest.points, polygons: [[...ends, widest.points[0]]] };
-  }
-  const gapRow = {
-    heading: words.figures.gap,
-    lines: gapLines,
-    shows: { points: [gap.to], polygons: [[gap.from, gap.to]] },
+  const area: Feature = {
+    heading: words.figures.area,
+    lines: [maths(equalsFact(areaName(name), size)), ...(isFlat ? [words.figures.inLine] : [])],
+    shows: { polygons: [corners] },
   };
-  return [area, gapRow, ...sides];
+  const moving = movingCorner(corners);
+  const rows =
+    moving?.place.kind === 'moving'
+      ? movingRows(area, figure, moving, functions[moving.place.owner], words)
+      : [area];
+  return isFlat ? rows : [...rows, sidesRow(figure, words)];
 }
 
 /** A segment's length, midpoint and line, or a triangle's area, vertical gap and sides. */

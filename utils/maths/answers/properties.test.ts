@@ -4,11 +4,11 @@ import { featureWords } from '../../strings/features';
 import { read } from '../entries/testing/read';
 import { ratio } from '../exact/ratio';
 import { plainSentence } from '../notation/notation';
-import { pointsIn, withoutDecimals } from '../testing/readBack';
+import { withoutDecimals } from '../testing/readBack';
 import { comparedRows, shownRows } from '../testing/shown';
 import { keyFeaturesOf, tablePointsOf } from './keyPoints';
 import { lookUp } from './lookUp';
-import { conditionIn, disagreements, functions, numberIn, PROBES, rules } from './testing/functions';
+import { conditionIn, disagreements, functions, numberIn, placesIn, PROBES } from './testing/functions';
 
 const holds = (numRuns, ...parts) => {
   const check = parts.pop();
@@ -19,8 +19,6 @@ const holds = (numRuns, ...parts) => {
 };
 const graphOf = (...some) => read(some.map(({ text }) => text).join(';'));
 const after = (lines, start) => lines.find((line) => line.startsWith(start))?.slice(start.length);
-const placesIn = (text) =>
-  pointsIn(withoutDecimals(text).replace(/≈ /g, '')).map((point) => point.map(numberIn));
 const NEAR = PROBES.flatMap((x) => [x - 1e-7, x, x + 1e-7]);
 
 test('A stated greatest or least value is reached just where it is said to be, and never passed', () => {
@@ -135,37 +133,4 @@ test('Of three functions, the one that is said to be least or greatest is so', (
       }
     }
   });
-});
-
-test('A triangle on a moving point has the stated area and gap, and no place between its corners gives more', () => {
-  const coordinate = fc.integer({ min: -5, max: 5 });
-  holds(
-    300,
-    rules,
-    fc.tuple(coordinate, coordinate, coordinate, coordinate, coordinate),
-    (rule, [ax, ay, bx, by, px]) => {
-      fc.pre(ax !== bx && rule.at(px) !== undefined);
-      const fixed = read(`y=${rule.text};A(${ax},${ay});B(${bx},${by})`);
-      const moving = { name: 'P', place: { kind: 'moving', owner: 0, x: ratio(px) } };
-      const rows = comparedRows({ ...fixed, points: [...fixed.points, moving], figures: ['PAB'] });
-      const areaAt = (x) => Math.abs((ax - x) * (by - rule.at(x)) - (bx - x) * (ay - rule.at(x))) / 2;
-      expect(numberIn(after(rows.Area, 'S△PAB = '))).toBeCloseTo(areaAt(px), 9);
-      expect((numberIn(rows['Vertical gap'][0].split(' from')[0]) * Math.abs(bx - ax)) / 2).toBeCloseTo(
-        areaAt(px),
-        9,
-      );
-
-      const areas = Array.from({ length: 601 }, (_, step) => areaAt(ax + ((bx - ax) * step) / 600));
-      const [, value, places] = /greatest (.+) at (.+)/.exec(rows.Area.at(-1)) ?? [];
-      if (rows.Area.at(-1).includes('the same'))
-        expect(Math.max(...areas) - Math.min(...areas)).toBeLessThan(1e-9);
-      else if (!value) expect([rule.text.endsWith('/x'), ax * bx <= 0]).toEqual([true, true]);
-      else {
-        expect(numberIn(value)).toBeCloseTo(Math.max(...areas), 1.9);
-        expect(numberIn(value)).toBeGreaterThan(Math.max(...areas) - 1e-9);
-        for (const [x] of placesIn(places.replace(/P/g, '').replace(/ or /g, ', ')))
-          expect(areaAt(x)).toBeCloseTo(numberIn(value), 8);
-      }
-    },
-  );
 });

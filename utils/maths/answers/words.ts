@@ -108,11 +108,15 @@ export interface ComparisonWords {
   figures: {
     area: string;
     gap: string;
+    distance: string;
     sides: string;
     midpoint: (point: Sentence) => Sentence;
     inLine: Sentence;
     gapTo: (length: Sentence, point: Sentence, line: Sentence) => Sentence;
-    greatest: (value: Sentence, at: Sentence) => Sentence;
+    distanceTo: (length: Sentence, point: Sentence, line: Sentence) => Sentence;
+    /** Where the area is greatest. */
+    greatestThere: (value: Sentence) => Sentence;
+    least: (value: Sentence, at: Sentence) => Sentence;
     greatestBetween: (moving: Sentence, ends: Sentence[], value: Sentence, at: Sentence) => Sentence;
     steady: (moving: Sentence) => Sentence;
     rightAngle: (corner: Sentence) => Sentence;

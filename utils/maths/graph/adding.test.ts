@@ -52,3 +52,9 @@ test.each([
 ])('A moving point on %s starts at %s', (text, start) => {
   expect(dots(withMovingPoint(read(text), VIEW))[0]).toBe(start);
 });
+
+test('The triangle of two lines and the x-axis is chosen without changing the selection', () => {
+  expect(comparedRows(choose(read('y=x+2;y=−2x+8'), '(2, 4)', '(−2, 0)', '(4, 0)')).Area).toEqual([
+    'S△ABC = 12',
+  ]);
+});

@@ -52,12 +52,24 @@ export function withMovingPoint(graph: Graph, { xMin, xMax, yMin, yMax }: Viewpo
   return { ...graph, points: [...graph.points, { name, place: { kind: 'moving', owner, x: best.x } }] };
 }
 
-/** The points that can be named or joined: the named ones, the other dots, and the origin. */
+/** The points that can be named or joined: the dots on the canvas, those of the other functions, and the origin. */
 export function pointsOnOffer(graph: Graph): KeyPoint[] {
-  const dots = keyFeaturesOf(graph).points.filter(({ outside }) => !outside);
   const origin: KeyPoint = { ...exactPoint(ZERO, ZERO, false), place: { kind: 'origin' }, name: '' };
-  const hasOrigin = dots.some((dot) => dot.name === 'O' || (dot.name === '' && isSamePlace(dot, origin)));
-  return hasOrigin ? dots : [...dots, origin];
+  const others = graph.functions
+    .map((_, selected) => selected)
+    .filter((selected) => selected !== graph.selected);
+  const dots = [graph.selected, ...others].flatMap((selected) =>
+    keyFeaturesOf({ ...graph, selected }).points.filter(
+      ({ outside, entry }) => !outside && (entry === undefined || selected === graph.selected),
+    ),
+  );
+  // A moving point does not stand in for the dot that it is on.
+  const standsFor = (dot: KeyPoint, other: KeyPoint): boolean =>
+    dot.place.kind !== 'moving' && isSamePlace(dot, other);
+  return [...dots, origin].filter(
+    (dot, index, all) =>
+      dot.entry !== undefined || !all.slice(0, index).some((earlier) => standsFor(earlier, dot)),
+  );
 }
 
 /** Names those of some points that have no name, and joins two or three. Null if the graph has no room for that. */

@@ -39,7 +39,7 @@ test('A shift or a reflection takes each point of a function along, and Features
         const images = XS.map((x) => one.at(across * x)).map((y) => y && upwards * y);
         expect(XS.map((x) => heightAt(reflected, x))).toEqual(images.map(near));
         if (images.some((y, index) => y !== one.at(XS[index]) && y + 0 !== one.at(XS[index])))
-          expect(shownRows(reflected)['From the ghost'].join()).toContain(`reflected in ${name}`);
+          expect(shownRows(reflected)['From the original'].join()).toContain(`reflected in ${name}`);
 
         const shifted = shift(one.text, `${right}`, `${up}`);
         if (one.text.includes('/x')) return void expect(shifted).toEqual({ fault: 'inverse' });
@@ -60,13 +60,13 @@ test.each([
   ['y=sin(2x)', '−π/6', '0', 'y = sin(2x + π/3)', ['y = sin(2x) moved left π/6']],
 ])('%s moved by (%s, %s) is %s', (text, right, up, equation, words) => {
   const shifted = shift(text, right, up);
-  expect([shownEquation(shifted), shownRows(shifted)['From the ghost']]).toEqual([equation, words]);
+  expect([shownEquation(shifted), shownRows(shifted)['From the original']]).toEqual([equation, words]);
 });
 
 test('A shifted function still follows its letter, and its ghost does not', () => {
   const moved = withLetters(shift('y=ax²+1;a=1', '1', '0'), { a: ratio(2) });
   expect(shownEquation(moved)).toBe('y = 2x² − 4x + 3');
-  expect(shownRows(moved)['From the ghost']).toBeUndefined();
+  expect(shownRows(moved)['From the original']).toBeUndefined();
 });
 
 test('On the page of y = kx, a shift keeps the line and adds its image', () => {

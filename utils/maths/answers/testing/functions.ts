@@ -1,17 +1,17 @@
 // Functions as a pupil types them, each with a plain evaluation that shares nothing with the app's.
 import fc from 'fast-check';
 
-import { approximately, withoutDecimals } from '../../testing/readBack';
+import { approximately, pointsIn, withoutDecimals } from '../../testing/readBack';
 
 const whole = (reach) => fc.integer({ min: -reach, max: reach });
 const halves = (reach) => whole(2 * reach).map((n) => n / 2);
 const nonZero = (numbers) => numbers.filter((n) => n !== 0);
 const typed = (n) => `(${2 * n}/2)`;
 
-const lines = fc
+export const lines = fc
   .tuple(halves(3), whole(6))
   .map(([k, b]) => ({ text: `${typed(k)}x+${typed(b)}`, at: (x) => k * x + b }));
-export const parabolas = fc.tuple(nonZero(halves(2)), whole(5), whole(6)).map(([a, b, c]) => ({
+const parabolas = fc.tuple(nonZero(halves(2)), whole(5), whole(6)).map(([a, b, c]) => ({
   text: `${typed(a)}x²+${typed(b)}x+${typed(c)}`,
   at: (x) => a * x * x + b * x + c,
 }));
@@ -73,6 +73,9 @@ export const functions = fc
 export const PROBES = [-1e6, ...Array.from({ length: 225 }, (_, index) => (index - 112) / 8), 1e6];
 
 export const numberIn = (text) => approximately(withoutDecimals(text).replace('≈ ', ''));
+
+export const placesIn = (text) =>
+  pointsIn(withoutDecimals(text).replace(/≈ /g, '')).map((point) => point.map(numberIn));
 
 /** Reads a condition such as `x < −2 or 0 < x ≤ 1 (whole x)` as a test. It says null too near a rounded end. */
 export function conditionIn(text) {
