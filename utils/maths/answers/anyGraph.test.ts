@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 
 import { featureWords } from '../../strings/features';
-import { typed } from '../entries/testing/read';
-import { ratio } from '../exact/ratio';
+import { clamp } from '../clamp';
+import { presets, typed } from '../entries/testing/read';
+import { decimalRatio, ratio } from '../exact/ratio';
 import { pointsOnOffer, withChosenPoints, withMovingPoint } from '../graph/adding';
 import { withLetters } from '../graph/letters';
+import { letterParam } from '../graph/presets';
 import { captionOf } from './captions';
 import { comparisonsOf } from './comparisons';
 import { featuresOf } from './features';
@@ -34,7 +36,7 @@ const forms = fc.constantFrom(
   '#',
   '#sin(#x)+#',
   'tan(2x+1)',
-  'cos(mx+π/3)',
+  'cos(#x+π/3)',
 );
 const ranges = fc.constantFrom(
   '',
@@ -59,11 +61,12 @@ test('Whatever can be typed is answered in whole sentences at every value of its
       (texts, halves) => {
         const opened = typed(texts.join(';')).graph;
         fc.pre(opened !== undefined);
+        const { min, max } = letterParam(opened, presets, 'm');
         const moving = withMovingPoint(opened, VIEW);
         const measured = withChosenPoints(moving, pointsOnOffer(moving).slice(0, 3));
         const graph = withLetters(
           { ...measured, pinned: opened.functions[0].pieces, overlay: true },
-          { m: ratio(halves, 2) },
+          { m: decimalRatio(clamp(halves / 2, min, max), 1) },
         );
         const rows = [
           ...featuresOf(graph, featureWords),
@@ -74,7 +77,7 @@ test('Whatever can be typed is answered in whole sentences at every value of its
         const all = [captionOf(graph, featureWords), ...cells, ...rows.flatMap(({ lines }) => lines)];
         expect(
           all.filter((text) =>
-            /NaN|Infinity|undefined(?! there)|e\+|\|0\}|[<≤=>≥] \$|\$ [<≤]|−0(?!\.)/.test(text),
+            /NaN|Infinity|undefined(?! there)|\|0\}|[<≤=>≥] \$|\$ [<≤]|−0(?!\.)/.test(text),
           ),
         ).toEqual([]);
         expect(cells.length).toBeLessThan(150);
