@@ -57,7 +57,7 @@ export function createSession(
   let isTouched = false;
   /** The view is the app's choice, and follows the sheet, until the pupil moves it or a number. */
   let followsSheet = opening.camera === null;
-  /** The next stage is framed even if this view would do: it was chosen for another. */
+  /** Until the pupil turns to another tab, each new stage is framed afresh, even if the view would do. */
   let isFramingDue = followsSheet;
   let beforeEditing: { camera: Camera; followsSheet: boolean } | null = null;
   let draft: Graph | null = null;
@@ -163,7 +163,6 @@ export function createSession(
       const graph = draft ?? store.getState().settled;
       const reframes =
         followsSheet && (isFramingDue || draft !== null || viewfinder.hides(graph, settledCamera));
-      isFramingDue &&= draft !== null;
       if (reframes) publish(store.getState().settled, aim(viewfinder.framed(graph)));
       else if (!store.getState().sweep) settle({});
     },
@@ -199,6 +198,7 @@ export function createSession(
       else frameWith(viewfinder.framed(draft ?? settled));
     },
     play: (sweep) => {
+      isFramingDue = false;
       stopPlaying();
       if (sweep) setSweep(sweep);
       else settle({});

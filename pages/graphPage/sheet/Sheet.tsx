@@ -56,7 +56,7 @@ export default function Sheet({ pageHeight, cover, children }: Props): ReactElem
   const tallest = Math.round(share);
   const { content, onContentLayout } = useContentHeight();
   const full = content && Math.min(tallest, Math.round(header + content));
-  const { open, setOpen, bodyShown, drag } = useSheetMotion(cover, header + bottom + space.xs, full);
+  const { open, setOpen, bodyShown, sliding, drag } = useSheetMotion(cover, header + bottom + space.xs, full);
   const position = useAnimatedStyle(
     () => ({ transform: [{ translateY: tallest - cover.get() }] }),
     [tallest],
@@ -66,6 +66,8 @@ export default function Sheet({ pageHeight, cover, children }: Props): ReactElem
   useEffect(
     () =>
       store.subscribe((state, before) => {
+        // The pupil has just asked for a length or an area.
+        if (state.settled.figures.length > before.settled.figures.length) setTab('compare');
         if (state.editing === before.editing) return;
         setOpen(true);
         // Solve and the letters' sliders are what comes next.
@@ -85,7 +87,7 @@ export default function Sheet({ pageHeight, cover, children }: Props): ReactElem
     <Animated.View style={[styles.carriage, position]}>
       <View style={styles.seeThrough}>{children}</View>
       <View style={[styles.seeThrough, { height: NOTES_LIFT + tallest }]}>
-        <View testID="graph-sheet" style={styles.sheet} />
+        <View testID="graph-sheet" aria-busy={sliding} style={styles.sheet} />
         <GestureDetector gesture={drag}>
           <View
             collapsable={false}

@@ -7,6 +7,7 @@ import { clamp } from '../../../utils/maths/clamp';
 import { useSession } from '../session/session';
 
 const SLIDE = { duration: 180 };
+const AT_ONCE = { duration: 0 };
 /** A flick counts as if it went on for this long, in seconds. */
 const FLICK_SECONDS = 0.15;
 
@@ -15,6 +16,8 @@ interface SheetMotion {
   setOpen: (open: boolean) => void;
   /** True while any of the body can be seen. */
   bodyShown: boolean;
+  /** True until it has come to rest, and the view has followed. */
+  sliding: boolean;
   drag: PanGesture;
 }
 
@@ -23,20 +26,21 @@ export function useSheetMotion(cover: SharedValue<number>, strip: number, full: 
   const { restage } = useSession();
   const [open, setOpen] = useState(true);
   const [dragging, setDragging] = useState(false);
-  const [shut, setShut] = useState(false);
+  const [restingAt, setRestingAt] = useState<number | null>(null);
 
   useEffect(() => {
     if (full === null || dragging) return;
     const target = open ? full : strip;
     const arrive = (): void => {
-      setShut(!open);
       restage();
+      setRestingAt(target);
     };
-    const slide = withTiming(target, SLIDE, (finished) => {
+    // The sheet does not slide into its first place.
+    const slide = withTiming(target, cover.get() === 0 ? AT_ONCE : SLIDE, (finished) => {
       // The view is read a frame later, once the stage has followed the sheet.
       if (finished) requestAnimationFrame(() => scheduleOnRN(arrive));
     });
-    cover.set(cover.get() === 0 ? target : slide);
+    cover.set(slide);
   }, [cover, dragging, full, open, restage, strip]);
 
   const drag = useMemo(() => {
@@ -54,5 +58,6 @@ export function useSheetMotion(cover: SharedValue<number>, strip: number, full: 
       );
   }, [cover, full, strip]);
 
-  return { open, setOpen, bodyShown: open || dragging || !shut, drag };
+  const sliding = dragging || restingAt !== (open ? full : strip) || full === null;
+  return { open, setOpen, bodyShown: open || sliding, sliding, drag };
 }

@@ -71,7 +71,7 @@ function withRoomToOpen(spots: Spot[], curve: DrawnCurve | undefined): Spot[] {
   if (y.length === 0) return [...spots, ...beside(x.middle, Math.max(x.length, ROOMY_WIDTH) / 2)];
   if (vertexX === undefined || Math.abs(vertexX - x.middle) > x.length / 2 + 1e-9) return spots;
   const reach = Math.sqrt(y.length / 3 / Math.abs(at(vertexX + 1) - at(vertexX)));
-  return 2 * reach > x.length && reach < WIDEST_VIEW / 4 ? [...spots, ...beside(vertexX, reach)] : spots;
+  return reach > x.length && reach < WIDEST_VIEW / 4 ? [...spots, ...beside(vertexX, reach)] : spots;
 }
 
 /** Cameras that hold some spots within `room`, the most natural first. None if the widest view is too narrow. */

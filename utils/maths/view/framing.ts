@@ -67,16 +67,14 @@ interface Wish {
 /** In the order of their importance. */
 function wishesOf({ marks, points }: KeyFeatures): Wish[] {
   const isMinor = (point: KeyPoint): boolean => point.place.kind === 'yIntercept' && point.name === '';
-  const wishes = (list: KeyPoint[]): Wish[] =>
-    list.map((point) => ({
-      spot: spotOf(point),
-      point: point.outside ? undefined : point,
-      minor: isMinor(point) || point.outside === true,
-    }));
   return [
-    ...wishes(points.filter(({ outside }) => !outside)),
+    ...points.filter(({ outside }) => !outside).map((point) => ({ spot: spotOf(point), point, minor: isMinor(point) })),
     ...(marks?.landmarks ?? []).map((spot) => ({ spot, minor: false })),
-    ...wishes(points.filter(({ outside }) => outside)),
+    ...points.filter(({ outside }) => outside).flatMap((vertex) => {
+      // The far side of the arch shows that the range stops short of it.
+      const mirrored = points.slice(0, 2).map(({ x, y }) => ({ x: 2 * vertex.x.value - x.value, y: y.value }));
+      return [spotOf(vertex), ...mirrored].map((spot) => ({ spot, minor: true }));
+    }),
     { spot: ORIGIN, minor: true },
   ];
 }
