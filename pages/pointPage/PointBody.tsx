@@ -12,7 +12,6 @@ import type { PointEntry } from '../../Types';
 import type { Syllabus } from '../../utils/content/syllabus';
 import { useContentItem } from '../../utils/stores/contentStore';
 import { readingStrings } from '../../utils/strings/reading';
-import PointMistakes from './PointMistakes';
 import WorkedExample from './WorkedExample';
 
 interface Props {
@@ -50,7 +49,7 @@ export default function PointBody({ entry, syllabus }: Props): ReactElement {
             typesetting={typesetting}
           />
         )}
-import type { Syllabus } from '../../utils/content/syllabus';
+        import type {Syllabus} from '../../utils/content/syllabus';
       </AfterFirstFrame>
     </PageScroll>
   );

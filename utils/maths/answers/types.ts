@@ -12,6 +12,8 @@ export interface KeyPoint extends ExactPoint {
   entry?: number;
   /** Empty unless it has been named. */
   name: string;
+  /** Its name and coordinates on the canvas, once it has been drawn. */
+  label?: string;
   /** The end of a range that is left out. */
   hollow?: boolean;
   /** The vertex, or where the greatest or least value is reached. */

@@ -58,6 +58,7 @@ export function pointFact(point: ExactPoint): Notation {
 /** The quantity for a label on the canvas: rounded if it is too long, or if the equation has a decimal. */
 export function shortened(quantity: Quantity, decimals: boolean): Quantity {
   const { text } = quantity;
+  if (!decimals && text.length <= LONGEST_LABEL_NUMBER) return quantity;
   const rounds = text.length > LONGEST_LABEL_NUMBER || (decimals && /[{√]/.test(text) && !text.includes('π'));
   if (!rounds) return quantity;
   const asDecimal = quantityOf(quantity.real, true);

@@ -36,7 +36,7 @@ export function gcd(first: bigint, second: bigint): bigint {
 export function reduced(n: bigint, d: bigint): Ratio {
   if (d === 1n) return { n, d };
   const divisor = d < 0n ? -gcd(n, d) : gcd(n, d);
-  return { n: n / divisor, d: d / divisor };
+  return divisor === 1n ? { n, d } : { n: n / divisor, d: d / divisor };
 }
 
 export function ratio(n: number, d = 1): Ratio {

@@ -93,12 +93,15 @@ export function composeScene(input: SceneInput, memory: SceneMemory): Layer[] {
   const crowded = surroundings.crowding < CROWDED;
   const backings = backing(crowded ? numbers.concat(labels) : labels.filter((label) => label.crossed));
   const crossed = crowded ? [] : numbers.filter((box) => isCrossed(box, surroundings));
-  const handle = stage.medium === 'screen' ? scaleHandleStrokes(view, stage) : [];
+  const handle = remembered(memory, 'handle', [view], () =>
+    stage.medium === 'screen' ? scaleHandleStrokes(view, stage) : [],
+  );
   const curves = curveStrokes(input, view, memory);
   return [
     { strokes: axes.strokes.concat(asymptotes, under, curves, backings, dots, handle), text: [] },
-    { halo: true, strokes: [], text: letter(crossed).text },
-    letter(numbers.concat(labels)),
+    remembered(memory, 'halos', crossed, () => ({ halo: true, strokes: [], text: letter(crossed).text })),
+    remembered(memory, 'numbers', numbers, () => letter(numbers)),
+    letter(labels),
     legend,
   ];
 }

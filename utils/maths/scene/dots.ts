@@ -77,7 +77,9 @@ export function labelDots(
   for (let i = 0; i < dots.length; i++) {
     const dot = dots[i];
     if (!needsLabel(dot.point) || (namesOnly && dot.point.name === '')) continue;
-    const layout = layoutOf(type, namesOnly ? dot.point.name : labelText(dot.point, surroundings.decimals));
+    // A key point outlives the frame while only the view changes.
+    dot.point.label ??= labelText(dot.point, surroundings.decimals);
+    const layout = layoutOf(type, namesOnly ? dot.point.name : dot.point.label);
     dot.label = place(surroundings, layout, 'text', [dot], AROUND, LABEL_GAP);
   }
 }

@@ -77,14 +77,19 @@ export function letter(labels: Label[]): Layer {
     const { layout, size, ink, left, baseline } = labels[i];
     const { glyphs, bars } = layout;
     const em = size / 1000;
+    const hasTones = ink === 'text';
     for (let j = 0; j < glyphs.length; j++) {
-      const { glyph, x, y, scale, tone } = glyphs[j];
-      const glyphInk = ink === 'text' ? TONES[tone] : ink;
+      const placed = glyphs[j];
+      const { glyph, scale } = placed;
+      const glyphInk = hasTones ? TONES[placed.tone] : ink;
       if (!run || run.size !== size * scale || run.italic !== glyph.italic || run.ink !== glyphInk) {
         run = runFor(text, glyph.italic, size * scale, glyphInk);
       }
-      run.ids.push(glyph.id);
-      run.positions.push({ x: left + x * em, y: baseline + y * em });
+      // Hermes stores by index three times as fast as it pushes.
+      const { ids, positions } = run;
+      const count = ids.length;
+      ids[count] = glyph.id;
+      positions[count] = { x: left + placed.x * em, y: baseline + placed.y * em };
     }
     for (let j = 0; j < bars.length; j++) {
       const bar = bars[j];

@@ -23,7 +23,7 @@ export function remembered<Part>(
   make: () => Part,
 ): Part {
   const known = memory.parts[name];
-  let isSame = known !== undefined;
+  let isSame = known !== undefined && known.needs.length === needs.length;
   for (let i = 0; isSame && i < needs.length; i++) isSame = needs[i] === known.needs[i];
   if (isSame) return known.value as Part;
   const value = make();

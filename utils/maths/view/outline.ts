@@ -26,7 +26,8 @@ function visiblePixels({ xScale, yScale, yMin, yMax }: Projection, tolerance: nu
     const ahead = [to, at(to)];
     let top = 0;
     let x0 = from;
-    let y0 = segment[segment.length - 1];
+    let { length } = segment;
+    let y0 = segment[length - 1];
     for (;;) {
       const x1 = ahead[top];
       const y1 = ahead[top + 1];
@@ -45,7 +46,8 @@ function visiblePixels({ xScale, yScale, yMin, yMax }: Projection, tolerance: nu
         }
       }
       if (top === 0) return;
-      segment.push(x1, y1);
+      segment[length++] = x1;
+      segment[length++] = y1;
       x0 = x1;
       y0 = y1;
       top -= 2;

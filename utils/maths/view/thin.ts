@@ -20,16 +20,15 @@ export function thin(segments: Segment[], view: Projection, tolerance: number): 
   const highest = yMax - top / yScale;
   const lowest = yMax - bottom / yScale;
   const ends: ScreenPoint[] = [];
+  let count = 0;
 
   // Clipped here, in doubles: Skia's floats lose the slope of a line that ends far off the screen.
   const addLine = (x0: number, y0: number, x1: number, y1: number): void => {
     const from = y0 < top ? top : y0 > bottom ? bottom : y0;
     const to = y1 < top ? top : y1 > bottom ? bottom : y1;
     if (from === to && from !== y0) return;
-    ends.push(
-      { x: from === y0 ? x0 : x0 + ((x1 - x0) * (from - y0)) / (y1 - y0), y: from },
-      { x: to === y1 ? x1 : x0 + ((x1 - x0) * (to - y0)) / (y1 - y0), y: to },
-    );
+    ends[count++] = { x: from === y0 ? x0 : x0 + ((x1 - x0) * (from - y0)) / (y1 - y0), y: from };
+    ends[count++] = { x: to === y1 ? x1 : x0 + ((x1 - x0) * (to - y0)) / (y1 - y0), y: to };
   };
 
   for (let s = 0; s < segments.length; s++) {

@@ -1,7 +1,7 @@
 'worklet';
 
 import { decimalRatio, type Ratio, ratio } from '../exact/ratio';
-import type { Notation } from '../notation/notation';
+import { MINUS, type Notation } from '../notation/notation';
 import { multipleText, roundedText } from '../notation/numberText';
 
 export interface Tick {
@@ -41,9 +41,16 @@ export function multiplesBetween(step: number, min: number, max: number): number
   return multiples;
 }
 
+function wholeText(value: number): Notation {
+  return value < 0 ? MINUS + -value : `${value + 0}`;
+}
+
 export function decimalTicks(min: number, max: number, step: number): Tick[] {
   const places = placesOf(step);
-  return multiplesBetween(step, min, max).map((value) => ({ value, text: roundedText(value, places) }));
+  return multiplesBetween(step, min, max).map((value) => ({
+    value,
+    text: places === 0 ? wholeText(value) : roundedText(value, places),
+  }));
 }
 
 function piMultiples(min: number, max: number, top: number, bottom: number): Tick[] {
