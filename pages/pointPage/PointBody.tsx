@@ -12,6 +12,7 @@ import type { PointEntry } from '../../Types';
 import type { Syllabus } from '../../utils/content/syllabus';
 import { useContentItem } from '../../utils/stores/contentStore';
 import { readingStrings } from '../../utils/strings/reading';
+import PointMistakes from './PointMistakes';
 import WorkedExample from './WorkedExample';
 
 interface Props {
@@ -49,7 +50,8 @@ export default function PointBody({ entry, syllabus }: Props): ReactElement {
             typesetting={typesetting}
           />
         )}
-        import type {Syllabus} from '../../utils/content/syllabus';
+        {point.examGraph && <GraphLinkCard link={point.examGraph} />}
+        <PointMistakes point={entry} syllabus={syllabus} />
       </AfterFirstFrame>
     </PageScroll>
   );
