@@ -83,6 +83,6 @@ test('Whatever can be typed is answered in whole sentences at every value of its
         expect(cells.length).toBeLessThan(150);
       },
     ),
-    { numRuns: 300 },
+    { numRuns: 300, examples: [[['y=msin(mx)'], 0]] },
   );
 });

@@ -30,13 +30,16 @@ export function ghostOf(graph: Graph, presets: FunctionPreset[]): Piece[] | null
 
 /** A letter's slider. It skips 0 if the letter is in a denominator, and a wave's A or ω keeps its family's range. */
 export function letterParam(graph: Graph, presets: FunctionPreset[], name: string): PresetParam {
-  for (const { pieces } of graph.functions) {
-    for (const piece of pieces) {
-      const own = familyOf(piece).angular ? (presetOf(presets, piece.family)?.params ?? []) : [];
-      for (const param of own)
-        if (param.bounded && lettersIn([piece.params[param.key]]).includes(name))
-          return { ...param, key: name, label: name };
-    }
+  const bounds = graph.functions
+    .flatMap(({ pieces }) => pieces.filter((piece) => familyOf(piece).angular))
+    .flatMap(({ family, params }) =>
+      (presetOf(presets, family)?.params ?? []).filter(
+        ({ bounded, key }) => bounded && lettersIn([params[key]]).includes(name),
+      ),
+    );
+  if (bounds.length > 0) {
+    const min = Math.max(...bounds.map((param) => param.min));
+    return { ...bounds[0], min, max: Math.min(...bounds.map((param) => param.max)), key: name, label: name };
   }
   const nonZero = valuesIn(graph).some(({ inLetters }) => inLetters?.some(({ powers }) => powers[name] < 0));
   return { ...LETTER, key: name, label: name, nonZero };

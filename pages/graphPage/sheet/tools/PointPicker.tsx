@@ -58,14 +58,6 @@ export default function PointPicker(): ReactElement {
   const isIdle = chosen.length === 0 || (chosen.length === 1 && chosen[0].name !== '');
   return (
     <>
-      <SheetNote>{toolStrings.pickHint}</SheetNote>
-      <ChipRow>
-        {offered.map((point, index) => (
-          <Chip key={index} selected={chosen.includes(point)} onPress={() => toggle(keyOf(point))}>
-            <NotationView notation={labelOf(point, graphUsesDecimals(graph))} size={15} />
-          </Chip>
-        ))}
-      </ChipRow>
       <ChipRow>
         <ToolButton label={commonStrings.cancel} onPress={() => openTool(null)} />
         <ToolButton
@@ -76,6 +68,14 @@ export default function PointPicker(): ReactElement {
           onPress={confirm}
         />
       </ChipRow>
+      <ChipRow>
+        {offered.map((point, index) => (
+          <Chip key={index} selected={chosen.includes(point)} onPress={() => toggle(keyOf(point))}>
+            <NotationView notation={labelOf(point, graphUsesDecimals(graph))} size={15} />
+          </Chip>
+        ))}
+      </ChipRow>
+      <SheetNote>{toolStrings.pickHint}</SheetNote>
     </>
   );
 }
