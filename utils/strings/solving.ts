@@ -10,7 +10,7 @@ export const solvingStrings = translated(
     comma: ', ',
     known: (values: Sentence) => `It is known that ${values}.`,
     substitute: (points: Sentence, forms: Sentence) => `Substitute ${points} into ${forms}.`,
-    gives: 'This gives',
+    gives: 'Then',
     solution: (values: Sentence) => `Solving gives ${values}.`,
     equation: (equation: Sentence) => `So the equation is ${equation}.`,
     tooFew: (missing: number) =>
@@ -29,11 +29,11 @@ export const solvingStrings = translated(
     solve: '求解（待定系数法）',
     through: '经过',
     comma: '，',
-    known: (values) => `已知 ${values}．`,
+    known: (values) => `已知 ${values}。`,
     substitute: (points, forms) => `把 ${points} 代入 ${forms}，`,
     gives: '得',
-    solution: (values) => `解得 ${values}．`,
-    equation: (equation) => `所以函数的解析式为 ${equation}．`,
+    solution: (values) => `解得 ${values}。`,
+    equation: (equation) => `所以函数的解析式为 ${equation}。`,
     tooFew: (missing) => `点不够：还需要 ${missing} 个点才能求出所有字母。`,
     contradiction: '这些点互相矛盾：这种形式的图象不可能同时经过它们。',
     inLine: '这些点在同一条直线上，没有抛物线能同时经过它们。',
@@ -47,14 +47,20 @@ export const solvingStrings = translated(
 
 const list = (items: Notation[]): Sentence => items.map(maths).join(solvingStrings.comma);
 
-/** The lines of each numbered row. */
-export function workingRows({ known, points, forms, system, solution, equation }: Working): Sentence[][] {
+/** A numbered row: its sentences, and then the equations that a brace holds together. */
+export interface WorkingRow {
+  lines: Sentence[];
+  system?: Notation[];
+}
+
+export function workingRows({ known, points, forms, system, solution, equation }: Working): WorkingRow[] {
   const words = solvingStrings;
+  const given = known.length > 0 ? [words.known(list(known))] : [];
   return [
-    [...(known.length > 0 ? [words.known(list(known))] : []), words.substitute(list(points), list(forms))],
-    system.length === 1 ? [`${words.gives} ${maths(system[0])}`] : [words.gives, ...system.map(maths)],
-    [words.solution(list(solution))],
-    ...(equation ? [[words.equation(maths(equation))]] : []),
+    { lines: [...given, words.substitute(list(points), list(forms))] },
+    { lines: [], system },
+    { lines: [words.solution(list(solution))] },
+    ...(equation ? [{ lines: [words.equation(maths(equation))] }] : []),
   ];
 }
 

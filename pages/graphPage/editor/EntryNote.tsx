@@ -6,7 +6,7 @@ import AlertText from '../../../components/controls/AlertText';
 import NotationView from '../../../components/typeset/NotationView';
 import { plain } from '../../../utils/maths/notation/notation';
 import { BLANK } from '../../../utils/maths/typing/draft';
-import { readingOf } from '../../../utils/maths/typing/reading';
+import { likelyVariable, readingOf } from '../../../utils/maths/typing/reading';
 import { editorStrings } from '../../../utils/strings/editor';
 import { faultText } from '../../../utils/strings/entries';
 import { colours, typography } from '../../../utils/theme';
@@ -36,6 +36,8 @@ export default function EntryNote({ editor }: Props): ReactElement {
         : editorStrings.fillBlanks;
     if ('fault' in outcome)
       return outcome.fault.cause === 'empty' ? editorStrings.fillBlanks : faultText(outcome.fault);
+    const idle = likelyVariable(outcome.entries);
+    if (idle) return editorStrings.notTheVariable(idle, outcome.graph.variable);
     if (!outcome.addedInstead) return null;
     return editorStrings.addedInstead(plain(readingOf(outcome.entries, outcome.graph.variable)));
   }

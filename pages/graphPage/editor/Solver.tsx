@@ -1,28 +1,25 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import TwoToneRow from '../../../components/cards/TwoToneRow';
 import AlertText from '../../../components/controls/AlertText';
 import PillButton from '../../../components/controls/PillButton';
-import SentenceView from '../../../components/typeset/SentenceView';
 import { ones } from '../../../utils/maths/entries/startValues';
 import { valueText } from '../../../utils/maths/exact/values';
 import type { Graph } from '../../../utils/maths/graph/graph';
 import { withLetters } from '../../../utils/maths/graph/letters';
-import { type GivenPoint, likelyPoints } from '../../../utils/maths/solving/problem';
+import { type GivenPoint, likelyPoints, unknownsOf } from '../../../utils/maths/solving/problem';
 import { solve } from '../../../utils/maths/solving/solve';
 import { workingOf } from '../../../utils/maths/solving/working';
-import { obstacleText, solvingStrings, workingRows } from '../../../utils/strings/solving';
+import { obstacleText, solvingStrings } from '../../../utils/strings/solving';
 import { colours, radius, space } from '../../../utils/theme';
 import { useSession } from '../session/session';
 import PointChoice from './PointChoice';
+import WorkingRows from './WorkingRows';
 
 interface Props {
   graph: Graph;
   points: GivenPoint[];
 }
-
-const NUMBER_WIDTH = 32;
 
 const lettersText = ({ letters }: Graph): string =>
   Object.values(letters)
@@ -46,6 +43,8 @@ export default function Solver({ graph, points }: Props): ReactElement {
   }));
   const working = workingOf(graph) ?? (lettersText(graph) === last.before ? null : last.working);
 
+  const hasChoice = points.length > Math.min(chosen.length, unknownsOf(graph, points).length);
+
   function solveNow(): void {
     const solved = solve(
       graph,
@@ -61,7 +60,7 @@ export default function Solver({ graph, points }: Props): ReactElement {
   return (
     <View style={styles.rows}>
       <View style={styles.choices}>
-        {points.map((point) => (
+        {hasChoice && points.map((point) => (
           <PointChoice
             key={point.entry}
             point={point}
@@ -74,15 +73,7 @@ export default function Solver({ graph, points }: Props): ReactElement {
         <PillButton small tone="white" label={solvingStrings.solve} style={styles.solve} onPress={solveNow} />
       </View>
       {refusal && <AlertText style={styles.refusal}>{refusal}</AlertText>}
-      {working &&
-        !refusal &&
-        workingRows(working).map((lines, index) => (
-          <TwoToneRow key={index} heading={`${index + 1}`} headingWidth={NUMBER_WIDTH}>
-            {lines.map((line, at) => (
-              <SentenceView key={at} sentence={line} />
-            ))}
-          </TwoToneRow>
-        ))}
+      {working && !refusal && <WorkingRows working={working} />}
     </View>
   );
 }

@@ -1,16 +1,17 @@
 import fc from 'fast-check';
 
+import { readStoredGraph, storedGraph } from '../../graphs/storedGraph';
 import { obstacleText, workingRows } from '../../strings/solving';
 import { equations, read } from '../entries/testing/read';
 import { numbersOf } from '../exact/values';
 import { withLetters } from '../graph/letters';
-import { plainSentence } from '../notation/notation';
+import { plain, plainSentence } from '../notation/notation';
 import { givenPoints, likelyPoints } from './problem';
 import { solve } from './solve';
 import { workingOf } from './working';
 
 const solved = (graph) => solve(graph, likelyPoints(graph, givenPoints(graph)));
-const rows = (working) => workingRows(working).map((lines) => lines.map(plainSentence).join(' | '));
+const rows = (working) => workingRows(working).map(({ lines, system = [] }) => [...lines.map(plainSentence), ...system.map(plain)].join(' | '));
 
 test.each([
   ['y=kx+b;(−2,2);(0,1)', 'y = −(1/2)x + 1'],
@@ -28,26 +29,26 @@ test.each([
   ['y=x/k;(6,2)', 'y = (1/3)x'],
   ['y=k/x;(m+1,2);(3,m)', 'y = 6/x'],
   ['y=8(0<x≤3),kx+b(x>3);(5,11);(7,14)', 'y = 8 (0 < x ≤ 3), (3/2)x + 7/2 (x > 3)'],
-])('%s is solved as %s, and its working comes back from the graph alone', (text, equation) => {
+])('%s is solved as %s, and its working comes back from the stored graph', (text, equation) => {
   const before = read(text);
   const { graph, working } = solved(before);
   expect(equations(graph)).toEqual([equation]);
-  expect([workingOf(before), workingOf(graph)]).toEqual([null, working]);
+  expect([workingOf(before), workingOf(readStoredGraph(storedGraph(graph)))]).toEqual([null, working]);
 });
 
 test('The working substitutes, gives the system, solves it and states the equation', () => {
   expect(rows(solved(read('y=kx+b;A(−2,2);B(0,1)')).working)).toEqual([
     'Substitute A(−2, 2), B(0, 1) into y = kx + b.',
-    'This gives | −2k + b = 2 | b = 1',
+    '−2k + b = 2 | b = 1',
     'Solving gives k = −1/2, b = 1.',
     'So the equation is y = −(1/2)x + 1.',
   ]);
   expect(rows(solved(read('y=a(x−h)²+k;h=1;k=4;(3,0)')).working).slice(0, 2)).toEqual([
     'It is known that h = 1, k = 4. | Substitute (3, 0) into y = a(x − 1)² + 4.',
-    'This gives 4a + 4 = 0',
+    '4a + 4 = 0',
   ]);
   expect(rows(solved(read('y=2x+1;P(m,7);(0,0)')).working).slice(1)).toEqual([
-    'This gives 2m + 1 = 7',
+    '2m + 1 = 7',
     'Solving gives m = 3.',
   ]);
 });

@@ -7,6 +7,7 @@ import { EMPTY_GRAPH } from '../graph/graph';
 import { caretAt, retyped } from './draft';
 import { formDraft, FORMS } from './forms';
 import { pressKey } from './pressKey';
+import { likelyVariable } from './reading';
 import { soFar, withoutBlanks, withPiece, withPoints, withRange, withWholeToggled } from './templates';
 import { caretPlace, lineLayout, tappedAt, typedCells } from './typedLines';
 
@@ -59,6 +60,11 @@ test.each([
   ['y=a(x−h)²+k;h=2;k=□;A(1,□)', 'y = (x − 2)² + 1'],
 ])('Half-typed, %s is drawn as %s', (text, equation) => {
   expect(equations(read(soFar(text)))).toEqual([equation]);
+});
+
+test('A letter that stands where the variable should is pointed out', () => {
+  const texts = ['w=20m−m²', 'I=220/R', 'y=m', 'y=mx', 'y=3'];
+  expect(texts.map((text) => likelyVariable(typed(text).entries))).toEqual(['m', 'R', null, null, null]);
 });
 
 test('The caret follows what a keyboard types or deletes in the middle', () => {
