@@ -79,5 +79,5 @@ export default function EntryField({ editor, input, height }: Props): ReactEleme
 
 const styles = StyleSheet.create({
   // iOS gives no touches to a view that is fainter, and a long press must reach it to paste.
-  input: { ...StyleSheet.absoluteFill, opacity: 0.02, color: 'transparent', fontSize: 16, outlineWidth: 0 },
+  input: { ...StyleSheet.absoluteFill, opacity: 0.02, color: 'transparent', fontSize: 16, outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -33,7 +33,7 @@ test.each([
   const before = read(text);
   const { graph, working } = solved(before);
   expect(equations(graph)).toEqual([equation]);
-  expect([workingOf(before), workingOf(readStoredGraph(storedGraph(graph)))]).toEqual([null, working]);
+  expect([workingOf(before), workingOf(readStoredGraph({ graph: storedGraph(graph) }))]).toEqual([null, working]);
 });
 
 test('The working substitutes, gives the system, solves it and states the equation', () => {

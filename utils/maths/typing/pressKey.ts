@@ -30,7 +30,8 @@ function erased({ text, from, to }: Draft): Draft {
 }
 
 function steppedRight({ text, from, to }: Draft): Draft {
-  const toBlank = /^[^\d□]*□/.exec(text.slice(to));
+  // It skips to a blank over what a button wrote, which includes the start of a new piece's range.
+  const toBlank = /^(?:\([^()□]*|[^\d□]*)□/.exec(text.slice(to));
   if (toBlank) return caretAt(text, to + toBlank[0].length - 1);
   return caretAt(text, from < to ? to : (cellsOf(text).find(({ end }) => end > to)?.end ?? to));
 }
@@ -52,7 +53,7 @@ function steppedOver({ text, from, to }: Draft, key: string): Draft | null {
   const isWritten =
     key === ')'
       ? openBrackets(text) <= 0
-      : rest[1] === BLANK || (/[xt]/.test(key) && RELATION.test(text[from - 1] ?? ''));
+      : (key === ',' && rest[1] === BLANK) || (/[xt]/.test(key) && RELATION.test(text[from - 1] ?? ''));
   return isWritten ? caretAt(text, from + 1) : null;
 }
 

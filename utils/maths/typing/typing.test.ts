@@ -39,6 +39,8 @@ test.each([
   ['y = x range 1 whole whole', 'y=x(1≤x)'],
   ['y = x , 0 ≤ x whole', 'y=x,0≤x,x is whole'],
   ['y = 8 range 0 < › 3 piece 1 . 5 x + 3 . 5', 'y=8(0<x≤3),1.5x+3.5(3<x)'],
+  ['y = 8 range › 3 piece 2 ( x − 1 ) › 9 piece x', 'y=8(x≤3),2(x−1)(3<x≤9),x(9<x)'],
+  ['y = 8 piece › 3 › 2 ( x ) › 3', 'y=8(x≤3),2(x)(3<x)'],
   ['y = 8 piece › 3 › 2 x › 3', 'y=8(x≤3),2x(3<x)'],
   ['point − 1 , 0 point 3 › 0 point', 'A(−1,0);B(3,0)'],
 ])('The keys %s give %s, which can be read', (keys, text) => {
