@@ -26,7 +26,7 @@ export const solvingStrings = translated(
       `The function has no value at the x of ${point}, so it cannot pass through it.`,
   },
   {
-    solve: '求解（待定系数法）',
+    solve: '代入求解',
     through: '经过',
     comma: '，',
     known: (values) => `已知 ${values}。`,

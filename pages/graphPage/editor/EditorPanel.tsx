@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SQUARE } from '../../../utils/maths/typing/pressKey';
@@ -31,20 +31,17 @@ export default function EditorPanel({ editing }: Props): ReactElement {
   const layer = useStore(editor.store, (state) => state.layer);
   const variable = useStore(editor.store, (state) => state.variable);
   const adds = useStore(editor.store, ({ outcome }) => 'graph' in outcome && outcome.addedInstead);
-  const input = useRef<TextInput>(null);
   const isShort = useWindowDimensions().height < SHORT_SCREEN;
   useBackButton(() => session.setEditing(null));
   useEffect(() => {
     if (editing.kind === 'throughPoints') session.preview(editor.base());
     return editor.leave;
   }, [editing.kind, editor, session]);
-  // A pressed button takes the focus on the web, and a hardware keyboard needs it back.
-  useEffect(() => editor.store.subscribe(() => input.current?.focus()), [editor]);
 
   return (
     <View style={styles.panel}>
       <View style={styles.card}>
-        <EntryField editor={editor} input={input} height={isShort ? TOUCH_SIZE : 56} />
+        <EntryField editor={editor} height={isShort ? TOUCH_SIZE : 56} />
         <EntryNote editor={editor} />
       </View>
       <EditorButtons editor={editor} />
