@@ -14,12 +14,16 @@ async function start(page, card) {
   return Canvas.on(page);
 }
 
-test('On a small phone, a profit and its range are typed on the keypad, and the greatest profit is read', async ({ page }) => {
+test('On a small phone, a profit and its range are typed on the keypad, and the greatest profit is read', async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 320, height: 568 });
   const canvas = await start(page, /^Type an equation/);
   await expect(canvas.button('OK')).toBeInViewport({ ratio: 1 });
   await press(canvas, 'abc w = ( x − 4 0 ) ( 9 0 0 − 1 0 x');
-  await expect(page.getByTestId('entry-note').getByRole('img')).toHaveAccessibleName('w = −10x² + 1300x − 36000');
+  await expect(page.getByTestId('entry-note').getByRole('img')).toHaveAccessibleName(
+    'w = −10x² + 1300x − 36000',
+  );
   await press(canvas, 'range 4 5 › 6 0 OK');
   await canvas.tab('Features');
   await expect(canvas.features.getByLabel('maximum 6000 at x = 60')).toBeVisible();

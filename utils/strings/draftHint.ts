@@ -12,7 +12,9 @@ export function draftHint({ text, from, to }: Draft, outcome: Typed | { fault: F
   if (text[from] === BLANK)
     return /[<≤]/.test(text.slice(from - 1, to + 1)) ? editorStrings.openEnds : editorStrings.fillBlanks;
   if ('fault' in outcome)
-    return outcome.fault.cause === 'empty' && text.includes(BLANK) ? editorStrings.fillBlanks : faultText(outcome.fault);
+    return outcome.fault.cause === 'empty' && text.includes(BLANK)
+      ? editorStrings.fillBlanks
+      : faultText(outcome.fault);
   const { entries, graph, addedInstead } = outcome;
   const letter = likelyVariable(entries);
   if (letter) return editorStrings.notTheVariable(letter, graph.variable);

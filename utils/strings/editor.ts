@@ -16,7 +16,8 @@ export const editorStrings = translated(
     openEnds: 'Fill in the boxes; › moves on. An empty end means no limit',
     fillBlanks: 'Fill in the boxes; › moves on',
     addedInstead: (equation: string) => `${equation} is of another kind, so it is added as a new function`,
-    notTheVariable: (letter: string, x: string) => `${letter} gets a slider. To draw against it, type ${x} in its place`,
+    notTheVariable: (letter: string, x: string) =>
+      `${letter} gets a slider. To draw against it, type ${x} in its place`,
     bringBack: (text: string) => `Bring back ${text}`,
     range: '+ Range',
     piece: '+ Piece',

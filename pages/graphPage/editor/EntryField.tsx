@@ -61,5 +61,12 @@ export default function EntryField({ editor, height }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   // iOS gives no touches to a view that is fainter, and a long press must reach it to paste.
-  input: { ...StyleSheet.absoluteFill, opacity: 0.02, color: 'transparent', fontSize: 16, outlineStyle: 'solid', outlineWidth: 0 },
+  input: {
+    ...StyleSheet.absoluteFill,
+    opacity: 0.02,
+    color: 'transparent',
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });

@@ -21,11 +21,13 @@ export default function EntryNote({ editor }: Props): ReactElement {
 
   function note(): ReactElement {
     if (complaint) return <AlertText style={styles.words}>{complaint}</AlertText>;
-    if (dropped && (draft.text === '' || draft.text === editor.original)) return <BringBack editor={editor} text={dropped} />;
+    if (dropped && (draft.text === '' || draft.text === editor.original))
+      return <BringBack editor={editor} text={dropped} />;
     const formHint = layer === 'forms' ? editorStrings.pickForm : editorStrings.ownFormHint;
     const awaitsForm = layer === 'forms' || (throughPoints && /^(y=)?$/.test(draft.text));
     const hint = awaitsForm ? formHint : draftHint(draft, outcome);
-    if (!hint && 'graph' in outcome) return <ReadingView notation={readingOf(outcome.entries, outcome.graph.variable)} />;
+    if (!hint && 'graph' in outcome)
+      return <ReadingView notation={readingOf(outcome.entries, outcome.graph.variable)} />;
     return (
       <Text numberOfLines={2} maxFontSizeMultiplier={1.1} style={[typography.caption, styles.words]}>
         {hint}

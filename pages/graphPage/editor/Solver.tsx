@@ -60,16 +60,17 @@ export default function Solver({ graph, points }: Props): ReactElement {
   return (
     <View style={styles.rows}>
       <View style={styles.choices}>
-        {hasChoice && points.map((point) => (
-          <PointChoice
-            key={point.entry}
-            point={point}
-            chosen={chosen.includes(point.entry)}
-            onChange={(on) =>
-              setChosen(on ? [...chosen, point.entry] : chosen.filter((entry) => entry !== point.entry))
-            }
-          />
-        ))}
+        {hasChoice &&
+          points.map((point) => (
+            <PointChoice
+              key={point.entry}
+              point={point}
+              chosen={chosen.includes(point.entry)}
+              onChange={(on) =>
+                setChosen(on ? [...chosen, point.entry] : chosen.filter((entry) => entry !== point.entry))
+              }
+            />
+          ))}
         <PillButton small tone="white" label={solvingStrings.solve} style={styles.solve} onPress={solveNow} />
       </View>
       {refusal && <AlertText style={styles.refusal}>{refusal}</AlertText>}

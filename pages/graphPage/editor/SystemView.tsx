@@ -20,7 +20,13 @@ export default function SystemView({ equations }: Props): ReactElement {
       <Text style={styles.word}>{solvingStrings.gives}</Text>
       {equations.length > 1 && (
         <View aria-hidden style={styles.brace}>
-          <Svg style={StyleSheet.absoluteFill} width="100%" height="100%" viewBox="0 0 10 100" preserveAspectRatio="none">
+          <Svg
+            style={StyleSheet.absoluteFill}
+            width="100%"
+            height="100%"
+            viewBox="0 0 10 100"
+            preserveAspectRatio="none"
+          >
             <Path d={BRACE} fill="none" stroke={colours.ink} strokeWidth={1.2} />
           </Svg>
         </View>

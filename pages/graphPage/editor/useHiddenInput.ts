@@ -36,7 +36,11 @@ export function useHiddenInput(editor: Editor): HiddenInput {
       setDraft(retyped(store.getState().draft, text));
       deafUntil.current = 0;
     },
-    onSelectionChange: ({ nativeEvent: { selection: { start, end } } }) => {
+    onSelectionChange: ({
+      nativeEvent: {
+        selection: { start, end },
+      },
+    }) => {
       const { text, from, to } = store.getState().draft;
       if (start === from && end === to) return;
       const isEcho = start === end && Date.now() < deafUntil.current;

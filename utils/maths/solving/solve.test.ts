@@ -11,7 +11,10 @@ import { solve } from './solve';
 import { workingOf } from './working';
 
 const solved = (graph) => solve(graph, likelyPoints(graph, givenPoints(graph)));
-const rows = (working) => workingRows(working).map(({ lines, system = [] }) => [...lines.map(plainSentence), ...system.map(plain)].join(' | '));
+const rows = (working) =>
+  workingRows(working).map(({ lines, system = [] }) =>
+    [...lines.map(plainSentence), ...system.map(plain)].join(' | '),
+  );
 
 test.each([
   ['y=kx+b;(−2,2);(0,1)', 'y = −(1/2)x + 1'],
@@ -33,7 +36,10 @@ test.each([
   const before = read(text);
   const { graph, working } = solved(before);
   expect(equations(graph)).toEqual([equation]);
-  expect([workingOf(before), workingOf(readStoredGraph({ graph: storedGraph(graph) }))]).toEqual([null, working]);
+  expect([workingOf(before), workingOf(readStoredGraph({ graph: storedGraph(graph) }))]).toEqual([
+    null,
+    working,
+  ]);
 });
 
 test('The working substitutes, gives the system, solves it and states the equation', () => {
