@@ -5,7 +5,7 @@ import { markRead } from '../../utils/stores/progressStore';
 import { openApp, press } from '../testing/openApp';
 
 const stripLabel = () =>
-  screen.getByTestId('progress-strip', { includeHiddenElements: true }).props.accessibilityLabel;
+  screen.getByTestId('progress-strip', { includeHiddenElements: true }).props['aria-label'];
 
 test('Home can be used before the catalogue has loaded', async () => {
   await openApp();

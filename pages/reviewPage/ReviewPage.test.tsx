@@ -92,3 +92,20 @@ test('When mastery cannot be saved, the same item stays', async () => {
   expect(current()).toBe('易错题 m1');
   expect(screen.getByRole('button', { name: 'Mastered' })).toBeEnabled();
 });
+
+test('Undo takes back the answers one by one, from the end screen too', async () => {
+  await startReview();
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+  for (const name of ['Again', 'Mastered', 'Mastered', 'Mastered']) await press(name);
+  for (const id of ['m1', 'm3', 'm2', 'm1']) {
+    await press('Undo');
+    expect(current()).toBe(`易错题 ${id}`);
+  }
+  expect(screen.getByText('3 left')).toBeOnTheScreen();
+});
+
+test('A mistake can be starred in Review', async () => {
+  await startReview();
+  await press('Favourite: 易错题 m1', 'switch');
+  expect(screen.getByTestId('star')).toBeChecked();
+});

@@ -3,7 +3,7 @@ import { spawnSync } from 'node:child_process';
 /** With STRESS set, these tests run for much longer than they do in `npm test`. */
 const COMMANDS = [
   'npm run build:web',
-  'npx jest scripts/stress/crash.test.ts utils/stores/model.test.ts',
+  'npx jest scripts/stress/crash.test.ts utils/stores/model.test.ts utils/stores/tenWeeks.test.ts utils/stores/salvage.test.ts',
   'npx playwright test e2e/monkey.spec.ts e2e/doubleTaps.spec.ts',
 ];
 

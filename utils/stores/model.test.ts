@@ -12,18 +12,30 @@ import {
 } from '../testing/fixtureContent';
 import { startTestStores } from '../testing/startTestStores';
 import { watchToasts } from '../testing/watchToasts';
-import { addFavourite, editFavourite, flipStar, removeFavourite, useFavourites } from './favouritesStore';
+import { giveAnswer } from './answers';
+import {
+  addFavourite,
+  editFavourite,
+  flipStar,
+  removeFavourite,
+  restoreFavourite,
+  useFavourites,
+} from './favouritesStore';
 import { storeGraphState, useGraphStates } from './graphStore';
 import { markRead, resetMastery, setMastered, useProgress } from './progressStore';
 import { forgetQueries, rememberQuery, useRecentQueries } from './recentQueriesStore';
 import { resetAllProgress } from './resetStore';
+import { readLog } from './studyLog';
 import { studyModel } from './testing/studyModel';
+import { useUserRows } from './userData';
 
 const WEIGHTS = {
   add: 6,
   flip: 6,
   remove: 4,
   undo: 3,
+  restore: 3,
+  answer: 5,
   edit: 6,
   read: 4,
   master: 4,
@@ -48,7 +60,8 @@ const step = fc.record({
   hurried: fc.boolean(),
 });
 
-function shownByStores() {
+async function shownByStores() {
+  const { removed, misses } = useUserRows.getState();
   const { reads, mastery, lastPointId } = useProgress.getState();
   const latestFirst = (rows) => [...rows.values()].sort((a, b) => b.sequence - a.sequence);
   return {
@@ -57,6 +70,9 @@ function shownByStores() {
       .favourites.map(({ itemType, itemId, name, note }) => ({ key: `${itemType}:${itemId}`, name, note })),
     reads: latestFirst(reads).map(({ pointId }) => pointId),
     lastPointId,
+    removed: Object.fromEntries([...removed].map(([key, { name, note }]) => [key, { name, note }])),
+    log: (await readLog({ latest: 999 })).map(({ itemId, deed }) => `${itemId} ${deed}`),
+    misses: [...misses.values()].flatMap(({ itemId, count }) => Array(count).fill(itemId)).sort(),
     decisions: latestFirst(mastery).map(({ mistakeId, mastered }) => ({ id: mistakeId, mastered })),
     slope: useGraphStates.getState().states.get('linear')?.paramValues.k,
     queries: useRecentQueries.getState().queries,
@@ -84,7 +100,7 @@ async function play(steps, open) {
   };
   const settled = async () => {
     await pending;
-    expect(shownByStores()).toEqual(model.shown());
+    expect(await shownByStores()).toEqual(model.shown());
   };
   await launch();
 
@@ -94,6 +110,7 @@ async function play(steps, open) {
     const key = `${type}:${id}`;
     const graph = type === 'graph' ? fixtureGraph(`${a % 3}`) : undefined;
     const texts = [{ name: `名${b}` }, { note: `记${index}` }, { name: '', note: '' }][b % 3];
+    const answer = ['mastered', 'again', 'remembered', 'forgot'][b % 4];
     const both = (written, ...args) => {
       pending = written;
       model[kind](...args);
@@ -102,6 +119,8 @@ async function play(steps, open) {
       add: () => both(addFavourite(type, id, graph), key),
       flip: () => both(flipStar(type, id, id, graph), key),
       remove: () => both(removeFavourite(type, id, id), key),
+      restore: () => both(restoreFavourite(type, id), key),
+      answer: () => both(giveAnswer({ itemType: 'mistake', itemId: `m${n}` }, answer), `m${n}`, answer),
       edit: () => both(editFavourite(type, id, texts), key, texts),
       read: () => both(markRead(`p${n}`), `p${n}`),
       master: () => both(setMastered(`m${n}`, b % 3 > 0), `m${n}`, b % 3 > 0),
@@ -135,8 +154,9 @@ async function play(steps, open) {
         ]) {
           retired.push({ type, id: `${letter}${n}`, successor: successor && `${letter}${successor}` });
         }
-        await launch();
+        await pending;
         model.retire(n, successor);
+        await launch();
       },
     }[kind]();
     if (!hurried) await settled();

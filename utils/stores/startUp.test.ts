@@ -126,6 +126,17 @@ describe('Content', () => {
   });
 });
 
+test('A launch reads one entry of the log', async () => {
+  await launchWithRows();
+  let reads;
+  await launch(
+    undefined,
+    (repository) => (reads = ['readRows', 'readLog'].map((name) => jest.spyOn(repository, name))),
+  );
+  expect(reads[0]).not.toHaveBeenCalledWith('log');
+  expect(reads[1].mock.calls).toEqual([[{ latest: 1 }]]);
+});
+
 test('A full disk gives a toast and changes nothing, and saving works again once there is room', async () => {
   const favourites = [
     favourite('point', 'p1', 1, { note: '满'.repeat(10_700) }),

@@ -14,8 +14,8 @@ async function work(folder, firstStep, statementsToLive) {
       return call(...args);
     };
   const connect = async (fileName) => {
-    const { exec, run, all } = nodeConnection(join(folder, fileName));
-    return { exec: mortal(exec), run: mortal(run), all: mortal(all) };
+    const { exec, run, all, discard } = nodeConnection(join(folder, fileName));
+    return { exec: mortal(exec), run: mortal(run), all: mortal(all), discard };
   };
   // Loads the driver, so that the parent's clock starts with the real work.
   nodeConnection().raw.close();

@@ -1,4 +1,13 @@
-import { favourite, mastery, readMark, recentQuery } from '../../../utils/storage/testing/fixtureRows';
+import {
+  favourite,
+  logEntry,
+  mastery,
+  missCount,
+  readMark,
+  recall,
+  recentQuery,
+  removed,
+} from '../../../utils/storage/testing/fixtureRows';
 import { USER_TABLES } from '../../../utils/storage/userRows';
 import { fixtureContent, fixturePoint } from '../../../utils/testing/fixtureContent';
 
@@ -31,7 +40,7 @@ export function doStep(repository, step) {
   const id = pointId(version, step);
   return {
     import: () => repository.importContent(contentOf(version)),
-    reset: () => repository.write({ clear: USER_TABLES }),
+    reset: () => repository.write({ clear: USER_TABLES }).then(repository.wipeTraces),
     write: () =>
       repository.write({
         remove: { queries: [recentQuery(`${step - 1}`, 0)] },
@@ -40,6 +49,11 @@ export function doStep(repository, step) {
           reads: [readMark(id, step)],
           mastery: [mastery('m1', step, step % 2 === 0)],
           queries: [recentQuery(`${step}`, step)],
+          removed: [removed('point', pointId(version, step + 1), step, { note: `${step}` })],
+          log: [logEntry('point', id, 'forgot', step)],
+          recalls: [recall('point', id, step)],
+          misses: [missCount('point', id, step, step)],
+          settings: [{ key: 'reachedChapter', value: `${step}` }],
         },
       }),
   }[kindOfStep(step)]();

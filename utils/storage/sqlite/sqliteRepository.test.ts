@@ -100,6 +100,18 @@ test('A star whose graph is garbled is listed, and takes a note with its text le
   expect(db.raw.prepare("SELECT graph FROM favourite WHERE note = '新'").pluck().get()).toBe('{"presetId":');
 });
 
+test('Each way of reading the log goes through an index', async () => {
+  const db = nodeConnection();
+  const repository = await openSqliteRepository(db);
+  const all = jest.spyOn(db, 'all');
+  for (const query of [{ latest: 1 }, { from: '2027', until: '2028' }, { itemType: 'point', itemId: 'p1' }]) {
+    await repository.readLog(query);
+    const [sql, values] = all.mock.lastCall;
+    const plan = db.raw.prepare(`EXPLAIN QUERY PLAN ${sql}`).all(values);
+    expect(plan.find(({ detail }) => detail.includes('study_log')).detail).toMatch(/USING INDEX/);
+  }
+});
+
 describe('A migration', () => {
   const addColumn = "ALTER TABLE favourite ADD COLUMN colour TEXT NOT NULL DEFAULT 'blue'";
 
