@@ -108,3 +108,15 @@ test('A starred graph can be named, is found by its equation, and reopens as it 
   await expect(byId(page, 'graph-equation')).toHaveAccessibleName('y = 2x − 1/3');
   await expect(byId(page, 'star')).toBeChecked();
 });
+
+test('On a narrow phone every chip is on screen, and a filter shows its matches from the top', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 400 });
+  await starThree(page);
+  for (const chip of await page.getByRole('tab').all()) await expect(chip).toBeInViewport({ ratio: 1 });
+  await button(page, `Edit note on ${point.title}`).scrollIntoViewIfNeeded();
+  await expect(row(page, 'Today 3')).not.toBeInViewport();
+  await filter(page).fill('o');
+  await expect(row(page, /^Today [23]/)).toBeInViewport();
+});

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { expect, test } from './support/fixtures';
-import { replaceDatabase } from './support/storedFile';
+import { countFilesWith, replaceDatabase } from './support/storedFile';
 import { isImported, tapDatabase } from './support/storedRows';
 import { button, byId, content, goBack, heading, star, text } from './support/study';
 
@@ -96,6 +96,48 @@ test('A damaged database is reported, and saving works again after starting afre
   await page.reload();
   await expect(byId(page, 'star')).toBeChecked();
   await expect(text(page, 'Nothing is being saved')).toBeHidden();
+});
+
+test('What can be read of a damaged file comes over and is counted, and a reset wipes both files', async ({
+  page,
+}) => {
+  const NAME = '作业第 3 题';
+  const PAGE_SIZE = 1024;
+  const ofReadMarks = Math.floor(FORMAT_1.indexOf('p22026-09') / PAGE_SIZE) * PAGE_SIZE;
+  await star(page, POINT);
+  await replaceDatabase(page, Buffer.from(FORMAT_1).fill(0xff, ofReadMarks, ofReadMarks + 1));
+  await page.goto('/favourites');
+  // The fixture's other stars are on ids that the shipped content lacks, and go with its import.
+  await button(page, 'Start afresh').click();
+  await expect(page.getByText(/^Brought over: [14] starred, 0 read, [01] mastered/)).toBeVisible();
+  await expect(byId(page, 'favourite-row')).toContainText([NAME]);
+  expect(await countFilesWith(page, NAME)).toBeGreaterThan(1);
+
+  await page.goto('/settings');
+  await button(page, 'Reset all progress').click();
+  await expect(page.getByRole('dialog')).toContainText('Damaged files set aside1');
+  await button(page, 'Reset').click();
+  await expect(text(page, 'All progress was reset')).toBeVisible();
+  await star(page, FORMULA);
+  expect(await countFilesWith(page, NAME)).toBe(0);
+  await page.goto('/favourites');
+  await expect(byId(page, 'favourite-row')).toContainText([content.formulas[0].name]);
+});
+
+test('A database of format 1 opens in a browser, which is asked to keep it, and a retired note is kept', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    navigator.storage.persist = async () => Boolean((document.body.dataset.asked = 'yes'));
+  });
+  await star(page, POINT);
+  await expect(page.locator('body')).toHaveAttribute('data-asked', 'yes');
+  await replaceDatabase(page, FORMAT_1);
+  await page.goto('/favourites');
+  await expect(page.getByRole('alert')).toContainText('withdrew an item');
+  await expect(byId(page, 'favourite-row')).toContainText(['作业第 3 题']);
+  await button(page, 'Recently removed').click();
+  await expect(byId(page, 'removed-row')).toContainText(/知识点 p1.*先化成一般形式/);
 });
 
 test('A database from a newer app is reported, and reading goes on', async ({ page }) => {

@@ -23,3 +23,14 @@ export async function replaceDatabase(page: Page, bytes: Buffer) {
   // The app's worker may hold the files for a moment after its page has gone.
   await expect(overwrite).toPass();
 }
+
+/** Closes the app, and counts its files that hold `text`. */
+export async function countFilesWith(page: Page, text: string) {
+  await page.goto(new URL('/metadata.json', page.url()).href);
+  return page.evaluate(async (wanted) => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    const handles = await Array.fromAsync(folder.values() as AsyncIterable<FileSystemFileHandle>);
+    const texts = await Promise.all(handles.map(async (handle) => (await handle.getFile()).text()));
+    return texts.filter((all) => all.includes(wanted)).length;
+  }, text);
+}

@@ -49,8 +49,8 @@ const styles = StyleSheet.create({
   progress: { flex: 1, flexDirection: 'row', alignItems: 'center', padding: space.m, paddingRight: 2 },
   figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   starred: {
-    paddingVertical: space.m,
-    paddingHorizontal: space.s,
+    padding: space.m,
+    paddingLeft: space.s,
     borderLeftWidth: 1,
     borderLeftColor: colours.divider,
   },

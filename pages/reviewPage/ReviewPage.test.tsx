@@ -109,3 +109,11 @@ test('A mistake can be starred in Review', async () => {
   await press('Favourite: 易错题 m1', 'switch');
   expect(screen.getByTestId('star')).toBeChecked();
 });
+
+test('A question takes one answer, however slow the disk is', async () => {
+  await startReview();
+  const buttons = ['Again', 'Mastered'].map((name) => screen.getByRole('button', { name }));
+  await act(async () => buttons.forEach((button) => fireEvent.press(button)));
+  expect(screen.getByText('3 left')).toBeOnTheScreen();
+  expect(current()).toBe('易错题 m2');
+});

@@ -14,10 +14,15 @@ export interface Review {
 }
 
 export function createReview(): StoreApi<Review> {
+  let isWriting = false;
   return createStore<Review>((set, get) => ({
     given: [],
     async answer(item, answer) {
+      // Until an answer is stored its question stays on screen, and must not take a second one.
+      if (isWriting) return;
+      isWriting = true;
       const stored = await giveAnswer(item, answer);
+      isWriting = false;
       if (stored) set({ given: [...get().given, stored] });
     },
     async undo() {
