@@ -72,7 +72,10 @@ test.each(PRESET_IDS)('The %s page shows every tab, and a second curve, with no 
   await press('Direct proportion');
   await wait();
   expect(screen.getByTestId('graph-comparison')).toBeOnTheScreen();
-  expect([picture() === before, storedEquations(id)[1]]).toEqual([false, expect.stringMatching(/^y₂ = −?x$/)]);
+  expect([picture() === before, storedEquations(id)[1]]).toEqual([
+    false,
+    expect.stringMatching(/^y₂ = −?x$/),
+  ]);
 });
 
 test('A slider drag and a pan draw frame after frame with no React render of the canvas, and rest draws none', async () => {
@@ -110,11 +113,11 @@ test('Sixty steps of a slider send the JS thread their moves alone, and React co
   await wait();
   const commits = countCommits();
   traffic.bytes = 0;
-  for (let step = 1; step <= 60; step++) await pan.move({ x: onTrack(step % 2 ? 2.5 : 2.7) });
+  for (let step = 1; step <= 60; step++) await pan.move({ x: onTrack(step % 2 ? 2.2 : 2.5) });
   // The graph alone is over 600 bytes, and a commit for each step would make 60.
   expect(traffic.bytes / 60).toBeLessThan(100);
   expect([commits() > 0, commits() <= 14]).toEqual([true, true]);
-  expect(equation()).toBe('y₁ = 2.7x² − 2x − 3');
+  expect(equation()).toBe('y₁ = 2.5x² − 2x − 3');
 });
 
 test('Undo takes back a drag, a play and a reset, one at a time', async () => {
@@ -162,9 +165,12 @@ test('A tap names a key point, and the name follows a slider', async () => {
 test('The handle at the tip of the y-axis gives y its own scale, and 1 : 1 leads back', async () => {
   await openGraph('direct');
   const pan = onCanvas('Pan');
-  await drag(pan, [195, 12], [0, 130]);
+  await drag(pan, [195, 47 + 12], [0, 130]);
   await pan.end();
-  expect([stored('direct').stretch, spoken()]).toEqual([expect.closeTo(1 / Math.E), expect.stringContaining('x from −6 to 6')]);
+  expect([stored('direct').stretch, spoken()]).toEqual([
+    expect.closeTo(1 / Math.E),
+    expect.stringContaining('x from −6 to 6'),
+  ]);
   await press('1 : 1');
   expect([stored('direct').stretch, screen.queryByText('1 : 1')]).toEqual([1, null]);
 });

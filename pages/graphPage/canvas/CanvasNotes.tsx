@@ -98,7 +98,8 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
   notes: { maxWidth: '100%', alignItems: 'flex-start', pointerEvents: 'box-none' },
-  caption: { maxWidth: '100%', pointerEvents: 'none' },
+  // As wide as the row, so that Δ can change its length in a drag without a new stage.
+  caption: { alignSelf: 'stretch', alignItems: 'flex-start', pointerEvents: 'none' },
   wide: { alignSelf: 'stretch' },
   spaced: { marginBottom: space.xs },
   note: {

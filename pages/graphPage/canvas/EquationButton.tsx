@@ -17,7 +17,7 @@ export default function EquationButton(): ReactElement | null {
   const { plot, store, setEditing } = useSession();
   const { graph } = plot;
   const spoken = useAnimatedProps(() => spokenLabel(plain(cardEquation(graph.get()))));
-  if (!useSessionState(({ settled }) => cardEquation(settled) !== '')) return null;
+  if (!useSessionState(({ settled }) => settled.functions.length + settled.uprights.length > 0)) return null;
 
   function edit(): void {
     const { functions, selected } = store.getState().settled;

@@ -11,6 +11,8 @@ export const BUTTON_COLUMN = TOUCH_SIZE + space.s + space.xs;
 export const SCALE_BUTTON_WIDTH = 56;
 const BUTTON_PITCH = TOUCH_SIZE + space.s;
 const BUTTONS = 4;
+/** In points, at the usual size of text. */
+const LONGEST_CAPTION = 290;
 /** On a shorter page the column of buttons reaches the foot of the canvas. */
 const TALL_PAGE = 740;
 
@@ -53,7 +55,12 @@ export function stageOn(page: Page, cover: number, { caption, notes, editing }: 
   if (!editing)
     covered.push({ left: width - BUTTON_COLUMN, top, right: width, bottom: top + BUTTONS * BUTTON_PITCH });
   if (caption.height > 0)
-    covered.push({ left: 0, top: foot - caption.height, right: space.s + caption.width, bottom: foot });
+    covered.push({
+      left: 0,
+      top: foot - caption.height,
+      right: space.s + Math.min(caption.width, LONGEST_CAPTION),
+      bottom: foot,
+    });
   const notesFoot = foot - caption.height;
   const right = width - notesInset(page.height);
   return {

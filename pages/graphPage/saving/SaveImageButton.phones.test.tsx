@@ -1,5 +1,5 @@
 import { Skia } from '@shopify/react-native-skia';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import media from '../../../node_modules/expo-media-library/src/ExpoMediaLibraryNext';
 import { PNG } from 'pngjs';
@@ -86,12 +86,16 @@ test('A picture has one shape whatever the sheet shows, and the one for a worksh
   await press('Hide the panel');
   await wait();
   await save();
-  await press('Save for a worksheet');
+  await act(async () => toasts.pressAction());
   await wait(1000);
   const pictures = library.map(({ bytes }) => PNG.sync.read(bytes));
   expect(pictures.map(({ width, height }) => [width, height])).toEqual(Array(3).fill([1080, 1620]));
-  const isGrey = ({ data }) => data.every((byte, index) => index % 4 === 3 || byte === data[index - (index % 4)]);
-  expect([pictures.map(isGrey), new Set(library.map(({ uri }) => uri)).size]).toEqual([[false, false, true], 3]);
+  const isGrey = ({ data }) =>
+    data.every((byte, index) => index % 4 === 3 || byte === data[index - (index % 4)]);
+  expect([pictures.map(isGrey), new Set(library.map(({ uri }) => uri)).size]).toEqual([
+    [false, false, true],
+    3,
+  ]);
 });
 
 test.each([

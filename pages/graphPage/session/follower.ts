@@ -4,7 +4,7 @@ import { type Move, withMove } from '../../../utils/maths/graph/moves';
 import type { SessionState } from './session';
 
 /** How often React hears of a drag. A slider changes two short texts, and a dot may change a whole tab. */
-const SLIDER_MS = 80;
+const SLIDER_MS = 100;
 const DOT_MS = 200;
 
 export interface Follower {
@@ -24,7 +24,12 @@ export function createFollower(store: StoreApi<SessionState>): Follower {
     const moves = [...waiting.values()];
     waiting.clear();
     timer = moves.length > 0 ? setTimeout(show, pause) : undefined;
-    if (moves.length > 0) store.setState(({ graph }) => ({ graph: moves.reduce(withMove, graph), traced: null, highlight: null }));
+    if (moves.length > 0)
+      store.setState(({ graph }) => ({
+        graph: moves.reduce(withMove, graph),
+        traced: null,
+        highlight: null,
+      }));
   }
 
   return {

@@ -7,7 +7,7 @@ import { useSessionState } from '../session/session';
 
 /** A starred graph's name and note. They stay when a slider makes it another graph, so that no row moves. */
 export default function GraphNote(): ReactElement {
-  const id = useSessionState((state) => graphId(state.settled));
+  const id = graphId(useSessionState((state) => state.settled));
   const isStarred = useFavourite('graph', id) !== undefined;
   const [shownId, setShownId] = useState(id);
   if (isStarred && shownId !== id) setShownId(id);

@@ -11,11 +11,10 @@ export default function Sliders(): ReactElement {
   const { plot, store, play } = useSession();
   const [chosenPiece, setPiece] = useState(0);
   const [chosen, setChosen] = useState(0);
-  const piece = useSessionState(({ settled }) =>
-    Math.min(chosenPiece, (selectedFunction(settled)?.pieces.length ?? 1) - 1),
-  );
+  const graph = useSessionState((state) => state.settled);
+  const piece = Math.min(chosenPiece, (selectedFunction(graph)?.pieces.length ?? 1) - 1);
   // As text, so that the rows and their gestures are made anew only when they really differ.
-  const listed = useSessionState(({ settled }) => JSON.stringify(slidersOf(settled, plot.presets, piece)));
+  const listed = JSON.stringify(slidersOf(graph, plot.presets, piece));
   const sliders = useMemo((): Slider[] => JSON.parse(listed), [listed]);
   const active = Math.min(chosen, sliders.length - 1);
   const activate = useCallback(

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
-import { makeMutable, type SharedValue } from 'react-native-reanimated';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { slideTo } from '../../../components/Plot/plot';
@@ -24,11 +24,11 @@ export function useTrackGesture(
 ): ComposedGesture {
   const { address } = slider;
   const track = useTrack(slider);
+  const lastStep = useSharedValue(NaN);
   const { plot, play, settle } = useSession();
   const { announce } = useSliderMoves(slider);
 
   return useMemo(() => {
-    const lastStep = makeMutable(NaN);
     const moveTo = (x: number): void => {
       'worklet';
       const step = stepOnTrack(track, x - THUMB_RADIUS, length.get());
@@ -65,5 +65,5 @@ export function useTrackGesture(
       });
     // The tap is first, so that on the web it measures the page before the drag has changed it.
     return Gesture.Race(tap, drag);
-  }, [address, announce, length, onTouched, play, plot, settle, track]);
+  }, [address, announce, lastStep, length, onTouched, play, plot, settle, track]);
 }

@@ -80,7 +80,7 @@ export function composeScene(input: SceneInput, memory: SceneMemory): Layer[] {
   const arrangement = arrange(input, memory);
   const { axes, names, legend, covers, surroundings } = arrangement;
   const { view, shapes } = surroundings;
-  memory.dots = arrangement.dots;
+  memory.dots = arrangement.dots.filter(({ covered }) => !covered);
   const table = remembered(memory, 'table', [graph, tableShown], () =>
     tableShown ? tablePointsOf(graph) : [],
   );

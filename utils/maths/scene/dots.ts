@@ -30,7 +30,7 @@ export function handleOf(graph: Graph): Handle | undefined {
   return familyOf(pieces[0]).handle;
 }
 
-/** The key points that are on the screen and under nothing. */
+/** The key points that are on the screen. */
 export function visibleDots(
   graph: Graph,
   points: KeyPoint[],
@@ -46,12 +46,13 @@ export function visibleDots(
     const point = points[i];
     const { x, y } = screenPoint(view, point);
     if (point.outside || !(x >= 0 && x <= view.width && y >= safeTop && y <= view.height)) continue;
-    let isHidden = overlapsAny(boxAround({ x, y }, DOT_WIDTH / 2), covers);
+    const covered = overlapsAny(boxAround({ x, y }, DOT_WIDTH / 2), covers);
+    let isHidden = false;
     for (let j = 0; j < dots.length; j++)
       isHidden ||= Math.hypot(dots[j].x - x, dots[j].y - y) < LEAST_DISTANCE;
     const isHandle = Math.abs(handleX - x) + Math.abs(handleY - y) < 0.01;
-    if (!isHidden)
-      dots.push({ x, y, point, draggable: isHandle || point.place.kind === 'moving', label: null });
+    const draggable = !covered && (isHandle || point.place.kind === 'moving');
+    if (!isHidden) dots.push({ x, y, point, covered, draggable, label: null });
   }
   return dots;
 }
@@ -76,7 +77,7 @@ export function labelDots(
 ): void {
   for (let i = 0; i < dots.length; i++) {
     const dot = dots[i];
-    if (!needsLabel(dot.point) || (namesOnly && dot.point.name === '')) continue;
+    if (dot.covered || !needsLabel(dot.point) || (namesOnly && dot.point.name === '')) continue;
     // A key point outlives the frame while only the view changes.
     dot.point.label ??= labelText(dot.point, surroundings.decimals);
     const layout = layoutOf(type, namesOnly ? dot.point.name : dot.point.label);

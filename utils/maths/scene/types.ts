@@ -90,9 +90,11 @@ export interface Traced extends ExactPoint {
   owner: number;
 }
 
-/** A key point that can be seen, at its place on the screen. */
+/** A key point at its place on the screen. */
 export interface Dot extends ScreenPoint {
   point: KeyPoint;
+  /** A button, the card or the caption may lie over it. */
+  covered: boolean;
   draggable: boolean;
   /** Its label, if there is room for one. */
   label: Label | null;

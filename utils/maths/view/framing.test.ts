@@ -117,7 +117,8 @@ test('In any view a label is nearest to its own dot, and key points are offered 
         );
       const first = features.points.find(({ outside }) => !outside);
       const isShown = dots.some(
-        ({ point, label }) => point === first && (label || plain(pointText(point)) === '(0, 0)'),
+        ({ point, label, covered }) =>
+          point === first && !covered && (label || plain(pointText(point)) === '(0, 0)'),
       );
       if (first && !isShown) expect(hidesKeyPoints(graph, camera, stage, freshMemory(mathsFont))).toBe(true);
     }),

@@ -53,7 +53,9 @@ function roomOn({ width, height, safeTop, legendWidth, covered, scaleButton }: S
 export function shownPoints(graph: Graph, camera: Camera, stage: Stage, memory: SceneMemory): KeyPoint[] {
   const curves = remembered(memory, 'curves', [graph], () => curvesOf(graph));
   const { dots } = arrange({ graph, curves, camera, stage }, memory);
-  return dots.filter(({ point, label }) => label || !needsLabel(point)).map(({ point }) => point);
+  return dots
+    .filter(({ point, label, covered }) => label || !(covered || needsLabel(point)))
+    .map(({ point }) => point);
 }
 
 interface Wish {
@@ -68,13 +70,19 @@ interface Wish {
 function wishesOf({ marks, points }: KeyFeatures): Wish[] {
   const isMinor = (point: KeyPoint): boolean => point.place.kind === 'yIntercept' && point.name === '';
   return [
-    ...points.filter(({ outside }) => !outside).map((point) => ({ spot: spotOf(point), point, minor: isMinor(point) })),
+    ...points
+      .filter(({ outside }) => !outside)
+      .map((point) => ({ spot: spotOf(point), point, minor: isMinor(point) })),
     ...(marks?.landmarks ?? []).map((spot) => ({ spot, minor: false })),
-    ...points.filter(({ outside }) => outside).flatMap((vertex) => {
-      // The far side of the arch shows that the range stops short of it.
-      const mirrored = points.slice(0, 2).map(({ x, y }) => ({ x: 2 * vertex.x.value - x.value, y: y.value }));
-      return [spotOf(vertex), ...mirrored].map((spot) => ({ spot, minor: true }));
-    }),
+    ...points
+      .filter(({ outside }) => outside)
+      .flatMap((vertex) => {
+        // The far side of the arch shows that the range stops short of it.
+        const mirrored = points
+          .slice(0, 2)
+          .map(({ x, y }) => ({ x: 2 * vertex.x.value - x.value, y: y.value }));
+        return [spotOf(vertex), ...mirrored].map((spot) => ({ spot, minor: true }));
+      }),
     { spot: ORIGIN, minor: true },
   ];
 }
