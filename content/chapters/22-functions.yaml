@@ -194,7 +194,7 @@ points:
         - label (-3.2,240) "240"
         - label (-1.8,360) "a"
     graph: { entries: 'y=90x(0≤x≤10)，900(10<x≤30)，2700-60x(30<x≤45)' }
-    examGraph: { entries: 'y=60x(0≤x≤4)，360-30x(4<x≤12);y=30x-360(12<x≤24)，1800-60x(24<x≤30);y=180(4≤x≤24)' }
+    examGraph: { entries: 'y=60x(0≤x≤4)，360-30x(4<x≤12);y=30x-360(12<x≤24)，1800-60x(24<x≤30);y=180(4≤x≤24);(24,360);(30,0)' }
 
   - id: representations-of-functions
     section: '22.2'

@@ -15,7 +15,7 @@ points:
     section: '23.1'
     title: 一次函数
     english: Linear function
-    aliases: [一次函数的定义, 线性函数, y=kx+b]
+    aliases: [一次函数的定义, 线性函数, 1次函数, y=kx+b]
     definition: 形如 $y=kx+b$（$k$，$b$ 是常数，$k\ne0$）的函数叫作一次函数。
     keyPoints:
       - 一次函数描述均匀的变化：$x$ 每增加 $1$，$y$ 总是改变 $k$；$b$ 是 $x=0$ 时的函数值。
@@ -44,7 +44,7 @@ points:
       设 $y=kx$，则 $4k=-6$，$k=-\frac{3}{2}$。
       所以 $y=-\frac{3}{2}x$。
     formulas: [direct-proportion-form]
-    graph: { entries: 'y=kx;A(4,-6)' }
+    graph: { entries: 'y=kx;k=-1;A(4,-6)' }
 
   - id: direct-proportion-graph
     section: '23.2'
@@ -176,7 +176,7 @@ points:
       由 $2k+3\ge0$，得 $k\ge-\frac32$。
       $\therefore-\frac32\le k<0$，选 C。
     graph: { preset: linear, params: { k: '-1', b: '2' } }
-    examGraph: { entries: 'y=kx+2k+3;k=-1;A(-2,3)' }
+    examGraph: { entries: 'y=kx+2k+3;k=-1;x=-2' }
 
   - id: translating-lines
     section: '23.2'
@@ -365,7 +365,7 @@ points:
       points: { P: [1, 2], A: [2, 0] }
       draw: ['axes -2.5 5 -1.5 5.3', 'plot "-2*x+4" -0.5 2.6 accent', 'plot "x+1" -2 3.3', dot P A, 'label (4.2,3.3) "y=x+1"']
     graph: { entries: 'y=x+1;y=-x+3;P(1,2)' }
-    examGraph: { entries: 'y=-2x+4;y=x+n;n=1;P(1,2);A(2,0)' }
+    examGraph: { entries: 'y=x+n;n=1;y=-2x+4;x=1' }
 
   - id: linear-function-and-system
     section: '23.3'
@@ -502,7 +502,7 @@ points:
       $3a+6(30-a)-52=104$，解得 $a=8$。
       这时 $30-a=22$，符合题意。
       答：四月用水 $8$ 吨，五月用水 $22$ 吨。
-    graph: { entries: 'y=20x(0≤x≤2)，10x+20(x>2)' }
+    graph: { entries: 'y=20x(0≤x≤2)，10x+20(x>2);(4,60)' }
     examGraph: { entries: 'y=3x(0≤x≤12)，4x-12(12<x≤20)，6x-52(x>20);A(8,24);B(22,80)' }
 
   - id: choosing-plans-with-functions

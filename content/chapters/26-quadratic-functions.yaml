@@ -15,7 +15,7 @@ points:
     section: '26.1'
     title: 二次函数
     english: Quadratic function
-    aliases: [二次函数的定义, 二次函数一般式]
+    aliases: [二次函数的定义, 二次函数一般式, 2次函数]
     definition: 形如 $y=ax^2+bx+c$（$a$，$b$，$c$ 是常数，$a\ne0$）的函数叫作二次函数。其中 $x$ 是自变量，$a$，$b$，$c$ 分别是二次项系数、一次项系数和常数项。
     keyPoints:
       - 二次函数的解析式是关于自变量的整式，化简后最高次数是 $2$。
@@ -53,7 +53,7 @@ points:
       抛物线 $y=ax^2$ 经过点 $(2,-2)$，求 $a$，并说出开口方向。
       代入得 $4a=-2$，所以 $a=-\frac{1}{2}$。
       因为 $a<0$，所以开口向下。
-    graph: { entries: 'y=ax^2;A(2,-2)' }
+    graph: { entries: 'y=ax^2;a=-1;A(2,-2)' }
 
   - id: parabola-shifted-vertically
     section: '26.2'
@@ -190,7 +190,7 @@ points:
       $\therefore m=1$。
     formulas: [parabola-translation-rule]
     graph: { entries: 'y=2(x-1)^2+3;y=2(x+2)^2-1' }
-    examGraph: { entries: 'y=(x+1-m)^2-3;m=1;y=x^2+2x-2;y=x^2-4x+3;A(2,1)' }
+    examGraph: { entries: 'y=(x+1-m)^2-3;m=0;y=x^2-4x+3;A(2,1)' }
 
   - id: quadratic-general-graph
     section: '26.2'
@@ -266,7 +266,7 @@ points:
       $\therefore\frac{m+(m+2)}{2}>2$，解得 $m>1$，选 B。
     formulas: [parabola-axis-from-two-points, parabola-distance-comparison]
     graph: { entries: 'y=(x-1)^2+m;m=-4;x=-2;x=3' }
-    examGraph: { entries: 'y=ax^2-4ax+3;a=-1;x=1;x=3' }
+    examGraph: { entries: 'y=ax^2-4ax+3;a=-1;x=2.5;x=4.5' }
 
   - id: parabola-coefficient-signs
     section: '26.2'
@@ -313,7 +313,7 @@ points:
       draw: ['axes -5.5 4 -4.5 3', 'plot "0.4*(x+4)*(x-2)" -4.8 2.8 accent', 'segment (-1,-4.3) (-1,2.5) dashed thin', 'label (-1.7,0.45) "-1"', 'label (2.3,-0.5) "2"']
     formulas: [quadratic-special-values]
     graph: { preset: quadratic-general, params: { a: '-1', b: '2', c: '3' } }
-    examGraph: { entries: 'y=ax^2+2ax-8a;a=0.5;x=-1;A(2,0)' }
+    examGraph: { entries: 'y=ax^2+2ax-8a;a=0.5' }
 
   - id: finding-quadratic-expression
     section: '26.2'
@@ -790,7 +790,7 @@ points:
       about: 开口向上的抛物线与 x 轴交于 A、B，与 y 轴交于 C，虚线是对称轴
       points: { A: [1, 0], B: [3, 0], C: [0, 3] }
       draw: ['axes -1.5 5.5 -2 5', 'plot "x*x-4*x+3" -0.3 4.3 accent', 'segment (2,-1.8) (2,4.7) dashed thin', segment A C, dot A B C]
-    graph: { entries: 'y=x^2-4x+3;x=2;A(1,0);B(3,0);C(0,3);P(2,2);△PAC' }
+    graph: { entries: 'y=x^2-4x+3;A(1,0);B(3,0);C(0,3);P(2,2);△PAC' }
 
   - id: method-right-triangle-existence
     section: 专题
@@ -830,7 +830,7 @@ points:
       about: 开口向下的抛物线与 x 轴交于 A、B，与 y 轴交于 C，虚线是对称轴
       points: { A: [-1, 0], B: [5, 0], C: [0, 5] }
       draw: ['axes -3.5 7.5 -2 10.3', 'plot "-x*x+4*x+5" -1.25 5.25 accent', 'segment (2,-1.8) (2,10) dashed thin', segment B C, dot A B C]
-    graph: { entries: 'y=-x^2+4x+5;x=2;A(-1,0);B(5,0);C(0,5);P(2,7);△PBC' }
+    graph: { entries: 'y=-x^2+4x+5;A(-1,0);B(5,0);C(0,5);P(2,7);△PBC' }
 
   - id: method-parallelogram-existence
     section: 专题
@@ -867,7 +867,7 @@ points:
       about: 开口向上的抛物线经过 x 轴上的点 B 和 y 轴上的点 C，虚线是对称轴
       points: { B: [4, 0], C: [0, -4] }
       draw: ['axes -4 6.5 -5.5 4', 'plot "x*x/2-x-4" -2.9 4.9 accent', 'segment (1,-5.3) (1,3.6) dashed thin', segment B C, dot B C]
-    graph: { entries: 'y=1/2x^2-x-4;x=1;B(4,0);C(0,-4);M(1,-1/2);N(5,7/2);BC;CM;MN;NB' }
+    graph: { entries: 'y=1/2x^2-x-4;B(4,0);C(0,-4);M(1,-1/2);N(5,7/2);△BCM;△BMN' }
 
   - id: method-new-definitions-with-functions
     section: 专题
@@ -949,7 +949,7 @@ points:
       points: { A: [-1, 0], B: [4, 0], C: [0, 4] }
       draw: ['axes -3 6 -2 7.2', 'plot "-x*x+3*x+4" -1.35 4.35 accent', 'segment (1.5,-1.8) (1.5,7) dashed thin', segment A C B, dot A B C]
     formulas: [quadratic-function-intercept-form]
-    graph: { entries: 'y=-x^2+3x+4;y=-1/4x+1;y=1/4x-1;x=3/2;A(-1,0);B(4,0);C(0,4);M(3/2,5/2);△MAC' }
+    graph: { entries: 'y=-x^2+3x+4;y=-1/4x+1;y=1/4x-1;A(-1,0);B(4,0);C(0,4);M(3/2,5/2)' }
 
 formulas:
   - id: quadratic-function-general-form

@@ -44,7 +44,7 @@ points:
       $k=-2\times3=-6$，所以 $y=-\frac{6}{x}$。
       $x=4$ 时，$y=-\frac{3}{2}$。
     formulas: [inverse-constant-product]
-    graph: { entries: 'y=k/x;A(-2,3);x=4' }
+    graph: { entries: 'y=k/x;k=-1;A(-2,3);x=4' }
 
   - id: inverse-proportion-graph
     section: '27.2'
@@ -310,7 +310,7 @@ points:
       电压恒为 $6\,\text{V}$，要使电流不超过 $2\,\text{A}$，电阻应在什么范围内？
       $I=\frac{6}{R}$，$I=2$ 时 $R=3$。
       $R>0$ 时 $I$ 随 $R$ 的增大而减小，所以电阻不能小于 $3$ 欧。
-    graph: { entries: 'I=6/R(R>0);I=2' }
+    graph: { entries: 'y=6/x(x>0);y=2' }
 
   - id: method-hyperbola-and-geometry
     section: 专题
