@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import TwoToneRow from '../../../components/cards/TwoToneRow';
 import Tappable from '../../../components/controls/Tappable';
-import NotationView from '../../../components/typeset/NotationView';
 import SentenceView from '../../../components/typeset/SentenceView';
 import type { Feature } from '../../../utils/maths/answers/types';
-import { colours, radius, space } from '../../../utils/theme';
-import ChipRow from './ChipRow';
+import { colours, radius } from '../../../utils/theme';
+import ReadingsCard from './ReadingsCard';
 
 interface Props {
   feature: Feature;
@@ -20,29 +19,13 @@ interface Props {
 const HEADING_WIDTH = 92;
 
 function FactRow({ feature, index, lit, onShow }: Props): ReactElement {
-  const { heading, lines, shows, readings, note } = feature;
+  const { heading, lines, shows, readings } = feature;
+  if (readings) return <ReadingsCard feature={feature} lit={lit} onShow={(line) => onShow(index, line)} />;
   const row = (
     <TwoToneRow heading={heading} headingWidth={HEADING_WIDTH}>
-      {readings ? (
-        <View style={styles.readings}>
-          <ChipRow>
-            {lines.map((line, at) => (
-              <Tappable
-                key={at}
-                aria-pressed={lit === at}
-                accessibilityState={{ selected: lit === at }}
-                style={[styles.reading, lit === at && styles.litReading]}
-                onPress={() => onShow(index, at)}
-              >
-                <NotationView notation={line.slice(1, -1)} size={15} />
-              </Tappable>
-            ))}
-          </ChipRow>
-          <SentenceView sentence={lit === null ? (note ?? '') : readings[lit].how} size={14} />
-        </View>
-      ) : (
-        lines.map((line, at) => <SentenceView key={at} sentence={line} />)
-      )}
+      {lines.map((line, at) => (
+        <SentenceView key={at} sentence={line} />
+      ))}
     </TwoToneRow>
   );
   if (!shows) return row;
@@ -69,16 +52,6 @@ export default memo(FactRow, (before, after) => {
 });
 
 const styles = StyleSheet.create({
-  readings: { gap: space.s },
-  reading: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.s,
-    borderRadius: radius.chip,
-    backgroundColor: colours.chip,
-  },
-  litReading: { backgroundColor: colours.yellow },
   outline: {
     ...StyleSheet.absoluteFill,
     pointerEvents: 'none',

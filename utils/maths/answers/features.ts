@@ -3,9 +3,9 @@ import { ZERO } from '../exact/ratio';
 import { order, signOf } from '../exact/real';
 import { valueQuantity } from '../exact/values';
 import { hasPole } from '../families/algebraic';
-import { equationOf, inOwnLetters } from '../graph/equations';
+import { equationWithRange, nameOf } from '../graph/equations';
 import { functionOf, type Graph, selectedFunction } from '../graph/graph';
-import { isInRange, rangeText } from '../graph/ranges';
+import { isInRange } from '../graph/ranges';
 import { maths, untoned } from '../notation/notation';
 import { axisFacts } from './axisFacts';
 import { branchesOf } from './branches';
@@ -69,14 +69,12 @@ function curveFacts(parts: Part[], owner: number, words: FeatureWords): Facts {
 
 /** Says which of several functions the rows are about. */
 function equationRow(graph: Graph, words: FeatureWords): Feature {
-  const [{ range }, ...others] = graph.functions[graph.selected].pieces;
-  const where = range && others.length === 0 ? inOwnLetters(rangeText(range), graph.variable, 'y') : '';
-  const line = [untoned(equationOf(graph, graph.selected)), where]
-    .filter(Boolean)
-    .map(maths)
-    .join(words.comma);
+  const name = nameOf(graph, graph.selected);
+  const lines = graph.functions[graph.selected].pieces.map((piece) =>
+    maths(untoned(equationWithRange([piece], graph.variable, name))),
+  );
   const shows = { stretches: [{ owner: graph.selected, from: -Infinity, to: Infinity }] };
-  return { heading: words.headings.equation, lines: [line], shows };
+  return { heading: words.headings.equation, lines, shows };
 }
 
 /** The rows of the Features tab, for the selected function. */
