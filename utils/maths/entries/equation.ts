@@ -34,6 +34,8 @@ export function parseEquation(text: string, name: string): Equation {
   if (sides.length > 2) refuse('twoEquals');
   if (sides.includes('')) refuse(sides[0] ? 'missingAfter' : 'missingBefore', '=');
   const [left, right] = sides.map(parse);
+  const namesItself = partsOf(right).some((part) => part.kind === 'symbol' && part.name === name);
+  if (namesItself && !text.includes('=')) refuse('notAnEntry');
   const parts = [...partsOf(left), ...partsOf(right)];
   const names = parts.flatMap((part) => (part.kind === 'symbol' && part.name !== 'π' ? [part.name] : []));
   return { left, right, parts, letters: [...new Set(names)] };

@@ -2,6 +2,7 @@ export type Cause =
   | 'empty'
   | 'tooLong'
   | 'unknownCharacter'
+  | 'subscript'
   | 'notAnEntry'
   | 'bracketNotClosed'
   | 'bracketNotOpened'

@@ -37,7 +37,7 @@ export function parse(text: string): Expression {
     refuse(/ \d+\//.test(text) ? 'mixedNumber' : 'badNumber', /[\d.]+ [\d.]+/.exec(text)?.[0]);
   const tokens: string[] = text.match(TOKEN) ?? refuse('empty');
   const stray = tokens.find((token) => !isOperand(token) && !SIGN.test(token));
-  if (stray) refuse('unknownCharacter', stray);
+  if (stray) refuse(/[₀-₉_]/.test(stray) ? 'subscript' : 'unknownCharacter', stray);
   checkBrackets(text);
   let at = 0;
 

@@ -1,7 +1,7 @@
-import { polynomialAt } from '../exact/polynomial';
-import { order, over, plus, type Real, signOf } from '../exact/real';
+import { order, type Real } from '../exact/real';
 import { valueReal } from '../exact/values';
 import { familyOf } from '../families';
+import { algebraicAt } from '../families/algebraic';
 import type { Piece, Range } from '../graph/graph';
 import { spanOf } from '../graph/ranges';
 import { refuse } from './faults';
@@ -15,8 +15,7 @@ function isEmpty(range: Range | null): boolean {
 
 function heightAt(piece: Piece, x: Real): Real | null {
   const form = familyOf(piece).algebraic(piece.params);
-  if (!form || signOf(form.overX) === 0) return form && polynomialAt(form, x);
-  return signOf(x) === 0 ? null : plus(polynomialAt(form, x), over(form.overX, x));
+  return form && algebraicAt(form, x);
 }
 
 /** Print often gives a shared end to both pieces. That is no overlap where they agree, and the first keeps it. */

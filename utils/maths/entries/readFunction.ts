@@ -1,6 +1,5 @@
 import type { FamilyId, FunctionPreset } from '../../../Types';
 import type { Value } from '../exact/values';
-import { familyOf } from '../families';
 import { type GraphFunction, MOST_PIECES, type Piece } from '../graph/graph';
 import { outerParts, splitAtCommas } from './brackets';
 import { parseEquation, solvedFor, subjectOf, withPlainName } from './equation';
@@ -69,7 +68,7 @@ export function readEquation(text: string, setting: Setting): EquationEntry {
   const pieces = typed.map((piece): Piece => {
     const equation = parseEquation(piece.expression, name);
     const curve = readCurve(solvedFor(equation, name, variable), equation.parts, { ...setting, variable });
-    const { range, onLetters } = readConditions(piece.conditions, variable, familyOf(curve).angular === true);
+    const { range, onLetters } = readConditions(piece.conditions, variable, curve);
     if (!range && typed.length > 1) refuse('pieceWithoutRange');
     if (onLetters.some(({ letter }) => letter === name || !equation.letters.includes(letter)))
       refuse('badRange');

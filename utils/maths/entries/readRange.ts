@@ -1,6 +1,7 @@
 import { ONE, ZERO } from '../exact/ratio';
 import { order, signOf } from '../exact/real';
-import { type Value, valueReal } from '../exact/values';
+import { type Curve, valueReal } from '../exact/values';
+import { familyOf } from '../families';
 import type { Range, RangeEnd } from '../graph/graph';
 import { refuse } from './faults';
 import { LETTER, NUMBER_KINDS } from './spelling';
@@ -40,7 +41,7 @@ function both(a: Range, b: Range): Range {
 }
 
 /** `0 < x ≤ 3`, `x ≥ 1` or `x为整数`, with the letter that it is about. */
-function readCondition(text: string, variable: string, takesPi: boolean): LetterCondition {
+function readCondition(text: string, variable: string, curve: Curve): LetterCondition {
   const [, letter, kind] = /^(.?)(为.*)$/.exec(text) ?? [];
   if (kind) return { letter: letter || variable, range: NUMBER_RANGES[kind] ?? refuse('badRange') };
   const items = text.split(/([<≤>≥≠])/);
@@ -56,9 +57,10 @@ function readCondition(text: string, variable: string, takesPi: boolean): Letter
     const sign = items[subject + step];
     if (!sign) continue;
     if (items[subject + 2 * step].includes(variable)) refuse('badRange');
-    const at: Value = readNumber(items[subject + 2 * step], takesPi);
-    // x ≠ 0 and k ≠ 0 go without saying.
-    if (sign === '≠' && (signOf(at) === 0 || items[subject] !== variable) && !at.inLetters) continue;
+    const at = readNumber(items[subject + 2 * step], familyOf(curve).angular === true);
+    // k ≠ 0 goes without saying, and so does x ≠ 0 for y = k/x.
+    const isPole = curve.family === 'inverse' && signOf(at) === 0 && !at.inLetters;
+    if (sign === '≠' && (isPole || items[subject] !== variable)) continue;
     const side = '<≤'.includes(sign) === step < 0 ? 'from' : 'to';
     if (sign === '≠' || range[side]) refuse('badRange');
     range = { ...range, [side]: { at, closed: '≤≥'.includes(sign) } };
@@ -70,12 +72,12 @@ function readCondition(text: string, variable: string, takesPi: boolean): Letter
 export function readConditions(
   texts: string[],
   variable: string,
-  takesPi: boolean,
+  curve: Curve,
 ): { range: Range | null; onLetters: LetterCondition[] } {
   const conditions = texts
     // As in 1 ≤ x ≤ 20 的整数.
     .flatMap((text) => text.replace(/(\d)(?=[a-z]?为)/, '$1,').split(','))
-    .map((text) => readCondition(text, variable, takesPi));
+    .map((text) => readCondition(text, variable, curve));
   const range = conditions
     .filter(({ letter }) => letter === variable)
     .reduce((all, condition) => both(all, condition.range), OPEN);

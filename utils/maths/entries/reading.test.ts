@@ -87,6 +87,8 @@ test.each([
       'y=2x(5>=x>=0)',
       'y=2x(x≥0且x≤5)',
       'y=2x 0≤x≤5',
+      'y=2x，当0≤x≤5时',
+      '直线l：y=2x(0≤x≤5)',
       'y=2x，其中0≤x≤5',
       'y=2x(0\\le x\\leqslant 5)',
     ],
@@ -108,6 +110,7 @@ test.each([
     [
       'y=8(0<x≤3)，1.5x+3.5(x>3)',
       'y=1.5x+3.5(x>3),y=8(0<x≤3)',
+      '当0<x≤3时，y=8；当x>3时，y=1.5x+3.5。',
       'y={8,0<x≤3,1.5x+3.5,x>3}',
       'y=8(0<x≤3),1.5x+3.5(x≥3)',
     ],
@@ -158,6 +161,7 @@ test.each([
   [/denominator can be at most 1000000/, ['y=0.0000001x']],
   [/at most 120 characters/, [`y=${'('.repeat(60)}x${')'.repeat(60)}`, ' '.repeat(1e6)]],
   [/too high/, ['y=9^999999']],
+  [/subscript/, ['y=k₁x+b', 'y=k_2/x']],
   [/mixed number/, ['y=1 1/2x', 'y=1½x']],
   [/cannot follow x/, ['y=x2-2x']],
   [/“你” cannot be read/, ['y=2x你好']],
@@ -171,13 +175,16 @@ test.each([
   [/a number or one letter/, ['y=2asinx', 'y=sin(√2x)']],
   [/its own range/, ['y=8,2x(x>3)']],
   [/at most 3 pieces/, ['y=1(x<1),2(1<x<2),3(2<x<3),4(x>3)']],
-  [/Write a range/, ['y=x(1<2)', 'y=x(0<x>2)', 'y=x(x≠1)', 'y=x(y>0)', 'y=x(0<t<2)', 'y=x(2x>1)']],
+  [
+    /Write a range/,
+    ['y=x(1<2)', 'y=x(0<x>2)', 'y=x(x≠1)', 'y=x(x≠0)', 'y=x(y>0)', 'y=x(0<t<2)', 'y=x(2x>1)'],
+  ],
   [/inequality/, ['y>2x', 'x>3']],
   [/two coordinates/, ['(1,2,3)']],
   [/no point C/, ['A(1,2);B(0,1);△ABC']],
   [/Name two different points/, ['△AB', 'AA', 'ABCD']],
   [/at most 4 functions/, ['x;2x;3x;4x;5x']],
-  [/Type an equation/, ['', ' ; ', 'hello', 'y']],
+  [/Type an equation/, ['', ' ; ', 'hello', 'y', '3x-2y']],
 ])('A refusal says %s, in Chinese too', (cause, texts) => {
   for (const text of texts) {
     const { fault } = typed(text);
@@ -208,11 +215,12 @@ test('A new letter starts at 1, unless that hides the shape, empties the range o
   expect(letterValues(read('y=(m-1)x²+x'))).toEqual(['m=2']);
   expect(letterValues(read('y=k/x(k<0)'))).toEqual(['k=−1']);
   expect(letterValues(read('y=x(2≤x≤m)'))).toEqual(['m=3']);
+  expect(letterValues(read('y=x(a<x<b),2x(b<x<c)'))).toEqual(['a=1', 'b=2', 'c=3']);
   expect(letterValues(read('y=kx;k=5;y=k/x'))).toEqual(['k=5']);
 });
 
 test('Points may be listed as in print, a name typed again moves its point, and O is the origin', () => {
-  const graph = read('△oab;点A（-1，0）、B(3,0)，(1/2,m)C(0,√3);A=(2,2);线段AB;BA');
+  const graph = read('△oab;点A（-1，0）和点B的坐标为(3,0)、(1/2,m)C(0,√3);A=(2,2);线段AB;BA');
   expect(graph.points.map((point) => plain(writtenPoint(point)))).toEqual([
     'A(2, 2)',
     'B(3, 0)',

@@ -17,13 +17,15 @@ function isDegenerate(piece: Piece): boolean {
   return leading.inLetters !== undefined && signOf(leading) === 0;
 }
 
-function* choices(names: string[], conditions: LetterCondition[]): Generator<Graph['letters']> {
-  if (names.length === 0) return yield {};
-  const [name, ...rest] = names;
-  const suits = (value: Value): boolean =>
-    conditions.every(({ letter, range }) => letter !== name || isInRange(range, value));
-  for (const others of choices(rest, conditions))
-    for (const value of CANDIDATES.filter(suits)) yield { [name]: value, ...others };
+/** Each letter's first value that suits it, then one letter changed at a time, then each above the last. */
+function choices(names: string[], conditions: LetterCondition[]): Graph['letters'][] {
+  const suited = (name: string): Value[] =>
+    CANDIDATES.filter((value) =>
+      conditions.every(({ letter, range }) => letter !== name || isInRange(range, value)),
+    );
+  const first = Object.fromEntries(names.map((name) => [name, suited(name)[0] ?? CANDIDATES[0]]));
+  const rising = Object.fromEntries(names.map((name, index) => [name, ratio(index + 1)]));
+  return [...names.flatMap((name) => suited(name).map((value) => ({ ...first, [name]: value }))), rising];
 }
 
 export function ones(names: string[]): Graph['letters'] {

@@ -2,6 +2,7 @@ import { ONE } from '../exact/ratio';
 import { absolute, negated, signOf } from '../exact/real';
 import { type LetterTerm, type Value, valueText } from '../exact/values';
 import type { Graph, GraphFunction, GraphPoint, Piece, Range } from '../graph/graph';
+import { boundsText } from '../graph/ranges';
 import { fraction, MINUS, type Notation, plain } from '../notation/notation';
 import { sumText, type Term, term } from '../notation/numberText';
 import type { Target } from './applyEntry';
@@ -73,11 +74,8 @@ export function writtenExpression({ family, params }: Piece, x: string): Notatio
   return sumText([...times(a, base === x ? `${x}²` : `(${base})²`), ...times(k, '')]);
 }
 
-export function writtenBounds({ from, to }: Range, x: string): Notation {
-  const below = to ? `${x} ${to.closed ? '≤' : '<'} ${writtenValue(to.at)}` : '';
-  if (!from) return below;
-  const start = writtenValue(from.at);
-  return to ? `${start} ${from.closed ? '≤' : '<'} ${below}` : `${x} ${from.closed ? '≥' : '>'} ${start}`;
+export function writtenBounds(range: Range, x: string): Notation {
+  return boundsText(range, x, writtenValue);
 }
 
 export function writtenPoint({ name, place }: GraphPoint): Notation {

@@ -1,7 +1,7 @@
 'worklet';
 
 import { isWhole, order, type Real } from '../exact/real';
-import { valueNumber, valueReal, valueText } from '../exact/values';
+import { type Value, valueNumber, valueReal, valueText } from '../exact/values';
 import type { Notation } from '../notation/notation';
 import type { Piece, Range, RangeEnd } from './graph';
 
@@ -30,10 +30,19 @@ export function spanOf(range: Range | null): { from: number; to: number } {
   };
 }
 
-/** Its inequality in x, such as `0 < x ≤ 3`. Empty if it has no end. */
-export function rangeText({ from, to }: Pick<Range, 'from' | 'to'>): Notation {
-  const below = to ? `x ${to.closed ? '≤' : '<'} ${valueText(to.at)}` : '';
+/** Its inequality, such as `0 < x ≤ 3`. Empty if it has no end. */
+export function boundsText(
+  { from, to }: Pick<Range, 'from' | 'to'>,
+  x: string,
+  write: (end: Value) => Notation,
+): Notation {
+  const below = to ? `${x} ${to.closed ? '≤' : '<'} ${write(to.at)}` : '';
   if (!from) return below;
-  if (!to) return `x ${from.closed ? '≥' : '>'} ${valueText(from.at)}`;
-  return `${valueText(from.at)} ${from.closed ? '≤' : '<'} ${below}`;
+  if (!to) return `${x} ${from.closed ? '≥' : '>'} ${write(from.at)}`;
+  return `${write(from.at)} ${from.closed ? '≤' : '<'} ${below}`;
+}
+
+/** In x, with the letters' values put in. */
+export function rangeText(range: Pick<Range, 'from' | 'to'>): Notation {
+  return boundsText(range, 'x', valueText);
 }
