@@ -4,6 +4,8 @@ import { BackHandler } from 'react-native';
 import { read } from '../../../utils/maths/entries/testing/read';
 import { measure, openGraph, press, setupFor, storedEquations, wait } from '../testing/openGraph';
 
+jest.mock('../saving/photoLibrary', () => ({}));
+
 const field = () => screen.getByLabelText('Equation');
 
 async function editEquation() {

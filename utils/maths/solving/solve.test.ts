@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { readStoredGraph, storedGraph } from '../../graphs/storedGraph';
 import { obstacleText, workingRows } from '../../strings/solving';
+import { fixtureGraph } from '../../testing/fixtureContent';
 import { equations, read } from '../entries/testing/read';
 import { numbersOf } from '../exact/values';
 import { withLetters } from '../graph/letters';
@@ -36,10 +37,10 @@ test.each([
   const before = read(text);
   const { graph, working } = solved(before);
   expect(equations(graph)).toEqual([equation]);
-  expect([workingOf(before), workingOf(readStoredGraph({ graph: storedGraph(graph) }))]).toEqual([
-    null,
-    working,
-  ]);
+  expect([
+    workingOf(before),
+    workingOf(readStoredGraph({ ...fixtureGraph(), graph: storedGraph(graph) })),
+  ]).toEqual([null, working]);
 });
 
 test('The working substitutes, gives the system, solves it and states the equation', () => {
