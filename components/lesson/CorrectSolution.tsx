@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { MistakeItem, Typesetting } from '../../Types';
+import { solutionRows } from '../../utils/content/solutionRows';
 import { mistakeStrings } from '../../utils/strings/mistakes';
 import Card from '../cards/Card';
 import FigureView from '../typeset/FigureView';
@@ -23,7 +24,7 @@ export default function CorrectSolution({ mistake, typesetting }: Props): ReactE
           <FigureView figure={solutionFigure} outlines={typesetting.outlines} />
         </Card>
       )}
-      <NumberedRows rows={correctSolution.split('\n')} typesetting={typesetting} />
+      <NumberedRows rows={solutionRows(correctSolution.split('\n'))} typesetting={typesetting} />
       <VerdictCard
         verdict="right"
         parts={[{ label: mistakeStrings.answer, text: answer }]}

@@ -8,6 +8,7 @@ import SectionHeading from '../../components/page/SectionHeading';
 import FigureView from '../../components/typeset/FigureView';
 import type { Figure, RichText, Typesetting } from '../../Types';
 import { exampleParts } from '../../utils/content/exampleParts';
+import { solutionRows } from '../../utils/content/solutionRows';
 
 interface Props {
   title: string;
@@ -32,7 +33,7 @@ export default function WorkedExample({ title, example, figure, typesetting }: P
         </Card>
       )}
       {isSolved ? (
-        <NumberedRows rows={steps} typesetting={typesetting} />
+        <NumberedRows rows={solutionRows(steps)} typesetting={typesetting} />
       ) : (
         <ShowSolutionButton onPress={() => setSolved(true)} />
       )}

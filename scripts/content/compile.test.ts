@@ -196,7 +196,7 @@ describe('After a release', () => {
   // prettier-ignore
   test.each([
     ['title: 正比例函数', 'title：正比例函数', 'line 13: write ": " after a key'],
-    ['title: 正比例函数', 'title:正比例函数', 'line 13: a space must follow'],
+    ['title: 正比例函数', 'title:正比例函数', 'line 13: an ordinary space must follow'],
     ['title: 正比例函数', 'titel: 正比例函数', 'direct: Unrecognized key: "titel"'],
     ['    title: 正比例函数', '\u3000\u3000title: 正比例函数', 'line 13: indent with ordinary spaces'],
     ['的函数。', '的函数 #1。', '" #" starts a comment'],

@@ -8,7 +8,8 @@ const TEXT_FIELDS = ['section', 'sections', 'version', 'aliases'];
 /** Why a line may not be YAML, as Chinese keyboards and word processors make it. */
 const LINE_FAULTS: [RegExp, string][] = [
   [/^ *(- )?[a-z]\w+ ?：/, 'write ": " after a key, not "："'],
-  [/^ *(- )?[a-z]\w+:[^\s]/, 'a space must follow the ":" of a key'],
+  [/^```/, 'a Markdown fence is no part of the file'],
+  [/^ *(- )?[a-z]\w+:[^ ]/, 'an ordinary space must follow the ":" of a key'],
   [/^ *[\t\u3000\u00a0]/, 'indent with ordinary spaces'],
   [/^ *(- )?\w+: [[{].*(：|，\s*\S+: )/, 'inside […] and {…} write "," and ": ", not "，" and "："'],
 ];

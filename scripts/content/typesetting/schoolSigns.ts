@@ -11,6 +11,8 @@ export const SCHOOL_MACROS = {
   backsim: '\\mathrel{\\text{\uE001}}',
   cong: '\\mathrel{\\text{\uE002}}',
   parallelogram: '\\mathord{\\text{\uE003}}',
+  because: '\\mathord{\\text{\uE004}}',
+  therefore: '\\mathord{\\text{\uE005}}',
   odot: '\\mathord{⊙}',
   overarc: ['\\overparen{#1}', 1],
 };
@@ -30,10 +32,15 @@ function lyingS(y: number): string {
   );
 }
 
-/** The macros' private-use characters: slanted parallels, similar, congruent, and a parallelogram. */
+const dot = (x: number, y: number): string =>
+  `M${x - 90} ${y}c0 50 40 90 90 90s90-40 90-90s-40-90-90-90s-90 40-90 90Z`;
+
+/** The macros' private-use characters: slanted parallels, similar, congruent, a parallelogram, ∵ and ∴. */
 export const SCHOOL_GLYPHS = {
   0xe000: glyph(680, 'M30-90h48l350 830h-48ZM250-90h48l350 830h-48Z'),
   0xe001: glyph(900, lyingS(300)),
   0xe002: glyph(900, `${lyingS(490)}M60 170h780v44h-780ZM60 0h780v44h-780Z`),
   0xe003: glyph(1020, 'M40 0h700l230 580h-700ZM105 44l195 492h605l-195-492Z'),
+  0xe004: glyph(1050, dot(130, 570) + dot(690, 570) + dot(410, 80)),
+  0xe005: glyph(1050, dot(130, 80) + dot(690, 80) + dot(410, 570)),
 };

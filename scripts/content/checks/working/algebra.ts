@@ -33,7 +33,7 @@ function readStatement(reading: Reading): void {
   for (const symbol of story.declaredBy(now)) ledger.forget(symbol);
   // The line x = 1 gives x no value.
   if (/(对称轴|直线)[^，]*$/.test(now.lead) && /^x\s*=[^xy]*$/.test(now.latex)) {
-    const links = now.sentence.text.includes('对称') ? now.options[0] : [];
+    const links = /对称轴都?[是为]?(直线)?\s*$|关于直线\s*$/.test(now.lead) ? now.options[0] : [];
     return links.forEach((link) => readLink(reading, link.position ? link : { ...link, left: [AXIS] }));
   }
   if (now.options.length > 1) return readOptions(reading);
