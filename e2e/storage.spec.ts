@@ -125,8 +125,10 @@ test('What can be read of a damaged file comes over and is counted, and a reset 
 });
 
 test('A database of format 1 opens in a browser, which is asked to keep it, and a retired note is kept', async ({
-  page,
+  launch,
 }) => {
+  // In a private window, an import into the fixture's small pages takes minutes.
+  const page = await launch();
   await page.addInitScript(() => {
     navigator.storage.persist = async () => Boolean((document.body.dataset.asked = 'yes'));
   });

@@ -30,6 +30,14 @@ test.each([
   expect(await allRows(repository)).toEqual(before);
 });
 
+test('A slip of the switch is taken back across midnight', async () => {
+  jest.setSystemTime(new Date(2027, 0, 8, 23, 59, 59));
+  await setMastered('m1', false);
+  jest.advanceTimersByTime(2000);
+  await setMastered('m1', true);
+  expect(await deeds()).toEqual(['1 mastered']);
+});
+
 test('A mastery that is taken off and won again on a later day, or after a reset, is a new one', async () => {
   await setMastered('m1', false);
   onDay(9);

@@ -43,9 +43,14 @@ export function masteryAfter({ itemId, deed, at, sequence }: LogEntry): Mastery 
   return { mistakeId: itemId, mastered: deed === 'mastered', updatedAt: at, sequence };
 }
 
-/** Null unless the mistake's last entry is the opposite decision, made today. */
+/** So that a slip just before midnight can be taken back too. */
+const GRACE_MS = 5 * 60_000;
+const isRecent = (moment: string): boolean =>
+  isToday(moment) || Math.abs(Date.now() - Date.parse(moment)) < GRACE_MS;
+
+/** Null unless the mistake's last entry is the opposite decision, and recent. */
 function takeBackSlip([last, ...earlier]: LogEntry[], mastered: boolean): Change | null {
-  if (last?.deed !== (mastered ? 'unmastered' : 'mastered') || !isToday(last.at)) return null;
+  if (last?.deed !== (mastered ? 'unmastered' : 'mastered') || !isRecent(last.at)) return null;
   const before = earlier.find(({ deed }) => deed !== 'again' && deed !== 'remembered');
   // A log that was salvaged or merged may not lead back to the state that is asked for.
   if ((before?.deed === 'mastered') !== mastered) return null;

@@ -24,10 +24,12 @@ function valid<Value>(value: Value, isValid: boolean): Value {
   return value;
 }
 
+/** Damage within a row can leave a cell of any type, without an error. */
+const words = (text: SqlValue): string => valid(text as string, typeof text === 'string');
 const date = (text: SqlValue): string => valid(text as string, !Number.isNaN(Date.parse(text as string)));
 const atLeast = (least: number, value: SqlValue): number => valid(value as number, Number(value) >= least);
-const oneOf = <Word>(words: readonly Word[], text: SqlValue): Word =>
-  valid(text as Word, words.includes(text as Word));
+const oneOf = <Word>(choices: readonly Word[], text: SqlValue): Word =>
+  valid(text as Word, choices.includes(text as Word));
 
 /** What is in it is checked by the canvas. */
 function graphSetup(json: SqlValue): GraphSetup {
@@ -37,10 +39,12 @@ function graphSetup(json: SqlValue): GraphSetup {
 }
 
 /** A star outlives its graph, since it may have a name and a note. */
-function reviveFavourite({ itemType, createdAt, graph }: Stored): Partial<Favourite> {
+function reviveFavourite({ itemType, createdAt, name, note, graph }: Stored): Partial<Favourite> {
   const fields = {
     itemType: oneOf([...CONTENT_TYPES, 'graph'] as const, itemType),
     createdAt: date(createdAt),
+    name: words(name),
+    note: words(note),
   };
   try {
     return { ...fields, graph: graph === null ? undefined : graphSetup(graph) };
