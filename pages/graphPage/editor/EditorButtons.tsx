@@ -75,7 +75,7 @@ export default function EditorButtons({ editor }: Props): ReactElement {
       {!forPoints && ranged && (
         <PillButton
           {...pill}
-          role="checkbox"
+          role="switch"
           aria-checked={whole}
           icon={whole ? 'checkbox-marked' : 'checkbox-blank-outline'}
           label={editorStrings.wholeOnly}

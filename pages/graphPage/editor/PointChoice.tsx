@@ -20,7 +20,7 @@ interface Props {
 export default function PointChoice({ point, chosen, onChange }: Props): ReactElement {
   return (
     <Tappable
-      role="checkbox"
+      role="switch"
       aria-checked={chosen}
       aria-label={`${solvingStrings.through} ${plain(pointText(point))}`}
       style={styles.choice}

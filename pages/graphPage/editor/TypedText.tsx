@@ -47,7 +47,7 @@ export default function TypedText({ draft, fitted }: Props): ReactElement {
       {cells
         .filter(({ layout, shown }) => !layout && shown !== BLANK)
         .map((cell) => (
-          <View key={cell.start} style={boxOf({ ...cell, width: 2 * cell.width })}>
+          <View key={cell.start} style={[boxOf({ ...cell, width: 2 * cell.width }), styles.words]}>
             <Text
               allowFontScaling={false}
               style={{ fontSize: size * WORDS_SCALE, lineHeight, color: colours.ink }}
@@ -66,6 +66,8 @@ export default function TypedText({ draft, fitted }: Props): ReactElement {
 const styles = StyleSheet.create({
   blank: { borderWidth: 1, borderColor: colours.muted, borderRadius: 3, transform: [{ scale: 0.85 }] },
   current: { borderWidth: 2, borderColor: colours.primary, backgroundColor: colours.pale },
+  // Its box has room to spare, since the system font's width is only estimated.
+  words: { alignItems: 'flex-start' },
   selected: { backgroundColor: colours.pale },
   caret: { width: 2, marginLeft: -1, backgroundColor: colours.primary },
 });
