@@ -837,6 +837,7 @@ points:
     title: 专题：平行四边形的存在性
     english: Finding points that make a parallelogram
     aliases: [平行四边形存在性, 对点法, 三定一动, 两定两动, 存在性问题]
+    tag: extension
     definition: 在坐标系中，平行四边形两组相对顶点的横坐标之和相等，纵坐标之和也相等。按哪两个点相对分成三类，就能列方程求出未知的顶点。
     figure:
       about: 三个定点 A、B、C，能与它们组成平行四边形的点有 D1、D2、D3 三个
