@@ -5,5 +5,6 @@ export function spokenLabel(label: string): ViewProps {
 }
 
 export function spokenValue(text: string, value: number): ViewProps {
-  return { 'aria-valuetext': text, 'aria-valuenow': value };
+  // Reanimated would write a number as a length, such as "5px".
+  return { 'aria-valuetext': text, 'aria-valuenow': `${value}` as unknown as number };
 }
