@@ -21,7 +21,9 @@ export function underToast(toast) {
       ? [...(getComputedStyle(parent).overflowY === 'visible' ? [] : [parent]), ...clippers(parent)]
       : [];
   return [
-    ...document.querySelectorAll('button, input, [role=button], [role=tab], [role=switch], [role=slider]'),
+    ...document.querySelectorAll(
+      'button, input, [role=button], [role=tab], [role=radio], [role=switch], [role=slider]',
+    ),
   ]
     .filter((control) => !toast.contains(control) && control.checkVisibility({ visibilityProperty: true }))
     .filter((control) =>
@@ -32,7 +34,8 @@ export function underToast(toast) {
 
 /** Runs in the page: what is too small, has no role, is not spoken, or does not fit. */
 export function layoutFindings() {
-  const CONTROL = 'button, input, textarea, [role=button], [role=tab], [role=switch], [role=slider]';
+  const CONTROL =
+    'button, input, textarea, [role=button], [role=tab], [role=radio], [role=switch], [role=slider]';
   const scope = document.querySelector('[role=dialog]') ?? document.body;
   const scrolls = (element, side) => /auto|scroll/.test(getComputedStyle(element)[side]);
   const inScroller = ({ parentElement: parent }, side) =>

@@ -1,13 +1,6 @@
-import { fixtureGraph } from '../testing/fixtureContent';
 import { startTestStores } from '../testing/startTestStores';
 import { watchToasts } from '../testing/watchToasts';
-import {
-  addFavourite,
-  editFavourite,
-  flipStar,
-  removeFavourite,
-  useFavourites,
-} from './favouritesStore';
+import { addFavourite, editFavourite, flipStar, removeFavourite, useFavourites } from './favouritesStore';
 import { resetAllProgress } from './resetStore';
 
 const shown = () => useFavourites.getState().favourites;
