@@ -2,7 +2,7 @@
 
 import { type ExactPoint, pointLabel } from '../exact/points';
 import { signOf } from '../exact/real';
-import { valueQuantity } from '../exact/values';
+import { valueNumber, valueQuantity } from '../exact/values';
 import { familyOf } from '../families';
 import type { Marks } from '../families/types';
 import type { Graph } from '../graph/graph';
@@ -58,7 +58,10 @@ function drawGuides(
     markGuide({ axis: 'x', at: valueQuantity(at) }, surroundings, type, uprights.points),
   );
   if (marks?.period) labels.push(markPeriod(marks.period, surroundings, type, bracket.points));
-  marks?.guides.forEach((guide) => labels.push(markGuide(guide, surroundings, type, dashes.points)));
+  for (const guide of marks?.guides ?? []) {
+    const isDrawn = guide.axis === 'x' && graph.uprights.some((at) => valueNumber(at) === guide.at.value);
+    if (!isDrawn) labels.push(markGuide(guide, surroundings, type, dashes.points));
+  }
   return { strokes: [dashes, bracket, uprights], labels };
 }
 

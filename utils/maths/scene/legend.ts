@@ -10,6 +10,7 @@ import { heightOf, labelAt, layoutOf, letter, stroke, widthOf } from './letterin
 import type { Layer, Stage, Stroke, Typesetter } from './types';
 
 const LARGEST_SIZE = 20;
+const SMALLEST_SIZE = 11;
 const PADDING = 12;
 const PENCIL_ROOM = 20;
 // prettier-ignore
@@ -39,8 +40,12 @@ export function cardEquation(graph: Graph): Notation {
 export function composeLegend(graph: Graph, stage: Stage, type: Typesetter): Layer {
   const equation = stage.legendWidth > 0 ? cardEquation(graph) : '';
   if (equation === '') return { strokes: [], text: [] };
-  const layout = layoutOf(type, equation);
-  const size = sizeToFit(layout, stage.legendWidth - 2 * PADDING - PENCIL_ROOM, LARGEST_SIZE);
+  const room = stage.legendWidth - 2 * PADDING - PENCIL_ROOM;
+  let layout = layoutOf(type, equation);
+  // The sheet has every piece. The card keeps the first, rather than shrink them all past reading.
+  if (widthOf(layout, SMALLEST_SIZE) > room && equation.includes('), '))
+    layout = layoutOf(type, `${equation.slice(0, equation.indexOf('), '))}), …`);
+  const size = sizeToFit(layout, room, LARGEST_SIZE);
   const width = widthOf(layout, size) + 2 * PADDING + PENCIL_ROOM;
   const top = stage.safeTop + HEADER_GAP;
   const card = {

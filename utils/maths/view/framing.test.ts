@@ -67,6 +67,10 @@ test('The y-intercept and the origin are left out rather than squeeze a parabola
   expect(framed.camera.width).toBeLessThanOrEqual(24);
 });
 
+test('The y-intercept is left out rather than flatten the arch of a profit', () => {
+  expect(names(frame(typedGraph('w=(x-40)(900-10x)'), LARGE))).toEqual(['(65, 6250)', '(40, 0)', '(90, 0)']);
+});
+
 test('Both branches of y = 1000/x are in view', () => {
   const { xMin, xMax, yMin, yMax } = project(frame(typedGraph('y=1000/x'), LARGE).camera, LARGE);
   expect([-xMin, xMax, -yMin, yMax].map((reach) => reach > Math.sqrt(1000))).not.toContain(false);

@@ -25,6 +25,8 @@ const LEAST_ROOM = 40;
 const BUTTON_COLUMN = 44;
 /** The y-intercept and the origin are left out rather than squeeze a parabola's roots into less of the width. */
 const LEAST_ROOT_SHARE = 1 / 6;
+/** Nor may they flatten its arch to less of the height. */
+const LEAST_ARCH_SHARE = 1 / 8;
 const ORIGIN = { x: 0, y: 0 };
 
 const spotOf = ({ x, y }: KeyPoint): Spot => ({ x: x.value, y: y.value });
@@ -98,6 +100,7 @@ export function framing(graph: Graph, onStage: Stage, memory: SceneMemory, usual
   const curve = piece && drawnCurve(piece);
   const roots = features.marks?.vertex ? features.marks.xIntercepts.map(({ x }) => x.value) : [];
   const rootSpan = roots.length === 2 ? roots[1] - roots[0] : Infinity;
+  const arch = roots.length === 2 ? Math.abs(features.marks?.vertex?.y.value ?? 0) : Infinity;
 
   const grants = (camera: Camera, wishes: Wish[]): boolean => {
     const { xMin, xMax, yMin, yMax } = project(camera, stage);
@@ -105,7 +108,9 @@ export function framing(graph: Graph, onStage: Stage, memory: SceneMemory, usual
     const shown = shownPoints(graph, camera, stage, memory);
     return wishes.every(({ point }) => !point || shown.includes(point));
   };
-  const squeezes = (camera: Camera): boolean => rootSpan < camera.width * LEAST_ROOT_SHARE;
+  const squeezes = (camera: Camera): boolean =>
+    rootSpan < camera.width * LEAST_ROOT_SHARE ||
+    (camera.stretch < 1 && arch * project(camera, stage).yScale < stage.height * LEAST_ARCH_SHARE);
   const cameraFor = (wishes: Wish[]): Camera | undefined => {
     const spots = wishes.map(({ spot }) => spot);
     const cameras = MARGINS.flatMap((margin) => camerasFor(spots, curve, roomOn(stage, margin), stage));
