@@ -1,3 +1,4 @@
+import type { Tokens } from '../latex/tokens';
 import { type Equation, linkedGroups } from './equations';
 import { canHold, type Condition, follows } from './solver';
 import type { Statement } from './statements';
@@ -10,6 +11,8 @@ export interface Fact {
 /** A graph y = f(x). Only one holds at a time. */
 export interface Curve {
   equation: Equation;
+  /** Its right side. */
+  rule: Tokens;
   implied: Equation[];
   /** It has letters that are still to be found. */
   isOpen: boolean;

@@ -5,7 +5,7 @@ const CONCLUDES = /时|则|那么|得|∴|所以|就/;
 const WHEN = /(?<![小同这此课平及顺逆])时(?![间针刻速钟])/;
 const CASE_LABEL = /^(（\d）)?\s*([①-⑨A-D]|情[况形]|(?!.*验|答|理由|证)[^，$]{1,8}：|[^，$]{1,6}[前后]，)/;
 const TRANSFORMS =
-  /(化简|整理|移项|去括号|去分母|合并|配方|两边|分解|展开|化为|变形|开平?方|相加|相减|解)[^。]{0,8}得\s*$/;
+  /(化简|整理|移项|去括号|去分母|合并|配方|两边|分解|展开|化为|变形|开平?方|相加|相减|解|令)[^。]{0,8}得\s*$/;
 const DENIES =
   /(?<![内交])错|误|不(对|成立|正确|一定|能写|要|算|是.*的解)|未必|矛盾|无解|增根|是否|吗|不唯一|能否|写成/;
 
@@ -33,9 +33,14 @@ export const isDeclared = (before: string): boolean => /(?<![假题])设[^则得
 export const isTransformed = (before: string): boolean => TRANSFORMS.test(before);
 export const isDerived = (before: string): boolean => /得|即|∴|所以|则|故|从而|于是/.test(before);
 export const isDirectResult = (lead: string): boolean => /(得|即|∴|所以|则)，?\s*$/.test(lead);
-/** A heading before a colon does not count, nor does a reason in brackets. */
+/** A heading before a colon does not count, nor a reason in brackets, nor the verdict on a choice. */
 export const isDenied = (before: string, after: string): boolean =>
-  DENIES.test(`${before.replace(/^.*(?<!易错|错解|误区)：/, '')}$${after}`.replace(/（[^（）]*）/g, ''));
+  DENIES.test(
+    `${before.replace(/^.*(?<!易错|错解|误区)：/, '')}$${after}`.replace(
+      /（[^（）]*）|[①-⑨A-D]\s*(错误?|不对|不正确)/g,
+      '',
+    ),
+  );
 
 export const ABOUT_GRAPHS = /函数|抛物线|双曲线|图象|解析式/;
 /** An equation with a parameter, which need have no solution. */

@@ -35,6 +35,7 @@ test.each([
   ['the direction of an inequality', r`解不等式 $-2x>6$。解：两边除以 $-2$，得 $x«<»«>»-3$。`, 'does not keep the solutions'],
   ['the end of an inequality', r`解不等式 $x+1\le3$。解：移项，得 $x«\le»«<»2$。`, 'does not keep the solutions'],
   ['a function that was worked out', r`求解析式。解：设 $y=kx+b$，则 $k+b=3$，$2k+b=5$。解得 $k=2$，$b=1$。所以 $y=«2»«3»x+1$。`, 'not the function'],
+  ['a function in another form', r`抛物线 $y=x^2-2mx$。解：$y=(x-m)^2«-»«+»m^2$。`, 'not the function'],
   ['a value of a function', r`抛物线 $y=x^2-3$。解：当 $x=2$ 时，$y=1$。当 $x=0$ 时，$y=«-3»«3»$。`, 'contradicts'],
   ['a vertex', r`抛物线 $y=x^2-2x$。解：顶点是 $«(1,-1)»«(2,0)»$。`, 'the vertex of none'],
   ['an axis of symmetry', r`抛物线 $y=x^2-2x$。解：对称轴是直线 $x=«1»«-1»$。`, 'contradicts'],
