@@ -74,13 +74,20 @@ function wordOf(spellings: Term, lexicon: Lexicon, part: number): Word {
   };
 }
 
+/** Two question words that together are a name, as 如果那么 is, are the subject. */
+function withoutFillers(terms: Term[], { names }: Lexicon): Term[] {
+  return terms.flatMap((term, at) => {
+    if (!FILLERS.has(term[0])) return [term];
+    const [next] = terms[at + 1] ?? [];
+    return FILLERS.has(next) && names.includes(`\n${term[0]}${next}\n`) ? [[term[0] + next]] : [];
+  });
+}
+
 /** Splits a query into the content's own terms, mending a character of the wrong sound or spelling out pinyin. */
 export function readWords({ terms, phrase }: Query, lexicon: Lexicon): Reading {
   const parts = isPinyin(phrase[0]) ? [phrase] : terms;
   return parts.flatMap(([text], part) =>
-    termsIn(text, lexicon)
-      .filter(([likeliest]) => !FILLERS.has(likeliest))
-      .map((spellings) => wordOf(spellings, lexicon, part)),
+    withoutFillers(termsIn(text, lexicon), lexicon).map((spellings) => wordOf(spellings, lexicon, part)),
   );
 }
 
