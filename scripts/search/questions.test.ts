@@ -17,6 +17,8 @@ const ASKED = {
     '2x+3=7怎么解': '一元一次方程', 'x方-5x+6=0': '一元二次方程', 'y=3x²+7的顶点': '顶点', '7x-1>9': '一元一次不等式', 根号75怎么化简: '最简二次根式',
   },
   'a definition in place of its term': { 顶点在圆上的角: '圆周角', 能够完全重合的图形: '全等形', 乘积是1的两个数: '倒数' },
+  'a problem’s story': { 每两队赛一场: '循环赛', 道路宽度问题: '面积问题', 鱼塘里有多少鱼: '估计鱼数' },
+  'question words that are a name': { 如果那么的形式: '定义与命题' },
   'another order': { 性质矩形: '矩形的性质', 面积扇形: '扇形的面积' },
   'a question': {
     平行四边形的判定方法有哪些: '平行四边形的判定', 什么是中位线: '中位线', '弧长怎么求？': '弧长', 增根是啥: '增根',
@@ -55,6 +57,11 @@ test.each(['sin', 'tan'])('The first formulas for %s are all of trigonometry', a
 
 test('A name that covers the query comes before a text that happens to have it', async () => {
   expect((await firstTitles('圆的面积')).formula[0]).toBe('圆的周长和面积');
+});
+
+test('An alias leads without its 的, as it does with it', async () => {
+  const { groups } = await search('矩形折叠');
+  expect([groups[0], (await firstTitles('矩形折叠')).point[0]]).toEqual(['point', '专题：折叠问题']);
 });
 
 test('A whole syllable is not taken for the start of a longer one, unless it finds nothing', async () => {

@@ -51,10 +51,11 @@ export function coversOf(words: WeighedWord[], entries: Entry[]): Cover[] {
   const worthOf = ({ said, share, joined }: Fit): number =>
     (said / weight) * (0.2 + 0.6 * share) + (0.15 * joined) / words.length;
 
-  function rankOf(title: Fit): number {
-    if (title.said < neededWeight) return RANKS.inMaths;
-    if (title.share === 1) return RANKS.meansTitle;
-    return isUnbroken(title) ? RANKS.inTitle : RANKS.inMaths;
+  function rankOf([title, ...aliases]: Fit[]): number {
+    if (title.said >= neededWeight && title.share === 1) return RANKS.meansTitle;
+    if (title.said >= neededWeight && isUnbroken(title)) return RANKS.inTitle;
+    const meansAlias = aliases.some(({ said, share }) => said >= weight && share === 1);
+    return meansAlias ? RANKS.isAlias : RANKS.inMaths;
   }
 
   const creditOf = (at: number): number => sum(words, (word) => word.weight * word.credits[at]) / weight;
@@ -71,7 +72,7 @@ export function coversOf(words: WeighedWord[], entries: Entry[]): Cover[] {
     const isWhole = named === needed.length;
     return {
       at,
-      rank: isWhole ? rankOf(fits[0]) : RANKS.inMaths,
+      rank: isWhole ? rankOf(fits) : RANKS.inMaths,
       score: creditOf(at) + bestFit + ALL_WORDS_SCORE * heldShare ** 3,
       isWhole,
       isEnough: () =>
