@@ -142,7 +142,7 @@ points:
     section: '18.3'
     title: 分式的混合运算与化简求值
     english: Simplifying and evaluating fractions
-    aliases: [分式化简求值, 选一个合适的数代入]
+    aliases: [分式化简求值, 先化简再求值, 选一个合适的数代入]
     definition: 分式的混合运算与数的运算顺序相同：先乘方，再乘除，最后加减，有括号先算括号里面。求值时先化简，再代入。
     keyPoints:
       - 常见的做法是：括号内通分，除法变乘法，分解因式，约分。

@@ -66,7 +66,7 @@ points:
     section: '30.1'
     title: 切线的判定
     english: Recognising a tangent
-    aliases: [证明切线, 连半径证垂直, 作垂直证半径, 切线判定]
+    aliases: [证明切线, 连半径证垂直, 作垂直证半径, 切线判定, 圆的切线]
     definition: 经过半径的外端并且垂直于这条半径的直线是圆的切线。
     figure: &tangent
       about: 直线 AP 经过半径 OA 的外端 A，并且垂直于 OA
@@ -110,7 +110,7 @@ points:
     section: '30.1'
     title: 切线的性质
     english: Property of a tangent
-    aliases: [切线垂直于半径, 见切点连半径, 切线性质]
+    aliases: [切线垂直于半径, 见切点连半径, 切线性质, 圆的切线]
     definition: 圆的切线垂直于过切点的半径。
     figure: &tangent-property-figure
       about: PA 与圆 O 相切于 A，PO 交圆于 B
