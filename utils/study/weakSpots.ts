@@ -28,16 +28,22 @@ export function oftenMissed(syllabus: Syllabus, rows: StudyRows): MissCount[] {
  * The chapters that have been taught or begun and have something left to review: the most missed first, then
  * the least mastered, then the latest in the textbooks.
  */
-export function weakChapters(syllabus: Syllabus, rows: StudyRows, reached?: SyllabusChapter): WeakChapter[] {
-  const missed = oftenMissed(syllabus, rows);
+export function weakChapters(
+  syllabus: Syllabus,
+  rows: StudyRows,
+  missed: MissCount[],
+  reached?: SyllabusChapter,
+): WeakChapter[] {
+  const missesIn = new Map<SyllabusChapter | undefined, number>();
+  for (const miss of missed) {
+    const chapter = chapterOfItem(syllabus, miss);
+    missesIn.set(chapter, (missesIn.get(chapter) ?? 0) + miss.count);
+  }
   const share = ({ done, total }: Tally): number => done / total;
   return [...syllabus.chapters.values()]
     .map((chapter) => ({
       chapter,
-      misses: missed.reduce(
-        (sum, miss) => sum + (chapterOfItem(syllabus, miss) === chapter ? miss.count : 0),
-        0,
-      ),
+      misses: missesIn.get(chapter) ?? 0,
       mastered: tally(chapter.mistakes, (id) => rows.mastery.get(id)?.mastered ?? false),
     }))
     .filter(({ chapter, misses, mastered }) => {

@@ -26,7 +26,8 @@ const SHOWN_ITEMS = 5;
 export default function WeakSpots({ syllabus, rows, reached }: Props): ReactElement {
   const stack = useStack();
   const review = (scope: string): void => stack.navigate('Review', { scope });
-  const chapters = weakChapters(syllabus, rows, reached)
+  const missed = oftenMissed(syllabus, rows);
+  const chapters = weakChapters(syllabus, rows, missed, reached)
     .slice(0, SHOWN_CHAPTERS)
     .map(({ chapter, misses, mastered }) => (
       <TallyRow
@@ -41,7 +42,7 @@ export default function WeakSpots({ syllabus, rows, reached }: Props): ReactElem
         onPress={() => review(chapterScope(chapter))}
       />
     ));
-  const items = oftenMissed(syllabus, rows)
+  const items = missed
     .slice(0, SHOWN_ITEMS)
     .map((miss) => (
       <TallyRow
