@@ -102,6 +102,10 @@ export const TOURS = {
     await inspect('review end', row(page, /Reset mastery|重置掌握/));
     await tap(page, 'Reset mastery|重置掌握');
     await inspect('reset mastery', page.getByRole('dialog'));
+    await page.goto(`/review/check-mistake-${mistakesOf(category)[0].id}`);
+    await inspect('check', row(page, /Show solution|查看解答/));
+    await tap(page, 'Forgot|忘了');
+    await inspect('check end', titled(page, 'Check done|巩固完成'));
     await page.goto('/progress');
     await inspect('what to revise', titled(page, 'This week|本周'));
     await tap(page, 'I have reached|我学到');

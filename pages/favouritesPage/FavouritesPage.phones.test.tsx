@@ -68,7 +68,7 @@ test('A graph that cannot be read is listed as unreadable, with its name, and st
     graph('2', { graph: {} }),
     graph('3', { graph: undefined, garbledGraph: '{' }),
   ]);
-  await press('Group by chapter');
+  await press('By chapter');
   await type('Filter favourites', 'unreadable');
   expect(titles()).toEqual(['作业', 'Graph', 'Graph']);
   expect(screen.getAllByText(/^Unreadable/)).toHaveLength(3);

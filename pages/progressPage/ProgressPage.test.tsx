@@ -23,7 +23,7 @@ test('With no history Progress says how to begin, and choosing a chapter narrows
   await press('23 一次函数', 'radio');
   expectRows('weak-chapter', [/^23 一次函数0 \/ 1 mastered/, /^18 分式0 \/ 2 mastered/]);
   await press('Back');
-  expectShown('Only up to chapter 23 一次函数');
+  expectShown('Only up to 23 一次函数');
   await press('Review unmastered');
   expectShown('3 left');
   await press('Include all');
@@ -98,7 +98,7 @@ test('Favourites can be grouped by chapter, in textbook order', async () => {
     favourites: [favourite('mistake', 's2', 3), favourite('point', 'pa', 1), favourite('formula', 'f1', 2)],
   });
   await press('3 starred');
-  await press('Group by chapter');
+  await press('By chapter');
   const headings = screen.getAllByRole('button', { expanded: true });
   ['18 分式', '23 一次函数', '26 二次函数'].forEach((title, n) =>
     expect(headings[n]).toHaveTextContent(RegExp(`^${title}1`)),

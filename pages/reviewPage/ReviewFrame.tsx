@@ -61,6 +61,7 @@ export default function ReviewFrame({
             label={LABELS[answer]}
             tone={index === 0 ? 'pale' : 'primary'}
             inFooter
+            style={styles.answer}
             onPress={() => review.answer(item, answer)}
           />
         ))}
@@ -70,5 +71,7 @@ export default function ReviewFrame({
 }
 
 const styles = StyleSheet.create({
+  // On a narrow phone the longer word needs more than half of the room.
+  answer: { flexBasis: 'auto', minWidth: 80 },
   counter: { ...typography.small, paddingRight: space.s, fontWeight: '700', color: colours.primary },
 });

@@ -4,7 +4,7 @@ const counted = (count: number, one: string): string => `${count} ${one}${count 
 
 export const reviewStrings = translated(
   {
-    upTo: (chapter: string) => `Only up to chapter ${chapter}`,
+    upTo: (chapter: string) => `Only up to ${chapter}`,
     widen: 'Include all',
     nothingTaughtHint: 'No common mistake belongs to these chapters.',
     checks: 'Quick check',
