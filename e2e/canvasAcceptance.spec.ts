@@ -37,11 +37,11 @@ test('Acceptance check 3: a skips 0 with a hint, and the parabola flips about th
       expect(picture.marks(INKS.vertex, 1, -2)).toBe(true);
     });
   await expectParabola(1);
-  const shown = await canvas.recordTexts('[data-testid="value-a"], [role="alert"]');
+  const shown = await canvas.recordTexts('[data-testid="value-a"], [data-testid="moving-a"], [role="alert"]');
 
   await canvas.touch.down(await canvas.spotOnTrack('a', 1));
   await canvas.touch.glide({ 0: await canvas.spotOnTrack('a', 0) }, 12);
-  await expect(canvas.value('a')).toHaveText('−0.1');
+  await expect(canvas.movingValue('a')).toHaveValue('−0.1');
   await canvas.touch.glide({ 0: await canvas.spotOnTrack('a', -1) }, 12);
   await canvas.touch.up();
 

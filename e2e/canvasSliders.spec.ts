@@ -97,7 +97,7 @@ test('A tap on the track jumps there, k may rest on 0, and two sliders move at o
 test('Play sweeps a coefficient there and back, says what it does, and stops at Pause', async ({ page }) => {
   const canvas = await Canvas.open(page, 'quadratic-vertex?a=4.5&h=0&k=0');
   const sentence = page.getByRole('img', { name: /the larger \|a\|, the narrower the parabola/ });
-  const shown = await canvas.recordTexts('[data-testid="value-a"]');
+  const shown = await canvas.recordTexts('[data-testid="moving-a"]');
   await canvas.button('Play a').tap();
   await expect(sentence).toBeVisible();
   await expect
@@ -130,12 +130,15 @@ test('Overlay shows the default curve or the pinned one', async ({ page }) => {
   await expectGhosts();
 });
 
-test('A track is at least 220 points long, and no row moves when a starred graph is changed', async ({ page }) => {
+test('A track is at least 220 points long, and no row moves when a starred graph is changed', async ({
+  page,
+}) => {
   const canvas = await Canvas.open(page, 'quadratic-general');
   await canvas.star.tap();
   await expect(page.getByTestId('favourite-note')).toBeVisible();
   await canvas.still();
-  const boxes = () => Promise.all([canvas.slider('a'), canvas.button('Increase a')].map((part) => part.boundingBox()));
+  const boxes = () =>
+    Promise.all([canvas.slider('a'), canvas.button('Increase a')].map((part) => part.boundingBox()));
   const before = await boxes();
   expect(before[0].width).toBeGreaterThanOrEqual(220);
   for (let taps = 0; taps < 2; taps++) await canvas.touch.tap(middleOf(before[1]));

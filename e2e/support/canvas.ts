@@ -33,6 +33,7 @@ export class Canvas {
     this.star = shown('star');
     this.slider = (key) => shown(`slider-${key}`);
     this.value = (key) => shown(`value-${key}`);
+    this.movingValue = (key) => shown(`moving-${key}`);
     this.grabBar = page.getByRole('button', { name: /the panel$/ });
   }
 
@@ -169,13 +170,15 @@ export class Canvas {
     await this.expectPicture((picture) => picture.expectCurve(f));
   }
 
-  /** Gives a way to read every text that the elements have shown since, however briefly. */
+  /** Gives a way to read every text that the elements have shown in any frame since. */
   async recordTexts(selector) {
     const texts = await this.page.evaluateHandle((wanted) => {
       const seen = new Set();
-      const note = () =>
-        document.querySelectorAll(wanted).forEach(({ textContent }) => seen.add(textContent));
-      new MutationObserver(note).observe(document, { subtree: true, childList: true, characterData: true });
+      const note = () => {
+        document.querySelectorAll(wanted).forEach(({ value, textContent }) => seen.add(value ?? textContent));
+        requestAnimationFrame(note);
+      };
+      note();
       return seen;
     }, selector);
     return () => texts.evaluate((seen) => [...seen]);

@@ -116,7 +116,7 @@ test('Sixty steps of a slider send the JS thread their moves alone, and React co
   for (let step = 1; step <= 60; step++) await pan.move({ x: onTrack(step % 2 ? 2.2 : 2.5) });
   // The graph alone is over 600 bytes, and a commit for each step would make 60.
   expect(traffic.bytes / 60).toBeLessThan(100);
-  expect([commits() > 0, commits() <= 14]).toEqual([true, true]);
+  expect([commits() > 0, commits() <= 5]).toEqual([true, true]);
   expect(equation()).toBe('y₁ = 2.5x² − 2x − 3');
 });
 
@@ -224,8 +224,7 @@ test('Dragging a through 0 skips it with a hint, and ticks there and at whole nu
   for (const value of [0.3, 0, 0.01, -0.5, -1, -1.02, -1.5]) {
     await pan.move({ x: onTrack(value) });
     heard.push(mockTick.mock.calls.length);
-    await wait(100);
-    if (value === 0) expect(screen.getByTestId('value-a')).toHaveTextContent('−0.1');
+    if (value === 0) expect(liveProps('moving-a').text).toBe('−0.1');
   }
   expect(heard).toEqual([0, 1, 1, 1, 2, 2, 2]);
   expect(mockTick).toHaveBeenLastCalledWith(Platform.select({ ios: 'selection', android: 'clock-tick' }));

@@ -189,6 +189,11 @@ export function createSession(
     setHighlight: (highlight) => {
       plot.highlight.set(highlight);
       store.setState({ highlight });
+      const { graph, settled } = store.getState();
+      // The view stays put under a finger.
+      if (!highlight?.points || graph !== settled) return;
+      const camera = viewfinder.revealing(graph, highlight.points, settledCamera);
+      if (camera !== settledCamera) moveCamera(camera);
     },
     moveCamera,
     frameKeyPoints: () => frameWith(viewfinder.fitted(store.getState().settled)),

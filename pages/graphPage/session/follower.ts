@@ -3,9 +3,8 @@ import type { StoreApi } from 'zustand';
 import { type Move, withMove } from '../../../utils/maths/graph/moves';
 import type { SessionState } from './session';
 
-/** How often React hears of a drag. A slider changes two short texts, and a dot may change a whole tab. */
-const SLIDER_MS = 100;
-const DOT_MS = 200;
+/** How often React hears of a drag, for the caption and the tabs. The canvas and the sliders do not wait for it. */
+const PAUSE_MS = 250;
 
 export interface Follower {
   follow: (moves: Move[]) => void;
@@ -18,12 +17,11 @@ export function createFollower(store: StoreApi<SessionState>): Follower {
   /** The latest move of each number. Two fingers can be on two sliders. */
   const waiting = new Map<string, Move>();
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let pause = SLIDER_MS;
 
   function show(): void {
     const moves = [...waiting.values()];
     waiting.clear();
-    timer = moves.length > 0 ? setTimeout(show, pause) : undefined;
+    timer = moves.length > 0 ? setTimeout(show, PAUSE_MS) : undefined;
     if (moves.length > 0)
       store.setState(({ graph }) => ({
         graph: moves.reduce(withMove, graph),
@@ -35,7 +33,6 @@ export function createFollower(store: StoreApi<SessionState>): Follower {
   return {
     follow: (moves) => {
       for (const move of moves) waiting.set(JSON.stringify(move.address), move);
-      pause = moves.length > 1 || 'point' in moves[0].address ? DOT_MS : SLIDER_MS;
       if (timer === undefined) show();
     },
     stop: () => {

@@ -1,11 +1,12 @@
 import type { SharedValue } from 'react-native-reanimated';
 
 import { usualCamera } from '../../../utils/graphs/graphSetup';
+import type { ExactPoint } from '../../../utils/maths/exact/points';
 import type { Graph } from '../../../utils/maths/graph/graph';
 import { freshMemory } from '../../../utils/maths/scene/memory';
 import type { Stage } from '../../../utils/maths/scene/types';
 import type { Area, Camera } from '../../../utils/maths/view/camera';
-import { framing, hidesKeyPoints } from '../../../utils/maths/view/framing';
+import { framing, hidesKeyPoints, revealing } from '../../../utils/maths/view/framing';
 import { mathsFont } from '../../../utils/typeset/liveMaths';
 
 /** Framing for one visit to the canvas, on the stage as it is at each call. */
@@ -14,6 +15,8 @@ export interface Viewfinder {
   framed: (graph: Graph) => Camera | null;
   /** As close as the key points allow. */
   fitted: (graph: Graph) => Camera | null;
+  /** The same view, unless it hides one of some lit points. */
+  revealing: (graph: Graph, lit: ExactPoint[], camera: Camera) => Camera;
   hides: (graph: Graph, camera: Camera) => boolean;
   /** The free part of the canvas. A guess until the page is measured. */
   area: () => Area;
@@ -27,6 +30,8 @@ export function createViewfinder(stage: SharedValue<Stage>): Viewfinder {
   return {
     framed: (graph) => cameraFor(graph, usualCamera(graph)),
     fitted: (graph) => cameraFor(graph),
+    revealing: (graph, lit, camera) =>
+      isMeasured() ? revealing(graph, lit, camera, stage.get(), memory) : camera,
     hides: (graph, camera) => isMeasured() && hidesKeyPoints(graph, camera, stage.get(), memory),
     area: () => (isMeasured() ? stage.get() : { width: 1, height: 1 }),
   };

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Tappable from '../../../components/controls/Tappable';
 import { graphFault } from '../../../utils/maths/entries/graphLimits';
@@ -12,26 +12,13 @@ import { faultText } from '../../../utils/strings/entries';
 import { graphStrings } from '../../../utils/strings/graph';
 import { colours, radius, typography } from '../../../utils/theme';
 import ValueDialog from '../editor/ValueDialog';
-import { useSession, useSessionState } from '../session/session';
+import { useSession } from '../session/session';
 import type { Slider } from './slidersOf';
+import ValueText from './ValueText';
 
 interface Props {
   slider: Slider;
   onTouched: () => void;
-}
-
-function ValueText({ slider: { address, param } }: Pick<Props, 'slider'>): ReactElement {
-  const text = useSessionState(({ graph }) => plain(valueText(valueAt(graph, address) ?? ZERO)));
-  return (
-    <Text
-      testID={`value-${param.key}`}
-      numberOfLines={1}
-      style={[styles.chip, text.length > 6 && styles.long, text.length > 9 && styles.longest]}
-      maxFontSizeMultiplier={1.2}
-    >
-      {text}
-    </Text>
-  );
 }
 
 export default function ValueChip({ slider, onTouched }: Props): ReactElement {
@@ -72,17 +59,4 @@ export default function ValueChip({ slider, onTouched }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center' },
-  // One width for every value, so that the track keeps its length during a drag.
-  chip: {
-    ...typography.body,
-    width: 72,
-    paddingHorizontal: 2,
-    lineHeight: 32,
-    textAlign: 'center',
-    overflow: 'hidden',
-    borderRadius: radius.chip,
-    backgroundColor: colours.chip,
-  },
-  long: { fontSize: 13 },
-  longest: { fontSize: 10 },
 });

@@ -42,7 +42,7 @@ function ticksOf(view: Projection, angular: boolean): { xTicks: Tick[]; yTicks: 
 /** A line from `tail` to `tip`, with an arrowhead. One of dx and dy is ±1, and the other 0. */
 function arrow(tail: ScreenPoint, tip: ScreenPoint, dx: number, dy: number): ScreenPoint[] {
   const points = [tail, tip];
-  for (const side of [-1, -0.5, 0.5, 1]) {
+  for (const side of [-1, 1]) {
     const across = side * ARROW_HALF_WIDTH;
     points.push(tip, {
       x: tip.x - dx * ARROW_LENGTH + dy * across,

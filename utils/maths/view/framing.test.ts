@@ -1,14 +1,16 @@
 import fc from 'fast-check';
 
 import { mathsFont } from '../../typeset/liveMaths';
+import { pointOn } from '../answers/keyPoints';
 import { pointText } from '../exact/points';
+import { ratio } from '../exact/ratio';
 import { plain } from '../notation/notation';
 import { arrange } from '../scene/arrangement';
 import { freshMemory } from '../scene/memory';
 import { numbersIn, QUADRATICS, typedCurves } from '../testing/curves';
 import { cameraAt, familyGraph, nearCameras, PHONE, problems, sceneOf, typedGraph } from '../testing/scenes';
 import { project } from './camera';
-import { framing, hidesKeyPoints } from './framing';
+import { framing, hidesKeyPoints, revealing } from './framing';
 
 const HOME = cameraAt(0, 0, 12);
 
@@ -47,6 +49,7 @@ describe.each([
     ['y=10x+20', ['(−2, 0)', '(0, 20)']],
     ['y=20x(x≥0);y=10x+150(x≥0);y=600(x≥0)', ['(15, 300)', '(30, 600)', '(45, 600)']],
     ['y=0.1x+30(x≥0);y=0.2x(x≥0)', ['(300, 60)']],
+    ['w=-20x²+100x+6000(1≤x≤20，x为整数)', ['(1, 6080)', '(20, 0)']],
     ['y=-1/80x²+2x', ['(80, 80)']],
   ])('%s is framed on %j', (entries, points) => {
     expect(names(frame(typedGraph(entries), stage))).toEqual(expect.arrayContaining(points));
@@ -140,6 +143,15 @@ test('Any vertex that panning can reach is framed', () => {
     }),
     { numRuns: 250 },
   );
+});
+
+test('A lit point is brought into view only if it is hidden', () => {
+  const graph = typedGraph('y=1.5x+3.5');
+  const viewWith = (x) =>
+    revealing(graph, [pointOn(graph, 0, ratio(x))], HOME, LARGE, freshMemory(mathsFont));
+  expect(viewWith(-1)).toBe(HOME);
+  const { xMax, yMax } = project(viewWith(11), LARGE);
+  expect([xMax > 11, yMax > 20]).toEqual([true, true]);
 });
 
 test('A wave is offered again only once all of it is out of view', () => {

@@ -1,17 +1,19 @@
 import { type KeyFeatures, keyFeaturesOf } from '../answers/keyPoints';
 import type { KeyPoint } from '../answers/types';
 import { clamp } from '../clamp';
-import { type Graph, selectedFunction } from '../graph/graph';
+import type { ExactPoint } from '../exact/points';
+import { toSurd } from '../exact/real';
+import { type Graph, type GraphPoint, selectedFunction } from '../graph/graph';
 import { arrange } from '../scene/arrangement';
 import { curvesOf } from '../scene/composeScene';
 import { drawnCurve } from '../scene/curves';
 import { needsLabel } from '../scene/dots';
 import { remembered, type SceneMemory } from '../scene/memory';
 import type { Stage } from '../scene/types';
-import { type Camera, project } from './camera';
+import { type Camera, project, screenPoint } from './camera';
 import { camerasFor, isNeedle, type Spot } from './fitting';
 import { outlineOf } from './outline';
-import { type Box, CARD_HEIGHT, HEADER_GAP } from './screen';
+import { type Box, CARD_HEIGHT, HEADER_GAP, type ScreenPoint } from './screen';
 
 export interface Framing {
   camera: Camera;
@@ -163,4 +165,24 @@ export function hidesKeyPoints(graph: Graph, camera: Camera, onStage: Stage, mem
   if (hidden.length === 0) return false;
   const framed = remembered(memory, 'framed', [graph, onStage], () => framing(graph, stage, memory)?.framed);
   return !framed || framed.some((point) => hidden.includes(point));
+}
+
+/** A view that also holds some lit points: this one if they are in the clear, and else the graph framed with them. */
+export function revealing(
+  graph: Graph,
+  lit: ExactPoint[],
+  camera: Camera,
+  stage: Stage,
+  memory: SceneMemory,
+): Camera {
+  const view = project(camera, stage);
+  const room = roomOn(stage, 0);
+  const isClear = ({ x, y }: ScreenPoint): boolean =>
+    x >= 0 && x <= room.right && y >= room.top && y <= room.bottom;
+  if (lit.every((point) => isClear(screenPoint(view, point)))) return camera;
+  const points = lit.map(({ x, y }): GraphPoint => ({
+    name: '',
+    place: { kind: 'typed', x: toSurd(x.real), y: toSurd(y.real) },
+  }));
+  return framing({ ...graph, points: [...points, ...graph.points] }, stage, memory)?.camera ?? camera;
 }
