@@ -74,7 +74,6 @@ export function makeBrushes(inBlack = false): Brushes {
       hairlines,
       fineLines: pen(StrokeCap.Butt),
       lines: pen(StrokeCap.Butt),
-      roundLines: pen(StrokeCap.Round),
       squareLines: pen(StrokeCap.Square),
       dashedLines,
       dots: pen(StrokeCap.Round),

@@ -94,9 +94,11 @@ function paintRun(
 export function paintScene(canvas: SkCanvas, layers: Layer[], brushes: Brushes): void {
   const settings: Settings = {};
   canvas.clear(brushes.inks.paper);
-  for (const { card, halo, strokes, text } of layers) {
+  for (const { card, strokes } of layers) {
     if (card) paintCard(canvas, card, brushes, settings);
     for (const stroke of strokes) paintStroke(canvas, stroke, brushes, settings);
-    for (const run of text) paintRun(canvas, run, halo === true, brushes, settings);
   }
+  // No text lies under a card, and all of it together is one batch for the graphics processor.
+  for (const { halo, text } of layers)
+    for (const run of text) paintRun(canvas, run, halo === true, brushes, settings);
 }

@@ -10,7 +10,6 @@ import { plain } from '../../../utils/maths/notation/notation';
 import { reachFor } from '../../../utils/maths/touch/slider';
 import { faultText } from '../../../utils/strings/entries';
 import { graphStrings } from '../../../utils/strings/graph';
-import { colours, radius, typography } from '../../../utils/theme';
 import ValueDialog from '../editor/ValueDialog';
 import { useSession } from '../session/session';
 import type { Slider } from './slidersOf';

@@ -2,10 +2,9 @@ import { equationWithRange, nameOf } from '../graph/equations';
 import { type Graph, type Piece, selectedFunction } from '../graph/graph';
 import { type Notation, untoned } from '../notation/notation';
 import type { Area } from '../view/camera';
-import { functionPen, GHOST_PEN, type Pen } from './curves';
-import { dashed } from './dashes';
+import { functionPen, GHOST_PEN, type Pen, penStrokes } from './curves';
 import { sizeToFit } from './legend';
-import { heightOf, labelAt, layoutOf, letter, stroke, widthOf } from './lettering';
+import { heightOf, labelAt, layoutOf, letter, widthOf } from './lettering';
 import type { Layer, Stroke, Typesetter } from './types';
 
 const SIZE = 17;
@@ -55,7 +54,7 @@ export function composeBand(
       { x: left, y: middle },
       { x: left + SWATCH_LENGTH, y: middle },
     ];
-    if (indent) swatches.push(stroke('roundLines', dashed(line, pen.dashes), pen.ink, pen.width));
+    if (indent) swatches.push(...penStrokes(line, pen));
     y = label.bottom + ROW_GAP;
     return label;
   });

@@ -268,9 +268,9 @@ test('The drawn line passes within half a device pixel of each of sample’s poi
           ]);
         });
       const sampled = linesAt(1);
-      const ends = strokesIn(compose(scene), 'function0').flatMap(({ points, copies, spacing }) =>
-        allLines({ ends: points, copies, spacing }),
-      );
+      const ends = strokesIn(compose(scene), 'function0')
+        .filter(({ kind }) => kind !== 'dots')
+        .flatMap(({ points, copies, spacing }) => allLines({ ends: points, copies, spacing }));
       const drawn = ends.flatMap((end, index) => (index % 2 ? [] : [[end, ends[index + 1]]]));
       const worst = Math.max(
         strays(

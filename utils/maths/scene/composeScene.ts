@@ -11,8 +11,9 @@ import {
   asymptoteStroke,
   CROWDED,
   crowding,
-  curveStroke,
+  curveStrokes,
   drawnCurve,
+  faded,
   FUNCTION_INKS,
   functionPen,
   GHOST_PEN,
@@ -36,7 +37,7 @@ export function atRest(scene: StillScene): SceneInput {
   return { ...scene, curves: curvesOf(scene.graph), trail: [] };
 }
 
-function curveStrokes(
+function allCurves(
   { graph, curves, ghost, trail, stage }: SceneInput,
   view: Projection,
   memory: SceneMemory,
@@ -45,12 +46,14 @@ function curveStrokes(
   const copies = trail
     // Copies of a crowded curve would only fill its gaps.
     .filter((copy) => crowding(shapeOf(copy), view) > CROWDED)
-    .map((copy, index) => ({
-      ...remembered(memory, `trail${index}`, [view, copy], () =>
-        curveStroke(copy, GHOST_PEN, view, pixelRatio),
+    .map((copy, index) =>
+      faded(
+        remembered(memory, `trail${index}`, [view, copy], () =>
+          curveStrokes(copy, GHOST_PEN, view, pixelRatio),
+        ),
+        (0.8 * (index + 1)) / trail.length,
       ),
-      opacity: (0.8 * (index + 1)) / trail.length,
-    }));
+    );
   const ghosts = remembered(memory, 'ghost', [view, ghost], () =>
     (ghost ?? []).flatMap((piece) =>
       pieceStrokes(drawnCurve(piece), piece.range, GHOST_PEN, view, pixelRatio, false),
@@ -96,7 +99,7 @@ export function composeScene(input: SceneInput, memory: SceneMemory): Layer[] {
   const handle = remembered(memory, 'handle', [view], () =>
     stage.medium === 'screen' ? scaleHandleStrokes(view, stage) : [],
   );
-  const curves = curveStrokes(input, view, memory);
+  const curves = allCurves(input, view, memory);
   return [
     { strokes: axes.strokes.concat(asymptotes, under, curves, backings, dots, handle), text: [] },
     remembered(memory, 'halos', crossed, () => ({ halo: true, strokes: [], text: letter(crossed).text })),

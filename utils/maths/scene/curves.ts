@@ -12,6 +12,7 @@ import { type DrawnCurve, outlineOf } from '../view/outline';
 import type { ScreenPoint } from '../view/screen';
 import { OVERDRAW } from '../view/thin';
 import { dashed, FUNCTION_DASHES } from './dashes';
+import { joined } from './joins';
 import { stroke } from './lettering';
 import type { Ink, Stroke } from './types';
 
@@ -52,27 +53,38 @@ export function crowding(shape: Shape, view: Projection): number {
   return ((shape.poles ?? shape.turns)?.spacing ?? Infinity) * view.xScale;
 }
 
-export function curveStroke(
+/** Line pairs in a pen's ink and dashes. */
+export function penStrokes(ends: ScreenPoint[], { ink, width, dashes }: Pen): Stroke[] {
+  if (dashes.length > 0) return [stroke('squareLines', dashed(ends, dashes), ink, width)];
+  const { lines, dots } = joined(ends);
+  return [stroke('lines', lines, ink, width), stroke('dots', dots, ink, width)];
+}
+
+export function curveStrokes(
   curve: DrawnCurve,
   pen: Pen,
   view: Projection,
   pixelRatio: number,
   from = -Infinity,
   to = Infinity,
-): Stroke {
-  const outline = outlineOf(curve, view, pixelRatio, from, to);
+): Stroke[] {
+  const { ends, copies, spacing } = outlineOf(curve, view, pixelRatio, from, to);
   const gap = crowding(shapeOf(curve), view);
+  const { ink } = pen;
   const width = Math.max(THINNEST, pen.width * Math.min(1, gap / 12));
-  const points = gap > CROWDED ? dashed(outline.ends, pen.dashes) : outline.ends;
+  const pixels = width * pixelRatio;
+  let strokes: Stroke[];
   // Skia draws a path of hairlines in one go. Opacity keeps the ink the same on a coarse screen.
-  // Round ends close the joins. So do square ones, which cost less, and on a thin line their corners do not show.
-  const made =
-    width * pixelRatio < HAIRLINE_LIMIT
-      ? stroke('fineLines', points, pen.ink, 0, Math.min(1, width * pixelRatio))
-      : stroke(gap < CROWDED && width <= GHOST_WIDTH ? 'squareLines' : 'roundLines', points, pen.ink, width);
-  made.copies = outline.copies;
-  made.spacing = outline.spacing;
-  return made;
+  if (pixels < HAIRLINE_LIMIT) strokes = [stroke('fineLines', ends, ink, 0, Math.min(1, pixels))];
+  // Square ends close the joins too, and on a thin line their corners do not show.
+  else if (gap < CROWDED && width <= GHOST_WIDTH) strokes = [stroke('squareLines', ends, ink, width)];
+  else strokes = penStrokes(ends, { ink, width, dashes: gap > CROWDED ? pen.dashes : [] });
+  return copies === 1 ? strokes : strokes.map((one) => ({ ...one, copies, spacing }));
+}
+
+/** Without the dots at its turns, which would show as beads through the pale ink. */
+export function faded([lines]: Stroke[], opacity: number): Stroke {
+  return { ...lines, opacity: opacity * lines.opacity };
 }
 
 function wholeDots(curve: DrawnCurve, pen: Pen, view: Projection, from: number, to: number): Stroke {
@@ -94,18 +106,14 @@ export function pieceStrokes(
   pixelRatio: number,
   showsRest: boolean,
 ): Stroke[] {
-  if (!range) return [curveStroke(curve, pen, view, pixelRatio)];
+  if (!range) return curveStrokes(curve, pen, view, pixelRatio);
   const { from, to } = spanOf(range);
   const within = range.wholeOnly
-    ? wholeDots(curve, pen, view, from, to)
-    : curveStroke(curve, pen, view, pixelRatio, from, to);
-  if (!showsRest) return [within];
-  const rest = curveStroke(curve, { ink: pen.ink, width: GHOST_WIDTH, dashes: [] }, view, pixelRatio);
-  // Round ends would overlap, and show as beads through the faint ink.
-  return [
-    { ...rest, kind: rest.kind === 'roundLines' ? 'lines' : rest.kind, opacity: FAINT * rest.opacity },
-    within,
-  ];
+    ? [wholeDots(curve, pen, view, from, to)]
+    : curveStrokes(curve, pen, view, pixelRatio, from, to);
+  if (!showsRest) return within;
+  const rest = curveStrokes(curve, { ink: pen.ink, width: GHOST_WIDTH, dashes: [] }, view, pixelRatio);
+  return [faded(rest, FAINT)].concat(within);
 }
 
 export function asymptoteStroke(shape: Shape, view: Projection): Stroke {

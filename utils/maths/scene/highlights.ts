@@ -6,7 +6,7 @@ import { spanOf } from '../graph/ranges';
 import { screenPoint, screenX } from '../view/camera';
 import type { ScreenPoint } from '../view/screen';
 import { OVERDRAW } from '../view/thin';
-import { curveStroke, type Pen } from './curves';
+import { curveStrokes, type Pen } from './curves';
 import { type Drawing, polygonStrokes } from './figures';
 import { layoutOf, stroke } from './lettering';
 import { AROUND, place, type Surroundings } from './placement';
@@ -25,9 +25,9 @@ export function drawHighlight(
 ): Drawing & { dots: ScreenPoint[] } {
   const { view, decimals } = surroundings;
   const glows = stretches.flatMap(({ owner, from, to }) =>
-    (curves[owner] ?? []).map((curve, piece) => {
+    (curves[owner] ?? []).flatMap((curve, piece) => {
       const span = spanOf(graph.functions[owner].pieces[piece].range);
-      return curveStroke(
+      return curveStrokes(
         curve,
         GLOW_PEN,
         view,

@@ -40,8 +40,7 @@ export type Ink =
 /** Many lines or dots of one look, drawn with one call. Lines are pairs of points. */
 export interface Stroke {
   /** Hairlines and fine lines are one device pixel wide, and only the latter are smoothed. */
-  kind:
-    'hairlines' | 'fineLines' | 'lines' | 'roundLines' | 'squareLines' | 'dashedLines' | 'dots' | 'polygon';
+  kind: 'hairlines' | 'fineLines' | 'lines' | 'squareLines' | 'dashedLines' | 'dots' | 'polygon';
   points: ScreenPoint[];
   ink: Ink;
   width: number;

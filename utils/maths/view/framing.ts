@@ -44,9 +44,17 @@ function roomOn({ width, height, safeTop, legendWidth, covered, scaleButton }: S
       .map((box) => box.top + margin / 2),
   );
   const vertical = clamp((foot - top - LEAST_ROOM) / 4, 0, margin);
+  const buttons = covered.filter(
+    (box) => box.left === 0 && box.top < height / 2 && box.bottom > top + vertical,
+  );
+  // Beside a button, the wider margin holds a whole label.
+  const left = Math.max(
+    margin + 12,
+    ...buttons.map((box) => box.right + (margin > MARGINS[0] ? margin : 12)),
+  );
   const right = width - (legendWidth > 0 ? BUTTON_COLUMN : 0) - margin;
   return {
-    left: margin + 12,
+    left,
     top: top + vertical,
     right,
     bottom: Math.max(foot - vertical, top + vertical + 1),
