@@ -41,7 +41,7 @@ function roomOn({ width, height, safeTop, legendWidth, covered, scaleButton }: S
     ...covered
       .concat(scaleButton ?? [])
       .filter((box) => box.top > height / 2)
-      .map((box) => box.top + margin / 2),
+      .map((box) => box.top + LEAST_ROOM / 3),
   );
   const vertical = clamp((foot - top - LEAST_ROOM) / 4, 0, margin);
   const buttons = covered.filter(
