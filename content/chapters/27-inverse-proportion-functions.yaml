@@ -189,10 +189,10 @@ points:
         - plot "6/x" 1.3 5.5 accent
         - dot P
     examExample: |-
-      如图，点 $A$ 在 $y=\frac{k}{x}$（$k<0$，$x<0$）的图象上，点 $B$ 在 $y=\frac8x$（$x>0$）的图象上，$AB\parallel x$ 轴，交 $y$ 轴于点 $D$。点 $C$ 在 $x$ 轴上，$\triangle ABC$ 的面积是 $5$。
+      点 $A$ 在 $y=\frac{k}{x}$（$k<0$，$x<0$）的图象上，点 $B$ 在 $y=\frac8x$（$x>0$）的图象上，$AB\parallel x$ 轴，交 $y$ 轴于点 $D$。点 $C$ 在 $x$ 轴上，$\triangle ABC$ 的面积是 $5$。
       （1）求 $k$；
       （2）若 $OA\perp OB$，求点 $B$ 的坐标。
-      解：（1）连接 $OA$，$OB$。$\because AB\parallel x$ 轴，
+      解：（1）如图，连接 $OA$，$OB$。$\because AB\parallel x$ 轴，
       $\therefore S_{\triangle AOB}=S_{\triangle ABC}=5$（同底等高）。
       $\because S_{\triangle BOD}=\frac12\times8=4$，$\therefore S_{\triangle AOD}=5-4=1$。
       $\therefore\frac12|k|=1$。又 $k<0$，$\therefore k=-2$。
