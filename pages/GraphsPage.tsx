@@ -15,6 +15,7 @@ import { graphOf } from '../utils/maths/graph/graph';
 import { defaultCurve } from '../utils/maths/graph/presets';
 import { maths } from '../utils/maths/notation/notation';
 import { cameraOf } from '../utils/maths/view/camera';
+import { useOfferOfGraph } from '../utils/screen/graphOffer';
 import type { PageProps } from '../utils/screen/navigation';
 import { editorStrings } from '../utils/strings/editor';
 import { graphStrings } from '../utils/strings/graph';
@@ -42,6 +43,7 @@ const STARTS = [
 ] as const;
 
 export default function GraphsPage({ navigation }: PageProps<'Graphs'>): ReactElement {
+  useOfferOfGraph();
   const pictureSize = useWindowDimensions().width < NARROW_WIDTH ? 52 : 68;
   return (
     <PageFrame title={graphStrings.title}>

@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import type { GraphLink } from '../../Types';
 import { presetById } from '../../utils/graphs/graphSetup';
 import { addressOf, linkedOpening } from '../../utils/graphs/links';
+import { useOfferOfGraph } from '../../utils/screen/graphOffer';
 import { useStack } from '../../utils/screen/navigation';
 import { readingStrings } from '../../utils/strings/reading';
 import LinkCard from '../cards/LinkCard';
@@ -15,6 +16,7 @@ interface Props {
 /** Opens a lesson's graph as a scratch copy. */
 export default function GraphLinkCard({ link }: Props): ReactElement {
   const stack = useStack();
+  useOfferOfGraph();
   const { address, graph } = useMemo(() => {
     const to = addressOf(link);
     return { address: to, graph: linkedOpening(presetById(to.presetId) ?? null, to)?.graph ?? null };

@@ -8,7 +8,7 @@ import FavouritesPage from '../../pages/favouritesPage/FavouritesPage';
 import FormulaPage from '../../pages/FormulaPage';
 import FormulasPage from '../../pages/formulasPage/FormulasPage';
 import GradesPage from '../../pages/GradesPage';
-import LazyGraphPage, { prepareGraphPage } from '../../pages/graphPage/loading/LazyGraphPage';
+import LazyGraphPage from '../../pages/graphPage/loading/LazyGraphPage';
 import GraphsPage from '../../pages/GraphsPage';
 import HomePage from '../../pages/homePage/HomePage';
 import MistakeCategoriesPage from '../../pages/MistakeCategoriesPage';
@@ -69,7 +69,7 @@ export default function Routes(): ReactElement {
         )}
       >
         <Stack.Screen name="Home" component={HomePage} />
-        <Stack.Screen name="Graphs" component={GraphsPage} listeners={{ transitionEnd: prepareGraphPage }} />
+        <Stack.Screen name="Graphs" component={GraphsPage} />
         <Stack.Screen name="Graph" component={LazyGraphPage} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Grades" component={GradesPage} />
         <Stack.Screen name="Term" component={TermPage} />
