@@ -115,7 +115,7 @@ export const TOURS = {
     await tap(page, 'Mistakes by category|易错题分类');
     await inspect('mastery', row(page, category.title));
     await choose(page, 'History|记录');
-    await inspect('history', byId(page, 'history-row'));
+    await inspect('history', byId(page, 'history-row').first());
   },
 
   'search and settings': async (page, inspect) => {

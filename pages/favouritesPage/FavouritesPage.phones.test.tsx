@@ -64,7 +64,10 @@ test('The filter shows its matches in a day that was folded, with the part of a 
 
 test('A graph that cannot be read is listed as unreadable, with its name, and stays stored', async () => {
   const repository = await openFavourites([
-    graph('1', { name: '作业', graph: fixtureGraph('1', { presetId: 'cubic' }) }),
+    graph('1', {
+      name: '作业',
+      graph: JSON.parse(JSON.stringify(fixtureGraph()).replaceAll('linear', 'cubic')),
+    }),
     graph('2', { graph: {} }),
     graph('3', { graph: undefined, garbledGraph: '{' }),
   ]);

@@ -74,7 +74,7 @@ async function shownByStores() {
     log: (await readLog({ latest: 999 })).map(({ itemId, deed }) => `${itemId} ${deed}`),
     misses: [...misses.values()].flatMap(({ itemId, count }) => Array(count).fill(itemId)).sort(),
     decisions: latestFirst(mastery).map(({ mistakeId, mastered }) => ({ id: mistakeId, mastered })),
-    slope: useGraphStates.getState().states.get('linear')?.paramValues.k,
+    graph: useGraphStates.getState().states.get('linear'),
     queries: useRecentQueries.getState().queries,
   };
 }
@@ -125,7 +125,7 @@ async function play(steps, open) {
       read: () => both(markRead(`p${n}`), `p${n}`),
       master: () => both(setMastered(`m${n}`, b % 3 > 0), `m${n}`, b % 3 > 0),
       unmaster: () => both(resetMastery([`m${n}`, 'm10']), [`m${n}`, 'm10']),
-      plot: () => both(storeGraphState(fixtureGraph(`${b}`)), `${b}`),
+      plot: () => both(storeGraphState(fixtureGraph(`${b}`)), fixtureGraph(`${b}`)),
       search: () => both(rememberQuery(` 词${b % 14} `), `词${b % 14}`),
       forgetQueries: () => both(forgetQueries()),
       reset: () => both(resetAllProgress()),

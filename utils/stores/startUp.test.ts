@@ -161,7 +161,7 @@ describe('A database that cannot be used', () => {
     expect(useStorage.getState()).toMatchObject({ ready: true, trouble });
     expect(await titleOf('p1')).toBe('知识点 p1');
     await storeGraphState(fixtureGraph('3'));
-    expect(useGraphStates.getState().states.get('linear').paramValues.k).toBe('3');
+    expect(useGraphStates.getState().states.get('linear')).toEqual(fixtureGraph('3'));
     device.quit();
     expect(readFileSync(device.path()).equals(bytes)).toBe(true);
   }

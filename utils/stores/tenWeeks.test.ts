@@ -95,6 +95,7 @@ async function live(days, device, seen) {
     await launchOn(device, content);
     await watchForSetBack();
     model.lookAtClock();
+    seen.offsets.add(new Date().getTimezoneOffset());
     seen.longest = Math.max(seen.longest, due().length);
     for (const remembered of checks) {
       const list = model.due();
@@ -127,7 +128,7 @@ afterEach(() => {
 });
 
 test('Ten weeks of days, with gaps, wrong clocks and journeys, give the counts and due lists of a plain model', async () => {
-  const seen = { longest: 0, checks: 0 };
+  const seen = { longest: 0, checks: 0, offsets: new Set() };
   await fc.assert(
     fc.asyncProperty(fc.array(pupilsDay, { minLength: 70, maxLength: 70 }), async (days) => {
       const device = temporaryDevice();
@@ -135,6 +136,7 @@ test('Ten weeks of days, with gaps, wrong clocks and journeys, give the counts a
     }),
     { numRuns: process.env.STRESS ? 60 : 2, unbiased: true, endOnFailure: true },
   );
+  expect(seen.offsets.size).toBeGreaterThan(2);
   expect(seen.longest).toBe(20);
   expect(seen.checks).toBeGreaterThan(200);
 }, 900_000);

@@ -5,7 +5,7 @@ export function studyModel() {
     run,
     places = 0;
   const clear = () => {
-    state = { favourites: [], reads: [], visits: [], decisions: [], log: [], slope: undefined, queries: [] };
+    state = { favourites: [], reads: [], visits: [], decisions: [], log: [], graph: undefined, queries: [] };
     [removed, run] = [new Map(), new Set()];
   };
   clear();
@@ -78,7 +78,7 @@ export function studyModel() {
         decide(id);
       }
     },
-    plot: (k) => void (state.slope = k),
+    plot: (graph) => void (state.graph = graph),
     search: (query) => void (state.queries = toFront(state.queries, query).slice(0, 10)),
     forgetQueries: () => void (state.queries = []),
     reset: clear,
@@ -128,7 +128,7 @@ export function studyModel() {
         .filter(({ deed }) => ['again', 'forgot'].includes(deed))
         .map(({ id }) => id)
         .sort(),
-      slope: state.slope,
+      graph: state.graph,
       queries: state.queries,
     }),
   };
