@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import BackButton from '../../../components/controls/BackButton';
 import RoundButton from '../../../components/controls/RoundButton';
-import { EMPTY_GRAPH } from '../../../utils/maths/graph/graph';
 import { HEADER_GAP } from '../../../utils/maths/view/screen';
 import { graphStrings } from '../../../utils/strings/graph';
 import { space } from '../../../utils/theme';
@@ -12,30 +11,19 @@ import SaveImageButton from '../saving/SaveImageButton';
 import { useSession, useSessionState } from '../session/session';
 import EquationButton from './EquationButton';
 import GraphStar from './GraphStar';
+import NewProblemButton from './NewProblemButton';
 
 function CanvasButtons(): ReactElement {
-  const { preset, edit, setEditing, resetView, undo } = useSession();
+  const { preset, resetView, undo } = useSession();
   const top = useSafeAreaInsets().top + HEADER_GAP;
   const editing = useSessionState((state) => state.editing !== null);
   const canUndo = useSessionState((state) => state.canUndo || state.sweep !== null);
-
-  function startAfresh(): void {
-    edit(() => EMPTY_GRAPH, { frame: true });
-    setEditing({ kind: 'new' });
-  }
 
   return (
     <View style={[styles.buttons, { top }]}>
       <View style={styles.column}>
         <BackButton floating />
-        {!editing && !preset && (
-          <RoundButton
-            floating
-            icon="file-plus-outline"
-            label={graphStrings.newProblem}
-            onPress={startAfresh}
-          />
-        )}
+        {!editing && !preset && <NewProblemButton />}
       </View>
       {!editing && <EquationButton />}
       {!editing && (

@@ -23,6 +23,8 @@ const NUMBER_SIZE = 12;
 const NAME_SIZE = 15;
 const CHARACTER_WIDTH = 7;
 const GAP = 4;
+/** The letter of the x-axis moves this far in from the edge when a button would hide it. */
+const BUTTON_ROOM = 70;
 const OWN_SCALE_SPACING = 32;
 const ARROW_LENGTH = 9;
 const ARROW_HALF_WIDTH = 3;
@@ -56,7 +58,7 @@ function arrow(tail: ScreenPoint, tip: ScreenPoint, dx: number, dy: number): Scr
 export function composeAxes(
   view: Projection,
   angular: boolean,
-  { safeTop, medium }: Stage,
+  { safeTop, covered, medium }: Stage,
   letters: { x: string; y: string },
   type: Typesetter,
 ): Axes {
@@ -72,7 +74,10 @@ export function composeAxes(
   const names: Label[] = [];
   if (xAxisShown) {
     lines = arrow({ x: 0, y: originY }, { x: width - 1, y: originY }, 1, 0);
-    names.push(labelAt(layoutOf(type, letters.x), NAME_SIZE, 'text', width - 14, originY - 21));
+    const places = [14, BUTTON_ROOM].map((inset) =>
+      labelAt(layoutOf(type, letters.x), NAME_SIZE, 'text', width - inset, originY - 21),
+    );
+    names.push(overlapsAny(places[0], covered) ? places[1] : places[0]);
   }
   if (yAxisShown) {
     lines = lines.concat(arrow({ x: originX, y: foot }, { x: originX, y: safeTop + 1 }, 0, -1));
