@@ -9,9 +9,9 @@ import * as surface from '../../components/Plot/useSurface';
 import { PRESET_IDS } from '../../utils/maths/testing/curves';
 import { familyGraph, typedGraph } from '../../utils/maths/testing/scenes';
 import { useFavourites } from '../../utils/stores/favouritesStore';
-import { countCommits } from './testing/countCommits';
 import { drag, gestureOn, onCanvas, onSlider } from './testing/fingers';
 import {
+  countCommits,
   equation,
   measure,
   openGraph,

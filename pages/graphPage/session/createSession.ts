@@ -160,6 +160,8 @@ export function createSession(
     follow: follower.follow,
     settle: (joins) => settle({ joins }),
     restage: () => {
+      // A caption can come and go in mid-drag, when neither the view nor Undo may hear of it.
+      if (store.getState().graph !== store.getState().settled) return;
       const graph = draft ?? store.getState().settled;
       const reframes =
         followsSheet && (isFramingDue || draft !== null || viewfinder.hides(graph, settledCamera));

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 
 import { contentSummary } from '../../../utils/content/bundledContent';
 import { equationsIn } from '../../../utils/graphs/graphWords';
@@ -10,11 +11,23 @@ import { graphStrings } from '../../../utils/strings/graph';
 import { fixtureContent, fixtureGraph } from '../../../utils/testing/fixtureContent';
 import { openApp, press } from '../../testing/openApp';
 import CanvasWithSheet from '../CanvasWithSheet';
+import GraphPage from '../GraphPage';
 
 // Jest has no `import()`.
-jest.mock('../loading/loadGraphPage', () => ({
-  loadGraphPage: async () => require('../GraphPage'),
-}));
+jest.mock('../loading/loadGraphPage', () => ({ loadGraphPage: async () => ({ default: mockPage }) }));
+
+let commits = 0;
+const mockPage = (props) => (
+  <Profiler id="canvas" onRender={() => commits++}>
+    <GraphPage {...props} />
+  </Profiler>
+);
+
+/** Gives a way to read how many times React has committed anything on the graph page since. */
+export function countCommits() {
+  const before = commits;
+  return () => commits - before;
+}
 
 export { press };
 
