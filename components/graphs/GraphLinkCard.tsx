@@ -5,16 +5,16 @@ import { presetById } from '../../utils/graphs/graphSetup';
 import { addressOf, linkedOpening } from '../../utils/graphs/links';
 import { useOfferOfGraph } from '../../utils/screen/graphOffer';
 import { useStack } from '../../utils/screen/navigation';
-import { readingStrings } from '../../utils/strings/reading';
 import LinkCard from '../cards/LinkCard';
 import GraphThumbnail from './GraphThumbnail';
 
 interface Props {
+  title: string;
   link: GraphLink;
 }
 
 /** Opens a lesson's graph as a scratch copy. */
-export default function GraphLinkCard({ link }: Props): ReactElement {
+export default function GraphLinkCard({ title, link }: Props): ReactElement {
   const stack = useStack();
   useOfferOfGraph();
   const { address, graph } = useMemo(() => {
@@ -23,7 +23,7 @@ export default function GraphLinkCard({ link }: Props): ReactElement {
   }, [link]);
   return (
     <LinkCard
-      title={readingStrings.tryOnGraph}
+      title={title}
       leading={<GraphThumbnail graph={graph} size={54} />}
       onPress={() => stack.push('Graph', address)}
     />

@@ -47,9 +47,24 @@ export const TOURS = {
     await choose(page, 'Table|列表');
     await inspect('table', byId(page, 'graph-table'));
     await choose(page, 'Compare|比较');
-    await inspect('second curves', titled(page, 'Add a second|再画'));
+    await inspect('second curves', page.getByText(/^(Add a second|再画)/));
     await tap(page, 'Linear|一次函数');
     await inspect('comparison', byId(page, 'graph-comparison'));
+  },
+
+  'a typed problem': async (page, inspect) => {
+    await page.goto('/graph?start=points');
+    await inspect('forms', row(page, /Cancel|取消/));
+    await page.goto('/graph');
+    await inspect('editor', page.getByRole('textbox'));
+    await page.getByRole('textbox').fill('y=ax²+bx+c;y=x+1(x≥0);A(-1,10);B(1,4);C(2,7);△ABC');
+    await page.keyboard.press('Enter');
+    await choose(page, 'Sliders|参数');
+    await page.getByRole('button', { name: 'y₁', exact: true }).tap();
+    await tap(page, 'Solve|代入求解');
+    await inspect('working', byId(page, 'slider-a'));
+    await choose(page, 'Compare|比较');
+    await inspect('a triangle', byId(page, 'graph-comparison'));
   },
 
   favourites: async (page, inspect) => {

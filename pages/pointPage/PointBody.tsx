@@ -41,7 +41,7 @@ export default function PointBody({ entry, syllabus }: Props): ReactElement {
           figure={point.exampleFigure}
           typesetting={typesetting}
         />
-        {point.graph && <GraphLinkCard link={point.graph} />}
+        {point.graph && <GraphLinkCard title={readingStrings.tryOnGraph} link={point.graph} />}
         {point.examExample && (
           <WorkedExample
             title={readingStrings.examExample}
@@ -50,7 +50,7 @@ export default function PointBody({ entry, syllabus }: Props): ReactElement {
             typesetting={typesetting}
           />
         )}
-        {point.examGraph && <GraphLinkCard link={point.examGraph} />}
+        {point.examGraph && <GraphLinkCard title={readingStrings.problemOnGraph} link={point.examGraph} />}
         <PointMistakes point={entry} syllabus={syllabus} />
       </AfterFirstFrame>
     </PageScroll>
