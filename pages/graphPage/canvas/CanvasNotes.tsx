@@ -12,7 +12,7 @@ import { graphStrings } from '../../../utils/strings/graph';
 import { colours, radius, shadows, space, typography } from '../../../utils/theme';
 import { type SessionState, useSession, useSessionState } from '../session/session';
 import Caption from './Caption';
-import { NO_OVERLAYS, notesInset, type Overlays } from './stageLayout';
+import { captionDrop, NO_OVERLAYS, notesInset, type Overlays } from './stageLayout';
 import TrueScaleButton from './TrueScaleButton';
 
 interface Props {
@@ -79,7 +79,10 @@ export default function CanvasNotes({ overlays, pageHeight }: Props): ReactEleme
             </View>
           )}
         </View>
-        <View style={styles.caption} onLayout={(event) => setCaption(sizeOf(event))}>
+        <View
+          style={[styles.caption, hasCaption && { marginBottom: -captionDrop(pageHeight) }]}
+          onLayout={(event) => setCaption(sizeOf(event))}
+        >
           {!editing && <Caption />}
         </View>
       </View>

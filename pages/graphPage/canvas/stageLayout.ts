@@ -36,6 +36,11 @@ export function notesInset(pageHeight: number): number {
   return pageHeight < TALL_PAGE ? BUTTON_COLUMN : space.s;
 }
 
+/** How far the caption sinks below the other notes. A short page cannot spare the room under it. */
+export function captionDrop(pageHeight: number): number {
+  return pageHeight < TALL_PAGE ? NOTES_LIFT - 3 : 0;
+}
+
 export interface Page extends Area {
   safeTop: number;
   pixelRatio: number;
@@ -54,14 +59,15 @@ export function stageOn(page: Page, cover: number, { caption, notes, editing }: 
   ];
   if (!editing)
     covered.push({ left: width - BUTTON_COLUMN, top, right: width, bottom: top + BUTTONS * BUTTON_PITCH });
+  const captionFoot = foot + (caption.height > 0 ? captionDrop(page.height) : 0);
   if (caption.height > 0)
     covered.push({
       left: 0,
-      top: foot - caption.height,
+      top: captionFoot - caption.height,
       right: space.s + Math.min(caption.width, LONGEST_CAPTION),
-      bottom: foot,
+      bottom: captionFoot,
     });
-  const notesFoot = foot - caption.height;
+  const notesFoot = captionFoot - caption.height;
   const right = width - notesInset(page.height);
   return {
     // Nothing is drawn until the sheet is measured too, or the first frame would be off centre.

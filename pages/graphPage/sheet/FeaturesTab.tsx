@@ -9,6 +9,7 @@ import { useStack } from '../../../utils/screen/navigation';
 import { useCatalogue } from '../../../utils/stores/contentStore';
 import { featureWords } from '../../../utils/strings/features';
 import { toolStrings } from '../../../utils/strings/graphTools';
+import WorksheetButton from '../saving/WorksheetButton';
 import { useSessionState } from '../session/session';
 import ChipRow from './ChipRow';
 import FactList from './FactList';
@@ -29,6 +30,7 @@ export default function FeaturesTab(): ReactElement {
       <FactList features={features} />
       <ChipRow>
         <FitButton />
+        <WorksheetButton />
         {point && (
           <ToolButton
             icon="book-open-variant"

@@ -4,11 +4,12 @@ import { type KeyFeatures, keyFeaturesOf } from '../answers/keyPoints';
 import { valueNumber } from '../exact/values';
 import { graphUsesDecimals } from '../graph/equations';
 import { selectedFunction } from '../graph/graph';
-import { project, screenX } from '../view/camera';
+import { project, screenPoint, screenX } from '../view/camera';
 import { type Box, boxAround } from '../view/screen';
 import { type Axes, composeAxes } from './axes';
 import { crowding, shapeOf } from './curves';
 import { labelDots, visibleDots } from './dots';
+import { sidesOf } from './figures';
 import { composeLegend } from './legend';
 import { remembered, type SceneMemory } from './memory';
 import { crossesCurve, type Surroundings } from './placement';
@@ -75,6 +76,9 @@ export function arrange(
     ),
     uprights,
     shapes,
+    sides: features.figures.flatMap(({ corners }) =>
+      sidesOf(corners.map((corner) => screenPoint(view, corner))),
+    ),
     crowding: Math.min(...shapes.map((shape) => crowding(shape, view))),
     dots,
     letters,

@@ -89,7 +89,13 @@ export function composeAxes(
     .filter((origin) => !overlapsAny(origin, names));
   const lettered = names.concat(origins);
   const axes = stroke('lines', lines, 'axis', 1.3);
-  if (medium === 'worksheet') return { strokes: [axes], names, origins, numbers: [], lanes: [] };
+  if (medium === 'worksheet') {
+    const lanes = [
+      { left: 0, top: originY - 1, right: width, bottom: originY + 1 },
+      { left: originX - 1, top: 0, right: originX + 1, bottom: height },
+    ];
+    return { strokes: [axes], names, origins, numbers: [], lanes };
+  }
 
   const grid: ScreenPoint[] = [];
   const numbers: Label[] = [];

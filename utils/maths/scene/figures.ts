@@ -35,12 +35,18 @@ function middleOf(points: ScreenPoint[]): ScreenPoint[] {
   return [{ x: mean(points.map(({ x }) => x)), y: mean(points.map(({ y }) => y)) }];
 }
 
+export function sidesOf(corners: ScreenPoint[]): ScreenPoint[] {
+  return corners.flatMap((corner, index) => [corner, corners[(index + 1) % corners.length]]);
+}
+
 /** A segment, or a shaded polygon with its sides. */
 export function polygonStrokes(corners: ExactPoint[], view: Projection): Stroke[] {
   const points = onScreen(corners, view);
   if (points.length < 3) return [stroke('lines', points, 'point', 1.6)];
-  const sides = points.flatMap((point, index) => [point, points[(index + 1) % points.length]]);
-  return [stroke('polygon', points, 'shade', 0, SHADE_OPACITY), stroke('lines', sides, 'point', 1.1)];
+  return [
+    stroke('polygon', points, 'shade', 0, SHADE_OPACITY),
+    stroke('lines', sidesOf(points), 'point', 1.1),
+  ];
 }
 
 export function drawFigure(

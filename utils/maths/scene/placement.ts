@@ -18,6 +18,8 @@ export interface Surroundings {
   /** The screen x of each upright guide. */
   uprights: number[];
   shapes: Shape[];
+  /** The sides of segments and triangles, as pairs of ends. */
+  sides: ScreenPoint[];
   /** The least distance between a curve's branches or waves, in points. */
   crowding: number;
   /** A dot's label is clearly nearer to it than to any other of these. */
@@ -53,6 +55,22 @@ export function crossesCurve({ at, vertexX }: Shape, box: Box, view: Projection)
   const top = view.yMax - (box.top - 1) / view.yScale;
   const bottom = view.yMax - (box.bottom + 1) / view.yScale;
   return !((a > top && b > top && c > top) || (a < bottom && b < bottom && c < bottom));
+}
+
+function crossesSide(ends: ScreenPoint[], { left, top, right, bottom }: Box): boolean {
+  for (let i = 0; i < ends.length; i += 2) {
+    const { x, y } = ends[i];
+    const dx = ends[i + 1].x - x;
+    const dy = ends[i + 1].y - y;
+    // From the middle of the side to the middle of the box, against half of each, along x, y and the side's normal.
+    const awayX = (left + right - dx) / 2 - x;
+    const awayY = (top + bottom - dy) / 2 - y;
+    const isBeside =
+      2 * Math.abs(awayX) > right - left + Math.abs(dx) || 2 * Math.abs(awayY) > bottom - top + Math.abs(dy);
+    const reach = Math.abs(dy) * (right - left) + Math.abs(dx) * (bottom - top);
+    if (!isBeside && 2 * Math.abs(awayX * dy - awayY * dx) < reach) return true;
+  }
+  return false;
 }
 
 /** Whether a curve, one of its asymptotes or an upright guide runs through a box. */
@@ -103,7 +121,9 @@ export function place(
     if (left < 2 || box.right > view.width - 2 || top < surroundings.safeTop || box.bottom > view.height)
       continue;
     let cost = overlapsAny(box, lanes) ? LANE_COST : 0;
-    for (let s = 0; s < shapes.length; s++) if (crossesCurve(shapes[s], box, view)) cost += CURVE_COST;
+    if (surroundings.sides.length > 0 && crossesSide(surroundings.sides, box)) cost += CURVE_COST;
+    for (let s = 0; s < shapes.length && cost < leastCost; s++)
+      if (crossesCurve(shapes[s], box, view)) cost += CURVE_COST;
     if (cost < leastCost && !overlapsAny(box, taken) && !misleads(box, anchor, surroundings.dots)) {
       best = box;
       leastCost = cost;
@@ -112,6 +132,6 @@ export function place(
   if (!best) return null;
   const label = labelAt(layout, SIZE, ink, best.left, best.top);
   label.crossed = leastCost > 0;
-  taken.push(label);
+  taken.push(withElbowRoom(label));
   return label;
 }
