@@ -1,6 +1,9 @@
 import type { ComparisonWords } from '../maths/answers/words';
 import { translated } from './translated';
 
+/** Among Chinese characters, maths has a space at each side and words have none. */
+const spaced = (sentence: string): string => sentence.replace(/^\$/, ' $').replace(/\$$/, '$ ');
+
 export const comparisonWords = translated<ComparisonWords>(
   {
     comma: ', ',
@@ -29,6 +32,10 @@ export const comparisonWords = translated<ComparisonWords>(
       two: 'two common points',
       none: 'no common point',
     },
+    commonPoints: (count) =>
+      count === Infinity ? 'overlapping' : `${count || 'no'} common point${count > 1 ? 's' : ''}`,
+    parallel: 'parallel',
+    apartBy: (gap) => `${gap} apart`,
     figures: {
       area: 'Area',
       gap: 'Vertical gap',
@@ -42,6 +49,9 @@ export const comparisonWords = translated<ComparisonWords>(
       least: (value, at) => `least ${value} at ${at}`,
       greatestBetween: (moving, [first, second], value, at) =>
         `with ${moving} between ${first} and ${second}, greatest ${value} at ${at}`,
+      whileOn: (point, line, fact) => `with ${point} on ${line}, ${fact}`,
+      axis: (letter) => `the ${letter}-axis`,
+      axisOfSymmetry: (equation) => `the axis ${equation}`,
       steady: (moving) => `the same wherever ${moving} is`,
       rightAngle: (corner) => `right-angled at ${corner}`,
       isosceles: (equalSides) => `isosceles: ${equalSides}`,
@@ -56,8 +66,8 @@ export const comparisonWords = translated<ComparisonWords>(
     everyValue: (letter) => `${letter} 取任意值`,
     wholeOnly: (condition, letter) => `${condition}（${letter} 为整数）`,
     rounded: (condition) => `${condition}（近似值）`,
-    holdsFor: (statement, condition) => `${condition} 时，${statement}`,
-    holdsNowhere: (statement, letter) => `没有使 ${statement} 的 ${letter}`,
+    holdsFor: (statement, condition) => `${spaced(condition).trimStart()}时，${statement}`,
+    holdsNowhere: (statement, letter) => `没有使${spaced(statement)}的 ${letter}`,
     pair: (first, second) => `${first} 与 ${second}`,
     meetAt: (points) => `交点 ${points}`,
     relations: {
@@ -76,6 +86,10 @@ export const comparisonWords = translated<ComparisonWords>(
       two: '有两个公共点',
       none: '没有公共点',
     },
+    commonPoints: (count) =>
+      count === Infinity ? '有无数个公共点' : count > 0 ? `有 ${count} 个公共点` : '没有公共点',
+    parallel: '两条直线平行',
+    apartBy: (gap) => `相差 ${gap}`,
     figures: {
       area: '面积',
       gap: '铅垂高',
@@ -89,6 +103,9 @@ export const comparisonWords = translated<ComparisonWords>(
       least: (value, at) => `最小为 ${value}，此时 ${at}`,
       greatestBetween: (moving, [first, second], value, at) =>
         `${moving} 在 ${first}，${second} 之间时，最大为 ${value}，此时 ${at}`,
+      whileOn: (point, line, fact) => `${point} 在${spaced(line)}上时，${fact}`,
+      axis: (letter) => `${letter} 轴`,
+      axisOfSymmetry: (equation) => `对称轴 ${equation}`,
       steady: (moving) => `${moving} 移动时面积不变`,
       rightAngle: (corner) => `直角三角形，直角顶点是 ${corner}`,
       isosceles: (equalSides) => `等腰三角形，${equalSides}`,

@@ -1,5 +1,6 @@
 import type { FeatureWords, FunctionWords } from '../maths/answers/words';
 import { comparisonWords } from './comparisons';
+import { letterWords } from './letterCases';
 import { translated } from './translated';
 
 const ROMAN = ['I', 'II', 'III', 'IV'];
@@ -162,4 +163,4 @@ const functionWords = translated<FunctionWords>(
   },
 );
 
-export const featureWords: FeatureWords = { ...functionWords, ...comparisonWords };
+export const featureWords: FeatureWords = { ...functionWords, ...comparisonWords, letters: letterWords };

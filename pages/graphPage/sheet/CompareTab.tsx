@@ -7,7 +7,8 @@ import { useSessionState } from '../session/session';
 import ChipRow from './ChipRow';
 import FactList from './FactList';
 import FitButton from './FitButton';
-import GivenArea from './GivenArea';
+import GivenNumber from './GivenNumber';
+import { areaQuestion, gapQuestion } from './numberQuestions';
 import SheetNote from './SheetNote';
 import FamilyPicker from './tools/FamilyPicker';
 import ToolList from './tools/ToolList';
@@ -21,7 +22,8 @@ export default function CompareTab(): ReactElement | null {
     return (
       <>
         <FactList testID="graph-comparison" features={features} />
-        <GivenArea />
+        <GivenNumber questionOf={areaQuestion} />
+        <GivenNumber questionOf={gapQuestion} />
         <ChipRow>
           <FitButton />
         </ChipRow>

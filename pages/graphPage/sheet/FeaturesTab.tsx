@@ -14,6 +14,8 @@ import { useSessionState } from '../session/session';
 import ChipRow from './ChipRow';
 import FactList from './FactList';
 import FitButton from './FitButton';
+import GivenNumber from './GivenNumber';
+import { extremeQuestion } from './numberQuestions';
 import SheetNote from './SheetNote';
 import ToolButton from './tools/ToolButton';
 
@@ -27,6 +29,7 @@ export default function FeaturesTab(): ReactElement {
   if (!piece) return <SheetNote>{toolStrings.noFunction}</SheetNote>;
   return (
     <View testID="graph-features" style={styles.tab}>
+      <GivenNumber questionOf={extremeQuestion} />
       <FactList features={features} />
       <ChipRow>
         <FitButton />

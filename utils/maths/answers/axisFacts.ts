@@ -11,7 +11,7 @@ import type { Fact, Facts } from './types';
 import { listed } from './wavePoints';
 import type { FeatureWords } from './words';
 
-function quadrantsOf(above: Stretch[], below: Stretch[]): number[] {
+export function quadrantsOf(above: Stretch[], below: Stretch[]): number[] {
   const reachesRight = (stretches: Stretch[]): boolean => stretches.some(({ to }) => to.at.value > 0);
   const reachesLeft = (stretches: Stretch[]): boolean => stretches.some(({ from }) => from.at.value < 0);
   const crossed = [reachesRight(above), reachesLeft(above), reachesLeft(below), reachesRight(below)];

@@ -32,7 +32,8 @@ export function formulasOf(parts: Part[]): Formula[] | null {
   return formulas.length === parts.length ? formulas : null;
 }
 
-function between(from: Quantity, to: Quantity): Real {
+/** A number strictly between two, which may be infinite. */
+export function between(from: Quantity, to: Quantity): Real {
   if (!isBounded(from)) return isBounded(to) ? minus(to.real, ONE) : ZERO;
   return isBounded(to) ? times(plus(from.real, to.real), ratio(1, 2)) : plus(from.real, ONE);
 }

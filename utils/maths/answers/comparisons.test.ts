@@ -113,7 +113,10 @@ test('Two graphs share as many points at each value of their letter as Compare s
         ...line.matchAll(/^(\w+) .*points? for (.+)/g),
       ]))
         for (const m of [-3, -2, -1, 0, 1, 2, 3].filter(conditionIn(where)))
-          expect([m, intersections(withLetters(graph, { m: ratio(m) })).length]).toEqual([m, COUNTS[word]]);
+          expect([m, intersections(withLetters(graph, { m: ratio(m) })).length]).toEqual([
+            m,
+            COUNTS[word] ?? +word,
+          ]);
     }),
     { numRuns: 150 },
   );
@@ -124,6 +127,7 @@ test('A segment has its length, midpoint and line, and a triangle its area, side
     Area: ['S△ABC = 4'],
     Sides: ['AB = 4', 'BC = 2√2 ≈ 2.83', 'AC = 2√2 ≈ 2.83', 'right-angled at C', 'isosceles: BC = AC'],
     BC: ['BC = 2√2 ≈ 2.83', 'midpoint (2, 1)', 'the line y = −x + 3'],
+    'PB + PC': ['with P on the y-axis, least 2√5 ≈ 4.47 at P(0, 3/2)'],
   });
   expect(rows('A(2,0);B(1,√3);△OAB').Sides).toContain('equilateral');
   expect(rows('A(1,1);B(2,2);△OAB')).toEqual({ Area: ['S△OAB = 0', 'the three points are in a line'] });

@@ -9,6 +9,7 @@ import { keyFeaturesOf } from './keyPoints';
 import { featureInOwnLetters } from './ownLetters';
 import { pairRow } from './pairs';
 import { type Part, partsOf, pointAbove } from './parts';
+import { pathRows } from './pathRows';
 import { rankingRows } from './ranking';
 import type { Feature } from './types';
 import type { FeatureWords } from './words';
@@ -34,7 +35,10 @@ function measuredRows(graph: Graph, functions: Part[][], words: FeatureWords): F
   return graph.figures.flatMap((corners) => {
     const figure = figures.find((placed) => placed.name === corners);
     if (!figure) return [{ heading: figureName(corners), lines: [words.figures.unplaced] }];
-    return figureRows(figure, functions, words).map((row) => featureInOwnLetters(row, graph.variable, name));
+    const paths = corners.length === 2 ? pathRows(graph, figure.corners, functions, words) : [];
+    return [...figureRows(figure, functions, words), ...paths].map((row) =>
+      featureInOwnLetters(row, graph.variable, name),
+    );
   });
 }
 

@@ -11,11 +11,12 @@ import { axisFacts } from './axisFacts';
 import { branchesOf } from './branches';
 import { fixedPointFact } from './fixedPoints';
 import { ghostFact } from './ghostWords';
+import { letterRows } from './letterRows';
 import { featureInOwnLetters } from './ownLetters';
 import { isUnrestricted, type Part, partsOf, pointAbove } from './parts';
 import { trendFact, valueFacts } from './rangeFacts';
 import { signsFact } from './signs';
-import { touchingLines } from './touching';
+import { sharingLines } from './touching';
 import type { Fact, Facts, Feature } from './types';
 import { type FeatureWords, TOPICS } from './words';
 
@@ -89,16 +90,21 @@ export function featuresOf(graph: Graph, words: FeatureWords): Feature[] {
     points: typedPointsFact(graph, parts, words),
     fixedPoint: fixedPointFact(pieces, words),
   };
-  if (facts.xAxis)
+  // A whole line's meeting with the x-axis follows from its trend.
+  if (facts.xAxis && (!isUnrestricted(pieces) || pieces[0].family.startsWith('quadratic')))
     facts.xAxis = {
       ...facts.xAxis,
-      lines: [...facts.xAxis.lines, ...touchingLines(pieces, X_AXIS_PIECES, words)],
+      lines: [...facts.xAxis.lines, ...sharingLines(pieces, X_AXIS_PIECES, words)],
     };
-  const rows = TOPICS.flatMap((topic) => {
+  const atPresent = TOPICS.flatMap((topic) => {
     const fact = facts[topic];
-    return fact
-      ? [featureInOwnLetters({ heading: words.headings[topic], ...fact }, graph.variable, name)]
-      : [];
+    return fact ? [{ heading: words.headings[topic], ...fact }] : [];
   });
+  const byLetter = letterRows(pieces, words);
+  // Once its value is known, the letter's other values matter least.
+  const isKnown = Object.values(graph.letters).some(({ given, solvedWith }) => given ?? solvedWith);
+  const rows = (isKnown ? [...atPresent, ...byLetter] : [...byLetter, ...atPresent]).map((row) =>
+    featureInOwnLetters(row, graph.variable, name),
+  );
   return graph.functions.length > 1 ? [equationRow(graph, words), ...rows] : rows;
 }

@@ -1,9 +1,11 @@
 import { ONE, ratio, ZERO } from '../exact/ratio';
-import { over, plus, type Real, signOf, times } from '../exact/real';
+import { order, over, plus, type Real, signOf, times } from '../exact/real';
 import type { Value } from '../exact/values';
 import type { Algebraic } from '../families/types';
 import type { Piece } from '../graph/graph';
 import { coefficientLetters, lettersIn } from '../graph/letters';
+import type { Formula } from './cells';
+import { zerosOfForm } from './meetings';
 
 /** A sum of powers of one letter: each coefficient by its power, which may be negative. None is 0. */
 export type Powers = Map<number, Real>;
@@ -42,9 +44,46 @@ export function powersAt(powers: Powers, letter: Real): Real {
   }, ZERO);
 }
 
-function powersOf(value: Value | undefined, letter: string): Powers {
+export function powersOf(value: Value | undefined, letter: string): Powers {
   if (!value?.inLetters) return collected([[0, value ?? ZERO]]);
   return collected(value.inLetters.map(({ coefficient, powers }) => [powers[letter] ?? 0, coefficient]));
+}
+
+/** As a formula in the letter. Null if it is more than a quadratic over the letter. */
+export function formulaOf(powers: Powers): Formula[] | null {
+  if ([...powers.keys()].some((power) => power < -1 || power > 2)) return null;
+  const [a, b, c, overX] = [2, 1, 0, -1].map((power) => powers.get(power) ?? ZERO);
+  return [{ form: { a, b, c, overX }, range: null, decimals: false }];
+}
+
+/** The values that make it 0, if taking out a power of the letter leaves a quadratic at most. */
+export function zerosOfPowers(powers: Powers): Real[] | null {
+  const lowest = Math.min(...powers.keys());
+  const rest = formulaOf(new Map([...powers].map(([power, own]) => [power - lowest, own])));
+  return rest && [...zerosOfForm(rest[0].form), ...(lowest > 0 ? [ZERO] : [])].sort(order);
+}
+
+type Quadratic = Omit<FormInLetter, 'overX'>;
+
+export function quadraticAt({ a, b, c }: Quadratic, x: Powers): Powers {
+  return powersSum(c, 1, powersProduct(x, powersSum(b, 1, powersProduct(a, x))));
+}
+
+export function slopeAt({ a, b }: Quadratic, x: Powers): Powers {
+  return powersSum(b, 2, powersProduct(a, x));
+}
+
+export function discriminantIn({ a, b, c }: Quadratic): Powers {
+  return powersSum(powersProduct(b, b), -4, powersProduct(a, c));
+}
+
+/** Its x and y. Null unless x² has a single term, which can be divided by, and all is exact. */
+export function vertexIn(form: Quadratic): Powers[] | null {
+  if (form.a.size !== 1) return null;
+  const [[power, leading]] = form.a;
+  const x = powersProduct(form.b, new Map([[0 - power, over(ratio(-1, 2), leading)]]));
+  const vertex = [x, quadraticAt(form, x)];
+  return vertex.some((own) => [...own.values()].some((real) => typeof real === 'number')) ? null : vertex;
 }
 
 /** Null for a wave. */

@@ -11,7 +11,7 @@ import { cellsOf, type Formula, formulasOf, whereSign } from './cells';
 import { difference } from './meetings';
 import { isUnrestricted, type Part, pointAt } from './parts';
 import { isSingle, litStretches, statementFor } from './stretches';
-import { touchingLines } from './touching';
+import { sharingLines } from './touching';
 import type { Feature } from './types';
 import type { FeatureWords } from './words';
 
@@ -83,7 +83,7 @@ export function pairRow(graph: Graph, functions: Part[][], owners: number[], wor
       stated('>', above),
       stated('<', below),
       ...closing,
-      ...touchingLines(pieces[0], pieces[1], words),
+      ...sharingLines(pieces[0], pieces[1], words),
     ],
     shows: { points, stretches: [...litStretches(owners[0], above), ...litStretches(owners[1], below)] },
   };

@@ -1,12 +1,16 @@
-import { ONE, ZERO } from '../exact/ratio';
-import { negated, order, over, plus, type Real, signOf } from '../exact/real';
+import { ONE } from '../exact/ratio';
+import { negated, over, plus, signOf } from '../exact/real';
 import type { Piece } from '../graph/graph';
 import { isInRange } from '../graph/ranges';
 import type { Sentence } from '../notation/notation';
 import { quantityOf } from '../notation/numberText';
-import { type Cell, cellsOf, type Formula, X_AXIS } from './cells';
+import { type Cell, cellsOf, X_AXIS } from './cells';
+import { commonPointLines } from './commonPoints';
 import {
+  discriminantIn,
   type FormInLetter,
+  formulaOf,
+  zerosOfPowers,
   formInLetter,
   onlyLetter,
   type Powers,
@@ -14,23 +18,8 @@ import {
   powersProduct,
   powersSum,
 } from './inLetter';
-import { zerosOfForm } from './meetings';
 import { joined, single, statementFor, type Stretch } from './stretches';
 import { type FeatureWords, type Sharing, SHARINGS } from './words';
-
-/** As a formula in the letter. Null if it is more than a quadratic over the letter. */
-function formulaOf(powers: Powers): Formula[] | null {
-  if ([...powers.keys()].some((power) => power < -1 || power > 2)) return null;
-  const [a, b, c, overX] = [2, 1, 0, -1].map((power) => powers.get(power) ?? ZERO);
-  return [{ form: { a, b, c, overX }, range: null, decimals: false }];
-}
-
-/** The values that make it 0, if taking out a power of the letter leaves a quadratic at most. */
-function zerosOfPowers(powers: Powers): Real[] | null {
-  const lowest = Math.min(...powers.keys());
-  const rest = formulaOf(new Map([...powers].map(([power, own]) => [power - lowest, own])));
-  return rest && [...zerosOfForm(rest[0].form), ...(lowest > 0 ? [ZERO] : [])].sort(order);
-}
 
 /** Two graphs meet where square·x² + linear·x + constant is 0, for a letter at which `nonZero` is not 0. */
 type Equation = Record<'square' | 'linear' | 'constant' | 'delta' | 'nonZero', Powers>;
@@ -41,7 +30,7 @@ function equationOf(one: FormInLetter, other: FormInLetter): Equation | null {
   );
   const [square, linear, constant] = overX.size > 0 ? [b, c, overX] : [a, b, c];
   if (square.size === 0 || (overX.size > 0 && a.size > 0)) return null;
-  const delta = powersSum(powersProduct(linear, linear), -4, powersProduct(square, constant));
+  const delta = discriminantIn({ a: square, b: linear, c: constant });
   const divides = [one, other].some((form) => Object.values(form).some((own) => Math.min(...own.keys()) < 0));
   const divisor: Powers = new Map([[divides ? 1 : 0, ONE]]);
   return {
@@ -77,7 +66,7 @@ function sharingIn(cell: Cell): Sharing | null {
  * The values of their one letter at which two graphs touch, and if they have no ranges, how many points they share
  * at the others. Nothing unless they meet where a quadratic in x is 0, and its Δ leads to a quadratic at most.
  */
-export function touchingLines(first: Piece[], second: Piece[], words: FeatureWords): Sentence[] {
+function touchingLines(first: Piece[], second: Piece[], words: FeatureWords): Sentence[] {
   const pieces = [...first, ...second];
   const letter = pieces.length === 2 ? onlyLetter(pieces) : null;
   const [one, other] = pieces.map((piece) => (letter ? formInLetter(piece, letter) : null));
@@ -92,4 +81,11 @@ export function touchingLines(first: Piece[], second: Piece[], words: FeatureWor
   return SHARINGS.flatMap((sharing) =>
     stated(sharing, joined(cells.filter((cell) => sharingIn(cell) === sharing))),
   );
+}
+
+/** What their one letter does to the points that two graphs share. */
+export function sharingLines(first: Piece[], second: Piece[], words: FeatureWords): Sentence[] {
+  const touching = touchingLines(first, second, words);
+  const isComplete = touching.length > 0 && [...first, ...second].every(({ range }) => !range);
+  return isComplete ? touching : [...touching, ...commonPointLines(first, second, words)];
 }

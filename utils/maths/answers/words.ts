@@ -105,6 +105,10 @@ export interface ComparisonWords {
   widestGap: (gap: Sentence, where: Sentence) => Sentence;
   rank: (least: boolean) => string;
   sharing: Record<Sharing, Sentence>;
+  /** Infinity for a shared stretch. */
+  commonPoints: (count: number) => Sentence;
+  parallel: Sentence;
+  apartBy: (gap: string) => string;
   figures: {
     area: string;
     gap: string;
@@ -117,6 +121,9 @@ export interface ComparisonWords {
     /** Where the area is greatest. */
     greatestThere: (value: Sentence) => Sentence;
     least: (value: Sentence, at: Sentence) => Sentence;
+    whileOn: (point: Sentence, line: Sentence, fact: Sentence) => Sentence;
+    axis: (letter: Sentence) => Sentence;
+    axisOfSymmetry: (equation: Sentence) => Sentence;
     greatestBetween: (moving: Sentence, ends: Sentence[], value: Sentence, at: Sentence) => Sentence;
     steady: (moving: Sentence) => Sentence;
     rightAngle: (corner: Sentence) => Sentence;
@@ -126,5 +133,22 @@ export interface ComparisonWords {
   };
 }
 
+/** What holds at some values of a letter. */
+export interface LetterWords {
+  shape: (letter: string) => string;
+  quadrants: (letter: string) => string;
+  vertex: (point: Sentence, axis: Sentence) => Sentence;
+  throughout: (trend: Sentence) => Sentence;
+  /** The leading coefficient is 0. */
+  degenerate: (ofParabola: boolean) => Sentence;
+  passes: (quadrants: Sentence) => Sentence;
+  misses: (quadrant: Sentence) => Sentence;
+  throughOrigin: Sentence;
+  hasExtreme: (least: boolean, value: Sentence) => Sentence;
+  unsolved: Sentence;
+}
+
 /** The wording of answers in one language. Arguments are maths, already between dollar signs. */
-export interface FeatureWords extends FunctionWords, ComparisonWords {}
+export interface FeatureWords extends FunctionWords, ComparisonWords {
+  letters: LetterWords;
+}
