@@ -17,7 +17,7 @@ export const editorStrings = translated(
     fillBlanks: 'Fill in the boxes; › moves on',
     addedInstead: (equation: string) => `${equation} is of another kind, so it is added as a new function`,
     notTheVariable: (letter: string, x: string) =>
-      `${letter} gets a slider. To draw against it, type ${x} in its place`,
+      `${letter} gets a slider. To draw against it, add its range or type ${x} instead`,
     bringBack: (text: string) => `Bring back ${text}`,
     range: '+ Range',
     piece: '+ Piece',
@@ -60,7 +60,7 @@ export const editorStrings = translated(
     openEnds: '填写方框，按 › 到下一格；不填表示这一端没有限制',
     fillBlanks: '填写方框，按 › 到下一格',
     addedInstead: (equation) => `${equation} 不是这一类函数，将作为新的函数添加`,
-    notTheVariable: (letter, x) => `${letter} 会当作字母系数；如果它是自变量，请改用 ${x}`,
+    notTheVariable: (letter, x) => `${letter} 会当作字母系数；如果它是自变量，请加上取值范围，或改用 ${x}`,
     bringBack: (text) => `恢复 ${text}`,
     range: '+ 取值范围',
     piece: '+ 再分一段',

@@ -7,6 +7,7 @@ import PillButton from '../../../components/controls/PillButton';
 import RoundButton from '../../../components/controls/RoundButton';
 import { withoutTarget } from '../../../utils/maths/entries/applyEntry';
 import type { Draft } from '../../../utils/maths/typing/draft';
+import { likelyVariable } from '../../../utils/maths/typing/reading';
 import * as templates from '../../../utils/maths/typing/templates';
 import { commonStrings } from '../../../utils/strings/common';
 import { editorStrings } from '../../../utils/strings/editor';
@@ -35,8 +36,8 @@ export default function EditorButtons({ editor }: Props): ReactElement {
   const isRemovable = target && !(preset && target.kind === 'function' && target.index === 0);
 
   function write(change: (draft: Draft, variable: string) => Draft): void {
-    const { draft, variable } = store.getState();
-    setDraft(change(draft, variable));
+    const { draft, variable, outcome } = store.getState();
+    setDraft(change(draft, ('graph' in outcome && likelyVariable(outcome.entries)) || variable));
     store.setState({ layer: 'main' });
   }
 

@@ -41,6 +41,16 @@ export function parseEquation(text: string, name: string): Equation {
   return { left, right, parts, letters: [...new Set(names)] };
 }
 
+/** It has no meaning where a letter is 0, even if that letter then cancels, as in x²/x. */
+export function dividesBy({ parts }: Equation, letter: string): boolean {
+  return parts
+    .flatMap((part) => {
+      if (part.kind === '/') return partsOf(part.right);
+      return part.kind === '^' && part.right.kind === 'negative' ? partsOf(part.left) : [];
+    })
+    .some((part) => part.kind === 'symbol' && part.name === letter);
+}
+
 /** The letter that an equation gives the value of: the variable itself for an upright line. */
 export function subjectOf({ left, right, letters }: Equation, variable: string): string {
   const alone = [left, right].flatMap((side) =>

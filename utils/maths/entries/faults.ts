@@ -13,6 +13,8 @@ export type Cause =
   | 'numberAfter'
   | 'twoEquals'
   | 'divisionByZero'
+  | 'cancelled'
+  | 'absoluteValue'
   | 'otherKind'
   | 'notAFunction'
   | 'inequality'

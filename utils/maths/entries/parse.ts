@@ -17,7 +17,7 @@ const NUMBER = /^[\d.]/;
 const SYMBOL = new RegExp(`^(${LETTER}|π)$`);
 const WAVE = /^(sin|cos|tan)$/;
 const SIGN = /^[+−×/^²()]$/;
-const OTHER_FUNCTIONS = /\||log|ln|lg|abs|exp|cot|arc|(sin|cos|tan)[²^]/;
+const OTHER_FUNCTIONS = /log|ln|lg|exp|cot|arc|(sin|cos|tan)[²^]/;
 const TWO: Expression = { kind: 'number', value: { n: 2n, d: 1n }, decimal: false };
 
 function numberOf(token: string): Expression {
@@ -32,12 +32,15 @@ const isOperand = (token = ''): boolean =>
 
 /** Reads respelled text as print means it: 3/4x is (3/4)x, √3x is (√3)x, and sin 2x is sin(2x). */
 export function parse(text: string): Expression {
+  if (/\||abs/.test(text)) refuse('absoluteValue');
   if (OTHER_FUNCTIONS.test(text)) refuse('otherKind');
   if (text.includes(' '))
     refuse(/ \d+\//.test(text) ? 'mixedNumber' : 'badNumber', /[\d.]+ [\d.]+/.exec(text)?.[0]);
   const tokens: string[] = text.match(TOKEN) ?? refuse('empty');
   const stray = tokens.find((token) => !isOperand(token) && !SIGN.test(token));
   if (stray) refuse(/[₀-₉_]/.test(stray) ? 'subscript' : 'unknownCharacter', stray);
+  // The keypad has no subscripts, so k₁ comes as k1.
+  if (/k[12]/.test(text)) refuse('subscript');
   checkBrackets(text);
   let at = 0;
 

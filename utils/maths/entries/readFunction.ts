@@ -1,21 +1,20 @@
 import type { FamilyId, FunctionPreset } from '../../../Types';
+import { ZERO } from '../exact/ratio';
 import type { Value } from '../exact/values';
 import { type GraphFunction, MOST_PIECES, type Piece } from '../graph/graph';
+import { isInRange } from '../graph/ranges';
 import { outerParts, splitAtCommas } from './brackets';
-import { parseEquation, solvedFor, subjectOf, withPlainName } from './equation';
+import { dividesBy, parseEquation, solvedFor, subjectOf, withPlainName } from './equation';
 import { refuse } from './faults';
 import { readCurve } from './readCurve';
 import { CONDITION, type LetterCondition, readConditions } from './readRange';
 import { LETTER } from './spelling';
 import { valueOf } from './sumValues';
+import { type Axis, type TypedPiece, variableOf } from './variable';
 
-export interface Setting {
+export interface Setting extends Axis {
   presets: FunctionPreset[];
   preferred: FamilyId | null;
-  /** The graph's variable, or null while nothing depends on it. */
-  variable: string | null;
-  /** The graph's coefficients. */
-  letters: string[];
 }
 
 export type EquationEntry =
@@ -25,11 +24,11 @@ export type EquationEntry =
   | { kind: 'letter'; name: string; value: Value };
 
 /** Each piece's expression, with the conditions that follow it in brackets or after commas. */
-function splitPieces(text: string): { expression: string; conditions: string[] }[] {
+function splitPieces(text: string): TypedPiece[] {
   const unwrapped = outerParts(text).map((part) =>
     part.length > 1 && CONDITION.test(part) ? `,${part.slice(1, -1)},` : part,
   );
-  const pieces: ReturnType<typeof splitPieces> = [];
+  const pieces: TypedPiece[] = [];
   for (const item of splitAtCommas(unwrapped.join('')).filter(Boolean)) {
     if (!CONDITION.test(item)) pieces.push({ expression: withPlainName(item), conditions: [] });
     else if (item.includes('=')) refuse('badRange');
@@ -39,19 +38,9 @@ function splitPieces(text: string): { expression: string; conditions: string[] }
   return pieces.length > 0 ? pieces : refuse('empty');
 }
 
-/** x, or t when there is no x. Beside a function of x, though, y = t is a level line with a slider. */
-function variableOf(text: string, { variable, letters }: Setting): string {
-  const bare = text.replace(/tan/g, '');
-  if (bare.includes('x') || !bare.includes('t')) return 'x';
-  if (bare.startsWith('t=')) return variable === 't' ? 't' : 'x';
-  return variable === 'x' && (letters.includes('t') || /^y[^+−]*=|^[^=]*$/.test(bare)) && !/[<≤>≥]/.test(bare)
-    ? 'x'
-    : 't';
-}
-
 export function readEquation(text: string, setting: Setting): EquationEntry {
   const typed = splitPieces(text);
-  const variable = variableOf(text, setting);
+  const variable = variableOf(text, typed, setting);
   const first = parseEquation(typed[0].expression, 'y');
   const hasRange = typed.length > 1 || typed[0].conditions.length > 0;
   const isConstant = !hasRange && !first.letters.includes(variable);
@@ -69,6 +58,8 @@ export function readEquation(text: string, setting: Setting): EquationEntry {
     const equation = parseEquation(piece.expression, name);
     const curve = readCurve(solvedFor(equation, name, variable), equation.parts, { ...setting, variable });
     const { range, onLetters } = readConditions(piece.conditions, variable, curve);
+    if (curve.family !== 'inverse' && dividesBy(equation, variable) && isInRange(range, ZERO))
+      refuse('cancelled', variable);
     if (!range && typed.length > 1) refuse('pieceWithoutRange');
     if (onLetters.some(({ letter }) => letter === name || !equation.letters.includes(letter)))
       refuse('badRange');

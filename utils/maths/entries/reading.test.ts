@@ -136,7 +136,6 @@ test.each([
       'y=1/(x+1)',
       'y=√x',
       'y=2^x',
-      'y=|x|',
       'y=xsinx',
       'y=sinx+cosx',
       'y=sin²x',
@@ -161,7 +160,9 @@ test.each([
   [/denominator can be at most 1000000/, ['y=0.0000001x']],
   [/at most 120 characters/, [`y=${'('.repeat(60)}x${')'.repeat(60)}`, ' '.repeat(1e6)]],
   [/too high/, ['y=9^999999']],
-  [/subscript/, ['y=k₁x+b', 'y=k_2/x']],
+  [/subscript/, ['y=k₁x+b', 'y=k_2/x', 'y=k1x+b']],
+  [/no value at x = 0/, ['y=x²/x', 'y=(x²+x)/x(x≥0)', 'y/x=2', 'y=x²x^−1']],
+  [/absolute value in pieces/, ['y=|x|', 'y=abs(x−1)']],
   [/mixed number/, ['y=1 1/2x', 'y=1½x']],
   [/cannot follow x/, ['y=x2-2x']],
   [/“你” cannot be read/, ['y=2x你好']],
@@ -194,6 +195,21 @@ test.each([
     ]);
     expect(chinese.faultText(fault)).toMatch(/[\u4e00-\u9fa5]/);
   }
+});
+
+test.each([
+  ['I=36/R(R>0)', 'R', ['I = 36/R']],
+  ['S=a(10-a)(0<a<10)', 'a', ['S = −a² + 10a']],
+  ['t=120/v，v≥60', 'v', ['t = 120/v']],
+  ['W=20m+100(1≤m≤9，m为整数)', 'm', ['W = 20m + 100']],
+  ['I=U/R(R>0);U=12', 'R', ['I = 12/R']],
+  ['I=36/R(R>0);I=2R;R=3', 'R', ['I₁ = 36/R', 'I₂ = 2R']],
+  ['y=m(m>2)', 'x', ['y = 3']],
+  ['y=mx;y=2m(m>0)', 'x', ['y₁ = x', 'y₂ = 2']],
+  ['y=(x²+x)/x(x>0)', 'x', ['y = x + 1']],
+])('%s is drawn against %s', (text, variable, expected) => {
+  const graph = read(text);
+  expect([graph.variable, equations(graph)]).toEqual([variable, expected]);
 });
 
 test('m = 3 is a letter’s value, an upright line or a constant function, by what m is in the graph', () => {

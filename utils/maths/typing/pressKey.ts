@@ -53,7 +53,7 @@ function steppedOver({ text, from, to }: Draft, key: string): Draft | null {
   const isWritten =
     key === ')'
       ? openBrackets(text) <= 0
-      : (key === ',' && rest[1] === BLANK) || (/[xt]/.test(key) && RELATION.test(text[from - 1] ?? ''));
+      : (key === ',' && rest[1] === BLANK) || (/[a-z]/i.test(key) && RELATION.test(text[from - 1] ?? ''));
   return isWritten ? caretAt(text, from + 1) : null;
 }
 

@@ -5,7 +5,7 @@ import { atNextBlank, BLANK, type Draft } from './draft';
 /** A range in its own brackets or after a comma, at the end of a text. */
 const LAST_RANGE =
   /(?:\((?:[^()]|\([^()]*\))*(?:[<≤>≥为]| is )(?:[^()]|\([^()]*\))*\)|,[^,()]*(?:[<≤>≥为]| is )[^,]*)\s*$/;
-const WHOLE = /,?[xt]?(?:为(?:正?整|自然)数| is (?:whole|natural|a positive integer))/;
+const WHOLE = /,?[a-zA-Z]?(?:为(?:正?整|自然)数| is (?:whole|natural|a positive integer))/;
 
 const closed = (text: string): string => text + ')'.repeat(Math.max(0, openBrackets(text)));
 const lastEntry = (text: string): string => text.slice(text.lastIndexOf(';') + 1);
@@ -58,9 +58,9 @@ export function withPoints(text: string, count: number, taken: string[]): Draft 
 /** An empty end is no limit, and an empty point is no point. Any other blank stays. */
 export function withoutBlanks(text: string): string {
   return text
-    .replace(/□[<≤>≥][xt][<≤>≥]□|□[<≤>≥]|[<≤>≥]□/g, '')
+    .replace(/□[<≤>≥][a-zA-Z][<≤>≥]□|□[<≤>≥]|[<≤>≥]□/g, '')
     .replace(/\(,?\)(?=,|;|$)/g, (empty) => (text.includes(empty) ? empty : ''))
-    .replace(/\(,(?=[xt])/g, '(')
+    .replace(/\(,(?=[a-zA-Z])/g, '(')
     .replace(/;?[A-Z]?\(□,□\)/g, '');
 }
 
