@@ -40,7 +40,8 @@ async function startGesture(canvas, monkey, onSlider) {
   return { x: onTrack || !from ? x : x - (90 * width) / canvas.page.viewportSize().width, y, width };
 }
 
-const equationsOf = async (canvas) => (await canvas.area.getAttribute('aria-label')).split('. x from')[0];
+const equationsOf = async (canvas) =>
+  (await canvas.area.getAttribute('aria-label')).split('. x from')[0].replace('Graph of ', '');
 
 test.use({ screenshot: 'only-on-failure' });
 
@@ -61,19 +62,26 @@ for (let seed = SEED; seed < SEED + RUNS; seed++) {
         await expectWidthInBounds(canvas);
       }
       await monkey.liftAll();
+      // The keypad may be open in place of the tabs.
+      if ((await page.getByRole('tab').count()) === 0) await canvas.button('Cancel').dispatchEvent('click');
       // This stops any play.
       await page.getByRole('tab', { name: 'Sliders' }).dispatchEvent('click');
 
       const view = await startGesture(canvas, monkey, visit % 2 === 1);
       await canvas.still();
       const equation = await canvas.equation.getAttribute('aria-label');
-      const [, ...others] = (await equationsOf(canvas)).split('; ');
+      // The spoken label has the selected function as it was before the gesture, and the card has it as it is.
+      const name = equation.split(' ')[0];
+      const othersOf = async () =>
+        (await equationsOf(canvas)).split('; ').filter((one) => !one.startsWith(`${name} `));
+      const others = await othersOf();
       await canvas.button('Back').dispatchEvent('click');
       await expect(canvas.area).toHaveCount(0);
       await monkey.liftAll();
 
       canvas = await Canvas.pick(page, presetId);
-      expect(await equationsOf(canvas)).toBe(`Graph of ${[equation, ...others].join('; ')}`);
+      await canvas.expectEquation(equation);
+      expect(await othersOf()).toEqual(others);
       await canvas.expectView(view);
       await canvas.expectPicture(expectDrawn);
       await canvas.button('Back').tap();
