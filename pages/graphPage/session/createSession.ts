@@ -12,20 +12,11 @@ import { graphStrings } from '../../../utils/strings/graph';
 import { createPlot } from './createPlot';
 import { createFollower } from './follower';
 import { createHistory, differs } from './history';
-import type { Editing, Session, SessionState } from './session';
+import type { Session, SessionState } from './session';
 import { createViewfinder } from './viewfinder';
+import { createViewKeeper, type ViewKeeper } from './viewKeeper';
 
 const HINT_MS = 2500;
-
-/** On a phone a write from this thread lands a moment later, so whoever has just written passes the new values. */
-interface Written {
-  graph?: Graph;
-  camera?: Camera;
-  /** The change is undone together with the one before. */
-  joins?: boolean;
-  /** The view before the change, if that moved it. */
-  cameraBefore?: Camera;
-}
 
 /** `keep` is given each state that the pupil has changed. */
 export function createSession(
@@ -52,49 +43,46 @@ export function createSession(
     hint: null,
   }));
   const follower = createFollower(store);
+  const view = createViewKeeper(plot.camera, firstCamera, opening.camera ? 'pupil' : 'afresh', viewfinder);
+  const settled = (): Graph => store.getState().settled;
   let hintTimer: ReturnType<typeof setTimeout> | undefined;
-  let settledCamera = firstCamera;
   let isTouched = false;
-  /** The view is the app's choice, and follows the sheet, until the pupil moves it or a number. */
-  let followsSheet = opening.camera === null;
-  /** Until the pupil turns to another tab, each new stage is framed afresh, even if the view would do. */
-  let isFramingDue = followsSheet;
-  let beforeEditing: { camera: Camera; followsSheet: boolean } | null = null;
-  let draft: Graph | null = null;
+  /** While the editor is open: what it draws, and the view to go back to if it is cancelled. */
+  let typing: { draft: Graph; before: ReturnType<ViewKeeper['bookmark']> } | null = null;
 
-  function publish(graph: Graph, camera: Camera): void {
+  // On a phone a write from this thread lands a moment later, so this is given the graph and does not read it.
+  function publish(graph: Graph): void {
     follower.stop();
-    settledCamera = camera;
-    const { settled, editing, highlight } = store.getState();
-    const isSame = graph === settled;
-    store.setState({
+    const camera = view.camera();
+    const isSame = graph === settled();
+    store.setState(({ highlight }) => ({
       graph,
       settled: graph,
       view: project(camera, viewfinder.area()),
-      keyPointsHidden: !editing && viewfinder.hides(graph, camera),
+      keyPointsHidden: !typing && viewfinder.hides(graph, camera),
       stretched: camera.stretch !== 1,
       canUndo: !history.isEmpty(),
       traced: isSame ? plot.traced.get() : null,
       highlight: isSame ? highlight : null,
-    });
+    }));
     // Only what the pupil changed is stored, and a view of a draft is not theirs yet.
-    if (isTouched && !editing) keep(setupOf(preset?.id ?? TYPED_CANVAS, graph, camera, viewfinder.area()));
+    if (isTouched && !typing) keep(setupOf(preset?.id ?? TYPED_CANVAS, graph, camera, viewfinder.area()));
   }
 
-  function settle({
-    graph = plot.graph.get(),
-    camera = plot.camera.get(),
-    joins = false,
-    cameraBefore,
-  }: Written): void {
-    const { settled } = store.getState();
-    const isChanged = differs(graph, settled);
-    if (isChanged) history.record({ graph: settled, camera: cameraBefore }, joins);
-    if (isChanged || JSON.stringify(camera) !== JSON.stringify(settledCamera)) {
-      isTouched = true;
-      followsSheet = isFramingDue = cameraBefore !== undefined;
-    }
-    publish(isChanged || graph.selected !== settled.selected ? graph : settled, camera);
+  /** Notes a change for Undo, with the view before it if it moves that. False if there is none. */
+  function record(graph: Graph, joins: boolean, camera?: Camera): boolean {
+    const isChanged = differs(graph, settled());
+    if (isChanged) history.record({ graph: settled(), camera }, joins);
+    isTouched ||= isChanged;
+    return isChanged;
+  }
+
+  function settle(joins = false): void {
+    const graph = plot.graph.get();
+    if (view.follow(plot.camera.get())) isTouched = true;
+    const isChanged = record(graph, joins);
+    if (isChanged) view.leaveToPupil();
+    publish(isChanged ? graph : settled());
   }
 
   function setSweep(sweep: Sweep | null): void {
@@ -105,24 +93,7 @@ export function createSession(
   function stopPlaying(): void {
     if (!store.getState().sweep) return;
     setSweep(null);
-    settle({});
-  }
-
-  function aim(camera: Camera | null): Camera {
-    if (camera) plot.camera.set(camera);
-    return camera ?? settledCamera;
-  }
-
-  function setEditing(editing: Editing | null): void {
-    stopPlaying();
-    const before = beforeEditing;
-    beforeEditing = editing && (before ?? { camera: settledCamera, followsSheet });
-    draft = editing && store.getState().settled;
-    plot.draft.set(draft);
-    store.setState({ editing });
-    if (editing || !before) return;
-    followsSheet = before.followsSheet;
-    publish(store.getState().settled, aim(before.camera));
+    settle();
   }
 
   function showHint(hint: string): void {
@@ -131,26 +102,24 @@ export function createSession(
     hintTimer = setTimeout(() => store.setState({ hint: null }), HINT_MS);
   }
 
-  function frameWith(camera: Camera | null): void {
+  function moveCamera(camera: Camera | null, isFraming = false): void {
     if (!camera) return showHint(graphStrings.tooFar);
-    settle({ camera: aim(camera) });
-    followsSheet = true;
+    view.aim(camera, isFraming ? 'ifHidden' : 'pupil');
+    isTouched = true;
+    publish(settled());
   }
-
-  const moveCamera = (camera: Camera): void => settle({ camera: aim(camera) });
 
   const edit: Session['edit'] = (change, { frame = false, joins = false } = {}) => {
     stopPlaying();
-    const before = store.getState().settled;
-    const graph = change(before);
-    if (graph === before && !frame) return;
+    const graph = change(settled());
+    if (graph === settled() && !frame) return;
     setGraph(plot, graph, null);
-    if (!frame) return settle({ graph, camera: settledCamera, joins });
-    const cameraBefore = beforeEditing?.camera ?? settledCamera;
-    const camera = aim(viewfinder.framed(graph));
+    const isChanged = record(graph, joins, frame ? (typing?.before.camera ?? view.camera()) : undefined);
+    if (frame) view.aim(viewfinder.framed(graph), 'afresh');
+    else if (isChanged) view.leaveToPupil();
     // Closing the editor then keeps this view.
-    if (beforeEditing) beforeEditing = { camera, followsSheet: true };
-    settle({ graph, camera, cameraBefore });
+    if (typing) typing.before = view.bookmark();
+    publish(graph);
   };
 
   return {
@@ -158,57 +127,56 @@ export function createSession(
     store,
     preset,
     follow: follower.follow,
-    settle: (joins) => settle({ joins }),
+    settle,
     restage: () => {
       // A caption can come and go in mid-drag, when neither the view nor Undo may hear of it.
-      if (store.getState().graph !== store.getState().settled) return;
-      const graph = draft ?? store.getState().settled;
-      const reframes =
-        followsSheet && (isFramingDue || draft !== null || viewfinder.hides(graph, settledCamera));
-      if (reframes) publish(store.getState().settled, aim(viewfinder.framed(graph)));
-      else if (!store.getState().sweep) settle({});
+      if (store.getState().graph !== settled() || store.getState().sweep) return;
+      view.restage(typing?.draft ?? settled());
+      publish(settled());
     },
     edit,
-    select: (selected) => {
-      edit((graph) => (graph.selected === selected ? graph : { ...graph, selected }));
-    },
+    select: (selected) => edit((graph) => (graph.selected === selected ? graph : { ...graph, selected })),
     undo: () => {
       stopPlaying();
       const before = history.takeBack();
       if (!before) return;
-      followsSheet = false;
       setGraph(plot, before.graph, null);
-      publish(before.graph, aim(before.camera ?? null));
+      view.aim(before.camera ?? null, 'pupil');
+      publish(before.graph);
     },
-    setEditing,
-    preview: (next) => {
-      if (!store.getState().editing) return;
-      draft = next ?? store.getState().settled;
-      plot.draft.set(draft);
-      followsSheet = true;
-      settledCamera = aim(viewfinder.framed(draft));
+    setEditing: (editing) => {
+      stopPlaying();
+      if (!editing) typing?.before.restore();
+      typing = editing && { draft: settled(), before: typing?.before ?? view.bookmark() };
+      plot.draft.set(typing && typing.draft);
+      store.setState({ editing });
+      if (!editing) publish(settled());
+    },
+    preview: (draft) => {
+      if (!typing) return;
+      typing.draft = draft ?? settled();
+      plot.draft.set(typing.draft);
+      view.aim(viewfinder.framed(typing.draft), 'afresh');
     },
     setHighlight: (highlight) => {
       plot.highlight.set(highlight);
       store.setState({ highlight });
-      const { graph, settled } = store.getState();
       // The view stays put under a finger.
-      if (!highlight?.points || graph !== settled) return;
-      const camera = viewfinder.revealing(graph, highlight.points, settledCamera);
-      if (camera !== settledCamera) moveCamera(camera);
+      if (!highlight?.points || store.getState().graph !== settled()) return;
+      const camera = viewfinder.revealing(settled(), highlight.points, view.camera());
+      if (camera !== view.camera()) moveCamera(camera);
     },
     moveCamera,
-    frameKeyPoints: () => frameWith(viewfinder.fitted(store.getState().settled)),
-    resetView: () => {
-      const { settled } = store.getState();
-      if (preset) moveCamera(usualCamera(settled));
-      else frameWith(viewfinder.framed(draft ?? settled));
-    },
+    frameKeyPoints: () => moveCamera(viewfinder.fitted(settled()), true),
+    resetView: () =>
+      preset
+        ? moveCamera(usualCamera(settled()))
+        : moveCamera(viewfinder.framed(typing?.draft ?? settled()), true),
     play: (sweep) => {
-      isFramingDue = false;
+      view.stopFramingAfresh();
       stopPlaying();
       if (sweep) setSweep(sweep);
-      else settle({});
+      else settle();
     },
     showHint,
   };

@@ -6,7 +6,8 @@ import type { Graph } from '../../../utils/maths/graph/graph';
 import { freshMemory } from '../../../utils/maths/scene/memory';
 import type { Stage } from '../../../utils/maths/scene/types';
 import type { Area, Camera } from '../../../utils/maths/view/camera';
-import { framing, hidesKeyPoints, revealing } from '../../../utils/maths/view/framing';
+import { framing } from '../../../utils/maths/view/framing';
+import { hidesKeyPoints, revealing } from '../../../utils/maths/view/hiddenPoints';
 import { mathsFont } from '../../../utils/typeset/liveMaths';
 
 /** Framing for one visit to the canvas, on the stage as it is at each call. */

@@ -1,5 +1,6 @@
 'worklet';
 
+import { order } from '../exact/real';
 import type { Value } from '../exact/values';
 import { type Graph, replaced } from './graph';
 import { withLetters } from './letters';
@@ -23,7 +24,7 @@ export function valueAt(graph: Graph, address: Address): Value | undefined {
 
 function isSameValue(a: Value, b: Value): boolean {
   const isAlike = a.pi === b.pi && a.asFraction === b.asFraction && a.reach === b.reach;
-  return a.n === b.n && a.d === b.d && isAlike && !a.root && !b.root;
+  return a.n === b.n && a.d === b.d && isAlike && (a.root === b.root || order(a, b) === 0);
 }
 
 /** The same graph object if the value is unchanged, so that nothing is redrawn. */

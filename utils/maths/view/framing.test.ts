@@ -10,7 +10,8 @@ import { freshMemory } from '../scene/memory';
 import { numbersIn, QUADRATICS, typedCurves } from '../testing/curves';
 import { cameraAt, familyGraph, nearCameras, PHONE, problems, sceneOf, typedGraph } from '../testing/scenes';
 import { project } from './camera';
-import { framing, hidesKeyPoints, revealing } from './framing';
+import { framing } from './framing';
+import { hidesKeyPoints, revealing } from './hiddenPoints';
 
 const HOME = cameraAt(0, 0, 12);
 

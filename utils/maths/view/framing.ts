@@ -1,19 +1,16 @@
 import { type KeyFeatures, keyFeaturesOf } from '../answers/keyPoints';
 import type { KeyPoint } from '../answers/types';
 import { clamp } from '../clamp';
-import type { ExactPoint } from '../exact/points';
-import { toSurd } from '../exact/real';
-import { type Graph, type GraphPoint, selectedFunction } from '../graph/graph';
+import { type Graph, selectedFunction } from '../graph/graph';
 import { arrange } from '../scene/arrangement';
 import { curvesOf } from '../scene/composeScene';
 import { drawnCurve } from '../scene/curves';
 import { needsLabel } from '../scene/dots';
 import { remembered, type SceneMemory } from '../scene/memory';
 import type { Stage } from '../scene/types';
-import { type Camera, project, screenPoint } from './camera';
+import { type Camera, project } from './camera';
 import { camerasFor, isNeedle, type Spot } from './fitting';
-import { outlineOf } from './outline';
-import { type Box, CARD_HEIGHT, HEADER_GAP, type ScreenPoint } from './screen';
+import { type Box, CARD_HEIGHT, HEADER_GAP } from './screen';
 
 export interface Framing {
   camera: Camera;
@@ -34,7 +31,10 @@ const ORIGIN = { x: 0, y: 0 };
 const spotOf = ({ x, y }: KeyPoint): Spot => ({ x: x.value, y: y.value });
 
 /** The part of the canvas that is clear of the card, the buttons and the caption. */
-function roomOn({ width, height, safeTop, legendWidth, covered, scaleButton }: Stage, margin: number): Box {
+export function roomOn(
+  { width, height, safeTop, legendWidth, covered, scaleButton }: Stage,
+  margin: number,
+): Box {
   const top = safeTop + (legendWidth > 0 ? HEADER_GAP + CARD_HEIGHT : 0);
   const foot = Math.min(
     height,
@@ -153,44 +153,4 @@ export function framing(graph: Graph, onStage: Stage, memory: SceneMemory, usual
   if (!granted[all.length - 1] && kept.length > 0)
     wishFor({ spot: { x: kept[0].spot.x, y: 0 }, minor: true });
   return granted[0] || kept.some(({ point }) => point) ? best : null;
-}
-
-/** Whether a key point that framing would show is off the screen, covered or without its label. */
-export function hidesKeyPoints(graph: Graph, camera: Camera, onStage: Stage, memory: SceneMemory): boolean {
-  const stage = { ...onStage, passing: [] };
-  const { points } = remembered(memory, 'features', [graph], () => keyFeaturesOf(graph));
-  // A wave repeats, so none of its points is a main one.
-  const main = camera.forWaves
-    ? points.filter(({ entry }) => entry !== undefined)
-    : points.filter(({ outside }) => !outside);
-  if (main.length === 0) {
-    const view = project(camera, stage);
-    const curves = curvesOf(graph)[graph.selected] ?? [];
-    return curves.length > 0 && curves.every((curve) => outlineOf(curve, view, 1).ends.length === 0);
-  }
-  const shown = shownPoints(graph, camera, stage, memory);
-  const hidden = main.filter((point) => !shown.includes(point));
-  if (hidden.length === 0) return false;
-  const framed = remembered(memory, 'framed', [graph, onStage], () => framing(graph, stage, memory)?.framed);
-  return !framed || framed.some((point) => hidden.includes(point));
-}
-
-/** A view that also holds some lit points: this one if they are in the clear, and else the graph framed with them. */
-export function revealing(
-  graph: Graph,
-  lit: ExactPoint[],
-  camera: Camera,
-  stage: Stage,
-  memory: SceneMemory,
-): Camera {
-  const view = project(camera, stage);
-  const room = roomOn(stage, 0);
-  const isClear = ({ x, y }: ScreenPoint): boolean =>
-    x >= 0 && x <= room.right && y >= room.top && y <= room.bottom;
-  if (lit.every((point) => isClear(screenPoint(view, point)))) return camera;
-  const points = lit.map(({ x, y }): GraphPoint => ({
-    name: '',
-    place: { kind: 'typed', x: toSurd(x.real), y: toSurd(y.real) },
-  }));
-  return framing({ ...graph, points: [...points, ...graph.points] }, stage, memory)?.camera ?? camera;
 }
