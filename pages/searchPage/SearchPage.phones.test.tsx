@@ -48,7 +48,8 @@ test('A query is remembered when it is submitted, recalled or leads to an item, 
   await press(screen.getByRole('button', { name: 'Clear' }));
   expect(recentQueries()).toEqual(['f2', 'p1']);
   await press(screen.getAllByTestId('recent-query')[1]);
-  expect([field().props.defaultValue, rows()]).toEqual(['p1', ['point-p1']]);
+  // A formula is also found by the name of its point.
+  expect([field().props.defaultValue, rows()]).toEqual(['p1', ['point-p1', 'formula-f1', 'formula-f2']]);
 
   await press(screen.getByRole('button', { name: 'Clear' }));
   expect(recentQueries()).toEqual(['p1', 'f2']);
@@ -71,7 +72,7 @@ test('No match and too long a query each get their message', async () => {
 
 test('A long group shows four rows, unfolds to 50, says that it is cut, and folds for the next query', async () => {
   const points = Array.from({ length: 55 }, (_, i) => fixturePoint(`p${i}`));
-  await open({ content: fixtureContent({ points }) });
+  await open({ content: fixtureContent({ points, formulas: [], mistakes: [] }) });
   await type('知识');
   expect(rows()).toHaveLength(4);
   await press(screen.getByRole('button', { name: 'Show 46 more' }));
