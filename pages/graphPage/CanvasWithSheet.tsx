@@ -48,12 +48,10 @@ export default function CanvasWithSheet({ preset, address }: Props): ReactElemen
           {SPOKEN_CANVAS}
         </PlotCanvas>
         <CanvasButtons />
-        {page.height > 0 && (
-          <Sheet pageHeight={page.height} cover={cover}>
-            <ToastRoom clearRight={BUTTON_COLUMN} />
-            <CanvasNotes overlays={overlays} pageHeight={page.height} />
-          </Sheet>
-        )}
+        <Sheet pageHeight={page.height} cover={cover}>
+          <ToastRoom clearRight={BUTTON_COLUMN} />
+          <CanvasNotes overlays={overlays} pageHeight={page.height} />
+        </Sheet>
       </View>
     </SessionContext>
   );

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { type LayoutChangeEvent, PixelRatio } from 'react-native';
+import { type LayoutChangeEvent, PixelRatio, useWindowDimensions } from 'react-native';
 import { type SharedValue, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,7 +18,9 @@ interface Measured {
 }
 
 export function useStage(isTypedCanvas: boolean): Measured {
-  const [page, setPage] = useState({ width: 0, height: 0 });
+  const guess = useWindowDimensions();
+  // The page all but fills the window, so the sheet need not wait for it to be measured.
+  const [page, setPage] = useState({ width: guess.width, height: guess.height });
   const cover = useSharedValue(0);
   const overlays = useSharedValue(NO_OVERLAYS);
   const safeTop = useSafeAreaInsets().top;
