@@ -67,3 +67,15 @@ test('A moving point, a triangle, a shift and a given height are reached by taps
   await give(canvas, 'Given y', '3');
   await expectLines(page.getByTestId('graph-answer'), 'x = −3 or x = 1');
 });
+
+test('A letter is found from a given minimum, and a time from a given gap', async ({ page }) => {
+  const parabola = await open(page, 'y=x²−2mx+m²−1(1≤x≤3)');
+  await parabola.tab('Features');
+  await give(parabola, 'Find m for a given minimum or maximum', '3');
+  await expectLines(page.getByTestId('graph-answer'), 'minimum 3 for m = −1 or m = 5');
+
+  const journeys = await open(page, 's=60t;s=100t−150');
+  await journeys.tab('Compare');
+  await give(journeys, 'Find t for a given gap', '40');
+  await expectLines(page.getByTestId('graph-answer'), 's₁ − s₂ = 40 for t = 11/4');
+});

@@ -29,6 +29,14 @@ test('On a small phone, a profit and its range are typed on the keypad, and the 
   await expect(canvas.features.getByLabel('maximum 6000 at x = 60')).toBeVisible();
 });
 
+test('A range that is added to an equation without x is that of its own letter', async ({ page }) => {
+  const canvas = await start(page, /^Type an equation/);
+  await field(page).fill('S=a(10−a)');
+  await press(canvas, 'range 1 › 9 OK');
+  await canvas.tab('Features');
+  await expect(canvas.features.getByLabel('maximum 25 at a = 5')).toBeVisible();
+});
+
 test('A keyboard and a tap share the caret, and text outlives a refusal and a Cancel', async ({ page }) => {
   const canvas = await Canvas.open(page, 'linear');
   await canvas.equation.tap();

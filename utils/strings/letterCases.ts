@@ -12,6 +12,7 @@ export const letterWords = translated<LetterWords>(
     misses: (quadrant) => `not through ${quadrant}`,
     throughOrigin: 'through the origin',
     hasExtreme: (least, value) => `${least ? 'minimum' : 'maximum'} ${value}`,
+    atPresent: 'The rows below are for this value.',
     unsolved: 'This cannot be solved exactly here. Try the slider.',
   },
   {
@@ -24,6 +25,7 @@ export const letterWords = translated<LetterWords>(
     misses: (quadrant) => `不经过${quadrant}`,
     throughOrigin: '经过原点',
     hasExtreme: (least, value) => `最${least ? '小' : '大'}值为 ${value}`,
+    atPresent: '以下是此时的性质',
     unsolved: '这里求不出准确值，可以拖动滑块试一试。',
   },
 );

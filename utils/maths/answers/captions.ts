@@ -15,7 +15,7 @@ function changeOfKind(pieces: Piece[], words: FeatureWords): Sentence | null {
   return changed.family === 'inverse' ? words.vanished : words.becameLine;
 }
 
-/** One line about the selected function, such as its Δ. Beside other graphs, it says which equation it is about. */
+/** One line about the selected function, such as its Δ. Beside another graph, Δ would read as being about the pair. */
 export function captionOf(graph: Graph, words: FeatureWords): string {
   const selected = selectedFunction(graph);
   if (!selected) return '';
@@ -25,6 +25,7 @@ export function captionOf(graph: Graph, words: FeatureWords): string {
   // A range may leave out the roots that Δ counts.
   const own = isUnrestricted(pieces) ? (familyOf(piece).caption?.(piece.params, words) ?? []) : [];
   const text = plainSentence(sentenceInOwnLetters(change ?? own.join(GAP), graph.variable, selected.name));
-  if (text === '' || graph.functions.length + graph.uprights.length === 1) return text;
-  return `${nameOf(graph, graph.selected)}${text.startsWith('Δ') ? ' = 0' : ''}: ${text}`;
+  const isAlone = graph.functions.length + graph.uprights.length === 1;
+  if (!change && !(isAlone && graph.figures.length === 0)) return '';
+  return isAlone ? text : `${nameOf(graph, graph.selected)}: ${text}`;
 }

@@ -110,9 +110,11 @@ test('The letter that makes a parabola a line is counted among those with one po
   ]);
 });
 
-test('The caption says which equation its Δ is of, and when a letter has changed the kind of curve', () => {
+test('The caption gives Δ only for a curve alone, and says when a letter has changed the kind of curve', () => {
   const caption = (text) => captionOf({ ...read(text), selected: 0 }, featureWords);
-  expect(caption('y=x²+1;y=x+3')).toMatch(/^y₁ = 0: Δ = −4 < 0\sno real roots$/);
+  expect(caption('y=x²+1')).toMatch(/^Δ = −4 < 0\sno real roots$/);
+  expect(['y=x²+1;y=x+3', 'y=x²+1;A(1,2);OA'].map(caption)).toEqual(['', '']);
+  expect(caption('y=ax²+x;y=3;a=0')).toBe('y₁: no x² term: a line now');
   expect(caption('y=ax²+x;a=0')).toBe('no x² term: a line now');
   expect(caption('y=k/x;k=0')).toBe('the numerator is 0: no hyperbola');
 });

@@ -11,14 +11,14 @@ import { axisFacts } from './axisFacts';
 import { branchesOf } from './branches';
 import { fixedPointFact } from './fixedPoints';
 import { ghostFact } from './ghostWords';
-import { letterRows } from './letterRows';
+import { withLetterRows } from './letterRows';
 import { featureInOwnLetters } from './ownLetters';
 import { isUnrestricted, type Part, partsOf, pointAbove } from './parts';
 import { trendFact, valueFacts } from './rangeFacts';
 import { signsFact } from './signs';
 import { sharingLines } from './touching';
 import type { Fact, Facts, Feature } from './types';
-import { type FeatureWords, TOPICS } from './words';
+import { type FeatureWords, type Topic, TOPICS } from './words';
 
 const X_AXIS_PIECES = functionOf({ family: 'linear', params: { k: ZERO, b: ZERO } }).pieces;
 
@@ -96,15 +96,15 @@ export function featuresOf(graph: Graph, words: FeatureWords): Feature[] {
       ...facts.xAxis,
       lines: [...facts.xAxis.lines, ...sharingLines(pieces, X_AXIS_PIECES, words)],
     };
-  const atPresent = TOPICS.flatMap((topic) => {
-    const fact = facts[topic];
-    return fact ? [{ heading: words.headings[topic], ...fact }] : [];
-  });
-  const byLetter = letterRows(pieces, words);
-  // Once its value is known, the letter's other values matter least.
-  const isKnown = Object.values(graph.letters).some(({ given, solvedWith }) => given ?? solvedWith);
-  const rows = (isKnown ? [...atPresent, ...byLetter] : [...byLetter, ...atPresent]).map((row) =>
-    featureInOwnLetters(row, graph.variable, name),
-  );
+  const rowsOn = (topics: readonly Topic[]): Feature[] =>
+    topics.flatMap((topic) => {
+      const fact = facts[topic];
+      return fact ? [{ heading: words.headings[topic], ...fact }] : [];
+    });
+  const split = TOPICS.indexOf('fixedPoint') + 1;
+  const rows = [
+    ...rowsOn(TOPICS.slice(0, split)),
+    ...withLetterRows(rowsOn(TOPICS.slice(split)), pieces, graph.letters, words),
+  ].map((row) => featureInOwnLetters(row, graph.variable, name));
   return graph.functions.length > 1 ? [equationRow(graph, words), ...rows] : rows;
 }

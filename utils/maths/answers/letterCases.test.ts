@@ -40,6 +40,12 @@ test('A line with a letter says when it rises, and which quadrants it passes or 
   ]);
 });
 
+test('A letter’s cases come first, until its value is known', () => {
+  const headings = (text) => Object.keys(shownRows(read(text)));
+  expect(headings('y=kx+2').slice(0, 4)).toEqual(['Fixed point', 'As k varies', 'Quadrants by k', 'k = 1']);
+  expect(headings('y=kx+2;k=3').slice(-2)).toEqual(['As k varies', 'Quadrants by k']);
+});
+
 test.each([
   ['y=x²−2mx+m²−1', 'vertex (m, −1), axis x = m'],
   ['y=mx²−2mx−3m', 'vertex (1, −4m), axis x = 1'],

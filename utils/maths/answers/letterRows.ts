@@ -1,8 +1,10 @@
 import { letterSumText } from '../entries/writeEntry';
+import { equalsText } from '../exact/points';
 import { plus, type Real, signOf, times, toSurd } from '../exact/real';
+import { valueQuantity } from '../exact/values';
 import { hasPole } from '../families/algebraic';
-import type { Piece } from '../graph/graph';
-import { maths, type Notation, type Sentence } from '../notation/notation';
+import type { Graph, Piece } from '../graph/graph';
+import { maths, type Notation, plain, type Sentence } from '../notation/notation';
 import { quadrantsOf } from './axisFacts';
 import { cellsOf, type Formula, whereSign, X_AXIS } from './cells';
 import { discriminantIn, type Powers, powersSum, slopeAt, vertexIn } from './inLetter';
@@ -95,9 +97,7 @@ function quadrantClaims(read: InLetter, words: FeatureWords): Claim[] {
 }
 
 /** What a function with one letter is like at each of the letter's values. What never changes is left out. */
-export function letterRows(pieces: Piece[], words: FeatureWords): Feature[] {
-  const read = pieces.length === 1 ? inOneLetter(pieces) : null;
-  if (!read) return [];
+function letterRows(read: InLetter, words: FeatureWords): Feature[] {
   const stated = (claims: Claim[]): Sentence[] =>
     claims
       .filter(([, where]) => where.length > 0 && !isEverywhere(where))
@@ -109,4 +109,20 @@ export function letterRows(pieces: Piece[], words: FeatureWords): Feature[] {
     },
     { heading: words.letters.quadrants(read.letter), lines: stated(quadrantClaims(read, words)) },
   ].filter(({ lines }) => lines.length > 0);
+}
+
+/** Those rows go before the ones about the curve as it is now, unless the letter's value is known. */
+export function withLetterRows(
+  present: Feature[],
+  pieces: Piece[],
+  letters: Graph['letters'],
+  words: FeatureWords,
+): Feature[] {
+  const read = pieces.length === 1 ? inOneLetter(pieces) : null;
+  const rows = read ? letterRows(read, words) : [];
+  if (!read || rows.length === 0) return present;
+  const value = letters[read.letter];
+  if (value.given || value.solvedWith) return [...present, ...rows];
+  const heading = plain(equalsText(read.letter, valueQuantity(value)));
+  return [...rows, { heading, lines: [words.letters.atPresent] }, ...present];
 }

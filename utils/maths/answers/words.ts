@@ -146,6 +146,7 @@ export interface LetterWords {
   throughOrigin: Sentence;
   hasExtreme: (least: boolean, value: Sentence) => Sentence;
   unsolved: Sentence;
+  atPresent: Sentence;
 }
 
 /** The wording of answers in one language. Arguments are maths, already between dollar signs. */
