@@ -40,6 +40,10 @@ test('A line with a letter says when it rises, and which quadrants it passes or 
   ]);
 });
 
+test('The quadrants of a parabola leave out the value that makes it a line', () => {
+  expect(shownRows(read('y=(m−1)x²+2x+1'))['Quadrants by m']).toContain('not through IV for m > 1');
+});
+
 test('A letter’s cases come first, until its value is known', () => {
   const headings = (text) => Object.keys(shownRows(read(text)));
   expect(headings('y=kx+2').slice(0, 4)).toEqual(['Fixed point', 'As k varies', 'Quadrants by k', 'k = 1']);

@@ -73,7 +73,10 @@ function quadrantClaims(read: InLetter, words: FeatureWords): Claim[] {
   const [{ piece, form }] = read.pieces;
   if (piece.range) return [];
   const signs = [...Object.values(form), ...(form.a.size > 0 ? [discriminantIn(form)] : [])];
-  const cases = letterCases(read, signs).map((one) => ({ ...one, quadrants: quadrantsIn(one) }));
+  // A question about a parabola's quadrants takes it to be one.
+  const cases = letterCases(read, signs)
+    .filter(({ formulas: [one] }) => form.a.size === 0 || signOf(one.form.a) !== 0)
+    .map((one) => ({ ...one, quadrants: quadrantsIn(one) }));
   const where = (holds: (quadrants: number[]) => boolean): Stretch[] =>
     joined(cases.filter(({ quadrants }) => holds(quadrants)));
   const kinds = new Map(
