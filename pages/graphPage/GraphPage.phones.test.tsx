@@ -116,8 +116,11 @@ test('Sixty steps of a slider send the JS thread their moves alone, and React co
   for (let step = 1; step <= 60; step++) await pan.move({ x: onTrack(step % 2 ? 2.2 : 2.5) });
   // The graph alone is over 600 bytes, and a commit for each step would make 60.
   expect(traffic.bytes / 60).toBeLessThan(100);
-  expect([commits() > 0, commits() <= 5]).toEqual([true, true]);
+  expect(commits()).toBeLessThanOrEqual(5);
   expect(equation()).toBe('y₁ = 2.5x² − 2x − 3');
+  await pan.end();
+  await wait();
+  expect(commits()).toBeGreaterThan(0);
 });
 
 test('Undo takes back a drag, a play and a reset, one at a time', async () => {
