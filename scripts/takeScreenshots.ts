@@ -11,10 +11,12 @@ interface Shot {
   starred?: boolean;
 }
 
+const typed = (entries: string): string => `/graph?q=${encodeURIComponent(entries)}`;
+
 /** In the order of their taking: Favourites and Home come last, so that they have something to show. */
 const SHOTS: Shot[] = [
-  { address: '/graph/quadratic-vertex?a=0.5', presses: ['叠加原图象'], starred: true },
-  { address: '/graph/quadratic-general?a=-1/3&b=2&c=3&width=20', presses: ['性质'], starred: true },
+  { address: typed('w=(x-40)(900-10x)(45≤x≤60)'), starred: true },
+  { address: typed('y=-x²+2x+3;B(3,0);C(0,3);P(3/2,15/4);△PBC'), presses: ['比较'], starred: true },
   { address: '/point/vertex-form', starred: true },
   { address: '/favourites' },
   { address: '/' },

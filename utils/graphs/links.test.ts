@@ -19,7 +19,9 @@ test('A link’s ω and φ are read like omega and phi', () => {
 test('A link’s bad values are each named, and its good ones are used', () => {
   const opening = linkedOpening(sine, { A: '9', k: '1', omega: '', width: '-3' });
   expect(summary(opening)).toEqual(['y = sin x + 1', 'framed']);
-  expect(opening.complaints).toEqual([/A must be between/, /ω was not used/, /above 0/].map((cause) => expect.stringMatching(cause)));
+  expect(opening.complaints).toEqual(
+    [/A must be between/, /ω was not used/, /above 0/].map((cause) => expect.stringMatching(cause)),
+  );
 });
 
 test('A link’s entries are kept but for the refused one, which is named', () => {
@@ -28,5 +30,8 @@ test('A link’s entries are kept but for the refused one, which is named', () =
 });
 
 test('A link to a family’s default curve opens that curve, and not the stored one', () => {
-  expect(summary(linkedOpening(sine, addressOf({ presetId: 'sine', paramValues: {} })))).toEqual(['y = sin x', 'framed']);
+  expect(summary(linkedOpening(sine, addressOf({ presetId: 'sine', paramValues: {} })))).toEqual([
+    'y = sin x',
+    'framed',
+  ]);
 });

@@ -23,7 +23,10 @@ export const readStarredGraph = computeOnce((setup: GraphSetup): StarredGraph | 
   const graph = readStoredGraph(setup);
   if (!graph || isEmpty(graph)) return null;
   const pieces = graph.functions[0]?.pieces ?? [];
-  const place = pieces.length === 1 ? graphStrings.families[pieces[0].family] : graphStrings.title;
+  const place =
+    pieces.length === 1 && graph.functions.length === 1
+      ? graphStrings.families[pieces[0].family]
+      : graphStrings.title;
   const pointId = presetOf(contentSummary.presets, pieces[0]?.family)?.pointId;
   return { equations: headlinesOf(graph).map(plain), place, pointId };
 });
