@@ -26,7 +26,7 @@ export function hidesKeyPoints(graph: Graph, camera: Camera, onStage: Stage, mem
   const shown = shownPoints(graph, camera, stage, memory);
   const hidden = main.filter((point) => !shown.includes(point));
   if (hidden.length === 0) return false;
-  const framed = remembered(memory, 'framed', [graph, onStage], () => framing(graph, stage, memory)?.framed);
+  const framed = remembered(memory, 'framed', [points, onStage], () => framing(graph, stage, memory)?.framed);
   return !framed || framed.some((point) => hidden.includes(point));
 }
 
