@@ -13,6 +13,8 @@ import type { Plot } from './plot';
 import type { Painting } from './recorded';
 
 const FRAME_MS = 1000 / 60;
+/** In a wider view a step moves a wave by two points or less, which is not worth more frames. */
+const WIDEST_EASED_WAVES = 50;
 
 export interface Painter {
   plot: Plot;
@@ -51,7 +53,9 @@ export function drawFrame(
   const stride = state.lastTime === null ? FRAME_MS : now - state.lastTime;
   state.playback = played(plot, state.playback, stride);
   const graph = plot.draft.get() ?? plot.graph.get();
-  const eases = !reducedMotion && plot.step.get()?.eases === true;
+  const camera = plot.camera.get();
+  const isTooSmallToSee = camera.forWaves && camera.width > WIDEST_EASED_WAVES;
+  const eases = !reducedMotion && !isTooSmallToSee && plot.step.get()?.eases === true;
   state.functions = graph.functions.map(({ pieces }, index) =>
     eased(state.functions[index], pieces, eases, stride),
   );
@@ -71,7 +75,7 @@ export function drawFrame(
       () => ghostOf(graph, plot.presets),
     ),
     trail: state.playback ? state.playback.trail : [],
-    camera: plot.camera.get(),
+    camera,
     tableShown: plot.tableShown.get(),
     traced: plot.traced.get(),
     highlight: plot.highlight.get(),

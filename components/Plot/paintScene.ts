@@ -1,11 +1,11 @@
 'worklet';
 
-import { PathVerb, PointMode, type SkCanvas, Skia, type SkPaint } from '@shopify/react-native-skia';
+import { PointMode, type SkCanvas, type SkPaint, type SkPath } from '@shopify/react-native-skia';
 
 import type { GlyphRun, Layer, Stroke } from '../../utils/maths/scene/types';
-import { allLines } from '../../utils/maths/view/outline';
-import type { Box, ScreenPoint } from '../../utils/maths/view/screen';
+import type { Box } from '../../utils/maths/view/screen';
 import type { Brushes } from './brushes';
+import { linesPath, polygonPath } from './paths';
 
 const CARD_RADIUS = 15;
 
@@ -33,32 +33,20 @@ function paintCard(
   canvas.drawRRect({ rect, rx: CARD_RADIUS, ry: CARD_RADIUS }, fill);
 }
 
-function paintPath(canvas: SkCanvas, commands: number[][], paint: SkPaint): void {
-  const path = Skia.Path.MakeFromCmds(commands);
+function paintPath(canvas: SkCanvas, path: SkPath | null, paint: SkPaint): void {
   if (!path) return;
   canvas.drawPath(path, paint);
   path.dispose();
 }
 
-function lineCommands(ends: ScreenPoint[]): number[][] {
-  const commands: number[][] = [];
-  for (let i = 0; i < ends.length; i += 2) {
-    const { x, y } = ends[i];
-    if (i === 0 || x !== ends[i - 1].x || y !== ends[i - 1].y) commands.push([PathVerb.Move, x, y]);
-    commands.push([PathVerb.Line, ends[i + 1].x, ends[i + 1].y]);
-  }
-  return commands;
-}
-
 function paintStroke(
   canvas: SkCanvas,
-  { kind, points: ends, ink, width, opacity, copies, spacing }: Stroke,
+  { kind, points, ink, width, opacity, copies, spacing }: Stroke,
   brushes: Brushes,
   settings: Settings,
 ): void {
   // On a phone an empty list throws.
-  if (ends.length === 0) return;
-  const points = allLines({ ends, copies, spacing });
+  if (points.length === 0) return;
   const paint = brushes.strokes[kind];
   // Setting a colour also makes it opaque.
   if (changes(settings, kind, ink)) {
@@ -67,13 +55,8 @@ function paintStroke(
   }
   if (changes(settings, `${kind}Opacity`, opacity)) paint.setAlphaf(opacity);
   if (changes(settings, `${kind}Width`, width)) paint.setStrokeWidth(width);
-  if (kind === 'fineLines') paintPath(canvas, lineCommands(points), paint);
-  else if (kind === 'polygon')
-    paintPath(
-      canvas,
-      points.map(({ x, y }, index) => [index === 0 ? PathVerb.Move : PathVerb.Line, x, y]),
-      paint,
-    );
+  if (kind === 'fineLines') paintPath(canvas, linesPath(points, copies, spacing), paint);
+  else if (kind === 'polygon') paintPath(canvas, polygonPath(points), paint);
   else canvas.drawPoints(kind === 'dots' ? PointMode.Points : PointMode.Lines, points, paint);
 }
 

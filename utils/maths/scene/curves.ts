@@ -8,7 +8,7 @@ import { curveOf } from '../graph/equations';
 import type { Range } from '../graph/graph';
 import { spanOf } from '../graph/ranges';
 import { type Projection, screenX, screenY } from '../view/camera';
-import { type DrawnCurve, outlineOf } from '../view/outline';
+import { allLines, type DrawnCurve, outlineOf } from '../view/outline';
 import type { ScreenPoint } from '../view/screen';
 import { OVERDRAW } from '../view/thin';
 import { dashed, FUNCTION_DASHES } from './dashes';
@@ -68,18 +68,19 @@ export function curveStrokes(
   from = -Infinity,
   to = Infinity,
 ): Stroke[] {
-  const { ends, copies, spacing } = outlineOf(curve, view, pixelRatio, from, to);
+  const outline = outlineOf(curve, view, pixelRatio, from, to);
   const gap = crowding(shapeOf(curve), view);
   const { ink } = pen;
   const width = Math.max(THINNEST, pen.width * Math.min(1, gap / 12));
-  const pixels = width * pixelRatio;
-  let strokes: Stroke[];
   // Skia draws a path of hairlines in one go. Opacity keeps the ink the same on a coarse screen.
-  if (pixels < HAIRLINE_LIMIT) strokes = [stroke('fineLines', ends, ink, 0, Math.min(1, pixels))];
+  if (width * pixelRatio < HAIRLINE_LIMIT) {
+    const { ends, copies, spacing } = outline;
+    return [{ ...stroke('fineLines', ends, ink, 0, Math.min(1, width * pixelRatio)), copies, spacing }];
+  }
+  const lines = allLines(outline);
   // Square ends close the joins too, and on a thin line their corners do not show.
-  else if (gap < CROWDED && width <= GHOST_WIDTH) strokes = [stroke('squareLines', ends, ink, width)];
-  else strokes = penStrokes(ends, { ink, width, dashes: gap > CROWDED ? pen.dashes : [] });
-  return copies === 1 ? strokes : strokes.map((one) => ({ ...one, copies, spacing }));
+  if (gap < CROWDED && width <= GHOST_WIDTH) return [stroke('squareLines', lines, ink, width)];
+  return penStrokes(lines, { ink, width, dashes: gap > CROWDED ? pen.dashes : [] });
 }
 
 /** Without the dots at its turns, which would show as beads through the pale ink. */

@@ -45,7 +45,7 @@ export interface Stroke {
   ink: Ink;
   width: number;
   opacity: number;
-  /** It is drawn this many times, each `spacing` points to the right of the last. */
+  /** Fine lines are drawn this many times, each `spacing` points to the right of the last. */
   copies: number;
   spacing: number;
 }
