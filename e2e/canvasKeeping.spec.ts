@@ -74,7 +74,7 @@ test('An address’s values are read like typed ones, and a bad one is named', a
 test('A point’s link is a scratch copy, which replaces nothing however it is changed', async ({
   page,
 }) => {
-  const [OWN, LINKED] = ['y = 3(x − 1)² − 2', 'y = −0.5(x + 1)² + 3'];
+  const [OWN, LINKED] = ['y = 3(x − 1)² − 2', 'y = −(1/2)(x + 1)² + 3'];
   await page.goto('/graphs');
   const canvas = await Canvas.pick(page, 'quadratic-vertex');
   const back = async (address) => {

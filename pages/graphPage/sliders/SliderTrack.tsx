@@ -68,7 +68,7 @@ export default function SliderTrack({ slider, onTouched }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  track: { flex: 1, height: TOUCH_SIZE, justifyContent: 'center' },
+  track: { flex: 1, marginRight: 4, height: TOUCH_SIZE, justifyContent: 'center' },
   span: { ...StyleSheet.absoluteFill, left: THUMB_RADIUS, right: THUMB_RADIUS },
   rail: {
     height: 5,

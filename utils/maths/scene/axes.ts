@@ -23,7 +23,6 @@ const NUMBER_SIZE = 12;
 const NAME_SIZE = 15;
 const CHARACTER_WIDTH = 7;
 const GAP = 4;
-/** The letter of the x-axis moves this far in from the edge when a button would hide it. */
 const BUTTON_ROOM = 70;
 const OWN_SCALE_SPACING = 32;
 const ARROW_LENGTH = 9;
@@ -74,10 +73,14 @@ export function composeAxes(
   const names: Label[] = [];
   if (xAxisShown) {
     lines = arrow({ x: 0, y: originY }, { x: width - 1, y: originY }, 1, 0);
-    const places = [14, BUTTON_ROOM].map((inset) =>
-      labelAt(layoutOf(type, letters.x), NAME_SIZE, 'text', width - inset, originY - 21),
-    );
-    names.push(overlapsAny(places[0], covered) ? places[1] : places[0]);
+    const layout = layoutOf(type, letters.x);
+    // Above the arrow, or below it or farther in where a button would hide it.
+    const places = [
+      [14, -21],
+      [14, 3],
+      [BUTTON_ROOM, -21],
+    ].map(([inset, drop]) => labelAt(layout, NAME_SIZE, 'text', width - inset, originY + drop));
+    names.push(places.find((box) => !overlapsAny(box, covered)) ?? places[0]);
   }
   if (yAxisShown) {
     lines = lines.concat(arrow({ x: originX, y: foot }, { x: originX, y: safeTop + 1 }, 0, -1));
