@@ -63,7 +63,8 @@ for (let seed = SEED; seed < SEED + RUNS; seed++) {
       }
       await monkey.liftAll();
       // The keypad may be open in place of the tabs.
-      if ((await page.getByRole('tab').count()) === 0) await canvas.button('Cancel').dispatchEvent('click');
+      const cancel = page.getByRole('button', { name: 'Cancel', includeHidden: true });
+      if ((await page.getByRole('tab').count()) === 0) await cancel.dispatchEvent('click');
       // This stops any play.
       await page.getByRole('tab', { name: 'Sliders' }).dispatchEvent('click');
 

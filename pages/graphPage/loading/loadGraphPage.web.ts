@@ -8,3 +8,5 @@ export async function loadGraphPage(): Promise<{ default: ComponentType<PageProp
   await LoadSkiaWeb({ locateFile: (file: string) => `/${file}` });
   return import('../GraphPage');
 }
+
+export const canLoadAhead = (): boolean => navigator.onLine;

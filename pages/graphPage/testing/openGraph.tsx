@@ -14,7 +14,10 @@ import CanvasWithSheet from '../CanvasWithSheet';
 import GraphPage from '../GraphPage';
 
 // Jest has no `import()`.
-jest.mock('../loading/loadGraphPage', () => ({ loadGraphPage: async () => ({ default: mockPage }) }));
+jest.mock('../loading/loadGraphPage', () => ({
+  canLoadAhead: () => true,
+  loadGraphPage: async () => ({ default: mockPage }),
+}));
 
 let commits = 0;
 const mockPage = (props) => (
@@ -37,7 +40,8 @@ export const PART = { width: 200, height: 80 };
 
 export const wait = (ms = 400) => act(() => jest.advanceTimersByTimeAsync(ms));
 /** The props that the UI thread keeps up to date. */
-export const liveProps = (testId) => screen.getByTestId(testId, { includeHiddenElements: true }).props.jestAnimatedProps.value;
+export const liveProps = (testId) =>
+  screen.getByTestId(testId, { includeHiddenElements: true }).props.jestAnimatedProps.value;
 export const equation = () => liveProps('graph-equation').accessibilityLabel;
 export const storedEquations = (presetId) => equationsIn(readStoredGraph(stored(presetId))).map(plain);
 export const stored = (presetId) => useGraphStates.getState().states.get(presetId);
