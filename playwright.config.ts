@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { launchOptions, PHONE } from './scripts/browser/chromium';
@@ -5,7 +7,8 @@ import { launchOptions, PHONE } from './scripts/browser/chromium';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: '100%',
+  // '100%' would count cores that this process may not use.
+  workers: availableParallelism(),
   // Jest shares the cores.
   timeout: 180_000,
   expect: { timeout: 30_000 },

@@ -59,7 +59,9 @@ test('A double tap on Save image downloads one opaque PNG with the curves and th
   expect(picture.png.data.every((byte, index) => index % 4 !== 3 || byte === 255)).toBe(true);
   expectThreeCurves(picture);
   // The first equation has its first slider's colour.
-  expect(picture.spotsOf(INKS.coefficients, { top: height + 4, bottom: height + 32 }).length).toBeGreaterThan(5);
+  expect(picture.spotsOf(INKS.coefficients, { top: height + 4, bottom: height + 32 }).length).toBeGreaterThan(
+    5,
+  );
   expect(downloads).toHaveLength(1);
 });
 
@@ -71,9 +73,7 @@ test('An address’s values are read like typed ones, and a bad one is named', a
   await canvas.expectView({ xMin: -100, xMax: 100 });
 });
 
-test('A point’s link is a scratch copy, which replaces nothing however it is changed', async ({
-  page,
-}) => {
+test('A point’s link is a scratch copy, which replaces nothing however it is changed', async ({ page }) => {
   const [OWN, LINKED] = ['y = 3(x − 1)² − 2', 'y = −(1/2)(x + 1)² + 3'];
   await page.goto('/graphs');
   const canvas = await Canvas.pick(page, 'quadratic-vertex');
@@ -114,9 +114,7 @@ test('A point’s link is a scratch copy, which replaces nothing however it is c
   await canvas.expectEquation(OWN);
 });
 
-test('A starred graph reopens as it was, as a scratch copy', async ({
-  page,
-}) => {
+test('A starred graph reopens as it was, as a scratch copy', async ({ page }) => {
   await page.goto('/');
   const openList = () => page.getByRole('button', { name: /Function Graphs/ }).tap();
   await openList();

@@ -23,10 +23,17 @@ const HOME = cameraAt(0, 0, 12);
 const { presets } = contentSummary;
 const shared = ({ graph, camera, stage, tableShown, traced }, sweep) =>
   Object.fromEntries(
-    Object.entries({ graph, camera, stage, tableShown, traced, sweep, draft: null, step: null, highlight: null }).map(([key, value]) => [
-      key,
-      makeMutable(toUi(value)),
-    ]),
+    Object.entries({
+      graph,
+      camera,
+      stage,
+      tableShown,
+      traced,
+      sweep,
+      draft: null,
+      step: null,
+      highlight: null,
+    }).map(([key, value]) => [key, makeMutable(toUi(value))]),
   );
 
 /** A canvas whose frames are drawn by worklets that went through `runtime`. */
@@ -199,7 +206,9 @@ test('A slider frame makes at most 150 Skia calls with two functions, and 200 wi
       count.mockClear();
       frame(0);
       expect(count.mock.calls.length).toBeGreaterThan(10);
-      expect(count.mock.calls.length).toBeLessThanOrEqual(scene.graph.functions.length > 2 || scene.graph.points.length > 0 ? 200 : 150);
+      expect(count.mock.calls.length).toBeLessThanOrEqual(
+        scene.graph.functions.length > 2 || scene.graph.points.length > 0 ? 200 : 150,
+      );
     }),
     { numRuns: 60, examples: busiest },
   );

@@ -78,6 +78,7 @@ export class Canvas {
 
   /** The view that the canvas speaks, to 2 decimals. */
   async view() {
+    await expect(this.area).toHaveAttribute('aria-label', VIEW);
     const [xMin, xMax, yMin, yMax] = VIEW.exec(await this.area.getAttribute('aria-label'))
       .slice(1)
       .map(numberIn);

@@ -11,10 +11,12 @@ const PROBES_PER_POINT = 40;
 const channelsOf = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
 const { functions, coefficients, ...plainInks } = plotColours;
 export const INKS = Object.fromEntries(
-  Object.entries({ ...plainInks, curve: functions[0], second: functions[1], coefficients: coefficients[0] }).map(([name, hex]) => [
-    name,
-    channelsOf(hex),
-  ]),
+  Object.entries({
+    ...plainInks,
+    curve: functions[0],
+    second: functions[1],
+    coefficients: coefficients[0],
+  }).map(([name, hex]) => [name, channelsOf(hex)]),
 );
 
 /** A picture of the canvas. `map` places graph points on it, as `Canvas.map` does. */

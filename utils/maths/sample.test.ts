@@ -3,14 +3,7 @@ import { execFileSync } from 'node:child_process';
 import fc from 'fast-check';
 
 import { sample } from './sample';
-import {
-  between,
-  FORMULAS,
-  numbersIn,
-  PRESET_IDS,
-  QUADRATICS,
-  typedCurves,
-} from './testing/curves';
+import { between, FORMULAS, numbersIn, PRESET_IDS, QUADRATICS, typedCurves } from './testing/curves';
 import { nearCameras } from './testing/scenes';
 
 const views = fc.tuple(nearCameras, between(0.5, 2)).map(([{ x, y, width }, shape]) => {

@@ -11,7 +11,9 @@ export interface FormatOneGraph extends CurveSpec {
 /** Done as a row is read, so that it also serves rows that are salvaged from a damaged file of format 1. */
 export function fromFormatOne(old: FormatOneGraph): GraphSetup {
   const { presetId, viewport, second, pinned, overlay } = old;
-  const piecesOf = (spec: CurveSpec): object[] => [{ family: spec.presetId, params: spec.paramValues, range: null }];
+  const piecesOf = (spec: CurveSpec): object[] => [
+    { family: spec.presetId, params: spec.paramValues, range: null },
+  ];
   const graph = {
     functions: (second ? [old, second] : [old]).map((spec) => ({ name: 'y', pieces: piecesOf(spec) })),
     pinned: pinned && piecesOf({ presetId, paramValues: pinned }),

@@ -26,7 +26,9 @@ export function toJs(value) {
 export const traffic = { bytes: 0 };
 
 export function crossed(value) {
-  traffic.bytes += JSON.stringify(value ?? null, (_, part) => (typeof part === 'bigint' ? `${part}` : part)).length;
+  traffic.bytes += JSON.stringify(value ?? null, (_, part) =>
+    typeof part === 'bigint' ? `${part}` : part,
+  ).length;
   return toJs(value);
 }
 

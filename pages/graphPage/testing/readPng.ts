@@ -10,7 +10,10 @@ const isInkAt = (png, x, y) => Math.min(...rgbAt(png, x, y)) < 150;
 /** The row at which the band of equations starts: the y-axis ends there. */
 function bandTop(png) {
   let y = Math.round(png.height * 0.6);
-  const isBlank = (row) => Array.from({ length: png.width }, (_, x) => rgbAt(png, x, row)).flat().every((part) => part === 255);
+  const isBlank = (row) =>
+    Array.from({ length: png.width }, (_, x) => rgbAt(png, x, row))
+      .flat()
+      .every((part) => part === 255);
   while (!isBlank(y)) y++;
   return y;
 }
@@ -19,9 +22,15 @@ function bandTop(png) {
 export function inkShare(png, colour, k) {
   const ink = [1, 3, 5].map((at) => parseInt(colour.slice(at, at + 2), 16));
   const height = bandTop(png);
-  const points = Array.from({ length: png.width }, (_, x) => [x, Math.floor(height / 2 - k * (x + 0.5 - png.width / 2))]);
+  const points = Array.from({ length: png.width }, (_, x) => [
+    x,
+    Math.floor(height / 2 - k * (x + 0.5 - png.width / 2)),
+  ]);
   const visible = points.filter(([, y]) => y >= 0 && y < height - 4);
-  return visible.filter(([x, y]) => rgbAt(png, x, y).every((part, index) => Math.abs(part - ink[index]) < 30)).length / visible.length;
+  return (
+    visible.filter(([x, y]) => rgbAt(png, x, y).every((part, index) => Math.abs(part - ink[index]) < 30))
+      .length / visible.length
+  );
 }
 
 /** The stretches `[from, to)` within a range for which `holds` is true. */

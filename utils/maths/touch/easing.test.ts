@@ -13,8 +13,13 @@ test('A curve moves evenly to the next step in 80 ms', () => {
 
 test('A change that is no slider’s step, or is to another family, is shown at once', () => {
   const before = resting(piecesOf('direct', { k: '1' }));
-  expect(eased(before, piecesOf('direct', { k: '1.1' }), false, 20)).toMatchObject({ shown: [{ values: { k: 1.1 } }], remaining: 0 });
-  expect(eased(before, piecesOf('inverse'), true, 20).shown).toEqual([{ family: 'inverse', values: { k: 2 } }]);
+  expect(eased(before, piecesOf('direct', { k: '1.1' }), false, 20)).toMatchObject({
+    shown: [{ values: { k: 1.1 } }],
+    remaining: 0,
+  });
+  expect(eased(before, piecesOf('inverse'), true, 20).shown).toEqual([
+    { family: 'inverse', values: { k: 2 } },
+  ]);
 });
 
 test('A change in mid-ease starts from where the curve is', () => {

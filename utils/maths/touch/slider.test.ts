@@ -3,7 +3,16 @@ import fc from 'fast-check';
 import { presetById } from '../../graphs/graphSetup';
 import { plain } from '../notation/notation';
 import { valueNumber, valueText } from '../exact/values';
-import { isOneStep, moveToStep, nudged, reachFor, stepOnTrack, sweepStep, trackOf, valueAtStep } from './slider';
+import {
+  isOneStep,
+  moveToStep,
+  nudged,
+  reachFor,
+  stepOnTrack,
+  sweepStep,
+  trackOf,
+  valueAtStep,
+} from './slider';
 import { curve, paramOf, PRESET_IDS, stepsOf, typedCurves } from '../testing/curves';
 
 const SLIDERS = PRESET_IDS.flatMap((id) => presetById(id).params.map((param) => [param.key, id, param]));
@@ -70,7 +79,9 @@ test.each([
   ['sine', 'phi', '1000', '1273π/4', '955π/3'],
 ])('In %s, %s = %s steps down to %s and up to %s', (id, key, typed, down, up) => {
   expect(
-    [-1, 1].map((direction) => text(nudged(trackFor(paramOf(id, key), valueOf(id, key, typed)), valueOf(id, key, typed), direction))),
+    [-1, 1].map((direction) =>
+      text(nudged(trackFor(paramOf(id, key), valueOf(id, key, typed)), valueOf(id, key, typed), direction)),
+    ),
   ).toEqual([down, up]);
 });
 
@@ -107,12 +118,20 @@ test('Steps of 2, 5 and 0.25 are exact', () => {
 
 test('A track is widened only by a value past its ends, and stays wide while its slider moves', () => {
   const b = paramOf('linear', 'b');
-  expect(['10', '80', '1300', '-36000'].map((typed) => trackFor(b, valueOf('linear', 'b', typed)).max)).toEqual([10, 100, 2000, 50000]);
+  expect(
+    ['10', '80', '1300', '-36000'].map((typed) => trackFor(b, valueOf('linear', 'b', typed)).max),
+  ).toEqual([10, 100, 2000, 50000]);
   const wide = trackFor(b, valueOf('linear', 'b', '80'));
   expect(trackFor(b, valueAtStep(wide, 2))).toEqual(wide);
 });
 
 test('Only one step is eased, and never across a forbidden 0', () => {
-  const eases = (from, to) => isOneStep(paramOf('direct', 'k'), valueOf('direct', 'k', from), valueOf('direct', 'k', to));
-  expect([eases('1', '1.1'), eases('1', '1.2'), eases('0.1', '-0.1'), eases('0.01', '-0.03')]).toEqual([true, false, false, false]);
+  const eases = (from, to) =>
+    isOneStep(paramOf('direct', 'k'), valueOf('direct', 'k', from), valueOf('direct', 'k', to));
+  expect([eases('1', '1.1'), eases('1', '1.2'), eases('0.1', '-0.1'), eases('0.01', '-0.03')]).toEqual([
+    true,
+    false,
+    false,
+    false,
+  ]);
 });

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-
 import { contentSummary } from '../../content/bundledContent';
 import { mathsFont } from '../../typeset/liveMaths';
 import { pointText } from '../exact/points';
@@ -75,13 +74,19 @@ test('A traced point is on the curve and near the finger', () => {
 });
 
 test('A trace keeps to the range, and to whole numbers where only they count', () => {
-  expect([readout(typedGraph('y=2x(1≤x≤3)'), 4.4), readout(typedGraph('y=2x(x≥0，x为整数)'), 1.4)]).toEqual(['(3, 6)', '(1, 2)']);
+  expect([readout(typedGraph('y=2x(1≤x≤3)'), 4.4), readout(typedGraph('y=2x(x≥0，x为整数)'), 1.4)]).toEqual([
+    '(3, 6)',
+    '(1, 2)',
+  ]);
 });
 
 function grabbed(entries, finger, covered = []) {
   const stage = { ...PHONE, ...AREA, safeTop: 0, covered };
   const { dots } = arrange(sceneOf(typedGraph(entries), cameraAt(0, 0, 12), stage), freshMemory(mathsFont));
-  const dot = dotNear(dots.filter(({ draggable }) => draggable), ...finger);
+  const dot = dotNear(
+    dots.filter(({ draggable }) => draggable),
+    ...finger,
+  );
   return dot && [dot.x, dot.y];
 }
 
@@ -108,6 +113,14 @@ test.each([
 });
 
 test('A moving point snaps to round x, and stays on its curve', () => {
-  const slid = (entries, x) => slideMoves(withMovingPoint(typedGraph(entries)), 0, view, at(x)[0]).map(({ value }) => plain(valueText(value)));
-  expect([slid('y=x²', 1.55), slid('y=x²', 1.27), slid('y=x²(0≤x≤2)', 5), slid('y=2/x', 0.01)]).toEqual([['1.5'], ['1.3'], ['2'], []]);
+  const slid = (entries, x) =>
+    slideMoves(withMovingPoint(typedGraph(entries)), 0, view, at(x)[0]).map(({ value }) =>
+      plain(valueText(value)),
+    );
+  expect([slid('y=x²', 1.55), slid('y=x²', 1.27), slid('y=x²(0≤x≤2)', 5), slid('y=2/x', 0.01)]).toEqual([
+    ['1.5'],
+    ['1.3'],
+    ['2'],
+    [],
+  ]);
 });

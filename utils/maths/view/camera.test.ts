@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-
 import { usualCamera } from '../../graphs/graphSetup';
 import { between, PRESET_IDS, WAVES } from '../testing/curves';
 import { cameraAt, cameras, familyGraph, nearCameras, PHONE, stages } from '../testing/scenes';
@@ -11,7 +10,8 @@ const near = (value) => expect.closeTo(value, 4);
 
 test('The default view is centred on the origin, 12 wide, or 14 for a wave', () => {
   for (const id of PRESET_IDS) {
-    expect(usualCamera(familyGraph(id))).toMatchObject({ stretch: 1,
+    expect(usualCamera(familyGraph(id))).toMatchObject({
+      stretch: 1,
       x: 0,
       y: 0,
       width: WAVES.includes(id) ? 14 : 12,
@@ -59,26 +59,24 @@ test('The point between the fingers stays there, also when the zoom meets a limi
 
 test('The paper follows a dragging finger point for point', () => {
   fc.assert(
-    fc.property(
-      nearCameras,
-      stages,
-      between(-400, 400),
-      between(-400, 400),
-      (camera, stage, dx, dy) => {
-        const held = graphPoint(project(camera, stage), 50, 70);
-        const view = project(panned(camera, stage, dx, dy), stage);
-        expect([screenX(view, held.x), screenY(view, held.y)]).toEqual([near(50 + dx), near(70 + dy)]);
-      },
-    ),
+    fc.property(nearCameras, stages, between(-400, 400), between(-400, 400), (camera, stage, dx, dy) => {
+      const held = graphPoint(project(camera, stage), 50, 70);
+      const view = project(panned(camera, stage, dx, dy), stage);
+      expect([screenX(view, held.x), screenY(view, held.y)]).toEqual([near(50 + dx), near(70 + dy)]);
+    }),
   );
 });
 
 test('One unit is as long on y as on x', () => {
   fc.assert(
-    fc.property(cameras.map(({ x, y, width }) => cameraAt(x, y, width)), stages, (camera, stage) => {
-      const view = project(camera, stage);
-      expect(screenY(view, 0) - screenY(view, 1)).toEqual(near(screenX(view, 1) - screenX(view, 0)));
-    }),
+    fc.property(
+      cameras.map(({ x, y, width }) => cameraAt(x, y, width)),
+      stages,
+      (camera, stage) => {
+        const view = project(camera, stage);
+        expect(screenY(view, 0) - screenY(view, 1)).toEqual(near(screenX(view, 1) - screenX(view, 0)));
+      },
+    ),
   );
 });
 
@@ -104,6 +102,8 @@ test('A stored view keeps its centre and width on a screen of another shape', ()
 test('Stretching y leaves the x-axis and the width where they are, and snaps back to 1 : 1', () => {
   const camera = cameraAt(1, 3, 12);
   const [before, after] = [camera, withStretch(camera, PHONE, 0.01)].map((one) => project(one, PHONE));
-  expect([screenY(after, 0), after.xScale, after.yScale]).toEqual([screenY(before, 0), 32.5, 0.325].map(near));
+  expect([screenY(after, 0), after.xScale, after.yScale]).toEqual(
+    [screenY(before, 0), 32.5, 0.325].map(near),
+  );
   expect(withStretch(camera, PHONE, 1.04).stretch).toBe(1);
 });
