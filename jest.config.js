@@ -8,17 +8,16 @@ const COMMON = {
   sandboxInjectedGlobals: ['Math', 'Number', 'BigInt', 'Object', 'Array'],
 };
 
+const transformFor = (platform) => ({
+  '\\.[jt]sx?$': ['<rootDir>/scripts/jest/transformer.js', { platform }],
+});
+
 const phone = (platform, testMatch) => ({
   ...COMMON,
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch,
-  transform: {
-    '\\.[jt]sx?$': [
-      '<rootDir>/scripts/jest/libraryTransformer.js',
-      { caller: { name: 'metro', bundler: 'jest', platform } },
-    ],
-  },
+  transform: transformFor(platform),
   testEnvironment: '@shopify/react-native-skia/jestEnv.js',
   resolver: 'react-native-worklets/jest/resolver.js',
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
@@ -33,10 +32,12 @@ const ON_BOTH_PHONES = '**/*.phones.test.ts?(x)';
 // A test's name says where it runs: x.test.ts in plain Node, x.test.tsx as iOS, x.phones.test.ts(x) as both phones.
 module.exports = {
   testTimeout: 120_000,
+  testSequencer: '<rootDir>/scripts/jest/androidLast.js',
   projects: [
     {
       ...COMMON,
       displayName: 'node',
+      transform: transformFor('ios'),
       testMatch: ['**/*.test.ts', `!${ON_BOTH_PHONES}`],
       moduleNameMapper: { '^expo-localization$': testing('englishDevice') },
       setupFilesAfterEnv: testing('seedProperties', 'failOnWarnings', 'withoutPhone'),
