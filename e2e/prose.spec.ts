@@ -1,11 +1,9 @@
-import { readFileSync } from 'node:fs';
-
 import { expect, test } from './support/fixtures';
+import { content } from './support/study';
 
-const { points } = JSON.parse(readFileSync('assets/content.json', 'utf8'));
 const richestIn = (latex) => {
   const count = (point) => JSON.stringify(point).split(latex).length;
-  return points.reduce((best, point) => (count(point) > count(best) ? point : best));
+  return content.points.reduce((best, point) => (count(point) > count(best) ? point : best));
 };
 
 /** Runs in the page. A paragraph is a wrapping row of words and pieces of maths, parted by full-width breaks. */
