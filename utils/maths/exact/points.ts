@@ -2,7 +2,8 @@
 
 import type { Notation } from '../notation/notation';
 import { type Quantity, quantityOf, roundedQuantity, roundedText } from '../notation/numberText';
-import type { Real } from './real';
+import { endsWithinTwoPlaces } from './ratio';
+import { isRational, type Real } from './real';
 
 export interface ExactPoint {
   x: Quantity;
@@ -57,12 +58,12 @@ export function pointFact(point: ExactPoint): Notation {
 
 /** The quantity for a label on the canvas: rounded if it is too long, or if the equation has a decimal. */
 export function shortened(quantity: Quantity, decimals: boolean): Quantity {
-  const { text } = quantity;
-  if (!decimals && text.length <= LONGEST_LABEL_NUMBER) return quantity;
-  const rounds = text.length > LONGEST_LABEL_NUMBER || (decimals && /[{√]/.test(text) && !text.includes('π'));
-  if (!rounds) return quantity;
-  const asDecimal = quantityOf(quantity.real, true);
-  return /[{√]/.test(asDecimal.text) ? roundedQuantity(quantity.value) : asDecimal;
+  const { real, text } = quantity;
+  const isUnlikeDecimals = decimals && (text.includes('{') || text.includes('√')) && !text.includes('π');
+  if (text.length <= LONGEST_LABEL_NUMBER && !isUnlikeDecimals) return quantity;
+  return isRational(real) && endsWithinTwoPlaces(real)
+    ? quantityOf(real, true)
+    : roundedQuantity(quantity.value);
 }
 
 export function pointLabel({ x, y }: ExactPoint, decimals: boolean): Notation {

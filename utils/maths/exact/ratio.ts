@@ -12,31 +12,47 @@ export const ZERO: Ratio = { n: 0n, d: 1n };
 export const ONE: Ratio = { n: 1n, d: 1n };
 
 const LARGEST_WHOLE_DOUBLE = 9007199254740991n;
+const LEAST_WHOLE_DOUBLE = -LARGEST_WHOLE_DOUBLE;
 
-export function gcd(first: bigint, second: bigint): bigint {
-  let a = first < 0n ? -first : first;
-  let b = second < 0n ? -second : second;
-  while (b > LARGEST_WHOLE_DOUBLE || (b > 0n && a > LARGEST_WHOLE_DOUBLE)) {
-    const rest = a % b;
-    a = b;
-    b = rest;
-  }
-  if (b === 0n) return a;
-  // Each step on BigInts allocates, so the rest is done in doubles.
-  let larger = Number(a);
-  let smaller = Number(b);
+/** Such a number is divided as a double: Hermes takes ten times as long to divide a BigInt as to multiply it. */
+export function fitsDouble(n: bigint): boolean {
+  return n <= LARGEST_WHOLE_DOUBLE && n >= LEAST_WHOLE_DOUBLE;
+}
+
+function wholeGcd(first: number, second: number): number {
+  let larger = first < 0 ? -first : first;
+  let smaller = second < 0 ? -second : second;
   while (smaller > 0) {
     const rest = larger % smaller;
     larger = smaller;
     smaller = rest;
   }
-  return BigInt(larger);
+  return larger;
+}
+
+export function gcd(first: bigint, second: bigint): bigint {
+  let a = first;
+  let b = second;
+  while (!fitsDouble(a) || !fitsDouble(b)) {
+    if (b === 0n) return a < 0n ? -a : a;
+    const rest = a % b;
+    a = b;
+    b = rest;
+  }
+  return BigInt(wholeGcd(Number(a), Number(b)));
 }
 
 export function reduced(n: bigint, d: bigint): Ratio {
   if (d === 1n) return { n, d };
-  const divisor = d < 0n ? -gcd(n, d) : gcd(n, d);
-  return divisor === 1n ? { n, d } : { n: n / divisor, d: d / divisor };
+  if (d < 0n) return reduced(-n, -d);
+  if (!fitsDouble(n) || !fitsDouble(d)) {
+    const divisor = gcd(n, d);
+    return { n: n / divisor, d: d / divisor };
+  }
+  const top = Number(n);
+  const bottom = Number(d);
+  const divisor = wholeGcd(top, bottom);
+  return divisor === 1 ? { n, d } : { n: BigInt(top / divisor), d: BigInt(bottom / divisor) };
 }
 
 export function ratio(n: number, d = 1): Ratio {
@@ -61,5 +77,5 @@ export function ratioProduct(a: Parts, b: Parts): Ratio {
 }
 
 export function endsWithinTwoPlaces(a: Ratio): boolean {
-  return 100n % a.d === 0n;
+  return a.d <= 100n && 100 % Number(a.d) === 0;
 }

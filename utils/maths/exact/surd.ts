@@ -1,6 +1,6 @@
 'worklet';
 
-import { type Ratio, reduced, ZERO } from './ratio';
+import { fitsDouble, type Ratio, reduced, ZERO } from './ratio';
 
 /** The number n/d + root.times·√root.of. Without `root` it is rational. */
 export interface Surd {
@@ -10,7 +10,9 @@ export interface Surd {
 }
 
 /** Simplifies every radicand below 10⁹ in full. A larger one stays exact, but may keep a square factor. */
-const LARGEST_TRIAL_FACTOR = 1000n;
+const LARGEST_TRIAL_FACTOR = 1000;
+/** Below this, a double's square root never rounds up to the next whole number. */
+const SURE_ROOTS = 1_000_000_000_000n;
 
 /** p + q√r */
 export function surd(p: Ratio, q: Ratio, r: bigint): Surd {
@@ -18,6 +20,7 @@ export function surd(p: Ratio, q: Ratio, r: bigint): Surd {
 }
 
 function floorRoot(n: bigint): bigint {
+  if (n < SURE_ROOTS) return BigInt(Math.floor(Math.sqrt(Number(n))));
   // Newton's method falls to the floor from any start above it.
   let root = BigInt(Math.ceil(Math.sqrt(Number(n)) * (1 + 1e-12)));
   while (root * root > n) root = (root + n / root) / 2n;
@@ -29,7 +32,10 @@ function splitSquare(n: bigint): { outside: bigint; inside: bigint } {
   let outside = 1n;
   let inside = 1n;
   let rest = n;
-  for (let factor = 2n; factor <= LARGEST_TRIAL_FACTOR && factor * factor * factor <= rest; factor += 1n) {
+  let size = Number(n);
+  for (let trial = 2; trial <= LARGEST_TRIAL_FACTOR && trial * trial * trial <= size; trial++) {
+    if (size % trial !== 0 && fitsDouble(rest)) continue;
+    const factor = BigInt(trial);
     while (rest % (factor * factor) === 0n) {
       rest /= factor * factor;
       outside *= factor;
@@ -38,6 +44,7 @@ function splitSquare(n: bigint): { outside: bigint; inside: bigint } {
       rest /= factor;
       inside *= factor;
     }
+    size = Number(rest);
   }
   // With no factor up to its cube root, the rest is a square or has no square factor.
   const root = floorRoot(rest);

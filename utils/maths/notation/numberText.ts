@@ -21,7 +21,7 @@ export function roundedText(value: number, places = 2): Notation {
 }
 
 function ratioText(value: Ratio, decimals: boolean): Notation {
-  const size = absolute(value).n;
+  const size = value.n < 0n ? -value.n : value.n;
   const sign = value.n < 0n ? MINUS : '';
   if (value.d === 1n) return sign + size;
   if (!decimals || !endsWithinTwoPlaces(value)) return sign + fraction(`${size}`, `${value.d}`);
@@ -54,7 +54,10 @@ export function sumText(terms: Term[]): Notation {
   for (const { coefficient, factor, tone } of terms) {
     if (coefficient === '0') continue;
     // A coefficient that is itself a sum, such as 2 − √3, needs brackets before its factor.
-    const signed = factor !== '' && /^[^{]* /.test(coefficient) ? `(${coefficient})` : coefficient;
+    const signed =
+      factor !== '' && coefficient.includes(' ') && /^[^{]* /.test(coefficient)
+        ? `(${coefficient})`
+        : coefficient;
     const negative = signed[0] === MINUS;
     const size = negative ? signed.slice(1) : signed;
     const shown = size === '1' && factor !== '' ? '' : size;

@@ -2,8 +2,7 @@
 
 import { clamp } from '../clamp';
 import { type Projection, screenX, screenY } from '../view/camera';
-import { type Box, HEADER_GAP, overlapsAny, type ScreenPoint } from '../view/screen';
-import { OVERDRAW } from '../view/thin';
+import { type Box, HEADER_GAP, OVERDRAW, overlapsAny, type ScreenPoint } from '../view/screen';
 import { decimalStep, decimalTicks, piTicks, stepFor, type Tick } from '../view/ticks';
 import { heightOf, labelAt, layoutOf, stroke, widthOf } from './lettering';
 import type { Label, Stage, Stroke, Typesetter } from './types';

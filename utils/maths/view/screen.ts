@@ -16,6 +16,8 @@ export interface Box {
 /** The legend and the buttons start this far below the status bar, under the arrow of the y-axis. */
 export const HEADER_GAP = 26;
 export const CARD_HEIGHT = 44;
+/** Lines run this far past the top and the bottom, in points: under the sheet's round corners. */
+export const OVERDRAW = 24;
 
 export function boxAround({ x, y }: ScreenPoint, radius: number): Box {
   return { left: x - radius, top: y - radius, right: x + radius, bottom: y + radius };
