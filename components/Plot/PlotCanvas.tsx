@@ -1,13 +1,15 @@
-import { memo, type ReactElement, type ReactNode, useCallback, useMemo, useRef } from 'react';
+import { memo, type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useReducedMotion, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
 
 import { mathsFont } from '../../utils/typeset/liveMaths';
 import { makeBrushes } from './brushes';
 import { type FrameState, freshFrameState, requestFrame } from './frames';
 import type { Plot } from './plot';
 import { type PlotEvents, plotGesture, zoomBy } from './plotGesture';
+import { dropUnused } from './stills';
 import { useSurface } from './useSurface';
 import { useWheel } from './useWheel';
 
@@ -40,6 +42,15 @@ function PlotCanvas({ plot, active, events, children }: Props): ReactElement {
       requestFrame({ plot, brushes, reducedMotion, present }, state);
     },
     [plot, active, reducedMotion, present],
+  );
+
+  useEffect(
+    () => () =>
+      scheduleOnUI(() => {
+        const state = frames.get();
+        if (state) dropUnused(state.stills);
+      }),
+    [frames],
   );
 
   const target = useRef<View>(null);

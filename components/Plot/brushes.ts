@@ -10,6 +10,7 @@ import {
 
 import fonts from '../../assets/maths-fonts.json';
 
+import { FUNCTION_DASHES } from '../../utils/maths/scene/dashes';
 import type { Ink, Stroke } from '../../utils/maths/scene/types';
 import { colours, plotColours } from '../../utils/theme';
 
@@ -46,10 +47,11 @@ const BLACK_INKS = Object.keys(INKS).map((ink) => [
   { paper: '#ffffff', shade: '#999999' }[ink] ?? '#000000',
 ]);
 
-function pen(cap: StrokeCap): SkPaint {
+function pen(cap: StrokeCap, dashes?: number[]): SkPaint {
   const paint = Skia.Paint();
   paint.setStyle(PaintStyle.Stroke);
   paint.setStrokeCap(cap);
+  if (dashes) paint.setPathEffect(Skia.PathEffect.MakeDash(dashes));
   return paint;
 }
 
@@ -60,8 +62,6 @@ function fontFrom(base64: string): SkFont {
 }
 
 export function makeBrushes(inBlack = false): Brushes {
-  const dashedLines = pen(StrokeCap.Butt);
-  dashedLines.setPathEffect(Skia.PathEffect.MakeDash([6, 4]));
   // Without smoothing, Skia draws lines of width 0 in one go.
   const hairlines = pen(StrokeCap.Butt);
   hairlines.setAntiAlias(false);
@@ -75,7 +75,9 @@ export function makeBrushes(inBlack = false): Brushes {
       fineLines: pen(StrokeCap.Butt),
       lines: pen(StrokeCap.Butt),
       squareLines: pen(StrokeCap.Square),
-      dashedLines,
+      dashedLines: pen(StrokeCap.Butt, [6, 4]),
+      dashedStraight: pen(StrokeCap.Square, FUNCTION_DASHES[1]),
+      dottedStraight: pen(StrokeCap.Square, FUNCTION_DASHES[2]),
       dots: pen(StrokeCap.Round),
       polygon: Skia.Paint(),
     },

@@ -11,6 +11,7 @@ import { paintScene } from './paintScene';
 import { type Playback, played } from './playback';
 import type { Plot } from './plot';
 import type { Painting } from './recorded';
+import { freshStills, type Stills } from './stills';
 
 const FRAME_MS = 1000 / 60;
 /** In a wider view a step moves a wave by two points or less, which is not worth more frames. */
@@ -32,6 +33,7 @@ export interface FrameState {
   functions: Eased[];
   playback: Playback | null;
   memory: SceneMemory;
+  stills: Stills;
 }
 
 export function freshFrameState(font: MathsFont): FrameState {
@@ -41,6 +43,7 @@ export function freshFrameState(font: MathsFont): FrameState {
     functions: [],
     playback: null,
     memory: freshMemory(font),
+    stills: freshStills(),
   };
 }
 
@@ -81,7 +84,7 @@ export function drawFrame(
     highlight: plot.highlight.get(),
   };
   const layers = composeScene(input, state.memory);
-  present((canvas) => paintScene(canvas, layers, brushes));
+  present((canvas) => paintScene(canvas, layers, brushes, state.stills));
   return moving;
 }
 

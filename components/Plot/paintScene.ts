@@ -1,11 +1,19 @@
 'worklet';
 
-import { PointMode, type SkCanvas, type SkPaint, type SkPath } from '@shopify/react-native-skia';
+import {
+  BlendMode,
+  PointMode,
+  type SkCanvas,
+  Skia,
+  type SkPaint,
+  VertexMode,
+} from '@shopify/react-native-skia';
 
 import type { GlyphRun, Layer, Stroke } from '../../utils/maths/scene/types';
-import type { Box } from '../../utils/maths/view/screen';
+import type { Box, ScreenPoint } from '../../utils/maths/view/screen';
 import type { Brushes } from './brushes';
-import { linesPath, polygonPath } from './paths';
+import { linesPath } from './linesPath';
+import { dropUnused, paintPart, type Stills } from './stills';
 
 const CARD_RADIUS = 15;
 
@@ -33,18 +41,33 @@ function paintCard(
   canvas.drawRRect({ rect, rx: CARD_RADIUS, ry: CARD_RADIUS }, fill);
 }
 
-function paintPath(canvas: SkCanvas, path: SkPath | null, paint: SkPaint): void {
+function paintFineLines(canvas: SkCanvas, { points, copies, spacing }: Stroke, paint: SkPaint): void {
+  const path = linesPath(points, copies, spacing);
   if (!path) return;
   canvas.drawPath(path, paint);
   path.dispose();
 }
 
-function paintStroke(
-  canvas: SkCanvas,
-  { kind, points, ink, width, opacity, copies, spacing }: Stroke,
-  brushes: Brushes,
-  settings: Settings,
-): void {
+/** Its sides are drawn over it, so it needs no smoothing, and Skia no more than it has for the grid. */
+function paintPolygon(canvas: SkCanvas, corners: ScreenPoint[], paint: SkPaint): void {
+  const fan = Skia.MakeVertices(VertexMode.TriangleFan, corners);
+  canvas.drawVertices(fan, BlendMode.SrcOver, paint);
+  fan.dispose();
+}
+
+/** Skia dashes a line in one go only if it is level, so the paper is turned. */
+function paintStraight(canvas: SkCanvas, ends: ScreenPoint[], paint: SkPaint): void {
+  const { x, y } = ends[0];
+  const run = ends[1].x - x;
+  const rise = ends[1].y - y;
+  canvas.save();
+  canvas.rotate((Math.atan2(rise, run) * 180) / Math.PI, x, y);
+  canvas.drawLine(x, y, x + Math.hypot(run, rise), y, paint);
+  canvas.restore();
+}
+
+function paintStroke(canvas: SkCanvas, stroke: Stroke, brushes: Brushes, settings: Settings): void {
+  const { kind, points, ink, width, opacity } = stroke;
   // On a phone an empty list throws.
   if (points.length === 0) return;
   const paint = brushes.strokes[kind];
@@ -55,8 +78,9 @@ function paintStroke(
   }
   if (changes(settings, `${kind}Opacity`, opacity)) paint.setAlphaf(opacity);
   if (changes(settings, `${kind}Width`, width)) paint.setStrokeWidth(width);
-  if (kind === 'fineLines') paintPath(canvas, linesPath(points, copies, spacing), paint);
-  else if (kind === 'polygon') paintPath(canvas, polygonPath(points), paint);
+  if (kind === 'fineLines') paintFineLines(canvas, stroke, paint);
+  else if (kind === 'polygon') paintPolygon(canvas, points, paint);
+  else if (kind === 'dashedStraight' || kind === 'dottedStraight') paintStraight(canvas, points, paint);
   else canvas.drawPoints(kind === 'dots' ? PointMode.Points : PointMode.Lines, points, paint);
 }
 
@@ -74,14 +98,22 @@ function paintRun(
 }
 
 /** The one drawing routine, for the screen and for the saved image. */
-export function paintScene(canvas: SkCanvas, layers: Layer[], brushes: Brushes): void {
+export function paintScene(canvas: SkCanvas, layers: Layer[], brushes: Brushes, stills: Stills): void {
   const settings: Settings = {};
   canvas.clear(brushes.inks.paper);
-  for (const { card, strokes } of layers) {
-    if (card) paintCard(canvas, card, brushes, settings);
-    for (const stroke of strokes) paintStroke(canvas, stroke, brushes, settings);
-  }
+  layers.forEach(({ card, strokes }) => {
+    if (!card && strokes.length === 0) return;
+    paintPart(canvas, stills, strokes, (onto) => {
+      if (card) paintCard(onto, card, brushes, settings);
+      for (const stroke of strokes) paintStroke(onto, stroke, brushes, settings);
+    });
+  });
   // No text lies under a card, and all of it together is one batch for the graphics processor.
-  for (const { halo, text } of layers)
-    for (const run of text) paintRun(canvas, run, halo === true, brushes, settings);
+  layers.forEach(({ halo, text }) => {
+    if (text.length === 0) return;
+    paintPart(canvas, stills, text, (onto) => {
+      for (const run of text) paintRun(onto, run, halo === true, brushes, settings);
+    });
+  });
+  dropUnused(stills);
 }

@@ -7,6 +7,7 @@ import type { Layer } from '../../utils/maths/scene/types';
 import { mathsFont } from '../../utils/typeset/liveMaths';
 import { type Brushes, makeBrushes } from './brushes';
 import { paintScene } from './paintScene';
+import { freshStills } from './stills';
 
 /** Every picture has this shape, in points, and is 1080 by 1620 pixels. */
 const PAGE = { width: 400, height: 600 };
@@ -52,6 +53,7 @@ export function renderPng(shown: StillScene, medium: keyof typeof brushes): Uint
       canvas,
       composePicture(shown, medium),
       (brushes[medium] ??= makeBrushes(medium === 'worksheet')),
+      freshStills(),
     );
     surface.flush();
     const image = surface.makeImageSnapshot();

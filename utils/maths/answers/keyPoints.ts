@@ -22,13 +22,18 @@ export interface KeyFeatures {
   figures: PlacedFigure[];
 }
 
+/** Gives what was made under this name before, if it needed the same things. */
+type Recall = <Made>(name: string, needs: unknown[], make: () => Made) => Made;
+
 /** Where each function meets a later one, and then each upright line. */
-function crossingsOf(functions: Part[][], { uprights }: Graph): KeyPoint[] {
+function crossingsOf(functions: Part[][], { uprights }: Graph, recall: Recall): KeyPoint[] {
   const crossings: KeyPoint[] = [];
   functions.forEach((parts, owner) =>
     functions.forEach((otherParts, other) => {
       if (other <= owner) return;
-      intersectionsOf(parts, otherParts).forEach(({ x, y }, index) =>
+      recall(`meeting${owner}${other}`, [parts, otherParts], () =>
+        intersectionsOf(parts, otherParts),
+      ).forEach(({ x, y }, index) =>
         crossings.push({ x, y, place: { kind: 'intersection', owner, other, index }, name: '' }),
       );
     }),
@@ -49,9 +54,12 @@ function isAt({ place, outside }: KeyPoint, wanted: Exclude<KeyPlace, { kind: 'o
   return place.kind !== 'intersection' || (wanted.kind === 'intersection' && place.other === wanted.other);
 }
 
-export function keyFeaturesOf(graph: Graph): KeyFeatures {
-  const functions = graph.functions.map(({ pieces }) => partsOf(pieces));
-  const crossings = crossingsOf(functions, graph);
+/** With `recall`, the functions that a slider leaves alone are not worked out again. */
+export function keyFeaturesOf(graph: Graph, recall: Recall = (_name, _needs, make) => make()): KeyFeatures {
+  const functions = graph.functions.map(({ pieces }, owner) =>
+    recall(`parts${owner}`, [pieces], () => partsOf(pieces)),
+  );
+  const crossings = crossingsOf(functions, graph, recall);
   const owned: ReturnType<typeof ownFeaturesOf>[] = [];
   const ownOf = (owner: number): (typeof owned)[number] => {
     owned[owner] =

@@ -41,7 +41,9 @@ export function arrange(
     composeAxes(view, camera.forWaves, stage, letters, type),
   );
   const legend = remembered(memory, 'legend', [graph, stage], () => composeLegend(graph, stage, type));
-  const features = remembered(memory, 'features', [graph], () => keyFeaturesOf(graph));
+  const features = remembered(memory, 'features', [graph], () =>
+    keyFeaturesOf(graph, (name, needs, make) => remembered(memory, name, needs, make)),
+  );
   const decimals = remembered(memory, 'decimals', [graph], () => graphUsesDecimals(graph));
 
   const shapes = input.curves.flat().map(shapeOf);

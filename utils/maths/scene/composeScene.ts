@@ -37,39 +37,44 @@ export function atRest(scene: StillScene): SceneInput {
   return { ...scene, curves: curvesOf(scene.graph), trail: [] };
 }
 
-function allCurves(
+function layerOf(strokes: Stroke[]): Layer {
+  return { strokes, text: [] };
+}
+
+function curveLayers(
   { graph, curves, ghost, trail, stage }: SceneInput,
   view: Projection,
   memory: SceneMemory,
-): Stroke[] {
+): Layer[] {
   const { pixelRatio, medium } = stage;
   const copies = trail
     // Copies of a crowded curve would only fill its gaps.
     .filter((copy) => crowding(shapeOf(copy), view) > CROWDED)
     .map((copy, index) =>
-      faded(
-        remembered(memory, `trail${index}`, [view, copy], () =>
-          curveStrokes(copy, GHOST_PEN, view, pixelRatio),
-        ),
-        (0.8 * (index + 1)) / trail.length,
+      remembered(memory, `trail${index}`, [view, copy, trail.length], () =>
+        layerOf([faded(curveStrokes(copy, GHOST_PEN, view, pixelRatio), (0.8 * (index + 1)) / trail.length)]),
       ),
     );
   const ghosts = remembered(memory, 'ghost', [view, ghost], () =>
-    (ghost ?? []).flatMap((piece) =>
-      pieceStrokes(drawnCurve(piece), piece.range, GHOST_PEN, view, pixelRatio, false),
+    layerOf(
+      (ghost ?? []).flatMap((piece) =>
+        pieceStrokes(drawnCurve(piece), piece.range, GHOST_PEN, view, pixelRatio, false),
+      ),
     ),
   );
   // Later functions lie on top, so that their dashes still show where they follow an earlier one.
-  const functions = graph.functions.flatMap(({ pieces }, owner) =>
+  const functions = graph.functions.map(({ pieces }, owner) =>
     remembered(memory, FUNCTION_INKS[owner], [view, pieces, curves[owner]], () =>
-      pieces.flatMap(({ range }, index) =>
-        pieceStrokes(
-          curves[owner][index],
-          range,
-          functionPen(owner),
-          view,
-          pixelRatio,
-          medium !== 'worksheet',
+      layerOf(
+        pieces.flatMap(({ range }, index) =>
+          pieceStrokes(
+            curves[owner][index],
+            range,
+            functionPen(owner),
+            view,
+            pixelRatio,
+            medium !== 'worksheet',
+          ),
         ),
       ),
     ),
@@ -99,12 +104,12 @@ export function composeScene(input: SceneInput, memory: SceneMemory): Layer[] {
   const handle = remembered(memory, 'handle', [view], () =>
     stage.medium === 'screen' ? scaleHandleStrokes(view, stage) : [],
   );
-  const curves = allCurves(input, view, memory);
-  return [
-    { strokes: axes.strokes.concat(asymptotes, under, curves, backings, dots, handle), text: [] },
+  return [layerOf(axes.strokes), layerOf(asymptotes.concat(under))].concat(curveLayers(input, view, memory), [
+    layerOf([backings].concat(dots)),
+    layerOf(handle),
     remembered(memory, 'halos', crossed, () => ({ halo: true, strokes: [], text: letter(crossed).text })),
     remembered(memory, 'numbers', numbers, () => letter(numbers)),
     letter(labels),
     legend,
-  ];
+  ]);
 }

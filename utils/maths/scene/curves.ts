@@ -10,7 +10,7 @@ import { spanOf } from '../graph/ranges';
 import { type Projection, screenX, screenY } from '../view/camera';
 import { allLines, type DrawnCurve, outlineOf } from '../view/outline';
 import { OVERDRAW, type ScreenPoint } from '../view/screen';
-import { dashed, FUNCTION_DASHES } from './dashes';
+import { dashedStroke, FUNCTION_DASHES } from './dashes';
 import { joined } from './joins';
 import { stroke } from './lettering';
 import type { Ink, Stroke } from './types';
@@ -54,7 +54,7 @@ export function crowding(shape: Shape, view: Projection): number {
 
 /** Line pairs in a pen's ink and dashes. */
 export function penStrokes(ends: ScreenPoint[], { ink, width, dashes }: Pen): Stroke[] {
-  if (dashes.length > 0) return [stroke('squareLines', dashed(ends, dashes), ink, width)];
+  if (dashes.length > 0) return [dashedStroke(ends, dashes, ink, width)];
   const { lines, dots } = joined(ends);
   return [stroke('lines', lines, ink, width), stroke('dots', dots, ink, width)];
 }

@@ -1,12 +1,20 @@
 'worklet';
 
 import type { ScreenPoint } from '../view/screen';
+import { stroke } from './lettering';
+import type { Ink, Stroke } from './types';
 
 /** For each function in order, the lengths of ink and of gap in turn: solid, dashed, dotted, dash and dot. */
 export const FUNCTION_DASHES: number[][] = [[], [9, 6], [0.5, 6], [11, 5, 0.5, 5]];
 
+/** The patterns that Skia can lay along one line by itself. */
+const STRAIGHTS: Record<string, Stroke['kind']> = {
+  [FUNCTION_DASHES[1].join()]: 'dashedStraight',
+  [FUNCTION_DASHES[2].join()]: 'dottedStraight',
+};
+
 /** Cuts line pairs into dashes that run on across the joins. */
-export function dashed(ends: ScreenPoint[], pattern: number[]): ScreenPoint[] {
+function dashed(ends: ScreenPoint[], pattern: number[]): ScreenPoint[] {
   if (pattern.length === 0) return ends;
   const dashes: ScreenPoint[] = [];
   let part = 0;
@@ -32,4 +40,11 @@ export function dashed(ends: ScreenPoint[], pattern: number[]): ScreenPoint[] {
     }
   }
   return dashes;
+}
+
+export function dashedStroke(ends: ScreenPoint[], pattern: number[], ink: Ink, width: number): Stroke {
+  const straight = ends.length === 2 && STRAIGHTS[pattern.join()];
+  return straight
+    ? stroke(straight, ends, ink, width)
+    : stroke('squareLines', dashed(ends, pattern), ink, width);
 }

@@ -94,8 +94,10 @@ function distance({ left, top, right, bottom }: Box, { x, y }: ScreenPoint): num
 }
 
 function misleads(box: Box, anchor: ScreenPoint, dots: ScreenPoint[]): boolean {
-  const own = distance(box, anchor);
-  return dots.includes(anchor) && dots.some((dot) => dot !== anchor && distance(box, dot) < own + CLEAR_LEAD);
+  if (!dots.includes(anchor)) return false;
+  const least = distance(box, anchor) + CLEAR_LEAD;
+  for (let i = 0; i < dots.length; i++) if (dots[i] !== anchor && distance(box, dots[i]) < least) return true;
+  return false;
 }
 
 /** Puts a label on the freest side of the first anchor that has a free one. Null if there is no room at all. */
@@ -107,30 +109,38 @@ export function place(
   sides: Side[],
   gap: number,
 ): Label | null {
-  const { view, taken, lanes, shapes } = surroundings;
+  const { view, safeTop, taken, lanes, shapes, sides: figureSides, dots } = surroundings;
   const width = widthOf(layout, SIZE);
   const height = heightOf(layout, SIZE);
-  let best: Box | null = null;
+  // One box is moved from place to place, since making each would take longer than testing it.
+  const box = { left: 0, top: 0, right: 0, bottom: 0 };
+  let best: ScreenPoint | null = null;
   let leastCost = Infinity;
-  for (let i = 0; i < anchors.length * sides.length && leastCost > 0; i++) {
-    const anchor = anchors[Math.floor(i / sides.length)];
-    const side = sides[i % sides.length];
-    const left = anchor.x + side[0] * gap + ((Math.sign(side[0]) - 1) * width) / 2;
-    const top = anchor.y + side[1] * gap + ((Math.sign(side[1]) - 1) * height) / 2;
-    const box = { left, top, right: left + width, bottom: top + height };
-    if (left < 2 || box.right > view.width - 2 || top < surroundings.safeTop || box.bottom > view.height)
-      continue;
-    let cost = overlapsAny(box, lanes) ? LANE_COST : 0;
-    if (surroundings.sides.length > 0 && crossesSide(surroundings.sides, box)) cost += CURVE_COST;
-    for (let s = 0; s < shapes.length && cost < leastCost; s++)
-      if (crossesCurve(shapes[s], box, view)) cost += CURVE_COST;
-    if (cost < leastCost && !overlapsAny(box, taken) && !misleads(box, anchor, surroundings.dots)) {
-      best = box;
-      leastCost = cost;
+  for (let a = 0; a < anchors.length && leastCost > 0; a++) {
+    const anchor = anchors[a];
+    for (let s = 0; s < sides.length && leastCost > 0; s++) {
+      const across = sides[s][0];
+      const down = sides[s][1];
+      const left = anchor.x + across * gap - (across > 0 ? 0 : across < 0 ? width : width / 2);
+      const top = anchor.y + down * gap - (down > 0 ? 0 : down < 0 ? height : height / 2);
+      if (left < 2 || left + width > view.width - 2 || top < safeTop || top + height > view.height) continue;
+      box.left = left;
+      box.top = top;
+      box.right = left + width;
+      box.bottom = top + height;
+      let cost = overlapsAny(box, lanes) ? LANE_COST : 0;
+      if (cost >= leastCost || overlapsAny(box, taken)) continue;
+      if (figureSides.length > 0 && crossesSide(figureSides, box)) cost += CURVE_COST;
+      for (let i = 0; i < shapes.length && cost < leastCost; i++)
+        if (crossesCurve(shapes[i], box, view)) cost += CURVE_COST;
+      if (cost < leastCost && !misleads(box, anchor, dots)) {
+        best = { x: left, y: top };
+        leastCost = cost;
+      }
     }
   }
   if (!best) return null;
-  const label = labelAt(layout, SIZE, ink, best.left, best.top);
+  const label = labelAt(layout, SIZE, ink, best.x, best.y);
   label.crossed = leastCost > 0;
   taken.push(withElbowRoom(label));
   return label;

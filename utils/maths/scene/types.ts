@@ -39,8 +39,20 @@ export type Ink =
 
 /** Many lines or dots of one look, drawn with one call. Lines are pairs of points. */
 export interface Stroke {
-  /** Hairlines and fine lines are one device pixel wide, and only the latter are smoothed. */
-  kind: 'hairlines' | 'fineLines' | 'lines' | 'squareLines' | 'dashedLines' | 'dots' | 'polygon';
+  /**
+   * Hairlines and fine lines are one device pixel wide, and only the latter are smoothed. A straight is one line,
+   * at any slope. A polygon is convex.
+   */
+  kind:
+    | 'hairlines'
+    | 'fineLines'
+    | 'lines'
+    | 'squareLines'
+    | 'dashedLines'
+    | 'dashedStraight'
+    | 'dottedStraight'
+    | 'dots'
+    | 'polygon';
   points: ScreenPoint[];
   ink: Ink;
   width: number;
@@ -59,6 +71,7 @@ export interface GlyphRun {
   positions: ScreenPoint[];
 }
 
+/** A layer that a frame takes from the last one keeps its lists, and the painter its pictures of them. */
 export interface Layer {
   /** A white card behind the layer. */
   card?: Box;

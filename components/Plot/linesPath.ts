@@ -4,12 +4,6 @@ import { PathVerb, Skia, type SkPath } from '@shopify/react-native-skia';
 
 import type { ScreenPoint } from '../../utils/maths/view/screen';
 
-export function polygonPath(corners: ScreenPoint[]): SkPath | null {
-  return Skia.Path.MakeFromCmds(
-    corners.map(({ x, y }, index) => [index === 0 ? PathVerb.Move : PathVerb.Line, x, y]),
-  );
-}
-
 /** Line pairs, at least `copies` times. Skia doubles them, so that one period is all that has to cross to it. */
 export function linesPath(ends: ScreenPoint[], copies: number, spacing: number): SkPath | null {
   const commands: number[][] = [];
