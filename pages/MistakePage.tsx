@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import AfterFirstFrame from '../components/page/AfterFirstFrame';
 import CorrectSolution from '../components/lesson/CorrectSolution';
 import FavouriteNote from '../components/study/FavouriteNote';
 import ItemHeading from '../components/lesson/ItemHeading';
@@ -36,7 +37,9 @@ export default function MistakePage({ route }: PageProps<'Mistake'>): ReactEleme
         <ProseCard text={mistake.problem} figure={mistake.figure} typesetting={typesetting} />
         <WrongWorking mistake={mistake} typesetting={typesetting} />
         <CorrectSolution mistake={mistake} typesetting={typesetting} />
-        <RelatedPoints ids={mistake.relatedPointIds} syllabus={syllabus} />
+        <AfterFirstFrame>
+          <RelatedPoints ids={mistake.relatedPointIds} syllabus={syllabus} />
+        </AfterFirstFrame>
       </PageScroll>
       <PageFooter>
         <MasteredSwitch mistakeId={mistake.id} />

@@ -5,7 +5,7 @@ import { useAnimatedReaction, useReducedMotion, useSharedValue } from 'react-nat
 import { scheduleOnUI } from 'react-native-worklets';
 
 import { mathsFont } from '../../utils/typeset/liveMaths';
-import { makeBrushes } from './brushes';
+import { screenBrushes } from './brushes';
 import { type FrameState, freshFrameState, requestFrame } from './frames';
 import type { Plot } from './plot';
 import { type PlotEvents, plotGesture, zoomBy } from './plotGesture';
@@ -22,8 +22,6 @@ interface Props {
   children: ReactNode;
 }
 
-const brushes = makeBrushes();
-
 function PlotCanvas({ plot, active, events, children }: Props): ReactElement {
   const { view, present } = useSurface();
   const reducedMotion = useReducedMotion();
@@ -39,7 +37,7 @@ function PlotCanvas({ plot, active, events, children }: Props): ReactElement {
       if (!active) return;
       const state = frames.get() ?? freshFrameState(mathsFont);
       frames.set(state);
-      requestFrame({ plot, brushes, reducedMotion, present }, state);
+      requestFrame({ plot, brushes: screenBrushes, reducedMotion, present }, state);
     },
     [plot, active, reducedMotion, present],
   );

@@ -90,3 +90,6 @@ export function makeBrushes(inBlack = false): Brushes {
     ) as Brushes['inks'],
   };
 }
+
+/** The UI thread's set. */
+export const screenBrushes = makeBrushes();

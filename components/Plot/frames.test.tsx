@@ -214,3 +214,65 @@ test('A slider frame makes at most 150 Skia calls with two functions, and 200 wi
   );
   recorders.mockRestore();
 });
+
+test('Under a slider, the grid, its numbers and the other curves are not handed to Skia again', () => {
+  const handed = [];
+  const { PictureRecorder } = Skia;
+  const recorders = jest.spyOn(Skia, 'PictureRecorder').mockImplementation(() => {
+    const recorder = PictureRecorder();
+    const canvas = recorder.beginRecording();
+    jest.spyOn(canvas, 'drawPoints').mockImplementation((_mode, points) => handed.push(...points));
+    jest.spyOn(canvas, 'drawGlyphs').mockImplementation((_ids, positions) => handed.push(...positions));
+    return Object.assign(recorder, { beginRecording: () => canvas });
+  });
+  // Far from the axes, the moving line has no key point and hides no number.
+  const graph = graphOf(curve('linear', { k: '0', b: '1' }), curve('quadratic-vertex', { h: '40', k: '2' }));
+  const { plot, frame } = canvasOf(sceneOf(graph, cameraAt(40, 4, 12), PHONE), { runtime: (same) => same });
+  const counts = [11, 12, 13, 14, 15, 16].map((step) => {
+    handed.length = 0;
+    slideTo(plot, { address: { owner: 0, piece: 0, key: 'b' }, track: paramOf('linear', 'b') }, step);
+    frame();
+    return handed.length;
+  });
+  recorders.mockRestore();
+  expect(counts[0]).toBeGreaterThan(200);
+  // The line, its ends, the equation and the pencil.
+  expect(counts.at(-1)).toBeLessThan(35);
+});
+
+test('A scene has the same pixels once its parts are replayed, and their pictures are freed when it changes', () => {
+  fc.assert(
+    fc.property(scenes, (scene) => {
+      const { plot, state, frame, pixels } = canvasOf(scene);
+      frame();
+      const first = pixels();
+      for (let frames = 0; frames < 5; frames++) frame();
+      expect(pixels().equals(first)).toBe(true);
+
+      const { picture } = [...state.stills.last.values()][0];
+      plot.camera.set({ ...scene.camera });
+      frame();
+      expect(picture.ref.isDeleted()).toBe(true);
+    }),
+    { numRuns: 15 },
+  );
+});
+
+test.each([
+  ['dashed', 1, 9, 6],
+  ['dotted', 2, 0.5, 6],
+])('A %s line is drawn along its slope, with the gaps of its pattern', (_, owner, ink, gap) => {
+  const others = Array(owner).fill(curve('linear', { k: '0', b: '100' }));
+  const graph = graphOf(...others, curve('linear', { k: '-3/4', b: '30' }));
+  // The line crosses the middle of the view, and no key point or axis is in it.
+  const { frame, pixels } = canvasOf(sceneOf(graph, cameraAt(20, 15, 12), PHONE));
+  frame();
+  const picture = pixels();
+  const isInked = (along) => {
+    const at = 4 * (Math.floor(280 + 0.6 * along) * PHONE.width + Math.floor(195 + 0.8 * along));
+    return Math.min(...picture.subarray(at, at + 3)) < 140;
+  };
+  const marks = Array.from({ length: 195 }, (__, along) => isInked(along - 100));
+  const dashes = marks.filter((inked, index) => inked && marks[index - 1] === false).length;
+  expect(Math.abs(dashes - marks.length / (ink + gap))).toBeLessThanOrEqual(1);
+});

@@ -11,6 +11,11 @@ export interface Surface {
   present: (paint: Painting) => void;
 }
 
+export function paintUnseen(paint: Painting): void {
+  'worklet';
+  recorded(paint).dispose();
+}
+
 export function useSurface(): Surface {
   return useMemo(() => {
     const shown = makeMutable(recorded(() => {}));

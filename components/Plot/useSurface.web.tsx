@@ -17,32 +17,40 @@ let surface: RawSurface | null = null;
 let target: SkCanvas | null = null;
 let shown: Painting | null = null;
 
-function repaint(): void {
-  if (!surface || !target || !shown) return;
-  shown(target);
+function draw(paint: Painting | null): void {
+  if (!surface || !target || !paint) return;
+  paint(target);
   surface.flush();
+}
+
+function resize(size: { width: number; height: number }): boolean {
+  const width = Math.round(size.width * devicePixelRatio);
+  const height = Math.round(size.height * devicePixelRatio);
+  if (width === 0 || height === 0 || (surface && width === canvas.width && height === canvas.height))
+    return false;
+  surface?.delete();
+  Object.assign(canvas, { width, height });
+  surface = CanvasKit.MakeOnScreenGLSurface(context, width, height, CanvasKit.ColorSpace.SRGB);
+  target = surface && new JsiSkCanvas(CanvasKit, surface.getCanvas());
+  target?.scale(devicePixelRatio, devicePixelRatio);
+  return true;
 }
 
 function show(paint: Painting, host: HTMLElement | null): void {
   if (!host) return;
   if (canvas.parentNode !== host) host.append(canvas);
   shown = paint;
-  repaint();
+  draw(paint);
 }
 
-new ResizeObserver(([{ contentRect }]) => {
-  const width = Math.round(contentRect.width * devicePixelRatio);
-  const height = Math.round(contentRect.height * devicePixelRatio);
-  if (width === 0 || height === 0) return;
-  if (!surface || width !== canvas.width || height !== canvas.height) {
-    surface?.delete();
-    Object.assign(canvas, { width, height });
-    surface = CanvasKit.MakeOnScreenGLSurface(context, width, height, CanvasKit.ColorSpace.SRGB);
-    target = surface && new JsiSkCanvas(CanvasKit, surface.getCanvas());
-    target?.scale(devicePixelRatio, devicePixelRatio);
-  }
-  repaint();
-}).observe(canvas);
+new ResizeObserver(([{ contentRect }]) => resize(contentRect) && draw(shown)).observe(canvas);
+
+/** On the one canvas, which is out of the page until a graph has been shown on it. */
+export function paintUnseen(paint: Painting): void {
+  if (shown) return;
+  resize({ width: innerWidth, height: innerHeight });
+  draw(paint);
+}
 
 export function useSurface(): Surface {
   return useMemo(() => {

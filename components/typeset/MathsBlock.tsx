@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import type { Formula, Outlines, Typeset } from '../../Types';
 import { colours, space } from '../../utils/theme';
 import { useOwnWidth } from '../../utils/screen/useOwnWidth';
+import { plainMaths } from '../../utils/typeset/plainMaths';
 import { readSvg } from '../../utils/typeset/renderedSvg';
 import LatexSource from './LatexSource';
 import MathsPiece from './MathsPiece';
@@ -39,7 +40,7 @@ export default function MathsBlock({ formula, outlines, size = 19, fit }: Props)
       <MathsPiece
         typeset={typeset}
         outlines={outlines}
-        latex={latex}
+        label={plainMaths(latex)}
         size={scrolls ? em : fitted}
         colour={colours.ink}
       />

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import type { Outlines, Typeset } from '../../Types';
-import { plainMaths } from '../../utils/typeset/plainMaths';
 import TypesetPaths from './TypesetPaths';
 
 interface Props {
@@ -13,7 +12,7 @@ interface Props {
   size: number;
   colour: string;
   /** What a screen reader says. Without it the piece is skipped. */
-  latex?: string;
+  label?: string;
   gap?: number;
 }
 
@@ -26,26 +25,25 @@ const MARGIN = 0.12;
  * The view ends at the baseline and the rest hangs into its margin: both Yoga and CSS take the foot of a view
  * with nothing in its flow as its baseline. Sizes are whole, since phones cut an SVG's size to an integer.
  */
-function MathsPiece({ typeset, outlines, size, colour, latex, gap = 0 }: Props): ReactElement {
+function MathsPiece({ typeset, outlines, size, colour, label, gap = 0 }: Props): ReactElement {
   const [width, ascent, descent] = typeset.box.map((length) => (length * size) / 1000);
   const above = Math.ceil(Math.max(ascent + MARGIN * size, ASCENT * size));
   const below = Math.ceil(Math.max(descent + 1, DESCENT * size));
   const beside = Math.ceil(MARGIN * size);
   const frame = [-beside, -above, Math.ceil(width) + 2 * beside, above + below];
-  const spoken = latex
-    ? ({ accessible: true, role: 'img', 'aria-label': plainMaths(latex) } as const)
+  const spoken = label
+    ? ({ accessible: true, role: 'img', 'aria-label': label } as const)
     : { 'aria-hidden': true };
   return (
-    <View {...spoken} style={{ width, height: above, marginBottom: below, marginLeft: gap }}>
-      <View style={[styles.drawing, { left: -beside }]}>
-        <Svg
-          width={frame[2]}
-          height={frame[3]}
-          viewBox={frame.map((length) => (length * 1000) / size).join(' ')}
-        >
-          <TypesetPaths typeset={typeset} outlines={outlines} colour={colour} />
-        </Svg>
-      </View>
+    <View {...spoken} style={[styles.piece, { width, height: above, marginBottom: below, marginLeft: gap }]}>
+      <Svg
+        width={frame[2]}
+        height={frame[3]}
+        viewBox={frame.map((length) => (length * 1000) / size).join(' ')}
+        style={[styles.drawing, { left: -beside }]}
+      >
+        <TypesetPaths typeset={typeset} outlines={outlines} colour={colour} />
+      </Svg>
     </View>
   );
 }
@@ -53,5 +51,6 @@ function MathsPiece({ typeset, outlines, size, colour, latex, gap = 0 }: Props):
 export default memo(MathsPiece);
 
 const styles = StyleSheet.create({
-  drawing: { position: 'absolute', top: 0, pointerEvents: 'none' },
+  piece: { pointerEvents: 'none' },
+  drawing: { position: 'absolute', top: 0 },
 });

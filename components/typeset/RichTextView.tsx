@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { PixelRatio, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
 import type { RichText, Typesetting } from '../../Types';
+import { plainMaths } from '../../utils/typeset/plainMaths';
 import { proseLabel } from '../../utils/typeset/proseLabel';
 import { layOutProse, type Run } from '../../utils/typeset/proseLayout';
 import { colours, typography } from '../../utils/theme';
@@ -53,7 +54,7 @@ function RichTextView(props: Props): ReactElement {
         key={run.key}
         typeset={run.piece}
         outlines={typesetting.outlines}
-        latex={label ? undefined : run.latex}
+        label={label || !run.latex ? undefined : plainMaths(run.latex)}
         size={(run.width * em * 1000) / run.piece.box[0]}
         colour={colour}
         gap={gap}

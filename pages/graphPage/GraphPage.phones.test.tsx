@@ -53,7 +53,7 @@ const onTrack = (value) => 11 + ((value + 5) / 10) * PART.width;
 
 /** Where a graph point is on the screen, by the view that the canvas speaks. */
 function onScreen(x, y) {
-  const [xMin, xMax, , yMax] = /x from (\S+) to (\S+), y from (\S+) to (\S+)\. /
+  const [xMin, xMax, , yMax] = /x from (\S+) to (\S+), y from (\S+) to (\S+)\./
     .exec(spoken().replaceAll('−', '-'))
     .slice(1)
     .map(Number);

@@ -1,7 +1,18 @@
 // Reanimated with a phone's two threads. Import this before anything that uses Reanimated.
-import { crossed, toUi } from './uiRuntime';
+import { crossed, onUi as mockOnUi, toUi } from './uiRuntime';
 
 jest.mock('react-native-reanimated', () => mockReanimated());
+jest.mock('react-native-worklets', () => mockWorklets());
+
+function mockWorklets() {
+  const real = jest.requireActual('react-native-worklets');
+  // Reanimated schedules its own functions too, which here are no worklets.
+  const scheduleOnUI = (work, ...args) =>
+    work.__initData?.location?.includes('node_modules') || !work.__workletHash
+      ? real.scheduleOnUI(work, ...args)
+      : real.scheduleOnUI(() => mockOnUi(work)(...args));
+  return { ...real, __esModule: true, scheduleOnUI };
+}
 
 function mockReanimated() {
   const real = jest.requireActual('react-native-reanimated');

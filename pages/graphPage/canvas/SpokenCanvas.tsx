@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
 import { contentSummary } from '../../../utils/content/bundledContent';
@@ -26,6 +26,7 @@ const ACTIONS = {
 };
 type Action = keyof typeof ACTIONS;
 const ACTION_LIST = (Object.keys(ACTIONS) as Action[]).map((name) => ({ name, label: graphStrings[name] }));
+const FACTS_DELAY_MS = 100;
 
 function spokenEquations(graph: Graph): string {
   const ghost = ghostOf(graph, contentSummary.presets);
@@ -45,15 +46,23 @@ function spokenFacts(graph: Graph): string[] {
   ];
 }
 
+/** None until the frame that shows the graph is out, which working them out would hold up. */
+function useFacts(graph: Graph): string[] {
+  const [known, setKnown] = useState<{ graph: Graph; facts: string[] }>();
+  useEffect(() => {
+    const timer = setTimeout(() => setKnown({ graph, facts: spokenFacts(graph) }), FACTS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [graph]);
+  return known?.graph === graph ? known.facts : [];
+}
+
 /** The canvas in words: its equations, its view, the traced point, the named points and the facts. */
 export default function SpokenCanvas(): ReactElement {
   const { plot, moveCamera } = useSession();
   const graph = useSessionState((state) => state.settled);
   const { xMin, xMax, yMin, yMax } = useSessionState((state) => state.view);
   const traced = useSessionState((state) => state.traced);
-  // The facts can wait for the frame that shows the change.
-  const known = useDeferredValue<Graph | null>(graph, null);
-  const facts = useMemo(() => (known ? spokenFacts(known) : []), [known]);
+  const facts = useFacts(graph);
   const label = [
     graphStrings.spokenGraph(spokenEquations(graph)),
     graphStrings.spokenView(roundedText(xMin), roundedText(xMax), roundedText(yMin), roundedText(yMax)),
@@ -73,7 +82,7 @@ export default function SpokenCanvas(): ReactElement {
       testID="graph-canvas"
       accessible
       role="img"
-      aria-label={label}
+      aria-label={`${label}.`}
       accessibilityActions={ACTION_LIST}
       onAccessibilityAction={act}
       style={StyleSheet.absoluteFill}

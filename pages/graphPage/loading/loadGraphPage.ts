@@ -1,8 +1,4 @@
-import type { ComponentType } from 'react';
-
-import type { PageProps } from '../../../utils/screen/navigation';
-
-export function loadGraphPage(): Promise<{ default: ComponentType<PageProps<'Graph'>> }> {
+export function loadGraphPage(): Promise<typeof import('../GraphPage')> {
   return import('../GraphPage');
 }
 

@@ -54,7 +54,7 @@ export default function Sheet({ pageHeight, cover, children }: Props): ReactElem
   const { bottom } = useSafeAreaInsets();
   const share = editing ? pageHeight * EDITOR_SHARE : Math.min(LARGEST_HEIGHT, pageHeight * LARGEST_SHARE);
   const tallest = Math.round(share);
-  const { content, onContentLayout } = useContentHeight();
+  const { content, measuring } = useContentHeight();
   const full = content && Math.min(tallest, Math.round(header + content));
   const { open, setOpen, bodyShown, sliding, drag } = useSheetMotion(cover, header + bottom + space.xs, full);
   const position = useAnimatedStyle(
@@ -115,7 +115,7 @@ export default function Sheet({ pageHeight, cover, children }: Props): ReactElem
             <View
               aria-hidden={!open}
               style={[styles.column, styles.body, !open && styles.inert, { paddingBottom: bottom + space.s }]}
-              onLayout={onContentLayout}
+              {...measuring}
             >
               {editing ? EDITOR : CHIPS}
               {!editing && BODIES[tab]}

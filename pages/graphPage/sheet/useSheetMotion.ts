@@ -1,13 +1,12 @@
 import { useEffect, useMemo, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { type SharedValue, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { clamp } from '../../../utils/maths/clamp';
 import { useSession } from '../session/session';
 
 const SLIDE = { duration: 180 };
-const AT_ONCE = { duration: 0 };
 /** A flick counts as if it went on for this long, in seconds. */
 const FLICK_SECONDS = 0.15;
 
@@ -35,12 +34,16 @@ export function useSheetMotion(cover: SharedValue<number>, strip: number, full: 
       restage();
       setRestingAt(target);
     };
-    // The sheet does not slide into its first place.
-    const slide = withTiming(target, cover.get() === 0 ? AT_ONCE : SLIDE, (finished) => {
-      // The view is read a frame later, once the stage has followed the sheet.
+    // The view is read a frame later, once the stage has followed the sheet.
+    const onEnd = (finished?: boolean): void => {
+      'worklet';
       if (finished) requestAnimationFrame(() => scheduleOnRN(arrive));
-    });
-    cover.set(slide);
+    };
+    // The sheet does not slide into its first place.
+    if (cover.get() === 0) {
+      cover.set(target);
+      scheduleOnUI(onEnd, true);
+    } else cover.set(withTiming(target, SLIDE, onEnd));
   }, [cover, dragging, full, open, restage, strip]);
 
   const drag = useMemo(() => {

@@ -16,7 +16,7 @@ import GraphPage from '../GraphPage';
 // Jest has no `import()`.
 jest.mock('../loading/loadGraphPage', () => ({
   canLoadAhead: () => true,
-  loadGraphPage: async () => ({ default: mockPage }),
+  loadGraphPage: async () => ({ ...jest.requireActual('../GraphPage'), default: mockPage }),
 }));
 
 let commits = 0;
