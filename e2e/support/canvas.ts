@@ -1,4 +1,4 @@
-import { Touchscreen } from '../../scripts/browser/touch';
+import { framesPass, Touchscreen } from '../../scripts/browser/touch';
 import { expect } from './fixtures';
 import { Picture } from './picture';
 
@@ -64,9 +64,7 @@ export class Canvas {
   }
 
   async frames(count = 3) {
-    await this.page.evaluate(async (left) => {
-      while (left-- > 0) await new Promise(requestAnimationFrame);
-    }, count);
+    await framesPass(this.page, count);
   }
 
   /** Waits until the sheet has come to rest and the label tells the view that is shown. */

@@ -17,6 +17,15 @@ export async function unhurried(page: Page): Promise<void> {
   await page.waitForFunction('!document.querySelector("[data-testid=tap-shield]")');
 }
 
+export async function framesPass(page: Page, count: number): Promise<void> {
+  await page.evaluate(async (frames) => {
+    for (let left = frames; left > 0; left--) await new Promise(requestAnimationFrame);
+  }, count);
+}
+
+/** Chromium takes a tap this soon after a moving finger has lifted for the end of a fling, and makes no click of it. */
+const FLING_FRAMES = 6;
+
 /** Real touch input with any number of fingers. Playwright's own touchscreen can only tap. */
 export class Touchscreen {
   fingers: Fingers = {};
@@ -59,9 +68,8 @@ export class Touchscreen {
 
   /** Lifts one finger, or all of them. */
   async up(finger?: number): Promise<void> {
-    const lifted: Fingers = finger === undefined ? { ...this.fingers } : { [finger]: this.fingers[finger] };
-    for (const id of Object.keys(lifted)) delete this.fingers[Number(id)];
-    await this.send('touchEnd', lifted);
+    await this.lift(finger);
+    await framesPass(this.page, FLING_FRAMES);
   }
 
   /** Leaves the finger down. The first move leaves with the touch, so that a slow machine sees no hold. */
@@ -87,12 +95,18 @@ export class Touchscreen {
   /** The events leave together, so that a slow machine cannot turn a tap into a hold. */
   async tap(spot: Spot, times = 1): Promise<void> {
     await unhurried(this.page);
-    await Promise.all(Array.from({ length: times }, () => [this.land(spot), this.up()]).flat());
+    await Promise.all(Array.from({ length: times }, () => [this.land(spot), this.lift()]).flat());
   }
 
   private async land(spot: Spot, finger = 0): Promise<void> {
     this.fingers[finger] = spot;
     await this.send('touchStart', this.fingers);
+  }
+
+  private async lift(finger?: number): Promise<void> {
+    const lifted: Fingers = finger === undefined ? { ...this.fingers } : { [finger]: this.fingers[finger] };
+    for (const id of Object.keys(lifted)) delete this.fingers[Number(id)];
+    await this.send('touchEnd', lifted);
   }
 
   private async send(type: 'touchStart' | 'touchMove' | 'touchEnd', fingers: Fingers): Promise<void> {
