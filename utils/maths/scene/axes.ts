@@ -131,8 +131,9 @@ export function composeAxes(
     const left = clamp(originX - GAP - 1 - labelWidth, GAP, width - GAP - labelWidth);
     const label = labelAt(layout, NUMBER_SIZE, 'axis', left, y - 7);
     const isOrigin = value === 0 && yAxisShown;
-    if (isOrigin || label.top < safeTop + HEADER_GAP || label.bottom > height || overlapsAny(label, taken))
-      continue;
+    if (isOrigin || label.top < safeTop + HEADER_GAP || label.bottom > height) continue;
+    const isNearRow = label.top < row.bottom + GAP && label.bottom > row.top;
+    if (overlapsAny(label, isNearRow ? taken : lettered)) continue;
     numbers.push(label);
     column.left = Math.min(column.left, left);
     column.right = Math.max(column.right, label.right);

@@ -67,19 +67,22 @@ export function curveStrokes(
   from = -Infinity,
   to = Infinity,
 ): Stroke[] {
-  const outline = outlineOf(curve, view, pixelRatio, from, to);
+  const { ends, copies, spacing } = outlineOf(curve, view, pixelRatio, from, to);
   const gap = crowding(shapeOf(curve), view);
   const { ink } = pen;
   const width = Math.max(THINNEST, pen.width * Math.min(1, gap / 12));
   // Skia draws a path of hairlines in one go. Opacity keeps the ink the same on a coarse screen.
-  if (width * pixelRatio < HAIRLINE_LIMIT) {
-    const { ends, copies, spacing } = outline;
+  if (width * pixelRatio < HAIRLINE_LIMIT)
     return [{ ...stroke('fineLines', ends, ink, 0, Math.min(1, width * pixelRatio)), copies, spacing }];
-  }
-  const lines = allLines(outline);
+  const repeated = (points: ScreenPoint[]): ScreenPoint[] => allLines({ ends: points, copies, spacing });
   // Square ends close the joins too, and on a thin line their corners do not show.
-  if (gap < CROWDED && width <= GHOST_WIDTH) return [stroke('squareLines', lines, ink, width)];
-  return penStrokes(lines, { ink, width, dashes: gap > CROWDED ? pen.dashes : [] });
+  if (gap < CROWDED && width <= GHOST_WIDTH) return [stroke('squareLines', repeated(ends), ink, width)];
+  // Dashes run on from period to period. Joins are the same in each.
+  if (gap > CROWDED && pen.dashes.length > 0)
+    return penStrokes(repeated(ends), { ink, width, dashes: pen.dashes });
+  return penStrokes(ends, { ink, width, dashes: [] }).map(({ kind, points }) =>
+    stroke(kind, repeated(points), ink, width),
+  );
 }
 
 /** Without the dots at its turns, which would show as beads through the pale ink. */

@@ -71,9 +71,10 @@ export function outlineOf(
 export function allLines({ ends, copies, spacing }: Outline): ScreenPoint[] {
   if (copies === 1) return ends;
   const lines: ScreenPoint[] = [];
+  let count = 0;
   for (let copy = 0; copy < copies; copy++) {
     const shift = copy * spacing;
-    for (let i = 0; i < ends.length; i++) lines.push({ x: ends[i].x + shift, y: ends[i].y });
+    for (let i = 0; i < ends.length; i++) lines[count++] = { x: ends[i].x + shift, y: ends[i].y };
   }
   return lines;
 }
