@@ -11,8 +11,8 @@ interface Props {
 }
 
 const NUMBER_WIDTH = 40;
-/** Rows that start after this many characters are below a phone's screen when their page opens. */
-const FIRST_SCREEN_LENGTH = 240;
+/** Rows that start after this many characters are, as a rule, below a phone's screen when their page opens. */
+const FIRST_SCREEN_LENGTH = 320;
 
 export default function NumberedRows({ rows, typesetting }: Props): ReactElement {
   const drawn = rows.map((text, index) => (

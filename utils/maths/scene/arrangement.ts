@@ -10,6 +10,7 @@ import { type Axes, composeAxes } from './axes';
 import { crowding, shapeOf } from './curves';
 import { labelDots, visibleDots } from './dots';
 import { sidesOf } from './figures';
+import { bracketBox } from './guides';
 import { composeLegend } from './legend';
 import { remembered, type SceneMemory } from './memory';
 import { crossesCurve, type Surroundings } from './placement';
@@ -75,6 +76,7 @@ export function arrange(
     ),
     lanes: axes.lanes.concat(
       uprights.map((x) => ({ left: x - 1, top: 0, right: x + 1, bottom: view.height })),
+      features.marks?.period ? bracketBox(features.marks.period, view) : [],
     ),
     uprights,
     shapes,

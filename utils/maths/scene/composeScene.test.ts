@@ -141,6 +141,20 @@ test('A wave’s x-axis counts in multiples of π', () => {
   expect(places).toEqual([-4, -3, -2, -1, 1, 2, 3, 4]);
 });
 
+test.each([14, 30, 60, 100])(
+  'At width %d, a period’s bracket runs through no label that lacks a backing',
+  (width) => {
+    const layers = compose(sceneOf(familyGraph('cosine'), cameraAt(0, 0, width, true), PHONE));
+    const [from, to] = strokesIn(layers, 'guide').find(({ kind }) => kind === 'lines').points;
+    const struck = glyphsIn(layers).filter(
+      (glyph) =>
+        glyph.ink === 'text' && overlap(glyph, { left: from.x, right: to.x, top: from.y, bottom: to.y }),
+    );
+    const backings = strokesIn(layers, 'paper').find(({ kind }) => kind === 'lines').points;
+    expect(struck.filter(() => !backings.some(({ y }) => Math.abs(y - from.y) < 7))).toEqual([]);
+  },
+);
+
 test('The default parabola has its vertex, intercepts and axis marked and labelled', () => {
   const layers = compose(sceneOf(familyGraph('quadratic-general'), HOME, PHONE));
   const dots = (ink) =>

@@ -3,14 +3,17 @@
 import { clamp } from '../clamp';
 import { equalsText, shortened } from '../exact/points';
 import type { Guide, Marks } from '../families/types';
-import { screenX, screenY } from '../view/camera';
-import { OVERDRAW, type ScreenPoint } from '../view/screen';
+import { type Projection, screenX, screenY } from '../view/camera';
+import { type Box, OVERDRAW, type ScreenPoint } from '../view/screen';
 import { FINGER_WIDTH } from './curves';
 import { layoutOf } from './lettering';
 import { ABOVE_FIRST, BESIDE, place, type Surroundings } from './placement';
 import type { Label, Typesetter } from './types';
 
 const BRACKET_LIFT = 12;
+const BRACKET_HEIGHT = 8;
+
+type Period = NonNullable<Marks['period']>;
 
 /** Adds an axis of symmetry, an asymptote or an upright line to `lines`, and gives its label. */
 export function markGuide(
@@ -47,26 +50,34 @@ export function markGuide(
   );
 }
 
+/** Where a period's bracket is. It follows the view, a whole period at a time. */
+export function bracketBox(period: Period, view: Projection): Box {
+  const length = period.length.value;
+  const from = period.from + Math.ceil(((view.xMin + view.xMax) / 2 - period.from) / length - 0.75) * length;
+  const top = screenY(view, period.y) - BRACKET_LIFT - BRACKET_HEIGHT / 2;
+  return {
+    left: screenX(view, from),
+    top,
+    right: screenX(view, from + length),
+    bottom: top + BRACKET_HEIGHT,
+  };
+}
+
 /** Adds a bracket over one period to `lines`, and gives its label. */
 export function markPeriod(
-  period: NonNullable<Marks['period']>,
+  period: Period,
   surroundings: Surroundings,
   type: Typesetter,
   lines: ScreenPoint[],
 ): Label | null {
   const { view } = surroundings;
-  const length = period.length.value;
-  // The bracket follows the view, a whole period at a time.
-  const from = period.from + Math.ceil(((view.xMin + view.xMax) / 2 - period.from) / length - 0.75) * length;
-  const left = screenX(view, from);
-  const right = screenX(view, from + length);
-  const y = screenY(view, period.y) - BRACKET_LIFT;
+  const { left, top, right, bottom } = bracketBox(period, view);
+  const y = (top + bottom) / 2;
   if (y < 0 || y > view.height) return null;
   const start = Math.max(left, 0);
   const end = Math.min(right, view.width);
   lines.push({ x: start, y }, { x: end, y });
-  for (const x of [left, right]) lines.push({ x, y: y - 4 }, { x, y: y + 4 });
-  surroundings.lanes.push({ left: start, top: y - 4, right: end, bottom: y + 4 });
+  for (const x of [left, right]) lines.push({ x, y: top }, { x, y: bottom });
   const anchor = { x: clamp((start + end) / 2, 40, view.width - 40), y };
   return place(
     surroundings,
