@@ -40,6 +40,7 @@ const filterTextIn = computeOnce((syllabus: Syllabus) =>
 
 /** Reads what is typed as Search does, over titles, names, notes and equations. */
 export function filterFavourites(syllabus: Syllabus, favourites: Favourite[], typed: string): Favourite[] {
+  if (typed === '') return favourites;
   const matches = textFilter(typed);
   const textOf = filterTextIn(syllabus);
   return favourites.filter((favourite) => matches(textOf(favourite)));
