@@ -8,6 +8,8 @@ import { EVERY_CHECK, QUICK_CHECKS, reportFile, type Step } from './checkSteps';
 type Result = Outcome & { name: string; seconds: number };
 
 const NO_REPORT: Outcome = { passed: 0, failures: ['It wrote no report.'] };
+/** Babel and the linters make much short-lived garbage. */
+const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
 async function run({ name, command, output, readReport }: Step): Promise<Result> {
   console.log(`\n== ${name}: ${command}`);
@@ -15,7 +17,7 @@ async function run({ name, command, output, readReport }: Step): Promise<Result>
   const report = reportFile(name);
   // A step that fails must not leave an older report or build to pass on.
   rmSync(output ?? report, { recursive: true, force: true });
-  const env = { ...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: report };
+  const env = { ...process.env, NODE_OPTIONS, PLAYWRIGHT_JSON_OUTPUT_FILE: report };
   const [status] = await once(spawn(command, { shell: true, stdio: 'inherit', env }), 'close');
   const reported = readReport && (existsSync(report) ? readReport(readFileSync(report, 'utf8')) : NO_REPORT);
   return { name, seconds: Math.round((Date.now() - start) / 1000), ...outcomeOf(status === 0, reported) };

@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
-import { launchOptions, PHONE } from '../../scripts/browser/chromium';
+import { PHONE } from '../../scripts/browser/chromium';
 import { serve } from '../../scripts/browser/serve';
 
 /** Notes every error, and every request for anything but the app's own files. */
@@ -38,7 +38,7 @@ export const test = base.extend({
     await provide(context);
   },
   /** Each call ends the browser and starts it again on the same profile, and gives its page. */
-  launch: async ({ playwright, site, faults }, provide, info) => {
+  launch: async ({ playwright, launchOptions, site, faults }, provide, info) => {
     let context;
     await provide(async (path = '/') => {
       await context?.close();

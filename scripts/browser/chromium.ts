@@ -19,7 +19,7 @@ export function findChromium(): string | undefined {
   return process.env.CHROME_PATH ?? candidates.find(existsSync);
 }
 
-export const launchOptions: LaunchOptions = {
+export const launchOptions: LaunchOptions & { args: string[] } = {
   executablePath: findChromium(),
   args: [
     // Skia needs WebGL, also on a machine without a GPU.
