@@ -54,8 +54,7 @@ test('A profit opens on its arch with its own y scale, which the handle changes 
   const heightOf = ({ yMin, yMax }) => yMax - yMin;
   await expect.poll(async () => heightOf(await canvas.view()) / heightOf(before)).toBeCloseTo(Math.E, 1);
 
-  // Chromium takes the first tap after a flick as stopping it.
-  await canvas.button('1 : 1').click();
-  await canvas.button('Show key points').click();
+  await canvas.button('1 : 1').tap();
+  await canvas.button('Show key points').tap();
   await expect(canvas.button('1 : 1')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { framesPass, Touchscreen } from '../../scripts/browser/touch';
+import { Touchscreen } from '../../scripts/browser/touch';
 import { expect } from './fixtures';
 import { Picture } from './picture';
 
@@ -64,7 +64,9 @@ export class Canvas {
   }
 
   async frames(count = 3) {
-    await framesPass(this.page, count);
+    await this.page.evaluate(async (left) => {
+      while (left-- > 0) await new Promise(requestAnimationFrame);
+    }, count);
   }
 
   /** Waits until the sheet has come to rest and the label tells the view that is shown. */

@@ -17,14 +17,8 @@ export async function unhurried(page: Page): Promise<void> {
   await page.waitForFunction('!document.querySelector("[data-testid=tap-shield]")');
 }
 
-export async function framesPass(page: Page, count: number): Promise<void> {
-  await page.evaluate(async (frames) => {
-    for (let left = frames; left > 0; left--) await new Promise(requestAnimationFrame);
-  }, count);
-}
-
-/** Chromium takes a tap this soon after a moving finger has lifted for the end of a fling, and makes no click of it. */
-const FLING_FRAMES = 6;
+/** A finger that lifts sooner after moving starts a fling, even where nothing scrolls. The next tap only stops that. */
+const REST_MS = 100;
 
 /** Real touch input with any number of fingers. Playwright's own touchscreen can only tap. */
 export class Touchscreen {
@@ -66,10 +60,10 @@ export class Touchscreen {
     }
   }
 
-  /** Lifts one finger, or all of them. */
+  /** Lifts one finger, or all of them, from rest. */
   async up(finger?: number): Promise<void> {
+    await this.page.waitForTimeout(REST_MS);
     await this.lift(finger);
-    await framesPass(this.page, FLING_FRAMES);
   }
 
   /** Leaves the finger down. The first move leaves with the touch, so that a slow machine sees no hold. */
@@ -81,6 +75,12 @@ export class Touchscreen {
   async drag(from: Spot, to: Spot, steps?: number): Promise<void> {
     await this.pull(from, to, steps);
     await this.up();
+  }
+
+  /** Leaves a list coasting. */
+  async fling(from: Spot, to: Spot, steps?: number): Promise<void> {
+    await this.pull(from, to, steps);
+    await this.lift();
   }
 
   /** Two fingers level with `centre`, from one gap between them to another. */
